@@ -1,0 +1,8 @@
+export const CATEGORIES = ['etude', 'classical', 'popular', 'famous'] as const;
+export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
+
+export const MAX_QUERY_LENGTH = 60;
+export const PAGE_SIZE = 20;
+export const SEARCH_DEBOUNCE_MS = 300;
+export const REQUEST_TIMEOUT_MS = 10_000;
+export const MAX_RECENT_SCORES = 12;
