@@ -1,0 +1,48 @@
+/** The rules for what callers type, shared by the HTTP calls, the manifest and the command. */
+import { z } from 'zod';
+import { CATEGORIES, DIFFICULTIES } from '../src/constants/catalogue';
+import { Refusal } from './refusal';
+
+/** One line of printable text. Control characters and those that reverse the text's direction become spaces. */
+export const tidy = (text: string) =>
+  text
+    .replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ')
+    .trim()
+    .normalize();
+
+export const orRequired = (rule: string) => ({
+  error: ({ input }: { input?: unknown }) => (input === undefined ? `is required and ${rule}` : rule),
+});
+
+export const text = (max: number) =>
+  z
+    .string(orRequired('must be text'))
+    .transform(tidy)
+    .refine((value) => [...value].length <= max, `must be at most ${max} characters`);
+
+/** A number given as one or as plain digits. */
+function numeric(pattern: RegExp, kind: string, min: number, max: number) {
+  const rule = `must be a ${kind} from ${min} to ${max}`;
+  return z
+    .union([z.string(), z.number()], orRequired(rule))
+    .refine((value) => pattern.test(String(value).trim()) && Number(value) >= min && Number(value) <= max, rule)
+    .transform(Number);
+}
+
+export const wholeNumber = (min: number, max: number) => numeric(/^\d+$/, 'whole number', min, max);
+export const decimal = (min: number, max: number) => numeric(/^\d+(\.\d+)?$/, 'number', min, max);
+
+export const category = z.enum(CATEGORIES, orRequired(`must be one of ${CATEGORIES.join(', ')}`));
+export const difficulty = wholeNumber(1, DIFFICULTIES.length);
+
+/** Throws a refusal that names each field at fault. */
+export function parseFields<Schema extends z.ZodType>(schema: Schema, input: unknown, code: string): z.output<Schema> {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const faults = error.issues.map((issue) =>
+    issue.code === 'unrecognized_keys'
+      ? `There is no field named ${issue.keys.map((key) => JSON.stringify(key)).join(' or ')}.`
+      : `${String(issue.path[0] ?? 'It')} ${issue.message}.`,
+  );
+  throw new Refusal(code, faults.join(' '), 400);
+}

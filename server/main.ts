@@ -1,0 +1,41 @@
+/** Starts the catalogue server. */
+import type { AddressInfo } from 'node:net';
+import { keepNewToken, readKeptToken } from './adminToken';
+import { Catalogue } from './catalogue';
+import { buildApp } from './http/app';
+import { WorkerPool } from './publishing/workerPool';
+import { ScoreIndex } from './search/scoreIndex';
+import { originOf, readSettings, SetupError } from './settings';
+import { publishStarters } from './starters';
+import { openDataFolder } from './storage/dataFolder';
+
+async function main() {
+  const { port, host, dataDir, starterDir, webDir, ...settings } = readSettings();
+  const store = await openDataFolder(dataDir);
+  const adminToken = settings.adminToken ?? readKeptToken(dataDir) ?? keepNewToken(dataDir);
+  const catalogue = new Catalogue(store, new ScoreIndex(await store.summaries()), new WorkerPool());
+  const ready = Promise.withResolvers<undefined>();
+  const app = await buildApp({ catalogue, adminToken, webDir, ready: ready.promise });
+
+  await app.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EADDRINUSE') throw new SetupError(`Port ${port} is in use. Set PORT to another.`);
+    throw new SetupError(`The server cannot listen on HOST ${host} and PORT ${port}: ${error.message}`);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, async () => {
+      await app.close();
+      await store.close();
+      process.exit(0);
+    });
+  }
+
+  if (starterDir) await publishStarters(catalogue, starterDir);
+  ready.resolve(undefined);
+  const origin = originOf(host, (app.server.address() as AddressInfo).port);
+  console.log(`Serving ${catalogue.index.size} scores at ${origin}`);
+}
+
+main().catch((error) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,49 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+
+export const PROJECT_ROOT = join(__dirname, '..');
+
+/** A fault in how the server or the command was set up. Its message is all that the operator needs to see. */
+export class SetupError extends Error {}
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  adminToken?: string;
+  starterDir?: string;
+  webDir: string;
+}
+
+const PORT_RULE = 'must be a whole number from 0 to 65535';
+
+const environmentSchema = z.object({
+  PORT: z.string().regex(/^\d+$/, PORT_RULE).transform(Number).pipe(z.number().max(65535, PORT_RULE)).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default(join(PROJECT_ROOT, 'data')),
+  ADMIN_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, 'must be ASCII letters, digits and punctuation, with no spaces')
+    .optional(),
+  STARTER_DIR: z.string().default(join(PROJECT_ROOT, 'catalogue')),
+  WEB_DIR: z.string().default(join(PROJECT_ROOT, 'dist', 'web')),
+});
+
+/** npm runs scripts in the project's root, but a path that someone typed is meant from where they stood. */
+export const fromCallersFolder = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
+
+export const originOf = (host: string, port: number) => `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+
+export function readSettings(): Settings {
+  const given = Object.entries(process.env).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'));
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: fromCallersFolder(data.DATA_DIR),
+    adminToken: data.ADMIN_TOKEN,
+    starterDir: process.env.STARTER_DIR === '' ? undefined : fromCallersFolder(data.STARTER_DIR),
+    webDir: fromCallersFolder(data.WEB_DIR),
+  };
+}
