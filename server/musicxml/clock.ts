@@ -1,0 +1,87 @@
+/** Lays the tempo marks over the bars, and turns places in the score into milliseconds. */
+import type { Measure, Tempo } from '../../src/lib/score/schema';
+import { msAtBeat } from '../../src/lib/score/tempo';
+import { SAME_MOMENT, type Bar } from './bars';
+import type { Direction } from './directions';
+import { lastAtOrBefore } from './lists';
+import { impliedBpm, statedBpm } from './tempoMarks';
+
+export type TimedBar = Bar & Pick<Measure, 'startMs' | 'durMs' | 'tempos'>;
+
+export interface Clock {
+  bars: TimedBar[];
+  /** The tempo that the piece opens with. */
+  bpm: number;
+  /** Whole milliseconds at a number of quarter notes from the score's start. */
+  msAt: (position: number) => number;
+}
+
+interface Change {
+  position: number;
+  bpm: number;
+}
+
+/** MusicXML's own default. */
+const DEFAULT_BPM = 120;
+const SLOWEST_BPM = 4;
+const FASTEST_BPM = 1_000;
+
+/** Words count only until the first number: from there on the file says what it wants. */
+function tempoChanges(directions: Direction[]): { changes: Change[]; guess?: string } {
+  const changes: Change[] = [];
+  let isStated = false;
+  let guess: string | undefined;
+  for (const direction of directions) {
+    const { position, words, bar } = direction;
+    const stated = statedBpm(direction);
+    isStated ||= stated !== undefined;
+    const returning = /^tempo (i|1|primo)\b/i.test(words) ? changes[0]?.bpm : undefined;
+    const bpm = isStated ? stated : (impliedBpm(words, bar.metres[0]) ?? returning);
+    if (bpm === undefined) continue;
+    if (position - (changes.at(-1)?.position ?? -1) < SAME_MOMENT) changes.pop();
+    if (changes.length === 0) guess = isStated ? undefined : words;
+    changes.push({ position, bpm: Math.min(FASTEST_BPM, Math.max(SLOWEST_BPM, bpm)) });
+  }
+  return { changes, guess };
+}
+
+export function readClock(bars: Bar[], directions: Direction[], bpm: number | undefined, warnings: string[]): Clock {
+  const { changes, guess } = tempoChanges(directions);
+  // A mark anywhere in the first full bar opens the piece, pickup included.
+  const openingEnd = bars[bars[0]?.barOffset ? 2 : 1]?.start ?? Infinity;
+  const [first] = changes;
+  const opening = first && first.position < openingEnd - SAME_MOMENT ? first : undefined;
+  const written = opening?.bpm ?? DEFAULT_BPM;
+  if (bpm === undefined && (!opening || guess)) {
+    const source = opening ? `, from "${guess}"` : '';
+    warnings.push(
+      `The file gives no opening tempo as a number, so it is ${written} bpm${source}. Set bpm to change it.`,
+    );
+  }
+
+  const scale = (bpm ?? written) / written;
+  let current = written * scale;
+  let next = 0;
+  let elapsed = 0;
+  const timed = bars.map((bar): TimedBar => {
+    const tempos: [Tempo, ...Tempo[]] = [{ beat: 0, bpm: current }];
+    for (let change; (change = changes[next]) && change.position < bar.start + bar.quarters - SAME_MOMENT; next++) {
+      const beat = change.position - bar.start;
+      if (beat < SAME_MOMENT) tempos[0].bpm = change.bpm * scale;
+      else if (change.bpm * scale !== current) tempos.push({ beat, bpm: change.bpm * scale });
+      current = change.bpm * scale;
+    }
+    const startMs = Math.round(elapsed);
+    elapsed += msAtBeat(tempos, bar.quarters);
+    return { ...bar, tempos, startMs, durMs: Math.round(elapsed) - startMs };
+  });
+
+  const msAt = (position: number) => {
+    const bar = timed[lastAtOrBefore(timed, position + 1e-6, ({ start }) => start)];
+    if (!bar) return 0;
+    const beat = position - bar.start;
+    // The nudge keeps two sums of one moment from rounding apart at half a millisecond.
+    return bar.startMs + (beat > bar.quarters - 1e-6 ? bar.durMs : Math.round(msAtBeat(bar.tempos, beat) + 1e-4));
+  };
+  return { bars: timed, bpm: written * scale, msAt };
+}

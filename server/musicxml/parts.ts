@@ -1,0 +1,77 @@
+/** Picks the parts that hold music, and refuses what is plainly not for one player at one keyboard. */
+import { Refusal } from '../refusal';
+import { child, numberOf, select, textOf, type XmlElement } from './xml';
+
+export interface Part {
+  element: XmlElement;
+  measures: XmlElement[];
+  staves: number;
+}
+
+const MAX_STAVES = 4;
+const KEYBOARD =
+  /pian|pno|klavier|clav|keyboard|cembalo|harpsichord|organ|orgel|celest|synth|hand|\b[rl]\.?h\b|фортепиано|ピアノ|钢琴|鋼琴|피아노/i;
+const OTHER_INSTRUMENT =
+  /\b(viol[aio]|cello|contrabass|double bass|fl[uöû]te|flauto|piccolo|recorder|oboe|[ck]larinet|bassoon|fagott|sax|horn\b|trumpet|trombone|tuba\b|g[u]?itar|ukulele|banjo|mandolin|drum|percussion|timpani|voice\b|vocal|choir|singstimme|gesang|strings\b|brass\b|wind\.)/i;
+/** General MIDI's pianos, tuned percussion and organs. */
+const LAST_KEYBOARD_PROGRAM = 21;
+
+const notSolo = (reason: string) => new Refusal('not_solo_keyboard', `The score is not for solo keyboard: ${reason}.`);
+
+const hasPitch = (measure: XmlElement) => measure.children.some((note) => child(note, 'pitch'));
+
+/** Part names are often blank or arbitrary, so only a single staff that names another instrument counts. */
+function otherInstrument({ element, staves }: Part, entry: XmlElement | undefined): string | undefined {
+  const name = textOf(entry, 'part-name');
+  const instrument = child(entry, 'score-instrument');
+  const clefs = select(element, 'measure', 'attributes', 'clef', 'sign');
+  if (clefs.some(({ text }) => text === 'TAB')) return 'tablature';
+  if (staves > 1 || KEYBOARD.test(name)) return undefined;
+  const program = numberOf(child(entry, 'midi-instrument'), 'midi-program') ?? 1;
+  const names = [name, textOf(instrument, 'instrument-name'), textOf(instrument, 'instrument-sound')];
+  const named = names.find((text) => OTHER_INSTRUMENT.test(text));
+  if (named && (named === name || !KEYBOARD.test(names.join()))) return `a part for "${named.slice(0, 40)}"`;
+  return program > LAST_KEYBOARD_PROGRAM ? `a part for another instrument ("${name.slice(0, 40)}")` : undefined;
+}
+
+function checkSoloKeyboard(parts: Part[], entries: XmlElement[]): void {
+  const entryOf = ({ element }: Part) => entries.find(({ attributes }) => attributes.id === element.attributes.id);
+  const staves = parts.reduce((sum, part) => sum + part.staves, 0);
+  if (staves > MAX_STAVES) throw notSolo(`it has ${staves} staves`);
+  for (const part of parts) {
+    const other = otherInstrument(part, entryOf(part));
+    if (other) throw notSolo(`it has ${other}`);
+  }
+  if (parts.length > 2 && !parts.every((part) => KEYBOARD.test(textOf(entryOf(part), 'part-name')))) {
+    throw notSolo(`it has ${parts.length} parts`);
+  }
+  const isSung = (part: Part) => part.staves === 1 && select(part.element, 'measure', 'note', 'lyric').length > 0;
+  if (staves > 2 && parts.some(isSung)) throw notSolo('it is a song with accompaniment');
+  // A second grand staff that is mostly empty holds alternative passages.
+  const players = parts.filter(
+    ({ staves, measures }) => staves > 1 && measures.filter(hasPitch).length > measures.length / 2,
+  );
+  if (players.length > 1) throw notSolo('it is a duet');
+}
+
+export function keyboardParts(score: XmlElement): Part[] {
+  const elements = select(score, 'part');
+  if (
+    elements.some((part) => select(part, 'measure', 'note', 'unpitched').length > 0 && !part.children.some(hasPitch))
+  ) {
+    throw notSolo('it has a percussion part');
+  }
+  const parts = elements
+    .filter((part) => part.children.some(hasPitch))
+    .map((part) => ({
+      element: part,
+      measures: select(part, 'measure'),
+      staves: select(part, 'measure', 'attributes').reduce(
+        (most, set) => Math.max(most, Math.floor(numberOf(set, 'staves') ?? 1)),
+        1,
+      ),
+    }));
+  if (parts.length === 0) throw new Refusal('no_notes', 'The score has no notes.');
+  checkSoloKeyboard(parts, select(score, 'part-list', 'score-part'));
+  return parts;
+}

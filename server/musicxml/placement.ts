@@ -1,0 +1,100 @@
+/** Follows MusicXML's cursor through a part, and gives each element its place in its measure. */
+import type { Part } from './parts';
+import { child, numberOf, select, textOf, type XmlElement } from './xml';
+
+export interface Placed {
+  element: XmlElement;
+  /** Quarter notes from the measure's start. */
+  beat: number;
+  /** In quarter notes; 0 for all but notes and rests. */
+  length: number;
+  part: number;
+  /** From 0 within the part. */
+  staff: number;
+  /** Counts the backups before it in its measure. Notes of one voice and run were written as one line. */
+  run: number;
+}
+
+const NOTE_TYPES = [
+  'maxima',
+  'long',
+  'breve',
+  'whole',
+  'half',
+  'quarter',
+  'eighth',
+  '16th',
+  '32nd',
+  '64th',
+  '128th',
+  '256th',
+  '512th',
+  '1024th',
+];
+
+/** The quarter notes in a note value such as "eighth". */
+export function quartersIn(type: string, dots: number): number | undefined {
+  const index = NOTE_TYPES.indexOf(type);
+  return index < 0 ? undefined : 2 ** (NOTE_TYPES.indexOf('quarter') - index) * (2 - 2 ** -dots);
+}
+
+/** Files round durations that their divisions cannot express; the printed value then gives the exact one. */
+function exactLength(note: XmlElement, stated: number, divisions: number): number {
+  const tuplet = child(note, 'time-modification');
+  const ratio = (numberOf(tuplet, 'normal-notes') ?? 1) / (numberOf(tuplet, 'actual-notes') ?? 1);
+  const printed = (quartersIn(textOf(note, 'type'), select(note, 'dot').length) ?? NaN) * ratio;
+  const error = Math.abs(printed - stated);
+  return error < 1.001 / divisions && error < printed / 4 ? printed : stated;
+}
+
+/** Where a direction sounds, relative to where it is written. Most offsets only move the print. */
+function soundOffset(direction: XmlElement): number {
+  const offset = child(direction, 'offset');
+  const own = numberOf(child(direction, 'sound'), 'offset');
+  return own ?? (offset?.attributes.sound === 'yes' ? (numberOf(direction, 'offset') ?? 0) : 0);
+}
+
+/** The elements of each of a part's measures. */
+export function placePart({ measures, staves }: Part, part: number): Placed[][] {
+  let divisions = 1;
+  return measures.map((measure) => {
+    const placed: Placed[] = [];
+    const stops = [0];
+    let cursor = 0;
+    let chordBeat = 0;
+    let rounding = 0;
+    let run = 0;
+
+    for (const element of measure.children) {
+      const stated = Math.max(0, numberOf(element, 'duration') ?? 0) / divisions;
+      let beat = cursor;
+      let length = 0;
+      if (element.name === 'attributes') {
+        divisions = Math.max(0, numberOf(element, 'divisions') ?? 0) || divisions;
+      } else if (element.name === 'note') {
+        if (!child(element, 'grace')) length = exactLength(element, stated, divisions);
+        if (child(element, 'chord')) beat = chordBeat;
+        else {
+          chordBeat = cursor;
+          cursor += length;
+          if (length > 0) rounding += Math.abs(length - stated);
+          stops.push(cursor);
+        }
+      } else if (element.name === 'backup' || element.name === 'forward') {
+        if (element.name === 'backup') run++;
+        const target = Math.max(0, element.name === 'backup' ? cursor - stated : cursor + stated);
+        // A move may be a sum of rounded durations, so it lands on a note that is within their error.
+        const miss = (stop: number) => Math.abs(stop - target);
+        const nearest =
+          rounding > 1e-9 ? stops.reduce((best, stop) => (miss(stop) < miss(best) ? stop : best)) : target;
+        cursor = miss(nearest) <= rounding + 1e-9 ? nearest : target;
+        if (element.name === 'forward') length = cursor - beat;
+      } else if (element.name === 'direction') {
+        beat = Math.max(0, cursor + soundOffset(element) / divisions);
+      }
+      const staff = Math.min(staves, Math.max(1, Math.floor(numberOf(element, 'staff') ?? 1))) - 1;
+      placed.push({ element, beat, length, part, staff, run });
+    }
+    return placed;
+  });
+}

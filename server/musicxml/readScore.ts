@@ -1,0 +1,104 @@
+/** Reads a MusicXML file into everything that playback needs. Pictures and geometry come from `engraving`. */
+import type { Hand, Measure, NoteEvent, Track } from '../../src/lib/score/schema';
+import { Refusal } from '../refusal';
+import { readBars, type Bar } from './bars';
+import { readClock } from './clock';
+import { readCredits, type Credits } from './credits';
+import { readDirections, type Direction } from './directions';
+import { openDocument } from './document';
+import { readSounds, roundBeat } from './events';
+import { assignHands } from './hands';
+import { readNotes } from './notes';
+import { keyboardParts, type Part } from './parts';
+import { readRoadMap } from './repeats';
+import { joinTies } from './ties';
+import { unfold, type Jump } from './unfold';
+import type { XmlElement } from './xml';
+
+export interface ScoreInput {
+  bytes: Uint8Array;
+  /** Replaces the opening tempo; later ones keep their proportion to it. */
+  bpm?: number;
+  trackIds: Record<Hand, string>;
+}
+
+export interface Reading extends Credits {
+  baseBpm: number;
+  timeSignature: string;
+  durationSec: number;
+  tracks: Track[];
+  measures: Omit<Measure, 'page' | 'box'>[];
+  playOrder: number[];
+  events: NoteEvent[];
+  warnings: string[];
+}
+
+/** The file as it was understood, for the engraver. */
+export interface Notation {
+  parts: Part[];
+  bars: Bar[];
+  directions: Direction[];
+  printedAs: Map<NoteEvent, XmlElement>;
+}
+
+const TRACK_NAMES: Record<Hand, string> = { right: 'Right hand', left: 'Left hand' };
+
+/** Throws a `Refusal` that names the cause when the file cannot be published. */
+export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { notation: Notation } {
+  const warnings: string[] = [];
+  const score = openDocument(bytes);
+  const parts = keyboardParts(score);
+  const bars = readBars(parts);
+  const directions = readDirections(bars);
+  const { marks, endings } = readRoadMap(bars, directions);
+  const playOrder = unfold(marks, endings);
+  const clock = readClock(bars, directions, bpm, warnings);
+
+  const notes = readNotes(bars, warnings);
+  assignHands(parts, notes);
+  const jumpTargets = new Set(playOrder.filter((number, step) => step > 0 && playOrder[step - 1] !== number - 1));
+  const writtenArrivals = new Set(playOrder.filter((number, step) => (playOrder[step - 1] ?? 0) === number - 1));
+  const chains = joinTies(notes, (index) => jumpTargets.has(index + 1) && !writtenArrivals.has(index + 1));
+  const { events, tiedOver, printedAs } = readSounds({ notes, chains, directions, clock, trackIds });
+  if (events.length === 0) throw new Refusal('no_notes', "The score has no notes within the piano's 88 keys.");
+
+  const played = new Set(playOrder);
+  const skipped = bars.find(({ index }) => !played.has(index + 1));
+  if (skipped) warnings.push(`Measure ${skipped.label} is never played. Check the repeats, endings and jumps near it.`);
+
+  const measures = clock.bars.map(({ index, label, startMs, durMs, quarters, barOffset, tempos, metres }) => {
+    const { jumps, ...repeats } = marks[index] as (typeof marks)[number];
+    const passes = endings.find(({ from, to }) => from <= index && index <= to)?.passes;
+    const jumpNames = Object.keys(jumps) as Jump[];
+    return {
+      number: index + 1,
+      label,
+      startMs,
+      durMs,
+      quarters: roundBeat(quarters),
+      barOffset: roundBeat(barOffset),
+      tempos,
+      metres,
+      ...repeats,
+      ...(passes && { voltaEnding: passes[0], voltaPasses: passes }),
+      ...(jumpNames.length > 0 && { jumps: jumpNames }),
+      ...(tiedOver.has(index) && { tiedOver: tiedOver.get(index) }),
+    };
+  });
+  const playedMs = playOrder.reduce((sum, number) => sum + (measures[number - 1]?.durMs ?? 0), 0);
+  const [{ beats, beatType }] = (bars as [Bar])[0].metres;
+  return {
+    ...readCredits(score),
+    baseBpm: Math.round(clock.bpm),
+    timeSignature: `${beats}/${beatType}`,
+    durationSec: Math.max(1, Math.round(playedMs / 1000)),
+    tracks: (['right', 'left'] as const)
+      .filter((hand) => events.some(({ trackId }) => trackId === trackIds[hand]))
+      .map((hand) => ({ id: trackIds[hand], hand, name: TRACK_NAMES[hand] })),
+    measures,
+    playOrder,
+    events,
+    warnings,
+    notation: { parts, bars, directions, printedAs },
+  };
+}
