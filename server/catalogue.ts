@@ -31,12 +31,12 @@ export class Catalogue {
   ) {}
 
   async publish(submission: Submission): Promise<Receipt> {
-    const id = await this.workers.run('scoreIdOf', submission.bytes);
+    const id = await this.workers.run('identify', submission.bytes);
     return this.inTurn(id, () => this.engrave(id, submission));
   }
 
   async publishIfNew(submission: Submission): Promise<void> {
-    const id = await this.workers.run('scoreIdOf', submission.bytes);
+    const id = await this.workers.run('identify', submission.bytes);
     await this.inTurn(id, async () => this.index.get(id) ?? this.engrave(id, submission));
   }
 

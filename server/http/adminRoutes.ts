@@ -18,6 +18,9 @@ const digestOf = (token: string) => createHash('sha256').update(token).digest();
 const percentEncoded = (text: string) => Buffer.from(text).toString('hex').replace(/../g, '%$&');
 
 export async function adminRoutes(app: FastifyInstance, { catalogue, adminToken, ready }: AdminOptions) {
+  // Any other body is left unread, so that the routes give their own answers to it.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
   await app.register(multipart);
 
   app.addHook('onRequest', async (request, reply) => {

@@ -6,4 +6,11 @@ export function uuidOf(name: string): string {
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-export const scoreIdOf = (bytes: Uint8Array) => uuidOf(Buffer.from(bytes).toString('latin1'));
+/**
+ * A score's id comes from its XML, whatever the file's name, packing, encoding, line ends or indentation.
+ * Changing this rule would give every published file a second id.
+ */
+export function scoreIdOf(xml: string): string {
+  const withoutDeclaration = xml.replace(/^\s*<\?xml\s[^>]*>/, '');
+  return uuidOf(withoutDeclaration.replace(/\s+/g, '').normalize());
+}

@@ -1,9 +1,10 @@
 /** The entry point of the engraving workers. */
+import { unpack } from '../musicxml/unpack';
 import { Refusal } from '../refusal';
 import { makeEdition } from './edition';
 import { scoreIdOf } from './identity';
 
-const jobs = { scoreIdOf, makeEdition };
+const jobs = { identify: (bytes: Uint8Array) => scoreIdOf(unpack(bytes)), makeEdition };
 
 export type Jobs = typeof jobs;
 export type Task = { job: keyof Jobs; input: never };

@@ -9,6 +9,8 @@ import type { Jobs, Outcome } from './worker';
 /** One core is left to the readers. */
 const WORKERS = Math.min(4, Math.max(1, availableParallelism() - 1));
 
+export const IDLE_WORKER_MS = 5_000;
+
 export class WorkerPool {
   /** Jobs queue here and not in Piscina, so that the time limit counts only running time. */
   private readonly queue = pLimit(WORKERS);
@@ -16,7 +18,7 @@ export class WorkerPool {
     filename: join(__dirname, 'worker.ts'),
     minThreads: 0,
     maxThreads: WORKERS,
-    idleTimeout: 5_000,
+    idleTimeout: IDLE_WORKER_MS,
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 2048 },
   }).on('error', console.error);

@@ -25,10 +25,33 @@ const spaced = (words: string[]) => ` ${words.join(' ')} `;
 const textOf = ({ title, composer, arranger = '' }: ScoreSummary) => [title, composer, arranger];
 const bySortKey = (a: Entry, b: Entry) => (a.sortKey < b.sortKey ? -1 : 1);
 
+function countHeld(phrase: string, parts: string[]): number {
+  let count = 0;
+  for (const part of parts) if (phrase.includes(part)) count++;
+  return count;
+}
+
+/** Best fit first, then words in the typed order, then not by the arranger alone, then the shorter title. */
+function rank(entries: Entry[], words: string[], fitOf: (slot: number) => number): Entry[] {
+  const pairs = words.slice(1).map((word, at) => spaced([words[at] ?? '', word]));
+  const starts = words.map((word) => ` ${word}`);
+  const byMerit = new Map<number, Entry[]>();
+  for (const entry of entries) {
+    const fit = fitOf(entry.slot);
+    if (fit === 0) continue;
+    const { phrase, titleWords } = entry;
+    const merit = ((fit * 100 + countHeld(phrase, pairs)) * 100 + countHeld(phrase, starts)) * 200 - titleWords;
+    const peers = byMerit.get(merit);
+    if (peers) peers.push(entry);
+    else byMerit.set(merit, [entry]);
+  }
+  return ([] as Entry[]).concat(...[...byMerit].sort(([a], [b]) => b - a).map(([, peers]) => peers));
+}
+
 /** The whole catalogue's summaries in memory, listed and searched without touching the database. */
 export class ScoreIndex {
   private readonly entries = new Map<string, Entry>();
-  private readonly vocabulary = new Vocabulary<number>();
+  private readonly vocabulary = new Vocabulary();
   private readonly ordered: Entry[];
   private slots = 0;
 
@@ -62,7 +85,8 @@ export class ScoreIndex {
   find({ q, category, difficulty, page, size }: ScoreQuery): ScoreList {
     const passes = ({ score }: Entry) =>
       (!category || score.category === category) && (!difficulty || score.difficulty === difficulty);
-    const found = (q === undefined ? this.ordered : this.search(wordsOf(q))).filter(passes);
+    const among = category || difficulty ? this.ordered.filter(passes) : this.ordered;
+    const found = q === undefined ? among : this.search(wordsOf(q), among);
     const items = found.slice((page - 1) * size, page * size).map((entry) => entry.score);
     return { items, total: found.length, page, size };
   }
@@ -86,40 +110,9 @@ export class ScoreIndex {
     return entry;
   }
 
-  private search(words: string[]): Entry[] {
+  private search(words: string[], among: Entry[]): Entry[] {
     if (words.length === 0) return [];
-    const strict = this.rank(words, false);
-    return strict.length > 0 ? strict : this.rank(words, true);
-  }
-
-  /** For each slot, the sum of its best fit to every word, or 0 if a word does not fit. */
-  private tally(words: string[], lenient: boolean): Uint16Array {
-    const totals = new Uint16Array(this.slots).fill(1);
-    for (const word of new Set(words)) {
-      const best = new Uint8Array(this.slots);
-      for (const [slots, fit] of this.vocabulary.lookUp(word, lenient)) {
-        for (const slot of slots) if (fit > (best[slot] ?? 0)) best[slot] = fit;
-      }
-      best.forEach((fit, slot) => (totals[slot] = fit && totals[slot] ? totals[slot] + fit : 0));
-    }
-    return totals;
-  }
-
-  /** Best fit first, then words in the typed order, then not by the arranger alone, then the shorter title. */
-  private rank(words: string[], lenient: boolean): Entry[] {
-    const totals = this.tally(words, lenient);
-    const pairs = words.slice(1).map((word, at) => spaced([words[at] ?? '', word]));
-    const starts = words.map((word) => ` ${word}`);
-    const byMerit = new Map<number, Entry[]>();
-    for (const entry of this.ordered) {
-      const fit = totals[entry.slot];
-      if (!fit) continue;
-      const held = (parts: string[]) => parts.reduce((sum, part) => sum + Number(entry.phrase.includes(part)), 0);
-      const merit = ((fit * 100 + held(pairs)) * 100 + held(starts)) * 1000 - entry.titleWords;
-      const peers = byMerit.get(merit);
-      if (peers) peers.push(entry);
-      else byMerit.set(merit, [entry]);
-    }
-    return ([] as Entry[]).concat(...[...byMerit].sort(([a], [b]) => b - a).map(([, peers]) => peers));
+    const strict = rank(among, words, this.vocabulary.tally(words, this.slots, false));
+    return strict.length > 0 ? strict : rank(among, words, this.vocabulary.tally(words, this.slots, true));
   }
 }

@@ -1,8 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { isNumber } from './words';
 
-/** How well a term answers a typed word. Higher is better, and 0 is not at all. */
-export const Fit = { farTypo: 1, typo: 2, prefix: 3, exact: 4 } as const;
+/** How well a term answers a typed word. The gap keeps every match without a typo above every match with one. */
+const Fit = { farTypo: 1, typo: 2, prefix: 100, exact: 101 } as const;
 
 /** Short words lie one letter from many others, so they are forgiven only in a lenient search. */
 function typosAllowed(word: string, lenient: boolean): number {
@@ -21,44 +21,67 @@ function nearPrefix(word: string): RegExp {
   return new RegExp(`^(?:${[...slips, ...withSwaps(word)].join('|')})`);
 }
 
-/** Every term in the catalogue, each with the items that hold it. */
-export class Vocabulary<Item> {
-  private readonly holders = new Map<string, Item[]>();
-  private readonly tree = new SearchableMap<Item[]>();
+/** Every term in the catalogue, each with the slots of the scores that hold it. */
+export class Vocabulary {
+  /** The map is quicker for whole terms; the tree finds prefixes and near misses. They share their arrays. */
+  private readonly holders = new Map<string, number[]>();
+  private readonly tree = new SearchableMap<number[]>();
 
-  add(term: string, item: Item) {
-    const items = this.holders.get(term);
-    if (items) return void items.push(item);
-    const first = [item];
-    this.holders.set(term, first);
-    this.tree.set(term, first);
+  add(term: string, slot: number) {
+    const slots = this.holders.get(term);
+    if (slots) {
+      slots.push(slot);
+    } else {
+      const first = [slot];
+      this.holders.set(term, first);
+      this.tree.set(term, first);
+    }
   }
 
-  remove(term: string, item: Item) {
-    const items = this.holders.get(term) ?? [];
-    items.splice(items.indexOf(item), 1);
-    if (items.length > 0) return;
+  remove(term: string, slot: number) {
+    const slots = this.holders.get(term) ?? [];
+    slots.splice(slots.indexOf(slot), 1);
+    if (slots.length > 0) return;
     this.holders.delete(term);
     this.tree.delete(term);
   }
 
-  /** The holders of each term that could be meant. Numbers have no typos, and are prefixes only when lenient. */
-  *lookUp(word: string, lenient: boolean): Generator<[Item[], number]> {
+  /** Gives each slot the sum of its best fit to every word, or 0 if a word does not fit at all. */
+  tally(words: string[], slotCount: number, lenient: boolean): (slot: number) => number {
+    const wordsMet = new Uint16Array(slotCount);
+    const fits = new Uint16Array(slotCount);
+    const distinct = [...new Set(words)];
+    for (const [at, word] of distinct.entries()) {
+      let isMet = false;
+      for (const [slots, fit] of this.lookUp(word, lenient)) {
+        for (const slot of slots) {
+          if (wordsMet[slot] !== at) continue;
+          wordsMet[slot] = at + 1;
+          fits[slot] = (fits[slot] ?? 0) + fit;
+          isMet = true;
+        }
+      }
+      if (!isMet) break;
+    }
+    return (slot) => (wordsMet[slot] === distinct.length ? (fits[slot] ?? 0) : 0);
+  }
+
+  /** The holders of each term that could be meant, best fit first. A number has no typos, and is a prefix only if lenient. */
+  private *lookUp(word: string, lenient: boolean): Generator<[number[], number]> {
     yield [this.holders.get(word) ?? [], Fit.exact];
     if (isNumber(word) && !lenient) return;
-    for (const items of this.tree.atPrefix(word).values()) yield [items, Fit.prefix];
+    for (const slots of this.tree.atPrefix(word).values()) yield [slots, Fit.prefix];
 
     const typos = isNumber(word) ? 0 : typosAllowed(word, lenient);
     if (typos === 0) return;
-    for (const [items, distance] of this.tree.fuzzyGet(word, typos).values()) {
-      yield [items, distance > 1 ? Fit.farTypo : Fit.typo];
-    }
     for (const swapped of withSwaps(word)) yield [this.holders.get(swapped) ?? [], Fit.typo];
+    const near = [...this.tree.fuzzyGet(word, typos).values()].sort(([, a], [, b]) => a - b);
+    for (const [slots, distance] of near) yield [slots, distance > 1 ? Fit.farTypo : Fit.typo];
 
     if (!lenient || word.length < 5) return;
     const unfinished = nearPrefix(word);
-    for (const [term, items] of this.tree.atPrefix(word.charAt(0))) {
-      if (unfinished.test(term)) yield [items, Fit.farTypo];
+    for (const [term, slots] of this.tree.atPrefix(word.charAt(0))) {
+      if (unfinished.test(term)) yield [slots, Fit.farTypo];
     }
   }
 }

@@ -1,0 +1,119 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { brotliCompressSync } from 'node:zlib';
+import { performanceSchema, scoreListSchema, sheetSchema } from '../../src/lib/score/schema';
+import {
+  expectRefusal,
+  getJson,
+  listedTitles,
+  published,
+  scratchFolders,
+  storedMedia,
+} from '../../tests/support/catalogue';
+import { plainScore } from '../../tests/support/plainScore';
+import { startServer } from '../../tests/support/server';
+
+const folderWith = scratchFolders();
+let server;
+let elise;
+const request = (path, headers) => fetch(server.origin + path, { headers });
+
+beforeAll(async () => {
+  const WEB_DIR = folderWith({
+    'index.html': '<p>app</p>',
+    '_expo/app-1a.js': 'plain',
+    '_expo/app-1a.js.br': brotliCompressSync('packed'),
+  });
+  server = await startServer({ env: { WEB_DIR } });
+  elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }));
+  await published(server, 'b.xml', plainScore({ title: 'Study' }), { category: 'etude', difficulty: 1 });
+  await published(server, 'c.xml', plainScore({ title: 'Air' }));
+});
+afterAll(() => server.stop());
+
+describe('the list', () => {
+  test('holds summaries and nothing more, compressed', async () => {
+    const reply = await request('/scores', { 'accept-encoding': 'gzip' });
+    const list = await reply.json();
+    expect(reply.headers.get('content-encoding')).toBe('gzip');
+    expect(list).toEqual(scoreListSchema.parse(list));
+    expect(list).toMatchObject({ total: 3, page: 1, size: 20 });
+  });
+
+  test.each([
+    ['q=&category=&difficulty=&page=&size=', ['Study', 'Air', 'Für Elise']],
+    ['q=+', ['Study', 'Air', 'Für Elise']],
+    ['q=fur+beethovn', ['Für Elise']],
+    ['q=%25', []],
+    ['category=etude', ['Study']],
+    ['difficulty=3&size=1&page=2', ['Für Elise']],
+    ['page=9', []],
+  ])('answers %s', async (query, expected) => {
+    expect(await listedTitles(server, query)).toEqual(expected);
+  });
+
+  test.each(['page=0', 'page=1e3', 'size=101', 'difficulty=2.5', 'category=jazz', 'q=a&q=b', `q=${'a'.repeat(61)}`])(
+    'refuses %s by name',
+    (query) => expectRefusal(request(`/scores?${query}`), 400, new RegExp(`^${query.split('=')[0]} must`)),
+  );
+});
+
+describe('a score document', () => {
+  test('follows the schema', async () => {
+    const document = await getJson(server, `/scores/${elise.id}`);
+    expect(document).toEqual({ ...sheetSchema.parse(document), ...performanceSchema.parse(document) });
+    expect(document.events).toHaveLength(24);
+  });
+
+  test('is gzipped only for a client that takes gzip', async () => {
+    const path = `/scores/${elise.id}`;
+    expect((await request(path, { 'accept-encoding': 'br, gzip' })).headers.get('content-encoding')).toBe('gzip');
+    for (const headers of [{}, { 'accept-encoding': 'br' }, { 'accept-encoding': 'gzip;q=0' }]) {
+      const [reply] = await once(get(server.origin + path, { headers }), 'response');
+      expect(JSON.parse(await text(reply)).title).toBe('Für Elise');
+    }
+  });
+
+  test('is revalidated, and never stale after an update', async () => {
+    const path = `/scores/${elise.id}`;
+    const { headers } = await request(path);
+    const cached = { 'if-none-match': headers.get('etag') };
+    expect(headers.get('cache-control')).toBe('no-cache');
+    expect((await request(path, cached)).status).toBe(304);
+    await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }), { source: 'Nohl' });
+    expect((await (await request(path, cached)).json()).source).toBe('Nohl');
+  });
+});
+
+test('images are cached for good, and originals are not served', async () => {
+  const { headers } = await request(elise.pageImageUrls[0]);
+  expect(headers.get('content-type')).toBe('image/webp');
+  expect(headers.get('cache-control')).toContain('immutable');
+  const original = storedMedia(server.dataDir).find((name) => name.endsWith('.original'));
+  expect(original).toBeDefined();
+  await expectRefusal(request(`/media/${original}`), 404, /nothing/);
+});
+
+test.each(['/', '/search', '/score/abc', '/play/abc?x=1'])('%s is the app, uncached', async (path) => {
+  const reply = await request(path);
+  expect([await reply.text(), reply.headers.get('cache-control')]).toEqual(['<p>app</p>', 'no-cache']);
+});
+
+test('a hashed file comes from its compressed twin and is cached for good', async () => {
+  const reply = await request('/_expo/app-1a.js', { 'accept-encoding': 'br' });
+  expect(await reply.text()).toBe('packed');
+  expect(reply.headers.get('cache-control')).toContain('immutable');
+});
+
+test.each([
+  ['/scores/unknown', 404, /no score/],
+  ['/library', 404, /nothing/],
+  ['/_expo/', 404, /nothing/],
+  ['/_expo/gone.js', 404, /nothing/],
+  ['/media/..%2Fcatalogue.sqlite', 404, /nothing/],
+  ['/scores/%zz', 400, /not a valid url/],
+])('%s gets a JSON error', (path, status, message) => expectRefusal(request(path), status, message));
+
+test('so does a request that Node itself refuses', () =>
+  expectRefusal(request('/scores', { cookie: 'a'.repeat(20_000) }), 431, /overflow/));

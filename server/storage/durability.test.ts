@@ -1,0 +1,60 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import {
+  expectImages,
+  expectRefusal,
+  getJson,
+  listedTitles,
+  published,
+  scratchFolders,
+  storedMedia,
+} from '../../tests/support/catalogue';
+import { plainScore } from '../../tests/support/plainScore';
+import { startServer } from '../../tests/support/server';
+
+const folderWith = scratchFolders();
+let dataDir;
+let server;
+beforeEach(async () => (server = await startServer({ dataDir: (dataDir = folderWith()) })));
+afterEach(() => server.stop());
+
+test('a score that got its 201 survives kill -9', async () => {
+  const score = await published(server, 'a.xml', plainScore({ title: 'Kept' }));
+  await server.kill();
+  server = await startServer({ dataDir });
+  expect(await listedTitles(server, 'q=kept')).toEqual(['Kept']);
+  expect(score).toMatchObject(await getJson(server, `/scores/${score.id}`));
+  await expectImages(server, score);
+});
+
+test('kill -9 while media are being written leaves all of the score or nothing of it', async () => {
+  const file = plainScore({ title: 'Cut short', measures: 200 });
+  const upload = server.publish('a.xml', file).catch(() => {});
+  while (storedMedia(dataDir).length === 0) await nextTurn();
+  await server.kill();
+  await upload;
+
+  server = await startServer({ dataDir });
+  const [listed] = (await getJson(server, '/scores')).items;
+  if (listed) await expectImages(server, await getJson(server, `/scores/${listed.id}`));
+  else expect(storedMedia(dataDir)).toEqual([]);
+  await expectImages(server, await published(server, 'a.xml', file));
+});
+
+test('a publish that cannot write its media lists nothing, and can be sent again', async () => {
+  writeFileSync(join(dataDir, 'media'), 'a file where the folder should be');
+  await expectRefusal(server.publish('a.xml', plainScore()), 500, /log has the cause/);
+  expect(await listedTitles(server)).toEqual([]);
+  rmSync(join(dataDir, 'media'));
+  await expectImages(server, await published(server, 'a.xml', plainScore()));
+});
+
+test('a data folder from a newer release is refused', async () => {
+  await server.stop();
+  const db = new Sqlite(join(dataDir, 'catalogue.sqlite'));
+  db.prepare('insert into kysely_migration values (?, ?)').run('999-later', new Date().toISOString());
+  db.close();
+  await expect(startServer({ dataDir })).rejects.toThrow(/written by a newer release/);
+});
