@@ -13,7 +13,9 @@ async function main() {
   const { port, host, dataDir, starterDir, webDir, ...settings } = readSettings();
   const store = await openDataFolder(dataDir);
   const adminToken = settings.adminToken ?? readKeptToken(dataDir) ?? keepNewToken(dataDir);
-  const catalogue = new Catalogue(store, new ScoreIndex(await store.summaries()), new WorkerPool());
+  const workers = new WorkerPool();
+  process.on('exit', () => workers.end());
+  const catalogue = new Catalogue(store, new ScoreIndex(await store.summaries()), workers);
   const ready = Promise.withResolvers<undefined>();
   const app = await buildApp({ catalogue, adminToken, webDir, ready: ready.promise });
 

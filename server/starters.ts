@@ -6,7 +6,7 @@ import { findScoreFiles, type ScoreFile } from './publishing/scoreFiles';
 import { Refusal } from './refusal';
 import { SetupError } from './settings';
 
-/** Fills an empty catalogue, once. A start that is cut short is finished by the next. */
+/** Fills an empty catalogue, once. What a start leaves out, or is stopped before, the next one tries again. */
 export async function publishStarters(catalogue: Catalogue, folder: string) {
   const { store, index } = catalogue;
   if (await store.hasReached('starters-done')) return;
@@ -22,14 +22,16 @@ export async function publishStarters(catalogue: Catalogue, folder: string) {
     });
     try {
       await catalogue.publishIfNew({ bytes, fileName: basename(path), details });
+      return true;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       console.error(`Starter score ${basename(path)} was left out: ${error.message}`);
+      return false;
     }
   }
 
   console.log(`Publishing ${files.length} starter scores.`);
   await store.reach('starters-begun');
-  await Promise.all(files.map(publish));
-  await store.reach('starters-done');
+  const outcomes = await Promise.all(files.map(publish));
+  if (outcomes.every(Boolean)) await store.reach('starters-done');
 }

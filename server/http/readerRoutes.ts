@@ -26,7 +26,7 @@ export function addReaderRoutes(app: FastifyInstance, { index, store }: Catalogu
   });
 
   // The stored document is already gzipped. It passes through as it is, or is unpacked for a client without gzip.
-  const compress = { encodings: ['gzip' as const], inflateIfDeflated: true };
+  const compress = { encodings: ['gzip' as const], inflateIfDeflated: true, threshold: 0 };
   app.get<{ Params: { id: string } }>('/scores/:id', { compress }, async (request, reply) => {
     const document = await store.document(request.params.id);
     if (!document) throw noSuchScore();

@@ -28,7 +28,7 @@ beforeAll(async () => {
   server = await startServer({ env: { WEB_DIR } });
   elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }));
   await published(server, 'b.xml', plainScore({ title: 'Study' }), { category: 'etude', difficulty: 1 });
-  await published(server, 'c.xml', plainScore({ title: 'Air' }));
+  await published(server, 'c.xml', plainScore({ title: 'Air', measures: 1 }));
 });
 afterAll(() => server.stop());
 

@@ -1,4 +1,4 @@
-/** The entry point of the engraving workers. */
+/** The entry point of an engraving process. */
 import { unpack } from '../musicxml/unpack';
 import { Refusal } from '../refusal';
 import { makeEdition } from './edition';
@@ -6,17 +6,32 @@ import { scoreIdOf } from './identity';
 
 const jobs = { identify: (bytes: Uint8Array) => scoreIdOf(unpack(bytes)), makeEdition };
 
-export type Jobs = typeof jobs;
-export type Task = { job: keyof Jobs; input: never };
+export type Job = keyof typeof jobs;
+export type Input<Name extends Job> = Parameters<(typeof jobs)[Name]>[0];
+export type Output<Name extends Job> = Awaited<ReturnType<(typeof jobs)[Name]>>;
 
-/** A thrown error loses its class and fields on the way out of a worker, so a refusal travels as a value. */
-export type Outcome = { value: unknown } | { refusal: Pick<Refusal, 'code' | 'message' | 'status'> };
+/** A thrown error loses its class and fields between processes, so a refusal travels as a value. */
+type Outcome = { value: unknown } | { refusal: Pick<Refusal, 'code' | 'message' | 'status'> };
+export type Answer = Outcome & { residentBytes: number };
 
-export default async function run({ job, input }: Task): Promise<Outcome> {
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  console.error(error);
+  return new Refusal('engraving_failed', `The file holds something that could not be read (${String(error)}).`);
+}
+
+async function attempt(job: Job, input: never): Promise<Outcome> {
   try {
     return { value: await jobs[job](input) };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return { refusal: { code: error.code, message: error.message, status: error.status } };
+    const { code, message, status } = asRefusal(error);
+    return { refusal: { code, message, status } };
   }
 }
+
+process.on('message', async ({ job, input }: { job: Job; input: never }) => {
+  const answer: Answer = { ...(await attempt(job, input)), residentBytes: process.memoryUsage.rss() };
+  process.send?.(answer);
+});
+process.on('disconnect', () => process.exit());
+process.send?.('ready');

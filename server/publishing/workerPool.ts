@@ -1,38 +1,45 @@
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 import pLimit from 'p-limit';
-import Piscina from 'piscina';
-import { MAX_ENGRAVING_MS } from '../limits';
-import { Refusal } from '../refusal';
-import type { Jobs, Outcome } from './worker';
+import type { Input, Job, Output } from './worker';
+import { WorkerProcess } from './workerProcess';
 
 /** One core is left to the readers. */
-const WORKERS = Math.min(4, Math.max(1, availableParallelism() - 1));
+const MAX_WORKERS = Math.min(4, Math.max(1, availableParallelism() - 1));
 
 export const IDLE_WORKER_MS = 5_000;
 
+/** Starts workers as jobs need them, and ends those that have had nothing to do for a while. */
 export class WorkerPool {
-  /** Jobs queue here and not in Piscina, so that the time limit counts only running time. */
-  private readonly queue = pLimit(WORKERS);
-  private readonly pool = new Piscina<unknown, Outcome>({
-    filename: join(__dirname, 'worker.ts'),
-    minThreads: 0,
-    maxThreads: WORKERS,
-    idleTimeout: IDLE_WORKER_MS,
-    atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: 2048 },
-  }).on('error', console.error);
+  private readonly queue = pLimit(MAX_WORKERS);
+  private readonly busy = new Set<WorkerProcess>();
+  private readonly idle = new Map<WorkerProcess, NodeJS.Timeout>();
 
-  async run<Job extends keyof Jobs>(
-    job: Job,
-    input: Parameters<Jobs[Job]>[0],
-  ): Promise<Awaited<ReturnType<Jobs[Job]>>> {
-    const outcome = await this.queue(() =>
-      this.pool.run({ job, input }, { signal: AbortSignal.timeout(MAX_ENGRAVING_MS) }),
-    ).catch((error: Error) => {
-      throw new Refusal('engraving_failed', `Engraving stopped on this file: ${error.message}`);
+  run<Name extends Job>(job: Name, input: Input<Name>): Promise<Output<Name>> {
+    return this.queue(() => {
+      const worker = this.take();
+      return worker.run(job, input).finally(() => this.rest(worker));
     });
-    if ('value' in outcome) return outcome.value as Awaited<ReturnType<Jobs[Job]>>;
-    throw new Refusal(outcome.refusal.code, outcome.refusal.message, outcome.refusal.status);
+  }
+
+  end() {
+    for (const worker of [...this.busy, ...this.idle.keys()]) worker.end();
+  }
+
+  /** The one that worked last, so that the others get to retire. */
+  private take(): WorkerProcess {
+    const worker = [...this.idle.keys()].findLast(({ isUsable }) => isUsable) ?? new WorkerProcess();
+    clearTimeout(this.idle.get(worker));
+    this.idle.delete(worker);
+    this.busy.add(worker);
+    return worker;
+  }
+
+  private rest(worker: WorkerProcess) {
+    const retire = () => {
+      this.idle.delete(worker);
+      worker.end();
+    };
+    this.busy.delete(worker);
+    this.idle.set(worker, setTimeout(retire, IDLE_WORKER_MS));
   }
 }
