@@ -17,7 +17,7 @@ export interface CompiledScore extends Reading {
 /** Keeps its thread busy for seconds, so call it in a worker. Throws a `Refusal` for a file that cannot be published. */
 export async function compileScore(input: ScoreInput): Promise<CompiledScore> {
   const { notation, ...reading } = readScore(input);
-  const [cover, { pages, placeOf, xOf }] = await Promise.all([drawCover(reading), engrave(notation)]);
+  const [cover, { pages, placeOf, xOf }] = await Promise.all([drawCover(reading), engrave(notation, reading.warnings)]);
   return {
     ...reading,
     measures: reading.measures.map((measure) => ({ ...measure, ...placeOf(measure) })),

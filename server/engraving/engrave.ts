@@ -22,9 +22,9 @@ const PADDING = MIN_GAP * 0.45;
 
 const fraction = (length: number, whole: number) => Math.round((length / whole) * 1e4) / 1e4;
 
-export async function engrave(notation: Notation): Promise<Engraving> {
+export async function engrave(notation: Notation, warnings: string[]): Promise<Engraving> {
   const noteIds = new Map([...notation.printedAs.values()].map((note, index) => [note, `note-${index}`]));
-  const layout = layOutPages(await drawSystems(tidyScore(notation, noteIds), readSystem));
+  const layout = layOutPages(await drawSystems(tidyScore(notation, noteIds, warnings), readSystem));
 
   const places = new Map<string, Pick<Measure, 'page' | 'box'>>();
   const xs = new Map<string | undefined, number>();
@@ -38,6 +38,9 @@ export async function engrave(notation: Notation): Promise<Engraving> {
       for (const [id, x] of system.noteXs) xs.set(id, across(x));
     }
   });
+
+  const lost = notation.notes.find(({ element }) => noteIds.has(element) && !xs.has(noteIds.get(element)));
+  if (lost) warnings.push(`Some notes sound but could not be engraved, the first in measure ${lost.bar.label}.`);
 
   const pages: Uint8Array[] = [];
   const queue = layout.entries();

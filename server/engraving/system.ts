@@ -1,5 +1,5 @@
 /** Takes one system's SVG apart into its drawing and its geometry. */
-import { child, parseXml, removeChildren, select, serializeXml, walk, type XmlElement } from '../musicxml/xml';
+import { child, element, parseXml, removeChildren, select, serializeXml, walk, type XmlElement } from '../musicxml/xml';
 import { MARGIN } from './page';
 
 /** Lengths are in SVG units, and x counts from the page's left edge. */
@@ -33,6 +33,7 @@ const STYLES: Record<string, XmlElement['attributes']> = {
   dynam: { 'font-style': 'italic' },
   mNum: { 'font-style': 'italic' },
 };
+const MUSIC_SIGNS = /([\ue000-\uf8ff]+)/;
 const SHAPES = ['path', 'rect', 'polygon', 'polyline', 'ellipse'];
 /** Clear space between text and the page's edge. */
 const EDGE = 120;
@@ -69,6 +70,13 @@ function keepOnPage(mark: XmlElement, pageWidth: number): void {
   mark.attributes.transform = `translate(${x} ${(boxes[0]?.bottom ?? 0) * (1 - scale)}) scale(${scale})`;
 }
 
+/** Verovio leaves music signs among words in the text's font and size, at which they are tiny. */
+function setSignsInMusicFont(span: XmlElement): void {
+  if (span.attributes['font-family'] === 'Leipzig' || !MUSIC_SIGNS.test(span.text)) return;
+  const style = { 'font-family': 'Leipzig', 'font-size': '160%' };
+  span.children = span.text.split(MUSIC_SIGNS).map((run, index) => element('tspan', index % 2 ? style : {}, run));
+}
+
 export function readSystem(svg: string): System {
   const root = parseXml(svg);
   const page = child(root, 'svg');
@@ -94,6 +102,8 @@ export function readSystem(svg: string): System {
       if (head) noteXs.set(id, (head.left + head.right) / 2);
     } else if (TEXT_MARKS.includes(kind)) {
       keepOnPage(part, width);
+    } else if (name === 'tspan') {
+      setSignsInMusicFont(part);
     }
     // Attributes stand in for Verovio's style sheet, which is slow to match against every element.
     part.attributes = { ...STYLES[kind], ...attributes, id: undefined, class: undefined };
@@ -104,7 +114,7 @@ export function readSystem(svg: string): System {
   return {
     drawing: `<g transform="translate(${MARGIN.left})">${serializeXml(system)}</g>`,
     glyphs: new Map(select(root, 'defs', 'g').map((glyph) => [glyph.attributes.id ?? '', serializeXml(glyph)])),
-    width,
+    width: Math.max(width, (measures.at(-1)?.right ?? 0) + MARGIN.right),
     top: extent.top,
     bottom: extent.bottom,
     measures,

@@ -21,6 +21,9 @@ const OPTIONS = {
   header: 'none',
   footer: 'none',
   expandNever: true,
+  condenseFirstPage: true,
+
+  systemDivider: 'none',
   minLastJustification: 0.5,
   spacingStaff: 9,
   spacingLinear: 0.22,
@@ -36,9 +39,9 @@ const OPTIONS = {
   xmlIdSeed: 1,
 } as VerovioOptions;
 
-/** How far a system may be squeezed before it is engraved wider and scaled down, and the most that it is widened. */
-const TIGHTEST = 0.85;
-const WIDEST = 3;
+/** A system that Verovio reports as squeezed is engraved wider, to this share of its natural width, and scaled down. */
+const TIGHTEST = 0.92;
+const WIDEST = 4;
 
 let loaded: Promise<Toolkit> | undefined;
 

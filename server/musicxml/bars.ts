@@ -2,7 +2,7 @@
 import type { Metre } from '../../src/lib/score/schema';
 import { Refusal } from '../refusal';
 import type { Part } from './parts';
-import { placePart, type Placed } from './placement';
+import { placePart, SAME_MOMENT, type Placed } from './placement';
 import { child, select, type XmlElement } from './xml';
 
 export interface Bar {
@@ -17,9 +17,6 @@ export interface Bar {
   metres: [Metre, ...Metre[]];
   label: string;
 }
-
-/** Places closer than this many quarter notes are one moment. A 256th note is longer. */
-export const SAME_MOMENT = 0.012;
 
 /** Room for any cadenza or unbarred piece. */
 const MAX_BAR_QUARTERS = 2_000;

@@ -1,9 +1,10 @@
 /** Lays the tempo marks over the bars, and turns places in the score into milliseconds. */
 import type { Measure, Tempo } from '../../src/lib/score/schema';
 import { msAtBeat } from '../../src/lib/score/tempo';
-import { SAME_MOMENT, type Bar } from './bars';
+import type { Bar } from './bars';
 import type { Direction } from './directions';
 import { lastAtOrBefore } from './lists';
+import { SAME_MOMENT } from './placement';
 import { impliedBpm, statedBpm } from './tempoMarks';
 
 export type TimedBar = Bar & Pick<Measure, 'startMs' | 'durMs' | 'tempos'>;

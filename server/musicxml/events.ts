@@ -1,5 +1,6 @@
 /** From written notes to what is heard. */
 import type { Hand, NoteEvent, TiedOver } from '../../src/lib/score/schema';
+import { Refusal } from '../refusal';
 import type { Clock } from './clock';
 import type { Direction } from './directions';
 import { readDynamics } from './dynamics';
@@ -35,6 +36,8 @@ const DETACHED = new Map([
   ['staccato', 0.5],
   ['detached-legato', 0.75],
 ]);
+/** Bounds what ornaments can add. A dense score of the most measures allowed has about 150,000. */
+const MAX_EVENTS = 500_000;
 /** Added notes are lighter than written ones. */
 const LIGHTER = 0.85;
 
@@ -81,11 +84,10 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
     const grace = graceTimes.get(note);
     const startMs = grace?.startMs ?? msAt(note.position);
     const endMs = grace && last.isGrace ? startMs + grace.durMs : msAt(end);
-    const release = releaseOf(end);
     const share = DETACHED.get(last.chordMarks.find(({ name }) => DETACHED.has(name))?.name ?? '') ?? 1;
-    const cutMs = Math.round((1 - share) * (msAt(end) - msAt(last.position)));
-    const silentMs =
-      release > end || releaseOf(end - last.length / 2) > end - last.length / 2 ? msAt(release) : endMs - cutMs;
+    const letGo = end - (1 - share) * last.length;
+    const release = releaseOf(letGo);
+    const silentMs = last.isGrace && release === letGo ? endMs : msAt(release);
     const key = { trackId: trackIds[note.hand], midi: note.midi, velocity: velocityOf(note) };
     const lengthsFrom = (fromMs: number) => ({
       durMs: Math.max(0, endMs - fromMs),
@@ -100,6 +102,8 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
       tiedOver.set(bar.index, [...listed, { ...key, durMs, ...(soundMs !== durMs && { soundMs }) }]);
     }
     if (isCarriedIn) continue;
+    if (events.length >= MAX_EVENTS)
+      throw new Refusal('too_many_notes', `The score plays more than ${MAX_EVENTS.toLocaleString('en')} notes.`);
 
     const place = { measure: note.bar.index + 1, beat: roundBeat(note.beat) };
     const event: NoteEvent = { ...key, ...place, startMs, ...lengthsFrom(startMs), kind: grace ? 'grace' : 'note' };

@@ -27,6 +27,20 @@ export interface Note extends Placed {
 const STEPS = ['C', 'D', 'E', 'F', 'G', 'A', 'B'];
 const SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 
+/** The place of C, D, E… in the order of sharps. */
+const SHARP_ORDER = [1, 3, 5, 0, 2, 4, 6];
+
+export const ACCIDENTALS = new Map([
+  ['flat-flat', -2],
+  ['flat', -1],
+  ['natural', 0],
+  ['sharp', 1],
+  ['double-sharp', 2],
+]);
+
+/** What a key signature does to a degree. */
+export const alterInKey = (degree: number, fifths: number) => Math.ceil((fifths - (SHARP_ORDER[degree % 7] ?? 0)) / 7);
+
 /** The MIDI number of the white key at a degree. */
 export const naturalAt = (degree: number) => 12 * (Math.floor(degree / 7) + 1) + (SEMITONES[degree % 7] ?? NaN);
 

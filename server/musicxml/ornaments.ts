@@ -1,6 +1,6 @@
 /** Spells out trills, mordents, turns and tremolos. The written note keeps its beat, and these follow it. */
-import { SAME_MOMENT } from './bars';
-import { isOnKeyboard, naturalAt, notationsOf, type Note } from './notes';
+import { SAME_MOMENT } from './placement';
+import { ACCIDENTALS, alterInKey, isOnKeyboard, naturalAt, notationsOf, type Note } from './notes';
 import { toNumber, type XmlElement } from './xml';
 
 /** An added note, in milliseconds from the written one. */
@@ -24,16 +24,6 @@ const FIGURES: Record<string, number[]> = {
   'inverted-turn': [-1, 0, 1, 0],
   'delayed-inverted-turn': [-1, 0, 1, 0],
 };
-const ACCIDENTALS: Record<string, number> = {
-  'flat-flat': -2,
-  flat: -1,
-  natural: 0,
-  sharp: 1,
-  'double-sharp': 2,
-  'sharp-sharp': 2,
-};
-/** The place of C, D, E… in the order of sharps. */
-const SHARP_ORDER = [1, 3, 5, 0, 2, 4, 6];
 
 /** Follows the ornament's own accidental, then one earlier in the measure, then the key. */
 function neighbour(note: Note, side: number, signs: XmlElement[], barNotes: Note[]): number {
@@ -45,8 +35,8 @@ function neighbour(note: Note, side: number, signs: XmlElement[], barNotes: Note
   const earlier = barNotes.findLast(
     (other) => other.degree === degree && other.staff === note.staff && other.beat <= note.beat,
   );
-  const inKey = Math.ceil((note.fifths - (SHARP_ORDER[degree % 7] ?? 0)) / 7);
-  const alter = ACCIDENTALS[marked?.text.trim() ?? ''] ?? earlier?.alter ?? inKey;
+
+  const alter = ACCIDENTALS.get(marked?.text.trim() ?? '') ?? earlier?.alter ?? alterInKey(degree, note.fifths);
   return note.midi + naturalAt(degree) + alter - naturalAt(note.degree) - note.alter;
 }
 

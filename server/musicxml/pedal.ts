@@ -1,5 +1,5 @@
 /** When the damper pedal is down. */
-import { SAME_MOMENT } from './bars';
+import { SAME_MOMENT } from './placement';
 import type { Direction } from './directions';
 import { groupBy, lastAtOrBefore } from './lists';
 

@@ -6,7 +6,7 @@ export interface Placed {
   element: XmlElement;
   /** Quarter notes from the measure's start. */
   beat: number;
-  /** In quarter notes; 0 for all but notes and rests. */
+  /** In quarter notes: how long a note or rest is, or how far a forward or backup moves. */
   length: number;
   part: number;
   /** From 0 within the part. */
@@ -14,6 +14,10 @@ export interface Placed {
   /** Counts the backups before it in its measure. Notes of one voice and run were written as one line. */
   run: number;
 }
+
+/** Places closer than this many quarter notes are one moment. A 256th note is longer. */
+export const SAME_MOMENT = 0.012;
+const EXACT = 1e-9;
 
 const NOTE_TYPES = [
   'maxima',
@@ -54,6 +58,15 @@ function soundOffset(direction: XmlElement): number {
   return own ?? (offset?.attributes.sound === 'yes' ? (numberOf(direction, 'offset') ?? 0) : 0);
 }
 
+/** A move may be a sum of rounded durations, so it lands on a note that is within their error. */
+function landing(target: number, stops: number[], rounding: number): number {
+  const miss = (stop: number) => Math.abs(stop - target);
+  const nearest = rounding > EXACT ? stops.reduce((best, stop) => (miss(stop) < miss(best) ? stop : best)) : target;
+  return miss(nearest) <= rounding + EXACT ? nearest : target;
+}
+
+const isOnSixteenth = (beat: number) => Math.abs(beat * 4 - Math.round(beat * 4)) < EXACT;
+
 /** The elements of each of a part's measures. */
 export function placePart({ measures, staves }: Part, part: number): Placed[][] {
   let divisions = 1;
@@ -63,34 +76,35 @@ export function placePart({ measures, staves }: Part, part: number): Placed[][] 
     let cursor = 0;
     let chordBeat = 0;
     let rounding = 0;
+    let drift = 0;
     let run = 0;
 
     for (const element of measure.children) {
+      const { name } = element;
       const stated = Math.max(0, numberOf(element, 'duration') ?? 0) / divisions;
-      let beat = cursor;
+      // Within a tuplet the file's own times stand, until they stray or the line is back on a sixteenth.
+      if (Math.abs(drift) > SAME_MOMENT / 2 || isOnSixteenth(cursor)) drift = 0;
+      let beat = cursor + drift;
       let length = 0;
-      if (element.name === 'attributes') {
+      if (name === 'attributes') {
         divisions = Math.max(0, numberOf(element, 'divisions') ?? 0) || divisions;
-      } else if (element.name === 'note') {
+      } else if (name === 'note') {
         if (!child(element, 'grace')) length = exactLength(element, stated, divisions);
         if (child(element, 'chord')) beat = chordBeat;
+        else if (length === 0) chordBeat = beat;
         else {
-          chordBeat = cursor;
+          chordBeat = beat;
           cursor += length;
-          if (length > 0) rounding += Math.abs(length - stated);
+          drift += stated - length;
+          rounding += Math.abs(stated - length);
           stops.push(cursor);
         }
-      } else if (element.name === 'backup' || element.name === 'forward') {
-        if (element.name === 'backup') run++;
-        const target = Math.max(0, element.name === 'backup' ? cursor - stated : cursor + stated);
-        // A move may be a sum of rounded durations, so it lands on a note that is within their error.
-        const miss = (stop: number) => Math.abs(stop - target);
-        const nearest =
-          rounding > 1e-9 ? stops.reduce((best, stop) => (miss(stop) < miss(best) ? stop : best)) : target;
-        cursor = miss(nearest) <= rounding + 1e-9 ? nearest : target;
-        if (element.name === 'forward') length = cursor - beat;
-      } else if (element.name === 'direction') {
-        beat = Math.max(0, cursor + soundOffset(element) / divisions);
+      } else if (name === 'backup' || name === 'forward') {
+        length = landing(Math.max(0, name === 'backup' ? cursor - stated : cursor + stated), stops, rounding) - cursor;
+        cursor += length;
+        if (length < -EXACT) run++;
+      } else if (name === 'direction') {
+        beat = Math.max(0, beat + soundOffset(element) / divisions);
       }
       const staff = Math.min(staves, Math.max(1, Math.floor(numberOf(element, 'staff') ?? 1))) - 1;
       placed.push({ element, beat, length, part, staff, run });

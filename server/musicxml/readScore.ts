@@ -8,7 +8,7 @@ import { readDirections, type Direction } from './directions';
 import { openDocument } from './document';
 import { readSounds, roundBeat } from './events';
 import { assignHands } from './hands';
-import { readNotes } from './notes';
+import { readNotes, type Note } from './notes';
 import { keyboardParts, type Part } from './parts';
 import { readRoadMap } from './repeats';
 import { joinTies } from './ties';
@@ -38,6 +38,7 @@ export interface Notation {
   parts: Part[];
   bars: Bar[];
   directions: Direction[];
+  notes: Note[];
   printedAs: Map<NoteEvent, XmlElement>;
 }
 
@@ -56,9 +57,9 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
 
   const notes = readNotes(bars, warnings);
   assignHands(parts, notes);
-  const jumpTargets = new Set(playOrder.filter((number, step) => step > 0 && playOrder[step - 1] !== number - 1));
+
   const writtenArrivals = new Set(playOrder.filter((number, step) => (playOrder[step - 1] ?? 0) === number - 1));
-  const chains = joinTies(notes, (index) => jumpTargets.has(index + 1) && !writtenArrivals.has(index + 1));
+  const chains = joinTies(notes, (index) => !writtenArrivals.has(index + 1));
   const { events, tiedOver, printedAs } = readSounds({ notes, chains, directions, clock, trackIds });
   if (events.length === 0) throw new Refusal('no_notes', "The score has no notes within the piano's 88 keys.");
 
@@ -67,7 +68,7 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   if (skipped) warnings.push(`Measure ${skipped.label} is never played. Check the repeats, endings and jumps near it.`);
 
   const measures = clock.bars.map(({ index, label, startMs, durMs, quarters, barOffset, tempos, metres }) => {
-    const { jumps, ...repeats } = marks[index] as (typeof marks)[number];
+    const { jumps, repeatStart, repeatEnd, repeatTimes } = marks[index] as (typeof marks)[number];
     const passes = endings.find(({ from, to }) => from <= index && index <= to)?.passes;
     const jumpNames = Object.keys(jumps) as Jump[];
     return {
@@ -79,7 +80,9 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
       barOffset: roundBeat(barOffset),
       tempos,
       metres,
-      ...repeats,
+      repeatStart,
+      repeatEnd,
+      repeatTimes,
       ...(passes && { voltaEnding: passes[0], voltaPasses: passes }),
       ...(jumpNames.length > 0 && { jumps: jumpNames }),
       ...(tiedOver.has(index) && { tiedOver: tiedOver.get(index) }),
@@ -99,6 +102,6 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
     playOrder,
     events,
     warnings,
-    notation: { parts, bars, directions, printedAs },
+    notation: { parts, bars, directions, notes, printedAs },
   };
 }

@@ -2,7 +2,7 @@
 import type { Bar } from './bars';
 import type { Direction } from './directions';
 import type { Ending, Jump, RoadMarks } from './unfold';
-import { child, select, toNumber, type XmlElement } from './xml';
+import { child, select, toNumber } from './xml';
 
 const JUMP_WORDS: [Jump, RegExp][] = [
   ['daCapo', /(^|[\s(])D\.? ?C\b|\b[Dd]a [Cc]apo\b|\bDA CAPO\b|^d\. ?c\./],
@@ -87,7 +87,7 @@ function jumpOf({ sound, words, marks }: Direction): [Jump, string] | undefined 
   const written = JUMP_WORDS.find(([, pattern]) => pattern.test(words));
   if (played && !(written && isTarget(played[0]))) return [played[0], sound[played[1]] ?? ''];
   if (written) return [written[0], played?.[0] === written[0] ? (sound[played[1]] ?? '') : ''];
-  const sign = marks.find(({ name }: XmlElement) => isTarget(name));
+  const sign = marks.find(({ name }) => isTarget(name));
   return sign && [sign.name as Jump, ''];
 }
 
@@ -111,7 +111,13 @@ function readJumps(directions: Direction[], marks: RoadMarks[]): void {
 }
 
 export function readRoadMap(bars: Bar[], directions: Direction[]): { marks: RoadMarks[]; endings: Ending[] } {
-  const marks = bars.map((): RoadMarks => ({ repeatStart: false, repeatEnd: false, repeatTimes: 2, jumps: {} }));
+  const marks = bars.map(({ index, label }): RoadMarks => ({
+    opensMovement: Number(label) <= 1 && Number(bars[index - 1]?.label) > 1,
+    repeatStart: false,
+    repeatEnd: false,
+    repeatTimes: 2,
+    jumps: {},
+  }));
   for (const bar of bars) readRepeatSigns(bar, marks);
   readJumps(directions, marks);
   return { marks, endings: readEndings(bars, marks) };

@@ -2,7 +2,7 @@
 import type { Metre } from '../../src/lib/score/schema';
 import type { Direction } from './directions';
 import { quartersIn } from './placement';
-import { select, textOf, toNumber } from './xml';
+import { element, select, textOf, toNumber, type XmlElement } from './xml';
 
 /** The first that matches wins, so diminutives and compounds come before their stems. */
 const TEMPO_WORDS: [RegExp, number][] = [
@@ -26,30 +26,37 @@ const TEMPO_WORDS: [RegExp, number][] = [
 ];
 
 /** Note signs as typed in text: Unicode, SMuFL, and the letters of Sibelius's and Finale's fonts. */
-const TYPED_UNITS: [RegExp, number][] = [
-  [/[♩q\ueca5\ue1d5]|\u{1d15f}/u, 1],
-  [/[♪e\ueca7\ue1d7]|\u{1d160}/u, 0.5],
-  [/[h\ueca3\ue1d3]|\u{1d15e}/u, 2],
+const TYPED_UNITS: [RegExp, string][] = [
+  [/[♩q\ueca5\ue1d5]|\u{1d15f}/u, 'quarter'],
+  [/[♪e\ueca7\ue1d7]|\u{1d160}/u, 'eighth'],
+  [/[h\ueca3\ue1d3]|\u{1d15e}/u, 'half'],
 ];
-const TYPED_MARK = /(?:^|[\s(])(\S)\s*([.\uecb7\ue1e7]?)\s*=\s*(?:ca?\.?\s*)?(\d+)/u;
+const TYPED_MARK = /(?:^|[\s(])(\S)\s*([.\uecb7\ue1e7]?)\s*=\s*(?:ca?\.?\s*)?(\d+)\s*\)?/u;
 
 const positive = (bpm: number | undefined) => (bpm !== undefined && bpm > 0 ? bpm : undefined);
 
-function metronomeBpm({ marks }: Direction): number | undefined {
-  const metronome = marks.find(({ name }) => name === 'metronome');
+/** A mark typed as text, such as "Allegro q = 120", as a `<metronome>` and the words around it. */
+export function typedMetronome(words: string): { metronome: XmlElement; rest: string } | undefined {
+  const [typed = '', sign = '', dot, count] = TYPED_MARK.exec(words) ?? [];
+  const unit = TYPED_UNITS.find(([pattern]) => pattern.test(sign))?.[1];
+  if (!unit) return undefined;
+  const children = [
+    element('beat-unit', {}, unit),
+    ...(dot ? [element('beat-unit-dot')] : []),
+    element('per-minute', {}, count),
+  ];
+  return { metronome: { ...element('metronome'), children }, rest: words.replace(typed, '').trim() };
+}
+
+function metronomeBpm({ marks, words }: Direction): number | undefined {
+  const metronome = marks.find(({ name }) => name === 'metronome') ?? typedMetronome(words)?.metronome;
   const unit = quartersIn(textOf(metronome, 'beat-unit'), select(metronome, 'beat-unit-dot').length);
   return positive(Number(/\d+(\.\d+)?/.exec(textOf(metronome, 'per-minute'))?.[0]) * (unit ?? NaN));
 }
 
-function typedBpm({ words }: Direction): number | undefined {
-  const [, sign = '', dot, count] = TYPED_MARK.exec(words) ?? [];
-  const unit = TYPED_UNITS.find(([pattern]) => pattern.test(sign))?.[1];
-  return unit && positive(Number(count) * unit * (dot ? 1.5 : 1));
-}
-
 /** A tempo given as a number. */
 export function statedBpm(direction: Direction): number | undefined {
-  return positive(toNumber(direction.sound.tempo)) ?? metronomeBpm(direction) ?? typedBpm(direction);
+  return positive(toNumber(direction.sound.tempo)) ?? metronomeBpm(direction);
 }
 
 /** A usual tempo for words such as "Andante". Pieces in 3/8 count eighths, and those in 6/8 or 2/2 a longer beat. */

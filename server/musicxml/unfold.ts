@@ -8,6 +8,8 @@ export type Jump = NonNullable<Measure['jumps']>[number];
 export interface RoadMarks extends Pick<Measure, 'repeatStart' | 'repeatEnd' | 'repeatTimes'> {
   /** Each with the name that pairs a jump with its sign, or ''. */
   jumps: Partial<Record<Jump, string>>;
+  /** Measure numbers start again here, so neither a repeat nor a D.C. goes further back. */
+  opensMovement: boolean;
 }
 
 /** Measures `from` to `to`, by index. Endings come in order and do not overlap. */
@@ -63,7 +65,7 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
   const jumpsTaken = new Set<number>();
   /** The furthest D.C. or D.S. taken. Music up to it is being replayed, without repeats. */
   let replayUntil = -1;
-  /** Where the movement began: after a Fine, a D.C. goes no further back. */
+
   let movementStart = 0;
   let sectionStart = 0;
   let pass = 1;
@@ -84,7 +86,8 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
         continue;
       }
     }
-    if (mark.repeatStart && index !== sectionStart) openSection(index);
+    if (mark.opensMovement) movementStart = index;
+    if ((mark.repeatStart || mark.opensMovement) && index !== sectionStart) openSection(index);
     if (order.push(index + 1) > MAX_PLAYED_MEASURES) {
       const limit = MAX_PLAYED_MEASURES.toLocaleString('en');
       throw new Refusal('too_many_played_measures', `With its repeats, the score plays more than ${limit} measures.`);

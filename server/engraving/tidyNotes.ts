@@ -1,0 +1,71 @@
+/** Mends the notation that Verovio would draw wrongly, or lose notes over. */
+import { groupBy } from '../musicxml/lists';
+import { ACCIDENTALS, alterInKey, type Note } from '../musicxml/notes';
+import type { Notation } from '../musicxml/readScore';
+import { hasTie } from '../musicxml/ties';
+import { child, element, removeChildren, select, textOf, type XmlElement } from '../musicxml/xml';
+
+function removeNotations(note: XmlElement, unwanted: (notation: XmlElement) => boolean): void {
+  for (const notations of select(note, 'notations')) removeChildren(notations, unwanted);
+}
+
+/** A chord's beams and tuplet belong on its first note alone, and an unprinted note shows no marks. */
+function removeStrayMarks(note: XmlElement): void {
+  if (child(note, 'chord')) {
+    removeChildren(note, ({ name }) => name === 'beam');
+    removeNotations(note, ({ name }) => name === 'tuplet');
+  }
+  if (note.attributes['print-object'] !== 'no') return;
+  removeNotations(note, ({ name }) => ['articulations', 'ornaments', 'technical', 'arpeggiate'].includes(name));
+  for (const tuplet of select(note, 'notations', 'tuplet'))
+    Object.assign(tuplet.attributes, { bracket: 'no', 'show-number': 'none' });
+}
+
+/** Some files mark every note of a chord, which would stack the marks. */
+function removeRepeatedArticulations(notes: Note[]): void {
+  for (const { element: note, chordMarks } of notes) {
+    for (const articulations of select(note, 'notations', 'articulations')) {
+      removeChildren(articulations, (mark) => chordMarks.find(({ name }) => name === mark.name) !== mark);
+    }
+  }
+}
+
+/** Verovio draws a long slur from one staff to the other straight through the notes between. */
+function removeCrossingSlurs(notes: Note[]): void {
+  const open = new Map<string, { note: Note; slur: XmlElement }>();
+  for (const note of notes) {
+    for (const slur of select(note.element, 'notations', 'slur')) {
+      const key = `${note.part} ${slur.attributes.number ?? 1}`;
+      const start = open.get(key);
+      if (slur.attributes.type === 'start') open.set(key, { note, slur });
+      if (slur.attributes.type !== 'stop' || !start) continue;
+      open.delete(key);
+      if (start.note.staff === note.staff || start.note.bar === note.bar) continue;
+      removeNotations(start.note.element, (notation) => notation === start.slur);
+      removeNotations(note.element, (notation) => notation === slur);
+    }
+  }
+}
+
+/** Verovio prints only the accidentals that a file spells out, and some files leave them all to the reader. */
+function addAccidentals(notes: Note[]): void {
+  if (notes.some((note) => textOf(note.element, 'accidental'))) return;
+  for (const sameLine of groupBy(notes, ({ bar, part, staff, degree }) => `${bar.index} ${part} ${staff} ${degree}`)) {
+    let current: number | undefined;
+    for (const note of sameLine.sort((a, b) => a.beat - b.beat)) {
+      if (note.isHidden || hasTie(note, 'stop')) continue;
+      const sign = [...ACCIDENTALS].find(([, alter]) => alter === note.alter)?.[0];
+      const isNeeded = note.alter !== (current ?? alterInKey(note.degree, note.fifths));
+      if (sign && isNeeded) note.element.children.push(element('accidental', {}, sign));
+      current = note.alter;
+    }
+  }
+}
+
+export function tidyNotes({ bars, notes }: Notation): void {
+  for (const { items } of bars)
+    for (const item of items) if (item.element.name === 'note') removeStrayMarks(item.element);
+  removeRepeatedArticulations(notes);
+  removeCrossingSlurs(notes);
+  addAccidentals(notes);
+}

@@ -1,0 +1,94 @@
+/** Keeps the words and tempo marks that are meant for a reader, in characters that the fonts have. */
+import type { Direction } from '../musicxml/directions';
+import type { Notation } from '../musicxml/readScore';
+import { impliedBpm, statedBpm, typedMetronome } from '../musicxml/tempoMarks';
+import { child, element, removeChildren, select, toNumber, walk, type XmlElement } from '../musicxml/xml';
+
+/** Metronome marks this few measures apart are a ritardando written out for playback. */
+const RUN_OF_MARKS = 2;
+
+const TINOS = String.raw`\s\u0020-\u05f4\u1e00-\u2044\u20ac\u2116\u2122\u2190-\u2194\u2212\u2248`;
+const LEIPZIG = String.raw`\ue047\ue048\ue520-\ue53d\ue566-\ue56d\ue650\ue655\uea64-\uea66\ueca0-\uecb7`;
+/** The fonts have Latin, Greek, Cyrillic and Hebrew, and the music signs that are usual within text. */
+const UNPRINTABLE = new RegExp(`[^${TINOS}${LEIPZIG}]`, 'gu');
+
+/** Other spellings of those signs, from Unicode and SMuFL. */
+const SIGNS = new Map(
+  Object.entries({
+    '\ueca3': '\ue1d3',
+    '\ueca5': '♩\ue1d5',
+    '\ueca7': '♪\ue1d7',
+    '\uecb7': '\ue1e7',
+    '\uea64': '♭\ue260',
+    '\uea65': '♮\ue261',
+    '\uea66': '♯\ue262',
+    '\ue047': '𝄋',
+    '\ue048': '𝄌',
+  }).flatMap(([sign, spellings]) => [...spellings].map((spelling) => [spelling, sign] as const)),
+);
+
+const isWordy = (text: string) => /\p{L}{3}/u.test(text);
+
+function dropMarks({ element: direction }: Direction, unwanted: (mark: XmlElement) => boolean): void {
+  for (const type of select(direction, 'direction-type')) removeChildren(type, unwanted);
+}
+
+function addMark({ element: direction }: Direction, mark: XmlElement): void {
+  direction.children.unshift({ ...element('direction-type'), children: [mark] });
+}
+
+/** Verovio sets a direction in the style of a tempo when it carries one. */
+function restyleTempo(direction: Direction): void {
+  const { words, bar, marks } = direction;
+  const typed = !marks.some(({ name }) => name === 'metronome') && typedMetronome(words);
+  if (typed) {
+    dropMarks(direction, ({ name }) => name === 'words');
+    addMark(direction, typed.metronome);
+    if (typed.rest) addMark(direction, element('words', {}, `${typed.rest} `));
+  }
+  const implied = /^\p{Lu}/u.test(words) && impliedBpm(words, bar.metres[0]);
+  if (implied && !child(direction.element, 'sound'))
+    direction.element.children.push(element('sound', { tempo: String(implied) }));
+}
+
+function thinTempoMarks(directions: Direction[]): void {
+  const tempos = directions.filter((direction) => direction.marks.length > 0 && statedBpm(direction) !== undefined);
+  let printed: number | undefined;
+  tempos.forEach((direction, index) => {
+    const { bar, words } = direction;
+    const isNear = (other?: Direction) => other && Math.abs(other.bar.index - bar.index) <= RUN_OF_MARKS;
+    const isInRun = printed !== undefined && (isNear(tempos[index - 1]) || isNear(tempos[index + 1]));
+    const bpm = statedBpm(direction);
+    if (isInRun || bpm === printed || /^[\d.]+$/.test(words)) {
+      dropMarks(direction, ({ name }) => name === 'metronome' || (name === 'words' && !isWordy(words)));
+    } else printed = bpm;
+  });
+}
+
+/** Some programs give only a height. With neither, Verovio would put "Fine" or "D.C." between the staves. */
+function placeWords({ element: { attributes }, marks }: Direction): void {
+  const words = marks.find(({ name }) => name === 'words');
+  if (words) attributes.placement ??= (toNumber(words.attributes['default-y']) ?? 0) < 0 ? 'below' : 'above';
+}
+
+export function tidyText({ bars, directions }: Notation, warnings: string[]): void {
+  for (const direction of directions) {
+    dropMarks(direction, ({ attributes }) => attributes['print-object'] === 'no');
+    placeWords(direction);
+    restyleTempo(direction);
+  }
+  thinTempoMarks(directions);
+
+  let firstLoss: string | undefined;
+  for (const { elements, label } of bars) {
+    const respell = (leaf: XmlElement) => {
+      leaf.text = leaf.text.replace(UNPRINTABLE, (character) => {
+        if (!SIGNS.has(character)) firstLoss ??= label;
+        return SIGNS.get(character) ?? '';
+      });
+    };
+    for (const measure of elements) walk(measure, respell);
+  }
+  if (firstLoss)
+    warnings.push(`The page's fonts lack some characters, which are left out, the first in measure ${firstLoss}.`);
+}
