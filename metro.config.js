@@ -1,1 +1,5 @@
-module.exports = require('expo/metro-config').getDefaultConfig(__dirname);
+const config = require('expo/metro-config').getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('flac');
+
+module.exports = config;

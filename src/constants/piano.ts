@@ -1,3 +1,24 @@
 /** MIDI numbers of the 88 keys. */
 export const LOWEST_KEY = 21;
 export const HIGHEST_KEY = 108;
+
+/** The piano is sampled every third semitone from its lowest key. */
+export const SAMPLE_INTERVAL = 3;
+/** More than this crackles on cheap phones. */
+export const MAX_VOICES = 32;
+export const TOUCH_VELOCITY = 88;
+/** How long a key sounds when a screen reader plays it. */
+export const TAPPED_KEY_MS = 400;
+
+/** Widths of a white key, in points. */
+export const KEY_WIDTH = {
+  /** The strip opens between these. */
+  finger: 30,
+  roomy: 48,
+  /** It may narrow its keys this far to show a whole phrase. */
+  phrasePlayed: 26,
+  phraseHeard: 17,
+  /** The limit of zooming in. */
+  largest: 72,
+} as const;
+export const ZOOM_FACTOR = 1.3;

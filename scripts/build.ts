@@ -1,0 +1,67 @@
+/** Builds what is made from the sources, when they have changed: the piano's samples and the browser build. */
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+const ROOT = join(__dirname, '..');
+const WEB_SOURCES = [
+  'index.ts',
+  'App.tsx',
+  'app.json',
+  'metro.config.js',
+  'package-lock.json',
+  'src',
+  'public',
+  'assets',
+];
+
+function filesIn(path: string): string[] {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path).flatMap((name) => filesIn(join(path, name)));
+}
+
+/** The stamp is written last, so a build that was cut short is done again. */
+async function buildIfStale(output: string, sources: string[], build: (folder: string) => Promise<void> | void) {
+  const hash = createHash('sha256');
+  const files = sources.flatMap((source) => filesIn(join(ROOT, source))).filter((file) => !/\.test\.tsx?$/.test(file));
+  for (const file of files) hash.update(readFileSync(file));
+  const wanted = hash.digest('hex');
+
+  const folder = join(ROOT, output);
+  const stamp = join(folder, '.built-from');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+  console.log(`Building ${output}.`);
+  rmSync(folder, { recursive: true, force: true });
+  await build(folder);
+  writeFileSync(stamp, wanted);
+}
+
+export function run(command: string): void {
+  execSync(command, { cwd: ROOT, stdio: 'inherit' });
+}
+
+/** The server sends these twins in place of the files. */
+function compress(folder: string): void {
+  for (const file of filesIn(folder).filter((name) => /\.(js|html|ttf)$/.test(name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 8 } }));
+  }
+}
+
+export function buildSamples(): Promise<void> {
+  return buildIfStale('assets/piano', ['scripts/pianoSamples.ts', 'src/lib/audio/samples.ts'], async (folder) => {
+    const { writePianoSamples } = await import('./pianoSamples');
+    await writePianoSamples(folder);
+  });
+}
+
+export async function buildWeb(): Promise<void> {
+  await buildSamples();
+  await buildIfStale('dist/web', WEB_SOURCES, (folder) => {
+    execSync('expo export --platform web --output-dir dist/web', { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
+    compress(folder);
+  });
+}

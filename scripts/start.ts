@@ -1,0 +1,3 @@
+import { buildWeb } from './build';
+
+void buildWeb().then(() => import('../server/main'));

@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { RADIUS } from '../../constants/theme';
+import { useApi } from '../../context/ApiProvider';
+import { themedStyles } from '../../hooks/themedStyles';
+import { Icon } from './Icon';
+
+/** The note behind the picture shows until it loads, and if it never does. */
+export function Cover({ url, size }: { url: string; size: number }) {
+  const styles = useStyles();
+  const square = { width: size, height: size };
+  return (
+    <View aria-hidden style={[styles.cover, square]}>
+      <Icon name="music-note" size={size / 3} tone="rule" />
+      <Image
+        source={useApi().mediaUrl(url)}
+        alt=""
+        recyclingKey={url}
+        cachePolicy="memory-disk"
+        style={[styles.picture, square]}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colours.surface,
+  },
+  picture: { position: 'absolute' },
+}));

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { COMMON } from '../../constants/strings';
+import type { ScoreSummary } from '../../lib/score/schema';
+import type { RootNavigation } from '../navigation/routes';
+import { Tappable, type TappableProps } from './Tappable';
+
+/** Opens a score's detail, and reads as one sentence to a screen reader. */
+export function ScoreLink({ score, ...props }: TappableProps & { score: ScoreSummary }) {
+  const navigation = useNavigation<RootNavigation>();
+  function open() {
+    Keyboard.dismiss();
+    navigation.navigate('Score', { id: score.id });
+  }
+  return (
+    <Tappable
+      aria-label={`${score.title}, ${score.composer}. ${COMMON.level(score.difficulty)}`}
+      onPress={open}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DETAIL, FAILURES } from '../../constants/strings';
+import { useScore } from '../../hooks/useScore';
+import type { Score } from '../../lib/score/parse';
+import type { RootNavigation } from '../navigation/routes';
+import { BackButton } from './BackButton';
+import { Button } from './Button';
+import { FailureMessage, Message } from './Message';
+import { Screen } from './Screen';
+import { Spinner } from './Spinner';
+
+/** A screen about one score, with the states that come before the score or in its place. */
+export function ScoreLoader({ id, children }: { id: string; children(score: Score): ReactNode }) {
+  const navigation = useNavigation<RootNavigation>();
+  const { score, failure, retry } = useScore(id);
+
+  useEffect(() => {
+    if (score) navigation.setOptions({ title: score.title });
+  }, [navigation, score]);
+
+  if (score) return <Screen>{children(score)}</Screen>;
+  return (
+    <Screen>
+      <View style={styles.bar}>
+        <BackButton />
+      </View>
+      {!failure && <Spinner />}
+      {failure === 'notFound' ? (
+        <Message icon="music-note-off-outline" {...FAILURES.notFound}>
+          <Button label={DETAIL.browse} onPress={() => navigation.popToTop()} />
+        </Message>
+      ) : (
+        failure && <FailureMessage failure={failure} onRetry={retry} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { flexDirection: 'row' } });

@@ -1,0 +1,23 @@
+import type { ViewProps } from 'react-native';
+
+interface Value {
+  min: number;
+  max: number;
+  now: number;
+  text: string;
+}
+
+/** Presents a view to screen readers as a value that they can step up and down. */
+export function adjustable(label: string, value: Value, onStep: (by: 1 | -1) => void): ViewProps {
+  return {
+    accessible: true,
+    role: 'slider',
+    'aria-label': label,
+    'aria-valuemin': value.min,
+    'aria-valuemax': value.max,
+    'aria-valuenow': value.now,
+    'aria-valuetext': value.text,
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: (event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}

@@ -1,0 +1,13 @@
+import { CREDITS } from '../../constants/strings';
+import { BottomSheet } from '../common/BottomSheet';
+import { Fact } from '../common/Fact';
+
+export function CreditsSheet({ onClose }: { onClose(): void }) {
+  return (
+    <BottomSheet title={CREDITS.title} onClose={onClose}>
+      {CREDITS.entries.map(({ what, who }) => (
+        <Fact key={what} label={what} value={who} />
+      ))}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { APP_NAME } from '../../constants/strings';
+import { useTheme } from '../../context/ThemeProvider';
+import { PlayerScreen } from '../player/PlayerScreen';
+import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
+import { linking, type RootRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) => [options?.title, APP_NAME].filter(Boolean).join(' · '),
+};
+
+export function RootNavigator() {
+  const { dark, colours } = useTheme();
+  const theme = useMemo(() => {
+    const { accent, ground, surface, ink, rule } = colours;
+    const colors = {
+      primary: accent,
+      notification: accent,
+      background: ground,
+      card: surface,
+      text: ink,
+      border: rule,
+    };
+    return { ...DefaultTheme, dark, colors };
+  }, [dark, colours]);
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Score" component={ScoreDetailScreen} />
+        {/* A swipe in the Player turns the page, so it must not also go back. */}
+        <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'none', gestureEnabled: false }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import { categorySchema, type Category } from '../../lib/score/schema';
+
+export type TabRoutes = {
+  Discover: undefined;
+  Search: { category?: Category } | undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Score: { id: string };
+  Player: { id: string };
+};
+
+export type RootNavigation = StackNavigationProp<RootRoutes>;
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [],
+  config: {
+    // Puts the tabs under a score that was opened by its address, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Discover: '',
+          Search: { path: 'search', parse: { category: (text) => categorySchema.safeParse(text).data } },
+        },
+      },
+      Score: 'score/:id',
+      Player: 'play/:id',
+    },
+  },
+};

@@ -1,0 +1,59 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLoopPicker } from '../../hooks/useLoopPicker';
+import { usePlayPause } from '../../hooks/usePlayPause';
+import { BAR_HEIGHT, playerLayout } from '../../lib/playerLayout';
+import { Controls } from './controls/Controls';
+import { PositionBar } from './controls/PositionBar';
+import { Header } from './Header';
+import { KeyboardPanel } from './keyboard/KeyboardPanel';
+import { PlayerEffects } from './PlayerEffects';
+import { ScoreView } from './score/ScoreView';
+import { Summary } from './Summary';
+
+/** Arranges the Player's parts. It does not render as the music plays; each part watches what it shows. */
+export function PlayerLayout() {
+  const frame = useSafeAreaFrame();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const width = frame.width - left - right;
+  const { sideways, keysHeight, score } = playerLayout({ width, height: frame.height - top - bottom });
+  const loopPicker = useLoopPicker();
+  const playPause = usePlayPause();
+  // The notation is painted first, and the keys a moment later.
+  const showsKeys = useDeferredValue(true, false);
+
+  const controls = <Controls loopPicker={loopPicker} playPause={playPause} />;
+  const position = <PositionBar loopPicker={loopPicker} soundFailed={playPause.status === 'failed'} />;
+
+  return (
+    <>
+      <PlayerEffects />
+      <Header>{sideways && controls}</Header>
+      <ScoreView size={score} loopPicker={loopPicker} />
+      {!sideways && (
+        <>
+          <View style={styles.position}>{position}</View>
+          <View style={styles.controls}>{controls}</View>
+        </>
+      )}
+      {showsKeys && (
+        <KeyboardPanel width={width} keysHeight={keysHeight}>
+          {sideways && position}
+        </KeyboardPanel>
+      )}
+      <Summary />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { height: BAR_HEIGHT.position, flexDirection: 'row' },
+  controls: {
+    height: BAR_HEIGHT.controls,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+  },
+});

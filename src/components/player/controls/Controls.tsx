@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { PLAYER } from '../../../constants/strings';
+import { SPACE } from '../../../constants/theme';
+import { useSession } from '../../../context/PlayerProvider';
+import type { LoopPicker } from '../../../hooks/useLoopPicker';
+import { usePlayerState } from '../../../hooks/usePlayerState';
+import type { PlayPause } from '../../../hooks/usePlayPause';
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+import { PlayButton } from './PlayButton';
+import { TempoStepper } from './TempoStepper';
+import { Toggle } from './Toggle';
+
+export function Controls({ loopPicker, playPause }: { loopPicker: LoopPicker; playPause: PlayPause }) {
+  const { player, score } = useSession();
+  const metronome = usePlayerState((state) => state.metronome);
+  const playAlong = usePlayerState((state) => state.playAlong);
+  const looping = usePlayerState((state) => state.loop !== undefined);
+
+  if (!score.playable) {
+    return (
+      <View role="alert" style={styles.unavailable}>
+        <Icon name="volume-off" tone="accent" />
+        <View>
+          <Text variant="strong">{PLAYER.unavailable}</Text>
+          <Text variant="small" tone="muted">
+            {PLAYER.unavailableHint}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.controls}>
+      <PlayButton {...playPause} />
+      <TempoStepper />
+      <Toggle
+        icon="metronome"
+        label={PLAYER.metronome}
+        caption={PLAYER.metronomeShort}
+        on={metronome}
+        onPress={() => player.setMetronome(!metronome)}
+        testID="metronome"
+      />
+      <Toggle
+        icon="repeat"
+        label={PLAYER.loop}
+        on={looping || !!loopPicker.picking}
+        onPress={loopPicker.toggle}
+        testID="loop"
+      />
+      <Toggle
+        icon="gesture-tap"
+        label={PLAYER.playAlong}
+        on={playAlong}
+        onPress={() => player.setPlayAlong(!playAlong)}
+        testID="play-along"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingHorizontal: SPACE.s,
+  },
+  unavailable: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.m,
+  },
+});

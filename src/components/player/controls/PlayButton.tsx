@@ -1,0 +1,40 @@
+import { ActivityIndicator } from 'react-native-paper';
+import { PLAYER } from '../../../constants/strings';
+import { useTheme } from '../../../context/ThemeProvider';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { usePlayerState } from '../../../hooks/usePlayerState';
+import type { PlayPause } from '../../../hooks/usePlayPause';
+import { Icon } from '../../common/Icon';
+import { Tappable } from '../../common/Tappable';
+
+export function PlayButton({ status, toggle }: PlayPause) {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const playing = usePlayerState((state) => state.playing);
+  const loading = status === 'loading';
+  return (
+    <Tappable
+      aria-label={playing || loading ? PLAYER.pause : PLAYER.play}
+      aria-busy={loading}
+      onPress={toggle}
+      style={styles.button}
+      testID="play-pause"
+    >
+      {loading ? (
+        <ActivityIndicator color={colours.onAccent} />
+      ) : (
+        <Icon name={playing ? 'pause' : 'play'} size={30} tone="onAccent" />
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  button: {
+    width: 60,
+    borderRadius: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.accent,
+  },
+}));

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { TEMPO_PCT } from '../../../constants/playback';
+import { PLAYER } from '../../../constants/strings';
+import { useSession } from '../../../context/PlayerProvider';
+import { usePlayerState } from '../../../hooks/usePlayerState';
+import { IconButton } from '../../common/IconButton';
+import { Tappable } from '../../common/Tappable';
+import { Text } from '../../common/Text';
+
+export function TempoStepper() {
+  const { player } = useSession();
+  const pct = usePlayerState((state) => state.tempoPct);
+  const change = (by: number) => player.setTempo(player.getState().tempoPct + by);
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        label={PLAYER.slower}
+        disabled={pct <= TEMPO_PCT.min}
+        onPress={() => change(-TEMPO_PCT.step)}
+        testID="tempo-down"
+      />
+      <Tappable
+        aria-label={PLAYER.resetTempo(pct)}
+        onPress={() => player.setTempo(TEMPO_PCT.original)}
+        style={styles.value}
+        testID="tempo"
+      >
+        <Text variant="number">{pct}%</Text>
+        <Text variant="caption" tone="muted">
+          {PLAYER.tempo}
+        </Text>
+      </Tappable>
+      <IconButton
+        icon="plus"
+        label={PLAYER.faster}
+        disabled={pct >= TEMPO_PCT.max}
+        onPress={() => change(TEMPO_PCT.step)}
+        testID="tempo-up"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row' },
+  value: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { themedStyles } from '../../../hooks/themedStyles';
+import type { LoopPicker } from '../../../hooks/useLoopPicker';
+import { usePageTurns } from '../../../hooks/usePageTurns';
+import type { Size } from '../../../lib/score/frames';
+import { FrameView } from './FrameView';
+import { PageNumber } from './PageNumber';
+import { Swipeable } from './Swipeable';
+
+/** The pages, side by side. Those that may show next are already drawn off screen, so a turn is never blank. */
+export function ScoreView({ size, loopPicker }: { size: Size; loopPicker: LoopPicker }) {
+  const styles = useStyles();
+  const { frames, shown, current, upcoming, turn } = usePageTurns(size);
+  const mounted = [...new Set([shown - 1, shown, shown + 1, current, upcoming])].sort((a, b) => a - b);
+
+  return (
+    <View style={[styles.view, size]}>
+      <Swipeable onTurn={turn}>
+        {mounted.map((index) => {
+          const frame = frames[index];
+          return (
+            frame && (
+              <View
+                key={index}
+                aria-hidden={index !== shown}
+                style={[styles.slot, size, { left: (index - shown) * size.width }]}
+              >
+                <FrameView
+                  frame={frame}
+                  shown={index === shown}
+                  pickedFrom={loopPicker.picking?.from}
+                  onTapMeasure={loopPicker.tapMeasure}
+                />
+              </View>
+            )
+          );
+        })}
+      </Swipeable>
+      <PageNumber page={frames[shown]?.page ?? 1} onTurn={turn} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  view: { overflow: 'hidden', backgroundColor: colours.paper },
+  slot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+}));

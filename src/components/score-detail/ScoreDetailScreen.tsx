@@ -1,0 +1,13 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { ScoreLoader } from '../common/ScoreLoader';
+import type { RootRoutes } from '../navigation/routes';
+import { ScoreDetail } from './ScoreDetail';
+
+export function ScoreDetailScreen({ route, navigation }: StackScreenProps<RootRoutes, 'Score'>) {
+  const { id } = route.params;
+  return (
+    <ScoreLoader id={id}>
+      {(score) => <ScoreDetail score={score} onPlay={() => navigation.navigate('Player', { id })} />}
+    </ScoreLoader>
+  );
+}

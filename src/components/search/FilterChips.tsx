@@ -1,0 +1,60 @@
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/themedStyles';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+
+interface Props<T> {
+  label: string;
+  options: readonly T[];
+  nameOf(option: T): string;
+  chosen: T | undefined;
+  onChoose(option: T | undefined): void;
+}
+
+/** One option at most. Tapping the chosen one clears it. */
+export function FilterChips<T extends string | number>({ label, options, nameOf, chosen, onChoose }: Props<T>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {options.map((option) => {
+        const on = option === chosen;
+        return (
+          <Tappable
+            key={option}
+            role="checkbox"
+            aria-checked={on}
+            onPress={() => onChoose(on ? undefined : option)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, on && styles.on]}>
+              <Text variant="strong" tone={on ? 'onAccent' : 'ink'}>
+                {nameOf(option)}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  chips: { gap: SPACE.s, paddingHorizontal: SPACE.l },
+  target: { justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: SPACE.m,
+    paddingVertical: 6,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colours.rule,
+  },
+  on: { borderColor: colours.accent, backgroundColor: colours.accent },
+}));

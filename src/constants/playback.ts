@@ -1,0 +1,26 @@
+export const TEMPO_PCT = { min: 40, max: 200, step: 5, original: 100 } as const;
+export const DEFAULT_METRONOME_VOLUME = 0.7;
+
+// Times below are on the audio clock, whatever the tempo.
+
+/** How far ahead sound is scheduled, and so how long the JS thread may stall unheard. */
+export const LOOKAHEAD_MS = 300;
+export const PUMP_INTERVAL_MS = 40;
+/** Gives the audio thread time to start the first note on its exact sample. */
+export const START_DELAY_MS = 30;
+/** After a stall, sounds later than this are dropped instead of played in a heap. */
+export const STALE_MS = 200;
+/** Seeks closer together than this wait before they schedule sound again. */
+export const RESTART_INTERVAL_MS = 150;
+
+/** Play-along: the keys of a chord must all come within this time. */
+export const CHORD_WINDOW_MS = 1500;
+/** Keys count as on time from this long before their note until this long after it. */
+export const EARLY_MS = 400;
+export const LATE_MS = 90;
+export const WRONG_FLASH_MS = 500;
+
+/** In score time: a key goes dark this long before it is struck again, so that the eye sees two notes. */
+export const RESTRIKE_GAP_MS = 45;
+/** In score time: the server rounds to the millisecond, so times this close are the same. */
+export const ROUNDING_MS = 2;

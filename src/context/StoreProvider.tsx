@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { configureStore } from '@reduxjs/toolkit';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Provider, useSelector } from 'react-redux';
+import { persistStore } from 'redux-persist';
+import { PersistGate } from 'redux-persist/integration/react';
+import type { ApiClient } from '../lib/api/client';
+import { savedReducer, type Saved } from '../lib/store/saved';
+import { useApi } from './ApiProvider';
+import { catalogueQueries } from './catalogueQueries';
+
+function createStore(client: ApiClient) {
+  const store = configureStore({
+    reducer: { saved: savedReducer(AsyncStorage), [catalogueQueries.reducerPath]: catalogueQueries.reducer },
+    // The development checks would walk every note of a score on each action.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: client }, serializableCheck: false, immutableCheck: false }).concat(
+        catalogueQueries.middleware,
+      ),
+  });
+  return { store, persistor: persistStore(store) };
+}
+
+export function StoreProvider({ children }: PropsWithChildren) {
+  const client = useApi();
+  const [{ store, persistor }] = useState(() => createStore(client));
+
+  useEffect(() => {
+    const { onOnline, onOffline } = catalogueQueries.internalActions;
+    return NetInfo.addEventListener(({ isConnected }) => {
+      const online = isConnected !== false;
+      if (online !== store.getState().catalogue.config.online) store.dispatch(online ? onOnline() : onOffline());
+    });
+  }, [store]);
+
+  return (
+    <Provider store={store}>
+      <PersistGate persistor={persistor}>{children}</PersistGate>
+    </Provider>
+  );
+}
+
+type State = ReturnType<ReturnType<typeof createStore>['store']['getState']>;
+
+export function useSaved<T>(select: (saved: Saved) => T): T {
+  return useSelector((state: State) => select(state.saved));
+}
+
+export function useOnline(): boolean {
+  return useSelector((state: State) => state.catalogue.config.online);
+}

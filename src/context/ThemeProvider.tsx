@@ -1,0 +1,53 @@
+import { useFonts } from 'expo-font';
+import { createContext, useContext, useMemo, type PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import plexMono from '@expo-google-fonts/ibm-plex-mono/500Medium/IBMPlexMono_500Medium.ttf';
+import zillaRegular from '@expo-google-fonts/zilla-slab/400Regular/ZillaSlab_400Regular.ttf';
+import zillaSemiBold from '@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf';
+import zillaBold from '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf';
+import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { COLOURS, FONTS, type Colours } from '../constants/theme';
+
+export interface Theme {
+  dark: boolean;
+  colours: Colours;
+}
+
+const THEMES = { light: { dark: false, colours: COLOURS.light }, dark: { dark: true, colours: COLOURS.dark } };
+
+const FONT_FILES = {
+  [FONTS.regular]: zillaRegular,
+  [FONTS.semiBold]: zillaSemiBold,
+  [FONTS.bold]: zillaBold,
+  [FONTS.mono]: plexMono,
+  MaterialDesignIcons: icons,
+};
+
+const ThemeContext = createContext<Theme>(THEMES.light);
+
+function paperThemeOf({ dark, colours }: Theme) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
+    colors: { ...base.colors, primary: colours.accent, onSurface: colours.ink, backdrop: colours.scrim },
+  };
+}
+
+/** Follows the system's light or dark setting. */
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <PaperProvider theme={paperTheme}>{fontsLoaded || fontError ? children : null}</PaperProvider>
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

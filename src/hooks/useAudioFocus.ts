@@ -1,0 +1,37 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useSession } from '../context/PlayerProvider';
+import { usePlayerState } from './usePlayerState';
+
+/** The Player's dealings with the system: the screen, calls, the background, and leaving. */
+export function useAudioFocus(): void {
+  const { player, device, score } = useSession();
+  const listening = usePlayerState((state) => state.playing && !state.playAlong);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  useEffect(() => {
+    const stopObserving = device.onInterruption(() => player.pause());
+    const appState = AppState.addEventListener('change', (status) => {
+      const { playing, playAlong } = player.getState();
+      if (status === 'background' && (playAlong || !playing)) player.pause();
+    });
+    return () => {
+      stopObserving();
+      appState.remove();
+      player.pause();
+      device.sleep();
+    };
+  }, [device, player]);
+
+  // Android lets a foreground service start only while the app is in front.
+  useEffect(() => {
+    if (!listening) return;
+    return device.playInBackground({
+      title: score.title,
+      artist: score.composer,
+      onBeat: () => player.update(),
+      onPause: () => player.pause(),
+    });
+  }, [device, listening, player, score]);
+}

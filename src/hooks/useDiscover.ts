@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { CATEGORIES } from '../constants/catalogue';
+import { catalogueQueries } from '../context/catalogueQueries';
+import { useOnline, useSaved } from '../context/StoreProvider';
+import { useFailure } from './useFailure';
+
+const { useRowQuery } = catalogueQueries;
+
+/** Discover's rows. They are read from the device, and each reply from the server replaces its row there. */
+export function useDiscover() {
+  const queries = [useRowQuery('etude'), useRowQuery('classical'), useRowQuery('popular'), useRowQuery('famous')];
+  const { rows, recent } = useSaved((saved) => saved);
+  const online = useOnline();
+  const failure = useFailure(queries.find((query) => query.isError)?.error) ?? (online ? undefined : 'offline');
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    await Promise.all(queries.map((query) => query.refetch()));
+    setRefreshing(false);
+  }
+
+  return {
+    recent,
+    rows: CATEGORIES.map((category) => ({ category, scores: rows[category] })),
+    loading: queries.some((query) => query.isFetching),
+    failure,
+    refreshing,
+    refresh,
+  };
+}

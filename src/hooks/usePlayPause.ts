@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from 'react';
+import { useSession } from '../context/PlayerProvider';
+import { SAMPLED_KEYS } from '../lib/audio/samples';
+
+export interface PlayPause {
+  status: 'ready' | 'loading' | 'failed';
+  toggle(): void;
+}
+
+/** Play and pause. Play waits for the piece's samples if they are still on their way. */
+export function usePlayPause(): PlayPause {
+  const { player, piano, device, score } = useSession();
+  const [status, setStatus] = useState<PlayPause['status']>('ready');
+  /** Cleared by a second press, or by leaving. */
+  const wanted = useRef(false);
+
+  useEffect(() => {
+    // The piece's keys come first. A failure shows when play is pressed, which tries again.
+    piano
+      .load(score.keys)
+      .then(() => piano.load(SAMPLED_KEYS))
+      .catch(() => undefined);
+    return () => {
+      wanted.current = false;
+    };
+  }, [piano, score]);
+
+  async function playWhenLoaded() {
+    wanted.current = true;
+    setStatus('loading');
+    try {
+      await piano.load(score.keys);
+      setStatus('ready');
+      if (wanted.current) player.play();
+    } catch {
+      setStatus('failed');
+    }
+    wanted.current = false;
+  }
+
+  function toggle() {
+    if (player.getState().playing) return player.pause();
+    if (wanted.current) {
+      wanted.current = false;
+      return setStatus('ready');
+    }
+    device.wake();
+    if (!piano.isLoaded(score.keys)) return void playWhenLoaded();
+    player.play();
+    setStatus('ready');
+  }
+
+  return { status, toggle };
+}

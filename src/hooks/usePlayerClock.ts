@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { PUMP_INTERVAL_MS } from '../constants/playback';
+import { useSession } from '../context/PlayerProvider';
+import { usePlayerState } from './usePlayerState';
+
+/** Drives the player: on every frame for the picture, and on a timer for the sound, as frames stop when unseen. */
+export function usePlayerClock(): void {
+  const { player } = useSession();
+  const playing = usePlayerState((state) => state.playing);
+
+  useEffect(() => {
+    if (!playing) return;
+    const timer = setInterval(() => player.update(), PUMP_INTERVAL_MS);
+    let frame = requestAnimationFrame(function draw() {
+      frame = requestAnimationFrame(draw);
+      player.update();
+    });
+    return () => {
+      clearInterval(timer);
+      cancelAnimationFrame(frame);
+    };
+  }, [player, playing]);
+}

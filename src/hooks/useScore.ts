@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { useAudio } from '../context/AudioProvider';
+import { catalogueQueries } from '../context/catalogueQueries';
+import type { Score } from '../lib/score/parse';
+import { scorePlayed } from '../lib/store/saved';
+import { useFailure } from './useFailure';
+
+export function useScore(id: string) {
+  const {
+    currentData: score,
+    error,
+    isFetching,
+    refetch,
+  } = catalogueQueries.useScoreQuery(id, {
+    // Replacing the document would restart a piece that is playing.
+    refetchOnReconnect: false,
+  });
+  return { score, failure: useFailure(isFetching ? undefined : error), retry: () => void refetch() };
+}
+
+/** Decodes the piece's samples, so that play is instant. The Player reports what fails. */
+export function usePreloadedSamples(score: Score): void {
+  const getAudio = useAudio();
+  useEffect(() => {
+    getAudio()
+      .piano.load(score.keys)
+      .catch(() => undefined);
+  }, [getAudio, score]);
+}
+
+export function useRememberPlayed(score: Score): void {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    dispatch(scorePlayed(score));
+  }, [dispatch, score]);
+}

@@ -1,0 +1,42 @@
+import { useEffect, useMemo, useState } from 'react';
+import { SEARCH_DEBOUNCE_MS } from '../constants/catalogue';
+import { catalogueQueries } from '../context/catalogueQueries';
+import { useOnline } from '../context/StoreProvider';
+import type { ScoreFilter } from '../lib/api/client';
+import { useFailure } from './useFailure';
+
+function useDebounced(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+/** The results for what is typed, a page at a time. The last results stay until the next ones arrive. */
+export function useSearch(text: string, filter: Omit<ScoreFilter, 'q'>) {
+  const q = useDebounced(text.trim()) || undefined;
+  const query = catalogueQueries.useSearchInfiniteQuery({ ...filter, q });
+  const online = useOnline();
+  const failure = useFailure(query.isError ? query.error : undefined) ?? (online ? undefined : 'offline');
+  const pages = (query.isError ? query.currentData : query.data)?.pages;
+
+  // A score published between two pages shifts the rest, and would show twice.
+  const scores = useMemo(
+    () => pages && [...new Map(pages.flatMap((page) => page.items).map((score) => [score.id, score])).values()],
+    [pages],
+  );
+
+  return {
+    /** Changes when the results shown belong to a new search. */
+    firstPage: pages?.[0],
+    scores,
+    failure,
+    fetching: query.isFetching,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+    },
+    retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+  };
+}

@@ -1,0 +1,29 @@
+import { Asset } from 'expo-asset';
+import axios from 'axios';
+import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
+import type { AudioDevice } from './audioDevice.types';
+import { sampleFile } from './sampleFiles';
+
+/** Fixed, as a sound card running at 96 or 192 kHz would multiply the samples' memory. */
+const SAMPLE_RATE = 48_000;
+
+export function openAudioDevice(): AudioDevice {
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' });
+  return {
+    graph: context,
+    async decode(sampledKey) {
+      const { uri } = Asset.fromModule(sampleFile(sampledKey));
+      const { data } = await axios.get<ArrayBuffer>(uri, { responseType: 'arraybuffer', timeout: REQUEST_TIMEOUT_MS });
+      return context.decodeAudioData(data);
+    },
+    wake: () => void context.resume(),
+    sleep: () => void context.suspend(),
+    onInterruption(listener) {
+      const onChange = () => context.state === 'interrupted' && listener();
+      context.addEventListener('statechange', onChange);
+      return () => context.removeEventListener('statechange', onChange);
+    },
+    // Browsers keep the timers of an audible tab running.
+    playInBackground: () => () => undefined,
+  };
+}

@@ -1,0 +1,11 @@
+import type * as native from './hardwareKeys';
+
+/** `handle` gets a key's name and says whether it used it. A focused slider keeps its own arrow keys. */
+export const onHardwareKey: typeof native.onHardwareKey = (handle) => {
+  const listener = (event: KeyboardEvent) => {
+    if (event.defaultPrevented || event.altKey || event.ctrlKey || event.metaKey) return;
+    if (handle(event.key)) event.preventDefault();
+  };
+  window.addEventListener('keydown', listener);
+  return () => window.removeEventListener('keydown', listener);
+};

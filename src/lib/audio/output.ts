@@ -1,0 +1,16 @@
+/** One sound, scheduled or sounding. */
+export interface Voice {
+  /** Ends the sound at `atMs`, or cancels it if it has not begun by then. The earliest release wins. */
+  release(atMs: number): void;
+}
+
+export interface Clock {
+  /** The audio clock, in milliseconds. */
+  now(): number;
+}
+
+/** Where playback sends its sound. Times are on its clock. */
+export interface AudioOutput extends Clock {
+  note(midi: number, velocity: number, atMs: number): Voice;
+  tick(accent: boolean, volume: number, atMs: number): Voice;
+}

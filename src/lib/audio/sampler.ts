@@ -1,0 +1,121 @@
+import { MAX_VOICES } from '../../constants/piano';
+import { makeClick } from './click';
+import type { AudioOutput, Voice } from './output';
+import { sampleFor } from './samples';
+import type { Graph, Sound } from './webAudio';
+
+/** Phones have no compressor node, so these leave room for the loudest chords. */
+const PIANO_GAIN = 0.42;
+const CLICK_GAIN = { accent: 0.5, plain: 0.32 };
+/** The dampers' time constant. A released voice stops after five of them. */
+const DAMPING_MS = 45;
+const RELEASE_MS = 5 * DAMPING_MS;
+
+interface LiveVoice extends Voice {
+  midi?: number;
+  startMs: number;
+  /** When it is released or runs out. */
+  endMs: number;
+}
+
+const SILENT: Voice = { release: () => undefined };
+
+/** The sampled piano and the metronome's clicks, on a Web Audio graph. */
+export class Sampler implements AudioOutput {
+  private readonly sounds = new Map<number, Sound>();
+  private readonly loading = new Map<number, Promise<void>>();
+  private readonly clicks: { accent: Sound; plain: Sound };
+  private notes: LiveVoice[] = [];
+
+  constructor(
+    private readonly graph: Graph,
+    private readonly decode: (sampledKey: number) => Promise<Sound>,
+  ) {
+    this.clicks = { accent: makeClick(graph, 1760), plain: makeClick(graph, 1175) };
+  }
+
+  /** Decodes the recordings that these keys need. One that failed is tried again by the next call. */
+  async load(keys: readonly number[]): Promise<void> {
+    await Promise.all(keys.map(sampleFor).map((key) => this.loading.get(key) ?? this.loadSample(key)));
+  }
+
+  isLoaded(keys: readonly number[]): boolean {
+    return keys.every((midi) => this.sounds.has(sampleFor(midi)));
+  }
+
+  now(): number {
+    return this.graph.currentTime * 1000;
+  }
+
+  note(midi: number, velocity: number, atMs: number): Voice {
+    const nearest = this.nearestLoaded(midi);
+    if (!nearest) return SILENT;
+    this.makeRoom(midi, atMs);
+    const [key, sound] = nearest;
+    const voice = this.start(sound, PIANO_GAIN * (velocity / 127) ** 1.6, 2 ** ((midi - key) / 12), atMs);
+    voice.midi = midi;
+    this.notes.push(voice);
+    return voice;
+  }
+
+  tick(accent: boolean, volume: number, atMs: number): Voice {
+    const kind = accent ? 'accent' : 'plain';
+    return this.start(this.clicks[kind], CLICK_GAIN[kind] * volume, 1, atMs);
+  }
+
+  private loadSample(key: number): Promise<void> {
+    const loaded = this.decode(key).then(
+      (sound) => void this.sounds.set(key, sound),
+      (error: unknown) => {
+        this.loading.delete(key);
+        throw error;
+      },
+    );
+    this.loading.set(key, loaded);
+    return loaded;
+  }
+
+  /** A key touched before its own recording is ready borrows a neighbour's. */
+  private nearestLoaded(midi: number): [number, Sound] | undefined {
+    return [...this.sounds].sort(([a], [b]) => Math.abs(a - midi) - Math.abs(b - midi))[0];
+  }
+
+  /** A string struck again stops its old sound, and the oldest voice gives way when all are in use. */
+  private makeRoom(midi: number, atMs: number): void {
+    const now = this.now();
+    this.notes = this.notes.filter((voice) => voice.endMs > now);
+    for (const voice of this.notes) if (voice.midi === midi && voice.startMs <= atMs) voice.release(atMs);
+    const sounding = this.notes.filter((voice) => voice.endMs > Math.max(atMs, voice.startMs));
+    if (sounding.length >= MAX_VOICES) sounding[0]?.release(atMs);
+  }
+
+  private start(sound: Sound, level: number, rate: number, startMs: number): LiveVoice {
+    const source = this.graph.createBufferSource();
+    const amplifier = this.graph.createGain();
+    source.buffer = sound;
+    source.playbackRate.value = rate;
+    amplifier.gain.value = level;
+    source.connect(amplifier);
+    amplifier.connect(this.graph.destination);
+    source.start(startMs / 1000);
+
+    const voice: LiveVoice = {
+      startMs,
+      endMs: startMs + (sound.duration * 1000) / rate,
+      release: (atMs) => {
+        if (atMs >= voice.endMs) return;
+        voice.endMs = atMs;
+        if (atMs < startMs) {
+          // Natively a source that is stopped before its start still plays one block, so mute it too.
+          amplifier.gain.value = 0;
+          source.stop(atMs / 1000);
+        } else {
+          amplifier.gain.cancelScheduledValues(atMs / 1000);
+          amplifier.gain.setTargetAtTime(0, atMs / 1000, DAMPING_MS / 1000);
+          source.stop((atMs + RELEASE_MS) / 1000);
+        }
+      },
+    };
+    return voice;
+  }
+}

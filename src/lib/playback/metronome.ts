@@ -1,0 +1,68 @@
+import { DEFAULT_METRONOME_VOLUME, ROUNDING_MS, STALE_MS } from '../../constants/playback';
+import type { AudioOutput, Voice } from '../audio/output';
+import type { CountIn, Tick } from './beats';
+import { Cursor } from './cursor';
+import type { Timeline } from './timeline';
+
+/** What the metronome follows. */
+export interface Conductor {
+  readonly timeline: Timeline;
+  readonly horizonMs: number;
+  clockAt(positionMs: number): number;
+}
+
+/** Schedules the ticks of a timeline. It keeps count while off, so it can be switched on at any moment. */
+export class Metronome {
+  volume = DEFAULT_METRONOME_VOLUME;
+
+  private on = false;
+  private cursor?: Cursor<Tick>;
+  private pending: { voice: Voice; clockMs: number }[] = [];
+
+  constructor(
+    private readonly output: AudioOutput,
+    private readonly conductor: Conductor,
+  ) {}
+
+  get enabled(): boolean {
+    return this.on;
+  }
+
+  set enabled(on: boolean) {
+    this.on = on;
+    if (!on) this.cancelPending();
+  }
+
+  start(fromMs: number, countIn: CountIn): void {
+    const { timeline } = this.conductor;
+    this.cancelPending();
+    this.cursor = new Cursor(timeline, timeline.ticks, fromMs - ROUNDING_MS, countIn.ticks);
+  }
+
+  stop(): void {
+    this.cancelPending();
+    this.cursor = undefined;
+  }
+
+  /** The tick on a held note still sounds, as it is the one that the player is aiming at. */
+  pump(): void {
+    const now = this.output.now();
+    const { horizonMs } = this.conductor;
+    this.pending = this.pending.filter((tick) => tick.clockMs > now);
+    this.cursor?.take(
+      (atMs) => atMs <= horizonMs + ROUNDING_MS,
+      ({ item, atMs }) => {
+        const dueMs = this.conductor.clockAt(atMs);
+        if (!this.on || dueMs < now - STALE_MS) return;
+        const clockMs = Math.max(now, dueMs);
+        this.pending.push({ voice: this.output.tick(item.accent, this.volume, clockMs), clockMs });
+      },
+    );
+  }
+
+  private cancelPending(): void {
+    const now = this.output.now();
+    for (const tick of this.pending) if (tick.clockMs > now) tick.voice.release(now);
+    this.pending = [];
+  }
+}

@@ -1,0 +1,44 @@
+/** Finds measures in a play order, where a repeated measure stands once for each pass. */
+import type { Measure } from '../score/schema';
+
+/** Measure numbers, inclusive. */
+export interface Loop {
+  from: number;
+  to: number;
+}
+
+/** For each step, how many times the order has turned back before it. */
+function passesOf(order: readonly number[]): number[] {
+  let pass = 0;
+  return order.map((number, step) => (number <= (order[step - 1] ?? 0) ? ++pass : pass));
+}
+
+/**
+ * The step at which to play measure `target`, coming from `currentStep`: on the same pass when both lie in one
+ * repeat, else the first time that it is played. A measure that is never played gives way to the next that is.
+ */
+export function stepForMeasure(
+  measures: readonly Measure[],
+  order: readonly number[],
+  currentStep: number,
+  target: number,
+): number {
+  const passes = passesOf(order);
+  const stepsOf = (number?: number) => order.flatMap((other, step) => (other === number ? [step] : []));
+  const candidates = stepsOf(target);
+  const current = order[currentStep] ?? 1;
+
+  const sharedPasses = stepsOf(current).filter((step) => candidates.some((other) => passes[other] === passes[step]));
+  const inOneRepeat = sharedPasses.length > 1 || measures[current - 1]?.voltaPasses !== undefined;
+  const onThisPass = inOneRepeat ? candidates.find((step) => passes[step] === passes[currentStep]) : undefined;
+  const following = order.findIndex((number) => number > target);
+  return onThisPass ?? candidates[0] ?? (following < 0 ? order.length - 1 : following);
+}
+
+/** The measures of one lap: the play order from the loop's first measure to its last, never leaving the loop. */
+export function loopOrder(order: readonly number[], { from, to }: Loop): number[] {
+  const first = order.indexOf(from);
+  const last = first < 0 ? -1 : order.indexOf(to, first);
+  if (last < 0) return Array.from({ length: to - from + 1 }, (_, index) => from + index);
+  return order.slice(first, last + 1).filter((number) => number >= from && number <= to);
+}
