@@ -32,7 +32,12 @@ function numeric(pattern: RegExp, kind: string, min: number, max: number) {
 export const wholeNumber = (min: number, max: number) => numeric(/^\d+$/, 'whole number', min, max);
 export const decimal = (min: number, max: number) => numeric(/^\d+(\.\d+)?$/, 'number', min, max);
 
-export const category = z.enum(CATEGORIES, orRequired(`must be one of ${CATEGORIES.join(', ')}`));
+const CATEGORY_RULE = `must be one of ${CATEGORIES.join(', ')}`;
+export const category = z
+  .string(orRequired(CATEGORY_RULE))
+  .trim()
+  .toLowerCase()
+  .pipe(z.enum(CATEGORIES, CATEGORY_RULE));
 export const difficulty = wholeNumber(1, DIFFICULTIES.length);
 
 /** Throws a refusal that names each field at fault. */

@@ -1,27 +1,32 @@
-import { stderr } from 'node:process';
-import { SingleBar } from 'cli-progress';
+import { clearLine, cursorTo } from 'node:readline';
 import { tidy } from '../fields';
 
-/** A bar that stays below the printed lines on a terminal. Elsewhere it is a line every few seconds. */
+const BAR_WIDTH = 30;
+
+/** Prints each file's outcome, and on a terminal keeps a bar below them. */
 export function startProgress(total: number) {
-  const bar = new SingleBar({
-    format: '[{bar}] {value}/{total} files, {duration_formatted}',
-    barsize: 30,
-    stream: stderr,
-    noTTYOutput: true,
-    notTTYSchedule: 10_000,
-    clearOnComplete: true,
-    forceRedraw: true,
-    linewrap: true,
-  });
-  bar.start(total, 0);
+  const { stderr } = process;
+  let done = 0;
+
+  function drawBar() {
+    const filled = '#'.repeat(Math.floor((done / total) * BAR_WIDTH));
+    if (stderr.isTTY) stderr.write(`[${filled.padEnd(BAR_WIDTH, '-')}] ${done}/${total} files`);
+  }
+
+  function eraseBar() {
+    if (!stderr.isTTY) return;
+    clearLine(stderr, 0);
+    cursorTo(stderr, 0);
+  }
+
+  drawBar();
   return {
     /** File names and warnings come from outside, so none of their control characters reach the terminal. */
     report(outcome: string, name: string, notes: string[]) {
-      if (stderr.isTTY) stderr.write('\r\x1b[K');
-      console.log([`${outcome.padEnd(9)} ${tidy(name)}`, ...notes.map(tidy)].join(`\n${' '.repeat(10)}`));
-      bar.increment();
+      eraseBar();
+      console.log([`[${++done}/${total}] ${outcome} ${tidy(name)}`, ...notes.map(tidy)].join('\n    '));
+      drawBar();
     },
-    stop: () => bar.stop(),
+    stop: eraseBar,
   };
 }

@@ -47,6 +47,7 @@ describe('the list', () => {
     ['q=fur+beethovn', ['Für Elise']],
     ['q=%25', []],
     ['category=etude', ['Study']],
+    ['category=Etude+', ['Study']],
     ['difficulty=3&size=1&page=2', ['Für Elise']],
     ['page=9', []],
   ])('answers %s', async (query, expected) => {

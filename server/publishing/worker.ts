@@ -1,4 +1,5 @@
 /** The entry point of an engraving process. */
+import { Worker } from 'node:worker_threads';
 import { unpack } from '../musicxml/unpack';
 import { Refusal } from '../refusal';
 import { makeEdition } from './edition';
@@ -29,9 +30,12 @@ async function attempt(job: Job, input: never): Promise<Outcome> {
   }
 }
 
+// If the server is killed, a job would run on with no time limit. This thread is free to notice while the job is busy.
+const WATCHDOG = `setInterval(() => process.ppid === ${process.ppid} || process.kill(process.pid, 'SIGKILL'), 250)`;
+new Worker(WATCHDOG, { eval: true, execArgv: [] }).unref();
+
 process.on('message', async ({ job, input }: { job: Job; input: never }) => {
   const answer: Answer = { ...(await attempt(job, input)), residentBytes: process.memoryUsage.rss() };
   process.send?.(answer);
 });
-process.on('disconnect', () => process.exit());
 process.send?.('ready');

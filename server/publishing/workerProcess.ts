@@ -6,7 +6,7 @@ import { PROJECT_ROOT } from '../settings';
 import type { Answer, Input, Job, Output } from './worker';
 
 /** A worker that has grown past this is replaced once its job is done. */
-const BLOATED_BYTES = 768 * 2 ** 20;
+const BLOATED_BYTES = 2 ** 30;
 
 const died = (how: string) =>
   new Refusal('engraving_failed', `Engraving crashed or ran out of memory on this file (${how}). It may be too large.`);
@@ -25,6 +25,8 @@ export class WorkerProcess {
     this.child = fork(join(__dirname, 'worker.ts'), {
       cwd: PROJECT_ROOT,
       execArgv: ['--import', 'tsx', `--max-old-space-size=${limits.heapMb}`],
+      // Has glibc give page-sized buffers back to the system, which nearly halves a worker's memory.
+      env: { MALLOC_MMAP_THRESHOLD_: String(2 ** 20), ...process.env },
       serialization: 'advanced',
     });
     const exit = (how: string) => {
