@@ -19,6 +19,9 @@ function lock(dataDir: string) {
 
 /** Claims the folder for this process and brings it up to date. */
 export async function openDataFolder(dataDir: string): Promise<ScoreStore> {
+  // better-sqlite3 is built for Node-API 10, and crashes without a word on anything older.
+  if (Number(process.versions.napi) < 10)
+    throw new SetupError('This Node is too old for the database. Use 22.14 or later, or 24.');
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     lock(dataDir);
