@@ -1,0 +1,97 @@
+/** The real Player on a score read from real MusicXML, with a clock that the test turns and an output that takes notes. */
+import { Player } from '../../src/lib/playback/player';
+import { read } from './musicxml';
+
+const FRAME_MS = 16;
+
+export function recordingOutput() {
+  const voices = [];
+  const output = {
+    clockMs: 0,
+    now: () => output.clockMs,
+    note: (midi, velocity, atMs) => add({ midi, velocity, atMs }),
+    tick: (accent, volume, atMs) => add({ accent, volume, atMs }),
+    /** Cancelled sounds are left out. */
+    notes: () => voices.filter((voice) => 'midi' in voice && voice.endMs > voice.atMs),
+    ticks: () => voices.filter((voice) => 'accent' in voice && voice.endMs >= voice.atMs),
+    /** Notes that are sounding or scheduled. */
+    live: () => output.notes().filter((voice) => voice.endMs > output.clockMs),
+    scheduled: () => voices.length,
+  };
+  function add(sound) {
+    if (sound.atMs < output.clockMs) throw new Error('A sound was scheduled in the past.');
+    const voice = { ...sound, endMs: Infinity };
+    voices.push(voice);
+    return { release: (atMs) => (voice.endMs = Math.min(voice.endMs, atMs)) };
+  }
+  return output;
+}
+
+export function rig(file) {
+  const score = read(file);
+  const output = recordingOutput();
+  const player = new Player(score, output);
+  const state = player.getState;
+  const highlighted = [];
+  player.subscribe(() => {
+    if (state().playing && highlighted.at(-1) !== state().step) highlighted.push(state().step);
+  });
+
+  function run(ms) {
+    const endMs = output.clockMs + ms;
+    while (output.clockMs < endMs) {
+      output.clockMs = Math.min(endMs, output.clockMs + FRAME_MS);
+      player.update();
+    }
+  }
+
+  function runUntil(done, limitMs = 60_000) {
+    for (const endMs = output.clockMs + limitMs; !done(); run(FRAME_MS)) {
+      if (output.clockMs > endMs) throw new Error(`Still waiting after ${limitMs} ms.`);
+    }
+  }
+
+  /** Strikes keys together. Their own sound lasts no time, which keeps it out of `output.notes()`. */
+  function tap(...keys) {
+    for (const midi of keys) player.keyDown(midi);
+    for (const midi of keys) player.keyUp(midi);
+  }
+
+  const litKeys = () =>
+    Object.keys(state().due)
+      .map(Number)
+      .filter((midi) => !state().due[midi].endsWith('Next'));
+
+  /** Waits at every chord, then plays the lit keys. Returns the chords that it played. */
+  function playLitKeysToTheEnd() {
+    const chords = [];
+    for (;;) {
+      runUntil(() => state().waiting || !state().playing);
+      if (!state().playing) return chords;
+      chords.push(litKeys());
+      tap(...litKeys());
+    }
+  }
+
+  return {
+    score,
+    output,
+    player,
+    state,
+    run,
+    runUntil,
+    tap,
+    litKeys,
+    playLitKeysToTheEnd,
+    runToEnd: () => runUntil(() => !state().playing),
+    highlighted: () => highlighted.map((step) => step.measure.number),
+    pitches: () => output.notes().map((note) => note.midi),
+    /** `[midi, start, length]`, counted from the first note. */
+    sounds: () =>
+      output
+        .notes()
+        .map((note, _, [first]) => [note.midi, Math.round(note.atMs - first.atMs), Math.round(note.endMs - note.atMs)]),
+    /** Counted from the first tick. */
+    tickTimes: () => output.ticks().map((tick, _, [first]) => Math.round(tick.atMs - first.atMs)),
+  };
+}
