@@ -28,8 +28,8 @@ const STOCKS = [
 const CREAM = '#FAF2DC';
 
 /** Whole measures are taken until the roll holds this many strikes in a row. */
-const STRIKES = 22;
-const MAX_STRIKES = 40;
+const STRIKES = 13;
+const MAX_STRIKES = 20;
 
 type Source = Pick<Reading, 'events' | 'tracks'>;
 
@@ -65,17 +65,18 @@ function coverSvg({ events, tracks }: Source): string {
     .update(String(events.map(({ midi }) => midi)))
     .digest();
   const [stock, leftTone] = STOCKS[hash.readUInt32BE() % STOCKS.length] ?? STOCKS[0];
-  const left = tracks.find(({ hand }) => hand === 'left')?.id;
 
   const { notes, fromMs, toMs } = opening(events);
+  const hasBothHands = new Set(notes.map(({ trackId }) => trackId)).size > 1;
+  const left = hasBothHands && tracks.find(({ hand }) => hand === 'left')?.id;
   const rows = rowsOf(notes);
   const rowCount = Math.max(...rows.values()) + 1;
-  const pitch = Math.min(30, FIELD.height / rowCount);
-  const thickness = Math.min(18, pitch * 0.78);
+  const pitch = Math.min(34, FIELD.height / rowCount);
+  const thickness = Math.min(20, pitch * 0.8);
   const top = FIELD.y + (FIELD.height - rowCount * pitch + pitch - thickness) / 2;
   const xAt = (ms: number) => FIELD.x + (FIELD.width * (Math.min(ms, toMs) - fromMs)) / Math.max(1, toMs - fromMs);
   const slots = notes.map(({ startMs, durMs, midi, trackId }) => {
-    const width = Math.max(7, xAt(startMs + durMs) - xAt(startMs) - 3);
+    const width = Math.max(10, xAt(startMs + durMs) - xAt(startMs) - 3);
     const y = top + (rows.get(midi) ?? 0) * pitch;
     return slot(xAt(startMs) + 1.5, y, width, thickness, trackId === left ? leftTone : CREAM);
   });

@@ -18,7 +18,6 @@ const FONTS = {
 
 /** 16 levels of ink look as smooth as 256, in far fewer bytes. */
 const INK_STEP = 17;
-const INK_LEVELS = Uint8Array.from({ length: 256 }, (_, alpha) => Math.round(alpha / INK_STEP) * INK_STEP);
 
 export async function rasterise(svg: string): Promise<Uint8Array> {
   const { pixels, width, height } = await renderAsync(svg, {
@@ -26,7 +25,10 @@ export async function rasterise(svg: string): Promise<Uint8Array> {
     fitTo: { mode: 'width', value: PAGE_PIXELS.width },
     logLevel: 'off',
   });
-  for (let alpha = 3; alpha < pixels.length; alpha += 4) pixels[alpha] = INK_LEVELS[pixels[alpha] as number] as number;
+  for (let index = 3; index < pixels.length; index += 4) {
+    const alpha = pixels[index];
+    if (alpha) pixels[index] = Math.round(alpha / INK_STEP) * INK_STEP;
+  }
   return sharp(pixels, { raw: { width, height, channels: 4 } })
     .webp({ lossless: true, effort: 2 })
     .toBuffer();

@@ -11,7 +11,8 @@ const DROPPED_ELEMENTS = new Set([
   // It would merge measures, each of which needs a box.
   'multiple-rest',
 ]);
-const DROPPED_ATTRIBUTES = /^(id|color|width|font-(family|size)|(default|relative)-[xy]|bezier-.*|xlink:.*|xml:.*)$/;
+const DROPPED_ATTRIBUTES =
+  /^(id|color|width|use-symbols|font-(family|size)|(default|relative)-[xy]|bezier-.*|xlink:.*|xml:.*)$/;
 const BRACE =
   '<part-group type="start"><group-symbol>brace</group-symbol><group-barline>yes</group-barline></part-group>';
 

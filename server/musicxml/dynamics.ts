@@ -23,6 +23,7 @@ const MARKS: Record<string, number> = { ppp: 32, pp: 42, p: 54, mp: 65, mf: 76, 
 const DEFAULT_VELOCITY = 72;
 const SOFTEST = 26;
 const LOUDEST = 120;
+const MEAN_RANGE = { low: 54, high: 92 };
 /** MusicXML states dynamics as a percentage of this. */
 const FORTE = 90;
 const ACCENT = 14;
@@ -126,11 +127,16 @@ export function readDynamics(directions: Direction[], notes: Note[]): (note: Not
     shape([{ position: -1, velocity: DEFAULT_VELOCITY }, ...moments.flatMap((moment) => moment.at(end) ?? [])], swells);
   const levels = { right: levelsFrom(0), left: levelsFrom(-1) };
 
-  return (note) => {
+  const written = (note: Note) => {
     const own = fromPercent(toNumber(note.element.attributes.dynamics));
     if (own) return own;
     const level = levelAt(levels[note.hand], note.position);
     if (accents.has(note.position)) return clamp(Math.max(level + ACCENT, FORTE));
     return clamp(level + (note.chordMarks.some(({ name }) => name.endsWith('accent')) ? ACCENT : 0));
   };
+
+  // A piece that is very soft or very loud throughout is moved, as a whole, to where a phone plays it well.
+  const mean = notes.reduce((sum, note) => sum + written(note), 0) / notes.length;
+  const shift = Math.min(MEAN_RANGE.high, Math.max(MEAN_RANGE.low, mean)) - mean;
+  return (note) => clamp(written(note) + shift);
 }

@@ -12,7 +12,7 @@ const MAX_STAVES = 4;
 const KEYBOARD =
   /pian|pno|klavier|clav|keyboard|cembalo|harpsichord|organ|orgel|celest|synth|hand|\b[rl]\.?h\b|фортепиано|ピアノ|钢琴|鋼琴|피아노/i;
 const OTHER_INSTRUMENT =
-  /\b(viol[aio]|cello|contrabass|double bass|fl[uöû]te|flauto|piccolo|recorder|oboe|[ck]larinet|bassoon|fagott|sax|horn\b|trumpet|trombone|tuba\b|g[u]?itar|ukulele|banjo|mandolin|drum|percussion|timpani|voice\b|vocal|choir|singstimme|gesang|strings\b|brass\b|wind\.)/i;
+  /\b(viol[aio]|cello|contrabass|double bass|fl[uöû]te|flauto|piccolo|recorder|oboe|[ck]larinet|bassoon|fagott|sax|horn\b|trumpet|trombone|tuba\b|g[u]?itar|ukulele|banjo|mandolin|drum|percussion|timpani|voice$|vocal|choir|singstimme|gesang|strings\b|brass\b|wind\.)/i;
 /** General MIDI's pianos, tuned percussion and organs. */
 const LAST_KEYBOARD_PROGRAM = 21;
 
@@ -36,22 +36,23 @@ function otherInstrument({ element, staves }: Part, entry: XmlElement | undefine
 
 function checkSoloKeyboard(parts: Part[], entries: XmlElement[]): void {
   const entryOf = ({ element }: Part) => entries.find(({ attributes }) => attributes.id === element.attributes.id);
+  const nameOf = (part: Part) => textOf(entryOf(part), 'part-name');
   const staves = parts.reduce((sum, part) => sum + part.staves, 0);
   if (staves > MAX_STAVES) throw notSolo(`it has ${staves} staves`);
   for (const part of parts) {
     const other = otherInstrument(part, entryOf(part));
     if (other) throw notSolo(`it has ${other}`);
   }
-  if (parts.length > 2 && !parts.every((part) => KEYBOARD.test(textOf(entryOf(part), 'part-name')))) {
+  if (parts.length > 2 && !parts.every((part) => KEYBOARD.test(nameOf(part)))) {
     throw notSolo(`it has ${parts.length} parts`);
   }
   const isSung = (part: Part) => part.staves === 1 && select(part.element, 'measure', 'note', 'lyric').length > 0;
   if (staves > 2 && parts.some(isSung)) throw notSolo('it is a song with accompaniment');
-  // A second grand staff that is mostly empty holds alternative passages.
-  const players = parts.filter(
-    ({ staves, measures }) => staves > 1 && measures.filter(hasPitch).length > measures.length / 2,
-  );
-  if (players.length > 1) throw notSolo('it is a duet');
+  // A second part that is mostly empty holds alternative passages.
+  const isBusy = ({ measures }: Part) => measures.filter(hasPitch).length > measures.length / 2;
+  const isOwnPlayer = (part: Part) => part.staves > 1 || (nameOf(part) !== '' && !KEYBOARD.test(nameOf(part)));
+  const players = parts.filter((part) => isBusy(part) && isOwnPlayer(part));
+  if (staves > 2 && players.length > 1) throw notSolo('it is a duet');
 }
 
 export function keyboardParts(score: XmlElement): Part[] {

@@ -1,5 +1,6 @@
 /** Joins tied notes into chains, each of which is struck once. */
 import { SAME_MOMENT } from './placement';
+import { groupBy } from './lists';
 import type { Note } from './notes';
 import { select } from './xml';
 
@@ -20,35 +21,46 @@ export function hasTie({ element }: Note, type: 'start' | 'stop'): boolean {
 }
 
 /** Prefers a chain that ends just where the note starts, in its own voice. */
-function chainInto(note: Note, open: Chain[]): Chain | undefined {
+function chainInto(note: Note, open: Chain[], isArrival: boolean): Chain | undefined {
   const gap = ({ end }: Chain) => note.position - end;
   const distance = (chain: Chain) =>
     Math.abs(gap(chain)) + (chain.notes.at(-1)?.voice === note.voice ? 0 : SAME_MOMENT);
-  return open.filter((chain) => gap(chain) > -3 * SAME_MOMENT).sort((a, b) => distance(a) - distance(b))[0];
+  const isInReach = (chain: Chain) =>
+    isArrival ? gap(chain) < SAME_MOMENT : note.bar.index - (chain.notes.at(-1)?.bar.index ?? 0) <= MAX_GAP_BARS;
+  return open
+    .filter((chain) => gap(chain) > -3 * SAME_MOMENT && isInReach(chain))
+    .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-/** In the order of time. `isJumpTarget` tells the measures that only a jump reaches. */
+/** `isJumpTarget` tells the measures that only a jump reaches. */
 export function joinTies(notes: Note[], isJumpTarget: (index: number) => boolean): Chain[] {
   const chains: Chain[] = [];
-  const openByPitch = new Map<number, Chain[]>();
-  for (const note of notes.toSorted((a, b) => a.position - b.position || Number(b.isGrace) - Number(a.isGrace))) {
-    const isArrival = note.beat === 0 && isJumpTarget(note.bar.index);
-    const isInReach = ({ notes, end }: Chain) =>
-      isArrival ? note.position - end < SAME_MOMENT : note.bar.index - (notes.at(-1)?.bar.index ?? 0) <= MAX_GAP_BARS;
-    const open = (openByPitch.get(note.midi) ?? []).filter(isInReach);
-    const isTiedTo = hasTie(note, 'stop');
-    const end = note.position + note.length;
-    let chain = isTiedTo ? chainInto(note, open) : undefined;
-    if (chain) {
-      chain.notes.push(note);
-      chain.end = end;
-    } else {
-      chain = { notes: [note], end, isCarriedIn: isTiedTo && isArrival };
-      chains.push(chain);
+  for (const samePitch of groupBy(notes, ({ midi }) => midi)) {
+    let open: Chain[] = [];
+    samePitch.sort((a, b) => a.position - b.position || Number(b.isGrace) - Number(a.isGrace));
+    for (const moment of groupBy(samePitch, ({ position }) => position)) {
+      const renewed = new Set<Chain>();
+      for (const note of moment) {
+        const isArrival = note.beat === 0 && isJumpTarget(note.bar.index);
+        const isTiedTo = hasTie(note, 'stop');
+        const end = note.position + note.length;
+        let chain = isTiedTo ? chainInto(note, open, isArrival) : undefined;
+        if (chain) {
+          chain.notes.push(note);
+          chain.end = end;
+          open = open.filter((other) => other !== chain);
+        } else {
+          chain = { notes: [note], end, isCarriedIn: isTiedTo && isArrival };
+          chains.push(chain);
+        }
+        if (!hasTie(note, 'start')) continue;
+        open.push(chain);
+        renewed.add(chain);
+      }
+      // Striking a key again ends any tie that was waiting on it.
+      const [{ position }] = moment as [Note];
+      open = open.filter((chain) => renewed.has(chain) || chain.end > position + SAME_MOMENT);
     }
-    // Striking a key again ends any tie left open on it.
-    const waiting = open.filter((other) => other !== chain && other.end > note.position - SAME_MOMENT);
-    openByPitch.set(note.midi, hasTie(note, 'start') ? [...waiting, chain] : waiting);
   }
   return chains;
 }

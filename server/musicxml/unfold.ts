@@ -26,7 +26,7 @@ interface Alternative extends Ending {
   isLast: boolean;
 }
 
-/** The ending over each measure that has one. An ending that nothing leads back from is plain music. */
+/** The ending over each measure that has one. Endings with no first, or with no way back, are plain music. */
 function alternativesByMeasure(marks: RoadMarks[], endings: Ending[]): Map<number, Alternative> {
   const groups: Ending[][] = [];
   for (const ending of endings) {
@@ -40,7 +40,7 @@ function alternativesByMeasure(marks: RoadMarks[], endings: Ending[]): Map<numbe
     const repeats = group.some(({ to }) => marks[to]?.repeatEnd);
     const needed = group.map(({ to, passes }) => Math.max(...passes) + (marks[to]?.repeatEnd ? 1 : 0));
     const jumps = group.some(({ to }) => marks[to] && jumpsBack(marks[to]));
-    if (!repeats && !jumps) continue;
+    if (!group[0]?.passes.includes(1) || !(repeats || jumps)) continue;
     for (const ending of group) {
       const alternative = { ...ending, sectionPasses: Math.max(...needed), isLast: ending === group.at(-1) };
       for (let index = ending.from; index <= ending.to; index++) alternatives.set(index, alternative);
@@ -110,7 +110,7 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
       const behind = indices.slice(0, index + 1).reverse();
       const segno = 'dalSegno' in jumps ? findSign(marks, behind, 'segno', jumps.dalSegno) : undefined;
       openSection(segno ?? movementStart);
-    } else if (ending ? ending.isLast && ending.to === index : mark.repeatEnd) {
+    } else if (ending ? ending.isLast && ending.to === index && sectionStart < ending.from : mark.repeatEnd) {
       openSection(index + 1);
     } else {
       index++;

@@ -1,0 +1,115 @@
+import {
+  backup,
+  ending,
+  metronome,
+  note,
+  notes,
+  read,
+  REPEAT_END,
+  REPEAT_START,
+  score,
+  tempo,
+  time,
+  words,
+} from '../../tests/support/musicxml';
+
+const BAR = note('C4');
+const column = (file, key) => read(file).measures.map((measure) => measure[key]);
+
+describe('tempo', () => {
+  test.each([
+    ['a playback tempo', tempo(90), 90],
+    ['a metronome mark', metronome('half', 'c. 40'), 80],
+    ['a dotted mark', metronome('quarter', 60, '<beat-unit-dot/>'), 90],
+    ['a mark typed in a music font', words('Allegro (q. = 100)'), 150],
+    ['a mark typed in Unicode', words('♪ = 132'), 66],
+    ['a word', words('Andante cantabile'), 76],
+    ['a number beside a word', words('Adagio') + tempo(70), 70],
+    ['a number before a word', tempo(70) + words('Adagio'), 70],
+    ['a tempo of 0', tempo(0), 120],
+    ['nothing', '', 120],
+  ])('from %s', (_, mark, bpm) => {
+    expect(read(score([mark + BAR]))).toMatchObject({ baseBpm: bpm, measures: [{ durMs: Math.round(240_000 / bpm) }] });
+  });
+
+  test('is reported when guessed, unless the editor gave one', () => {
+    expect(read(score([BAR])).warnings).toEqual([expect.stringContaining('120 bpm')]);
+    expect(read(score([words('Largo') + BAR])).warnings).toEqual([expect.stringContaining('"Largo"')]);
+    expect(read(score([BAR]), 80).warnings).toEqual([]);
+    expect(read(score([tempo(80) + BAR])).warnings).toEqual([]);
+  });
+
+  test('changes within a measure', () => {
+    const { measures, events } = read(score([tempo(60) + notes('C4 D4') + tempo(120) + notes('E4 F4'), BAR]));
+    expect(events.map(({ startMs }) => startMs)).toEqual([0, 1000, 2000, 2500, 3000]);
+    expect(measures.map(({ tempos }) => tempos)).toEqual([
+      [
+        { beat: 0, bpm: 60 },
+        { beat: 2, bpm: 120 },
+      ],
+      [{ beat: 0, bpm: 120 }],
+    ]);
+  });
+
+  test.each([
+    ['on a closing barline starts the next measure', [tempo(60) + BAR + tempo(120), BAR], [4000, 2000]],
+    ['of the first measure covers its pickup', [note('G4', 1), tempo(60) + BAR], [1000, 4000]],
+    [
+      'follows words in a file with no numbers',
+      [words('Largo') + BAR, words('Moderato') + BAR, words('Tempo I') + BAR],
+      [5000, 2400, 5000],
+    ],
+  ])('%s', (_, measures, lengths) => {
+    expect(column(score(measures), 'durMs')).toEqual(lengths);
+  });
+
+  test("keeps its proportions under the editor's", () => {
+    expect(read(score([tempo(60) + BAR, tempo(120) + BAR + REPEAT_END]), 30)).toMatchObject({
+      baseBpm: 30,
+      durationSec: 24,
+      measures: [{ durMs: 8000 }, { startMs: 8000, durMs: 4000 }],
+    });
+  });
+});
+
+describe('bars', () => {
+  const [ONE, TWO, THREE] = [1, 2, 3].map((quarters) => note('C4', quarters));
+  const wholeRest = '<note><rest measure="yes"/><duration>1920</duration><staff>2</staff></note>';
+
+  test.each([
+    ['a pickup, and the short bar that answers it', [ONE, BAR, THREE], [3, 0, 0]],
+    ['a pickup over a whole-bar rest', [ONE + backup(1) + wholeRest, BAR], [3, 0]],
+    ['a bar split by a repeat sign', [BAR, THREE + REPEAT_END, REPEAT_START + ONE, BAR], [0, 0, 3, 0]],
+    ['a pickup to a later section', [BAR + REPEAT_END, ONE, BAR], [0, 3, 0]],
+    ['two short endings', [TWO, BAR, ending(1) + TWO + REPEAT_END, ending(2) + TWO, TWO], [2, 0, 0, 0, 2]],
+  ])('%s', (_, measures, offsets) => {
+    expect(column(score(measures), 'barOffset')).toEqual(offsets);
+  });
+
+  test('an empty measure is a full bar, and a cadenza is as long as its notes', () => {
+    expect(column(score([BAR, '', BAR + THREE]), 'quarters')).toEqual([4, 4, 7]);
+  });
+
+  test.each([
+    ['0 1 2', [ONE, BAR, BAR], '0 1 2'],
+    ['1 2 3', [ONE, BAR, BAR], '0 1 2'],
+    ['0 1 2', [BAR, BAR, BAR], '1 2 3'],
+    ['1 2 X1 3', [BAR, THREE, ONE, BAR], '1 2 2 3'],
+    ['33 34', [BAR, BAR], '33 34'],
+    ['1 1 1', [BAR, BAR, BAR], '1 2 3'],
+  ])('measures numbered %s', (numbers, contents, labels) => {
+    const measures = numbers.split(' ').map((number, index) => [`number="${number}"`, contents[index]]);
+    expect(column(score(measures), 'label').join(' ')).toBe(labels);
+  });
+
+  test('metres carry on, add up and change within a measure', () => {
+    const file = score([note('C4', 2.5), `${ONE}<attributes>${time(3, 4)}</attributes>${THREE}`, THREE], {
+      metre: time('3+2', 8),
+    });
+    const metres = column(file, 'metres').map((list) =>
+      list.map(({ beat, beats, beatType }) => `${beats}/${beatType}@${beat}`),
+    );
+    expect(metres).toEqual([['5/8@0'], ['5/8@0', '3/4@1'], ['3/4@0']]);
+    expect(read(file).timeSignature).toBe('5/8');
+  });
+});
