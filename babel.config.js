@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves the unused Paper components out of release bundles.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -10,6 +10,7 @@ const WEB_SOURCES = [
   'index.ts',
   'App.tsx',
   'app.json',
+  'babel.config.js',
   'metro.config.js',
   'package-lock.json',
   'src',

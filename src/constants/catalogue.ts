@@ -1,4 +1,6 @@
 export const CATEGORIES = ['etude', 'classical', 'popular', 'famous'] as const;
+/** Discover opens on pieces that a newcomer knows. */
+export const DISCOVER_ROWS = ['famous', 'etude', 'classical', 'popular'] as const;
 export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
 
 export const MAX_QUERY_LENGTH = 60;

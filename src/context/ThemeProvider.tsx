@@ -7,7 +7,7 @@ import zillaRegular from '@expo-google-fonts/zilla-slab/400Regular/ZillaSlab_400
 import zillaSemiBold from '@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf';
 import zillaBold from '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf';
 import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import { COLOURS, FONTS, type Colours } from '../constants/theme';
+import { COLOURS, FONTS, RADIUS, type Colours } from '../constants/theme';
 
 export interface Theme {
   dark: boolean;
@@ -31,7 +31,18 @@ function paperThemeOf({ dark, colours }: Theme) {
   return {
     ...base,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
-    colors: { ...base.colors, primary: colours.accent, onSurface: colours.ink, backdrop: colours.scrim },
+    roundness: RADIUS,
+    colors: {
+      ...base.colors,
+      primary: colours.accent,
+      onPrimary: colours.onAccent,
+      outline: colours.accent,
+      onSurface: colours.ink,
+      onSurfaceVariant: colours.muted,
+      inverseSurface: colours.ink,
+      inverseOnSurface: colours.ground,
+      inversePrimary: colours.ground,
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { CATEGORIES } from '../constants/catalogue';
+import { DISCOVER_ROWS } from '../constants/catalogue';
 import { catalogueQueries } from '../context/catalogueQueries';
 import { useOnline, useSaved } from '../context/StoreProvider';
 import { useFailure } from './useFailure';
@@ -22,7 +22,7 @@ export function useDiscover() {
 
   return {
     recent,
-    rows: CATEGORIES.map((category) => ({ category, scores: rows[category] })),
+    rows: DISCOVER_ROWS.map((category) => ({ category, scores: rows[category] })),
     loading: queries.some((query) => query.isFetching),
     failure,
     refreshing,

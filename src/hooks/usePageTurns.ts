@@ -54,3 +54,5 @@ export function usePageTurns({ width, height }: Size) {
 
   return { frames, shown, current, upcoming, turn };
 }
+
+export type PageTurns = ReturnType<typeof usePageTurns>;

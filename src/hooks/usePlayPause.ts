@@ -5,6 +5,7 @@ import { SAMPLED_KEYS } from '../lib/audio/samples';
 export interface PlayPause {
   status: 'ready' | 'loading' | 'failed';
   toggle(): void;
+  dismissFailure(): void;
 }
 
 /** Play and pause. Play waits for the piece's samples if they are still on their way. */
@@ -50,5 +51,5 @@ export function usePlayPause(): PlayPause {
     setStatus('ready');
   }
 
-  return { status, toggle };
+  return { status, toggle, dismissFailure: () => setStatus((old) => (old === 'failed' ? 'ready' : old)) };
 }

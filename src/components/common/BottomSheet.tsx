@@ -33,7 +33,7 @@ export function BottomSheet({ title, onClose, doneTestID, children }: Props) {
           <Text variant="heading" role="heading" style={styles.title}>
             {title}
           </Text>
-          <Button kind="plain" label={COMMON.done} onPress={onClose} testID={doneTestID} />
+          <Button mode="text" label={COMMON.done} onPress={onClose} testID={doneTestID} />
         </View>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
           {children}

@@ -1,39 +1,32 @@
-import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles } from '../../hooks/themedStyles';
-import { Icon, type IconName } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
-import { Text } from './Text';
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
+import { RADIUS, TOUCH, TYPE } from '../../constants/theme';
+import type { IconName } from './Icon';
 
-interface Props extends TappableProps {
+interface Props extends Pick<ButtonProps, 'onPress' | 'style' | 'testID' | 'compact' | 'accessibilityLabel'> {
   label: string;
   icon?: IconName;
-  kind?: 'filled' | 'outlined' | 'plain';
+  mode?: 'contained' | 'outlined' | 'text';
 }
 
-export function Button({ label, icon, kind = 'outlined', style, ...props }: Props) {
-  const styles = useStyles();
-  const tone = kind === 'filled' ? 'onAccent' : 'accent';
+export function Button({ label, mode = 'outlined', style, ...props }: Props) {
+  const main = mode === 'contained';
   return (
-    <Tappable aria-label={label} {...props} style={[styles.button, styles[kind], style]}>
-      {icon && <Icon name={icon} tone={tone} />}
-      <Text variant={kind === 'filled' ? 'title' : 'strong'} tone={tone} style={styles.label}>
-        {label}
-      </Text>
-    </Tappable>
+    <PaperButton
+      mode={mode}
+      accessibilityLabel={label}
+      {...props}
+      style={[styles.button, style]}
+      contentStyle={main ? styles.main : styles.content}
+      labelStyle={main ? TYPE.title : TYPE.strong}
+    >
+      {label}
+    </PaperButton>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
-    borderRadius: RADIUS,
-  },
-  label: { flexShrink: 1 },
-  filled: { minHeight: 52, backgroundColor: colours.accent },
-  outlined: { borderWidth: 1, borderColor: colours.accent },
-  plain: {},
-}));
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS },
+  content: { minHeight: TOUCH },
+  main: { minHeight: 52 },
+});

@@ -47,7 +47,7 @@ export function DiscoverScreen() {
             onSeeAll={() => navigation.navigate('Tabs', { screen: 'Search', params: { category } })}
           />
         ))}
-        <Button kind="plain" label={CREDITS.title} onPress={() => setShowsCredits(true)} style={styles.credits} />
+        <Button mode="text" label={CREDITS.title} onPress={() => setShowsCredits(true)} style={styles.credits} />
       </PullToRefresh>
       {showsCredits && <CreditsSheet onClose={() => setShowsCredits(false)} />}
     </Screen>

@@ -18,7 +18,8 @@ interface Props {
 
 export function ScoreRow({ title, scores, loading, onSeeAll }: Props) {
   const styles = useStyles();
-  const size = useWindowDimensions().width >= TABLET_WIDTH ? 168 : 140;
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(width, height) >= TABLET_WIDTH ? 168 : 140;
 
   const empty =
     !scores && loading ? (
@@ -42,11 +43,11 @@ export function ScoreRow({ title, scores, loading, onSeeAll }: Props) {
         <Perforation style={styles.holes} />
         {onSeeAll && !!scores?.length && (
           <Button
-            kind="plain"
+            mode="text"
             label={DISCOVER.seeAll}
-            aria-label={DISCOVER.seeAllOf(title)}
+            accessibilityLabel={DISCOVER.seeAllOf(title)}
             onPress={onSeeAll}
-            style={styles.seeAll}
+            compact
           />
         )}
       </View>
@@ -77,7 +78,6 @@ const useStyles = themedStyles((colours) => ({
   },
   title: { flexShrink: 1 },
   holes: { flex: 1 },
-  seeAll: { paddingHorizontal: 0 },
   cards: { gap: SPACE.m, paddingHorizontal: SPACE.l },
   blanks: { flexDirection: 'row', gap: SPACE.m, paddingLeft: SPACE.l, paddingBottom: 72, overflow: 'hidden' },
   blank: { borderRadius: RADIUS, backgroundColor: colours.pressed },

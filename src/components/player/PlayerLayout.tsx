@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLoopPicker } from '../../hooks/useLoopPicker';
+import { usePageTurns } from '../../hooks/usePageTurns';
 import { usePlayPause } from '../../hooks/usePlayPause';
 import { BAR_HEIGHT, playerLayout } from '../../lib/playerLayout';
 import { Controls } from './controls/Controls';
@@ -10,27 +11,29 @@ import { Header } from './Header';
 import { KeyboardPanel } from './keyboard/KeyboardPanel';
 import { PlayerEffects } from './PlayerEffects';
 import { ScoreView } from './score/ScoreView';
+import { SoundFailure } from './SoundFailure';
 import { Summary } from './Summary';
 
-/** Arranges the Player's parts. It does not render as the music plays; each part watches what it shows. */
+/** Arranges the Player's parts. It renders again only to turn the page; each part watches what it shows. */
 export function PlayerLayout() {
   const frame = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const width = frame.width - left - right;
   const { sideways, keysHeight, score } = playerLayout({ width, height: frame.height - top - bottom });
+  const pages = usePageTurns(score);
   const loopPicker = useLoopPicker();
   const playPause = usePlayPause();
   // The notation is painted first, and the keys a moment later.
   const showsKeys = useDeferredValue(true, false);
 
   const controls = <Controls loopPicker={loopPicker} playPause={playPause} />;
-  const position = <PositionBar loopPicker={loopPicker} soundFailed={playPause.status === 'failed'} />;
+  const position = <PositionBar pages={pages} loopPicker={loopPicker} />;
 
   return (
     <>
       <PlayerEffects />
       <Header>{sideways && controls}</Header>
-      <ScoreView size={score} loopPicker={loopPicker} />
+      <ScoreView size={score} pages={pages} loopPicker={loopPicker} />
       {!sideways && (
         <>
           <View style={styles.position}>{position}</View>
@@ -43,6 +46,7 @@ export function PlayerLayout() {
         </KeyboardPanel>
       )}
       <Summary />
+      <SoundFailure {...playPause} />
     </>
   );
 }

@@ -24,7 +24,7 @@ export function Summary() {
         <Fact large label={PLAYER.misses} value={misses} />
         {hits > 0 && <Fact large label={PLAYER.accuracy} value={`${Math.floor((100 * hits) / (hits + misses))}%`} />}
       </View>
-      <Button kind="filled" icon="replay" label={PLAYER.again} onPress={() => player.play()} />
+      <Button mode="contained" icon="replay" label={PLAYER.again} onPress={() => player.play()} />
     </BottomSheet>
   );
 }

@@ -20,7 +20,14 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
   const sideways = width > height;
   const coverSize = Math.min(width, height) >= TABLET_WIDTH ? 240 : Math.min(width, height) * 0.34;
   const play = (
-    <Button kind="filled" icon="play" label={DETAIL.play} onPress={onPlay} style={styles.play} testID="open-player" />
+    <Button
+      mode="contained"
+      icon="play"
+      label={DETAIL.play}
+      onPress={onPlay}
+      style={styles.play}
+      testID="open-player"
+    />
   );
   usePreloadedSamples(score);
 
@@ -55,7 +62,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
             <Fact large label={DETAIL.duration} value={formatDuration(score.durationSec)} />
             <Fact large label={DETAIL.pages} value={score.pageCount} />
             <Fact large label={DETAIL.metre} value={score.timeSignature} />
-            <Fact large label={DETAIL.tempo} value={DETAIL.bpm(score.baseBpm)} />
+            <Fact large label={DETAIL.measures} value={score.measures.at(-1)?.label ?? ''} />
           </View>
           <Perforation />
           <Opening score={score} />

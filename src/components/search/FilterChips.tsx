@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Tappable } from '../common/Tappable';
@@ -16,14 +16,7 @@ interface Props<T> {
 export function FilterChips<T extends string | number>({ label, options, nameOf, chosen, onChoose }: Props<T>) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
+    <View role="group" aria-label={label} style={styles.chips}>
       {options.map((option) => {
         const on = option === chosen;
         return (
@@ -42,12 +35,12 @@ export function FilterChips<T extends string | number>({ label, options, nameOf,
           </Tappable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  chips: { gap: SPACE.s, paddingHorizontal: SPACE.l },
+  chips: { flexDirection: 'row', gap: SPACE.s },
   target: { justifyContent: 'center' },
   chip: {
     paddingHorizontal: SPACE.m,

@@ -1,15 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CATEGORIES, DIFFICULTIES } from '../../constants/catalogue';
-import { COMMON, SEARCH } from '../../constants/strings';
+import { SEARCH } from '../../constants/strings';
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScoreFilter } from '../../lib/api/client';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import type { TabRoutes } from '../navigation/routes';
-import { FilterChips } from './FilterChips';
+import { Filters } from './Filters';
 import { Results } from './Results';
 import { SearchField } from './SearchField';
 
@@ -18,8 +17,9 @@ const SHORT_SCREEN = 500;
 
 export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'>) {
   const short = useWindowDimensions().height < SHORT_SCREEN;
-  const [{ q = '', category, difficulty }, setFilter] = useState<ScoreFilter>({ category: route.params?.category });
-  const change = (changes: ScoreFilter) => setFilter((filter) => ({ ...filter, ...changes }));
+  const [filter, setFilter] = useState<ScoreFilter>({ category: route.params?.category });
+  const { q = '', category, difficulty } = filter;
+  const change = (changes: ScoreFilter) => setFilter((old) => ({ ...old, ...changes }));
   const search = useSearch(q, { category, difficulty });
 
   // "See all" on Discover starts a new search of that category.
@@ -38,22 +38,7 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
           </Text>
         )}
         <SearchField text={q} onChange={(text) => change({ q: text })} />
-        <View style={short && styles.oneLine}>
-          <FilterChips
-            label={SEARCH.category}
-            options={CATEGORIES}
-            nameOf={(option) => COMMON.categories[option]}
-            chosen={category}
-            onChoose={(option) => change({ category: option })}
-          />
-          <FilterChips
-            label={SEARCH.difficulty}
-            options={DIFFICULTIES}
-            nameOf={(option) => `${option} ${COMMON.levelName(option)}`}
-            chosen={difficulty}
-            onChoose={(option) => change({ difficulty: option })}
-          />
-        </View>
+        <Filters filter={filter} onChange={change} oneLine={short} />
         <Results search={search} onClearFilters={category || difficulty ? () => setFilter({ q }) : undefined} />
       </View>
     </Screen>
@@ -63,5 +48,4 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + 2 * SPACE.xxl, alignSelf: 'center' },
   title: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l },
-  oneLine: { flexDirection: 'row' },
 });

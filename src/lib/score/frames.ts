@@ -24,8 +24,10 @@ interface System {
   measures: Measure[];
 }
 
-/** A page may shrink to this share of the screen's width to fit whole. */
-const LEAST_WHOLE_PAGE = 0.86;
+/** In points. Notes larger than this read no better, so a wide screen shows more systems instead. */
+const WIDEST_PAGE = 640;
+/** A page may shrink this far to fit whole, or to show one more system. */
+const LEAST_SCALE = 0.86;
 /** Of the page's height: air above and below a system that is cut out. */
 const PADDING = 0.004;
 
@@ -44,35 +46,45 @@ function systemsByPage(measures: readonly Measure[]): Map<number, System[]> {
 
 const measuresOf = (systems: System[]) => systems.flatMap((system) => system.measures);
 
-function cutPage(page: number, systems: System[], aspect: number, screen: Size): Frame[] {
-  const tallest = Math.max(...systems.map((system) => system.bottom - system.top));
-  const width = Math.min(screen.width, screen.height / tallest / aspect);
-  const pageSize = { width, height: width * aspect };
-  const fits = (first: System, last: System) => (last.bottom - first.top) * pageSize.height <= screen.height + 0.5;
-
-  const frames: Frame[] = [];
-  for (let rest = systems; rest[0];) {
-    const first = rest[0];
-    const shown = rest.filter((system) => system === first || fits(first, system));
-    const last = shown.at(-1) ?? first;
-    // Spare room in a page's last frame shows the systems before it again.
-    const seen = systems.slice(0, systems.indexOf(last) + 1).filter((system) => system === last || fits(system, last));
-    const top = (seen[0] ?? first).top * pageSize.height;
-    const height = last.bottom * pageSize.height - top;
-    frames.push({ page, pageSize, top, height, measures: measuresOf(shown), visible: measuresOf(seen) });
-    rest = rest.filter((system) => !shown.includes(system));
+/** Splits a page's systems into runs no taller than `room`, a share of the page, and one system at least. */
+function runsOf(systems: System[], room: number) {
+  const fit = (first: System, last: System) => first === last || last.bottom - first.top <= room;
+  const runs = [];
+  for (let start = 0; start < systems.length;) {
+    const first = systems[start] as System;
+    const played = systems.slice(start).filter((system) => fit(first, system));
+    const last = played.at(-1) ?? first;
+    start += played.length;
+    // Spare room in a page's last run shows the systems before it again.
+    const seen = systems.slice(0, start).filter((system) => fit(system, last));
+    runs.push({
+      top: (seen[0] ?? first).top,
+      bottom: last.bottom,
+      measures: measuresOf(played),
+      visible: measuresOf(seen),
+    });
   }
-  return frames;
+  return runs;
 }
 
 export function framesOf(sheet: Pick<Sheet, 'measures' | 'pageSize'>, screen: Size): Frame[] {
   const aspect = sheet.pageSize.height / sheet.pageSize.width;
-  const width = Math.min(screen.width, screen.height / aspect);
+  const widest = Math.min(screen.width, WIDEST_PAGE);
+  const room = screen.height / (widest * LEAST_SCALE * aspect);
+
   return [...systemsByPage(sheet.measures)].flatMap(([page, systems]) => {
-    if (width < screen.width * LEAST_WHOLE_PAGE) return cutPage(page, systems, aspect, screen);
+    const all = measuresOf(systems);
+    const runs = room >= 1 ? [{ top: 0, bottom: 1, measures: all, visible: all }] : runsOf(systems, room);
+    const tallest = Math.max(...runs.map((run) => run.bottom - run.top));
+    const width = Math.min(room >= 1 ? screen.width : widest, screen.height / tallest / aspect);
     const pageSize = { width, height: width * aspect };
-    const measures = measuresOf(systems);
-    return { page, pageSize, top: 0, height: pageSize.height, measures, visible: measures };
+    return runs.map(({ top, bottom, ...shown }) => ({
+      ...shown,
+      page,
+      pageSize,
+      top: top * pageSize.height,
+      height: (bottom - top) * pageSize.height,
+    }));
   });
 }
 

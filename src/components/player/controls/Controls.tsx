@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 2,
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: 6,
   },
   unavailable: {
     flexDirection: 'row',

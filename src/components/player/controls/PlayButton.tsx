@@ -31,7 +31,7 @@ export function PlayButton({ status, toggle }: PlayPause) {
 
 const useStyles = themedStyles((colours) => ({
   button: {
-    width: 60,
+    width: 52,
     borderRadius: 22,
     alignItems: 'center',
     justifyContent: 'center',

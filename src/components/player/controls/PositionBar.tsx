@@ -3,16 +3,25 @@ import { PLAYER } from '../../../constants/strings';
 import { SPACE } from '../../../constants/theme';
 import { useSession } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/useLoopPicker';
+import type { PageTurns } from '../../../hooks/usePageTurns';
 import { usePlayerState } from '../../../hooks/usePlayerState';
+import { adjustable } from '../../common/adjustable';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { Slider } from '../../common/Slider';
 import { Text } from '../../common/Text';
 
-function Position() {
+interface Props {
+  pages: PageTurns;
+  loopPicker: LoopPicker;
+}
+
+function Position({ pages }: Pick<Props, 'pages'>) {
   const { player, score } = useSession();
   const progress = usePlayerState((state) => state.progress);
   const label = usePlayerState((state) => state.step.measure.label);
+  const page = pages.frames[pages.shown]?.page ?? 1;
+  const folio = { min: 1, max: score.pageCount, now: page, text: PLAYER.page(page, score.pageCount) };
   return (
     <>
       <IconButton icon="skip-previous" label={PLAYER.restart} onPress={() => player.restart()} testID="restart" />
@@ -24,34 +33,37 @@ function Position() {
         step={1}
         onChange={(step) => step !== player.getState().progress && player.seekStep(step)}
       />
-      <Text variant="number" tone="muted" style={styles.measure}>
-        {PLAYER.measureShort(label)}
-      </Text>
+      {/* Screen readers take swipes for themselves, so they turn pages here. */}
+      <View {...adjustable(PLAYER.pages, folio, pages.turn)} style={styles.place} testID="page-number">
+        <Text variant="number">{PLAYER.measureShort(label)}</Text>
+        <Text variant="number" tone="muted">
+          {PLAYER.pageShort(page, score.pageCount)}
+        </Text>
+      </View>
     </>
   );
 }
 
-/** The seek slider, which gives way to an instruction or a failure. */
-export function PositionBar({ loopPicker, soundFailed }: { loopPicker: LoopPicker; soundFailed: boolean }) {
+/** The seek slider, which gives way to an instruction while a loop is being picked. */
+export function PositionBar({ pages, loopPicker }: Props) {
   const { picking } = loopPicker;
   const instruction = picking && (picking.from === undefined ? PLAYER.pickLoopStart : PLAYER.pickLoopEnd);
-  const notice = soundFailed ? PLAYER.soundFailed : instruction;
   return (
     <View style={styles.bar}>
-      {notice ? (
+      {instruction ? (
         <Text variant="strong" tone="accent" role="alert" numberOfLines={2} style={styles.notice}>
-          {notice}
+          {instruction}
         </Text>
       ) : (
-        <Position />
+        <Position pages={pages} />
       )}
-      {picking && <Button kind="plain" label={PLAYER.cancel} onPress={loopPicker.toggle} />}
+      {picking && <Button mode="text" label={PLAYER.cancel} onPress={loopPicker.toggle} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flex: 2, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.xs },
-  measure: { minWidth: 76, paddingRight: SPACE.m, textAlign: 'right' },
+  place: { minWidth: 76, alignItems: 'flex-end', paddingLeft: SPACE.s, paddingRight: SPACE.m },
   notice: { flex: 1, paddingLeft: SPACE.m },
 });

@@ -36,8 +36,8 @@ export const FrameView = memo(function FrameView({ frame, shown, pickedFrom, onT
   return (
     <View style={[styles.window, { width: pageSize.width, height }]} testID={testID}>
       <View style={[pageSize, { marginTop: -top }]}>
-        <LoopMarks frame={frame} pickedFrom={pickedFrom} />
         <Highlight frame={frame} />
+        <LoopMarks frame={frame} pickedFrom={pickedFrom} />
         <PageImage
           path={score.pageImageUrls[page - 1]}
           alt={PLAYER.page(page, score.pageCount)}

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { LoopPicker } from '../../../hooks/useLoopPicker';
-import { usePageTurns } from '../../../hooks/usePageTurns';
+import type { PageTurns } from '../../../hooks/usePageTurns';
 import type { Size } from '../../../lib/score/frames';
 import { FrameView } from './FrameView';
-import { PageNumber } from './PageNumber';
 import { Swipeable } from './Swipeable';
 
 /** The pages, side by side. Those that may show next are already drawn off screen, so a turn is never blank. */
-export function ScoreView({ size, loopPicker }: { size: Size; loopPicker: LoopPicker }) {
+export function ScoreView({ size, pages, loopPicker }: { size: Size; pages: PageTurns; loopPicker: LoopPicker }) {
   const styles = useStyles();
-  const { frames, shown, current, upcoming, turn } = usePageTurns(size);
+  const { frames, shown, current, upcoming, turn } = pages;
   const mounted = [...new Set([shown - 1, shown, shown + 1, current, upcoming])].sort((a, b) => a - b);
 
   return (
@@ -36,7 +35,6 @@ export function ScoreView({ size, loopPicker }: { size: Size; loopPicker: LoopPi
           );
         })}
       </Swipeable>
-      <PageNumber page={frames[shown]?.page ?? 1} onTurn={turn} />
     </View>
   );
 }

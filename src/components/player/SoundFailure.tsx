@@ -1,0 +1,15 @@
+import { Snackbar } from 'react-native-paper';
+import { COMMON, PLAYER } from '../../constants/strings';
+import type { PlayPause } from '../../hooks/usePlayPause';
+
+export function SoundFailure({ status, toggle, dismissFailure }: PlayPause) {
+  return (
+    <Snackbar
+      visible={status === 'failed'}
+      onDismiss={dismissFailure}
+      action={{ label: COMMON.retry, onPress: toggle }}
+    >
+      {PLAYER.soundFailed}
+    </Snackbar>
+  );
+}
