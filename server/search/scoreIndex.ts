@@ -21,9 +21,11 @@ interface Entry {
   titleWords: number;
 }
 
+type Filter = (slot: number) => boolean;
+
 const spaced = (words: string[]) => ` ${words.join(' ')} `;
-const textOf = ({ title, composer, arranger = '' }: ScoreSummary) => [title, composer, arranger];
-const bySortKey = (a: Entry, b: Entry) => (a.sortKey < b.sortKey ? -1 : 1);
+const fieldsOf = ({ title, composer, arranger = '' }: ScoreSummary) => [title, composer, arranger].map(analyse);
+const termsOf = (fields: { terms: string[] }[]) => new Set(fields.flatMap((field) => field.terms));
 
 function countHeld(phrase: string, parts: string[]): number {
   let count = 0;
@@ -32,87 +34,100 @@ function countHeld(phrase: string, parts: string[]): number {
 }
 
 /** Best fit first, then words in the typed order, then not by the arranger alone, then the shorter title. */
-function rank(entries: Entry[], words: string[], fitOf: (slot: number) => number): Entry[] {
+function meritFor(words: string[]) {
   const pairs = words.slice(1).map((word, at) => spaced([words[at] ?? '', word]));
   const starts = words.map((word) => ` ${word}`);
-  const byMerit = new Map<number, Entry[]>();
-  for (const entry of entries) {
-    const fit = fitOf(entry.slot);
-    if (fit === 0) continue;
-    const { phrase, titleWords } = entry;
-    const merit = ((fit * 100 + countHeld(phrase, pairs)) * 100 + countHeld(phrase, starts)) * 200 - titleWords;
-    const peers = byMerit.get(merit);
-    if (peers) peers.push(entry);
-    else byMerit.set(merit, [entry]);
-  }
-  return ([] as Entry[]).concat(...[...byMerit].sort(([a], [b]) => b - a).map(([, peers]) => peers));
+  return ({ phrase, titleWords }: Entry, fit: number) =>
+    ((fit * 100 + countHeld(phrase, pairs)) * 100 + countHeld(phrase, starts)) * 200 - titleWords;
 }
 
 /** The whole catalogue's summaries in memory, listed and searched without touching the database. */
 export class ScoreIndex {
-  private readonly entries = new Map<string, Entry>();
+  private readonly byId = new Map<string, Entry>();
+  private readonly bySlot: (Entry | undefined)[] = [];
   private readonly vocabulary = new Vocabulary();
-  private readonly ordered: Entry[];
-  private slots = 0;
+  /** Slots in listing order. */
+  private readonly order: number[];
 
   constructor(scores: ScoreSummary[]) {
-    this.ordered = scores.map((score) => this.enter(score)).sort(bySortKey);
+    const entries = scores.map((score) => this.enter(score));
+    this.order = entries.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1)).map(({ slot }) => slot);
   }
 
   get size() {
-    return this.entries.size;
+    return this.byId.size;
   }
 
   get(id: string): ScoreSummary | undefined {
-    return this.entries.get(id)?.score;
+    return this.byId.get(id)?.score;
   }
 
   put(score: ScoreSummary) {
     this.remove(score.id);
-    const entry = this.enter(score);
-    this.ordered.splice(this.ordered.findLastIndex((other) => bySortKey(other, entry) < 0) + 1, 0, entry);
+    const { slot, sortKey } = this.enter(score);
+    const before = this.order.findLastIndex((other) => this.at(other).sortKey < sortKey);
+    this.order.splice(before + 1, 0, slot);
   }
 
   remove(id: string) {
-    const entry = this.entries.get(id);
+    const entry = this.byId.get(id);
     if (!entry) return;
-    const terms = new Set(textOf(entry.score).flatMap((text) => analyse(text).terms));
-    for (const term of terms) this.vocabulary.remove(term, entry.slot);
-    this.entries.delete(id);
-    this.ordered.splice(this.ordered.indexOf(entry), 1);
+    for (const term of termsOf(fieldsOf(entry.score))) this.vocabulary.remove(term, entry.slot);
+    this.byId.delete(id);
+    this.bySlot[entry.slot] = undefined;
+    this.order.splice(this.order.indexOf(entry.slot), 1);
   }
 
   find({ q, category, difficulty, page, size }: ScoreQuery): ScoreList {
-    const passes = ({ score }: Entry) =>
-      (!category || score.category === category) && (!difficulty || score.difficulty === difficulty);
-    const among = category || difficulty ? this.ordered.filter(passes) : this.ordered;
-    const found = q === undefined ? among : this.search(wordsOf(q), among);
-    const items = found.slice((page - 1) * size, page * size).map((entry) => entry.score);
+    const passes = (slot: number) =>
+      (!category || this.at(slot).score.category === category) &&
+      (!difficulty || this.at(slot).score.difficulty === difficulty);
+    const found = q === undefined ? this.order.filter(passes) : this.search(wordsOf(q), passes);
+    const items = found.slice((page - 1) * size, page * size).map((slot) => this.at(slot).score);
     return { items, total: found.length, page, size };
   }
 
+  private at(slot: number) {
+    return this.bySlot[slot] as Entry;
+  }
+
   private enter(score: ScoreSummary): Entry {
-    const slot = this.slots++;
-    const fields = textOf(score).map(analyse);
+    const slot = this.bySlot.length;
+    const fields = fieldsOf(score);
+    for (const term of termsOf(fields)) this.vocabulary.add(term, slot);
     const [title = [], composer = []] = fields.map((field) => field.words);
-    for (const term of new Set(fields.flatMap((field) => field.terms))) this.vocabulary.add(term, slot);
-    const titlePhrase = spaced(title);
+    const sortTitle = spaced(title).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
     const entry = {
       slot,
       score,
-      sortKey: [score.difficulty, titlePhrase.replace(/\d+/g, (digits) => digits.padStart(6, '0')), score.id].join(
-        '\t',
-      ),
-      phrase: [titlePhrase, spaced(composer)].join(''),
+      sortKey: [score.difficulty, sortTitle, score.id].join('\t'),
+      phrase: [title, composer].map(spaced).join(''),
       titleWords: title.length,
     };
-    this.entries.set(score.id, entry);
+    this.byId.set(score.id, entry);
+    this.bySlot.push(entry);
     return entry;
   }
 
-  private search(words: string[], among: Entry[]): Entry[] {
+  private search(words: string[], passes: Filter): number[] {
     if (words.length === 0) return [];
-    const strict = rank(among, words, this.vocabulary.tally(words, this.slots, false));
-    return strict.length > 0 ? strict : rank(among, words, this.vocabulary.tally(words, this.slots, true));
+    const strict = this.rank(words, passes, false);
+    return strict.length > 0 ? strict : this.rank(words, passes, true);
+  }
+
+  /** Matches are dealt into piles of equal merit in listing order, so only the piles need sorting. */
+  private rank(words: string[], passes: Filter, lenient: boolean): number[] {
+    const fits = this.vocabulary.tally(words, this.bySlot.length, lenient);
+    const meritOf = meritFor(words);
+    const piles = new Map<number, number[]>();
+    this.order.forEach((slot) => {
+      const fit = fits[slot];
+      if (!fit || !passes(slot)) return;
+      const merit = meritOf(this.at(slot), fit);
+      const pile = piles.get(merit);
+      if (pile) pile.push(slot);
+      else piles.set(merit, [slot]);
+    });
+    return ([] as number[]).concat(...[...piles].sort(([a], [b]) => b - a).map(([, pile]) => pile));
   }
 }

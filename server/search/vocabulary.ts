@@ -47,23 +47,25 @@ export class Vocabulary {
   }
 
   /** Gives each slot the sum of its best fit to every word, or 0 if a word does not fit at all. */
-  tally(words: string[], slotCount: number, lenient: boolean): (slot: number) => number {
+  tally(words: string[], slotCount: number, lenient: boolean): Uint16Array {
     const wordsMet = new Uint16Array(slotCount);
+    const sums = new Uint16Array(slotCount);
     const fits = new Uint16Array(slotCount);
     const distinct = [...new Set(words)];
     for (const [at, word] of distinct.entries()) {
+      const into = at === distinct.length - 1 ? fits : sums;
       let isMet = false;
       for (const [slots, fit] of this.lookUp(word, lenient)) {
-        for (const slot of slots) {
-          if (wordsMet[slot] !== at) continue;
+        slots.forEach((slot) => {
+          if (wordsMet[slot] !== at) return;
           wordsMet[slot] = at + 1;
-          fits[slot] = (fits[slot] ?? 0) + fit;
+          into[slot] = (sums[slot] ?? 0) + fit;
           isMet = true;
-        }
+        });
       }
       if (!isMet) break;
     }
-    return (slot) => (wordsMet[slot] === distinct.length ? (fits[slot] ?? 0) : 0);
+    return fits;
   }
 
   /** The holders of each term that could be meant, best fit first. A number has no typos, and is a prefix only if lenient. */
