@@ -48,6 +48,12 @@ test('a file with no accidentals gets those that its key and measure call for', 
   ]);
 });
 
+test("a hidden note shows no ornament, but still ends a trill's line", () => {
+  const notations = '<ornaments><mordent/><wavy-line type="stop"/></ornaments>';
+  const xml = tidied([note('C4', 2) + note('D4', 2, { attributes: 'print-object="no"', notations })]);
+  expect(xml).toContain('<ornaments><wavy-line type="stop"/></ornaments>');
+});
+
 test('measures are numbered as they are labelled, and parts have no name', () => {
   const xml = tidied([note('G4', 1), BAR]);
   expect([...xml.matchAll(/<measure [^>]*number="(\d+)"/g)].map(([, number]) => number)).toEqual(['0', '1']);

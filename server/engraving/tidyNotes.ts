@@ -16,7 +16,10 @@ function removeStrayMarks(note: XmlElement): void {
     removeNotations(note, ({ name }) => name === 'tuplet');
   }
   if (note.attributes['print-object'] !== 'no') return;
-  removeNotations(note, ({ name }) => ['articulations', 'ornaments', 'technical', 'arpeggiate'].includes(name));
+  removeNotations(note, ({ name }) => ['articulations', 'technical', 'arpeggiate'].includes(name));
+  // A printed trill's line may end on it.
+  for (const ornaments of select(note, 'notations', 'ornaments'))
+    removeChildren(ornaments, ({ name }) => name !== 'wavy-line');
   for (const tuplet of select(note, 'notations', 'tuplet'))
     Object.assign(tuplet.attributes, { bracket: 'no', 'show-number': 'none' });
 }
