@@ -37,6 +37,8 @@ const MUSIC_SIGNS = /([\ue000-\uf8ff]+)/;
 const SHAPES = ['path', 'rect', 'polygon', 'polyline', 'ellipse'];
 /** Clear space between text and the page's edge. */
 const EDGE = 120;
+/** Text can come out a little wider than Verovio measures it. */
+const TEXT_SLACK = 1.08;
 
 const kindOf = ({ attributes }: XmlElement) => attributes.class?.split(' ', 1)[0] ?? '';
 const isBox = ({ attributes }: XmlElement) => attributes.class?.includes('bounding-box') ?? false;
@@ -62,7 +64,7 @@ function keepOnPage(mark: XmlElement, pageWidth: number): void {
     if (box) boxes.push(box);
   });
   const left = Math.min(...boxes.map((box) => box.left));
-  const right = Math.max(...boxes.map((box) => box.right));
+  const right = left + (Math.max(...boxes.map((box) => box.right)) - left) * TEXT_SLACK;
   if (left >= EDGE && right <= pageWidth - EDGE) return;
   const scale = Math.min(1, (pageWidth - 2 * EDGE) / (right - left));
   const newLeft = Math.max(EDGE, Math.min(left, pageWidth - EDGE - (right - left) * scale));
