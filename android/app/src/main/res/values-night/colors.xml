@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#1C1512</color>
+</resources>
