@@ -39,10 +39,6 @@ async function buildIfStale(output: string, sources: string[], build: (folder: s
   writeFileSync(stamp, wanted);
 }
 
-export function run(command: string): void {
-  execSync(command, { cwd: ROOT, stdio: 'inherit' });
-}
-
 /** The server sends these twins in place of the files. */
 function compress(folder: string): void {
   for (const file of filesIn(folder).filter((name) => /\.(js|html|ttf)$/.test(name))) {

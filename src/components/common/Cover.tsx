@@ -14,7 +14,7 @@ export function Cover({ url, size }: { url: string; size: number }) {
       <Icon name="music-note" size={size / 3} tone="rule" />
       <Image
         source={useApi().mediaUrl(url)}
-        alt=""
+        accessibilityLabel=""
         recyclingKey={url}
         cachePolicy="memory-disk"
         style={[styles.picture, square]}

@@ -10,6 +10,7 @@ export function PageImage({ path, ...props }: ImageProps & { path: string | unde
     <Image
       source={path && api.mediaUrl(path)}
       tintColor={dark ? colours.ink : undefined}
+      accessible
       contentFit="fill"
       cachePolicy="memory-disk"
       loading="eager"

@@ -9,7 +9,11 @@ export function Opening({ score }: { score: Score }) {
   const pageRatio = score.pageSize.width / score.pageSize.height;
   return (
     <View style={[styles.window, { aspectRatio: pageRatio / (y + h) }]}>
-      <PageImage path={score.pageImageUrls[0]} alt={DETAIL.opening} style={{ width: '100%', aspectRatio: pageRatio }} />
+      <PageImage
+        path={score.pageImageUrls[0]}
+        accessibilityLabel={DETAIL.opening}
+        style={{ width: '100%', aspectRatio: pageRatio }}
+      />
     </View>
   );
 }

@@ -40,7 +40,7 @@ export const FrameView = memo(function FrameView({ frame, shown, pickedFrom, onT
         <LoopMarks frame={frame} pickedFrom={pickedFrom} />
         <PageImage
           path={score.pageImageUrls[page - 1]}
-          alt={PLAYER.page(page, score.pageCount)}
+          accessibilityLabel={PLAYER.page(page, score.pageCount)}
           onError={() => setFailed(true)}
           style={pageSize}
         />

@@ -1,0 +1,145 @@
+import { COLOURS } from '../../src/constants/theme';
+import {
+  appUnderTest,
+  colourOf,
+  isOnScreen,
+  labelOf,
+  LANDSCAPE,
+  PORTRAIT,
+  rgb,
+  sounds,
+  tap,
+  tapTimes,
+  untilLabel,
+  untilSounds,
+} from '../support/app';
+import { note, notes } from '../support/musicxml';
+import { A_SECTION_REPEAT, at120, bothHands, left } from '../support/pieces';
+
+const app = appUnderTest({
+  scores: {
+    repeat: A_SECTION_REPEAT,
+    short: at120([notes('C4 D4', 2)]),
+    wide: at120([bothHands(note('C4', 2) + note('C7', 2), left('G3', 2) + left('C1', 2))]),
+  },
+});
+
+const textOf = (page, id) => page.getByTestId(id).innerText();
+
+test('acceptance check 5: a wrong key flashes red, counts one miss and leaves the player waiting', async () => {
+  const page = await app.openPlayer('repeat');
+  await tap(page, 'hand-right', 'play-along', 'play-pause');
+  await untilLabel(page, 'play-pause', 'Pause');
+  const flash = page.waitForFunction(
+    (red) => getComputedStyle(document.querySelector('[data-testid="key-59"]')).backgroundColor === red,
+    rgb(COLOURS.light.wrong),
+  );
+  await tap(page, 'key-59');
+  await flash;
+  expect(await textOf(page, 'miss-count')).toBe('1');
+
+  await page.waitForTimeout(2500);
+  expect(await colourOf(page, 'key-59')).toBe(rgb(COLOURS.light.whiteKey));
+  expect(await labelOf(page, 'current-measure')).toBe('Measure 1');
+  expect(await labelOf(page, 'key-60')).toBe('C4, right hand');
+  await tap(page, 'key-60');
+  await untilLabel(page, 'current-measure', 'Measure 2');
+});
+
+test('acceptance check 6: at 50% of 120 bpm the metronome ticks every 1000 ms', async () => {
+  const page = await app.openPlayer('repeat');
+  await tapTimes(page, 'tempo-down', 10);
+  await tap(page, 'metronome', 'play-pause');
+  await untilSounds(page, 5, true);
+  const ticks = (await sounds(page)).filter((sound) => sound.isTick).slice(0, 5);
+  const errors = ticks.slice(1).map((tick, index) => Math.abs(tick.at - ticks[index].at - 1000));
+  expect(Math.max(...errors)).toBeLessThanOrEqual(20);
+});
+
+test('a play-along ends with a summary, from which it can be played again', async () => {
+  const page = await app.openPlayer('short');
+  await tap(page, 'play-along', 'key-60', 'key-64');
+  await untilLabel(page, 'key-62', 'D4, right hand');
+  await tap(page, 'key-62');
+  expect(await textOf(page, 'summary')).toMatch(/hits\s+2\s+misses\s+1\s+accuracy\s+66%/i);
+  await page.getByRole('button', { name: 'Play again' }).click();
+  await untilLabel(page, 'play-pause', 'Pause');
+  expect(await textOf(page, 'miss-count')).toBe('0');
+});
+
+test('the strip fits a chord that is wider than itself', async () => {
+  const page = await app.openPlayer('wide');
+  await tap(page, 'play-along');
+  expect(await isOnScreen(page, 'key-96')).toBe(false);
+  await tap(page, 'key-60', 'key-55');
+  await untilLabel(page, 'key-96', 'C7, right hand');
+  expect([await isOnScreen(page, 'key-24'), await isOnScreen(page, 'key-96')]).toEqual([true, true]);
+});
+
+test('a loop is picked on the page, marked there, adjusted in the options and ended', async () => {
+  const page = await app.openPlayer('repeat');
+  await tap(page, 'loop', 'measure-2', 'measure-3');
+  await page.getByText('Looping measures 2–3').waitFor();
+  expect(await page.getByTestId('looped-measure').allInnerTexts()).toEqual(['A', 'B']);
+
+  await tap(page, 'play-pause');
+  await untilLabel(page, 'current-measure', 'Measure 3');
+  await untilLabel(page, 'current-measure', 'Measure 2');
+
+  await tap(page, 'player-options');
+  await page.getByRole('button', { name: 'Last measure: later' }).click();
+  await tap(page, 'player-options-done');
+  expect(await page.getByTestId('looped-measure').count()).toBe(3);
+  await tap(page, 'loop');
+  expect(await page.getByTestId('looped-measure').count()).toBe(0);
+});
+
+test.each([
+  ['listening goes on', [], 'Pause'],
+  ['play-along stops', ['play-along'], 'Play'],
+])('in the background, %s', async (_, switches, button) => {
+  const page = await app.openPlayer('repeat');
+  await tap(page, ...switches, 'play-pause');
+  await untilLabel(page, 'play-pause', 'Pause');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.waitForTimeout(300);
+  expect(await labelOf(page, 'play-pause')).toBe(button);
+});
+
+test.each([{ width: 360, height: 640 }, PORTRAIT, { width: 640, height: 360 }, LANDSCAPE])(
+  'at $width×$height every control is on screen and large enough, with a name, a role and its state',
+  async (viewport) => {
+    const page = await app.openPlayer('repeat', { viewport });
+    await tap(page, 'play-along', 'hand-left');
+    const controls = {
+      button: [
+        'Back',
+        'Play',
+        'Slower',
+        'Faster',
+        'Back to the start',
+        'Practice options',
+        'Larger keys',
+        'Smaller keys',
+      ],
+      switch: ['Metronome', 'Loop', 'Play along'],
+      radio: ['Left hand', 'Both hands', 'Right hand'],
+      slider: ['Position', 'Keyboard position'],
+    };
+    const faults = [];
+    for (const [role, names] of Object.entries(controls)) {
+      for (const name of names) {
+        const { x, width, height } = await page.getByRole(role, { name, exact: true }).boundingBox();
+        if (Math.min(width, height) < 44 || x < 0 || x + width > viewport.width) faults.push(name);
+      }
+    }
+    expect(faults).toEqual([]);
+    const checked = await page
+      .locator('[aria-checked="true"]')
+      .evaluateAll((nodes) => nodes.map((node) => node.ariaLabel));
+    expect(checked).toEqual(['Play along', 'Left hand']);
+  },
+);
