@@ -17,6 +17,15 @@ module.exports = {
   projects: [
     { ...onNode, displayName: 'unit', testMatch: ['<rootDir>/src/**/*.test.ts'] },
     { ...onNode, displayName: 'server', testMatch: ['<rootDir>/server/**/*.test.ts'] },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/nativeModules.tsx'],
+      transform: { '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js') },
+      transformIgnorePatterns: ['node_modules/(?!@?(react-native|react-navigation|expo|reduxjs|immer|react-redux))'],
+    },
     { ...onNode, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.ts'] },
   ],
 };

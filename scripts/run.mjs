@@ -15,14 +15,14 @@ function stop(message) {
 
 function findNode() {
   const [major, minor] = process.versions.node.split('.').map(Number);
-  if (major > 22 || (major === 22 && minor >= 13)) return process.execPath;
+  if (major > 22 || (major === 22 && minor >= 14)) return process.execPath;
 
   const node = join(ownNode, 'bin', 'node');
   if (existsSync(node)) return node;
   console.log(`Node ${process.versions.node} is too old. Installing Node 24 into .toolchain/ with micromamba.`);
   const args = ['create', '--yes', '--quiet', '--prefix', ownNode, '--channel', 'conda-forge', 'nodejs=24'];
   if (spawnSync('micromamba', args, { stdio: 'inherit' }).status !== 0) {
-    stop('Install Node 22.13 or later (https://nodejs.org), or install micromamba, and run this again.');
+    stop('Install Node 22.14 or later (https://nodejs.org), or install micromamba, and run this again.');
   }
   return node;
 }

@@ -17,7 +17,7 @@ export const KEY_WIDTH = {
   roomy: 48,
   /** It may narrow its keys this far to show a whole phrase. */
   phrasePlayed: 26,
-  phraseHeard: 17,
+  phraseHeard: 13,
   /** The limit of zooming in. */
   largest: 72,
 } as const;

@@ -55,7 +55,7 @@ const dark: Colours = {
   rightNext: '#AECBD6',
   leftNext: '#E8CB8C',
   whiteKey: '#DDD2BA',
-  whiteKeyDown: '#B5A686',
+  whiteKeyDown: '#BFB192',
   keyEdge: '#5C4B3A',
   felt: '#8E262B',
 };

@@ -21,7 +21,7 @@ export class Strip extends Observable<View> {
   protected state: View;
   private preferredSpan: number;
   private zoomedByUser = false;
-  private followed?: Music['due'];
+  private followed?: Music;
 
   /** Opens on the piece's range, then makes sure of the keys that are due. */
   constructor(
@@ -38,7 +38,7 @@ export class Strip extends Observable<View> {
 
   /** Moves only when the due keys change, so the user can look elsewhere in between. */
   follow(music: Music): void {
-    if (music.due === this.followed) return;
+    if (music.due === this.followed?.due && music.playAlong === this.followed.playAlong) return;
     const narrowestKey = music.playAlong ? KEY_WIDTH.phrasePlayed : KEY_WIDTH.phraseHeard;
     this.show(music, this.zoomedByUser ? this.preferredSpan : this.widthPt / narrowestKey);
   }
@@ -60,8 +60,8 @@ export class Strip extends Observable<View> {
       this.publish({ left, span: this.state.span, scrolledByUser: true });
   }
 
-  private show({ due, step, nextStep, hands }: Music, widest: number): void {
-    this.followed = due;
+  private show(music: Music, widest: number): void {
+    const { due, step, nextStep, hands } = (this.followed = music);
     const dueKeys = Object.keys(due).map(Number);
     const ahead = [...step.notes, ...nextStep.notes].filter((note) => plays(hands, note)).map((note) => note.midi);
     const phrase = stretchOf([...dueKeys, ...ahead]);

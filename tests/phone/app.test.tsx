@@ -1,0 +1,145 @@
+/** The phone's own code paths, with the real server and stand-ins for the native modules. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AppState, DeviceEventEmitter, StyleSheet } from 'react-native';
+import { AudioContext, AudioManager, events, PlaybackNotificationManager } from 'react-native-audio-api';
+import { KEYS, WHITE_KEYS } from '../../src/lib/keyboard/keys';
+import savedBy010 from '../fixtures/saved-state-0.1.0.json';
+import { published } from '../support/catalogue';
+import { A_SECTION_REPEAT, MELODY_OVER_BASS } from '../support/pieces';
+import { startServer } from '../support/server';
+
+const SLOW = { timeout: 20_000 };
+let server;
+let App;
+
+// The app's caches and animations leave timers behind, which would keep Jest waiting.
+const timers = [];
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+
+beforeAll(async () => {
+  // With real timers and a real server, updates rightly arrive outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  server = await startServer();
+  await published(server, 'repeat.musicxml', A_SECTION_REPEAT, { title: 'Repeat' });
+  process.env.EXPO_PUBLIC_SERVER_URL = `${server.origin}/`;
+  ({ App } = jest.requireActual('../../App'));
+}, 240_000);
+afterAll(async () => {
+  await server.stop();
+  timers.forEach(clearTimeout);
+});
+beforeEach(() => {
+  jest.clearAllMocks();
+  return AsyncStorage.clear();
+});
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, SLOW));
+const button = () => screen.getByTestId('play-pause');
+const audio = () => AudioContext.mock.results.at(-1).value;
+const notes = () => audio().sources.filter((source) => source.buffer.key);
+
+async function openPlayer() {
+  await render(<App />);
+  await press(/^Repeat,/);
+  await press('Play');
+  await screen.findByTestId('key-bed', {}, SLOW);
+}
+
+async function play() {
+  await fireEvent.press(button());
+  await waitFor(() => expect(button()).toHaveAccessibleName('Pause'), SLOW);
+}
+
+test('pages come from the configured server, the screen stays awake, and sound ignores silent mode', async () => {
+  await openPlayer();
+  expect(screen.getByLabelText('Page 1 of 1').props.source).toMatch(`${server.origin}/media/`);
+  expect(useKeepAwake).toHaveBeenCalled();
+  expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith(
+    expect.objectContaining({ iosCategory: 'playback' }),
+  );
+});
+
+test.each([
+  ['a call', 'interruption', { type: 'began' }],
+  ['unplugged headphones', 'routeChange', { reason: 'OldDeviceUnavailable' }],
+  ['pause in the notification', 'playbackNotificationPause', {}],
+])('%s pauses playback', async (_, name, event) => {
+  await openPlayer();
+  await play();
+  await act(() => events.emit(name, event));
+  expect(button()).toHaveAccessibleName('Play');
+  expect(notes().map((source) => source.stopsAt)).toEqual([0, 0]);
+  await waitFor(() => expect(PlaybackNotificationManager.hide).toHaveBeenCalled());
+});
+
+test('play after a call asks for the output again', async () => {
+  await openPlayer();
+  await play();
+  await act(() => events.emit('interruption', { type: 'began' }));
+  await play();
+  expect(audio().resume).toHaveBeenCalledTimes(2);
+});
+
+test('listening goes on in the background, driven by audio events instead of timers', async () => {
+  await openPlayer();
+  await play();
+  expect(PlaybackNotificationManager.show).toHaveBeenCalledWith(expect.objectContaining({ title: 'Repeat' }));
+  await act(() => {
+    for (const [name, listener] of AppState.addEventListener.mock.calls) if (name === 'change') listener('background');
+    audio().currentTime = 1.9;
+    audio()
+      .sources.findLast((source) => source.onEnded)
+      .onEnded();
+    // Checked before any timer can have run.
+    expect(notes().map((source) => source.startsAt)).toEqual([0.03, 0.03, 2.03, 2.03]);
+  });
+});
+
+test('two fingers on the one touch target play their own keys', async () => {
+  await openPlayer();
+  const bed = screen.getByTestId('key-bed');
+  const { width, height } = StyleSheet.flatten(bed.props.style);
+  const finger = (identifier, midi) => {
+    const key = KEYS.find((other) => other.midi === midi);
+    return { identifier, locationX: ((key.left + key.width / 2) * width) / WHITE_KEYS, locationY: height * 0.4 };
+  };
+  await fireEvent(bed, 'touchStart', { nativeEvent: { changedTouches: [finger(0, 48), finger(1, 63)] } });
+  await fireEvent(bed, 'touchEnd', { nativeEvent: { changedTouches: [{ identifier: 1 }] } });
+  expect(notes().map((source) => [source.buffer.key, 'stopsAt' in source])).toEqual([
+    [48, false],
+    [63, true],
+  ]);
+});
+
+test("Android's back button leaves the Player and gives the output back", async () => {
+  await openPlayer();
+  await play();
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await waitFor(() => expect(screen.queryByTestId('play-pause', { includeHiddenElements: true })).toBeNull(), SLOW);
+  await waitFor(() => expect(AudioManager.setAudioSessionActivity).toHaveBeenCalledWith(false));
+});
+
+test('a pull on Discover fetches the rows again', async () => {
+  await render(<App />);
+  await screen.findByText('Repeat', {}, SLOW);
+  await published(server, 'new.musicxml', MELODY_OVER_BASS, { title: 'Newly published' });
+  const [list] = screen.container.queryAll((node) => node.props.refreshControl);
+  await act(() => list.props.refreshControl.props.onRefresh());
+  expect(screen.getByText('Newly published')).toBeOnTheScreen();
+});
+
+test('the state saved by 0.1.0 opens whole', async () => {
+  await server.stop();
+  await AsyncStorage.multiSet(Object.entries(savedBy010));
+  await render(<App />);
+  await screen.findByText('Showing the pieces from your last visit.', {}, SLOW);
+  expect(screen.getByText('Recently played')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /Difficulty/ }).map((card) => card.props.accessibilityLabel)).toEqual([
+    'Für Elise, Ludwig van Beethoven. Difficulty 3 of 5',
+    'Für Elise, Ludwig van Beethoven. Difficulty 3 of 5',
+    'Greensleeves, Traditional English. Difficulty 2 of 5',
+  ]);
+});
