@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSession } from '../context/PlayerProvider';
-import { SAMPLED_KEYS } from '../lib/audio/samples';
 
 export interface PlayPause {
   status: 'ready' | 'loading' | 'failed';
@@ -15,16 +14,12 @@ export function usePlayPause(): PlayPause {
   /** Cleared by a second press, or by leaving. */
   const wanted = useRef(false);
 
-  useEffect(() => {
-    // The piece's keys come first. A failure shows when play is pressed, which tries again.
-    piano
-      .load(score.keys)
-      .then(() => piano.load(SAMPLED_KEYS))
-      .catch(() => undefined);
-    return () => {
+  useEffect(
+    () => () => {
       wanted.current = false;
-    };
-  }, [piano, score]);
+    },
+    [],
+  );
 
   async function playWhenLoaded() {
     wanted.current = true;

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAudio } from '../context/AudioProvider';
 import { catalogueQueries } from '../context/catalogueQueries';
+import { SAMPLED_KEYS } from '../lib/audio/samples';
 import type { Score } from '../lib/score/parse';
 import { scorePlayed } from '../lib/store/saved';
 import { useFailure } from './useFailure';
@@ -19,12 +20,14 @@ export function useScore(id: string) {
   return { score, failure: useFailure(isFetching ? undefined : error), retry: () => void refetch() };
 }
 
-/** Decodes the piece's samples, so that play is instant. The Player reports what fails. */
+/** Decodes the piece's samples, then those of the other keys. Pressing play retries and reports any that failed. */
 export function usePreloadedSamples(score: Score): void {
   const getAudio = useAudio();
   useEffect(() => {
-    getAudio()
-      .piano.load(score.keys)
+    const { piano } = getAudio();
+    piano
+      .load(score.keys)
+      .then(() => piano.load(SAMPLED_KEYS))
       .catch(() => undefined);
   }, [getAudio, score]);
 }

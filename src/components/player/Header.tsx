@@ -4,7 +4,6 @@ import { PLAYER } from '../../constants/strings';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
 import { usePlayerState } from '../../hooks/usePlayerState';
-import { BAR_HEIGHT } from '../../lib/playerLayout';
 import { BackButton } from '../common/BackButton';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -56,7 +55,7 @@ export function Header({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   header: {
-    height: BAR_HEIGHT.header,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

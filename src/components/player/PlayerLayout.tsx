@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { useLoopPicker } from '../../hooks/useLoopPicker';
 import { usePageTurns } from '../../hooks/usePageTurns';
 import { usePlayPause } from '../../hooks/usePlayPause';
@@ -23,35 +23,34 @@ export function PlayerLayout() {
   const pages = usePageTurns(score);
   const loopPicker = useLoopPicker();
   const playPause = usePlayPause();
-  // The notation is painted first, and the keys a moment later.
-  const showsKeys = useDeferredValue(true, false);
+  // The notation is painted first, and everything else a moment later.
+  const settled = useAfterFirstFrame();
 
   const controls = <Controls loopPicker={loopPicker} playPause={playPause} />;
   const position = <PositionBar pages={pages} loopPicker={loopPicker} />;
 
   return (
     <>
-      <PlayerEffects />
-      <Header>{sideways && controls}</Header>
-      <ScoreView size={score} pages={pages} loopPicker={loopPicker} />
-      {!sideways && (
+      <View style={styles.header}>{settled && <Header>{sideways && controls}</Header>}</View>
+      <ScoreView size={score} pages={pages} loopPicker={loopPicker} settled={settled} />
+      {settled && (
         <>
-          <View style={styles.position}>{position}</View>
-          <View style={styles.controls}>{controls}</View>
+          {!sideways && <View style={styles.position}>{position}</View>}
+          {!sideways && <View style={styles.controls}>{controls}</View>}
+          <KeyboardPanel width={width} keysHeight={keysHeight}>
+            {sideways && position}
+          </KeyboardPanel>
+          <Summary />
+          <SoundFailure {...playPause} />
+          <PlayerEffects />
         </>
       )}
-      {showsKeys && (
-        <KeyboardPanel width={width} keysHeight={keysHeight}>
-          {sideways && position}
-        </KeyboardPanel>
-      )}
-      <Summary />
-      <SoundFailure {...playPause} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { height: BAR_HEIGHT.header },
   position: { height: BAR_HEIGHT.position, flexDirection: 'row' },
   controls: {
     height: BAR_HEIGHT.controls,

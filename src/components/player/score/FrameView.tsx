@@ -15,7 +15,8 @@ interface Props {
   shown: boolean;
   /** The first measure of a loop that is being picked. */
   pickedFrom: number | undefined;
-  onTapMeasure(number: number): void;
+  /** Without it, measures have no touch targets. */
+  onTapMeasure?(number: number): void;
 }
 
 /** A page, or the part of one that fits: marks behind the ink, and a touch target over each measure. */
@@ -44,7 +45,7 @@ export const FrameView = memo(function FrameView({ frame, shown, pickedFrom, onT
           onError={() => setFailed(true)}
           style={pageSize}
         />
-        {shown &&
+        {onTapMeasure &&
           frame.visible.map(({ number, label, box }) => (
             <Pressable
               key={number}

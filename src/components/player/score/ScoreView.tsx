@@ -6,11 +6,21 @@ import type { Size } from '../../../lib/score/frames';
 import { FrameView } from './FrameView';
 import { Swipeable } from './Swipeable';
 
+interface Props {
+  size: Size;
+  pages: PageTurns;
+  loopPicker: LoopPicker;
+  /** False for the first paint, which draws one page and no more. */
+  settled: boolean;
+}
+
 /** The pages, side by side. Those that may show next are already drawn off screen, so a turn is never blank. */
-export function ScoreView({ size, pages, loopPicker }: { size: Size; pages: PageTurns; loopPicker: LoopPicker }) {
+export function ScoreView({ size, pages, loopPicker, settled }: Props) {
   const styles = useStyles();
   const { frames, shown, current, upcoming, turn } = pages;
-  const mounted = [...new Set([shown - 1, shown, shown + 1, current, upcoming])].sort((a, b) => a - b);
+  const mounted = settled
+    ? [...new Set([shown - 1, shown, shown + 1, current, upcoming])].sort((a, b) => a - b)
+    : [shown];
 
   return (
     <View style={[styles.view, size]}>
@@ -28,7 +38,7 @@ export function ScoreView({ size, pages, loopPicker }: { size: Size; pages: Page
                   frame={frame}
                   shown={index === shown}
                   pickedFrom={loopPicker.picking?.from}
-                  onTapMeasure={loopPicker.tapMeasure}
+                  onTapMeasure={settled && index === shown ? loopPicker.tapMeasure : undefined}
                 />
               </View>
             )
