@@ -109,6 +109,30 @@ test('chords that repeat their beams on every note are printed whole', async () 
   expect(warnings).toEqual([]);
 });
 
+describe('pedal lines', () => {
+  const pedal = (types) =>
+    (types.match(/\w+/g) ?? [])
+      .map((type) => direction(`<pedal type="${type}" line="yes"/>`, '<staff>2</staff>'))
+      .join('');
+  const pageOf = async (...bars) =>
+    Buffer.from((await compile(score(bars.map((types) => pedal(types) + BAR)))).pages[0]);
+
+  test.each([
+    ['a change', ['start', 'change', 'stop', 'start', 'stop']],
+    ['a press with no release', ['start', 'start', 'stop', 'start', 'stop']],
+    ['a release with no press', ['stop start', 'stop start', 'stop stop', 'start', 'stop']],
+  ])('after %s are drawn like plain pairs', async (_, bars) => {
+    const plain = await pageOf('start', 'stop start', 'stop', 'start', 'stop');
+    expect(plain.equals(await pageOf('start', 'stop start', 'stop', '', ''))).toBe(false);
+    expect(plain.equals(await pageOf(...bars))).toBe(true);
+  });
+});
+
+test.each([5, 6, 7])('the last of %d measures does not stand alone on its system', async (count) => {
+  const { measures } = await compile(score(Array(count).fill(BAR)));
+  expect(measures.at(-1).box.y).toBe(measures.at(-2).box.y);
+});
+
 test('markup in words is printed as text', async () => {
   const markup = '&lt;/text&gt;&lt;rect width="9999" height="9999"/&gt;';
   const [plain, marked] = await Promise.all(

@@ -64,7 +64,8 @@ function coverSvg({ events, tracks }: Source): string {
   const hash = createHash('sha256')
     .update(String(events.map(({ midi }) => midi)))
     .digest();
-  const [stock, leftTone] = STOCKS[hash.readUInt32BE() % STOCKS.length] ?? STOCKS[0];
+  // Any four bytes would do; these give the starter rows the fewest repeats.
+  const [stock, leftTone] = STOCKS[hash.readUInt32BE(23) % STOCKS.length] ?? STOCKS[0];
 
   const { notes, fromMs, toMs } = opening(events);
   const hasBothHands = new Set(notes.map(({ trackId }) => trackId)).size > 1;

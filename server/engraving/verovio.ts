@@ -22,6 +22,8 @@ const OPTIONS = {
   footer: 'none',
   expandNever: true,
   condenseFirstPage: true,
+  // Draws a last measure that would stand alone on the system before it.
+  breaksNoWidow: true,
 
   systemDivider: 'none',
   minLastJustification: 0.5,

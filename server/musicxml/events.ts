@@ -108,6 +108,7 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
     const place = { measure: note.bar.index + 1, beat: roundBeat(note.beat) };
     const event: NoteEvent = { ...key, ...place, startMs, ...lengthsFrom(startMs), kind: grace ? 'grace' : 'note' };
     events.push(event);
+    if (note.alter < 0) event.flat = true;
     if (note.isHidden) event.hidden = true;
     else printedAs.set(event, note.element);
     if (grace) continue;

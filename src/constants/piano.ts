@@ -6,6 +6,9 @@ export const HIGHEST_KEY = 108;
 export const SAMPLE_INTERVAL = 3;
 /** More than this crackles on cheap phones. */
 export const MAX_VOICES = 32;
+/** The dampers' time constant, and how long a released note takes to fall silent. */
+export const DAMPING_MS = 45;
+export const RELEASE_MS = 5 * DAMPING_MS;
 export const TOUCH_VELOCITY = 88;
 /** How long a key sounds when a screen reader plays it. */
 export const TAPPED_KEY_MS = 400;

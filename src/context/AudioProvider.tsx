@@ -1,4 +1,5 @@
 import { createContext, useState, type PropsWithChildren } from 'react';
+import { RELEASE_MS } from '../constants/piano';
 import { openAudioDevice } from '../lib/adapters/audioDevice';
 import type { AudioDevice } from '../lib/adapters/audioDevice.types';
 import { Sampler } from '../lib/audio/sampler';
@@ -9,11 +10,27 @@ export interface Audio {
   piano: Sampler;
 }
 
+/** Sleep stops the clock, so it waits for released notes to die away, or they would sound on waking. */
+function sleepingWhenQuiet(device: AudioDevice): AudioDevice {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    ...device,
+    wake() {
+      clearTimeout(timer);
+      device.wake();
+    },
+    sleep() {
+      clearTimeout(timer);
+      timer = setTimeout(device.sleep, RELEASE_MS);
+    },
+  };
+}
+
 function audioOnDemand(): () => Audio {
   let audio: Audio | undefined;
   return () => {
     if (audio) return audio;
-    const device = openAudioDevice();
+    const device = sleepingWhenQuiet(openAudioDevice());
     return (audio = { device, piano: new Sampler(device.graph, device.decode) });
   };
 }

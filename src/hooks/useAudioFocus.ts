@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '../context/PlayerProvider';
 import { usePlayerState } from './usePlayerState';
@@ -8,14 +8,12 @@ import { usePlayerState } from './usePlayerState';
 export function useAudioFocus(): void {
   const { player, device, score } = useSession();
   const listening = usePlayerState((state) => state.playing && !state.playAlong);
+  const [inBackground, setInBackground] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     const stopObserving = device.onInterruption(() => player.pause());
-    const appState = AppState.addEventListener('change', (status) => {
-      const { playing, playAlong } = player.getState();
-      if (status === 'background' && (playAlong || !playing)) player.pause();
-    });
+    const appState = AppState.addEventListener('change', (status) => setInBackground(status === 'background'));
     return () => {
       stopObserving();
       appState.remove();
@@ -23,6 +21,13 @@ export function useAudioFocus(): void {
       device.sleep();
     };
   }, [device, player]);
+
+  // Only listening goes on out of sight. An open output would keep the phone awake for nothing.
+  useEffect(() => {
+    if (!inBackground || listening) return;
+    player.pause();
+    device.sleep();
+  }, [device, inBackground, listening, player]);
 
   // Android lets a foreground service start only while the app is in front.
   useEffect(() => {

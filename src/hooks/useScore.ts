@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useAudio } from '../context/AudioProvider';
 import { catalogueQueries } from '../context/catalogueQueries';
 import { SAMPLED_KEYS } from '../lib/audio/samples';
+import { wholeTimeline } from '../lib/playback/timeline';
 import type { Score } from '../lib/score/parse';
 import { scorePlayed } from '../lib/store/saved';
 import { useFailure } from './useFailure';
@@ -20,10 +21,11 @@ export function useScore(id: string) {
   return { score, failure: useFailure(isFetching ? undefined : error), retry: () => void refetch() };
 }
 
-/** Decodes the piece's samples, then those of the other keys. Pressing play retries and reports any that failed. */
-export function usePreloadedSamples(score: Score): void {
+/** Unfolds the piece, and decodes its samples and then the rest. Pressing play retries and reports any that failed. */
+export function useReadyToPlay(score: Score): void {
   const getAudio = useAudio();
   useEffect(() => {
+    wholeTimeline(score);
     const { piano } = getAudio();
     piano
       .load(score.keys)

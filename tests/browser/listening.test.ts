@@ -20,7 +20,11 @@ import { A_SECTION_REPEAT, at120, bothHands } from '../support/pieces';
 
 const busy = bothHands(notes('C5 D5 E5 F5 G5 F5 E5 D5', 0.5));
 const app = appUnderTest({
-  scores: { repeat: A_SECTION_REPEAT, long: at120([...Array(39).fill(busy), busy + REPEAT_END, busy]) },
+  scores: {
+    repeat: A_SECTION_REPEAT,
+    spelling: at120([notes('Bb4', 4), notes('A#4', 4)]),
+    long: at120([...Array(39).fill(busy), busy + REPEAT_END, busy]),
+  },
 });
 
 /** Notes, on every frame, the highlighted measure and whether its page is drawn. */
@@ -60,6 +64,13 @@ test.each(['light', 'dark'])(
     expect(await page.locator('[data-testid^="key-"]').count()).toBe(88);
   },
 );
+
+test('a black key is named as the score writes it', async () => {
+  const page = await app.openPlayer('spelling');
+  expect(await labelOf(page, 'key-70')).toBe('B♭4, right hand');
+  await tap(page, 'measure-2');
+  expect(await labelOf(page, 'key-70')).toBe('A♯4, right hand');
+});
 
 test('pages turn with no blank frame, also back for a repeat', async () => {
   const page = await app.openPlayer('long');

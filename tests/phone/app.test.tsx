@@ -53,6 +53,11 @@ async function play() {
   await waitFor(() => expect(button()).toHaveAccessibleName('Pause'), SLOW);
 }
 
+const goToBackground = () =>
+  act(() => {
+    for (const [name, listener] of AppState.addEventListener.mock.calls) if (name === 'change') listener('background');
+  });
+
 test('pages come from the configured server, the screen stays awake, and sound ignores silent mode', async () => {
   await openPlayer();
   expect(screen.getByLabelText('Page 1 of 1').props.source).toMatch(`${server.origin}/media/`);
@@ -87,8 +92,8 @@ test('listening goes on in the background, driven by audio events instead of tim
   await openPlayer();
   await play();
   expect(PlaybackNotificationManager.show).toHaveBeenCalledWith(expect.objectContaining({ title: 'Repeat' }));
+  await goToBackground();
   await act(() => {
-    for (const [name, listener] of AppState.addEventListener.mock.calls) if (name === 'change') listener('background');
     audio().currentTime = 1.9;
     audio()
       .sources.findLast((source) => source.onEnded)
@@ -96,6 +101,14 @@ test('listening goes on in the background, driven by audio events instead of tim
     // Checked before any timer can have run.
     expect(notes().map((source) => source.startsAt)).toEqual([0.03, 0.03, 2.03, 2.03]);
   });
+});
+
+test('a pause in the background gives the output back', async () => {
+  await openPlayer();
+  await play();
+  await goToBackground();
+  await act(() => events.emit('playbackNotificationPause', {}));
+  await waitFor(() => expect(audio().suspend).toHaveBeenCalled(), SLOW);
 });
 
 test('two fingers on the one touch target play their own keys', async () => {

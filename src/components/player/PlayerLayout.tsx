@@ -1,6 +1,6 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { useLoopPicker } from '../../hooks/useLoopPicker';
 import { usePageTurns } from '../../hooks/usePageTurns';
 import { usePlayPause } from '../../hooks/usePlayPause';
@@ -24,7 +24,7 @@ export function PlayerLayout() {
   const loopPicker = useLoopPicker();
   const playPause = usePlayPause();
   // The notation is painted first, and everything else a moment later.
-  const settled = useAfterFirstFrame();
+  const settled = useDeferredValue(true, false);
 
   const controls = <Controls loopPicker={loopPicker} playPause={playPause} />;
   const position = <PositionBar pages={pages} loopPicker={loopPicker} />;
@@ -40,7 +40,7 @@ export function PlayerLayout() {
           <KeyboardPanel width={width} keysHeight={keysHeight}>
             {sideways && position}
           </KeyboardPanel>
-          <Summary />
+          <Summary onPlayAgain={playPause.toggle} />
           <SoundFailure {...playPause} />
           <PlayerEffects />
         </>

@@ -9,7 +9,7 @@ import { Fact } from '../common/Fact';
 import { Perforation } from '../common/Perforation';
 
 /** How a play-along went, once it reaches the end. */
-export function Summary() {
+export function Summary({ onPlayAgain }: { onPlayAgain(): void }) {
   const { player } = useSession();
   const summary = usePlayerState((state) => state.summary);
   if (!summary) return null;
@@ -24,7 +24,7 @@ export function Summary() {
         <Fact large label={PLAYER.misses} value={misses} />
         {hits > 0 && <Fact large label={PLAYER.accuracy} value={`${Math.floor((100 * hits) / (hits + misses))}%`} />}
       </View>
-      <Button mode="contained" icon="replay" label={PLAYER.again} onPress={() => player.play()} />
+      <Button mode="contained" icon="replay" label={PLAYER.again} onPress={onPlayAgain} />
     </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { COMMON, DETAIL } from '../../constants/strings';
 import { COLUMN_WIDTH, RADIUS, SPACE, TABLET_WIDTH } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
-import { usePreloadedSamples } from '../../hooks/useScore';
+import { useReadyToPlay } from '../../hooks/useScore';
 import { formatDuration } from '../../lib/format';
 import type { Score } from '../../lib/score/parse';
 import { BackButton } from '../common/BackButton';
@@ -29,7 +29,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
       testID="open-player"
     />
   );
-  usePreloadedSamples(score);
+  useReadyToPlay(score);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type * as native from './hardwareKeys';
 
-/** `handle` gets a key's name and says whether it used it. A focused slider keeps its own arrow keys. */
+/** `handle` gets a key's name and says whether it used it. */
 export const onHardwareKey: typeof native.onHardwareKey = (handle) => {
   const listener = (event: KeyboardEvent) => {
     if (event.defaultPrevented || event.altKey || event.ctrlKey || event.metaKey) return;

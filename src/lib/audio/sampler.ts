@@ -1,4 +1,4 @@
-import { MAX_VOICES } from '../../constants/piano';
+import { DAMPING_MS, MAX_VOICES, RELEASE_MS } from '../../constants/piano';
 import { makeClick } from './click';
 import type { AudioOutput, Voice } from './output';
 import { sampleFor } from './samples';
@@ -7,9 +7,6 @@ import type { Graph, Sound } from './webAudio';
 /** Phones have no compressor node, so these leave room for the loudest chords. */
 const PIANO_GAIN = 0.42;
 const CLICK_GAIN = { accent: 0.5, plain: 0.32 };
-/** The dampers' time constant. A released voice stops after five of them. */
-const DAMPING_MS = 45;
-const RELEASE_MS = 5 * DAMPING_MS;
 
 interface LiveVoice extends Voice {
   midi?: number;

@@ -17,13 +17,14 @@ const NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A�
 /** Black keys sit off the line between their neighbours, fanned out within each group. */
 const BLACK_SHIFTS: Record<string, number> = { 'C♯': -0.08, 'D♯': 0.08, 'F♯': -0.1, 'G♯': 0, 'A♯': 0.1 };
 
-export function noteName(midi: number): string {
-  return NAMES[midi % 12] ?? '';
+export function noteName(midi: number, flat = false): string {
+  const name = NAMES[midi % 12] ?? '';
+  return flat && name.endsWith('♯') ? `${noteName(midi + 1)}♭` : name;
 }
 
 /** Middle C is "C4". */
-export function keyName(midi: number): string {
-  return `${noteName(midi)}${Math.floor(midi / 12) - 1}`;
+export function keyName(midi: number, flat = false): string {
+  return `${noteName(midi, flat)}${Math.floor(midi / 12) - 1}`;
 }
 
 function layOut(): Key[] {

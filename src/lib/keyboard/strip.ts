@@ -61,13 +61,15 @@ export class Strip extends Observable<View> {
   }
 
   private show(music: Music, widest: number): void {
-    const { due, step, nextStep, hands } = (this.followed = music);
+    const { due, step, nextStep, hands } = music;
+    const sameHands = hands === (this.followed ?? music).hands;
+    this.followed = music;
     const dueKeys = Object.keys(due).map(Number);
     const ahead = [...step.notes, ...nextStep.notes].filter((note) => plays(hands, note)).map((note) => note.midi);
     const phrase = stretchOf([...dueKeys, ...ahead]);
     const dueStretch = stretchOf(dueKeys);
-    if (dueStretch && phrase) {
-      this.publish(follow(this.state, dueStretch, phrase, { preferred: this.preferredSpan, widest }));
-    }
+    if (!dueStretch || !phrase) return;
+    const view = sameHands ? this.state : centredOn(centreOf(phrase), this.preferredSpan);
+    this.publish(follow(view, dueStretch, phrase, { preferred: this.preferredSpan, widest }));
   }
 }

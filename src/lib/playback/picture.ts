@@ -1,6 +1,7 @@
 /** What the Player shows at one moment of the music. */
 import type { Hand } from '../score/schema';
 import type { Chord } from './chords';
+import type { PlayedNote } from './playedNotes';
 import { inLap, plays, stepAfter, stepAt, type Hands, type Step, type Timeline } from './timeline';
 
 /** `next` keys are awaited, but it is too early to play them. */
@@ -27,6 +28,12 @@ export function pictureAt(timeline: Timeline, positionMs: number, hands: Hands):
     if (note.awaited && note.step === step.index) cursorX = note.x ?? cursorX;
   }
   return { step, nextStep: stepAfter(timeline, step), cursorX, due };
+}
+
+/** Whether the music at hand writes this key with a flat. */
+export function isWrittenFlat({ step, nextStep }: Picture, midi: number): boolean {
+  const onKey = (note: PlayedNote) => note.midi === midi;
+  return (step.notes.find(onKey) ?? nextStep.notes.find(onKey))?.flat ?? false;
 }
 
 export function chordLights(chord: Chord | undefined, open: boolean): KeyLights {

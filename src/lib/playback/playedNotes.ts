@@ -15,6 +15,7 @@ export interface PlayedNote {
   /** The step that it is written in. */
   step: number;
   x?: number;
+  flat?: boolean;
 }
 
 /** One playing of a measure. */
@@ -65,10 +66,10 @@ export function playedNotes(score: ScoreDocument, placements: readonly Placement
       endMs: Math.min(jumpMs, atMs + sound.durMs),
       soundEndMs: Math.min(jumpMs, atMs + (sound.soundMs ?? sound.durMs)),
     });
-    const strike = (sound: TiedOver, atMs: number, awaited: boolean, x?: number) => {
-      const { midi, velocity } = sound;
+    const strike = (sound: TiedOver & Partial<NoteEvent>, atMs: number, awaited: boolean) => {
+      const { midi, velocity, x, flat } = sound;
       const hand = hands.get(sound.trackId) ?? 'right';
-      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, x };
+      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, x, flat };
       notes.push(note);
       if (note.endMs >= (longestOnKey.get(midi)?.endMs ?? 0)) longestOnKey.set(midi, note);
     };
@@ -79,7 +80,7 @@ export function playedNotes(score: ScoreDocument, placements: readonly Placement
       else if (held.endMs <= startMs + ROUNDING_MS) Object.assign(held, ends(tie, startMs));
     }
     for (const event of written[measure.number] ?? []) {
-      strike(event, startMs + event.startMs - measure.startMs, event.kind === 'note' && !event.hidden, event.x);
+      strike(event, startMs + event.startMs - measure.startMs, event.kind === 'note' && !event.hidden);
     }
   });
 

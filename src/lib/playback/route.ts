@@ -1,7 +1,7 @@
 import { clamp } from '../numbers';
 import type { ScoreDocument } from '../score/schema';
 import { loopOrder, stepForMeasure, type Loop } from './passes';
-import { buildTimeline, inLap, stepAt, stepOf, type Step, type Timeline } from './timeline';
+import { buildTimeline, inLap, stepAt, stepOf, wholeTimeline, type Step, type Timeline } from './timeline';
 
 export interface Place {
   timeline: Timeline;
@@ -16,7 +16,7 @@ export class Route {
   private leftAt = 0;
 
   constructor(private readonly score: ScoreDocument) {
-    this.whole = buildTimeline(score, score.playOrder);
+    this.whole = wholeTimeline(score);
   }
 
   /** The step of the whole piece that a place stands for. */

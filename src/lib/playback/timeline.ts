@@ -44,6 +44,15 @@ export function buildTimeline(score: ScoreDocument, order: readonly number[], cy
   return { steps, notes, ticks, durationMs, cyclic: cyclic && durationMs > 0 };
 }
 
+const wholeTimelines = new WeakMap<ScoreDocument, Timeline>();
+
+/** The whole piece. It is built once for each document, so it can be made ahead of the Player. */
+export function wholeTimeline(score: ScoreDocument): Timeline {
+  const timeline = wholeTimelines.get(score) ?? buildTimeline(score, score.playOrder);
+  wholeTimelines.set(score, timeline);
+  return timeline;
+}
+
 /** A position with the finished laps of a loop taken off. */
 export function inLap(timeline: Timeline, positionMs: number): number {
   return timeline.cyclic ? modulo(positionMs, timeline.durationMs) : positionMs;

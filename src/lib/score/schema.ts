@@ -95,6 +95,8 @@ const noteEventSchema = z.object({
   /** In written order at 100% tempo. A grace note may start before its measure, even before 0. */
   startMs: z.int(),
   kind: z.enum(['note', 'grace', 'ornament']),
+  /** Written with a flat, so its key is named B♭ and not A♯. */
+  flat: z.boolean().optional(),
   /** Sounds but is not printed. */
   hidden: z.boolean().optional(),
   /** The note head's centre, as a fraction of the page's width. */

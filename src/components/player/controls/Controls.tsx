@@ -65,9 +65,8 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
     gap: 2,
-    paddingHorizontal: 6,
   },
   unavailable: {
     flexDirection: 'row',

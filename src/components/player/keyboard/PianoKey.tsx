@@ -6,6 +6,7 @@ import { themedStyles } from '../../../hooks/themedStyles';
 import { useTapKey } from '../../../hooks/useFingers';
 import { usePlayerState } from '../../../hooks/usePlayerState';
 import { BLACK_LENGTH, keyName, noteName, type Key } from '../../../lib/keyboard/keys';
+import { isWrittenFlat } from '../../../lib/playback/picture';
 import { Text } from '../../common/Text';
 import { across } from './across';
 
@@ -29,15 +30,17 @@ export function PianoKey({ shape }: { shape: Key }) {
     state.wrongKeys.includes(midi) ? 'wrong' : state.due[midi],
   );
   const down = usePlayerState((state) => state.keysDown.includes(midi));
+  const flat = usePlayerState((state) => black && midi in state.due && isWrittenFlat(state, midi));
 
   const isC = noteName(midi) === 'C';
-  const label = light === 'wrong' ? '×' : isC ? keyName(midi) : light && noteName(midi);
+  const label = light === 'wrong' ? '×' : isC ? keyName(midi) : light && noteName(midi, flat);
   const unlit = `${black ? 'black' : 'white'}Key${down ? 'Down' : ''}` as const;
+  const fill = { backgroundColor: colours[light ?? unlit] };
   return (
     <View
       accessible
       role="button"
-      aria-label={light ? `${keyName(midi)}, ${PLAYER.keyLight[light]}` : keyName(midi)}
+      aria-label={light ? `${keyName(midi, flat)}, ${PLAYER.keyLight[light]}` : keyName(midi)}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => tap(midi)}
       style={[
@@ -45,7 +48,7 @@ export function PianoKey({ shape }: { shape: Key }) {
         black ? styles.black : styles.white,
         down && styles.down,
         across(shape.left, shape.width),
-        { backgroundColor: colours[light ?? unlit] },
+        fill,
       ]}
       testID={`key-${midi}`}
     >
@@ -54,7 +57,7 @@ export function PianoKey({ shape }: { shape: Key }) {
           variant="caption"
           tone={light ? LABEL_TONES[light] : 'keyLabel'}
           allowFontScaling={false}
-          style={styles.label}
+          style={black ? [styles.blackLabel, fill] : styles.label}
         >
           {black ? label.split('').join('\n') : label}
         </Text>
@@ -83,5 +86,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.blackKey,
   },
   down: { borderBottomWidth: 1 },
+  // A narrow black key is thinner than its label, which therefore brings its own ground.
+  blackLabel: { width: 13, borderRadius: 3, textAlign: 'center', pointerEvents: 'none' },
   label: { width: 24, textAlign: 'center', pointerEvents: 'none' },
 }));
