@@ -40,7 +40,7 @@ export const CREDITS = {
     },
     {
       what: 'Fonts',
-      who: 'Zilla Slab by the Mozilla Foundation, IBM Plex Mono by IBM, and Tinos by Steve Matteson, all SIL OFL 1.1.',
+      who: 'Zilla Slab by the Mozilla Foundation, IBM Plex Mono by IBM, and Tinos by its project authors, all SIL OFL 1.1.',
     },
     { what: 'Icons', who: 'Material Design Icons by Pictogrammers, Apache 2.0.' },
     { what: 'Scores', who: "Each score's page names its source and licence." },

@@ -61,14 +61,21 @@ test('nothing sounds after a pause that follows a burst of seeks', async () => {
   expect(await inPage('peak', 5300)).toBe(0);
 });
 
-test('loud chords of eight notes, with the metronome, do not clip', async () => {
-  const loud = direction('<dynamics><fff/></dynamics>');
-  const chords = chord('C4 E4 G4 C5', 1).repeat(4) + backup() + chord('C2 G2 C3 G3', 1).repeat(4);
-  await render(at120([loud + chords]), 2, [
+test('pedalled fff chords across the keyboard, with the metronome, leave headroom', async () => {
+  const marks = direction('<dynamics><fff/></dynamics>') + direction('<pedal type="start"/>');
+  const hand = (chords) =>
+    chords
+      .map((pitches) => chord(pitches, 0.5))
+      .join('')
+      .repeat(4);
+  const measure =
+    marks + hand(['C4 Eb4 F#4 A4 C5', 'Eb5 F#5 A5 C6 Eb6']) + backup() + hand(['C2 Eb2 F#2 A2 C3', 'A2 C3 Eb3 F#3 A3']);
+  await render(at120([measure, measure]), 4, [
     [0, 'setMetronome', true],
     [0, 'play'],
   ]);
   const peak = await inPage('peak');
-  expect(peak).toBeGreaterThan(0.4);
-  expect(peak).toBeLessThan(1);
+  expect(peak).toBeGreaterThan(0.5);
+  // The loudest real pieces peak about a quarter higher than this one.
+  expect(peak).toBeLessThan(0.8);
 });

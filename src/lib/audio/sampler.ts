@@ -5,8 +5,10 @@ import { sampleFor } from './samples';
 import type { Graph, Sound } from './webAudio';
 
 /** Phones have no compressor node, so these leave room for the loudest chords. */
-const PIANO_GAIN = 0.42;
-const CLICK_GAIN = { accent: 0.5, plain: 0.32 };
+const PIANO_GAIN = 0.29;
+const CLICK_GAIN = { accent: 0.42, plain: 0.27 };
+/** Gentle, so that soft playing still carries on a phone speaker. */
+const VELOCITY_CURVE = 1.3;
 
 interface LiveVoice extends Voice {
   midi?: number;
@@ -49,7 +51,7 @@ export class Sampler implements AudioOutput {
     if (!nearest) return SILENT;
     this.makeRoom(midi, atMs);
     const [key, sound] = nearest;
-    const voice = this.start(sound, PIANO_GAIN * (velocity / 127) ** 1.6, 2 ** ((midi - key) / 12), atMs);
+    const voice = this.start(sound, PIANO_GAIN * (velocity / 127) ** VELOCITY_CURVE, 2 ** ((midi - key) / 12), atMs);
     voice.midi = midi;
     this.notes.push(voice);
     return voice;
