@@ -1,5 +1,6 @@
 import {
   backup,
+  direction,
   ending,
   metronome,
   note,
@@ -23,6 +24,8 @@ describe('tempo', () => {
     ['a dotted mark', metronome('quarter', 60, '<beat-unit-dot/>'), 90],
     ['a mark typed in a music font', words('Allegro (q. = 100)'), 150],
     ['a mark typed in Unicode', words('♪ = 132'), 66],
+    ['a typed range', words('Lento (q = c. 60-66)'), 60],
+    ['a mark with a named symbol', direction('<symbol>metNoteHalfUp</symbol><words> = 50</words>'), 100],
     ['a word', words('Andante cantabile'), 76],
     ['a number beside a word', words('Adagio') + tempo(70), 70],
     ['a number before a word', tempo(70) + words('Adagio'), 70],
@@ -84,6 +87,14 @@ describe('bars', () => {
     ['two short endings', [TWO, BAR, ending(1) + TWO + REPEAT_END, ending(2) + TWO, TWO], [2, 0, 0, 0, 2]],
   ])('%s', (_, measures, offsets) => {
     expect(column(score(measures), 'barOffset')).toEqual(offsets);
+  });
+
+  test('a whole rest fills a bar of 7/8 and no more, in coarse divisions', () => {
+    const rest = '<note><rest/><duration>7</duration><type>whole</type></note>';
+    const file = score([`<attributes><divisions>2</divisions></attributes>${rest}`, note('C4', 7 / 480)], {
+      metre: time(7, 8),
+    });
+    expect(column(file, 'quarters')).toEqual([3.5, 3.5]);
   });
 
   test('an empty measure is a full bar, and a cadenza is as long as its notes', () => {

@@ -40,6 +40,17 @@ test.each([
     '60@0+2000 60@2000+1000 60@3000+1000',
   ],
   [
+    'ties that only ever start',
+    [tied('C4', 4, 'start'), note('C4', 1) + tied('E4', 1, 'start') + note('r', 1) + note('E4', 1)],
+    '60@0+5000 64@5000+1000 64@7000+1000',
+  ],
+  [
+    'a tie left to ring, among whole ties',
+    [tied('C4', 1, 'start') + tied('C4', 1, 'stop start') + note('C4', 2)],
+    '60@0+2000 60@2000+2000',
+  ],
+  ['loose ends a measure apart', [tied('C4', 4, 'start'), note('r'), tied('C4', 4, 'stop')], '60@0+4000 60@8000+4000'],
+  [
     'grace notes before their note',
     [note('C4', 2) + notes('D4 E4', 0) + note('F4', 2)],
     '60@0+2000 62@1860+70 64@1930+70 65@2000+2000',
@@ -80,6 +91,25 @@ test('rounded tuplets start together with the other hand', () => {
   expect([startsOf(72), startsOf(48)]).toEqual(Array(2).fill([0, 1000, 2000, 3000]));
   expect(measures[0].quarters).toBe(4);
 });
+
+test('a tie that MuseScore draws over a whole measure is held', () => {
+  const header = '<identification><encoding><software>MuseScore 3.6.2</software></encoding></identification>';
+  const { events } = play([tied('C4', 4, 'start'), note('r'), tied('C4', 4, 'stop')], { header });
+  expect(events).toMatchObject([{ durMs: 12_000 }]);
+});
+
+test.each([3, 5, 6, 7, 9, 11, 13])(
+  'a tuplet of %i repeated notes in 256 divisions keeps each in its place',
+  (count) => {
+    const normal = 2 ** Math.floor(Math.log2(count));
+    const inside = `<time-modification><actual-notes>${count}</actual-notes><normal-notes>${normal}</normal-notes></time-modification>`;
+    const type = { 2: 'eighth', 4: '16th', 8: '32nd' }[normal];
+    const tuplet = note('C4', Math.floor(256 / count) / 480, { type, inside }).repeat(count * 4);
+    const { events, measures } = play([`<attributes><divisions>256</divisions></attributes>${tuplet}`]);
+    expect([events.length, measures[0].quarters]).toEqual([count * 4, 4]);
+    events.forEach(({ beat }, index) => expect(Math.abs(beat - index / count)).toBeLessThanOrEqual(0.006));
+  },
+);
 
 describe('ties at a barline', () => {
   const tiedOver = ({ measures }) =>
@@ -133,6 +163,7 @@ describe('velocity', () => {
 
   test.each([
     ['marks', [C + mark('p') + C + mark('ff') + C], [72, 54, 103]],
+    ["a letter of Finale's music font", [words('F', '<sound dynamics="89"/>') + C], [76]],
     ['a playback level', [`<sound dynamics="100"/>${C}`], [90]],
     [
       'a hairpin to a mark',

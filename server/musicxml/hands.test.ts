@@ -35,6 +35,7 @@ test.each([
     [...Array(3).fill(measure([1, 2], 'C5:1 / C3:2')), measure([1, 2, 3], 'C5:1 / E4:1 / D3:2')],
     [48, 48, 48, 50],
   ],
+  ['is the fifth of the top staff', [measure([1, 5, 6], 'C5:1 / E4:1 / C3:2')], [48]],
 ])('a voice that %s keeps its hand', (_, measures, pitches) => {
   expect(leftHand(score(measures))).toEqual(pitches);
 });

@@ -33,6 +33,9 @@ function staffHands(parts: Part[], part: number, notes: Note[]): Hand[] {
 function numbersFourToAStaff(notes: Note[]): boolean {
   const lower = notes.filter(({ staff }) => staff === 1);
   const isLow = ({ voice }: Note) => Number(voice) < 5;
+  // Numbered in sequence, a fifth voice may still be one of the top staff's.
+  const fifth = notes.filter(({ voice }) => voice === '5');
+  if (fifth.length > 0 && fifth.every(({ staff }) => staff === 0)) return false;
   return lower.filter(isLow).length < lower.length / 2 && !notes.some(({ voice }) => !(Number(voice) >= 1));
 }
 

@@ -47,6 +47,7 @@ function exactLength(note: XmlElement, stated: number, divisions: number): numbe
   const tuplet = child(note, 'time-modification');
   const ratio = (numberOf(tuplet, 'normal-notes') ?? 1) / (numberOf(tuplet, 'actual-notes') ?? 1);
   const printed = (quartersIn(textOf(note, 'type'), select(note, 'dot').length) ?? NaN) * ratio;
+  if (!tuplet && Number.isInteger(printed * divisions)) return stated;
   const error = Math.abs(printed - stated);
   return error < 1.001 / divisions && error < printed / 4 ? printed : stated;
 }

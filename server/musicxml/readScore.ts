@@ -7,11 +7,12 @@ import { readCredits, type Credits } from './credits';
 import { readDirections, type Direction } from './directions';
 import { openDocument } from './document';
 import { readSounds, roundBeat } from './events';
+import { respellGlyphs } from './glyphs';
 import { assignHands } from './hands';
 import { readNotes, type Note } from './notes';
 import { keyboardParts, type Part } from './parts';
 import { readRoadMap } from './repeats';
-import { joinTies } from './ties';
+import { joinTies, type Chain } from './ties';
 import { unfold, type Jump } from './unfold';
 import type { XmlElement } from './xml';
 
@@ -39,6 +40,7 @@ export interface Notation {
   bars: Bar[];
   directions: Direction[];
   notes: Note[];
+  chains: Chain[];
   printedAs: Map<NoteEvent, XmlElement>;
 }
 
@@ -48,6 +50,7 @@ const TRACK_NAMES: Record<Hand, string> = { right: 'Right hand', left: 'Left han
 export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { notation: Notation } {
   const warnings: string[] = [];
   const score = openDocument(bytes);
+  respellGlyphs(score);
   const parts = keyboardParts(score);
   const bars = readBars(parts);
   const directions = readDirections(bars);
@@ -59,7 +62,7 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   assignHands(parts, notes);
 
   const writtenArrivals = new Set(playOrder.filter((number, step) => (playOrder[step - 1] ?? 0) === number - 1));
-  const chains = joinTies(notes, (index) => !writtenArrivals.has(index + 1));
+  const chains = joinTies(score, notes, (index) => !writtenArrivals.has(index + 1));
   const { events, tiedOver, printedAs } = readSounds({ notes, chains, directions, clock, trackIds });
   if (events.length === 0) throw new Refusal('no_notes', "The score has no notes within the piano's 88 keys.");
 
@@ -102,6 +105,6 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
     playOrder,
     events,
     warnings,
-    notation: { parts, bars, directions, notes, printedAs },
+    notation: { parts, bars, directions, notes, chains, printedAs },
   };
 }

@@ -31,7 +31,8 @@ const TYPED_UNITS: [RegExp, string][] = [
   [/[♪e\ueca7\ue1d7]|\u{1d160}/u, 'eighth'],
   [/[h\ueca3\ue1d3]|\u{1d15e}/u, 'half'],
 ];
-const TYPED_MARK = /(?:^|[\s(])(\S)\s*([.\uecb7\ue1e7]?)\s*=\s*(?:ca?\.?\s*)?(\d+)\s*\)?/u;
+const TYPED_MARK =
+  /(?:^|[\s(])(?:\(\s*)?(\S)\s*([.\uecb7\ue1e7]?)\s*=\s*((?:ca?\.?\s*)?\d+(?:\.\d+)?(?:\s*[-–]\s*\d+)?)\s*\)?/u;
 
 const positive = (bpm: number | undefined) => (bpm !== undefined && bpm > 0 ? bpm : undefined);
 
@@ -45,7 +46,13 @@ export function typedMetronome(words: string): { metronome: XmlElement; rest: st
     ...(dot ? [element('beat-unit-dot')] : []),
     element('per-minute', {}, count),
   ];
-  return { metronome: { ...element('metronome'), children }, rest: words.replace(typed, '').trim() };
+  return {
+    metronome: { ...element('metronome'), children },
+    rest: words
+      .replace(typed, ' ')
+      .replace(/\(\s*$/, '')
+      .trim(),
+  };
 }
 
 function metronomeBpm({ marks, words }: Direction): number | undefined {

@@ -69,6 +69,25 @@ test.each([
   expect(read(scoreOf(plan)).playOrder.join(' ')).toBe(order);
 });
 
+test.each([
+  ["Sibelius's text font", words('$'), words('To Ø'), words('Ø')],
+  [
+    "Sibelius's symbols",
+    ...['Segno', 'To Coda', 'CODA'].map((name) =>
+      direction(`<other-direction print-object="no">${name}</other-direction>`),
+    ),
+  ],
+  [
+    'named symbols',
+    ...['<symbol>segno</symbol>', '<words>To </words><symbol>coda</symbol>', '<symbol>coda</symbol>'].map((mark) =>
+      direction(mark),
+    ),
+  ],
+])('reads signs written in %s', (_, segno, toCoda, coda) => {
+  const measures = ['', segno, toCoda, words('D.S. al Coda'), coda].map((mark) => mark + note('C4'));
+  expect(read(score(measures)).playOrder.join(' ')).toBe('1 2 3 4 2 3 5');
+});
+
 test('a D.C. returns to where the measure numbers last began', () => {
   const measures = [1, 2, 1].map((number) => [`number="${number}"`, note('C4')]);
   expect(read(score([...measures, ['number="2"', note('C4') + SIGNS.DC]])).playOrder).toEqual([1, 2, 3, 4, 3, 4]);
