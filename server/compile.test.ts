@@ -133,6 +133,15 @@ test.each([5, 6, 7])('the last of %d measures does not stand alone on its system
   expect(measures.at(-1).box.y).toBe(measures.at(-2).box.y);
 });
 
+test.each([3, 9])('a rolled chord that closes %d full measures is engraved', async (count) => {
+  const full = notes('C5 D5 E5 F5', 0.25).repeat(4) + backup() + note('C3', 4, { staff: 2 });
+  const rolled = ['C4', 'E4', 'G4'].map((pitch, index) =>
+    note(pitch, 4, { chord: index > 0, notations: '<arpeggiate/>' }),
+  );
+  const { events } = await compile(score([...Array(count).fill(full), rolled.join('')]));
+  expect(events.at(-1)).toMatchObject({ measure: count + 1, x: expect.any(Number) });
+});
+
 test('markup in words is printed as text', async () => {
   const markup = '&lt;/text&gt;&lt;rect width="9999" height="9999"/&gt;';
   const [plain, marked] = await Promise.all(

@@ -1,5 +1,6 @@
-import { metronome, note, notes, read, score, tempo, words } from '../../tests/support/musicxml';
+import { backup, direction, metronome, note, notes, read, score, tempo, words } from '../../tests/support/musicxml';
 import { tidyScore } from './tidy';
+import { drawSystems } from './verovio';
 
 const BAR = note('C4');
 
@@ -29,6 +30,56 @@ test('a mark typed in a music font becomes a metronome mark', () => {
     'quarter',
     '120',
   ]);
+});
+
+test('a typed range is printed whole', () => {
+  const xml = tidied([words('Lento (q = c. 60-66)') + BAR]);
+  expect(['words', 'per-minute'].flatMap((name) => texts(xml, name))).toEqual(['Lento ', 'c. 60-66']);
+});
+
+test("a music font's letter is printed as the sign that it plays", () => {
+  const xml = tidied([words('%', '<sound segno="1"/>') + words('π', '<sound dynamics="37"/>') + BAR]);
+  expect(texts(xml, 'words')).toEqual(['\ue047']);
+  expect(xml).toContain('<dynamics><pp/></dynamics>');
+});
+
+test('words on a closing barline end there, over the top staff', () => {
+  expect(tidied([BAR + words('Fine')])).toMatch(
+    /placement="above".*halign="right">Fine.*<staff>1<\/staff><\/direction>/,
+  );
+});
+
+test.each([
+  ['only start', [note('C4', 4, { tie: 'start' }), BAR], ['start', 'stop']],
+  ['are loose ends', [note('C4', 4, { tie: 'start' }), note('r'), note('C4', 4, { tie: 'stop' })], []],
+])('ties that %s are drawn as they are played', (_, measures, ends) => {
+  expect([...tidied(measures).matchAll(/<tied type="(\w+)"/g)].map(([, type]) => type)).toEqual(ends);
+});
+
+describe('an octave line', () => {
+  const shift = (type) => direction(`<octave-shift type="${type}" size="8"/>`);
+  const [down, stop] = ['down', 'stop'].map(shift);
+
+  test.each([
+    [
+      'moves both voices',
+      [note('C5', 2) + down + note('C7', 2) + stop + backup() + notes('A4 A6', 2, { voice: 2 })],
+      '5 6 4 5',
+    ],
+    ['leaves the other staff', [down + note('C7') + backup() + note('C3', 4, { staff: 2 }) + stop], '6 3'],
+    ['may be written after its notes', [notes('C5 C7', 2) + backup(2) + down, stop + BAR], '5 6 4'],
+    ['keeps a tie level', [down + note('C7', 4, { tie: 'start' }) + stop, note('C7', 4, { tie: 'stop' })], '6 6'],
+    ['that never ends moves nothing', [down + note('C7')], '7'],
+  ])('%s', (_, measures, octaves) => {
+    expect(texts(tidied(measures), 'octave').join(' ')).toBe(octaves);
+  });
+
+  test('is drawn once, and its notes are not moved again', async () => {
+    const [svg] = await drawSystems(tidied([down + note('C7', 2) + stop + note('C6', 2)]), (drawn) => drawn);
+    const heights = [...svg.matchAll(/class="notehead".*?translate\(\d+, (-?\d+)\)/g)].map(([, y]) => y);
+    expect(heights).toEqual([expect.any(String), heights[0]]);
+    expect(svg.match(/<use href="#E510/g)).toHaveLength(1);
+  });
 });
 
 test('characters that the fonts lack are left out, with a warning', () => {

@@ -2,6 +2,7 @@
 import type { Notation } from '../musicxml/readScore';
 import { element, removeChildren, serializeXml, walk, type XmlElement } from '../musicxml/xml';
 import { tidyNotes } from './tidyNotes';
+import { tidyOctaves } from './tidyOctaves';
 import { tidyPedal } from './tidyPedal';
 import { tidyText } from './tidyText';
 import { retime } from './retime';
@@ -35,6 +36,7 @@ export function tidyScore(notation: Notation, noteIds: Map<XmlElement, string>, 
   tidyText(notation, warnings);
   retime(notation);
   tidyPedal(notation);
+  tidyOctaves(notation);
   for (const { children: measures } of body) {
     measures.forEach((measure, index) => {
       walk(measure, tidyElement);

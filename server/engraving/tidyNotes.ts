@@ -2,7 +2,7 @@
 import { groupBy } from '../musicxml/lists';
 import { ACCIDENTALS, alterInKey, type Note } from '../musicxml/notes';
 import type { Notation } from '../musicxml/readScore';
-import { hasTie } from '../musicxml/ties';
+import { hasTie, type Chain } from '../musicxml/ties';
 import { child, element, removeChildren, select, textOf, type XmlElement } from '../musicxml/xml';
 
 function removeNotations(note: XmlElement, unwanted: (notation: XmlElement) => boolean): void {
@@ -50,6 +50,22 @@ function removeCrossingSlurs(notes: Note[]): void {
   }
 }
 
+/** Verovio needs both ends of a tie, and would join loose ends however far apart. So it gets the ties that are played. */
+function matchTies(chains: Chain[]): void {
+  for (const { notes, isCarriedIn } of chains) {
+    notes.forEach(({ element: note }, index) => {
+      const ends = { stop: index > 0 || isCarriedIn, start: index < notes.length - 1 };
+      for (const [type, isTied] of Object.entries(ends)) {
+        const isEnd = ({ name, attributes }: XmlElement) => name === 'tied' && attributes.type === type;
+        if (!isTied) removeNotations(note, isEnd);
+        if (!isTied || select(note, 'notations', 'tied').some(isEnd)) continue;
+        if (!child(note, 'notations')) note.children.push(element('notations'));
+        child(note, 'notations')?.children.unshift(element('tied', { type }));
+      }
+    });
+  }
+}
+
 /** Verovio prints only the accidentals that a file spells out, and some files leave them all to the reader. */
 function addAccidentals(notes: Note[]): void {
   if (notes.some((note) => textOf(note.element, 'accidental'))) return;
@@ -65,10 +81,11 @@ function addAccidentals(notes: Note[]): void {
   }
 }
 
-export function tidyNotes({ bars, notes }: Notation): void {
+export function tidyNotes({ bars, notes, chains }: Notation): void {
   for (const { items } of bars)
     for (const item of items) if (item.element.name === 'note') removeStrayMarks(item.element);
   removeRepeatedArticulations(notes);
   removeCrossingSlurs(notes);
+  matchTies(chains);
   addAccidentals(notes);
 }

@@ -7,6 +7,9 @@ import { child, element, removeChildren, select, toNumber, walk, type XmlElement
 /** Metronome marks this few measures apart are a ritardando written out for playback. */
 const RUN_OF_MARKS = 2;
 
+/** Characters that fit over one measure. Longer words that end at its barline could run off the page. */
+const MAX_CLOSING_WORDS = 20;
+
 const TINOS = String.raw`\s\u0020-\u05f4\u1e00-\u2044\u20ac\u2116\u2122\u2190-\u2194\u2212\u2248`;
 const LEIPZIG = String.raw`\ue047\ue048\ue520-\ue53d\ue566-\ue56d\ue650\ue655\uea64-\uea66\ueca0-\uecb7`;
 /** The fonts have Latin, Greek, Cyrillic and Hebrew, and the music signs that are usual within text. */
@@ -65,10 +68,14 @@ function thinTempoMarks(directions: Direction[]): void {
   });
 }
 
-/** Some programs give only a height. With neither, Verovio would put "Fine" or "D.C." between the staves. */
-function placeWords({ element: { attributes }, marks }: Direction): void {
+/** Some programs give only a height, and no staff. Left so, Verovio would put "Fine" or "D.C." between the staves. */
+function placeWords({ element: direction, marks, words: text, beat, bar }: Direction): void {
   const words = marks.find(({ name }) => name === 'words');
-  if (words) attributes.placement ??= (toNumber(words.attributes['default-y']) ?? 0) < 0 ? 'below' : 'above';
+  if (!words) return;
+  if (!child(direction, 'staff')) direction.children.push(element('staff', {}, '1'));
+  direction.attributes.placement ??= (toNumber(words.attributes['default-y']) ?? 0) < 0 ? 'below' : 'above';
+  // Words on a closing barline end there, or they would seem to belong to the next measure.
+  if (beat >= bar.quarters && text.length <= MAX_CLOSING_WORDS) words.attributes.halign = 'right';
 }
 
 export function tidyText({ bars, directions }: Notation, warnings: string[]): void {

@@ -22,9 +22,6 @@ const OPTIONS = {
   footer: 'none',
   expandNever: true,
   condenseFirstPage: true,
-  // Draws a last measure that would stand alone on the system before it.
-  breaksNoWidow: true,
-
   systemDivider: 'none',
   minLastJustification: 0.5,
   spacingStaff: 9,
@@ -55,8 +52,12 @@ async function load(): Promise<Toolkit> {
   return new VerovioToolkit(module);
 }
 
+const endsRolled = (musicXml: string) =>
+  musicXml.split('</part>').some((part) => part.includes('arpeggiate', part.lastIndexOf('<measure ')));
+
 function draw(toolkit: Toolkit, musicXml: string, take: (index: number, svg: string) => void): void {
-  toolkit.setOptions(OPTIONS);
+  // A last measure that would stand alone joins the system before it. Verovio crashes if that moves a rolled chord.
+  toolkit.setOptions({ ...OPTIONS, breaksNoWidow: !endsRolled(musicXml) });
   if (!toolkit.loadData(musicXml)) throw new Error('the engraver could not read it');
   const squeezed = new Map<number, number>();
   for (let index = 0; index < toolkit.getPageCount(); index++) {
