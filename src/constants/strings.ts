@@ -100,7 +100,7 @@ export const PLAYER = {
   metronomeVolume: 'Metronome volume',
   playAlong: 'Play along',
   loop: 'Loop',
-  looping: (from: string, to: string) => `Looping measures ${from}–${to}`,
+  looping: (from: string, to: string) => (from === to ? `Looping measure ${from}` : `Looping measures ${from}–${to}`),
   pickLoopStart: 'Tap the first measure to loop',
   pickLoopEnd: 'Now tap the last measure',
   cancel: 'Cancel',

@@ -1,4 +1,5 @@
 import { createContext, useState, type PropsWithChildren } from 'react';
+import { AppState } from 'react-native';
 import { RELEASE_MS } from '../constants/piano';
 import { openAudioDevice } from '../lib/adapters/audioDevice';
 import type { AudioDevice } from '../lib/adapters/audioDevice.types';
@@ -21,7 +22,9 @@ function sleepingWhenQuiet(device: AudioDevice): AudioDevice {
     },
     sleep() {
       clearTimeout(timer);
-      timer = setTimeout(device.sleep, RELEASE_MS);
+      // Android runs no timer in the background.
+      if (AppState.currentState === 'background') device.sleep();
+      else timer = setTimeout(device.sleep, RELEASE_MS);
     },
   };
 }

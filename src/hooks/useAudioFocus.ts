@@ -7,6 +7,7 @@ import { usePlayerState } from './usePlayerState';
 /** The Player's dealings with the system: the screen, calls, the background, and leaving. */
 export function useAudioFocus(): void {
   const { player, device, score } = useSession();
+  const playing = usePlayerState((state) => state.playing);
   const listening = usePlayerState((state) => state.playing && !state.playAlong);
   const [inBackground, setInBackground] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -27,7 +28,7 @@ export function useAudioFocus(): void {
     if (!inBackground || listening) return;
     player.pause();
     device.sleep();
-  }, [device, inBackground, listening, player]);
+  }, [device, inBackground, listening, playing, player]);
 
   // Android lets a foreground service start only while the app is in front.
   useEffect(() => {

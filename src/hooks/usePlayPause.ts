@@ -21,13 +21,20 @@ export function usePlayPause(): PlayPause {
     [],
   );
 
+  function play() {
+    device.wake();
+    player.play();
+    setStatus('ready');
+  }
+
   async function playWhenLoaded() {
+    // A browser lets the output start only during the tap.
+    device.wake();
     wanted.current = true;
     setStatus('loading');
     try {
       await piano.load(score.keys);
-      setStatus('ready');
-      if (wanted.current) player.play();
+      if (wanted.current) play();
     } catch {
       setStatus('failed');
     }
@@ -40,10 +47,8 @@ export function usePlayPause(): PlayPause {
       wanted.current = false;
       return setStatus('ready');
     }
-    device.wake();
-    if (!piano.isLoaded(score.keys)) return void playWhenLoaded();
-    player.play();
-    setStatus('ready');
+    if (piano.isLoaded(score.keys)) play();
+    else void playWhenLoaded();
   }
 
   return { status, toggle, dismissFailure: () => setStatus((old) => (old === 'failed' ? 'ready' : old)) };

@@ -6,7 +6,7 @@ import type { Size } from './score/frames';
 export const BAR_HEIGHT = { header: 48, position: TOUCH, controls: 56, keyboardTools: TOUCH };
 
 /** Narrower than this, the controls do not fit beside the title. */
-const LEAST_SIDEWAYS_WIDTH = 600;
+const LEAST_SIDEWAYS_WIDTH = 540;
 
 export function playerLayout({ width, height }: Size) {
   const sideways = width > height && width >= LEAST_SIDEWAYS_WIDTH;

@@ -109,11 +109,13 @@ test.each([
   expect(await labelOf(page, 'play-pause')).toBe(button);
 });
 
-test.each([{ width: 360, height: 640 }, PORTRAIT, { width: 640, height: 360 }, LANDSCAPE])(
+test.each([{ width: 360, height: 640 }, PORTRAIT, { width: 568, height: 320 }, LANDSCAPE])(
   'at $width×$height every control is on screen and large enough, with a name, a role and its state',
   async (viewport) => {
     const page = await app.openPlayer('repeat', { viewport });
-    await tap(page, 'play-along', 'hand-left');
+    await tap(page, 'hand-left');
+    await page.getByTestId('play-along').press('Space');
+    expect((await page.getByTestId('score-page').boundingBox()).width).toBeGreaterThan(300);
     const controls = {
       button: [
         'Back',

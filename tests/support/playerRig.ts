@@ -68,7 +68,7 @@ export function rig(file) {
     for (;;) {
       runUntil(() => state().waiting || !state().playing);
       if (!state().playing) return chords;
-      chords.push(litKeys());
+      if (chords.push(litKeys()) > 1000) throw new Error('Playing the lit keys does not move the music on.');
       tap(...litKeys());
     }
   }

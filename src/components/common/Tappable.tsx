@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { TOUCH } from '../../constants/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
+  onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -11,6 +12,10 @@ export function Tappable({ style, disabled, ...props }: TappableProps) {
     <Pressable
       role="button"
       disabled={disabled}
+      // In a browser, Space presses only what has the role of a button.
+      onKeyDown={(event) => {
+        if (event.nativeEvent.key === ' ' && props.role) props.onPress?.();
+      }}
       {...props}
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed, disabled && styles.disabled]}
     />

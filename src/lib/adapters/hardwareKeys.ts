@@ -1,2 +1,2 @@
-/** React Native reports no hardware keys outside a text field, so only the web twin does anything. */
+/** By default React Native reports no hardware keys, so only the web twin does anything. */
 export const onHardwareKey: (handle: (key: string) => boolean) => () => void = () => () => undefined;

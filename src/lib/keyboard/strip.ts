@@ -14,7 +14,7 @@ interface View extends Stretch {
 type Music = Pick<PlayerState, 'due' | 'step' | 'nextStep' | 'hands' | 'playAlong'>;
 
 /** In white keys: a scroll view rounds its offset to whole pixels. */
-const SCROLL_NOISE = 0.2;
+const SCROLL_NOISE = 0.04;
 
 /** The stretch of keys that the strip shows. */
 export class Strip extends Observable<View> {

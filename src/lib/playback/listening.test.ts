@@ -168,6 +168,14 @@ describe('loops', () => {
     },
   );
 
+  test('a loop that starts inside a repeat and ends after it plays straight through', () => {
+    const { player, run, highlighted } = rig(A_SECTION_REPEAT);
+    player.setLoop({ from: 3, to: 5 });
+    player.play();
+    run(9000);
+    expect(highlighted()).toEqual([3, 4, 5, 3, 4]);
+  });
+
   test('ending a loop goes on from the same place, on the pass that it was set on', () => {
     const { player, run, state } = rig(A_SECTION_REPEAT);
     player.seekStep(5);

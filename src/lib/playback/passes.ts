@@ -40,5 +40,9 @@ export function loopOrder(order: readonly number[], { from, to }: Loop): number[
   const first = order.indexOf(from);
   const last = first < 0 ? -1 : order.indexOf(to, first);
   if (last < 0) return Array.from({ length: to - from + 1 }, (_, index) => from + index);
-  return order.slice(first, last + 1).filter((number) => number >= from && number <= to);
+  const stretch = order.slice(first, last + 1);
+  // A repeat that begins before the loop is not taken: the lap starts on its last pass.
+  const lastOutside = stretch.map((number) => number < from).lastIndexOf(true);
+  const start = Math.max(0, stretch.indexOf(from, lastOutside + 1));
+  return stretch.slice(start).filter((number) => number >= from && number <= to);
 }

@@ -103,7 +103,7 @@ describe('what is awaited', () => {
     expect([state().step.measure.number, pitches()]).toEqual([5, [C3, C3, C3, C3]]);
   });
 
-  test('touching a key starts a play-along that was just switched on, but not one that was paused', () => {
+  test('any key starts a play-along that was just switched on, and only an awaited key resumes a paused one', () => {
     const { player, tap, state } = rig(MELODY_OVER_BASS);
     player.setPlayAlong(true);
     tap(D4);
@@ -111,6 +111,8 @@ describe('what is awaited', () => {
     player.pause();
     tap(D4);
     expect(state()).toMatchObject({ playing: false, misses: 1 });
+    tap(E4, C3);
+    expect(state()).toMatchObject({ playing: true, hits: 2 });
   });
 
   test('a chord played early is not awaited again after a pause', () => {
@@ -179,6 +181,27 @@ describe('holding', () => {
     tap(D4);
     run(2000);
     expect([state().hits, state().misses, litKeys(), state().waiting]).toEqual([1, 0, [D4], true]);
+  });
+
+  test.each([
+    ['3% fast', 100, 485],
+    ['nearly twice as fast', 50, 550],
+  ])('a player who is steadily %s has no miss, and the music keeps up', (_, pct, gapMs) => {
+    const { player, tap, run, state } = playAlong(at120(Array(30).fill(notes('C4 D4 E4 F4'))));
+    player.setTempo(pct);
+    for (let count = 0; count < 102; count++) {
+      run(count && gapMs);
+      tap([C4, D4, E4, F4][count % 4]);
+    }
+    expect(state()).toMatchObject({ hits: 102, misses: 0, progress: 25 });
+  });
+
+  test("the other hand's long note lasts through a count-in, to accompany the notes after it", () => {
+    const { tap, run, output } = playAlong(MELODY_OVER_BASS, 'right', { metronome: true });
+    run(5000);
+    tap(E4);
+    run(2500);
+    expect(output.live()).toMatchObject([{ midi: C3 }]);
   });
 
   /** After the count-in, plays E4 on time and F4 `lateMs` after it is due. */

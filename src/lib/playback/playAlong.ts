@@ -16,7 +16,7 @@ export class PlayAlong {
 
   private hands: Hands = 'both';
   private cursor?: Cursor<Chord>;
-  private lastPlayed?: Entry<Chord>;
+  private lastPlayed?: Entry<Chord> & { clockMs: number };
   /** When each key of the awaited chord was last struck. */
   private readonly struckAt = new Map<number, number>();
 
@@ -35,7 +35,7 @@ export class PlayAlong {
     const { awaited, transport } = this;
     if (!awaited) return false;
     if (!transport.running) return awaited.atMs - transport.positionMs <= EARLY_MS * transport.rate;
-    return transport.countingIn || transport.msUntil(awaited.atMs) <= EARLY_MS;
+    return transport.countingIn || transport.msUntil(awaited.atMs) <= EARLY_MS || this.followsInStep(awaited);
   }
 
   /** The transport's position, or just past a chord that was played ahead of it. */
@@ -96,22 +96,36 @@ export class PlayAlong {
     return awaited && transport.running ? -transport.msUntil(awaited.atMs) : 0;
   }
 
-  private get heldForABeat(): boolean {
+  private get beatMs(): number {
     const { timeline, positionMs, rate } = this.transport;
-    return this.holding && this.heldMs >= pulseOn(timeline, positionMs).beatMs / rate;
+    return pulseOn(timeline, positionMs).beatMs / rate;
+  }
+
+  private get heldForABeat(): boolean {
+    return this.holding && this.heldMs >= this.beatMs;
+  }
+
+  /** A player who rushes gets ever further ahead, so early is also judged from their own last chord. */
+  private followsInStep(awaited: Entry<Chord>): boolean {
+    const { lastPlayed, transport } = this;
+    if (!lastPlayed) return false;
+    const gapMs = (awaited.atMs - lastPlayed.atMs) / transport.rate;
+    const allowanceMs = Math.max(EARLY_MS, Math.min(gapMs / 2, this.beatMs));
+    return this.clock.now() - lastPlayed.clockMs >= gapMs - allowanceMs;
   }
 
   private goOnFrom(chord: Entry<Chord>): void {
     const { transport, metronome, holding } = this;
-    const cutsCountIn = this.heldMs < -EARLY_MS;
+    // The music jumps to a player who is well ahead of it, or who cuts a count-in short.
+    const catchesUp = this.heldMs < -EARLY_MS;
     const countsIn = this.heldForABeat && metronome.enabled;
     const countIn = countsIn ? oneBarCountIn(pulseOn(transport.timeline, chord.atMs), chord.atMs) : NO_COUNT_IN;
 
-    this.lastPlayed = chord;
+    this.lastPlayed = { ...chord, clockMs: this.clock.now() };
     this.cursor?.advance();
     this.awaitNext();
-    if (holding || cutsCountIn) transport.resume(chord.atMs, countIn.lengthMs);
-    if (countsIn || cutsCountIn) metronome.start(chord.atMs, countIn);
+    if (holding || catchesUp) transport.resume(chord.atMs, countIn.lengthMs);
+    if (countsIn || catchesUp) metronome.start(chord.atMs, countIn);
   }
 
   private awaitNext(): void {

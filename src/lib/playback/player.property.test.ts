@@ -12,7 +12,8 @@ const PIECE = at120([
   secondEnding(note('r') + backup() + left('F3')),
   bothHands(note('C4'), left('C4')),
 ]);
-const LONGEST_NOTE_MS = (2000 * 100) / 40;
+/** A whole measure, held through a count-in, at 40%. */
+const LONGEST_NOTE_MS = (2 * 2000 * 100) / 40;
 
 const measure = fc.integer({ min: 1, max: 5 });
 const call = (method, ...args) => fc.tuple(fc.constant(method), ...args);

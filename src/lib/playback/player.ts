@@ -30,7 +30,7 @@ export class Player extends Observable<PlayerState> {
   private tempoPct: number = TEMPO_PCT.original;
   private hands: Hands = 'both';
   private playingAlong = false;
-  /** From switching play-along on until the first pause, touching a key starts it. */
+  /** From switching play-along on until the first pause, any key starts it. After that, only an awaited one. */
   private startsOnKey = false;
   private summary?: Tally;
   private moves = 0;
@@ -120,7 +120,7 @@ export class Player extends Observable<PlayerState> {
 
   keyDown(midi: number): void {
     this.keys.press(midi);
-    if (this.playingAlong && (this.playing || this.startsOnKey)) {
+    if (this.playingAlong && (this.playing || this.startsOnKey || this.playAlong.awaited?.item.keys.has(midi))) {
       if (!this.transport.running) this.start();
       if (this.playAlong.press(midi) === 'wrong') this.keys.flash(midi);
     }

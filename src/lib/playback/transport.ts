@@ -97,6 +97,9 @@ export class Transport {
       (atMs) => atMs <= positionMs,
       (entry) => this.strike(entry),
     );
+    // Notes that reach past the next hold are its accompaniment, so they last through the count-in.
+    const nextHoldMs = this.clockAt(this.holdAtMs);
+    for (const struck of this.struck) if (struck.endMs > nextHoldMs) struck.endMs += leadMs / this.rate;
     this.playhead.anchor(now, positionMs - leadMs);
   }
 

@@ -44,7 +44,7 @@ export function KeyboardStrip({ strip, width, height }: { strip: Strip; width: n
       style={[styles.strip, { height }]}
       testID="keyboard"
     >
-      <KeyBed fingers={fingers} size={{ width: keyWidth * WHITE_KEYS, height: height - FELT }}>
+      <KeyBed fingers={fingers} left={view.left} size={{ width: keyWidth * WHITE_KEYS, height: height - FELT }}>
         {keys}
       </KeyBed>
     </ScrollView>

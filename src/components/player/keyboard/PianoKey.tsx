@@ -41,6 +41,8 @@ export function PianoKey({ shape }: { shape: Key }) {
       accessible
       role="button"
       aria-label={light ? `${keyName(midi, flat)}, ${PLAYER.keyLight[light]}` : keyName(midi)}
+      // Tab stops at the C keys and the lit ones, not at all 88.
+      tabIndex={label ? 0 : -1}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => tap(midi)}
       style={[
