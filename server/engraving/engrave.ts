@@ -24,7 +24,9 @@ const fraction = (length: number, whole: number) => Math.round((length / whole) 
 
 export async function engrave(notation: Notation, warnings: string[]): Promise<Engraving> {
   const noteIds = new Map([...notation.printedAs.values()].map((note, index) => [note, `note-${index}`]));
-  const layout = layOutPages(await drawSystems(tidyScore(notation, noteIds, warnings), readSystem));
+  const musicXml = tidyScore(notation, noteIds, warnings);
+  const measureIds = notation.bars.map(({ index }) => measureId(index));
+  const layout = layOutPages(await drawSystems({ musicXml, measureIds }, readSystem));
 
   const places = new Map<string, Pick<Measure, 'page' | 'box'>>();
   const xs = new Map<string | undefined, number>();

@@ -8,6 +8,11 @@ interface Bindings {
   enableLogToBuffer: (enabled: boolean, module: VerovioModule) => void;
 }
 
+interface Source {
+  musicXml: string;
+  measureIds: string[];
+}
+
 // Only Verovio's ES module can be instantiated afresh. Node's own `require` loads it under tsx and Jest alike.
 const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
 
@@ -41,6 +46,9 @@ const OPTIONS = {
 /** A system that Verovio reports as squeezed is engraved wider, to this share of its natural width, and scaled down. */
 const TIGHTEST = 0.92;
 const WIDEST = 4;
+const OTHER_SCALES = [1.04, 0.96, 1.08, 0.92, 1.12];
+/** Each try lays the score out again, so a longer score keeps its first layout. */
+const MOST_SYSTEMS_TO_BALANCE = 30;
 
 let loaded: Promise<Toolkit> | undefined;
 
@@ -52,13 +60,28 @@ async function load(): Promise<Toolkit> {
   return new VerovioToolkit(module);
 }
 
-const endsRolled = (musicXml: string) =>
-  musicXml.split('</part>').some((part) => part.includes('arpeggiate', part.lastIndexOf('<measure ')));
+const pageWidthAt = (scale: number) => Math.round((PAGE_WIDTH / SVG_UNITS) * scale);
 
-function draw(toolkit: Toolkit, musicXml: string, take: (index: number, svg: string) => void): void {
-  // A last measure that would stand alone joins the system before it. Verovio crashes if that moves a rolled chord.
-  toolkit.setOptions({ ...OPTIONS, breaksNoWidow: !endsRolled(musicXml) });
+/**
+ * Lays the score out a little wider or narrower while its last measure stands alone, and returns the scale chosen.
+ * Verovio's own `breaksNoWidow` can crash.
+ */
+function balanceEnding(toolkit: Toolkit, measureIds: string[]): number {
+  let scale = 1;
+  for (const next of [...OTHER_SCALES, 1]) {
+    const [earlier, before, last] = measureIds.slice(-3).map((id) => toolkit.getPageWithElement(id));
+    if (!last || last === before || earlier !== before || last > MOST_SYSTEMS_TO_BALANCE) break;
+    scale = next;
+    toolkit.setOptions({ pageWidth: pageWidthAt(scale) });
+    toolkit.redoLayout();
+  }
+  return scale;
+}
+
+function draw(toolkit: Toolkit, { musicXml, measureIds }: Source, take: (index: number, svg: string) => void): void {
+  toolkit.setOptions(OPTIONS);
   if (!toolkit.loadData(musicXml)) throw new Error('the engraver could not read it');
+  const scale = balanceEnding(toolkit, measureIds);
   const squeezed = new Map<number, number>();
   for (let index = 0; index < toolkit.getPageCount(); index++) {
     const svg = toolkit.renderToSVG(index + 1);
@@ -71,17 +94,17 @@ function draw(toolkit: Toolkit, musicXml: string, take: (index: number, svg: str
   toolkit.redoLayout();
   for (const [index, ratio] of squeezed) {
     const widening = TIGHTEST / Math.max(ratio, TIGHTEST / WIDEST);
-    toolkit.setOptions({ pageWidth: Math.round((PAGE_WIDTH / SVG_UNITS) * widening) });
+    toolkit.setOptions({ pageWidth: pageWidthAt(scale * widening) });
     take(index, toolkit.renderToSVG(index + 1));
   }
 }
 
 /** Each system, as `read` makes it out from its SVG. */
-export async function drawSystems<T>(musicXml: string, read: (svg: string) => T): Promise<T[]> {
+export async function drawSystems<T>(source: Source, read: (svg: string) => T): Promise<T[]> {
   const toolkit = await (loaded ??= load());
   const systems: T[] = [];
   try {
-    draw(toolkit, musicXml, (index, svg) => (systems[index] = read(svg)));
+    draw(toolkit, source, (index, svg) => (systems[index] = read(svg)));
   } catch (error) {
     // A fault leaves Verovio's memory in an unknown state, so the next score gets a new instance.
     loaded = undefined;
