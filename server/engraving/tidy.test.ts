@@ -75,7 +75,8 @@ describe('an octave line', () => {
   });
 
   test('is drawn once, and its notes are not moved again', async () => {
-    const [svg] = await drawSystems(tidied([down + note('C7', 2) + stop + note('C6', 2)]), (drawn) => drawn);
+    const musicXml = tidied([down + note('C7', 2) + stop + note('C6', 2)]);
+    const [svg] = await drawSystems({ musicXml, measureIds: [] }, (drawn) => drawn);
     const heights = [...svg.matchAll(/class="notehead".*?translate\(\d+, (-?\d+)\)/g)].map(([, y]) => y);
     expect(heights).toEqual([expect.any(String), heights[0]]);
     expect(svg.match(/<use href="#E510/g)).toHaveLength(1);

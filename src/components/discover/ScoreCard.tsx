@@ -14,7 +14,7 @@ export function ScoreCard({ score, size }: { score: ScoreSummary; size: number }
       <Text variant="strong" numberOfLines={3}>
         {score.title}
       </Text>
-      <Text variant="small" tone="muted" numberOfLines={1} style={styles.composer}>
+      <Text variant="small" tone="muted" numberOfLines={2} style={styles.composer}>
         {score.composer}
       </Text>
     </ScoreLink>
