@@ -53,3 +53,9 @@ installPackages(env);
 const child = spawn(node, ['--import', 'tsx', ...process.argv.slice(2)], { cwd: root, env, stdio: 'inherit' });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
 child.on('exit', (code) => process.exit(code ?? 1));
+
+// A signal to npm ends the shell between us but does not reach us, which would leave the server running.
+if (process.env.npm_lifecycle_event) {
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && child.kill(), 250);
+}
