@@ -10,6 +10,8 @@ export const PUMP_INTERVAL_MS = 40;
 export const START_DELAY_MS = 30;
 /** After a stall, sounds later than this are dropped instead of played in a heap. */
 export const STALE_MS = 200;
+/** Two ticks closer than this are heard as one. */
+export const SAME_TICK_MS = 25;
 /** Seeks closer together than this wait before they schedule sound again. */
 export const RESTART_INTERVAL_MS = 150;
 

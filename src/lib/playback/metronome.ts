@@ -1,4 +1,4 @@
-import { DEFAULT_METRONOME_VOLUME, ROUNDING_MS, STALE_MS } from '../../constants/playback';
+import { DEFAULT_METRONOME_VOLUME, ROUNDING_MS, SAME_TICK_MS, STALE_MS } from '../../constants/playback';
 import type { AudioOutput, Voice } from '../audio/output';
 import type { CountIn, Tick } from './beats';
 import { Cursor } from './cursor';
@@ -48,13 +48,15 @@ export class Metronome {
   pump(): void {
     const now = this.output.now();
     const { horizonMs } = this.conductor;
-    this.pending = this.pending.filter((tick) => tick.clockMs > now);
+    this.pending = this.pending.filter((tick) => tick.clockMs > now - SAME_TICK_MS);
     this.cursor?.take(
       (atMs) => atMs <= horizonMs + ROUNDING_MS,
       ({ item, atMs }) => {
         const dueMs = this.conductor.clockAt(atMs);
         if (!this.on || dueMs < now - STALE_MS) return;
         const clockMs = Math.max(now, dueMs);
+        // A count that starts afresh must not double a tick that has just sounded.
+        if (this.pending.some((tick) => clockMs - tick.clockMs < SAME_TICK_MS)) return;
         this.pending.push({ voice: this.output.tick(item.accent, this.volume, clockMs), clockMs });
       },
     );
@@ -63,6 +65,6 @@ export class Metronome {
   private cancelPending(): void {
     const now = this.output.now();
     for (const tick of this.pending) if (tick.clockMs > now) tick.voice.release(now);
-    this.pending = [];
+    this.pending = this.pending.filter((tick) => tick.clockMs <= now);
   }
 }

@@ -257,6 +257,21 @@ describe('holding', () => {
     expect([state().hits, pitches()]).toEqual([5, [C3, G3]]);
   });
 
+  test('cutting a count-in short on its first tick does not double that tick', () => {
+    const { tap, run, ticksAfterCountIn } = playLate(2000);
+    tap(G4);
+    run(2000);
+    expect(ticksAfterCountIn()).toEqual([0, 500, 2500, 3000]);
+  });
+
+  test("when the music jumps to the player, the other hand's skipped-over note ends", () => {
+    const { tap, run, output } = playAlong(A_SECTION_REPEAT, 'right', { metronome: true });
+    tap(C4);
+    run(1520);
+    tap(D4);
+    expect(output.live()).toMatchObject([{ midi: C3, atMs: output.now() }]);
+  });
+
   test('with the metronome off there is no count-in', () => {
     const { run, tap, state } = playAlong(at120([notes('C4 D4 E4 F4')]));
     run(4000);

@@ -9,8 +9,11 @@ import { inLap, stepAt, type Timeline } from './timeline';
 interface Struck {
   note: PlayedNote;
   voice: Voice;
+  /** On the clock. */
   startMs: number;
   endMs: number;
+  /** The position at which it ends. */
+  untilMs: number;
   released: boolean;
 }
 
@@ -89,7 +92,8 @@ export class Transport {
   /** Sounds the notes at a held position now, and goes on from there after `leadMs` of count-in. */
   resume(positionMs: number, leadMs = 0): void {
     const now = this.output.now();
-    this.release((struck) => struck.startMs > now);
+    // A jump forward leaves behind what has not begun, and what would have ended by then.
+    this.release((struck) => struck.startMs > now || struck.untilMs <= positionMs);
     this.fromMs = positionMs;
     this.cursor = new Cursor(this.timeline, this.timeline.notes, positionMs);
     this.playhead.anchor(now, positionMs);
@@ -98,8 +102,7 @@ export class Transport {
       (entry) => this.strike(entry),
     );
     // Notes that reach past the next hold are its accompaniment, so they last through the count-in.
-    const nextHoldMs = this.clockAt(this.holdAtMs);
-    for (const struck of this.struck) if (struck.endMs > nextHoldMs) struck.endMs += leadMs / this.rate;
+    for (const struck of this.struck) if (struck.untilMs > this.holdAtMs) struck.endMs += leadMs / this.rate;
     this.playhead.anchor(now, positionMs - leadMs);
   }
 
@@ -143,16 +146,18 @@ export class Transport {
     const dueMs = this.clockAt(atMs);
     if (!this.audible(note) || dueMs < now - STALE_MS) return;
     const startMs = Math.max(now, dueMs);
-    const endMs = Math.max(startMs, this.clockAt(atMs + note.soundEndMs - note.atMs));
+    const untilMs = atMs + note.soundEndMs - note.atMs;
+    const endMs = Math.max(startMs, this.clockAt(untilMs));
 
     // Two voices on one key are one stroke, as long as the longer of them.
     const twin = this.struck.find((other) => other.note.midi === note.midi && other.startMs === startMs);
     if (twin) {
       twin.endMs = Math.max(twin.endMs, endMs);
+      twin.untilMs = Math.max(twin.untilMs, untilMs);
       return;
     }
     const voice = this.output.note(note.midi, note.velocity, startMs);
-    this.struck.push({ note, voice, startMs, endMs, released: false });
+    this.struck.push({ note, voice, startMs, endMs, untilMs, released: false });
   }
 
   private release(chosen: (struck: Struck) => boolean): void {
