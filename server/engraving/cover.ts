@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
+import { clamp } from '../../src/lib/numbers';
 import type { NoteEvent } from '../../src/lib/score/schema';
 import type { Reading } from '../musicxml/readScore';
 
@@ -51,7 +52,7 @@ function rowsOf(notes: NoteEvent[]): Map<number, number> {
   return new Map(
     pitches.map((midi, index) => {
       const leap = (pitches[index - 1] ?? midi) - midi;
-      row += leap === 0 ? 0 : Math.min(2, Math.max(1, leap / 2.5));
+      row += leap === 0 ? 0 : clamp(leap / 2.5, 1, 2);
       return [midi, row];
     }),
   );

@@ -1,4 +1,5 @@
 /** Lays the tempo marks over the bars, and turns places in the score into milliseconds. */
+import { clamp } from '../../src/lib/numbers';
 import type { Measure, Tempo } from '../../src/lib/score/schema';
 import { msAtBeat } from '../../src/lib/score/tempo';
 import type { Bar } from './bars';
@@ -41,7 +42,7 @@ function tempoChanges(directions: Direction[]): { changes: Change[]; guess?: str
     if (bpm === undefined) continue;
     if (position - (changes.at(-1)?.position ?? -1) < SAME_MOMENT) changes.pop();
     if (changes.length === 0) guess = isStated ? undefined : words;
-    changes.push({ position, bpm: Math.min(FASTEST_BPM, Math.max(SLOWEST_BPM, bpm)) });
+    changes.push({ position, bpm: clamp(bpm, SLOWEST_BPM, FASTEST_BPM) });
   }
   return { changes, guess };
 }

@@ -1,4 +1,5 @@
 /** How hard each note is struck, from dynamic marks, hairpins and accents. */
+import { clamp } from '../../src/lib/numbers';
 import { SAME_MOMENT } from './placement';
 import type { Direction } from './directions';
 import { groupBy, lastAtOrBefore } from './lists';
@@ -33,9 +34,9 @@ const SWELL = 12;
 const HAIRPIN_REACH = 4;
 const WORDS_REACH = 32;
 
-const clamp = (velocity: number) => Math.round(Math.min(LOUDEST, Math.max(SOFTEST, velocity)));
+const playable = (velocity: number) => Math.round(clamp(velocity, SOFTEST, LOUDEST));
 const fromPercent = (percent: number | undefined) =>
-  percent && percent > 0 ? clamp((percent * FORTE) / 100) : undefined;
+  percent && percent > 0 ? playable((percent * FORTE) / 100) : undefined;
 
 function signOf({ marks, words }: Direction): string {
   const signs = marks.filter(({ name }) => name === 'dynamics').flatMap(({ children }) => children);
@@ -131,12 +132,12 @@ export function readDynamics(directions: Direction[], notes: Note[]): (note: Not
     const own = fromPercent(toNumber(note.element.attributes.dynamics));
     if (own) return own;
     const level = levelAt(levels[note.hand], note.position);
-    if (accents.has(note.position)) return clamp(Math.max(level + ACCENT, FORTE));
-    return clamp(level + (note.chordMarks.some(({ name }) => name.endsWith('accent')) ? ACCENT : 0));
+    if (accents.has(note.position)) return playable(Math.max(level + ACCENT, FORTE));
+    return playable(level + (note.chordMarks.some(({ name }) => name.endsWith('accent')) ? ACCENT : 0));
   };
 
   // A piece that is very soft or very loud throughout is moved, as a whole, to where a phone plays it well.
   const mean = notes.reduce((sum, note) => sum + written(note), 0) / notes.length;
-  const shift = Math.min(MEAN_RANGE.high, Math.max(MEAN_RANGE.low, mean)) - mean;
-  return (note) => clamp(written(note) + shift);
+  const shift = clamp(mean, MEAN_RANGE.low, MEAN_RANGE.high) - mean;
+  return (note) => playable(written(note) + shift);
 }

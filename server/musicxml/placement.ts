@@ -1,4 +1,5 @@
 /** Follows MusicXML's cursor through a part, and gives each element its place in its measure. */
+import { clamp } from '../../src/lib/numbers';
 import type { Part } from './parts';
 import { child, numberOf, select, textOf, type XmlElement } from './xml';
 
@@ -107,7 +108,7 @@ export function placePart({ measures, staves }: Part, part: number): Placed[][] 
       } else if (name === 'direction') {
         beat = Math.max(0, beat + soundOffset(element) / divisions);
       }
-      const staff = Math.min(staves, Math.max(1, Math.floor(numberOf(element, 'staff') ?? 1))) - 1;
+      const staff = clamp(Math.floor(numberOf(element, 'staff') ?? 1), 1, staves) - 1;
       placed.push({ element, beat, length, part, staff, run });
     }
     return placed;

@@ -1,10 +1,11 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
+import { clamp } from '../../src/lib/numbers';
 import type { Input, Job, Output } from './worker';
 import { WorkerProcess } from './workerProcess';
 
 /** One core is left to the readers. */
-const MAX_WORKERS = Math.min(4, Math.max(1, availableParallelism() - 1));
+const MAX_WORKERS = clamp(availableParallelism() - 1, 1, 4);
 
 export const IDLE_WORKER_MS = 5_000;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { DISCOVER_ROWS } from '../constants/catalogue';
 import { catalogueQueries } from '../context/catalogueQueries';
-import { useOnline, useSaved } from '../context/StoreProvider';
-import { useFailure } from './useFailure';
+import { useSaved } from '../context/StoreProvider';
+import { useListFailure } from './useFailure';
 
 const { useRowQuery } = catalogueQueries;
 
@@ -10,8 +10,7 @@ const { useRowQuery } = catalogueQueries;
 export function useDiscover() {
   const queries = [useRowQuery('etude'), useRowQuery('classical'), useRowQuery('popular'), useRowQuery('famous')];
   const { rows, recent } = useSaved((saved) => saved);
-  const online = useOnline();
-  const failure = useFailure(queries.find((query) => query.isError)?.error) ?? (online ? undefined : 'offline');
+  const failure = useListFailure(queries.find((query) => query.isError)?.error);
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {

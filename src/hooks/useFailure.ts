@@ -11,3 +11,9 @@ export function useFailure(error: ApiFailure | SerializedError | undefined): Fai
   if (typeof error !== 'string') return 'server';
   return online || error === 'notFound' ? error : 'offline';
 }
+
+/** For lists, which say that the device is offline even before a request has failed. */
+export function useListFailure(error: ApiFailure | SerializedError | undefined): Failure | undefined {
+  const online = useOnline();
+  return useFailure(error) ?? (online ? undefined : 'offline');
+}

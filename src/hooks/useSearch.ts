@@ -1,9 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { SEARCH_DEBOUNCE_MS } from '../constants/catalogue';
 import { catalogueQueries } from '../context/catalogueQueries';
-import { useOnline } from '../context/StoreProvider';
 import type { ScoreFilter } from '../lib/api/client';
-import { useFailure } from './useFailure';
+import { useListFailure } from './useFailure';
 
 function useDebounced(text: string): string {
   const [settled, setSettled] = useState(text);
@@ -18,8 +17,7 @@ function useDebounced(text: string): string {
 export function useSearch(text: string, filter: Omit<ScoreFilter, 'q'>) {
   const q = useDebounced(text.trim()) || undefined;
   const query = catalogueQueries.useSearchInfiniteQuery({ ...filter, q });
-  const online = useOnline();
-  const failure = useFailure(query.isError ? query.error : undefined) ?? (online ? undefined : 'offline');
+  const failure = useListFailure(query.isError ? query.error : undefined);
   const pages = (query.isError ? query.currentData : query.data)?.pages;
 
   // A score published between two pages shifts the rest, and would show twice.

@@ -76,6 +76,9 @@ export class Sampler implements AudioOutput {
 
   /** A key touched before its own recording is ready borrows a neighbour's. */
   private nearestLoaded(midi: number): [number, Sound] | undefined {
+    const key = sampleFor(midi);
+    const own = this.sounds.get(key);
+    if (own) return [key, own];
     return [...this.sounds].sort(([a], [b]) => Math.abs(a - midi) - Math.abs(b - midi))[0];
   }
 

@@ -71,7 +71,7 @@ export class Transport {
   }
 
   /** Stops, silences and moves. */
-  stopAt(positionMs: number, timeline = this.timeline): void {
+  stopAt(positionMs: number, timeline: Timeline): void {
     this.silence();
     this.cursor = undefined;
     this.timeline = timeline;
