@@ -1,6 +1,6 @@
 /** The entry point of an engraving process. */
 import { Worker } from 'node:worker_threads';
-import { unpack } from '../musicxml/unpack';
+import { unpack } from '../scores/musicxml/unpack';
 import { Refusal } from '../refusal';
 import { makeEdition } from './edition';
 import { scoreIdOf } from './identity';

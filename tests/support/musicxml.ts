@@ -1,5 +1,5 @@
 /** Builds tiny MusicXML scores. Lengths are in quarter notes. */
-import { readScore } from '../../server/musicxml/readScore';
+import { readScore } from '../../server/scores/musicxml/readScore';
 
 const DIVISIONS = 480;
 const TYPES = { 4: 'whole', 2: 'half', 1: 'quarter', 0.5: 'eighth', 0.25: '16th' };

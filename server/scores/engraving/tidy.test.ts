@@ -1,4 +1,4 @@
-import { backup, direction, metronome, note, notes, read, score, tempo, words } from '../../tests/support/musicxml';
+import { backup, direction, metronome, note, notes, read, score, tempo, words } from '../../../tests/support/musicxml';
 import { tidyScore } from './tidy';
 import { drawSystems } from './verovio';
 

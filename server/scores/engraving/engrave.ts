@@ -1,7 +1,7 @@
 /** Engraves a score's pages, and finds each measure and note on them. */
-import type { Measure, NoteEvent } from '../../src/lib/score/schema';
+import type { Measure, NoteEvent } from '../../../src/lib/score/schema';
 import type { Notation } from '../musicxml/readScore';
-import { Refusal } from '../refusal';
+import { Refusal } from '../../refusal';
 import { layOutPages, MIN_GAP, pageSvg } from './layout';
 import { PAGE_HEIGHT, PAGE_WIDTH } from './page';
 import { rasterise } from './raster';

@@ -1,6 +1,6 @@
 import AdmZip from 'adm-zip';
-import { backup, note, part, read, score, scoreOfParts } from '../../tests/support/musicxml';
-import { Refusal } from '../refusal';
+import { backup, note, part, read, score, scoreOfParts } from '../../../tests/support/musicxml';
+import { Refusal } from '../../refusal';
 
 const PLAIN = score([note('C4'), note('D4')], { header: '<work><work-title>Für Élise</work-title></work>' });
 const declaring = (encoding) => PLAIN.replace('UTF-8', encoding);

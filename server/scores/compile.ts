@@ -1,5 +1,5 @@
 /** From an uploaded MusicXML file to everything that the catalogue stores about its music. */
-import type { Measure, Sheet } from '../src/lib/score/schema';
+import type { Measure, Sheet } from '../../src/lib/score/schema';
 import { drawCover } from './engraving/cover';
 import { engrave } from './engraving/engrave';
 import { PAGE_PIXELS } from './engraving/page';

@@ -1,4 +1,4 @@
-import { backup, note, part, read, score, scoreOfParts } from '../../tests/support/musicxml';
+import { backup, note, part, read, score, scoreOfParts } from '../../../tests/support/musicxml';
 
 /** Voices are parted by "/" and notes by spaces. "C4:2" is on staff 2. */
 const measure = (voices, text) =>

@@ -9,7 +9,7 @@ import {
   score,
   tempo,
   words,
-} from '../../tests/support/musicxml';
+} from '../../../tests/support/musicxml';
 
 /** At 60 bpm, so a quarter note is 1000 ms. */
 const play = ([first, ...rest], options = {}) => read(score([tempo(60) + first, ...rest], options));

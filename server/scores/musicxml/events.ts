@@ -1,6 +1,6 @@
 /** From written notes to what is heard. */
-import type { Hand, NoteEvent, TiedOver } from '../../src/lib/score/schema';
-import { Refusal } from '../refusal';
+import type { Hand, NoteEvent, TiedOver } from '../../../src/lib/score/schema';
+import { Refusal } from '../../refusal';
 import type { Clock } from './clock';
 import type { Direction } from './directions';
 import { readDynamics } from './dynamics';

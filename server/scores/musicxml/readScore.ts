@@ -1,6 +1,6 @@
 /** Reads a MusicXML file into everything that playback needs. Pictures and geometry come from `engraving`. */
-import type { Hand, Measure, NoteEvent, Track } from '../../src/lib/score/schema';
-import { Refusal } from '../refusal';
+import type { Hand, Measure, NoteEvent, Track } from '../../../src/lib/score/schema';
+import { Refusal } from '../../refusal';
 import { readBars, type Bar } from './bars';
 import { readClock } from './clock';
 import { readCredits, type Credits } from './credits';

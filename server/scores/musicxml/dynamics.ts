@@ -1,5 +1,5 @@
 /** How hard each note is struck, from dynamic marks, hairpins and accents. */
-import { clamp } from '../../src/lib/numbers';
+import { clamp } from '../../../src/lib/numbers';
 import { SAME_MOMENT } from './placement';
 import type { Direction } from './directions';
 import { groupBy, lastAtOrBefore } from './lists';

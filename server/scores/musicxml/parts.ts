@@ -1,5 +1,5 @@
 /** Picks the parts that hold music, and refuses what is plainly not for one player at one keyboard. */
-import { Refusal } from '../refusal';
+import { Refusal } from '../../refusal';
 import { child, numberOf, select, textOf, type XmlElement } from './xml';
 
 export interface Part {

@@ -1,6 +1,6 @@
 /** Joins the parts' measures into bars, and settles each one's length, metre, pickup and printed number. */
-import type { Metre } from '../../src/lib/score/schema';
-import { Refusal } from '../refusal';
+import type { Metre } from '../../../src/lib/score/schema';
+import { Refusal } from '../../refusal';
 import type { Part } from './parts';
 import { placePart, SAME_MOMENT, type Placed } from './placement';
 import { child, select, type XmlElement } from './xml';

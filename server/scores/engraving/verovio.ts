@@ -1,6 +1,6 @@
 /** Runs Verovio, which draws each system of a score as an SVG of its own. */
 import type { toolkit as Toolkit, VerovioModule, VerovioOptions } from 'verovio';
-import { Refusal } from '../refusal';
+import { Refusal } from '../../refusal';
 import { MARGIN, PAGE_WIDTH, SVG_UNITS } from './page';
 
 interface Bindings {

@@ -1,5 +1,5 @@
 /** Gives each note to a hand: that of the staff where its voice is at home. */
-import type { Hand } from '../../src/lib/score/schema';
+import type { Hand } from '../../../src/lib/score/schema';
 import { groupBy } from './lists';
 import type { Note } from './notes';
 import type { Part } from './parts';

@@ -1,7 +1,7 @@
 /** Lays the tempo marks over the bars, and turns places in the score into milliseconds. */
-import { clamp } from '../../src/lib/numbers';
-import type { Measure, Tempo } from '../../src/lib/score/schema';
-import { msAtBeat } from '../../src/lib/score/tempo';
+import { clamp } from '../../../src/lib/numbers';
+import type { Measure, Tempo } from '../../../src/lib/score/schema';
+import { msAtBeat } from '../../../src/lib/score/tempo';
 import type { Bar } from './bars';
 import type { Direction } from './directions';
 import { lastAtOrBefore } from './lists';

@@ -2,8 +2,8 @@
 import { createHash } from 'node:crypto';
 import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
-import { clamp } from '../../src/lib/numbers';
-import type { NoteEvent } from '../../src/lib/score/schema';
+import { clamp } from '../../../src/lib/numbers';
+import type { NoteEvent } from '../../../src/lib/score/schema';
 import type { Reading } from '../musicxml/readScore';
 
 const SIZE = 480;

@@ -1,7 +1,7 @@
 /** From repeat signs, endings and jumps to the order in which measures are played. */
-import type { Measure } from '../../src/lib/score/schema';
-import { MAX_PLAYED_MEASURES } from '../limits';
-import { Refusal } from '../refusal';
+import type { Measure } from '../../../src/lib/score/schema';
+import { MAX_PLAYED_MEASURES } from '../../limits';
+import { Refusal } from '../../refusal';
 
 export type Jump = NonNullable<Measure['jumps']>[number];
 

@@ -1,5 +1,5 @@
 /** Follows MusicXML's cursor through a part, and gives each element its place in its measure. */
-import { clamp } from '../../src/lib/numbers';
+import { clamp } from '../../../src/lib/numbers';
 import type { Part } from './parts';
 import { child, numberOf, select, textOf, type XmlElement } from './xml';
 

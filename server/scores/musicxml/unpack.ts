@@ -1,8 +1,8 @@
 /** From an uploaded file, plain or compressed, to the text of its score. The content tells the format. */
 import AdmZip from 'adm-zip';
 import { decodeBuffer } from 'encoding-sniffer';
-import { MAX_UNPACKED_BYTES } from '../limits';
-import { Refusal } from '../refusal';
+import { MAX_UNPACKED_BYTES } from '../../limits';
+import { Refusal } from '../../refusal';
 import { parseXml, select } from './xml';
 
 const FOREIGN_SIGNATURES: [RegExp, string][] = [

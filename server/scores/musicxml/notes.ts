@@ -1,6 +1,6 @@
 /** The pitched notes of a score, as written. */
-import { HIGHEST_KEY, LOWEST_KEY } from '../../src/constants/piano';
-import type { Hand } from '../../src/lib/score/schema';
+import { HIGHEST_KEY, LOWEST_KEY } from '../../../src/constants/piano';
+import type { Hand } from '../../../src/lib/score/schema';
 import type { Bar } from './bars';
 import type { Placed } from './placement';
 import { child, numberOf, select, textOf, type XmlElement } from './xml';

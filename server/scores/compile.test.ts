@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sharp from 'sharp';
-import { performanceSchema, sheetSchema } from '../src/lib/score/schema';
-import { backup, direction, note, notes, score, time, TRACK_IDS, words } from '../tests/support/musicxml';
+import { performanceSchema, sheetSchema } from '../../src/lib/score/schema';
+import { backup, direction, note, notes, score, time, TRACK_IDS, words } from '../../tests/support/musicxml';
 import { compileScore } from './compile';
 
 const compile = (file) => compileScore({ bytes: Buffer.from(file), bpm: 60, trackIds: TRACK_IDS });

@@ -9,7 +9,7 @@ import {
   REPEAT_START,
   score,
   words,
-} from '../../tests/support/musicxml';
+} from '../../../tests/support/musicxml';
 import { unfold } from './unfold';
 
 const SIGNS = {

@@ -1,5 +1,5 @@
 /** What one direction says about the tempo, in quarter notes a minute. */
-import type { Metre } from '../../src/lib/score/schema';
+import type { Metre } from '../../../src/lib/score/schema';
 import type { Direction } from './directions';
 import { quartersIn } from './placement';
 import { element, select, textOf, toNumber, type XmlElement } from './xml';

@@ -1,6 +1,6 @@
 /** From an uploaded file to a `score-partwise` tree that is within the limits. */
-import { MAX_MEASURES } from '../limits';
-import { Refusal } from '../refusal';
+import { MAX_MEASURES } from '../../limits';
+import { Refusal } from '../../refusal';
 import { notMusicXml, unpack } from './unpack';
 import { element, parseXml, removeChildren, select, type XmlElement } from './xml';
 

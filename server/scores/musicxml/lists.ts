@@ -1,4 +1,4 @@
-import { firstIndex } from '../../src/lib/numbers';
+import { firstIndex } from '../../../src/lib/numbers';
 
 /** The index of the last item at or before `position` in a list sorted by position, or -1. */
 export function lastAtOrBefore<T>(items: readonly T[], position: number, positionOf: (item: T) => number): number {

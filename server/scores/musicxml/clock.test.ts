@@ -12,7 +12,7 @@ import {
   tempo,
   time,
   words,
-} from '../../tests/support/musicxml';
+} from '../../../tests/support/musicxml';
 
 const BAR = note('C4');
 const column = (file, key) => read(file).measures.map((measure) => measure[key]);
