@@ -62,7 +62,16 @@ export async function makeEdition(order: Order): Promise<{ edition: Edition; war
 
   const { pageSize, tracks, measures, playOrder, events } = score;
   const pageImageUrls = score.pages.map(imageUrl);
-  const document: ScoreDocument = { ...summary, pageImageUrls, pageSize, tracks, measures, playOrder, events };
+  const document: ScoreDocument = {
+    ...summary,
+    layout: 'phone',
+    pageImageUrls,
+    pageSize,
+    tracks,
+    measures,
+    playOrder,
+    events,
+  };
   const json = JSON.stringify(document);
   const original = keep(bytes, 'original');
   return {

@@ -6,7 +6,7 @@ import { Provider, useSelector } from 'react-redux';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import type { ApiClient } from '../lib/api/client';
-import { savedReducer, type Saved } from '../lib/store/saved';
+import { savedReducer, type Saved } from '../lib/saved/catalogue';
 import { useApi } from './ApiProvider';
 import { catalogueQueries } from './catalogueQueries';
 

@@ -3,7 +3,7 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { ApiClient, ApiFailure, ScoreFilter } from '../lib/api/client';
 import type { Score } from '../lib/score/parse';
 import type { Category, ScoreList } from '../lib/score/schema';
-import { rowLoaded, scoreWithdrawn } from '../lib/store/saved';
+import { rowLoaded, scoreWithdrawn } from '../lib/saved/catalogue';
 
 /** The store hands every query the client. */
 const clientOf = (api: { extra: unknown }) => api.extra as ApiClient;

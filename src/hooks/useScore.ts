@@ -5,7 +5,7 @@ import { catalogueQueries } from '../context/catalogueQueries';
 import { SAMPLED_KEYS } from '../lib/audio/samples';
 import { wholeTimeline } from '../lib/playback/timeline';
 import type { Score } from '../lib/score/parse';
-import { scorePlayed } from '../lib/store/saved';
+import { scorePlayed } from '../lib/saved/catalogue';
 import { useFailure } from './useFailure';
 
 export function useScore(id: string) {

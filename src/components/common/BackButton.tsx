@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { COMMON } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
 import { IconButton } from './IconButton';
 
 export function BackButton() {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { COMMON } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Button } from './Button';

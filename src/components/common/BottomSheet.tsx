@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Button } from './Button';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { DIFFICULTIES } from '../../constants/catalogue';
-import { COMMON } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { COMMON, FAILURES } from '../../constants/strings';
+import { COMMON, FAILURES } from '../../constants/strings/common';
 import { SPACE } from '../../constants/theme';
 import type { Failure } from '../../hooks/useFailure';
 import { Button } from './Button';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import { COMMON } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
 import type { ScoreSummary } from '../../lib/score/schema';
 import type { RootNavigation } from '../navigation/routes';
 import { Tappable, type TappableProps } from './Tappable';

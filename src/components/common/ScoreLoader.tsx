@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DETAIL, FAILURES } from '../../constants/strings';
+import { FAILURES } from '../../constants/strings/common';
+import { DETAIL } from '../../constants/strings/detail';
 import { useScore } from '../../hooks/useScore';
 import type { Score } from '../../lib/score/parse';
 import type { RootNavigation } from '../navigation/routes';

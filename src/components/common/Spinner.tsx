@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { COMMON } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
 import { SPACE } from '../../constants/theme';
 
 export function Spinner() {

@@ -1,4 +1,4 @@
-import { CREDITS } from '../../constants/strings';
+import { CREDITS } from '../../constants/strings/credits';
 import { BottomSheet } from '../common/BottomSheet';
 import { Fact } from '../common/Fact';
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { APP_NAME, COMMON, CREDITS, DISCOVER, FAILURES } from '../../constants/strings';
+import { APP_NAME, COMMON, FAILURES } from '../../constants/strings/common';
+import { CREDITS } from '../../constants/strings/credits';
+import { DISCOVER } from '../../constants/strings/discover';
 import { SPACE } from '../../constants/theme';
 import { useDiscover } from '../../hooks/useDiscover';
 import { Banner } from '../common/Banner';

@@ -1,5 +1,6 @@
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { COMMON, DISCOVER } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
+import { DISCOVER } from '../../constants/strings/discover';
 import { RADIUS, SPACE, TABLET_WIDTH, TOUCH } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { ScoreSummary } from '../../lib/score/schema';

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { APP_NAME } from '../../constants/strings';
+import { APP_NAME } from '../../constants/strings/common';
 import { useTheme } from '../../context/ThemeProvider';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DISCOVER, SEARCH } from '../../constants/strings';
+import { DISCOVER } from '../../constants/strings/discover';
+import { SEARCH } from '../../constants/strings/search';
 import { TYPE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 import { Icon, type IconName } from '../common/Icon';

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PLAYER } from '../../constants/strings';
+import { PLAY_ALONG } from '../../constants/strings/playAlong';
+import { PLAYER } from '../../constants/strings/player';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
 import { usePlayerState } from '../../hooks/usePlayerState';
@@ -15,9 +16,9 @@ function Status() {
   const { score } = useSession();
   const status = usePlayerState(({ countingIn, playAlong, loop }) => {
     const labelOf = (number: number) => score.measures[number - 1]?.label ?? '';
-    if (countingIn) return PLAYER.countIn;
+    if (countingIn) return PLAY_ALONG.countIn;
     if (loop) return PLAYER.looping(labelOf(loop.from), labelOf(loop.to));
-    return playAlong ? PLAYER.playLitKeys : undefined;
+    return playAlong ? PLAY_ALONG.playLitKeys : undefined;
   });
   return (
     <Text variant="small" tone={status ? 'accent' : 'muted'} numberOfLines={1} aria-live="polite">

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PLAYER } from '../../constants/strings';
+import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
 import { usePlayerState } from '../../hooks/usePlayerState';
 import { Icon } from '../common/Icon';
@@ -13,7 +13,7 @@ export function LiveTally() {
 
   const missTone = misses > 0 ? 'danger' : 'muted';
   return (
-    <View accessible role="group" aria-label={PLAYER.tally(hits, misses)} style={styles.tally}>
+    <View accessible role="group" aria-label={PLAY_ALONG.tally(hits, misses)} style={styles.tally}>
       <Icon name="check" size={18} />
       <Text variant="number" testID="hit-count" style={styles.hits}>
         {hits}

@@ -8,7 +8,7 @@ import { BAR_HEIGHT, playerLayout } from '../../lib/playerLayout';
 import { Controls } from './controls/Controls';
 import { PositionBar } from './controls/PositionBar';
 import { Header } from './Header';
-import { KeyboardPanel } from './keyboard/KeyboardPanel';
+import { KeyboardPanel } from '../keyboard/KeyboardPanel';
 import { PlayerEffects } from './PlayerEffects';
 import { ScoreView } from './score/ScoreView';
 import { SoundFailure } from './SoundFailure';

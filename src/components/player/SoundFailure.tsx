@@ -1,5 +1,6 @@
 import { Snackbar } from 'react-native-paper';
-import { COMMON, PLAYER } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
+import { PLAYER } from '../../constants/strings/player';
 import type { PlayPause } from '../../hooks/usePlayPause';
 
 export function SoundFailure({ status, toggle, dismissFailure }: PlayPause) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PLAYER } from '../../constants/strings';
+import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
 import { usePlayerState } from '../../hooks/usePlayerState';
@@ -17,14 +17,16 @@ export function Summary({ onPlayAgain }: { onPlayAgain(): void }) {
   const { hits, misses } = summary;
   const flawless = hits > 0 && misses === 0;
   return (
-    <BottomSheet title={flawless ? PLAYER.flawless : PLAYER.finished} onClose={() => player.dismissSummary()}>
+    <BottomSheet title={flawless ? PLAY_ALONG.flawless : PLAY_ALONG.finished} onClose={() => player.dismissSummary()}>
       <Perforation />
       <View style={styles.figures} testID="summary">
-        <Fact large label={PLAYER.hits} value={hits} />
-        <Fact large label={PLAYER.misses} value={misses} />
-        {hits > 0 && <Fact large label={PLAYER.accuracy} value={`${Math.floor((100 * hits) / (hits + misses))}%`} />}
+        <Fact large label={PLAY_ALONG.hits} value={hits} />
+        <Fact large label={PLAY_ALONG.misses} value={misses} />
+        {hits > 0 && (
+          <Fact large label={PLAY_ALONG.accuracy} value={`${Math.floor((100 * hits) / (hits + misses))}%`} />
+        )}
       </View>
-      <Button mode="contained" icon="replay" label={PLAYER.again} onPress={onPlayAgain} />
+      <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={onPlayAgain} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { DETAIL } from '../../constants/strings';
+import { DETAIL } from '../../constants/strings/detail';
 import type { Score } from '../../lib/score/parse';
 import { PageImage } from '../common/PageImage';
 

@@ -1,5 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { COMMON, DETAIL } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
+import { DETAIL } from '../../constants/strings/detail';
 import { COLUMN_WIDTH, RADIUS, SPACE, TABLET_WIDTH } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useReadyToPlay } from '../../hooks/useScore';

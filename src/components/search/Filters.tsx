@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CATEGORIES, DIFFICULTIES } from '../../constants/catalogue';
-import { COMMON, SEARCH } from '../../constants/strings';
+import { COMMON } from '../../constants/strings/common';
+import { SEARCH } from '../../constants/strings/search';
 import { SPACE } from '../../constants/theme';
 import type { ScoreFilter } from '../../lib/api/client';
 import { FilterChips } from './FilterChips';

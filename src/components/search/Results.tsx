@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { FAILURES, SEARCH } from '../../constants/strings';
+import { FAILURES } from '../../constants/strings/common';
+import { SEARCH } from '../../constants/strings/search';
 import { SPACE } from '../../constants/theme';
 import type { useSearch } from '../../hooks/useSearch';
 import type { ScoreSummary } from '../../lib/score/schema';

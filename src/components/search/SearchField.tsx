@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Searchbar } from 'react-native-paper';
 import { MAX_QUERY_LENGTH } from '../../constants/catalogue';
-import { SEARCH } from '../../constants/strings';
+import { SEARCH } from '../../constants/strings/search';
 import { RADIUS, SPACE, TYPE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SEARCH } from '../../constants/strings';
+import { SEARCH } from '../../constants/strings/search';
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScoreFilter } from '../../lib/api/client';

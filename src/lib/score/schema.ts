@@ -1,110 +1,21 @@
 /** The catalogue's wire format, shared by the server and the app. */
 import { z } from 'zod';
-import { CATEGORIES } from '../../constants/catalogue';
-import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
+import { layoutSchema, measurePlaceSchema, notePlaceSchema } from './layoutSchema';
+import { trackSchema, writtenMeasureSchema, writtenNoteSchema } from './musicSchema';
+import { ordinal, scoreSummarySchema } from './summarySchema';
 
-const ordinal = z.int().min(1);
+export * from './layoutSchema';
+export * from './musicSchema';
+export * from './summarySchema';
 
-export const categorySchema = z.enum(CATEGORIES);
-
-export const scoreSummarySchema = z.object({
-  id: z.string(),
-  title: z.string(),
-  composer: z.string(),
-  arranger: z.string().optional(),
-  category: categorySchema,
-  difficulty: z.int().min(1).max(5),
-  isVip: z.boolean(),
-  pageCount: ordinal,
-  /** As played, with repeats, at 100% tempo. */
-  durationSec: z.int(),
-  /** Quarter notes a minute at the start. */
-  baseBpm: z.int(),
-  timeSignature: z.string(),
-  coverUrl: z.string(),
-  publishedAt: z.string(),
-  licence: z.string(),
-  source: z.string().optional(),
-});
-
-export const scoreListSchema = z.object({
-  items: z.array(scoreSummarySchema),
-  total: z.int(),
-  page: ordinal,
-  size: ordinal,
-});
-
-const trackSchema = z.object({ id: z.string(), hand: z.enum(['right', 'left']), name: z.string() });
-
-/** Fractions of the page. A measure is as tall as its system, so one system's measures share `y` and `h`. */
-const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
-
-/** From `beat` on, `bpm` quarter notes pass in a minute. */
-const tempoSchema = z.object({ beat: z.number(), bpm: z.number().positive() });
-
-/** From `beat` on, bars are `beats` over `beatType`. */
-const metreSchema = z.object({ beat: z.number(), beats: ordinal, beatType: ordinal });
-
-const soundFields = {
-  trackId: z.string(),
-  midi: z.int().min(LOWEST_KEY).max(HIGHEST_KEY),
-  velocity: z.int().min(1).max(127),
-  /** The written length, through any ties into the measures written next. The key is lit this long. */
-  durMs: z.int().min(0),
-  /** How long it sounds, where pedal or staccato makes that differ from `durMs`. */
-  soundMs: z.int().min(0).optional(),
-};
-
-/** A note that opens a measure as the far end of a tie. Its lengths count from that measure's start. */
-const tiedOverSchema = z.object(soundFields);
-
-const measureSchema = z.object({
-  /** Position in written order, from 1. */
-  number: ordinal,
-  /** The printed number; a pickup's is "0". */
-  label: z.string(),
-  page: ordinal,
-  box: boxSchema,
-  /** In written order at 100% tempo. Each measure starts where the one before ends. */
-  startMs: z.int(),
-  durMs: z.int().min(0),
-  /** Length in quarter notes. */
-  quarters: z.number().min(0),
-  /** Quarter notes of the bar gone by at this measure's start: above 0 for a pickup or a split bar's second part. */
-  barOffset: z.number().min(0),
-  /** In order, the first at beat 0. */
-  tempos: z.tuple([tempoSchema], tempoSchema),
-  metres: z.tuple([metreSchema], metreSchema),
-  repeatStart: z.boolean(),
-  repeatEnd: z.boolean(),
-  repeatTimes: z.int(),
-  /** The first of `voltaPasses`. */
-  voltaEnding: z.int().optional(),
-  /** The passes that play this measure, when it lies under an ending. */
-  voltaPasses: z.array(z.int()).optional(),
-  jumps: z.array(z.enum(['segno', 'coda', 'toCoda', 'fine', 'daCapo', 'dalSegno'])).optional(),
-  /** Lets playback join or strike a tie correctly when it arrives here by a jump. */
-  tiedOver: z.array(tiedOverSchema).optional(),
-});
-
-const noteEventSchema = z.object({
-  ...soundFields,
-  measure: ordinal,
-  /** Quarter notes from the measure's start. */
-  beat: z.number(),
-  /** In written order at 100% tempo. A grace note may start before its measure, even before 0. */
-  startMs: z.int(),
-  kind: z.enum(['note', 'grace', 'ornament']),
-  /** Written with a flat, so its key is named B♭ and not A♯. */
-  flat: z.boolean().optional(),
-  /** Sounds but is not printed. */
-  hidden: z.boolean().optional(),
-  /** The note head's centre, as a fraction of the page's width. */
-  x: z.number().optional(),
-});
+const measureSchema = writtenMeasureSchema.extend(measurePlaceSchema.shape);
+const noteEventSchema = writtenNoteSchema.extend(notePlaceSchema.shape);
 
 /** What it takes to show a score. */
 export const sheetSchema = scoreSummarySchema.extend({
+  layout: layoutSchema.default('phone'),
+  /** Set when this is only the opening of a VIP score. */
+  isPreview: z.boolean().optional(),
   pageImageUrls: z.array(z.string()),
   /** In pixels, the same for every page. Pages are black ink on a transparent ground. */
   pageSize: z.object({ width: ordinal, height: ordinal }),
@@ -118,15 +29,6 @@ export const performanceSchema = z.object({
   events: z.array(noteEventSchema),
 });
 
-export type Category = z.infer<typeof categorySchema>;
-export type ScoreSummary = z.infer<typeof scoreSummarySchema>;
-export type ScoreList = z.infer<typeof scoreListSchema>;
-export type Track = z.infer<typeof trackSchema>;
-export type Hand = Track['hand'];
-export type Box = z.infer<typeof boxSchema>;
-export type Tempo = z.infer<typeof tempoSchema>;
-export type Metre = z.infer<typeof metreSchema>;
-export type TiedOver = z.infer<typeof tiedOverSchema>;
 export type Measure = z.infer<typeof measureSchema>;
 export type NoteEvent = z.infer<typeof noteEventSchema>;
 export type Sheet = z.infer<typeof sheetSchema>;

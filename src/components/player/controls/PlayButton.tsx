@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native-paper';
-import { PLAYER } from '../../../constants/strings';
+import { PLAYER } from '../../../constants/strings/player';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';

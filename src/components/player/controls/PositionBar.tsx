@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PLAYER } from '../../../constants/strings';
+import { PLAYER } from '../../../constants/strings/player';
 import { SPACE } from '../../../constants/theme';
 import { useSession } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/useLoopPicker';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TEMPO_PCT } from '../../../constants/playback';
-import { PLAYER } from '../../../constants/strings';
+import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/usePlayerState';
 import { IconButton } from '../../common/IconButton';

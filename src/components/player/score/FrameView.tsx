@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { COMMON, PLAYER } from '../../../constants/strings';
+import { COMMON } from '../../../constants/strings/common';
+import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import type { Frame } from '../../../lib/score/frames';
 import { Button } from '../../common/Button';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PLAYER } from '../../../constants/strings';
+import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { PLAYER } from '../../../constants/strings';
-import { RADIUS, type Colours } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeProvider';
-import { themedStyles } from '../../../hooks/themedStyles';
-import { useTapKey } from '../../../hooks/useFingers';
-import { usePlayerState } from '../../../hooks/usePlayerState';
-import { BLACK_LENGTH, keyName, noteName, type Key } from '../../../lib/keyboard/keys';
-import { isWrittenFlat } from '../../../lib/playback/picture';
-import { Text } from '../../common/Text';
+import { KEYBOARD } from '../../constants/strings/keyboard';
+import { RADIUS, type Colours } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
+import { themedStyles } from '../../hooks/themedStyles';
+import { useTapKey } from '../../hooks/useFingers';
+import { usePlayerState } from '../../hooks/usePlayerState';
+import { BLACK_LENGTH, keyName, noteName, type Key } from '../../lib/keyboard/keys';
+import { isWrittenFlat } from '../../lib/playback/picture';
+import { Text } from '../common/Text';
 import { across } from './across';
 
-type Light = keyof typeof PLAYER.keyLight;
+type Light = keyof typeof KEYBOARD.keyLight;
 
 const LABEL_TONES: Record<Light, keyof Colours> = {
   right: 'onRight',
@@ -40,7 +40,7 @@ export function PianoKey({ shape }: { shape: Key }) {
     <View
       accessible
       role="button"
-      aria-label={light ? `${keyName(midi, flat)}, ${PLAYER.keyLight[light]}` : keyName(midi)}
+      aria-label={light ? `${keyName(midi, flat)}, ${KEYBOARD.keyLight[light]}` : keyName(midi)}
       // Tab stops at the C keys and the lit ones, not at all 88.
       tabIndex={label ? 0 : -1}
       accessibilityActions={[{ name: 'activate' }]}

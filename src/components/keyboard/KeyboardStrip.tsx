@@ -1,11 +1,11 @@
 import { useLayoutEffect, useRef, useSyncExternalStore, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
-import { PLAYER } from '../../../constants/strings';
-import { themedStyles } from '../../../hooks/themedStyles';
-import { useFingers } from '../../../hooks/useFingers';
-import { usePlayerState } from '../../../hooks/usePlayerState';
-import { KEYS, WHITE_KEYS } from '../../../lib/keyboard/keys';
-import type { Strip } from '../../../lib/keyboard/strip';
+import { KEYBOARD } from '../../constants/strings/keyboard';
+import { themedStyles } from '../../hooks/themedStyles';
+import { useFingers } from '../../hooks/useFingers';
+import { usePlayerState } from '../../hooks/usePlayerState';
+import { KEYS, WHITE_KEYS } from '../../lib/keyboard/keys';
+import type { Strip } from '../../lib/keyboard/strip';
 import { KeyBed } from './KeyBed';
 import { PianoKey } from './PianoKey';
 
@@ -32,7 +32,7 @@ export function KeyboardStrip({ strip, width, height }: { strip: Strip; width: n
       ref={scroller}
       horizontal
       role="group"
-      aria-label={PLAYER.keyboard}
+      aria-label={KEYBOARD.keyboard}
       scrollEnabled={!playAlong}
       bounces={false}
       showsHorizontalScrollIndicator={false}

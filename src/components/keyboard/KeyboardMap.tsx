@@ -1,12 +1,12 @@
 import { useRef, useSyncExternalStore } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { PLAYER } from '../../../constants/strings';
-import { SPACE, TOUCH } from '../../../constants/theme';
-import { themedStyles } from '../../../hooks/themedStyles';
-import { keyAt, keyName, KEYS, WHITE_KEYS } from '../../../lib/keyboard/keys';
-import type { Strip } from '../../../lib/keyboard/strip';
-import { centreOf } from '../../../lib/keyboard/viewport';
-import { adjustable } from '../../common/adjustable';
+import { KEYBOARD } from '../../constants/strings/keyboard';
+import { SPACE, TOUCH } from '../../constants/theme';
+import { themedStyles } from '../../hooks/themedStyles';
+import { keyAt, keyName, KEYS, WHITE_KEYS } from '../../lib/keyboard/keys';
+import type { Strip } from '../../lib/keyboard/strip';
+import { centreOf } from '../../lib/keyboard/viewport';
+import { adjustable } from '../common/adjustable';
 import { across } from './across';
 
 const OCTAVE = 7;
@@ -32,7 +32,7 @@ export function KeyboardMap({ strip }: { strip: Strip }) {
   const value = { min: 0, max: WHITE_KEYS, now: Math.round(centre), text: keyName(keyAt(centre, 1)?.midi ?? 0) };
   return (
     <View
-      {...adjustable(PLAYER.keyboardPosition, value, (by) => strip.centreOn(centre + by * OCTAVE))}
+      {...adjustable(KEYBOARD.keyboardPosition, value, (by) => strip.centreOn(centre + by * OCTAVE))}
       onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={drag}

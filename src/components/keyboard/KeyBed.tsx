@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Fingers } from '../../../hooks/useFingers';
-import { keyAt, WHITE_KEYS } from '../../../lib/keyboard/keys';
-import type { Size } from '../../../lib/score/frames';
+import type { Fingers } from '../../hooks/useFingers';
+import { keyAt, WHITE_KEYS } from '../../lib/keyboard/keys';
+import type { Size } from '../../lib/score/frames';
 
 export interface KeyBedProps extends PropsWithChildren {
   fingers: Fingers;

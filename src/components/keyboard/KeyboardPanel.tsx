@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ZOOM_FACTOR } from '../../../constants/piano';
-import { PLAYER } from '../../../constants/strings';
-import { SPACE } from '../../../constants/theme';
-import { useSession } from '../../../context/PlayerProvider';
-import { useStrip } from '../../../hooks/useStrip';
-import { BAR_HEIGHT } from '../../../lib/playerLayout';
-import { IconButton } from '../../common/IconButton';
-import { HandPicker } from '../controls/HandPicker';
+import { ZOOM_FACTOR } from '../../constants/piano';
+import { KEYBOARD } from '../../constants/strings/keyboard';
+import { SPACE } from '../../constants/theme';
+import { useSession } from '../../context/PlayerProvider';
+import { useStrip } from '../../hooks/useStrip';
+import { BAR_HEIGHT } from '../../lib/playerLayout';
+import { IconButton } from '../common/IconButton';
+import { HandPicker } from '../player/controls/HandPicker';
 import { KeyboardMap } from './KeyboardMap';
 import { KeyboardStrip } from './KeyboardStrip';
 
@@ -27,13 +27,13 @@ export function KeyboardPanel({
         <KeyboardMap strip={strip} />
         <IconButton
           icon="magnify-minus-outline"
-          label={PLAYER.zoomOut}
+          label={KEYBOARD.zoomOut}
           onPress={() => strip.zoom(1 / ZOOM_FACTOR)}
           testID="zoom-out"
         />
         <IconButton
           icon="magnify-plus-outline"
-          label={PLAYER.zoomIn}
+          label={KEYBOARD.zoomIn}
           onPress={() => strip.zoom(ZOOM_FACTOR)}
           testID="zoom-in"
         />

@@ -1,0 +1,9 @@
+export const DISCOVER = {
+  title: 'Discover',
+  recent: 'Recently played',
+  seeAll: 'See all',
+  seeAllOf: (row: string) => `See all: ${row}`,
+  showingSaved: 'Showing the pieces from your last visit.',
+  emptyRow: 'No pieces here yet.',
+  unloadedRow: 'Pieces will appear when the catalogue loads.',
+};
