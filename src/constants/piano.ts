@@ -9,6 +9,8 @@ export const MAX_VOICES = 32;
 /** The dampers' time constant, and how long a released note takes to fall silent. */
 export const DAMPING_MS = 45;
 export const RELEASE_MS = 5 * DAMPING_MS;
+export const METRONOME_SOUNDS = ['click', 'wood', 'beep'] as const;
+export type MetronomeSound = (typeof METRONOME_SOUNDS)[number];
 export const TOUCH_VELOCITY = 88;
 /** How long a key sounds when a screen reader plays it. */
 export const TAPPED_KEY_MS = 400;

@@ -1,7 +1,7 @@
-import { DAMPING_MS, MAX_VOICES, RELEASE_MS } from '../../constants/piano';
-import { makeClick } from './click';
+import { DAMPING_MS, MAX_VOICES, RELEASE_MS, type MetronomeSound } from '../../constants/piano';
 import type { AudioOutput, Voice } from './output';
 import { sampleFor } from './samples';
+import { makeTick } from './ticks';
 import type { Graph, Sound } from './webAudio';
 
 /** Phones have no compressor node, so these leave room for the loudest chords. */
@@ -23,19 +23,30 @@ const SILENT: Voice = { release: () => undefined };
 export class Sampler implements AudioOutput {
   private readonly sounds = new Map<number, Sound>();
   private readonly loading = new Map<number, Promise<void>>();
-  private readonly clicks: { accent: Sound; plain: Sound };
+  private readonly ticks = new Map<string, Sound>();
+  private metronomeSound: MetronomeSound = 'click';
   private notes: LiveVoice[] = [];
 
   constructor(
     private readonly graph: Graph,
     private readonly decode: (sampledKey: number) => Promise<Sound>,
-  ) {
-    this.clicks = { accent: makeClick(graph, 1760), plain: makeClick(graph, 1175) };
+  ) {}
+
+  setMetronomeSound(sound: MetronomeSound): void {
+    this.metronomeSound = sound;
   }
 
   /** Decodes the recordings that these keys need. One that failed is tried again by the next call. */
-  async load(keys: readonly number[]): Promise<void> {
-    await Promise.all(keys.map(sampleFor).map((key) => this.loading.get(key) ?? this.loadSample(key)));
+  async load(keys: readonly number[], onProgress?: (share: number) => void): Promise<void> {
+    const needed = [...new Set(keys.map(sampleFor))];
+    let done = 0;
+    await Promise.all(
+      needed.map(async (key) => {
+        await (this.loading.get(key) ?? this.loadSample(key));
+        done++;
+        onProgress?.(done / needed.length);
+      }),
+    );
   }
 
   isLoaded(keys: readonly number[]): boolean {
@@ -58,8 +69,10 @@ export class Sampler implements AudioOutput {
   }
 
   tick(accent: boolean, volume: number, atMs: number): Voice {
-    const kind = accent ? 'accent' : 'plain';
-    return this.start(this.clicks[kind], CLICK_GAIN[kind] * volume, 1, atMs);
+    const name = `${this.metronomeSound} ${accent}`;
+    const sound = this.ticks.get(name) ?? makeTick(this.graph, this.metronomeSound, accent);
+    this.ticks.set(name, sound);
+    return this.start(sound, CLICK_GAIN[accent ? 'accent' : 'plain'] * volume, 1, atMs);
   }
 
   private loadSample(key: number): Promise<void> {
