@@ -29,7 +29,9 @@ module.exports = {
       testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup', ...phoneMocks],
       transform: { '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js') },
-      transformIgnorePatterns: ['node_modules/(?!@?(react-native|react-navigation|expo|reduxjs|immer|react-redux))'],
+      transformIgnorePatterns: [
+        'node_modules/(?!@?(react-native|react-navigation|expo|reduxjs|immer|react-redux|react-error-boundary))',
+      ],
     },
     { ...onNode, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.ts'] },
     {

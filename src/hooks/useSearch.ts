@@ -1,21 +1,13 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { SEARCH_DEBOUNCE_MS } from '../constants/catalogue';
 import { catalogueQueries } from '../context/catalogueQueries';
-import type { ScoreFilter } from '../lib/api/client';
+import type { ScoreFilter } from '../lib/api/catalogue';
+import { useDebounced } from './useDebounced';
 import { useListFailure } from './useFailure';
-
-function useDebounced(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /** The results for what is typed, a page at a time. The last results stay until the next ones arrive. */
 export function useSearch(text: string, filter: Omit<ScoreFilter, 'q'>) {
-  const q = useDebounced(text.trim()) || undefined;
+  const q = useDebounced(text.trim(), SEARCH_DEBOUNCE_MS) || undefined;
   const query = catalogueQueries.useSearchInfiniteQuery({ ...filter, q });
   const failure = useListFailure(query.isError ? query.error : undefined);
   const pages = (query.isError ? query.currentData : query.data)?.pages;

@@ -3,7 +3,9 @@ import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
 import { RADIUS, TOUCH, TYPE } from '../../constants/theme';
 import type { IconName } from './Icon';
 
-interface Props extends Pick<ButtonProps, 'onPress' | 'style' | 'testID' | 'compact' | 'accessibilityLabel'> {
+type Passed = 'onPress' | 'style' | 'testID' | 'compact' | 'accessibilityLabel' | 'disabled' | 'loading';
+
+interface Props extends Pick<ButtonProps, Passed> {
   label: string;
   icon?: IconName;
   mode?: 'contained' | 'outlined' | 'text';

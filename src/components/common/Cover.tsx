@@ -1,23 +1,25 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
-import { useApi } from '../../context/ApiProvider';
 import { themedStyles } from '../../hooks/themedStyles';
+import { useImage } from '../../hooks/useImage';
 import { Icon } from './Icon';
 
 /** The note behind the picture shows until it loads, and if it never does. */
 export function Cover({ url, size }: { url: string; size: number }) {
   const styles = useStyles();
+  const { status, attempt, imageProps } = useImage(url);
   const square = { width: size, height: size };
   return (
     <View aria-hidden style={[styles.cover, square]}>
       <Icon name="music-note" size={size / 3} tone="rule" />
       <Image
-        source={useApi().mediaUrl(url)}
+        key={attempt}
+        {...imageProps}
         accessibilityLabel=""
         recyclingKey={url}
         cachePolicy="memory-disk"
-        style={[styles.picture, square]}
+        style={[styles.picture, square, status === 'failed' && styles.hidden]}
       />
     </View>
   );
@@ -32,4 +34,5 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   picture: { position: 'absolute' },
+  hidden: { opacity: 0 },
 }));

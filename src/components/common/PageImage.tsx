@@ -1,14 +1,15 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useApi } from '../../context/ApiProvider';
 import { useTheme } from '../../context/ThemeProvider';
+import { useImage } from '../../hooks/useImage';
 
-/** An engraved page. It is black ink on nothing, so the dark theme tints it. */
-export function PageImage({ path, ...props }: ImageProps & { path: string | undefined }) {
-  const api = useApi();
+/** An engraved page. It is black ink on nothing, so the dark theme tints it. `PageStatus` tells how it is loading. */
+export function PageImage({ path = '', ...props }: ImageProps & { path: string | undefined }) {
+  const { attempt, imageProps } = useImage(path);
   const { dark, colours } = useTheme();
   return (
     <Image
-      source={path && api.mediaUrl(path)}
+      key={attempt}
+      {...imageProps}
       tintColor={dark ? colours.ink : undefined}
       accessible
       contentFit="fill"

@@ -6,7 +6,7 @@ import type { RootNavigation } from '../navigation/routes';
 import { Tappable, type TappableProps } from './Tappable';
 
 /** Opens a score's detail, and reads as one sentence to a screen reader. */
-export function ScoreLink({ score, ...props }: TappableProps & { score: ScoreSummary }) {
+export function ScoreLink({ score, note, ...props }: TappableProps & { score: ScoreSummary; note?: string }) {
   const navigation = useNavigation<RootNavigation>();
   function open() {
     Keyboard.dismiss();
@@ -14,7 +14,9 @@ export function ScoreLink({ score, ...props }: TappableProps & { score: ScoreSum
   }
   return (
     <Tappable
-      aria-label={`${score.title}, ${score.composer}. ${COMMON.level(score.difficulty)}`}
+      aria-label={[`${score.title}, ${score.composer}`, COMMON.level(score.difficulty), score.isVip && COMMON.vip, note]
+        .filter(Boolean)
+        .join('. ')}
       onPress={open}
       {...props}
     />

@@ -5,6 +5,7 @@ import { FAILURES } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
 import { useScore } from '../../hooks/useScore';
 import type { Score } from '../../lib/score/parse';
+import type { Layout } from '../../lib/score/schema';
 import type { RootNavigation } from '../navigation/routes';
 import { BackButton } from './BackButton';
 import { Button } from './Button';
@@ -12,10 +13,16 @@ import { FailureMessage, Message } from './Message';
 import { Screen } from './Screen';
 import { Spinner } from './Spinner';
 
+interface Props {
+  id: string;
+  layout?: Layout;
+  children(score: Score): ReactNode;
+}
+
 /** A screen about one score, with the states that come before the score or in its place. */
-export function ScoreLoader({ id, children }: { id: string; children(score: Score): ReactNode }) {
+export function ScoreLoader({ id, layout, children }: Props) {
   const navigation = useNavigation<RootNavigation>();
-  const { score, failure, retry } = useScore(id);
+  const { score, failure, retry } = useScore(id, layout);
 
   useEffect(() => {
     if (score) navigation.setOptions({ title: score.title });

@@ -11,7 +11,7 @@ import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import type { RootNavigation } from '../navigation/routes';
-import { CreditsSheet } from './CreditsSheet';
+import { CreditsSheet } from '../common/CreditsSheet';
 import { PullToRefresh } from './PullToRefresh';
 import { ScoreRow } from './ScoreRow';
 

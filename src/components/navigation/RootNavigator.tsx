@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { APP_NAME } from '../../constants/strings/common';
 import { useTheme } from '../../context/ThemeProvider';
+import { withErrorBoundary } from '../common/ErrorBoundary';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
 import { linking, type RootRoutes } from './routes';
@@ -31,9 +32,9 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenLayout={withErrorBoundary} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Score" component={ScoreDetailScreen} />
+        <Stack.Screen name="Score" component={ScoreDetailScreen} getId={({ params }) => params.id} />
         {/* A swipe in the Player turns the page, so it must not also go back. */}
         <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'none', gestureEnabled: false }} />
       </Stack.Navigator>

@@ -3,6 +3,7 @@ import { DISCOVER } from '../../constants/strings/discover';
 import { SEARCH } from '../../constants/strings/search';
 import { TYPE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
+import { withErrorBoundary } from '../common/ErrorBoundary';
 import { Icon, type IconName } from '../common/Icon';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
 import { SearchScreen } from '../search/SearchScreen';
@@ -19,6 +20,7 @@ export function Tabs() {
   const { colours } = useTheme();
   return (
     <Tab.Navigator
+      screenLayout={withErrorBoundary}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'beside-icon',

@@ -1,5 +1,6 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
+import { ADDRESSES } from '../../constants/addresses';
 import { categorySchema, type Category } from '../../lib/score/schema';
 
 export type TabRoutes = {
@@ -23,12 +24,12 @@ export const linking: LinkingOptions<RootRoutes> = {
     screens: {
       Tabs: {
         screens: {
-          Discover: '',
-          Search: { path: 'search', parse: { category: (text) => categorySchema.safeParse(text).data } },
+          Discover: ADDRESSES.Discover,
+          Search: { path: ADDRESSES.Search, parse: { category: (text) => categorySchema.safeParse(text).data } },
         },
       },
-      Score: 'score/:id',
-      Player: 'play/:id',
+      Score: ADDRESSES.Score,
+      Player: ADDRESSES.Player,
     },
   },
 };

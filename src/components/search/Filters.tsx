@@ -4,7 +4,7 @@ import { CATEGORIES, DIFFICULTIES } from '../../constants/catalogue';
 import { COMMON } from '../../constants/strings/common';
 import { SEARCH } from '../../constants/strings/search';
 import { SPACE } from '../../constants/theme';
-import type { ScoreFilter } from '../../lib/api/client';
+import type { ScoreFilter } from '../../lib/api/catalogue';
 import { FilterChips } from './FilterChips';
 
 interface Props {

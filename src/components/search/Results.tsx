@@ -10,7 +10,7 @@ import { Button } from '../common/Button';
 import { FailureMessage, Message } from '../common/Message';
 import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';
-import { ResultItem } from './ResultItem';
+import { ScoreListItem } from '../common/ScoreListItem';
 
 interface Props {
   search: ReturnType<typeof useSearch>;
@@ -40,7 +40,7 @@ export function Results({ search, onClearFilters }: Props) {
         ref={list}
         data={scores}
         keyExtractor={(score) => score.id}
-        renderItem={({ item }) => <ResultItem score={item} />}
+        renderItem={({ item }) => <ScoreListItem score={item} />}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

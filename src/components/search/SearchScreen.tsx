@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SEARCH } from '../../constants/strings/search';
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
 import { useSearch } from '../../hooks/useSearch';
-import type { ScoreFilter } from '../../lib/api/client';
+import type { ScoreFilter } from '../../lib/api/catalogue';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import type { TabRoutes } from '../navigation/routes';

@@ -1,31 +1,71 @@
-import axios, { isAxiosError } from 'axios';
-import { PAGE_SIZE, REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
-import { parseScore, type Score } from '../score/parse';
-import { scoreListSchema, type Category, type ScoreList } from '../score/schema';
+import axios, { isAxiosError, type Method } from 'axios';
+import { z } from 'zod';
+import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
 
-/** Every way that a call can fail. All but `notFound` may pass, so they are worth a retry. */
-export type ApiFailure = 'unreachable' | 'timeout' | 'notFound' | 'server';
+const REFUSALS = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'notFound',
+  409: 'conflict',
+  429: 'rateLimited',
+} as const;
 
-export type ApiResult<T> = { data: T } | { error: ApiFailure };
+const TEMPORARY = ['unreachable', 'timeout', 'server', 'rateLimited'] as const;
 
-export interface ScoreFilter {
-  q?: string;
-  category?: Category;
-  difficulty?: number;
+/** Every way that a call can fail. `rejected` is any other 4xx. */
+export type ApiFailure = (typeof TEMPORARY)[number] | (typeof REFUSALS)[keyof typeof REFUSALS] | 'rejected';
+
+/** Whether the same call may succeed later. */
+export const isTemporary = (failure: ApiFailure) => TEMPORARY.some((temporary) => temporary === failure);
+
+const errorBodySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+export interface ApiError {
+  error: ApiFailure;
+  /** The server's own code and words, when it answered. */
+  detail?: z.infer<typeof errorBodySchema>['error'];
+}
+
+export type ApiResult<T> = { data: T } | ApiError;
+
+export interface ApiRequest<T> {
+  method?: Method;
+  path: string;
+  params?: object;
+  body?: unknown;
+  /** An answer that makes this throw counts as the server's fault. */
+  parse(json: unknown): T;
+  /** Replaces the current token, so that a call made for one account is never sent as another. Null sends none. */
+  token?: string | null;
+  signal?: AbortSignal;
 }
 
 export interface ApiClient {
-  listScores(filter: ScoreFilter, page: number, signal?: AbortSignal): Promise<ApiResult<ScoreList>>;
-  getScore(id: string, signal?: AbortSignal): Promise<ApiResult<Score>>;
-  /** The full address of a cover or a page. */
-  mediaUrl(path: string): string;
+  request<T>(request: ApiRequest<T>): Promise<ApiResult<T>>;
+  setToken(token: string | undefined): void;
+  /** The listener gets the token that the server refused. Returns a way to stop listening. */
+  onUnauthorized(listener: (token: string) => void): () => void;
+  /** For files that are fetched outside this client. */
+  authHeaders(): Record<string, string>;
+  /** The full address of a path on the server. An address that is already full stays as it is. */
+  url(path: string): string;
 }
 
-function failureOf(error: unknown): ApiFailure {
-  if (!isAxiosError(error)) return 'server';
-  if (error.response) return error.response.status === 404 ? 'notFound' : 'server';
-  return error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+export function failureOfStatus(status: number): ApiFailure {
+  if (status in REFUSALS) return REFUSALS[status as keyof typeof REFUSALS];
+  if (status === 408) return 'timeout';
+  return status >= 400 && status < 500 ? 'rejected' : 'server';
 }
+
+function errorOf(thrown: unknown): ApiError {
+  if (!isAxiosError(thrown)) return { error: 'server' };
+  if (!thrown.response) return { error: thrown.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' };
+  const { status, data } = thrown.response;
+  return { error: failureOfStatus(status), detail: errorBodySchema.safeParse(data).data?.error };
+}
+
+const bearer = (token: string | null | undefined): Record<string, string> =>
+  token ? { authorization: `Bearer ${token}` } : {};
 
 export function createApiClient(serverUrl: string): ApiClient {
   const http = axios.create({
@@ -33,19 +73,27 @@ export function createApiClient(serverUrl: string): ApiClient {
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
-
-  async function get<T>(path: string, parse: (json: unknown) => T, params: object, signal?: AbortSignal) {
-    try {
-      return { data: parse((await http.get(path, { params, signal })).data) };
-    } catch (error) {
-      return { error: failureOf(error) };
-    }
-  }
+  const listeners = new Set<(token: string) => void>();
+  let currentToken: string | undefined;
 
   return {
-    listScores: (filter, page, signal) =>
-      get('/scores', scoreListSchema.parse, { ...filter, page, size: PAGE_SIZE }, signal),
-    getScore: (id, signal) => get(`/scores/${encodeURIComponent(id)}`, parseScore, {}, signal),
-    mediaUrl: (path) => http.getUri({ url: path }),
+    async request({ method, path, params, body, parse, token = currentToken, signal }) {
+      // Without a body, axios would call a POST a form.
+      const headers = { ...bearer(token), ...(body === undefined && { 'content-type': false }) };
+      try {
+        return { data: parse((await http.request({ method, url: path, params, data: body, headers, signal })).data) };
+      } catch (thrown) {
+        const result = errorOf(thrown);
+        if (token && result.error === 'unauthorized') for (const listener of listeners) listener(token);
+        return result;
+      }
+    },
+    setToken: (token) => void (currentToken = token),
+    onUnauthorized(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    authHeaders: () => bearer(currentToken),
+    url: (path) => (path.startsWith('/') ? http.getUri({ url: path }) : path),
   };
 }

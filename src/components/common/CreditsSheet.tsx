@@ -1,6 +1,6 @@
 import { CREDITS } from '../../constants/strings/credits';
-import { BottomSheet } from '../common/BottomSheet';
-import { Fact } from '../common/Fact';
+import { BottomSheet } from './BottomSheet';
+import { Fact } from './Fact';
 
 export function CreditsSheet({ onClose }: { onClose(): void }) {
   return (

@@ -1,0 +1,16 @@
+/** Each screen's address in the browser. The server and the service worker answer these with the app. */
+export const ADDRESSES = {
+  Discover: '',
+  Search: 'search',
+  Learn: 'learn',
+  Drill: 'learn/:drill',
+  Library: 'library',
+  Collection: 'library/:id',
+  Me: 'me',
+  Composers: 'browse/composers',
+  Sets: 'browse/sets',
+  Composer: 'composer/:name',
+  Set: 'set/:name',
+  Score: 'score/:id',
+  Player: 'play/:id',
+} as const;
