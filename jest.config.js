@@ -30,7 +30,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', ...phoneMocks],
       transform: { '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js') },
       transformIgnorePatterns: [
-        'node_modules/(?!@?(react-native|react-navigation|expo|reduxjs|immer|react-redux|react-error-boundary))',
+        'node_modules/(?!@?(react-native|react-navigation|expo|reduxjs|immer|react-redux|react-error-boundary|uuid|p-limit|yocto-queue))',
       ],
     },
     { ...onNode, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.ts'] },

@@ -23,6 +23,8 @@ const light = {
   leftNext: '#F9E2AE',
   wrong: '#D11A2A',
   onWrong: '#FFFFFF',
+  correct: '#1B7A3D',
+  onCorrect: '#FFFFFF',
   whiteKey: '#FFFCF2',
   whiteKeyDown: '#D9CBA8',
   blackKey: '#241713',
