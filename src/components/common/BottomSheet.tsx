@@ -1,22 +1,27 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON } from '../../constants/strings/common';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
+import { useSheetTurn } from '../../hooks/useOpenSheets';
 import { Button } from './Button';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   title: string;
   onClose(): void;
+  /** For a sheet that the user did not ask for: it holds back while any other is open. */
+  waits?: boolean;
+  testID?: string;
   doneTestID?: string;
 }
 
 /** Open while mounted. Done, a tap outside and Android's back button close it. */
-export function BottomSheet({ title, onClose, doneTestID, children }: Props) {
+export function BottomSheet({ title, onClose, waits = false, testID, doneTestID, children }: Props) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!useSheetTurn(waits)) return null;
   return (
     <Modal
       transparent
@@ -28,29 +33,34 @@ export function BottomSheet({ title, onClose, doneTestID, children }: Props) {
       onRequestClose={onClose}
     >
       <Pressable aria-hidden focusable={false} onPress={onClose} style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <View style={styles.sheet}>
-        <View style={styles.header}>
-          <Text variant="heading" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          <Button mode="text" label={COMMON.done} onPress={onClose} testID={doneTestID} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.room, { marginTop: top + SPACE.l }]}>
+        <View style={styles.sheet} testID={testID}>
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <Button mode="text" label={COMMON.done} onPress={onClose} testID={doneTestID} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}
+          >
+            {children}
+          </ScrollView>
         </View>
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
-          {children}
-        </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   scrim: { backgroundColor: colours.scrim },
+  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
-    marginTop: 'auto',
+    flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: 520,
-    maxHeight: '92%',
     borderTopLeftRadius: RADIUS,
     borderTopRightRadius: RADIUS,
     backgroundColor: colours.surface,

@@ -1,38 +1,42 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOUCH } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
+import { clamp } from '../../lib/numbers';
+import { adjustable } from './adjustable';
 
-interface Props {
+export interface SliderProps {
   label: string;
   /** The value in words, for screen readers. */
   valueText: string;
   value: number;
+  min?: number;
   max: number;
   step: number;
   onChange(value: number): void;
 }
 
-export function Slider({ label, valueText, value, max, step, onChange }: Props) {
+/** Screen readers get the view around the native slider, which itself takes no `aria-*` props. */
+export function Slider({ label, valueText, value, min = 0, max, step, onChange }: SliderProps) {
   const { colours } = useTheme();
+  const onStep = (by: number) => onChange(clamp(value + by * step, min, max));
   return (
-    <NativeSlider
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
-      value={value}
-      maximumValue={max}
-      step={step}
-      tapToSeek
-      onValueChange={onChange}
-      minimumTrackTintColor={colours.accent}
-      maximumTrackTintColor={colours.rule}
-      thumbTintColor={colours.accent}
-      style={styles.slider}
-    />
+    <View {...adjustable(label, { min, max, now: value, text: valueText }, onStep)} style={styles.frame}>
+      <NativeSlider
+        importantForAccessibility="no-hide-descendants"
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        onValueChange={onChange}
+        minimumTrackTintColor={colours.accent}
+        maximumTrackTintColor={colours.rule}
+        thumbTintColor={colours.accent}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH } });
+const styles = StyleSheet.create({ frame: { flex: 1 }, slider: { height: TOUCH } });

@@ -11,11 +11,12 @@ interface Value {
 export function adjustable(label: string, value: Value, onStep: (by: 1 | -1) => void): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS makes no adjustable trait from `role: 'slider'`.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': value.min,
     'aria-valuemax': value.max,
-    'aria-valuenow': value.now,
+    'aria-valuenow': Math.round(value.now),
     'aria-valuetext': value.text,
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: (event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1),

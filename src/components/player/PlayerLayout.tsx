@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLoopPicker } from '../../hooks/useLoopPicker';
-import { usePageTurns } from '../../hooks/usePageTurns';
-import { usePlayPause } from '../../hooks/usePlayPause';
+import { useLoopPicker } from '../../hooks/player/useLoopPicker';
+import { usePageTurns } from '../../hooks/player/usePageTurns';
+import { usePlayPause } from '../../hooks/player/usePlayPause';
 import { BAR_HEIGHT, playerLayout } from '../../lib/playerLayout';
 import { Controls } from './controls/Controls';
 import { PositionBar } from './controls/PositionBar';

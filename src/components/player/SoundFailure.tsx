@@ -1,7 +1,7 @@
 import { Snackbar } from 'react-native-paper';
 import { COMMON } from '../../constants/strings/common';
 import { PLAYER } from '../../constants/strings/player';
-import type { PlayPause } from '../../hooks/usePlayPause';
+import type { PlayPause } from '../../hooks/player/usePlayPause';
 
 export function SoundFailure({ status, toggle, dismissFailure }: PlayPause) {
   return (

@@ -4,6 +4,7 @@ import type * as native from './hardwareKeys';
 export const onHardwareKey: typeof native.onHardwareKey = (handle) => {
   const listener = (event: KeyboardEvent) => {
     if (event.defaultPrevented || event.altKey || event.ctrlKey || event.metaKey) return;
+    if (event.target instanceof HTMLInputElement) return;
     if (handle(event.key)) event.preventDefault();
   };
   window.addEventListener('keydown', listener);

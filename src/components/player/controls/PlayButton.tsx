@@ -3,7 +3,7 @@ import { PLAYER } from '../../../constants/strings/player';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';
-import type { PlayPause } from '../../../hooks/usePlayPause';
+import type { PlayPause } from '../../../hooks/player/usePlayPause';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
-import type { LoopPicker } from '../../../hooks/useLoopPicker';
-import type { PageTurns } from '../../../hooks/usePageTurns';
+import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
+import type { PageTurns } from '../../../hooks/player/usePageTurns';
 import type { Size } from '../../../lib/score/frames';
 import { FrameView } from './FrameView';
 import { Swipeable } from './Swipeable';

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useSession } from '../context/PlayerProvider';
-import { onHardwareKey } from '../lib/adapters/hardwareKeys';
-import { clamp } from '../lib/numbers';
-import { frameIndexByMeasure, framesOf, type Size } from '../lib/score/frames';
-import { usePlayerState } from './usePlayerState';
+import { useSession } from '../../context/PlayerProvider';
+import { onHardwareKey } from '../../lib/adapters/hardwareKeys';
+import { clamp } from '../../lib/numbers';
+import { frameIndexByMeasure, framesOf, type Size } from '../../lib/score/frames';
+import { usePlayerState } from '../usePlayerState';
 
 /** What page-turn pedals send. */
 const TURNS: Record<string, number> = {

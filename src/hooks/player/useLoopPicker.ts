@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useSession } from '../context/PlayerProvider';
+import { useSession } from '../../context/PlayerProvider';
 
 export interface LoopPicker {
   /** Set while the user is tapping the loop's ends; `from` once the first is chosen. */

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useSession } from '../context/PlayerProvider';
+import { useSession } from '../../context/PlayerProvider';
 
 export interface PlayPause {
   status: 'ready' | 'loading' | 'failed';
