@@ -13,9 +13,13 @@ export interface Settings {
   adminToken?: string;
   starterDir?: string;
   webDir: string;
+  trustProxy?: string;
 }
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const PROXY_RULE = 'must list the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8';
+
+const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const environmentSchema = z.object({
   PORT: z.string().regex(/^\d+$/, PORT_RULE).transform(Number).pipe(z.number().max(65535, PORT_RULE)).default(8080),
@@ -27,6 +31,10 @@ const environmentSchema = z.object({
     .optional(),
   STARTER_DIR: z.string().default(join(PROJECT_ROOT, 'catalogue')),
   WEB_DIR: z.string().default(join(PROJECT_ROOT, 'dist', 'web')),
+  TRUST_PROXY: z
+    .string()
+    .refine((list) => list.split(',').every((item) => addressSchema.safeParse(item.trim()).success), PROXY_RULE)
+    .optional(),
 });
 
 /** npm runs scripts in the project's root, but a path that someone typed is meant from where they stood. */
@@ -34,10 +42,16 @@ export const fromCallersFolder = (path: string) => resolve(process.env.INIT_CWD 
 
 export const originOf = (host: string, port: number) => `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 
-export function readSettings(): Settings {
+/** Reads the variables that a schema names. An empty one counts as not set. */
+export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
   const given = Object.entries(process.env).filter(([, value]) => value !== '');
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'));
+  return data;
+}
+
+export function readSettings(): Settings {
+  const data = readEnvironment(environmentSchema);
   return {
     port: data.PORT,
     host: data.HOST,
@@ -45,5 +59,6 @@ export function readSettings(): Settings {
     adminToken: data.ADMIN_TOKEN,
     starterDir: process.env.STARTER_DIR === '' ? undefined : fromCallersFolder(data.STARTER_DIR),
     webDir: fromCallersFolder(data.WEB_DIR),
+    trustProxy: data.TRUST_PROXY,
   };
 }

@@ -1,37 +1,18 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
-import { noSuchScore, type Catalogue } from '../catalogue';
-import { Refusal } from '../refusal';
+import { noSuchScore } from '../catalogue/catalogue';
+import type { ServerContext } from './serverContext';
 import { readSubmission } from './upload';
-
-export interface AdminOptions {
-  catalogue: Catalogue;
-  adminToken: string;
-  /** Resolves once the starter scores are in. */
-  ready: Promise<void>;
-}
-
-/** Digests are of one length, so comparing them tells nothing about the token. */
-const digestOf = (token: string) => createHash('sha256').update(token).digest();
 
 const percentEncoded = (text: string) => Buffer.from(text).toString('hex').replace(/../g, '%$&');
 
-export async function adminRoutes(app: FastifyInstance, { catalogue, adminToken, ready }: AdminOptions) {
+export async function adminRoutes(app: FastifyInstance, { catalogue, requireAdmin }: ServerContext) {
   // Any other body is left unread, so that the routes give their own answers to it.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
   await app.register(multipart);
 
-  app.addHook('onRequest', async (request, reply) => {
-    const [, token = ''] = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    if (!timingSafeEqual(digestOf(token), digestOf(adminToken))) {
-      reply.header('www-authenticate', 'Bearer');
-      const message = token ? 'The admin token is wrong.' : 'Send the admin token as "Authorization: Bearer TOKEN".';
-      throw new Refusal('unauthorized', message, 401);
-    }
-    await ready;
-  });
+  app.addHook('onRequest', requireAdmin);
 
   app.post('/admin/scores', async (request, reply) => {
     const receipt = await catalogue.publish(await readSubmission(request));

@@ -1,13 +1,25 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { Refusal } from '../refusal';
-import { adminRoutes, type AdminOptions } from './adminRoutes';
+import { adminGuard } from './adminGuard';
+import { adminRoutes } from './adminRoutes';
+import type { ServerContext } from './serverContext';
 import { noSuchAddress, sendConnectionError, sendError } from './errors';
 import { addReaderRoutes } from './readerRoutes';
-import { webApp } from './webApp';
+import { addWebApp } from './webApp';
 
-export async function buildApp({ webDir, ...options }: AdminOptions & { webDir: string }) {
+interface AppOptions extends Omit<ServerContext, 'requireAdmin'> {
+  adminToken: string;
+  webDir: string;
+  trustProxy?: string;
+  /** Resolves once the starter scores are in. */
+  ready: Promise<void>;
+}
+
+export async function buildApp({ adminToken, webDir, trustProxy, ready, ...parts }: AppOptions) {
+  const context: ServerContext = { ...parts, requireAdmin: adminGuard(adminToken, ready) };
   const app = Fastify({
+    trustProxy,
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
     requestTimeout: 300_000,
@@ -20,14 +32,14 @@ export async function buildApp({ webDir, ...options }: AdminOptions & { webDir: 
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
 
   let isReady = false;
-  void options.ready.then(() => (isReady = true));
+  void ready.then(() => (isReady = true));
   app.get('/health', async (_request, reply) => {
     if (!isReady) throw new Refusal('starting', 'The starter scores are still being published.', 503);
     return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
 
-  addReaderRoutes(app, options.catalogue);
-  await app.register(adminRoutes, options);
-  await app.register(webApp, { webDir });
+  await addWebApp(app, webDir);
+  addReaderRoutes(app, context.catalogue);
+  await app.register(adminRoutes, context);
   return app;
 }

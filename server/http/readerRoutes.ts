@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { MAX_QUERY_LENGTH, PAGE_SIZE } from '../../src/constants/catalogue';
-import { noSuchScore, type Catalogue } from '../catalogue';
+import { noSuchScore, type Catalogue } from '../catalogue/catalogue';
 import { category, difficulty, parseFields, text, wholeNumber } from '../fields';
 import { noSuchAddress } from './errors';
 

@@ -109,7 +109,7 @@ test('a hashed file comes from its compressed twin and is cached for good', asyn
 
 test.each([
   ['/scores/unknown', 404, /no score/],
-  ['/library', 404, /nothing/],
+  ['/nowhere', 404, /nothing/],
   ['/_expo/', 404, /nothing/],
   ['/_expo/gone.js', 404, /nothing/],
   ['/media/..%2Fcatalogue.sqlite', 404, /nothing/],

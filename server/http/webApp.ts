@@ -3,11 +3,24 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { CACHED_FOR_GOOD } from './readerRoutes';
 
-const SCREENS = ['/', '/search', '/score/:id', '/play/:id'];
+const SCREENS = [
+  '/',
+  '/search',
+  '/score/:id',
+  '/play/:id',
+  '/learn',
+  '/learn/*',
+  '/library',
+  '/library/*',
+  '/me/*',
+  '/browse/*',
+];
+/** Addresses that are both a screen and a call. A browser's address bar asks for HTML, and the app never does. */
+const SHARED_WITH_API = new Set(['/me']);
 const HASHED_FOLDER = /^(_expo|assets)[/\\]/;
 
 /** Serves the app's browser build. */
-export async function webApp(app: FastifyInstance, { webDir }: { webDir: string }) {
+export async function addWebApp(app: FastifyInstance, webDir: string) {
   await app.register(fastifyStatic, {
     root: webDir,
     index: false,
@@ -17,6 +30,11 @@ export async function webApp(app: FastifyInstance, { webDir }: { webDir: string 
     setHeaders(reply, path) {
       reply.header('cache-control', HASHED_FOLDER.test(relative(webDir, path)) ? CACHED_FOR_GOOD : 'no-cache');
     },
+  });
+  app.addHook('onRequest', async ({ method, url, headers }, reply) => {
+    if (method !== 'GET' || !SHARED_WITH_API.has(url.split('?', 1)[0] ?? '')) return;
+    reply.header('vary', 'accept');
+    if (headers.accept?.includes('text/html')) return reply.sendFile('index.html');
   });
   for (const screen of SCREENS) app.get(screen, (_request, reply) => reply.sendFile('index.html'));
 }

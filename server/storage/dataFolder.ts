@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SetupError } from '../settings';
-import { openDatabase } from './database';
+import { openDatabase, type Database } from './database';
 import { folderMediaStore } from './mediaStore';
 import { ScoreStore } from './scoreStore';
 
@@ -18,7 +18,7 @@ function lock(dataDir: string) {
 }
 
 /** Claims the folder for this process and brings it up to date. */
-export async function openDataFolder(dataDir: string): Promise<ScoreStore> {
+export async function openDataFolder(dataDir: string): Promise<{ db: Database; store: ScoreStore }> {
   // better-sqlite3 is built for Node-API 10, and crashes without a word on anything older.
   if (Number(process.versions.napi) < 10)
     throw new SetupError('This Node is too old for the database. Use 22.14 or later, or 24.');
@@ -28,7 +28,7 @@ export async function openDataFolder(dataDir: string): Promise<ScoreStore> {
     const db = await openDatabase(join(dataDir, 'catalogue.sqlite'));
     const store = new ScoreStore(db, folderMediaStore(join(dataDir, 'media')));
     await store.sweep();
-    return store;
+    return { db, store };
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     if (code === 'SQLITE_BUSY') throw new SetupError(`Another server is already using DATA_DIR ${dataDir}.`);

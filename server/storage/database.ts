@@ -7,6 +7,7 @@ import { migrations } from './migrations';
 
 export type Milestone = 'starters-begun' | 'starters-done';
 
+/** Each subject adds its own tables to this interface, with `declare module`. */
 export interface Tables {
   scores: {
     id: string;

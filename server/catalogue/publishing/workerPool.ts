@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import { clamp } from '../../src/lib/numbers';
+import { clamp } from '../../../src/lib/numbers';
 import type { Input, Job, Output } from './worker';
 import { WorkerProcess } from './workerProcess';
 

@@ -10,10 +10,10 @@ import {
   published,
   storedMedia,
   withdraw,
-} from '../../tests/support/catalogue';
-import { plainScore } from '../../tests/support/plainScore';
-import { startServer } from '../../tests/support/server';
-import { MAX_UPLOAD_BYTES } from '../limits';
+} from '../../../tests/support/catalogue';
+import { plainScore } from '../../../tests/support/plainScore';
+import { startServer } from '../../../tests/support/server';
+import { MAX_UPLOAD_BYTES } from '../../limits';
 
 let server;
 beforeAll(async () => (server = await startServer()));

@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expectImages, expectRefusal, published } from '../../tests/support/catalogue';
-import { plainScore } from '../../tests/support/plainScore';
-import { startServer } from '../../tests/support/server';
+import { expectImages, expectRefusal, published } from '../../../tests/support/catalogue';
+import { plainScore } from '../../../tests/support/plainScore';
+import { startServer } from '../../../tests/support/server';
 import { DEFAULT_DETAILS } from './details';
 import { WorkerProcess } from './workerProcess';
 

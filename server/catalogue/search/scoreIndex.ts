@@ -1,4 +1,4 @@
-import type { Category, ScoreList, ScoreSummary } from '../../src/lib/score/schema';
+import type { Category, ScoreList, ScoreSummary } from '../../../src/lib/score/schema';
 import { Vocabulary } from './vocabulary';
 import { analyse, wordsOf } from './words';
 

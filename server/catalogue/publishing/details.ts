@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { ScoreSummary } from '../../src/lib/score/schema';
-import { category, decimal, difficulty, text } from '../fields';
+import type { ScoreSummary } from '../../../src/lib/score/schema';
+import { category, decimal, difficulty, text } from '../../fields';
 
 export const MAX_NAME_LENGTH = 200;
 const MAX_NOTICE_LENGTH = 500;

@@ -1,7 +1,7 @@
 /** The entry point of an engraving process. */
 import { Worker } from 'node:worker_threads';
-import { unpack } from '../scores/musicxml/unpack';
-import { Refusal } from '../refusal';
+import { unpack } from '../../scores/musicxml/unpack';
+import { Refusal } from '../../refusal';
 import { makeEdition } from './edition';
 import { scoreIdOf } from './identity';
 

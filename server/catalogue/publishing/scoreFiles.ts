@@ -2,7 +2,7 @@
 import { existsSync, readdirSync, readFileSync, realpathSync, statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { z } from 'zod';
-import { orRequired, parseFields } from '../fields';
+import { orRequired, parseFields } from '../../fields';
 import { detailsSchema, type Details } from './details';
 
 const MANIFEST = 'catalogue.json';

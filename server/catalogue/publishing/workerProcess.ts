@@ -1,8 +1,8 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
-import { MAX_ENGRAVING_MS } from '../limits';
-import { Refusal } from '../refusal';
-import { PROJECT_ROOT } from '../settings';
+import { MAX_ENGRAVING_MS } from '../../limits';
+import { Refusal } from '../../refusal';
+import { PROJECT_ROOT } from '../../settings';
 import type { Answer, Input, Job, Output } from './worker';
 
 /** A worker that has grown past this is replaced once its job is done. */

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { parse } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import type { ScoreDocument, ScoreSummary } from '../../src/lib/score/schema';
-import { compileScore } from '../scores/compile';
-import { tidy } from '../fields';
-import type { Edition } from '../storage/scoreStore';
+import type { ScoreDocument, ScoreSummary } from '../../../src/lib/score/schema';
+import { compileScore } from '../../scores/compile';
+import { tidy } from '../../fields';
+import type { Edition } from '../../storage/scoreStore';
 import { MAX_NAME_LENGTH, type Details } from './details';
 import { uuidOf } from './identity';
 

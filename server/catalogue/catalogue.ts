@@ -1,8 +1,8 @@
 import { mergeDetails, type Details, type RequiredField } from './publishing/details';
 import type { WorkerPool } from './publishing/workerPool';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 import type { ScoreIndex } from './search/scoreIndex';
-import type { ScoreStore } from './storage/scoreStore';
+import type { ScoreStore } from '../storage/scoreStore';
 
 export interface Submission {
   bytes: Uint8Array;
