@@ -34,6 +34,8 @@ export const scoreSummarySchema = z.object({
   /** The work or book that the piece belongs to, such as "Preludes, Op. 28", and its place there. */
   set: z.string().optional(),
   setPosition: ordinal.optional(),
+  /** From 0 to 100. The higher, the better known. */
+  popularity: z.int().optional(),
 });
 
 export const scoreListSchema = z.object({
@@ -41,8 +43,16 @@ export const scoreListSchema = z.object({
   total: z.int(),
   page: ordinal,
   size: ordinal,
+  /** Nothing matched as typed, and these are the nearest. */
+  guess: z.boolean().optional(),
 });
+
+/** A composer with their number of scores, and the cover of the best known. */
+export const composerSchema = z.object({ name: z.string(), count: ordinal, coverUrl: z.string() });
+export const scoreSetSchema = composerSchema.extend({ composer: z.string() });
 
 export type Category = z.infer<typeof categorySchema>;
 export type ScoreSummary = z.infer<typeof scoreSummarySchema>;
 export type ScoreList = z.infer<typeof scoreListSchema>;
+export type Composer = z.infer<typeof composerSchema>;
+export type ScoreSet = z.infer<typeof scoreSetSchema>;
