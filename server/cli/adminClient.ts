@@ -33,25 +33,44 @@ export function findTarget(server?: string): Target {
   return { address: url.origin + url.pathname.replace(/\/$/, ''), token };
 }
 
-/** Throws a SetupError when no other file would fare better. */
-export async function sendScore({ address, token }: Target, path: string, fields: Record<string, unknown>) {
-  if ((await stat(path)).size > MAX_UPLOAD_BYTES) throw tooLarge();
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) if (value !== undefined) body.set(name, String(value ?? ''));
-  body.set('file', new Blob([await readFile(path)]), basename(path));
+interface Call<Answer> {
+  method: string;
+  path: string;
+  /** A form, or what to send as JSON. */
+  body?: object;
+  schema: z.ZodType<Answer>;
+}
 
-  const headers = { authorization: `Bearer ${token}` };
-  const reply = await fetch(`${address}/admin/scores`, { method: 'POST', headers, body, redirect: 'error' }).catch(
-    (error: Error) => {
-      const cause = error.cause instanceof Error ? error.cause.message : error.message;
-      throw new SetupError(`No answer from ${address} (${cause}). Run npm start, or set PORT or --server.`);
-    },
-  );
+/** Throws a SetupError when no other call would fare better, and an Error with the server's message when it refuses. */
+export async function callAdmin<Answer>({ address, token }: Target, { method, path, body, schema }: Call<Answer>) {
+  const isJson = body && !(body instanceof FormData);
+  const reply = await fetch(address + path, {
+    method,
+    headers: { authorization: `Bearer ${token}`, ...(isJson && { 'content-type': 'application/json' }) },
+    body: isJson ? JSON.stringify(body) : body,
+    redirect: 'error',
+  }).catch((error: Error) => {
+    const cause = error.cause instanceof Error ? error.cause.message : error.message;
+    throw new SetupError(`No answer from ${address} (${cause}). Run npm start, or set PORT or --server.`);
+  });
   const answer: unknown = await reply.json().catch(() => undefined);
-  const receipt = receiptSchema.safeParse(answer).data;
-  if (receipt) return receipt;
+  const parsed = schema.safeParse(answer);
+  if (reply.ok && parsed.success) return parsed.data;
 
   const message = errorSchema.safeParse(answer).data?.error.message;
   if (reply.status === 401) throw new SetupError(`${address} refused the admin token. Set ADMIN_TOKEN or DATA_DIR.`);
   throw new Error(message ?? `${address} answered with status ${reply.status}, and not as a catalogue server does.`);
 }
+
+async function formOf(path: string | undefined, fields: Record<string, unknown>) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) if (value !== undefined) form.set(name, String(value ?? ''));
+  if (!path) return form;
+  if ((await stat(path)).size > MAX_UPLOAD_BYTES) throw tooLarge();
+  form.set('file', new Blob([await readFile(path)]), basename(path));
+  return form;
+}
+
+/** Publishes the file at `path`, or updates the score that the server knows it as. */
+export const sendScore = async (target: Target, path: string | undefined, fields: Record<string, unknown>) =>
+  callAdmin(target, { method: 'POST', path: '/admin/scores', body: await formOf(path, fields), schema: receiptSchema });

@@ -1,20 +1,10 @@
 import { relative } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { ADDRESSES } from '../../src/constants/addresses';
 import { CACHED_FOR_GOOD } from './readerRoutes';
 
-const SCREENS = [
-  '/',
-  '/search',
-  '/score/:id',
-  '/play/:id',
-  '/learn',
-  '/learn/*',
-  '/library',
-  '/library/*',
-  '/me/*',
-  '/browse/*',
-];
+const SCREENS = Object.values(ADDRESSES).map((address) => `/${address}`);
 /** Addresses that are both a screen and a call. A browser's address bar asks for HTML, and the app never does. */
 const SHARED_WITH_API = new Set(['/me']);
 const HASHED_FOLDER = /^(_expo|assets)[/\\]/;
@@ -36,5 +26,7 @@ export async function addWebApp(app: FastifyInstance, webDir: string) {
     reply.header('vary', 'accept');
     if (headers.accept?.includes('text/html')) return reply.sendFile('index.html');
   });
-  for (const screen of SCREENS) app.get(screen, (_request, reply) => reply.sendFile('index.html'));
+  for (const screen of SCREENS) {
+    if (!SHARED_WITH_API.has(screen)) app.get(screen, (_request, reply) => reply.sendFile('index.html'));
+  }
 }

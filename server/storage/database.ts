@@ -2,13 +2,14 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import type { Category } from '../../src/lib/score/schema';
+import type { AccountTables } from '../accounts/tables';
+import type { BillingTables } from '../billing/tables';
 import { SetupError } from '../settings';
 import { migrations } from './migrations';
 
 export type Milestone = 'starters-begun' | 'starters-done';
 
-/** Each subject adds its own tables to this interface, with `declare module`. */
-export interface Tables {
+export interface Tables extends AccountTables, BillingTables {
   scores: {
     id: string;
     title: string;
@@ -48,6 +49,7 @@ export async function openDatabase(file: string): Promise<Database> {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) });
 
   // Kysely opens no transaction for SQLite's migrations, so a kill could leave half of one.

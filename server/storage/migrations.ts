@@ -1,5 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
+import { accountsMigration } from '../accounts/tables';
+import { billingMigration } from '../billing/tables';
 
 /** Run in order of name. Add to the end, and never edit one that has been released. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +50,6 @@ export const migrations: Record<string, Migration> = {
         .execute();
     },
   },
+  '003-accounts': accountsMigration,
+  '005-billing': billingMigration,
 };

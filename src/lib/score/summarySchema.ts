@@ -34,6 +34,10 @@ export const scoreSummarySchema = z.object({
   /** The work or book that the piece belongs to, such as "Preludes, Op. 28", and its place there. */
   set: z.string().optional(),
   setPosition: ordinal.optional(),
+  /** A sentence from the editor, such as what the piece teaches. */
+  note: z.string().optional(),
+  /** Changes whenever the score's details, documents, pages or PDF do. */
+  revision: z.string().optional(),
   /** From 0 to 100. The higher, the better known. */
   popularity: z.int().optional(),
 });
