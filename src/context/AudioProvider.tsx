@@ -11,31 +11,40 @@ export interface Audio {
   piano: Sampler;
 }
 
-/** Sleep stops the clock, so it waits for released notes to die away, or they would sound on waking. */
-function sleepingWhenQuiet(device: AudioDevice): AudioDevice {
+function openAudio(): Audio {
+  const device = openAudioDevice();
+  const piano = new Sampler(device.graph, device.decode);
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Sleep stops the clock, so whatever has not died away would sound on waking. */
+  function sleepNow() {
+    piano.silence();
+    device.sleep();
+  }
+  // The system has taken the output, so the next sound must ask for it again.
+  device.onInterruption(sleepNow);
+
   return {
-    ...device,
-    wake() {
-      clearTimeout(timer);
-      device.wake();
-    },
-    sleep() {
-      clearTimeout(timer);
-      // Android runs no timer in the background.
-      if (AppState.currentState === 'background') device.sleep();
-      else timer = setTimeout(device.sleep, RELEASE_MS);
+    piano,
+    device: {
+      ...device,
+      wake() {
+        clearTimeout(timer);
+        device.wake();
+      },
+      sleep() {
+        clearTimeout(timer);
+        // Android runs no timer in the background.
+        if (AppState.currentState === 'background') sleepNow();
+        else timer = setTimeout(sleepNow, RELEASE_MS);
+      },
     },
   };
 }
 
 function audioOnDemand(): () => Audio {
   let audio: Audio | undefined;
-  return () => {
-    if (audio) return audio;
-    const device = sleepingWhenQuiet(openAudioDevice());
-    return (audio = { device, piano: new Sampler(device.graph, device.decode) });
-  };
+  return () => (audio ??= openAudio());
 }
 
 const AudioContext = createContext<(() => Audio) | undefined>(undefined);

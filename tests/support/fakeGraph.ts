@@ -1,17 +1,40 @@
+/** As natively, setting `value` schedules it, so a cancel can erase it. `fadesFrom` is where the first fade begins. */
+function fakeParam(graph) {
+  let scheduled = [];
+  const param = {
+    get value() {
+      return scheduled.at(-1)?.value ?? 1;
+    },
+    set value(value) {
+      param.setValueAtTime(value, graph.currentTime);
+    },
+    setValueAtTime: (value, time) => scheduled.push({ value, time }),
+    setTargetAtTime: () => (param.fadesFrom ??= param.value),
+    cancelScheduledValues(from) {
+      scheduled = scheduled.filter(({ time }) => time < Math.max(from, graph.currentTime));
+    },
+  };
+  return param;
+}
+
 /** A silent stand-in for a Web Audio context that keeps its sources. It refuses what react-native-audio-api refuses. */
 export function fakeGraph() {
-  const param = () => ({ value: 1, setTargetAtTime: jest.fn(), cancelScheduledValues: jest.fn() });
+  const node = (fields) => ({
+    ...fields,
+    connect(output) {
+      this.output = output;
+    },
+  });
   const graph = {
     currentTime: 0,
     sampleRate: 48_000,
     destination: {},
     sources: [],
-    createGain: () => ({ gain: param(), connect: jest.fn() }),
+    createGain: () => node({ gain: fakeParam(graph) }),
     createBuffer: (_, length, sampleRate) => ({ duration: length / sampleRate, copyToChannel: jest.fn() }),
     createBufferSource() {
-      const source = {
-        playbackRate: param(),
-        connect: jest.fn(),
+      const source = node({
+        playbackRate: fakeParam(graph),
         start(when = 0) {
           if (when < 0 || 'startsAt' in source) throw new Error('Cannot start twice or before zero.');
           source.startsAt = when;
@@ -20,7 +43,7 @@ export function fakeGraph() {
           if (!('startsAt' in source)) throw new Error('Cannot stop before starting.');
           source.stopsAt = when;
         },
-      };
+      });
       graph.sources.push(source);
       return source;
     },

@@ -4,6 +4,9 @@ import { sampleFile } from './sampleFiles';
 
 const HEARTBEAT_SEC = 0.08;
 
+/** iOS turns these on by itself. The notification goes when the music stops, so there is nothing to play from it. */
+const IDLE_CONTROLS = ['play', 'nextTrack', 'previousTrack', 'skipForward', 'skipBackward', 'seekTo'] as const;
+
 const warn = (error: unknown) => console.warn('Audio:', error);
 
 /** Android stops JS timers in the background but still delivers audio events, so a chain of silences keeps time. */
@@ -32,7 +35,12 @@ function startHeartbeat(context: AudioContext, onBeat: () => void): Unsubscribe 
 function showNotification({ title, artist, onPause }: BackgroundPlayback): Unsubscribe {
   const pauses = PlaybackNotificationManager.addEventListener('playbackNotificationPause', onPause);
   const shown = PlaybackNotificationManager.show({ title, artist, state: 'playing' })
-    .then(() => PlaybackNotificationManager.enableControl('pause', true))
+    .then(() =>
+      Promise.all([
+        PlaybackNotificationManager.enableControl('pause', true),
+        ...IDLE_CONTROLS.map((control) => PlaybackNotificationManager.enableControl(control, false)),
+      ]),
+    )
     .catch(warn);
   return () => {
     pauses.remove();
@@ -45,16 +53,10 @@ export function openAudioDevice(): AudioDevice {
   AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
   const context = new AudioContext();
   let awake = false;
-
-  function sleep() {
-    if (!awake) return;
-    awake = false;
-    AudioManager.observeAudioInterruptions(false);
-    context
-      .suspend()
-      .then(() => (awake ? undefined : AudioManager.setAudioSessionActivity(false)))
-      .catch(warn);
-  }
+  const listeners = new Set<() => void>();
+  const interrupt = () => listeners.forEach((listener) => listener());
+  AudioManager.addSystemEventListener('interruption', ({ type }) => type === 'began' && interrupt());
+  AudioManager.addSystemEventListener('routeChange', ({ reason }) => reason === 'OldDeviceUnavailable' && interrupt());
 
   return {
     graph: context,
@@ -63,22 +65,21 @@ export function openAudioDevice(): AudioDevice {
       if (awake) return;
       awake = true;
       AudioManager.observeAudioInterruptions(true);
-      context.resume().catch(warn);
+      // iOS refuses the output during a call.
+      context.resume().catch(interrupt);
     },
-    sleep,
+    sleep() {
+      if (!awake) return;
+      awake = false;
+      AudioManager.observeAudioInterruptions(false);
+      context
+        .suspend()
+        .then(() => (awake ? undefined : AudioManager.setAudioSessionActivity(false)))
+        .catch(warn);
+    },
     onInterruption(listener) {
-      const subscriptions = [
-        AudioManager.addSystemEventListener('interruption', ({ type }) => {
-          if (type !== 'began') return;
-          listener();
-          // The system has taken the output, so the next sound must ask for it again.
-          sleep();
-        }),
-        AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-          if (reason === 'OldDeviceUnavailable') listener();
-        }),
-      ];
-      return () => subscriptions.forEach((subscription) => subscription.remove());
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
     playInBackground(playback) {
       const stops = [startHeartbeat(context, playback.onBeat), showNotification(playback)];

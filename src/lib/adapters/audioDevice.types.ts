@@ -19,7 +19,7 @@ export interface AudioDevice {
   wake(): void;
   /** Gives the output back. */
   sleep(): void;
-  /** A call, another app or unplugged headphones. */
+  /** A call, another app, unplugged headphones, or a `wake` that the system refused. */
   onInterruption(listener: () => void): Unsubscribe;
   /** Keeps playback alive outside the app until the result is called. */
   playInBackground(playback: BackgroundPlayback): Unsubscribe;

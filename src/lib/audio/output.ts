@@ -11,6 +11,7 @@ export interface Clock {
 
 /** Where playback sends its sound. Times are on its clock. */
 export interface AudioOutput extends Clock {
-  note(midi: number, velocity: number, atMs: number): Voice;
+  /** `volume`, from 0 to 1, makes it quieter without changing its tone. */
+  note(midi: number, velocity: number, atMs: number, volume?: number): Voice;
   tick(accent: boolean, volume: number, atMs: number): Voice;
 }

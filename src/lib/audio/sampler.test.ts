@@ -48,3 +48,31 @@ test('a later release does not bring back a voice that was cancelled', async () 
   voice.release(900);
   expect(graph.sources[0].stopsAt).toBe(0.1);
 });
+
+test('a note released in the audio tick of its start fades from its own level', async () => {
+  const { graph, sampler } = await samplerWith([60]);
+  const voice = sampler.note(60, 88, 0);
+  const { gain } = graph.sources[0].output;
+  const level = gain.value;
+  voice.release(0);
+  expect(level).toBeLessThan(0.5);
+  expect(gain.fadesFrom).toBe(level);
+});
+
+test('volume scales a note', async () => {
+  const { graph, sampler } = await samplerWith([60]);
+  sampler.note(60, 80, 0);
+  sampler.note(60, 80, 0, 0.25);
+  const [full, quiet] = graph.sources.map(({ output }) => output.gain.value);
+  expect(quiet).toBeCloseTo(full / 4);
+});
+
+test('loading reports its progress, and can be tried again after a failure', async () => {
+  const { decode, sampler } = await samplerWith([]);
+  decode.mockRejectedValueOnce(new Error('offline'));
+  await expect(sampler.load([33, 57])).rejects.toThrow('offline');
+  const shares = [];
+  await sampler.load([33, 57], (share) => shares.push(share));
+  expect(shares).toEqual([0.5, 1]);
+  expect(sampler.isLoaded([33, 57])).toBe(true);
+});

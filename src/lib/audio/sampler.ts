@@ -1,6 +1,7 @@
-import { DAMPING_MS, MAX_VOICES, RELEASE_MS, type MetronomeSound } from '../../constants/piano';
+import { MAX_VOICES, type MetronomeSound } from '../../constants/piano';
 import type { AudioOutput, Voice } from './output';
 import { sampleFor } from './samples';
+import { SampleVoice, type Stroke } from './sampleVoice';
 import { makeTick } from './ticks';
 import type { Graph, Sound } from './webAudio';
 
@@ -10,13 +11,6 @@ const CLICK_GAIN = { accent: 0.42, plain: 0.27 };
 /** Gentle, so that soft playing still carries on a phone speaker. */
 const VELOCITY_CURVE = 1.3;
 
-interface LiveVoice extends Voice {
-  midi?: number;
-  startMs: number;
-  /** When it is released or runs out. */
-  endMs: number;
-}
-
 const SILENT: Voice = { release: () => undefined };
 
 /** The sampled piano and the metronome's clicks, on a Web Audio graph. */
@@ -25,7 +19,7 @@ export class Sampler implements AudioOutput {
   private readonly loading = new Map<number, Promise<void>>();
   private readonly ticks = new Map<string, Sound>();
   private metronomeSound: MetronomeSound = 'click';
-  private notes: LiveVoice[] = [];
+  private voices: SampleVoice[] = [];
 
   constructor(
     private readonly graph: Graph,
@@ -57,22 +51,26 @@ export class Sampler implements AudioOutput {
     return this.graph.currentTime * 1000;
   }
 
-  note(midi: number, velocity: number, atMs: number): Voice {
+  note(midi: number, velocity: number, atMs: number, volume = 1): Voice {
     const nearest = this.nearestLoaded(midi);
     if (!nearest) return SILENT;
     this.makeRoom(midi, atMs);
     const [key, sound] = nearest;
-    const voice = this.start(sound, PIANO_GAIN * (velocity / 127) ** VELOCITY_CURVE, 2 ** ((midi - key) / 12), atMs);
-    voice.midi = midi;
-    this.notes.push(voice);
-    return voice;
+    const level = volume * PIANO_GAIN * (velocity / 127) ** VELOCITY_CURVE;
+    return this.start({ midi, sound, level, rate: 2 ** ((midi - key) / 12), atMs, output: this.graph.destination });
   }
 
   tick(accent: boolean, volume: number, atMs: number): Voice {
     const name = `${this.metronomeSound} ${accent}`;
     const sound = this.ticks.get(name) ?? makeTick(this.graph, this.metronomeSound, accent);
     this.ticks.set(name, sound);
-    return this.start(sound, CLICK_GAIN[accent ? 'accent' : 'plain'] * volume, 1, atMs);
+    const level = CLICK_GAIN[accent ? 'accent' : 'plain'] * volume;
+    return this.start({ sound, level, rate: 1, atMs, output: this.graph.destination });
+  }
+
+  /** Cuts every sound at once, those that are dying away too. */
+  silence(): void {
+    for (const voice of this.voices) voice.cut(this.now());
   }
 
   private loadSample(key: number): Promise<void> {
@@ -97,40 +95,16 @@ export class Sampler implements AudioOutput {
 
   /** A string struck again stops its old sound, and the oldest voice gives way when all are in use. */
   private makeRoom(midi: number, atMs: number): void {
-    const now = this.now();
-    this.notes = this.notes.filter((voice) => voice.endMs > now);
-    for (const voice of this.notes) if (voice.midi === midi && voice.startMs <= atMs) voice.release(atMs);
-    const sounding = this.notes.filter((voice) => voice.endMs > Math.max(atMs, voice.startMs));
+    for (const voice of this.voices) if (voice.midi === midi && voice.startMs <= atMs) voice.release(atMs);
+    const sounding = this.voices.filter((voice) => voice.midi && voice.endMs > Math.max(atMs, voice.startMs));
     if (sounding.length >= MAX_VOICES) sounding[0]?.release(atMs);
   }
 
-  private start(sound: Sound, level: number, rate: number, startMs: number): LiveVoice {
-    const source = this.graph.createBufferSource();
-    const amplifier = this.graph.createGain();
-    source.buffer = sound;
-    source.playbackRate.value = rate;
-    amplifier.gain.value = level;
-    source.connect(amplifier);
-    amplifier.connect(this.graph.destination);
-    source.start(startMs / 1000);
-
-    const voice: LiveVoice = {
-      startMs,
-      endMs: startMs + (sound.duration * 1000) / rate,
-      release: (atMs) => {
-        if (atMs >= voice.endMs) return;
-        voice.endMs = atMs;
-        if (atMs < startMs) {
-          // Natively a source that is stopped before its start still plays one block, so mute it too.
-          amplifier.gain.value = 0;
-          source.stop(atMs / 1000);
-        } else {
-          amplifier.gain.cancelScheduledValues(atMs / 1000);
-          amplifier.gain.setTargetAtTime(0, atMs / 1000, DAMPING_MS / 1000);
-          source.stop((atMs + RELEASE_MS) / 1000);
-        }
-      },
-    };
+  private start(stroke: Stroke): SampleVoice {
+    const now = this.now();
+    this.voices = this.voices.filter((voice) => !voice.retire(now));
+    const voice = new SampleVoice(this.graph, stroke);
+    this.voices.push(voice);
     return voice;
   }
 }

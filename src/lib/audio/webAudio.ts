@@ -2,11 +2,12 @@
 
 interface Param {
   value: number;
+  setValueAtTime(value: number, startTime: number): unknown;
   setTargetAtTime(target: number, startTime: number, timeConstant: number): unknown;
   cancelScheduledValues(cancelTime: number): unknown;
 }
 
-interface Node {
+export interface Node {
   connect(destination: object): unknown;
 }
 
