@@ -87,6 +87,8 @@ function labelBars(bars: Bar[]): void {
     return /^\d{1,5}$/.test(number) ? Number(number) : undefined;
   });
   const isNumbered = new Set(stated).size > 1;
+  // Unbarred music is often cut into measures that are all marked as not counting.
+  const countsAll = !isNumbered && bars.slice(1).every(isImplicit);
   const hasPickup = (bars[0]?.barOffset ?? 0) > 0;
   const shift = hasPickup ? (stated[1] === 2 ? -1 : 0) : stated[0] === 0 ? 1 : 0;
   let label = 0;
@@ -94,7 +96,7 @@ function labelBars(bars: Bar[]): void {
     const number = stated[bar.index];
     if (bar.index === 0 && hasPickup) label = 0;
     else if (isNumbered && number !== undefined) label = Math.max(0, number + shift);
-    else if (bar.index === 0 || !(isImplicit(bar) || bar.barOffset > 0)) label++;
+    else if (bar.index === 0 || countsAll || !(isImplicit(bar) || bar.barOffset > 0)) label++;
     bar.label = String(label);
   }
 }

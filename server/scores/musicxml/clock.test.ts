@@ -113,6 +113,10 @@ describe('bars', () => {
     expect(column(score(measures), 'label').join(' ')).toBe(labels);
   });
 
+  test('unbarred music whose measures are all marked as not counting is counted', () => {
+    expect(column(score(Array(3).fill(['number="0" implicit="yes"', BAR])), 'label')).toEqual(['1', '2', '3']);
+  });
+
   test('metres carry on, add up and change within a measure', () => {
     const file = score([note('C4', 2.5), `${ONE}<attributes>${time(3, 4)}</attributes>${THREE}`, THREE], {
       metre: time('3+2', 8),

@@ -9,6 +9,7 @@ import { openDocument } from './document';
 import { readSounds, roundBeat } from './events';
 import { respellGlyphs } from './glyphs';
 import { assignHands } from './hands';
+import { readKey } from './key';
 import { readNotes, type Note } from './notes';
 import { keyboardParts, type Part } from './parts';
 import { readRoadMap } from './repeats';
@@ -24,6 +25,8 @@ export interface ScoreInput {
 }
 
 export interface Reading extends Credits {
+  /** Such as "C♯ minor". */
+  key?: string;
   baseBpm: number;
   timeSignature: string;
   durationSec: number;
@@ -93,8 +96,10 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   });
   const playedMs = playOrder.reduce((sum, number) => sum + (measures[number - 1]?.durMs ?? 0), 0);
   const [{ beats, beatType }] = (bars as [Bar])[0].metres;
+  const credits = readCredits(score);
   return {
-    ...readCredits(score),
+    ...credits,
+    key: readKey([credits.title, credits.keywords], notes, (playOrder.at(-1) ?? 1) - 1),
     baseBpm: Math.round(clock.bpm),
     timeSignature: `${beats}/${beatType}`,
     durationSec: Math.max(1, Math.round(playedMs / 1000)),
