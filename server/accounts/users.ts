@@ -1,0 +1,55 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Database } from '../storage/database';
+import { sha256 } from './secrets';
+import { timeNow } from './time';
+
+export interface SignedInUser {
+  id: string;
+  email: string;
+  createdAt: string;
+}
+
+const COLUMNS = ['id', 'email', 'created_at as createdAt'] as const;
+
+/** Makes the account on its first sign-in, and gives this device a token of its own. */
+export function signIn(db: Database, email: string): Promise<{ token: string; user: SignedInUser }> {
+  const token = randomBytes(32).toString('base64url');
+  return db.transaction().execute(async (trx) => {
+    const user = await trx
+      .insertInto('users')
+      .values({ id: randomUUID(), email, created_at: timeNow() })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning(COLUMNS)
+      .executeTakeFirstOrThrow();
+    await trx.insertInto('tokens').values({ token_hash: sha256(token), user_id: user.id, created_at: timeNow() }).execute();
+    return { token, user };
+  });
+}
+
+export const userByToken = (db: Database, token: string): Promise<SignedInUser | undefined> =>
+  db
+    .selectFrom('users')
+    .select(COLUMNS)
+    .where('id', '=', db.selectFrom('tokens').select('user_id').where('token_hash', '=', sha256(token)))
+    .executeTakeFirst();
+
+export const userByEmail = (db: Database, email: string): Promise<SignedInUser | undefined> =>
+  db.selectFrom('users').select(COLUMNS).where('email', '=', email).executeTakeFirst();
+
+export const signOut = (db: Database, token: string) =>
+  db.deleteFrom('tokens').where('token_hash', '=', sha256(token)).execute();
+
+/** Every table that refers to the user goes with it. */
+export const deleteUser = (db: Database, { id, email }: SignedInUser) =>
+  db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('users').where('id', '=', id).execute();
+    await trx.deleteFrom('sign_in_codes').where('email_hash', '=', sha256(email)).execute();
+  });
+
+/** Makes the rest of a transaction wait for others that change this user's data. */
+export const lockUser = (trx: Database, id: string) =>
+  trx
+    .updateTable('users')
+    .set((row) => ({ created_at: row.ref('created_at') }))
+    .where('id', '=', id)
+    .execute();

@@ -1,0 +1,41 @@
+import { DAY_MS, FREE_SESSIONS_PER_DAY } from '../../src/constants/membership';
+import { localDay } from '../../src/lib/membership/playAlong';
+import { timeIn, timeNow } from '../accounts/time';
+import { lockUser } from '../accounts/users';
+import { Refusal } from '../refusal';
+import type { Database } from '../storage/database';
+
+/** A date lasts 50 hours from its start in the first time zone to its end in the last. */
+const KEPT_MS = 3 * DAY_MS;
+
+/** A day that has begun runs to its end in its own time zone, so naming another zone brings no new sessions. */
+async function countToday(db: Database, userId: string, givenZone: string) {
+  const claims = await db
+    .selectFrom('play_along_claims')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .orderBy('claimed_at', 'desc')
+    .execute();
+  const [last] = claims;
+  const zone = last && last.day === localDay(Date.now(), last.time_zone) ? last.time_zone : givenZone;
+  const day = localDay(Date.now(), zone);
+  const remaining = FREE_SESSIONS_PER_DAY - claims.filter((claim) => claim.day === day).length;
+  return { claims, day, zone, remaining };
+}
+
+export const sessionsLeft = async (db: Database, userId: string, timeZone: string) =>
+  (await countToday(db, userId, timeZone)).remaining;
+
+/** Uses one of the day's sessions, and resolves to how many are left. */
+export const claimSession = (db: Database, userId: string, id: string, timeZone: string) =>
+  db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    await trx.deleteFrom('play_along_claims').where('user_id', '=', userId).where('claimed_at', '<', timeIn(-KEPT_MS)).execute();
+    const { claims, day, zone, remaining } = await countToday(trx, userId, timeZone);
+    if (claims.some((claim) => claim.id === id)) return remaining;
+    if (remaining <= 0) {
+      throw new Refusal('play_along_limit', `Today's ${FREE_SESSIONS_PER_DAY} free play-along sessions are used.`, 403);
+    }
+    await trx.insertInto('play_along_claims').values({ user_id: userId, id, day, time_zone: zone, claimed_at: timeNow() }).execute();
+    return remaining - 1;
+  });

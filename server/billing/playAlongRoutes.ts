@@ -1,0 +1,36 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { localDay } from '../../src/lib/membership/playAlong';
+import { requireUser, usersOnly } from '../accounts/auth';
+import { parseFields } from '../fields';
+import type { ServerContext } from '../http/serverContext';
+import { isMember } from './membership';
+import { claimSession, sessionsLeft } from './playAlongClaims';
+
+const ZONE_RULE = 'must name a time zone, such as Europe/Vienna';
+const ID_RULE = 'must be 1 to 64 letters, digits or hyphens, such as a UUID';
+
+function isTimeZone(name: string) {
+  try {
+    return !!localDay(0, name);
+  } catch {
+    return false;
+  }
+}
+
+const daySchema = z.object({ timeZone: z.string(ZONE_RULE).refine(isTimeZone, ZONE_RULE) }, 'must be a JSON object');
+const claimSchema = daySchema.extend({ id: z.string(ID_RULE).regex(/^[\w-]{1,64}$/, ID_RULE) });
+
+export async function playAlongRoutes(app: FastifyInstance, { db }: ServerContext) {
+  app.addHook('onRequest', usersOnly);
+
+  app.get('/playalong', async (request) => {
+    const { timeZone } = parseFields(daySchema, request.query, 'bad_parameter');
+    return { remaining: (await isMember(request)) ? null : await sessionsLeft(db, requireUser(request).id, timeZone) };
+  });
+
+  app.post('/playalong/claim', async (request) => {
+    const { id, timeZone } = parseFields(claimSchema, request.body, 'bad_field');
+    return { remaining: (await isMember(request)) ? null : await claimSession(db, requireUser(request).id, id, timeZone) };
+  });
+}

@@ -1,0 +1,88 @@
+/** The queries on the table of purchases. */
+import { DAY_MS } from '../../src/constants/membership';
+import { bestEntitlement, type Entitlement, type StoreName } from '../../src/lib/membership/entitlement';
+import { timeIn, timeNow } from '../accounts/time';
+import type { Database } from '../storage/database';
+import type { Purchase } from './store';
+import type { BillingTables } from './tables';
+
+type Row = BillingTables['purchases'];
+
+const RETRY_MS = 5 * 60_000;
+/** Both stores stop trying to collect a failed payment by then. */
+const RECOVERY_MS = 60 * DAY_MS;
+
+/** Daily, and when the paid time ends, in case a notification was lost. */
+function nextAsking(source: Row['source'], { status, expiresAt }: Purchase): string | null {
+  if (source === 'gift' || source === 'test') return null;
+  if (!expiresAt || expiresAt > timeIn(DAY_MS)) return timeIn(DAY_MS);
+  if (status === 'expired') return expiresAt < timeIn(-RECOVERY_MS) ? null : timeIn(DAY_MS);
+  return expiresAt > timeNow() ? expiresAt : timeIn(RETRY_MS);
+}
+
+/** A purchase is its buyer's while that account exists. After that, the first to show it keeps it. */
+async function ownerOf(db: Database, source: Row['source'], references: string[], buyerId = '') {
+  const buyer = await db.selectFrom('users').select('id').where('id', '=', buyerId).executeTakeFirst();
+  const holder = db.selectFrom('purchases').select('user_id').where('source', '=', source);
+  return buyer?.id ?? (await holder.where('reference', 'in', references).executeTakeFirst())?.user_id;
+}
+
+interface Answer {
+  source: Row['source'];
+  reference: string;
+  purchase: Purchase;
+  askedAt: string;
+  /** Gets the purchase if nobody else has it. */
+  claimantId?: string;
+}
+
+/** Stores what a store said, unless it has since said something newer. Resolves to the purchase's owner. */
+export async function savePurchase(db: Database, { source, reference, purchase, askedAt, claimantId }: Answer) {
+  const { plan, status, expiresAt, renews, buyerId, replaces } = purchase;
+  const owner = await ownerOf(db, source, [reference, replaces ?? reference], buyerId);
+  const userId = owner ?? claimantId;
+  if (!userId || status === 'pending') return userId;
+
+  const state = { plan, status, expires_at: expiresAt ?? null, renews: Number(renews) };
+  const asking = { asked_at: askedAt, ask_again_at: nextAsking(source, purchase) };
+  await db
+    .insertInto('purchases')
+    .values({ source, reference, user_id: userId, ...state, ...asking })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['source', 'reference'])
+        // A claimant never takes the purchase from one who got in first.
+        .doUpdateSet({ ...state, ...asking, user_id: owner })
+        .where('purchases.asked_at', '<=', askedAt),
+    )
+    .execute();
+  if (replaces) await db.deleteFrom('purchases').where('source', '=', source).where('reference', '=', replaces).execute();
+  return ownerOf(db, source, [reference]);
+}
+
+/** Takes the user's purchases that are due for asking about, and puts off the next try so that only one caller asks. */
+export const takeDue = (db: Database, userId: string) =>
+  db.updateTable('purchases').where('user_id', '=', userId).where('ask_again_at', '<=', timeNow())
+    .set({ ask_again_at: timeIn(RETRY_MS) })
+    .returning(['source', 'reference'])
+    .$narrowType<{ source: StoreName }>()
+    .execute();
+
+export async function storedEntitlement(db: Database, userId: string) {
+  const rows = await db.selectFrom('purchases').selectAll().where('user_id', '=', userId).execute();
+  const held = rows.map(
+    ({ source, plan, status, expires_at, renews }): Entitlement => ({
+      userId,
+      plan,
+      status,
+      expiresAt: expires_at ?? undefined,
+      renews: renews === 1,
+      source,
+    }),
+  );
+  const isDue = rows.some((row) => row.ask_again_at !== null && row.ask_again_at <= timeNow());
+  return { entitlement: bestEntitlement(userId, held, Date.now()), isDue };
+}
+
+export const deleteGift = (db: Database, userId: string) =>
+  db.deleteFrom('purchases').where('source', '=', 'gift').where('user_id', '=', userId).execute();
