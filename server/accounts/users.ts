@@ -21,7 +21,10 @@ export function signIn(db: Database, email: string): Promise<{ token: string; us
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
       .returning(COLUMNS)
       .executeTakeFirstOrThrow();
-    await trx.insertInto('tokens').values({ token_hash: sha256(token), user_id: user.id, created_at: timeNow() }).execute();
+    await trx
+      .insertInto('tokens')
+      .values({ token_hash: sha256(token), user_id: user.id, created_at: timeNow() })
+      .execute();
     return { token, user };
   });
 }

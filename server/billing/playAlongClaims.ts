@@ -30,12 +30,19 @@ export const sessionsLeft = async (db: Database, userId: string, timeZone: strin
 export const claimSession = (db: Database, userId: string, id: string, timeZone: string) =>
   db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
-    await trx.deleteFrom('play_along_claims').where('user_id', '=', userId).where('claimed_at', '<', timeIn(-KEPT_MS)).execute();
+    await trx
+      .deleteFrom('play_along_claims')
+      .where('user_id', '=', userId)
+      .where('claimed_at', '<', timeIn(-KEPT_MS))
+      .execute();
     const { claims, day, zone, remaining } = await countToday(trx, userId, timeZone);
     if (claims.some((claim) => claim.id === id)) return remaining;
     if (remaining <= 0) {
       throw new Refusal('play_along_limit', `Today's ${FREE_SESSIONS_PER_DAY} free play-along sessions are used.`, 403);
     }
-    await trx.insertInto('play_along_claims').values({ user_id: userId, id, day, time_zone: zone, claimed_at: timeNow() }).execute();
+    await trx
+      .insertInto('play_along_claims')
+      .values({ user_id: userId, id, day, time_zone: zone, claimed_at: timeNow() })
+      .execute();
     return remaining - 1;
   });

@@ -31,6 +31,8 @@ export async function playAlongRoutes(app: FastifyInstance, { db }: ServerContex
 
   app.post('/playalong/claim', async (request) => {
     const { id, timeZone } = parseFields(claimSchema, request.body, 'bad_field');
-    return { remaining: (await isMember(request)) ? null : await claimSession(db, requireUser(request).id, id, timeZone) };
+    return {
+      remaining: (await isMember(request)) ? null : await claimSession(db, requireUser(request).id, id, timeZone),
+    };
   });
 }

@@ -56,13 +56,17 @@ export async function savePurchase(db: Database, { source, reference, purchase, 
         .where('purchases.asked_at', '<=', askedAt),
     )
     .execute();
-  if (replaces) await db.deleteFrom('purchases').where('source', '=', source).where('reference', '=', replaces).execute();
+  if (replaces)
+    await db.deleteFrom('purchases').where('source', '=', source).where('reference', '=', replaces).execute();
   return ownerOf(db, source, [reference]);
 }
 
 /** Takes the user's purchases that are due for asking about, and puts off the next try so that only one caller asks. */
 export const takeDue = (db: Database, userId: string) =>
-  db.updateTable('purchases').where('user_id', '=', userId).where('ask_again_at', '<=', timeNow())
+  db
+    .updateTable('purchases')
+    .where('user_id', '=', userId)
+    .where('ask_again_at', '<=', timeNow())
     .set({ ask_again_at: timeIn(RETRY_MS) })
     .returning(['source', 'reference'])
     .$narrowType<{ source: StoreName }>()
@@ -70,16 +74,14 @@ export const takeDue = (db: Database, userId: string) =>
 
 export async function storedEntitlement(db: Database, userId: string) {
   const rows = await db.selectFrom('purchases').selectAll().where('user_id', '=', userId).execute();
-  const held = rows.map(
-    ({ source, plan, status, expires_at, renews }): Entitlement => ({
-      userId,
-      plan,
-      status,
-      expiresAt: expires_at ?? undefined,
-      renews: renews === 1,
-      source,
-    }),
-  );
+  const held = rows.map(({ source, plan, status, expires_at, renews }): Entitlement => ({
+    userId,
+    plan,
+    status,
+    expiresAt: expires_at ?? undefined,
+    renews: renews === 1,
+    source,
+  }));
   const isDue = rows.some((row) => row.ask_again_at !== null && row.ask_again_at <= timeNow());
   return { entitlement: bestEntitlement(userId, held, Date.now()), isDue };
 }

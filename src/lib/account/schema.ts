@@ -12,7 +12,10 @@ const compact = (text: string) => text.normalize('NFKC').replace(/[\s\p{Cf}]/gu,
 export const emailSchema = z
   .string(EMAIL_RULE)
   .transform((text) => compact(text).toLowerCase())
-  .refine((text) => text.length <= MAX_EMAIL_LENGTH && z.regexes.html5Email.test(text) && /@.+\./.test(text), EMAIL_RULE);
+  .refine(
+    (text) => text.length <= MAX_EMAIL_LENGTH && z.regexes.html5Email.test(text) && /@.+\./.test(text),
+    EMAIL_RULE,
+  );
 
 export const codeSchema = z
   .string(CODE_RULE)

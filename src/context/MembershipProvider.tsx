@@ -1,0 +1,79 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useReducer,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
+import { AppState } from 'react-native';
+import { cachedUntil, holdsOnDevice, type Entitlement } from '../lib/membership/entitlement';
+import { useAccountModel } from './AccountProvider';
+import { useRequired } from './required';
+import { useOnline } from './StoreProvider';
+
+export interface Membership {
+  isVip: boolean;
+  /** The server's last word. A guest has none. */
+  entitlement?: Entitlement;
+  /** Asks the server again, as when it has refused what a member may have. */
+  refresh(): Promise<void>;
+}
+
+/** What the user reached for, which the sheet names first. */
+export type UpgradeReason = 'score' | 'playAlong' | 'print';
+
+const MembershipContext = createContext<Membership | undefined>(undefined);
+const SheetContext = createContext<{ open(reason?: UpgradeReason): void; close(): void } | undefined>(undefined);
+const ShownSheetContext = createContext<{ reason?: UpgradeReason } | null | undefined>(undefined);
+
+/** Checks the entitlement at launch, on coming back online or to the app, and when the cached one runs out. */
+function useCheckedMembership(): Membership {
+  const { subscribe, getState, refresh } = useAccountModel();
+  const online = useOnline();
+  const login = useSyncExternalStore(subscribe, () => getState().login);
+  const isVip = useSyncExternalStore(
+    subscribe,
+    () => !!login && holdsOnDevice(login.entitlement, login.checkedAt, Date.now()),
+  );
+  const [checks, check] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    if (online) void refresh();
+  }, [online, checks, refresh]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!login || !isVip) return;
+    const timer = setTimeout(check, cachedUntil(login.entitlement, login.checkedAt) - Date.now());
+    return () => clearTimeout(timer);
+  }, [login, isVip, checks]);
+
+  return useMemo(() => ({ isVip, entitlement: login?.entitlement, refresh }), [isVip, login, refresh]);
+}
+
+export function MembershipProvider({ children }: PropsWithChildren) {
+  const membership = useCheckedMembership();
+  const [shown, setShown] = useState<{ reason?: UpgradeReason } | null>(null);
+  const sheet = useMemo(
+    () => ({ open: (reason?: UpgradeReason) => setShown({ reason }), close: () => setShown(null) }),
+    [],
+  );
+  return (
+    <MembershipContext value={membership}>
+      <SheetContext value={sheet}>
+        <ShownSheetContext value={shown}>{children}</ShownSheetContext>
+      </SheetContext>
+    </MembershipContext>
+  );
+}
+
+export const useMembership = () => useRequired(MembershipContext);
+export const useUpgradeSheet = () => useRequired(SheetContext);
+/** Null while the sheet is closed. */
+export const useShownUpgradeSheet = () => useRequired(ShownSheetContext);

@@ -1,0 +1,14 @@
+import type { ApiClient } from '../api/client';
+import { deliverySchema, profileSchema, signedInSchema } from './schema';
+
+const noAnswer = () => undefined;
+
+export const accountCalls = ({ request }: ApiClient) => ({
+  sendCode: (email: string) =>
+    request({ method: 'POST', path: '/auth/code', body: { email }, token: null, parse: deliverySchema.parse }),
+  signIn: (email: string, code: string) =>
+    request({ method: 'POST', path: '/auth/signin', body: { email, code }, token: null, parse: signedInSchema.parse }),
+  signOut: (token: string) => request({ method: 'POST', path: '/auth/signout', token, parse: noAnswer }),
+  profile: (token: string) => request({ path: '/me', token, parse: profileSchema.parse }),
+  deleteAccount: (token: string) => request({ method: 'DELETE', path: '/me', token, parse: noAnswer }),
+});
