@@ -1,13 +1,13 @@
 /** Starts the catalogue server. */
 import type { AddressInfo } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
-import { keepNewToken, readKeptToken } from './adminToken';
+import { keepNewToken, readKeptToken } from './http/adminToken';
 import { Catalogue } from './catalogue/catalogue';
 import { buildApp } from './http/app';
 import { WorkerPool } from './catalogue/publishing/workerPool';
 import { ScoreIndex } from './catalogue/search/scoreIndex';
 import { originOf, readSettings, SetupError } from './settings';
-import { publishStarters } from './catalogue/starters';
+import { publishStarters } from './catalogue/starters/starters';
 import { openDataFolder } from './storage/dataFolder';
 
 // With memory to spare, V8 lets garbage pile up to several times what the index holds before it collects any.

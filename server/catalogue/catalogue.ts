@@ -2,7 +2,7 @@ import { mergeDetails, type Details, type RequiredField } from './publishing/det
 import type { WorkerPool } from './publishing/workerPool';
 import { Refusal } from '../refusal';
 import type { ScoreIndex } from './search/scoreIndex';
-import type { ScoreStore } from '../storage/scoreStore';
+import type { ScoreStore } from './store/scoreStore';
 
 export interface Submission {
   bytes: Uint8Array;

@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { z } from 'zod';
-import { readKeptToken } from '../adminToken';
-import { tooLarge } from '../http/upload';
+import { readKeptToken } from '../http/adminToken';
+import { tooLarge } from '../catalogue/publishing/upload';
 import { MAX_UPLOAD_BYTES } from '../limits';
 import { originOf, readSettings, SetupError } from '../settings';
 

@@ -1,11 +1,12 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
+import { addAccounts } from '../accounts/plugin';
 import { Refusal } from '../refusal';
 import { adminGuard } from './adminGuard';
-import { adminRoutes } from './adminRoutes';
+import { adminRoutes } from '../catalogue/adminRoutes';
 import type { ServerContext } from './serverContext';
 import { noSuchAddress, sendConnectionError, sendError } from './errors';
-import { addReaderRoutes } from './readerRoutes';
+import { addReaderRoutes } from '../catalogue/readerRoutes';
 import { addWebApp } from './webApp';
 
 interface AppOptions extends Omit<ServerContext, 'requireAdmin'> {
@@ -39,6 +40,7 @@ export async function buildApp({ adminToken, webDir, trustProxy, ready, ...parts
   });
 
   await addWebApp(app, webDir);
+  await addAccounts(app, context);
   addReaderRoutes(app, context.catalogue);
   await app.register(adminRoutes, context);
   return app;

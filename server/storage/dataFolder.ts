@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { SetupError } from '../settings';
 import { openDatabase, type Database } from './database';
 import { folderMediaStore } from './mediaStore';
-import { ScoreStore } from './scoreStore';
+import { ScoreStore } from '../catalogue/store/scoreStore';
 
 /** Referenced for the life of the process, as garbage collection would close a connection and free its lock. */
 const heldLocks: Sqlite.Database[] = [];

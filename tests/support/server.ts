@@ -40,7 +40,8 @@ export function launchServer({ starterDir = '', dataDir: givenDir, env }: Server
   const settings = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, STARTER_DIR: starterDir, ADMIN_TOKEN: token };
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
     cwd: ROOT,
-    env: { ...process.env, ...settings, ...env },
+    // Tests stand in for a proxy, so that each user can come from an address of their own.
+    env: { ...process.env, TRUST_PROXY: '127.0.0.1', ...settings, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const closed = once(child, 'close');

@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import type { ScoreDocument, ScoreSummary } from '../../../src/lib/score/schema';
 import { compileScore } from '../../scores/compile';
 import { tidy } from '../../fields';
-import type { Edition } from '../../storage/scoreStore';
+import type { Edition } from '../store/scoreStore';
 import { MAX_NAME_LENGTH, type Details } from './details';
 import { uuidOf } from './identity';
 

@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Submission } from '../catalogue/catalogue';
-import { parseFields } from '../fields';
-import { MAX_UPLOAD_BYTES } from '../limits';
-import { detailsSchema, REQUIRED_FIELDS } from '../catalogue/publishing/details';
-import { Refusal } from '../refusal';
+import type { Submission } from '../catalogue';
+import { parseFields } from '../../fields';
+import { MAX_UPLOAD_BYTES } from '../../limits';
+import { detailsSchema, REQUIRED_FIELDS } from './details';
+import { Refusal } from '../../refusal';
 
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, fieldSize: 8 * 1024, parts: 32 };
 const MAX_FORM_BYTES = LIMITS.fileSize + LIMITS.fieldSize * LIMITS.parts;

@@ -1,5 +1,5 @@
-import type { ScoreSummary } from '../../src/lib/score/schema';
-import type { Tables } from './database';
+import type { ScoreSummary } from '../../../src/lib/score/schema';
+import type { Tables } from '../../storage/database';
 
 export const toRow = (score: ScoreSummary): Tables['scores'] => ({
   id: score.id,

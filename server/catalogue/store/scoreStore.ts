@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
-import type { ScoreSummary } from '../../src/lib/score/schema';
-import type { Database, Milestone } from './database';
-import type { MediaStore } from './mediaStore';
+import type { ScoreSummary } from '../../../src/lib/score/schema';
+import type { Database, Milestone } from '../../storage/database';
+import type { MediaStore } from '../../storage/mediaStore';
 import { toRow, toSummary } from './scoreRows';
 
 /** All that is stored for one score. */

@@ -1,8 +1,8 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
-import { noSuchScore } from '../catalogue/catalogue';
-import type { ServerContext } from './serverContext';
-import { readSubmission } from './upload';
+import { noSuchScore } from './catalogue';
+import type { ServerContext } from '../http/serverContext';
+import { readSubmission } from './publishing/upload';
 
 const percentEncoded = (text: string) => Buffer.from(text).toString('hex').replace(/../g, '%$&');
 

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
-import type { Catalogue } from './catalogue';
-import { DEFAULT_DETAILS } from './publishing/details';
-import { findScoreFiles, type ScoreFile } from './publishing/scoreFiles';
-import { Refusal } from '../refusal';
-import { SetupError } from '../settings';
+import type { Catalogue } from '../catalogue';
+import { DEFAULT_DETAILS } from '../publishing/details';
+import { findScoreFiles, type ScoreFile } from '../publishing/scoreFiles';
+import { Refusal } from '../../refusal';
+import { SetupError } from '../../settings';
 
 /** Fills an empty catalogue, once. What a start leaves out, or is stopped before, the next one tries again. */
 export async function publishStarters(catalogue: Catalogue, folder: string) {

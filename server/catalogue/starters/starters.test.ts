@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getJson, listedTitles, published, scratchFolders, withdraw } from '../../tests/support/catalogue';
-import { plainScore } from '../../tests/support/plainScore';
-import { launchServer, startServer } from '../../tests/support/server';
+import { getJson, listedTitles, published, scratchFolders, withdraw } from '../../../tests/support/catalogue';
+import { plainScore } from '../../../tests/support/plainScore';
+import { launchServer, startServer } from '../../../tests/support/server';
 
 const folderWith = scratchFolders();
 let server;

@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { MAX_QUERY_LENGTH, PAGE_SIZE } from '../../src/constants/catalogue';
-import { noSuchScore, type Catalogue } from '../catalogue/catalogue';
+import { noSuchScore, type Catalogue } from './catalogue';
 import { category, difficulty, parseFields, text, wholeNumber } from '../fields';
-import { noSuchAddress } from './errors';
+import { noSuchAddress } from '../http/errors';
 
 export const CACHED_FOR_GOOD = 'public, max-age=31536000, immutable';
 
