@@ -1,5 +1,10 @@
 export const TEMPO_PCT = { min: 40, max: 200, step: 5, original: 100 } as const;
 export const DEFAULT_METRONOME_VOLUME = 0.7;
+/** A speed ramp adds this much to the tempo at each lap. */
+export const RAMP_STEP_PCT = 5;
+export const SOUND_DELAY_MS = { max: 500, step: 10 } as const;
+/** The summary offers this many weak passages to loop, each of this many measures at most. */
+export const WEAK_PASSAGES = { count: 3, measures: 4 } as const;
 
 // Times below are on the audio clock, whatever the tempo.
 
@@ -21,8 +26,17 @@ export const CHORD_WINDOW_MS = 1500;
 export const EARLY_MS = 400;
 export const LATE_MS = 90;
 export const WRONG_FLASH_MS = 500;
+/** The summary calls a chord early or late beyond this, and calls a hold of a beat a stop once it is this long. */
+export const ON_TIME_MS = 180;
+export const STOP_MS = 600;
+/** The second half of a double tap on the summary's button falls on the keys, within this time. */
+export const DOUBLE_TAP_MS = 400;
+/** How long the app remembers its own sounds after they end. */
+export const SOUND_LOG_MS = 3000;
 
 /** In score time: a key goes dark this long before it is struck again, so that the eye sees two notes. */
 export const RESTRIKE_GAP_MS = 45;
+/** In score time: a held note with less than this left is not struck again when the music resumes. */
+export const LEAST_HELD_MS = 60;
 /** In score time: the server rounds to the millisecond, so times this close are the same. */
 export const ROUNDING_MS = 2;

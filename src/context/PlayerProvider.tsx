@@ -1,5 +1,6 @@
-import { createContext, useMemo, type PropsWithChildren } from 'react';
+import { createContext, useLayoutEffect, useState, type PropsWithChildren } from 'react';
 import { Player } from '../lib/playback/player';
+import type { Setup } from '../lib/playback/settings';
 import type { Score } from '../lib/score/parse';
 import { useAudio, type Audio } from './AudioProvider';
 import { useRequired } from './required';
@@ -11,10 +12,31 @@ export interface Session extends Audio {
 
 const SessionContext = createContext<Session | undefined>(undefined);
 
-/** The open score and its player. The value never changes as it plays; views subscribe to what they show. */
-export function PlayerProvider({ score, children }: PropsWithChildren<{ score: Score }>) {
+/** A new document, as for another layout, gets a new player that stands where the last one did. */
+function openSession(audio: Audio, score: Score, setup?: Partial<Setup>): Session {
+  const player = new Player(score, audio.piano, setup);
+  // The first rule, because a browser lets the output start only during the tap.
+  player.addStartRule(() => {
+    audio.device.wake();
+    return true;
+  });
+  return { ...audio, score, player };
+}
+
+/**
+ * The open score and its player, which begins with `setup`. The value never changes as it plays;
+ * views subscribe to what they show.
+ */
+export function PlayerProvider({
+  score,
+  setup,
+  children,
+}: PropsWithChildren<{ score: Score; setup?: Partial<Setup> }>) {
   const audio = useAudio()();
-  const session = useMemo(() => ({ ...audio, score, player: new Player(score, audio.piano) }), [audio, score]);
+  const [session, setSession] = useState(() => openSession(audio, score, setup));
+  if (session.score !== score) setSession(openSession(audio, score, session.player.getSetup()));
+  // A layout effect, so that the session's end is told while the views' own effects still listen.
+  useLayoutEffect(() => () => session.player.pause(), [session]);
   return <SessionContext value={session}>{children}</SessionContext>;
 }
 

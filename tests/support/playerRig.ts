@@ -9,7 +9,7 @@ export function recordingOutput() {
   const output = {
     clockMs: 0,
     now: () => output.clockMs,
-    note: (midi, velocity, atMs) => add({ midi, velocity, atMs }),
+    note: (midi, velocity, atMs, volume = 1) => add({ midi, velocity, atMs, volume }),
     tick: (accent, volume, atMs) => add({ accent, volume, atMs }),
     /** Cancelled sounds are left out. */
     notes: () => voices.filter((voice) => 'midi' in voice && voice.endMs > voice.atMs),
@@ -27,10 +27,11 @@ export function recordingOutput() {
   return output;
 }
 
-export function rig(file) {
-  const score = read(file);
+/** `file` is MusicXML, or a score already read. Expression is off unless `setup` asks for it. */
+export function rig(file, setup = {}) {
+  const score = file.measures ? file : read(file);
   const output = recordingOutput();
-  const player = new Player(score, output);
+  const player = new Player(score, output, { expression: false, ...setup });
   const state = player.getState;
   const highlighted = [];
   player.subscribe(() => {

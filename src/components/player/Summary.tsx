@@ -3,32 +3,69 @@ import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
 import { usePlayerState } from '../../hooks/usePlayerState';
+import type { Loop } from '../../lib/playback/passes';
+import { accuracyOf, inTimeOf } from '../../lib/playback/scorecard';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Perforation } from '../common/Perforation';
+import { Text } from '../common/Text';
 
-/** How a play-along went, once it reaches the end. */
-export function Summary({ onPlayAgain }: { onPlayAgain(): void }) {
-  const { player } = useSession();
+/** How a play-along went, once it reaches the end. It waits for any other sheet to close. */
+export function Summary({ onPlayAgain }: { onPlayAgain?(): void }) {
+  const { player, score } = useSession();
   const summary = usePlayerState((state) => state.summary);
   if (!summary) return null;
 
-  const { hits, misses } = summary;
-  const flawless = hits > 0 && misses === 0;
+  const { hits, misses, timing, whole, played, weakPassages } = summary;
+  const labelOf = (number: number) => score.measures[number - 1]?.label ?? '';
+  const named = (runs: Loop[]) => PLAY_ALONG.measures(runs.map(({ from, to }) => [labelOf(from), labelOf(to)]));
+  const flawless = whole && hits > 0 && misses === 0 && timing.stop === 0;
+  function loop(passage: Loop) {
+    player.setLoop(passage);
+    player.play();
+  }
+
   return (
-    <BottomSheet title={flawless ? PLAY_ALONG.flawless : PLAY_ALONG.finished} onClose={() => player.dismissSummary()}>
+    <BottomSheet
+      waits
+      title={flawless ? PLAY_ALONG.flawless : PLAY_ALONG.finished}
+      onClose={() => player.dismissSummary()}
+    >
       <Perforation />
-      <View style={styles.figures} testID="summary">
-        <Fact large label={PLAY_ALONG.hits} value={hits} />
-        <Fact large label={PLAY_ALONG.misses} value={misses} />
-        {hits > 0 && (
-          <Fact large label={PLAY_ALONG.accuracy} value={`${Math.floor((100 * hits) / (hits + misses))}%`} />
-        )}
+      <View style={styles.group} testID="summary">
+        <View style={styles.figures}>
+          <Fact large label={PLAY_ALONG.hits} value={hits} />
+          <Fact large label={PLAY_ALONG.misses} value={misses} />
+          {hits > 0 && <Fact large label={PLAY_ALONG.accuracy} value={`${accuracyOf(summary)}%`} />}
+          {hits > 0 && <Fact large label={PLAY_ALONG.inTime} value={`${inTimeOf(summary)}%`} />}
+        </View>
+        <Text tone="muted">
+          {hits > 0 && !whole && `${PLAY_ALONG.played(named(played))} `}
+          {hits > 0 ? PLAY_ALONG.timing(timing) : PLAY_ALONG.playedNothing}
+        </Text>
       </View>
-      <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={onPlayAgain} />
+      {weakPassages.length > 0 && (
+        <View style={styles.group}>
+          <Text variant="label" tone="muted">
+            {PLAY_ALONG.weak}
+          </Text>
+          {weakPassages.map((passage) => (
+            <Button
+              key={passage.from}
+              icon="repeat"
+              label={PLAY_ALONG.loop(named([passage]))}
+              onPress={() => loop(passage)}
+            />
+          ))}
+        </View>
+      )}
+      <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={onPlayAgain ?? (() => player.play())} />
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xxl } });
+const styles = StyleSheet.create({
+  group: { gap: SPACE.s },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, rowGap: SPACE.s },
+});

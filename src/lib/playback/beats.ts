@@ -1,11 +1,13 @@
 /** Where a metronome ticks. */
 import { modulo } from '../numbers';
 import type { Measure, Metre } from '../score/schema';
-import { msAtBeat } from '../score/tempo';
+import { beatAtMs, msAtBeat } from '../score/tempo';
 
 export interface Tick {
   atMs: number;
   accent: boolean;
+  /** Part of a count-in, which can sound while the metronome is off. */
+  counts?: boolean;
 }
 
 /** Ticks that lead up to a moment, and how long before that moment they begin. */
@@ -53,13 +55,11 @@ export function ticksOf(measure: Measure, startMs: number): Tick[] {
 export function pulseAt(measure: Measure, offsetMs: number) {
   const { tempos, metres } = measure;
   const reached = ({ beat }: { beat: number }) => msAtBeat(tempos, beat) <= offsetMs + 1;
-  const tempo = tempos.filter(reached).at(-1) ?? tempos[0];
   const metre = metres.filter(reached).at(-1) ?? metres[0];
-  const quarterMs = 60_000 / tempo.bpm;
-  const beat = tempo.beat + (offsetMs - msAtBeat(tempos, tempo.beat)) / quarterMs;
+  const { beat, bpm } = beatAtMs(tempos, offsetMs);
   const { quarters, perBar } = pulseOf(metre);
   const gone = modulo((beat - barStart(measure, metre)) / quarters + TOLERANCE, perBar) - TOLERANCE;
-  return { beatMs: quarters * quarterMs, perBar, gone };
+  return { beatMs: quarters * (60_000 / bpm), perBar, gone };
 }
 
 export type Pulse = ReturnType<typeof pulseAt>;
@@ -68,6 +68,7 @@ function countFrom(from: number, { beatMs, perBar, gone }: Pulse, endMs: number)
   const ticks = countBetween(from, gone).map((count) => ({
     atMs: endMs - (gone - count) * beatMs,
     accent: modulo(count, perBar) === 0,
+    counts: true,
   }));
   return { ticks, lengthMs: (gone - from) * beatMs };
 }

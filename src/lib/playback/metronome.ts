@@ -14,6 +14,8 @@ export interface Conductor {
 /** Schedules the ticks of a timeline. It keeps count while off, so it can be switched on at any moment. */
 export class Metronome {
   volume = DEFAULT_METRONOME_VOLUME;
+  /** Sounds count-ins even while off. */
+  alwaysCountsIn = false;
 
   private on = false;
   private cursor?: Cursor<Tick>;
@@ -29,8 +31,8 @@ export class Metronome {
   }
 
   set enabled(on: boolean) {
+    if (this.on && !on) this.cancelPending();
     this.on = on;
-    if (!on) this.cancelPending();
   }
 
   start(fromMs: number, countIn: CountIn): void {
@@ -53,7 +55,8 @@ export class Metronome {
       (atMs) => atMs <= horizonMs + ROUNDING_MS,
       ({ item, atMs }) => {
         const dueMs = this.conductor.clockAt(atMs);
-        if (!this.on || dueMs < now - STALE_MS) return;
+        const sounds = this.on || (this.alwaysCountsIn && item.counts);
+        if (!sounds || dueMs < now - STALE_MS) return;
         const clockMs = Math.max(now, dueMs);
         // A count that starts afresh must not double a tick that has just sounded.
         if (this.pending.some((tick) => clockMs - tick.clockMs < SAME_TICK_MS)) return;

@@ -35,14 +35,36 @@ export function stepForMeasure(
   return onThisPass ?? candidates[0] ?? (following < 0 ? order.length - 1 : following);
 }
 
-/** The measures of one lap: the play order from the loop's first measure to its last, never leaving the loop. */
-export function loopOrder(order: readonly number[], { from, to }: Loop): number[] {
+/** One measure of a lap, and the step of the whole piece that it stands for. */
+export interface LapStep {
+  number: number;
+  step: number;
+}
+
+/** The play order from the loop's first measure to its last, never leaving the loop. */
+function firstLap(order: readonly number[], { from, to }: Loop): LapStep[] {
   const first = order.indexOf(from);
   const last = first < 0 ? -1 : order.indexOf(to, first);
-  if (last < 0) return Array.from({ length: to - from + 1 }, (_, index) => from + index);
-  const stretch = order.slice(first, last + 1);
+  const stretch = order.map((number, step) => ({ number, step })).slice(first, last + 1);
   // A repeat that begins before the loop is not taken: the lap starts on its last pass.
-  const lastOutside = stretch.map((number) => number < from).lastIndexOf(true);
-  const start = Math.max(0, stretch.indexOf(from, lastOutside + 1));
-  return stretch.slice(start).filter((number) => number >= from && number <= to);
+  const lastOutside = stretch.map(({ number }) => number < from).lastIndexOf(true);
+  const start = stretch.findIndex(({ number }, index) => number === from && index > lastOutside);
+  return stretch.slice(Math.max(0, start)).filter(({ number }) => number >= from && number <= to);
+}
+
+/** One lap of a loop that is set at `currentStep`. It lies on that pass, if the pass plays the same measures. */
+export function lapOf(
+  measures: readonly Measure[],
+  order: readonly number[],
+  currentStep: number,
+  loop: Loop,
+): LapStep[] {
+  const stepFor = (number: number) => stepForMeasure(measures, order, currentStep, number);
+  const lap = firstLap(order, loop);
+  if (lap.length === 0) {
+    return measures.slice(loop.from - 1, loop.to).map(({ number }) => ({ number, step: stepFor(number) }));
+  }
+  const start = stepFor(loop.from);
+  const onThisPass = lap.map(({ number }, index) => ({ number, step: start + index }));
+  return onThisPass.every(({ number, step }) => order[step] === number) ? onThisPass : lap;
 }

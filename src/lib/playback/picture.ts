@@ -1,41 +1,59 @@
 /** What the Player shows at one moment of the music. */
 import type { Hand } from '../score/schema';
-import type { Chord } from './chords';
+import { beatAtMs } from '../score/tempo';
 import type { PlayedNote } from './playedNotes';
-import { inLap, plays, stepAfter, stepAt, type Hands, type Step, type Timeline } from './timeline';
+import {
+  inLap,
+  isBetweenLaps,
+  notesAt,
+  plays,
+  stepAfter,
+  stepAt,
+  type Hands,
+  type Step,
+  type Timeline,
+} from './timeline';
 
 /** `next` keys are awaited, but it is too early to play them. */
-export type KeyLight = Hand | `${Hand}Next`;
-export type KeyLights = Readonly<Record<number, KeyLight>>;
+export type DueLight = Hand | `${Hand}Next`;
 
 export interface Picture {
   step: Step;
   nextStep: Step;
   /** The latest notes struck in this measure, as a fraction of the page's width. */
   cursorX: number | undefined;
-  due: KeyLights;
+  /** The beat of those notes. */
+  cursorBeat: number | undefined;
+  /** The beat of the latest notes of either hand in this measure, or the one that the music was moved to since. */
+  beat: number;
+  /** The notes whose keys are lit: those sounding, or in play-along those awaited. */
+  dueNotes: readonly PlayedNote[];
 }
 
-export function pictureAt(timeline: Timeline, positionMs: number, hands: Hands): Picture {
-  const step = stepAt(timeline, positionMs);
-  const ms = inLap(timeline, positionMs);
-  const due: Record<number, KeyLight> = {};
-  let cursorX: number | undefined;
+/** `fromMs` is where the music was last moved to. The rest between two laps shows the measure that comes next. */
+export function pictureAt(timeline: Timeline, positionMs: number, fromMs: number, hands: Hands): Picture {
+  const resting = isBetweenLaps(timeline, positionMs);
+  const step = stepAt(timeline, resting ? 0 : positionMs);
+  const ms = resting ? -1 : inLap(timeline, positionMs);
+  const movedIntoStepMs = ms - step.startMs - (positionMs - fromMs);
+  // Half a millisecond makes up for the rounding of a beat's time.
+  let beat = movedIntoStepMs > 0.5 ? beatAtMs(step.measure.tempos, Math.round(movedIntoStepMs) + 0.5).beat : 0;
+  let cursor: PlayedNote | undefined;
   for (const note of step.notes) {
     if (note.atMs > ms) break;
-    if (!plays(hands, note)) continue;
-    if (ms < note.endMs) due[note.midi] = note.hand;
-    if (note.awaited && note.step === step.index) cursorX = note.x ?? cursorX;
+    if (!note.awaited || note.step !== step.index) continue;
+    beat = Math.max(beat, note.beat);
+    if (plays(hands, note)) cursor = note;
   }
-  return { step, nextStep: stepAfter(timeline, step), cursorX, due };
+  const dueNotes = notesAt(timeline, positionMs).filter((note) => plays(hands, note));
+  return { step, nextStep: stepAfter(timeline, step), cursorX: cursor?.x, cursorBeat: cursor?.beat, beat, dueNotes };
+}
+
+export function dueLights(notes: readonly PlayedNote[], open: boolean): Readonly<Record<number, DueLight>> {
+  return Object.fromEntries(notes.map(({ midi, hand }) => [midi, open ? hand : `${hand}Next`]));
 }
 
 /** Whether the music at hand writes this key with a flat. */
-export function isWrittenFlat({ step, nextStep }: Picture, midi: number): boolean {
-  const onKey = (note: PlayedNote) => note.midi === midi;
-  return (step.notes.find(onKey) ?? nextStep.notes.find(onKey))?.flat ?? false;
-}
-
-export function chordLights(chord: Chord | undefined, open: boolean): KeyLights {
-  return Object.fromEntries([...(chord?.keys ?? [])].map(([midi, hand]) => [midi, open ? hand : `${hand}Next`]));
+export function isWrittenFlat({ dueNotes }: Picture, midi: number): boolean {
+  return dueNotes.some((note) => note.midi === midi && note.flat);
 }

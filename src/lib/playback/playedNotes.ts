@@ -14,8 +14,11 @@ export interface PlayedNote {
   awaited: boolean;
   /** The step that it is written in. */
   step: number;
+  /** In its measure. */
+  beat: number;
   x?: number;
   flat?: boolean;
+  finger?: number;
 }
 
 /** One playing of a measure. */
@@ -67,9 +70,9 @@ export function playedNotes(score: ScoreDocument, placements: readonly Placement
       soundEndMs: Math.min(jumpMs, atMs + (sound.soundMs ?? sound.durMs)),
     });
     const strike = (sound: TiedOver & Partial<NoteEvent>, atMs: number, awaited: boolean) => {
-      const { midi, velocity, x, flat } = sound;
+      const { midi, velocity, beat = 0, x, flat, finger } = sound;
       const hand = hands.get(sound.trackId) ?? 'right';
-      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, x, flat };
+      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, beat, x, flat, finger };
       notes.push(note);
       if (note.endMs >= (longestOnKey.get(midi)?.endMs ?? 0)) longestOnKey.set(midi, note);
     };

@@ -1,214 +1,248 @@
-import { RESTART_INTERVAL_MS, TEMPO_PCT } from '../../constants/playback';
 import type { AudioOutput } from '../audio/output';
-import { clamp } from '../numbers';
+import { Emitter } from '../emitter';
+import type { NoteInput } from '../keyboard/noteInput';
 import { Observable } from '../observable';
 import type { ScoreDocument } from '../score/schema';
-import { entryCountIn, NO_COUNT_IN } from './beats';
-import { Metronome } from './metronome';
+import { Attempt } from './attempt';
+import { Ensemble } from './ensemble';
 import type { Loop } from './passes';
-import { chordLights, pictureAt } from './picture';
-import { PlayAlong } from './playAlong';
-import { reconcile, type PlayerState, type Tally } from './playerState';
-import { Route, type Place } from './route';
-import { plays, pulseOn, type Hands, type Step } from './timeline';
+import { readMusic, reconcile, writtenBpm, type PlayerState } from './playerState';
+import { atBeat, type Place } from './route';
+import type { Result } from './scorecard';
+import { SessionLog, type PracticeSession } from './sessionLog';
+import { DEFAULT_SETTINGS, modeOf, withChanges, type Mode, type Settings, type Setup } from './settings';
+import { SoundLog } from './soundLog';
+import { StartGate, type StartRule } from './startGate';
+import type { Hands } from './timeline';
 import { TouchedKeys } from './touchedKeys';
-import { Transport } from './transport';
 
-/**
- * Joins transport, metronome and play-along behind the Player's controls. It owns no timer:
- * the caller runs `update` often while it plays.
- */
+export interface PlayerEvents {
+  sessionStart: PracticeSession;
+  sessionEnd: PracticeSession;
+  /** The music has reached the end of the piece or the passage. Play-along has a result. */
+  end: { mode: Mode; result?: Result };
+}
+
+/** The Player's controls and its note input. It owns no timer: the caller runs `update` often while it plays. */
 export class Player extends Observable<PlayerState> {
+  private readonly events = new Emitter<PlayerEvents>();
+  readonly on = this.events.on;
+  /** The clock of the note input, and what the app itself is sounding. */
+  readonly output: SoundLog;
+
   protected state: PlayerState;
-  private readonly route: Route;
-  private readonly transport: Transport;
-  private readonly metronome: Metronome;
-  private readonly playAlong: PlayAlong;
+  private readonly ensemble: Ensemble;
   private readonly keys: TouchedKeys;
-
+  private readonly sessions: SessionLog;
+  private readonly gate = new StartGate();
+  private attempt: Attempt;
   private playing = false;
-  private tempoPct: number = TEMPO_PCT.original;
-  private hands: Hands = 'both';
-  private playingAlong = false;
-  /** From switching play-along on until the first pause, any key starts it. After that, only an awaited one. */
-  private startsOnKey = false;
-  private summary?: Tally;
-  private moves = 0;
-  private startedAtMs = -Infinity;
-  private progress?: { of: Step; index: number };
+  /** Keys struck before the start rules have answered. */
+  private earlyKeys: number[] = [];
 
-  constructor(
-    score: ScoreDocument,
-    private readonly output: AudioOutput,
-  ) {
+  constructor(score: ScoreDocument, output: AudioOutput, { progress = 0, loop, ...settings }: Partial<Setup> = {}) {
     super();
-    this.route = new Route(score);
-    this.transport = new Transport(output, this.route.whole);
-    this.metronome = new Metronome(output, this.transport);
-    this.playAlong = new PlayAlong(output, this.transport, this.metronome);
-    this.keys = new TouchedKeys(output);
+    this.output = new SoundLog(output);
+    this.keys = new TouchedKeys(this.output);
+    this.sessions = new SessionLog(output);
+    this.attempt = new Attempt(output);
+    this.ensemble = new Ensemble(score, this.output, withChanges(DEFAULT_SETTINGS, settings), (lap) =>
+      this.attempt.mend(lap),
+    );
     this.state = this.read();
+    this.seekStep(progress);
+    if (!loop) return;
+    this.setLoop(loop);
+    if (this.ensemble.route.covers(progress)) this.seekStep(progress);
   }
 
+  /** The position being heard, on `state.timeline`. It changes too often to be part of the state. */
+  get positionMs(): number {
+    return this.ensemble.transport.positionMs;
+  }
+
+  /** The practice session that is running, so far. */
+  get session(): PracticeSession | undefined {
+    return this.sessions.read(this.ensemble.settings);
+  }
+
+  getSetup(): Setup {
+    return { ...this.ensemble.settings, progress: this.state.progress, loop: this.state.loop };
+  }
+
+  /** Rules are asked at every start, in the order of adding. Returns the way to remove this one. */
+  addStartRule(rule: StartRule): () => void {
+    return this.gate.add(rule);
+  }
+
+  /** The one way to start. */
   play(): void {
-    if (this.playing) return;
-    this.moves++;
-    this.start();
+    if (this.playing || this.gate.asking) return;
+    const { settings } = this.ensemble;
+    this.attempt.begin();
+    this.gate.ask({ mode: modeOf(settings), hands: settings.hands }, (allowed) => {
+      const keys = this.earlyKeys.splice(0);
+      if (allowed) {
+        this.playing = true;
+        this.ensemble.start(keys[0]);
+        this.startSession();
+        for (const midi of keys) this.judge(midi, this.output.now());
+      }
+      this.update();
+    });
     this.update();
   }
 
   pause(): void {
-    this.playing = false;
-    this.startsOnKey = false;
+    this.attempt.paused ||= this.playing;
     this.keys.liftAll();
-    // A chord that was played a little early must not be awaited again.
-    this.moveTo({ timeline: this.transport.timeline, positionMs: this.playAlong.reachedMs });
+    this.stop();
+    this.update();
   }
 
-  seekMeasure(number: number): void {
-    this.moveTo(this.route.toMeasure(this.transport, number));
+  /** Back to the start of the loop, the passage or the piece, with a clean tally. */
+  restart(): void {
+    this.attempt.reset();
+    this.moveTo({ timeline: this.ensemble.transport.timeline, positionMs: 0 });
+  }
+
+  seekMeasure(number: number, beat = 0): void {
+    this.moveTo(atBeat(this.ensemble.route.toMeasure(this.ensemble.transport, number), beat));
   }
 
   seekStep(index: number): void {
-    this.moveTo(this.route.toStep(this.transport, index));
+    this.moveTo(this.ensemble.route.toStep(this.ensemble.transport, index));
   }
 
-  /** Back to the start of the loop or the piece, with a clean tally. */
-  restart(): void {
-    this.playAlong.resetCounts();
-    this.moveTo({ timeline: this.transport.timeline, positionMs: 0 });
-  }
-
+  /** With no loop, the music goes on in the whole piece, also from a passage. */
   setLoop(loop: Loop | undefined): void {
-    if (loop) this.moveTo(this.route.enterLoop(this.transport, loop));
-    else if (this.route.loop) this.moveTo(this.route.leaveLoop(this.transport));
-  }
-
-  setTempo(pct: number): void {
-    this.tempoPct = clamp(pct, TEMPO_PCT.min, TEMPO_PCT.max);
-    this.transport.setRate(this.tempoPct / 100);
+    const { route, place } = this.ensemble;
+    if (loop) return this.moveTo(route.enter(place, loop, true));
+    if (route.loop ?? route.passage) this.ensemble.carryOn(route.leave(place));
     this.update();
   }
 
-  setHands(hands: Hands): void {
-    if (hands === this.hands) return;
-    this.hands = hands;
-    this.assignHands(this.playingAlong);
+  /** Plays these measures once, as a new try. The `end` event brings the result. */
+  playPassage(measures: Loop, settings: Partial<Settings>): void {
+    this.stop();
+    this.set(settings);
+    this.ensemble.moveTo(this.ensemble.route.enter(this.ensemble.place, measures, false));
+    this.restart();
+    this.play();
   }
 
-  setPlayAlong(on: boolean): void {
-    this.playingAlong = on;
-    this.startsOnKey = on;
-    this.playAlong.resetCounts();
-    this.assignHands(true);
+  /** A change of mode starts the music afresh, so that the rules are asked. */
+  set(changes: Partial<Settings>): void {
+    const old = this.ensemble.settings;
+    const settings = withChanges(old, changes);
+    const restarts = settings.playAlong !== old.playAlong && (this.playing || this.gate.asking);
+    if (restarts) this.stop();
+    if (settings.playAlong !== old.playAlong) this.attempt = new Attempt(this.output);
+    const changesSession = this.playing && settings.hands !== old.hands;
+    if (changesSession) this.endSession();
+    this.ensemble.apply(settings);
+    if (changesSession) this.startSession();
+    if (restarts) this.play();
+    else this.update();
   }
 
-  setMetronome(on: boolean): void {
-    this.metronome.enabled = on;
-    this.update();
-  }
-
-  setMetronomeVolume(volume: number): void {
-    this.metronome.volume = clamp(volume, 0, 1);
-    this.update();
-  }
+  readonly setTempo = (tempoPct: number) => this.set({ tempoPct });
+  readonly setBpm = (bpm: number) => this.setTempo((100 * bpm) / writtenBpm(this.state.step));
+  readonly setHands = (hands: Hands) => this.set({ hands });
+  readonly setPlayAlong = (playAlong: boolean) => this.set({ playAlong });
+  readonly setMetronome = (metronome: boolean) => this.set({ metronome });
+  readonly setMetronomeVolume = (metronomeVolume: number) => this.set({ metronomeVolume });
 
   dismissSummary(): void {
-    this.summary = undefined;
+    this.attempt.summary = undefined;
+    this.update();
+  }
+
+  /** The one way in for notes, from any source. `atMs` is on the clock of `output`. */
+  input(note: NoteInput): void {
+    const { midi, down, source } = note;
+    const { playAlong, settings } = this.ensemble;
+    if (down) this.keys.press(note, source === 'screen' || (source === 'midi' && settings.soundsMidi));
+    else this.keys.lift(midi);
+
+    if (down && playAlong && this.attempt.takesKeys) {
+      if (this.playing) this.judge(midi, Math.min(note.atMs, this.output.now()));
+      else if (this.gate.asking || !this.attempt.paused || playAlong.awaited?.item.keys.has(midi)) {
+        this.earlyKeys.push(midi);
+        this.play();
+      }
+    }
     this.update();
   }
 
   keyDown(midi: number): void {
-    this.keys.press(midi);
-    if (this.playingAlong && (this.playing || this.startsOnKey || this.playAlong.awaited?.item.keys.has(midi))) {
-      if (!this.transport.running) this.start();
-      if (this.playAlong.press(midi) === 'wrong') this.keys.flash(midi);
-    }
-    this.update();
+    this.input({ midi, down: true, atMs: this.output.now(), source: 'screen' });
   }
 
   keyUp(midi: number): void {
-    this.keys.lift(midi);
-    this.update();
+    this.input({ midi, down: false, atMs: this.output.now(), source: 'screen' });
   }
 
   /** Schedules the sound that has come due, then tells the views what changed. */
   update(): void {
-    const { transport } = this;
-    if (this.playing && !transport.running && this.output.now() - this.startedAtMs >= RESTART_INTERVAL_MS) this.start();
-    if (transport.ended) this.finish();
-    if (transport.running) {
-      transport.pump();
-      this.metronome.pump();
-      this.playAlong.pump();
-    }
+    if (this.ensemble.transport.ended) return this.finish();
+    if (this.playing) this.ensemble.pump();
     this.publish(reconcile(this.state, this.read()));
   }
 
-  private start(): void {
-    const { timeline, positionMs } = this.transport;
-    const countsIn = this.playingAlong && this.metronome.enabled;
-    const countIn = countsIn ? entryCountIn(pulseOn(timeline, positionMs), positionMs) : NO_COUNT_IN;
-    this.playing = true;
-    this.summary = undefined;
-    this.startedAtMs = this.output.now();
-    this.transport.start(countIn.lengthMs);
-    this.metronome.start(positionMs, countIn);
+  private judge(midi: number, atMs: number): void {
+    const verdict = this.ensemble.press(midi, atMs);
+    if (!verdict) return;
+    this.attempt.scorecard.add(verdict);
+    this.sessions.count(verdict);
+    if (verdict.misses > 0) this.keys.flash(midi);
   }
 
-  private finish(): void {
-    const { hits, misses } = this.playAlong;
-    if (this.playingAlong) this.summary = { hits, misses };
-    this.playing = false;
-    this.startsOnKey = false;
-    this.restart();
-  }
-
-  /** While playing, `update` starts the music again from there. */
-  private moveTo({ timeline, positionMs }: Place): void {
-    this.moves++;
-    this.transport.stopAt(positionMs, timeline);
-    this.metronome.stop();
-    if (this.playingAlong) this.playAlong.follow(this.hands);
-    else this.playAlong.leave();
+  private moveTo(place: Place): void {
+    this.attempt.paused = false;
+    this.ensemble.moveTo(place);
     this.update();
   }
 
-  /** Listening sounds the chosen hand, and play-along the other one. */
-  private assignHands(changesAwaited: boolean): void {
-    const { hands, playingAlong } = this;
-    this.transport.setAudible((note) => plays(hands, note) !== playingAlong);
-    if (changesAwaited) this.moveTo(this.transport);
-    else this.update();
+  private stop(): void {
+    this.gate.cancel();
+    this.earlyKeys = [];
+    if (!this.playing) return;
+    this.playing = false;
+    this.ensemble.moveTo(this.ensemble.place);
+    this.endSession();
+  }
+
+  private finish(): void {
+    const { playAlong, chords, settings } = this.ensemble;
+    const result = playAlong && this.attempt.finish(chords);
+    this.stop();
+    this.restart();
+    this.events.emit('end', { mode: modeOf(settings), result });
+  }
+
+  private startSession(): void {
+    this.events.emit('sessionStart', this.sessions.start(this.ensemble.settings));
+  }
+
+  private endSession(): void {
+    const { session } = this;
+    this.sessions.stop();
+    if (session) this.events.emit('sessionEnd', session);
   }
 
   private read(): PlayerState {
-    const { transport, playAlong, playing } = this;
-    const place = { timeline: transport.timeline, positionMs: transport.positionMs };
-    const picture = pictureAt(place.timeline, place.positionMs, this.hands);
-    const due = this.playingAlong ? chordLights(playAlong.awaited?.item, playAlong.open) : picture.due;
-    if (this.progress?.of !== picture.step) {
-      this.progress = { of: picture.step, index: this.route.wholeStep(place).index };
-    }
+    const { attempt, playing, keys } = this;
     return {
-      ...picture,
-      due,
-      wrongKeys: playing ? this.keys.flashing : [],
-      moves: this.moves,
+      ...readMusic(this.ensemble, attempt.takesKeys),
       playing,
-      progress: this.progress.index,
-      tempoPct: this.tempoPct,
-      hands: this.hands,
-      loop: this.route.loop,
-      metronome: this.metronome.enabled,
-      metronomeVolume: this.metronome.volume,
-      playAlong: this.playingAlong,
-      countingIn: this.playingAlong && this.metronome.enabled && transport.countingIn,
-      waiting: playAlong.holding,
-      hits: playAlong.hits,
-      misses: playAlong.misses,
-      keysDown: this.keys.down,
-      summary: this.summary,
+      starting: this.gate.asking,
+      hits: attempt.scorecard.total.hits,
+      misses: attempt.scorecard.total.misses,
+      keysDown: keys.down,
+      wrongKeys: playing ? keys.flashing : [],
+      summary: attempt.summary,
+      weakMeasures: attempt.weakMeasures,
     };
   }
 }

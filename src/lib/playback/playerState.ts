@@ -1,31 +1,76 @@
+import { pulseAt } from './beats';
+import type { Chord } from './chords';
+import type { Ensemble } from './ensemble';
 import type { Loop } from './passes';
-import type { Picture } from './picture';
-import type { Hands } from './timeline';
+import { dueLights, pictureAt, type DueLight, type Picture } from './picture';
+import type { Result, Tally } from './scorecard';
+import type { Settings } from './settings';
+import type { Step, Timeline } from './timeline';
 
-export interface Tally {
-  hits: number;
-  misses: number;
-}
-
-/** Everything that the Player's views read. */
-export interface PlayerState extends Picture, Tally {
-  playing: boolean;
+/** Where the music is, and how it is set to play. */
+interface MusicState extends Picture, Settings {
+  timeline: Timeline;
+  /** What the chosen hands have to play on that timeline. */
+  chords: readonly Chord[];
+  /** The chosen hand has no note in the loop or the piece. */
+  handRests: boolean;
   /** The step of the whole piece, also while looping. */
   progress: number;
   /** Goes up whenever the music is started, stopped or moved. */
   moves: number;
-  tempoPct: number;
-  hands: Hands;
+  /** The metronome's beats a minute in this measure. */
+  bpm: number;
   loop: Loop | undefined;
-  metronome: boolean;
-  metronomeVolume: number;
-  playAlong: boolean;
+  /** The measures that are played once in place of the whole piece. */
+  passage: Loop | undefined;
   countingIn: boolean;
   waiting: boolean;
+  due: Readonly<Record<number, DueLight>>;
+  /** Play-along: the keys of the chord that comes next, and those of them that have been played. */
+  awaitedKeys: readonly number[];
+  takenKeys: readonly number[];
+}
+
+/** Everything that the Player's views read. */
+export interface PlayerState extends MusicState, Tally {
+  playing: boolean;
+  /** A start rule has yet to answer. */
+  starting: boolean;
   keysDown: readonly number[];
   wrongKeys: readonly number[];
   /** Set when a play-along reaches the end. */
-  summary: Tally | undefined;
+  summary: Result | undefined;
+  /** From the last finished try, less those that a clean lap has mended since. */
+  weakMeasures: readonly number[];
+}
+
+/** Beats a minute at 100% tempo. */
+export const writtenBpm = ({ measure }: Step) => 60_000 / pulseAt(measure, 0).beatMs;
+
+export function readMusic(ensemble: Ensemble, takesKeys: boolean): MusicState {
+  const { transport, playAlong, route, settings, chords, moves } = ensemble;
+  const { timeline, positionMs, countingIn } = transport;
+  const picture = pictureAt(timeline, positionMs, transport.fromMs, settings.hands);
+  const awaited = [...(playAlong?.awaited?.item.keys.values() ?? [])];
+  const dueNotes = playAlong ? awaited : picture.dueNotes;
+  return {
+    ...settings,
+    ...picture,
+    timeline,
+    chords,
+    handRests: chords.length === 0 && timeline.notes.length > 0,
+    progress: route.wholeIndex(picture.step.index),
+    moves,
+    bpm: Math.round((writtenBpm(picture.step) * settings.tempoPct) / 100),
+    loop: route.loop,
+    passage: route.passage,
+    countingIn,
+    waiting: playAlong?.holding ?? false,
+    dueNotes,
+    due: dueLights(dueNotes, playAlong ? playAlong.open && takesKeys : !countingIn),
+    awaitedKeys: awaited.map((note) => note.midi),
+    takenKeys: playAlong?.takenKeys ?? [],
+  };
 }
 
 function sameEntries(a: object, b: object): boolean {
@@ -33,14 +78,10 @@ function sameEntries(a: object, b: object): boolean {
   return entries.length === Object.keys(b).length && entries.every(([key, value]) => Reflect.get(b, key) === value);
 }
 
+const REBUILT = ['due', 'dueNotes', 'awaitedKeys', 'takenKeys', 'keysDown', 'wrongKeys'] as const;
+
 /** Keeps the old objects wherever nothing changed, so that views can compare by identity. */
 export function reconcile(old: PlayerState, fresh: PlayerState): PlayerState {
-  const kept = <T extends object>(before: T, after: T) => (sameEntries(before, after) ? before : after);
-  const next = {
-    ...fresh,
-    due: kept(old.due, fresh.due),
-    keysDown: kept(old.keysDown, fresh.keysDown),
-    wrongKeys: kept(old.wrongKeys, fresh.wrongKeys),
-  };
-  return sameEntries(old, next) ? old : next;
+  for (const name of REBUILT) if (sameEntries(old[name], fresh[name])) Object.assign(fresh, { [name]: old[name] });
+  return sameEntries(old, fresh) ? old : fresh;
 }

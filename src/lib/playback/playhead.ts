@@ -1,39 +1,77 @@
+import { toFreeMs, toStrictMs } from '../score/expression';
+import type { Timeline } from './timeline';
+
+/** Between a position and the time that it takes to get there at 100% tempo. */
+export interface Bend {
+  toFree(positionMs: number): number;
+  toStrict(freeMs: number): number;
+}
+
+const UNBENT: Bend = { toFree: (ms) => ms, toStrict: (ms) => ms };
+
+/** A timeline's rubato, lap after lap. Time before `fromMs` stays strict, so that a count-in is even. */
+export function bendOf({ rubato, cyclic, durationMs }: Timeline, fromMs: number): Bend {
+  if (rubato.length === 0) return UNBENT;
+  const freeLapMs = toFreeMs(rubato, durationMs);
+  function across(convert: typeof toFreeMs, ms: number, lapMs: number, convertedLapMs: number) {
+    const laps = cyclic ? Math.floor(ms / lapMs) : 0;
+    return laps * convertedLapMs + convert(rubato, ms - laps * lapMs);
+  }
+  const freeFromMs = across(toFreeMs, fromMs, durationMs, freeLapMs);
+  return {
+    toFree: (ms) => (ms <= fromMs ? ms - fromMs + freeFromMs : across(toFreeMs, ms, durationMs, freeLapMs)),
+    toStrict: (ms) => (ms <= freeFromMs ? ms - freeFromMs + fromMs : across(toStrictMs, ms, freeLapMs, durationMs)),
+  };
+}
+
 interface Leg {
   clockMs: number;
-  positionMs: number;
+  freeMs: number;
   rate: number;
 }
 
 /** Converts between the audio clock and a position in the music. Each tempo change starts a new straight leg. */
 export class Playhead {
   private legs: Leg[] = [];
-  private latest: Leg = { clockMs: 0, positionMs: 0, rate: 1 };
+  private latest: Leg = { clockMs: 0, freeMs: 0, rate: 1 };
+  private bend = UNBENT;
 
   get rate(): number {
     return this.latest.rate;
   }
 
-  anchor(clockMs: number, positionMs: number): void {
-    this.legs = [];
-    this.latest = { clockMs, positionMs, rate: this.rate };
+  /** When the latest speed sets in. */
+  get rateSinceMs(): number {
+    return this.legs.length > 0 ? this.latest.clockMs : -Infinity;
   }
 
-  /** Changes speed from `clockMs` on, and forgets the legs that ended before `nowMs`. */
-  changeRate(rate: number, clockMs: number, nowMs: number): void {
-    const next = { clockMs, positionMs: this.positionAt(clockMs), rate };
+  anchor(clockMs: number, positionMs: number, bend: Bend): void {
+    this.legs = [];
+    this.bend = bend;
+    this.latest = { clockMs, freeMs: bend.toFree(positionMs), rate: this.rate };
+  }
+
+  /** Changes speed from `clockMs` on, and forgets the legs that ended before `oldestMs`. */
+  changeRate(rate: number, clockMs: number, oldestMs: number): void {
+    const next = { clockMs, freeMs: this.freeAt(clockMs), rate };
     const legs = [...this.legs, this.latest];
-    this.legs = legs.filter((_, index) => (legs[index + 1] ?? next).clockMs > nowMs);
+    this.legs = legs.filter((_, index) => (legs[index + 1] ?? next).clockMs >= oldestMs);
     this.latest = next;
   }
 
   positionAt(clockMs: number): number {
-    const leg = this.legWhere((other) => other.clockMs <= clockMs);
-    return leg.positionMs + (clockMs - leg.clockMs) * leg.rate;
+    return this.bend.toStrict(this.freeAt(clockMs));
   }
 
   clockAt(positionMs: number): number {
-    const leg = this.legWhere((other) => other.positionMs <= positionMs);
-    return leg.clockMs + (positionMs - leg.positionMs) / leg.rate;
+    const freeMs = this.bend.toFree(positionMs);
+    const leg = this.legWhere((other) => other.freeMs <= freeMs);
+    return leg.clockMs + (freeMs - leg.freeMs) / leg.rate;
+  }
+
+  private freeAt(clockMs: number): number {
+    const leg = this.legWhere((other) => other.clockMs <= clockMs);
+    return leg.freeMs + (clockMs - leg.clockMs) * leg.rate;
   }
 
   private legWhere(begun: (leg: Leg) => boolean): Leg {

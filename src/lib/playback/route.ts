@@ -1,66 +1,125 @@
+import { ROUNDING_MS } from '../../constants/playback';
 import { clamp } from '../numbers';
 import type { ScoreDocument } from '../score/schema';
-import { loopOrder, stepForMeasure, type Loop } from './passes';
-import { buildTimeline, inLap, stepAt, stepOf, wholeTimeline, type Step, type Timeline } from './timeline';
+import { msAtBeat } from '../score/tempo';
+import { lapOf, stepForMeasure, type LapStep, type Loop } from './passes';
+import { renderingOf, type Settings } from './settings';
+import { buildTimeline, inLap, stepAt, stepOf, wholeTimeline, withRest, type Timeline } from './timeline';
 
 export interface Place {
   timeline: Timeline;
   positionMs: number;
 }
 
-/** The way through a score: the whole piece or a loop, and where each kind of seek lands. */
+/** Some measures that are played round and round, or just once. */
+interface Section {
+  range: Loop;
+  cyclic: boolean;
+  lap: LapStep[];
+}
+
+/** The way through a score: the whole piece, a loop or a passage, and where each kind of seek lands. */
 export class Route {
-  loop: Loop | undefined;
-  readonly whole: Timeline;
-  /** The step of the whole piece at which the loop was set, which tells the pass to return to. */
-  private leftAt = 0;
+  private section?: Section;
 
-  constructor(private readonly score: ScoreDocument) {
-    this.whole = wholeTimeline(score);
+  constructor(
+    private readonly score: ScoreDocument,
+    private settings: Settings,
+  ) {}
+
+  get whole(): Timeline {
+    return wholeTimeline(this.score, renderingOf(this.settings));
   }
 
-  /** The step of the whole piece that a place stands for. */
-  wholeStep({ timeline, positionMs }: Place): Step {
-    const step = stepAt(timeline, positionMs);
-    return timeline === this.whole ? step : this.stepIn(this.whole, this.leftAt, step.measure.number);
+  get loop(): Loop | undefined {
+    return this.section?.cyclic ? this.section.range : undefined;
   }
 
-  /** A measure outside the loop ends the loop. */
-  toMeasure(from: Place, number: number): Place {
-    if (this.loop && number >= this.loop.from && number <= this.loop.to) {
-      const step = this.stepIn(from.timeline, stepAt(from.timeline, from.positionMs).index, number);
-      return { timeline: from.timeline, positionMs: step.startMs };
+  get passage(): Loop | undefined {
+    return this.section?.cyclic ? undefined : this.section?.range;
+  }
+
+  /** The step of the whole piece that a step of the present timeline stands for. */
+  wholeIndex(index: number): number {
+    return this.section?.lap[index]?.step ?? index;
+  }
+
+  /** Whether a step of the whole piece lies in the loop or passage. */
+  covers(index: number): boolean {
+    return this.section?.lap.some((step) => step.step === index) ?? false;
+  }
+
+  /** The same place as these settings play it, if that is on another timeline. */
+  follow(from: Place, settings: Settings): Place | undefined {
+    const old = this.settings;
+    this.settings = settings;
+    if (renderingOf(old) === renderingOf(settings) && (old.loopRest === settings.loopRest || !this.loop)) return;
+    const timeline = this.build();
+    const positionMs = inLap(from.timeline, from.positionMs);
+    return { timeline, positionMs: timeline.cyclic && positionMs >= timeline.durationMs ? 0 : positionMs };
+  }
+
+  /** A measure outside a loop ends the loop. A passage is never left. */
+  toMeasure({ timeline, positionMs }: Place, wanted: number): Place {
+    const { passage, section, score } = this;
+    const number = passage ? clamp(wanted, passage.from, passage.to) : wanted;
+    const { index } = stepAt(timeline, positionMs);
+    if (section && number >= section.range.from && number <= section.range.to) {
+      const order = section.lap.map((step) => step.number);
+      return startOf(timeline, stepForMeasure(score.measures, order, index, number));
     }
-    return this.leaveAt(this.stepIn(this.whole, this.wholeStep(from).index, number).startMs);
+    return this.leaveAt(stepForMeasure(score.measures, score.playOrder, this.wholeIndex(index), number));
   }
 
   toStep(from: Place, index: number): Place {
-    const step = stepOf(this.whole, index);
-    const inLoop = this.loop && from.timeline.steps.some((other) => other.measure === step.measure);
-    return inLoop ? this.toMeasure(from, step.measure.number) : this.leaveAt(step.startMs);
+    const lap = this.section?.lap ?? [];
+    const { number } = stepOf(this.whole, index).measure;
+    const exact = lap.findIndex((step) => step.step === index && step.number === number);
+    if (exact >= 0) return startOf(from.timeline, exact);
+    const stays = this.passage ?? lap.some((step) => step.number === number);
+    return stays ? this.toMeasure(from, number) : this.leaveAt(index);
   }
 
   /** The ends may come in either order. */
-  enterLoop(from: Place, ends: Loop): Place {
-    const inScore = (number: number) => clamp(number, 1, this.score.measures.length);
-    this.leftAt = this.wholeStep(from).index;
-    this.loop = { from: inScore(Math.min(ends.from, ends.to)), to: inScore(Math.max(ends.from, ends.to)) };
-    return { timeline: buildTimeline(this.score, loopOrder(this.score.playOrder, this.loop), true), positionMs: 0 };
+  enter({ timeline, positionMs }: Place, ends: Loop, cyclic: boolean): Place {
+    const { measures, playOrder } = this.score;
+    const inScore = (number: number) => clamp(number, 1, measures.length);
+    const range = { from: inScore(Math.min(ends.from, ends.to)), to: inScore(Math.max(ends.from, ends.to)) };
+    const lap = lapOf(measures, playOrder, this.wholeIndex(stepAt(timeline, positionMs).index), range);
+    this.section = { range, cyclic, lap };
+    return { timeline: this.build(), positionMs: 0 };
   }
 
   /** The same moment of the same measure, in the whole piece. */
-  leaveLoop(from: Place): Place {
-    const intoMeasureMs = inLap(from.timeline, from.positionMs) - stepAt(from.timeline, from.positionMs).startMs;
-    return this.leaveAt(this.wholeStep(from).startMs + intoMeasureMs);
+  leave(from: Place): Place {
+    const { index, startMs, endMs } = stepAt(from.timeline, from.positionMs);
+    const intoMeasureMs = Math.min(endMs, inLap(from.timeline, from.positionMs)) - startMs;
+    const { timeline, positionMs } = this.leaveAt(this.wholeIndex(index));
+    return { timeline, positionMs: positionMs + intoMeasureMs };
   }
 
-  private leaveAt(positionMs: number): Place {
-    this.loop = undefined;
-    return { timeline: this.whole, positionMs };
+  private leaveAt(index: number): Place {
+    this.section = undefined;
+    return startOf(this.whole, index);
   }
 
-  private stepIn(timeline: Timeline, currentStep: number, number: number): Step {
-    const order = timeline.steps.map((step) => step.measure.number);
-    return stepOf(timeline, stepForMeasure(this.score.measures, order, currentStep, number));
+  private build(): Timeline {
+    const { score, section, settings } = this;
+    if (!section) return this.whole;
+    const order = section.lap.map((step) => step.number);
+    const timeline = buildTimeline(score, order, renderingOf(settings), section.cyclic);
+    return timeline.cyclic && settings.loopRest ? withRest(timeline) : timeline;
   }
+}
+
+function startOf(timeline: Timeline, index: number): Place {
+  return { timeline, positionMs: stepOf(timeline, index).startMs };
+}
+
+/** A beat of the measure that starts at this place, exactly on a note that is written there. */
+export function atBeat({ timeline, positionMs }: Place, beat: number): Place {
+  const { measure, notes, endMs } = stepAt(timeline, positionMs);
+  const wantedMs = Math.min(endMs - 1, positionMs + Math.round(msAtBeat(measure.tempos, beat)));
+  const note = notes.find(({ atMs }) => atMs > positionMs && Math.abs(atMs - wantedMs) <= ROUNDING_MS);
+  return { timeline, positionMs: beat > 0 ? (note?.atMs ?? wantedMs) : positionMs };
 }

@@ -1,10 +1,11 @@
 import { TOUCH_VELOCITY } from '../../constants/piano';
 import { WRONG_FLASH_MS } from '../../constants/playback';
 import type { AudioOutput, Voice } from '../audio/output';
+import type { NoteInput } from '../keyboard/noteInput';
 
 /** The keys under the user's fingers: their sound, and the red flash of a wrong one. */
 export class TouchedKeys {
-  private readonly voices = new Map<number, Voice>();
+  private readonly voices = new Map<number, Voice | undefined>();
   private readonly flashUntil = new Map<number, number>();
 
   constructor(private readonly output: AudioOutput) {}
@@ -18,9 +19,9 @@ export class TouchedKeys {
     return [...this.flashUntil].filter(([, untilMs]) => untilMs > now).map(([midi]) => midi);
   }
 
-  press(midi: number): void {
+  press({ midi, velocity = TOUCH_VELOCITY }: NoteInput, sounds: boolean): void {
     this.lift(midi);
-    this.voices.set(midi, this.output.note(midi, TOUCH_VELOCITY, this.output.now()));
+    this.voices.set(midi, sounds ? this.output.note(midi, velocity, this.output.now()) : undefined);
   }
 
   lift(midi: number): void {

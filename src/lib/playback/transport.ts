@@ -1,51 +1,49 @@
-import { LOOKAHEAD_MS, STALE_MS, START_DELAY_MS } from '../../constants/playback';
-import type { AudioOutput, Voice } from '../audio/output';
+import { LEAST_HELD_MS, LOOKAHEAD_MS, STALE_MS, START_DELAY_MS } from '../../constants/playback';
+import type { AudioOutput } from '../audio/output';
 import { clamp } from '../numbers';
 import { Cursor, type Entry } from './cursor';
 import type { PlayedNote } from './playedNotes';
-import { Playhead } from './playhead';
-import { inLap, stepAt, type Timeline } from './timeline';
-
-interface Struck {
-  note: PlayedNote;
-  voice: Voice;
-  /** On the clock. */
-  startMs: number;
-  endMs: number;
-  /** The position at which it ends. */
-  untilMs: number;
-  released: boolean;
-}
+import { bendOf, Playhead } from './playhead';
+import type { Place } from './route';
+import { Strokes } from './strokes';
+import { inLap, notesAt, stepAt, type Timeline } from './timeline';
 
 /** Moves through a timeline on the audio clock and schedules its notes a little ahead. */
 export class Transport {
   /** The music holds here: nothing from this position on is scheduled. */
   holdAtMs = Infinity;
+  /** How long after its time on the clock a sound is heard. */
+  delayMs = 0;
+  /** Where the music was last moved to, which is the position while stopped or counting in. */
+  fromMs = 0;
 
   private readonly playhead = new Playhead();
+  private readonly strokes: Strokes;
   /** Absent while stopped. */
   private cursor?: Cursor<PlayedNote>;
-  /** The position while stopped or counting in. */
-  private fromMs = 0;
-  private struck: Struck[] = [];
-  private audible: (note: PlayedNote) => boolean = () => true;
+  private hasCountIn = false;
+  /** The music was taken up here, and the notes held across this position are still to be struck. */
+  private joinedAtMs?: number;
+  private volumeOf: (note: PlayedNote) => number = () => 1;
 
   constructor(
     private readonly output: AudioOutput,
     public timeline: Timeline,
-  ) {}
+  ) {
+    this.strokes = new Strokes(output);
+  }
 
   get running(): boolean {
     return this.cursor !== undefined;
   }
 
+  /** The position that is being heard. */
   get positionMs(): number {
-    if (!this.running) return this.fromMs;
-    return clamp(this.playhead.positionAt(this.output.now()), this.fromMs, this.holdAtMs);
+    return this.running ? this.positionAt(this.output.now() - this.delayMs) : this.fromMs;
   }
 
   get countingIn(): boolean {
-    return this.running && this.msUntil(this.fromMs) > START_DELAY_MS + 1;
+    return this.running && this.hasCountIn && this.msUntil(this.fromMs) > 1;
   }
 
   get ended(): boolean {
@@ -65,15 +63,16 @@ export class Transport {
     return this.playhead.clockAt(positionMs);
   }
 
-  /** Clock time until a position is due; negative once it is overdue. */
+  /** Clock time until a position is heard; negative once it is overdue. */
   msUntil(positionMs: number): number {
-    return this.clockAt(positionMs) - this.output.now();
+    return this.clockAt(positionMs) + this.delayMs - this.output.now();
   }
 
   /** Stops, silences and moves. */
-  stopAt(positionMs: number, timeline: Timeline): void {
+  stopAt({ timeline, positionMs }: Place): void {
     this.silence();
     this.cursor = undefined;
+    this.holdAtMs = Infinity;
     this.timeline = timeline;
     this.fromMs = inLap(timeline, positionMs);
   }
@@ -86,83 +85,107 @@ export class Transport {
       (note) => fromMs === step.startMs && note.step === step.index && note.atMs < fromMs,
     );
     this.cursor = new Cursor(timeline, timeline.notes, fromMs, graces);
-    this.playhead.anchor(this.output.now() + START_DELAY_MS, Math.min(fromMs - leadMs, graces[0]?.atMs ?? fromMs));
+    this.joinedAtMs = fromMs;
+    this.hasCountIn = leadMs > 0;
+    this.anchor(this.output.now() + START_DELAY_MS, Math.min(fromMs - leadMs, graces[0]?.atMs ?? fromMs));
   }
 
   /** Sounds the notes at a held position now, and goes on from there after `leadMs` of count-in. */
   resume(positionMs: number, leadMs = 0): void {
     const now = this.output.now();
     // A jump forward leaves behind what has not begun, and what would have ended by then.
-    this.release((struck) => struck.startMs > now || struck.untilMs <= positionMs);
+    this.strokes.release((stroke) => stroke.startMs > now || stroke.untilMs <= positionMs);
     this.fromMs = positionMs;
+    this.hasCountIn = leadMs > 0;
     this.cursor = new Cursor(this.timeline, this.timeline.notes, positionMs);
-    this.playhead.anchor(now, positionMs);
-    this.cursor.take(
-      (atMs) => atMs <= positionMs,
-      (entry) => this.strike(entry),
-    );
+    this.anchor(now, positionMs);
+    if (this.joinedAtMs !== undefined) this.joinedAtMs = positionMs;
+    this.strikeWhile((atMs) => atMs <= positionMs);
     // Notes that reach past the next hold are its accompaniment, so they last through the count-in.
-    for (const struck of this.struck) if (struck.untilMs > this.holdAtMs) struck.endMs += leadMs / this.rate;
-    this.playhead.anchor(now, positionMs - leadMs);
+    for (const stroke of this.strokes.all) if (stroke.untilMs > this.holdAtMs) stroke.endMs += leadMs / this.rate;
+    this.anchor(now, positionMs - leadMs);
   }
 
-  /** The new tempo begins where scheduling has reached, so nothing is cancelled and nothing jumps. */
-  setRate(rate: number): void {
+  /** Goes on without a break from the same moment of another timeline. Returns where scheduling goes on from. */
+  carryOn({ timeline, positionMs }: Place): number {
     const now = this.output.now();
-    const changeMs = now + LOOKAHEAD_MS;
-    for (const struck of this.struck) {
-      if (struck.endMs > changeMs) struck.endMs = changeMs + ((struck.endMs - changeMs) * this.rate) / rate;
-    }
-    this.playhead.changeRate(rate, changeMs, now);
+    const unheardMs = this.playhead.positionAt(now) - this.positionMs;
+    this.timeline = timeline;
+    this.fromMs = positionMs;
+    this.hasCountIn = false;
+    this.anchor(now, positionMs + unheardMs);
+    for (const stroke of this.strokes.all) stroke.carriedOver = true;
+    return this.reschedule();
   }
 
-  setAudible(audible: (note: PlayedNote) => boolean): void {
-    this.audible = audible;
-    this.release((struck) => !audible(struck.note));
+  /** The new tempo begins where scheduling has reached, or at a position not yet scheduled, so nothing jumps. */
+  setRate(rate: number, fromPositionMs?: number): void {
+    const now = this.output.now();
+    const wantedMs = fromPositionMs === undefined ? now + LOOKAHEAD_MS : this.clockAt(fromPositionMs);
+    const changeMs = Math.max(now, wantedMs, this.playhead.rateSinceMs);
+    for (const stroke of this.strokes.all) {
+      if (stroke.endMs > changeMs) stroke.endMs = changeMs + ((stroke.endMs - changeMs) * this.rate) / rate;
+    }
+    this.playhead.changeRate(rate, changeMs, now - this.delayMs);
+  }
+
+  /** From 0 to 1. Notes that fall silent end at once, and those that become audible join in. */
+  setVolumes(volumeOf: (note: PlayedNote) => number): void {
+    const before = this.volumeOf;
+    this.volumeOf = volumeOf;
+    this.strokes.release(({ note }) => volumeOf(note) === 0);
+    if (this.running && this.timeline.notes.some((note) => before(note) === 0 && volumeOf(note) > 0)) this.reschedule();
   }
 
   silence(): void {
-    this.release(() => true);
+    this.strokes.release(() => true);
   }
 
   /** Schedules the starts and ends that have come within reach. */
   pump(): void {
     const { horizonMs, holdAtMs } = this;
-    this.cursor?.take(
-      (atMs) => atMs <= horizonMs && atMs < holdAtMs,
-      (entry) => this.strike(entry),
-    );
-    const now = this.output.now();
-    for (const struck of this.struck) {
-      if (struck.released || struck.endMs > now + LOOKAHEAD_MS) continue;
-      struck.voice.release(Math.max(now, struck.endMs));
-      struck.released = true;
-    }
-    this.struck = this.struck.filter((struck) => struck.endMs > now);
+    this.strikeWhile((atMs) => atMs <= horizonMs && atMs < holdAtMs);
+    this.strokes.pump();
   }
 
-  private strike({ item: note, atMs }: Entry<PlayedNote>): void {
-    const now = this.output.now();
-    const dueMs = this.clockAt(atMs);
-    if (!this.audible(note) || dueMs < now - STALE_MS) return;
-    const startMs = Math.max(now, dueMs);
-    const untilMs = atMs + note.soundEndMs - note.atMs;
-    const endMs = Math.max(startMs, this.clockAt(untilMs));
-
-    // Two voices on one key are one stroke, as long as the longer of them.
-    const twin = this.struck.find((other) => other.note.midi === note.midi && other.startMs === startMs);
-    if (twin) {
-      twin.endMs = Math.max(twin.endMs, endMs);
-      twin.untilMs = Math.max(twin.untilMs, untilMs);
-      return;
-    }
-    const voice = this.output.note(note.midi, note.velocity, startMs);
-    this.struck.push({ note, voice, startMs, endMs, untilMs, released: false });
+  private positionAt(clockMs: number): number {
+    return clamp(this.playhead.positionAt(clockMs), this.fromMs, this.holdAtMs);
   }
 
-  private release(chosen: (struck: Struck) => boolean): void {
+  private anchor(clockMs: number, positionMs: number): void {
+    this.playhead.anchor(clockMs, positionMs, bendOf(this.timeline, this.fromMs));
+  }
+
+  private reschedule(): number {
     const now = this.output.now();
-    for (const { voice } of this.struck.filter(chosen)) voice.release(now);
-    this.struck = this.struck.filter((struck) => !chosen(struck));
+    const positionMs = this.positionAt(now);
+    this.strokes.release((stroke) => stroke.startMs > now);
+    this.cursor = new Cursor(this.timeline, this.timeline.notes, positionMs);
+    return (this.joinedAtMs = positionMs);
+  }
+
+  private strikeWhile(passes: (atMs: number) => boolean): void {
+    const { timeline, joinedAtMs } = this;
+    if (joinedAtMs !== undefined && passes(joinedAtMs)) {
+      const ms = inLap(timeline, joinedAtMs);
+      this.joinedAtMs = undefined;
+      for (const item of notesAt(timeline, joinedAtMs)) {
+        const isHeld = item.atMs < ms && Math.min(item.endMs, item.soundEndMs) - ms >= LEAST_HELD_MS;
+        if (isHeld) this.strike({ item, atMs: joinedAtMs }, ms - item.atMs);
+      }
+    }
+    this.cursor?.take(passes, (entry) => this.strike(entry));
+  }
+
+  /** `goneMs` is how much of the note has passed by `atMs`. */
+  private strike({ item: note, atMs }: Entry<PlayedNote>, goneMs = 0): void {
+    const now = this.output.now();
+    const volume = this.volumeOf(note);
+    if (volume === 0 || this.msUntil(atMs) < -STALE_MS) return;
+    const startMs = Math.max(now, this.clockAt(atMs));
+    const untilMs = atMs + note.soundEndMs - note.atMs - goneMs;
+    const stroke = { note, startMs, untilMs, endMs: Math.max(startMs, this.clockAt(untilMs)) };
+    if (goneMs > 0) this.strokes.sustain(stroke, volume);
+    else this.strokes.strike(stroke, volume);
   }
 }

@@ -1,0 +1,86 @@
+import { DEFAULT_METRONOME_VOLUME, SOUND_DELAY_MS, TEMPO_PCT } from '../../constants/playback';
+import type { KeyRange } from '../keyboard/noteInput';
+import { clamp } from '../numbers';
+import type { Loop } from './passes';
+import type { Hands, Rendering } from './timeline';
+
+export type Mode = 'listen' | 'playAlong';
+
+/** A loop starts at `fromPct` and gets faster lap by lap, up to `toPct`. */
+export interface Ramp {
+  fromPct: number;
+  toPct: number;
+}
+
+export interface Settings {
+  /** A fraction when the tempo was set in beats a minute. */
+  tempoPct: number;
+  hands: Hands;
+  playAlong: boolean;
+  metronome: boolean;
+  metronomeVolume: number;
+  /** Counts in when listening too, and without the metronome. */
+  countIn: boolean;
+  /** A bar's rest between the laps of a loop. */
+  loopRest: boolean;
+  ramp: Ramp | undefined;
+  /** From 0 to 1, for the hand that is not chosen. */
+  otherHandVolume: Record<Mode, number>;
+  /** How long sound takes to reach the ear. The picture and the marking wait as long. */
+  soundDelayMs: number;
+  expression: boolean;
+  /** The keys of the user's instrument. In play-along, notes beyond them play by themselves. */
+  keyRange: KeyRange | undefined;
+  /** Sounds the notes of a MIDI keyboard, for one that is silent by itself. */
+  soundsMidi: boolean;
+}
+
+/** What it takes to pick a piece up where it was left. */
+export interface Setup extends Settings {
+  /** The step of the whole piece. */
+  progress: number;
+  loop: Loop | undefined;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  tempoPct: TEMPO_PCT.original,
+  hands: 'both',
+  playAlong: false,
+  metronome: false,
+  metronomeVolume: DEFAULT_METRONOME_VOLUME,
+  countIn: false,
+  loopRest: false,
+  ramp: undefined,
+  otherHandVolume: { listen: 0, playAlong: 1 },
+  soundDelayMs: 0,
+  expression: true,
+  keyRange: undefined,
+  soundsMidi: false,
+};
+
+const validTempo = (pct: number) => clamp(pct, TEMPO_PCT.min, TEMPO_PCT.max);
+
+/** Numbers are held to their limits. A new ramp begins at its first tempo, unless the tempo is given too. */
+export function withChanges(old: Settings, changes: Partial<Settings>): Settings {
+  const next = { ...old, ...changes };
+  const { ramp, otherHandVolume } = changes;
+  if (ramp) next.ramp = { fromPct: validTempo(ramp.fromPct), toPct: validTempo(Math.max(ramp.fromPct, ramp.toPct)) };
+  if (otherHandVolume) {
+    const { listen, playAlong } = otherHandVolume;
+    next.otherHandVolume = { listen: clamp(listen, 0, 1), playAlong: clamp(playAlong, 0, 1) };
+  }
+  const rampStart = ramp?.fromPct === old.ramp?.fromPct ? undefined : ramp?.fromPct;
+  return {
+    ...next,
+    tempoPct: validTempo(changes.tempoPct ?? rampStart ?? old.tempoPct),
+    metronomeVolume: clamp(next.metronomeVolume, 0, 1),
+    soundDelayMs: clamp(next.soundDelayMs, 0, SOUND_DELAY_MS.max),
+  };
+}
+
+export const modeOf = ({ playAlong }: Pick<Settings, 'playAlong'>): Mode => (playAlong ? 'playAlong' : 'listen');
+
+export function renderingOf({ expression, metronome, playAlong }: Settings): Rendering {
+  if (!expression) return 'plain';
+  return metronome || playAlong ? 'strict' : 'free';
+}
