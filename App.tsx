@@ -2,24 +2,26 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootNavigator } from './src/components/navigation/RootNavigator';
+import { AccountProvider } from './src/context/AccountProvider';
 import { ApiProvider } from './src/context/ApiProvider';
 import { AudioProvider } from './src/context/AudioProvider';
+import { MembershipProvider } from './src/context/MembershipProvider';
 import { StoreProvider } from './src/context/StoreProvider';
 import { ThemeProvider } from './src/context/ThemeProvider';
+
+/** Outermost first: each may use those before it. */
+const PROVIDERS = [ApiProvider, StoreProvider, AccountProvider, MembershipProvider, AudioProvider, ThemeProvider];
 
 export function App() {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <ApiProvider>
-          <StoreProvider>
-            <AudioProvider>
-              <ThemeProvider>
-                <RootNavigator />
-              </ThemeProvider>
-            </AudioProvider>
-          </StoreProvider>
-        </ApiProvider>
+        {PROVIDERS.reduceRight(
+          (children, Provider) => (
+            <Provider>{children}</Provider>
+          ),
+          <RootNavigator />,
+        )}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
