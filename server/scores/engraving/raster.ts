@@ -1,35 +1,60 @@
-/** From a page's SVG to black ink on a transparent ground. */
+/** From a drawing to pictures: black ink on a transparent ground. */
 import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
-import { PAGE_PIXELS } from './page';
+import { nodeRequire } from '../nodeRequire';
+import type { Block, Drawing, Mark, TextRun } from './drawing';
+import { pixelSize, type Format } from './formats';
+import { shapeRun } from './typeset';
 
-const TEXT_STYLES = ['400Regular', '400Regular_Italic', '700Bold', '700Bold_Italic'];
+const { default: pLimit } = nodeRequire('p-limit') as typeof import('p-limit');
 
-/** Tinos has the widths of Times, by which Verovio measures text. Leipzig draws the music signs within text. */
-const FONTS = {
-  loadSystemFonts: false,
-  defaultFontFamily: 'Tinos',
-  serifFamily: 'Tinos',
-  fontFiles: [
-    ...TEXT_STYLES.map((style) => require.resolve(`@expo-google-fonts/tinos/${style}/Tinos_${style}.ttf`)),
-    require.resolve('@vexflow-fonts/leipzig/leipzig.otf'),
-  ],
-};
-
+/** Pages in hand at once: enough to fill Node's thread pool, and few enough to bound memory. */
+const PAGES_AT_ONCE = 4;
 /** 16 levels of ink look as smooth as 256, in far fewer bytes. */
 const INK_STEP = 17;
 
-export async function rasterise(svg: string): Promise<Uint8Array> {
-  const { pixels, width, height } = await renderAsync(svg, {
-    font: FONTS,
-    fitTo: { mode: 'width', value: PAGE_PIXELS.width },
-    logLevel: 'off',
+/** As outlines, so that the picture needs no font and matches the PDF. */
+function textSvg(run: TextRun): string {
+  const { shaped, unit } = shapeRun(run);
+  let pen = 0;
+  const glyphs = shaped.positions.map(({ xAdvance, xOffset, yOffset }, index) => {
+    const at = `translate(${pen + xOffset} ${yOffset})`;
+    pen += xAdvance;
+    return `<path transform="${at}" d="${shaped.glyphs[index]?.path.toSVG()}"/>`;
   });
+  return `<g transform="matrix(${unit} 0 0 ${-unit} ${run.x} ${run.y})">${glyphs.join('')}</g>`;
+}
+
+function markSvg(mark: Mark, outlines: Drawing['outlines']): string {
+  if (mark.kind === 'text') return textSvg(mark);
+  if (mark.kind === 'sign') return `<path transform="matrix(${mark.matrix.join(' ')})" d="${outlines[mark.code]}"/>`;
+  const { path, strokeWidth, isFilled, isRound, dashes } = mark;
+  return (
+    `<path d="${path}" stroke="#000" stroke-width="${strokeWidth}"${isFilled ? '' : ' fill="none"'}` +
+    `${isRound ? ' stroke-linecap="round" stroke-linejoin="round"' : ''}` +
+    `${dashes ? ` stroke-dasharray="${dashes.join(' ')}"` : ''}/>`
+  );
+}
+
+async function drawPage(page: Block[], outlines: Drawing['outlines'], format: Format): Promise<Uint8Array> {
+  const { width, height } = pixelSize(format);
+  const blocks = page.map(({ x, y, scale, marks }) => {
+    const drawn = marks.map((mark) => markSvg(mark, outlines)).join('');
+    return `<g transform="translate(${x} ${y}) scale(${scale})">${drawn}</g>`;
+  });
+  const size = `width="${width}" height="${height}" viewBox="0 0 ${format.width} ${format.height}"`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${blocks.join('')}</svg>`;
+  const { pixels } = await renderAsync(svg, { font: { loadSystemFonts: false }, logLevel: 'off' });
   for (let index = 3; index < pixels.length; index += 4) {
     const alpha = pixels[index];
     if (alpha) pixels[index] = Math.round(alpha / INK_STEP) * INK_STEP;
   }
   return sharp(pixels, { raw: { width, height, channels: 4 } })
-    .webp({ lossless: true, effort: 2 })
+    .webp({ lossless: true, effort: 1, quality: 30, exact: true })
     .toBuffer();
+}
+
+/** A WebP for each page. */
+export function rasterise({ pages, outlines }: Drawing, format: Format): Promise<Uint8Array[]> {
+  return pLimit(PAGES_AT_ONCE).map(pages, (page) => drawPage(page, outlines, format));
 }

@@ -7,7 +7,7 @@ import type { Notation } from '../musicxml/readScore';
 import { child, element, numberOf, removeChildren, select, type XmlElement } from '../musicxml/xml';
 
 /** To a quarter note. Divisible by 64, and by 3, 5, 7 and 9. */
-const DIVISIONS = 20_160;
+export const DIVISIONS = 20_160;
 
 function setNumber(parent: XmlElement, name: string, value: number): void {
   const target = child(parent, name);

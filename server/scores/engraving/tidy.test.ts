@@ -1,11 +1,12 @@
 import { backup, direction, metronome, note, notes, read, score, tempo, words } from '../../../tests/support/musicxml';
+import { toMusicXml } from './source';
 import { tidyScore } from './tidy';
 import { drawSystems } from './verovio';
 
 const BAR = note('C4');
 
 function tidied(measures, options = {}, warnings = []) {
-  return tidyScore(read(score(measures, options)).notation, new Map(), warnings);
+  return toMusicXml(tidyScore(read(score(measures, options)).notation, warnings));
 }
 const texts = (xml, name) => [...xml.matchAll(new RegExp(`<${name}(?: [^>]*)?>([^<]*)`, 'g'))].map(([, text]) => text);
 
@@ -76,7 +77,7 @@ describe('an octave line', () => {
 
   test('is drawn once, and its notes are not moved again', async () => {
     const musicXml = tidied([down + note('C7', 2) + stop + note('C6', 2)]);
-    const [svg] = await drawSystems({ musicXml, measureIds: [] }, (drawn) => drawn);
+    const [svg] = await drawSystems(musicXml, [], (drawn) => drawn);
     const heights = [...svg.matchAll(/class="notehead".*?translate\(\d+, (-?\d+)\)/g)].map(([, y]) => y);
     expect(heights).toEqual([expect.any(String), heights[0]]);
     expect(svg.match(/<use href="#E510/g)).toHaveLength(1);
@@ -85,7 +86,7 @@ describe('an octave line', () => {
 
 test('characters that the fonts lack are left out, with a warning', () => {
   const warnings = [];
-  expect(texts(tidied([words('Медленно B♭') + BAR, words('dolce 慢板') + BAR], {}, warnings), 'words')).toEqual([
+  expect(texts(tidied([words('Медленно B♭') + BAR, words('dolce 𓂀') + BAR], {}, warnings), 'words')).toEqual([
     'Медленно B\uea64',
     'dolce ',
   ]);

@@ -3,32 +3,13 @@ import type { Direction } from '../musicxml/directions';
 import type { Notation } from '../musicxml/readScore';
 import { impliedBpm, statedBpm, typedMetronome } from '../musicxml/tempoMarks';
 import { child, element, removeChildren, select, toNumber, walk, type XmlElement } from '../musicxml/xml';
+import { printable } from './typeset';
 
 /** Metronome marks this few measures apart are a ritardando written out for playback. */
 const RUN_OF_MARKS = 2;
 
 /** Characters that fit over one measure. Longer words that end at its barline could run off the page. */
 const MAX_CLOSING_WORDS = 20;
-
-const TINOS = String.raw`\s\u0020-\u05f4\u1e00-\u2044\u20ac\u2116\u2122\u2190-\u2194\u2212\u2248`;
-const LEIPZIG = String.raw`\ue047\ue048\ue520-\ue53d\ue566-\ue56d\ue650\ue655\uea64-\uea66\ueca0-\uecb7`;
-/** The fonts have Latin, Greek, Cyrillic and Hebrew, and the music signs that are usual within text. */
-const UNPRINTABLE = new RegExp(`[^${TINOS}${LEIPZIG}]`, 'gu');
-
-/** Other spellings of those signs, from Unicode and SMuFL. */
-const SIGNS = new Map(
-  Object.entries({
-    '\ueca3': '\ue1d3',
-    '\ueca5': '♩\ue1d5',
-    '\ueca7': '♪\ue1d7',
-    '\uecb7': '\ue1e7',
-    '\uea64': '♭\ue260',
-    '\uea65': '♮\ue261',
-    '\uea66': '♯\ue262',
-    '\ue047': '𝄋',
-    '\ue048': '𝄌',
-  }).flatMap(([sign, spellings]) => [...spellings].map((spelling) => [spelling, sign] as const)),
-);
 
 const isWordy = (text: string) => /\p{L}{3}/u.test(text);
 
@@ -89,10 +70,7 @@ export function tidyText({ bars, directions }: Notation, warnings: string[]): vo
   let firstLoss: string | undefined;
   for (const { elements, label } of bars) {
     const respell = (leaf: XmlElement) => {
-      leaf.text = leaf.text.replace(UNPRINTABLE, (character) => {
-        if (!SIGNS.has(character)) firstLoss ??= label;
-        return SIGNS.get(character) ?? '';
-      });
+      if (leaf.text) leaf.text = printable(leaf.text, () => (firstLoss ??= label));
     };
     for (const measure of elements) walk(measure, respell);
   }

@@ -1,0 +1,87 @@
+/** Chooses a score's staff size and where its systems begin, for few systems that are evenly full. */
+import { lineWidth, type Format } from './formats';
+import type { MeasureSpacing } from './spacing';
+
+export interface Line {
+  /** It begins this many quarter notes into the measure with this index. */
+  measure: number;
+  beat: number;
+  /** The length to engrave its staves at, before they are scaled to the page. */
+  width: number;
+}
+
+interface Breakpoint {
+  measure: number;
+  beat: number;
+  /** The natural width of all the music before it. */
+  x: number;
+  header: number;
+  penalty: number;
+}
+
+/** Each system costs 1, and these are added to it. */
+const COST = { loose: 2, squeezed: 8, overfull: 100, brokenMeasure: 0.3, loneEnding: 0.6 };
+/** Natural spacing is the tightest that reads well. A system is at its best when that fills this much of it. */
+const BEST_FILL = 0.87;
+/** A last system that is emptier than this is left short. */
+const LEAST_LAST_FILL = 0.45;
+
+/** Every barline, and the places inside those measures that are too long for one system. */
+function breakpoints(spacing: MeasureSpacing[], longest: number): Breakpoint[] {
+  const points: Breakpoint[] = [];
+  let x = 0;
+  spacing.forEach(({ width, header, cuts }, measure) => {
+    // The first measure was drafted with its clef and key.
+    const opening = measure === 0 ? 0 : header;
+    points.push({ measure, beat: 0, x, header: opening, penalty: 0 });
+    for (const cut of opening + width > longest ? cuts() : []) {
+      points.push({ measure, beat: cut.beat, x: x + cut.x, header, penalty: COST.brokenMeasure + cut.penalty });
+    }
+    x += width;
+  });
+  return [...points, { measure: spacing.length, beat: 0, x, header: 0, penalty: 0 }];
+}
+
+function breakLines(spacing: MeasureSpacing[], room: number, squeeze: number): Line[] {
+  const longest = room / squeeze;
+  const points = breakpoints(spacing, longest);
+  const best: { cost: number; from: number; width: number }[] = [{ cost: 0, from: 0, width: 0 }];
+  points.forEach((end, to) => {
+    for (let from = to - 1; from >= 0; from--) {
+      const start = points[from] as Breakpoint;
+      const natural = start.header + end.x - start.x;
+      if (natural > longest && from < to - 1) break;
+      const fill = natural / room;
+      const isLast = to === points.length - 1;
+      const cost =
+        (best[from]?.cost ?? 0) +
+        1 +
+        end.penalty +
+        COST.loose * (BEST_FILL - fill) ** 2 +
+        (fill > 1 ? (natural > longest ? COST.overfull : COST.squeezed) * (fill - 1) : 0) +
+        (isLast && from > 0 && end.measure - start.measure === 1 ? COST.loneEnding : 0);
+      const width = isLast && fill < LEAST_LAST_FILL ? (natural * 1.25) / BEST_FILL : Math.max(room, natural);
+      if (cost < (best[to]?.cost ?? Infinity)) best[to] = { cost, from, width };
+    }
+  });
+
+  const lines: Line[] = [];
+  for (let to = points.length - 1; to > 0;) {
+    const { from, width } = best[to] as (typeof best)[number];
+    const { measure, beat } = points[from] as Breakpoint;
+    lines.push({ measure, beat, width });
+    to = from;
+  }
+  return lines.reverse();
+}
+
+/** Dense music is set smaller, as engravers do, where that saves a fair share of systems or a page. */
+export function planLines(spacing: MeasureSpacing[], format: Format): { size: number; lines: Line[] } {
+  const plans = format.sizes.map((size) => {
+    const lines = breakLines(spacing, lineWidth(format) / size, format.squeeze);
+    const isRoomy = spacing.length / lines.length >= format.measuresPerSystem;
+    const pages = Math.ceil(lines.length / format.systemsPerPage) || lines.length;
+    return { size, lines, cost: (lines.length * pages) / size ** (isRoomy ? 3.5 : 1) };
+  });
+  return plans.reduce((chosen, plan) => (plan.cost < chosen.cost ? plan : chosen));
+}
