@@ -1,0 +1,36 @@
+/** What the library's routes share. */
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Claim } from '../../src/lib/library/merge';
+import { idSchema, timeSchema } from '../../src/lib/library/schema';
+import { requireUser } from '../accounts/auth';
+import { noSuchScore } from '../catalogue/catalogue';
+import { parseFields } from '../fields';
+import type { ServerContext } from '../http/serverContext';
+import { Records } from './records';
+
+export const bodyOf = <Schema extends z.ZodType>(request: FastifyRequest, schema: Schema) =>
+  parseFields(schema, request.body ?? {}, 'bad_field');
+
+/** A change dated by its caller. One from the future counts as made now, so it cannot win for ever. */
+export const claimAt = (time: string): Claim => ({ madeAt: Math.min(Date.parse(time), Date.now()) });
+
+// An offset's plus sign arrives as a space unless it was escaped.
+const changedAt = z.preprocess((time) => String(time).replace(/ (?=\d\d:\d\d$)/, '+'), timeSchema);
+const querySchema = z.object({ changedAt: changedAt.optional() });
+
+/** Without `?changedAt=` the change is being made this moment, and wins. */
+export function claimOf(request: FastifyRequest): Claim {
+  const { changedAt } = parseFields(querySchema, request.query, 'bad_parameter');
+  return changedAt ? claimAt(changedAt) : { madeAt: Date.now(), base: Infinity };
+}
+
+export const recordsOf = ({ db }: ServerContext, request: FastifyRequest) => new Records(db, requireUser(request).id);
+
+/** A withdrawn score still counts: it stays in its lists, and may come back. */
+export function requireScore({ catalogue }: ServerContext, id: string): void {
+  if (!catalogue.index.get(id)) throw noSuchScore();
+}
+
+/** Whether part of an address could name anything. */
+export const isId = (text: string) => idSchema.safeParse(text).success;

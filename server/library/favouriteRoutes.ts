@@ -1,0 +1,71 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { SYNC_BATCH } from '../../src/constants/library';
+import { newestFirst } from '../../src/lib/library/collections';
+import type { Claim } from '../../src/lib/library/merge';
+import { idSchema, timeSchema, type Value } from '../../src/lib/library/schema';
+import type { ServerContext } from '../http/serverContext';
+import { Refusal } from '../refusal';
+import { bodyOf, claimAt, claimOf, isId, recordsOf, requireScore } from './calls';
+import type { Records, Write } from './records';
+
+type OfScore = { Params: { scoreId: string } };
+
+const mergeSchema = z.object({
+  items: z.array(z.object({ scoreId: idSchema, addedAt: timeSchema.optional() }), 'must be a list'),
+});
+
+const shown = ({ scoreId, addedAt }: Value<'favourite'>) => ({ scoreId, addedAt });
+
+const listOf = async (records: Records) => ({
+  items: newestFirst(await records.list('favourite'), 'addedAt').map(shown),
+});
+
+/** A score that is a favourite already keeps its place in the list. */
+function add(records: Records, claims: [scoreId: string, claim: Claim][]) {
+  return records.edit(async (locked) => {
+    for (let from = 0; from < claims.length; from += SYNC_BATCH) {
+      const batch = claims.slice(from, from + SYNC_BATCH);
+      const held = await locked.list('favourite', ...batch.map(([scoreId]) => scoreId));
+      const writes = batch.map(([scoreId, claim]): Write => {
+        const addedAt = held.find(({ id }) => id === scoreId)?.addedAt ?? new Date(claim.madeAt).toISOString();
+        return { kind: 'favourite', id: scoreId, value: { scoreId, addedAt }, ...claim };
+      });
+      await locked.write(writes);
+    }
+  });
+}
+
+export function addFavouriteRoutes(app: FastifyInstance, context: ServerContext) {
+  app.get('/favorites', (request) => listOf(recordsOf(context, request)));
+
+  app.post('/favorites', async (request) => {
+    const records = recordsOf(context, request);
+    const known = bodyOf(request, mergeSchema).items.filter(({ scoreId }) => context.catalogue.index.get(scoreId));
+    const now = new Date().toISOString();
+    await add(
+      records,
+      known.map(({ scoreId, addedAt = now }) => [scoreId, claimAt(addedAt)]),
+    );
+    return listOf(records);
+  });
+
+  app.get<OfScore>('/favorites/:scoreId', async (request) => {
+    const { scoreId } = request.params;
+    const [favourite] = isId(scoreId) ? await recordsOf(context, request).list('favourite', scoreId) : [];
+    if (!favourite) throw new Refusal('favorite_not_found', 'This score is not one of your favourites.', 404);
+    return shown(favourite);
+  });
+
+  app.put<OfScore>('/favorites/:scoreId', async (request, reply) => {
+    requireScore(context, request.params.scoreId);
+    await add(recordsOf(context, request), [[request.params.scoreId, claimOf(request)]]);
+    return reply.status(204).send();
+  });
+
+  app.delete<OfScore>('/favorites/:scoreId', async (request, reply) => {
+    const removal: Write = { kind: 'favourite', id: request.params.scoreId, value: null, ...claimOf(request) };
+    if (isId(removal.id)) await recordsOf(context, request).edit((locked) => locked.write([removal]));
+    return reply.status(204).send();
+  });
+}

@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { newestFirst } from '../../src/lib/library/collections';
+import { idSchema, VALUES } from '../../src/lib/library/schema';
+import { requireUser } from '../accounts/auth';
+import type { ServerContext } from '../http/serverContext';
+import { bodyOf, recordsOf, requireScore } from './calls';
+import type { Records, Write } from './records';
+
+const identifiedSchema = z.object({ id: idSchema });
+
+const LOGS = [
+  {
+    path: '/sessions',
+    kind: 'session',
+    list: async (from: Records) => newestFirst(await from.list('session'), 'startedAt'),
+  },
+  {
+    path: '/quiz-results',
+    kind: 'quiz',
+    list: async (from: Records) => newestFirst(await from.list('quiz'), 'finishedAt'),
+  },
+] as const;
+
+export function addHistoryRoutes(app: FastifyInstance, context: ServerContext) {
+  for (const { path, kind, list } of LOGS) {
+    app.get(path, async (request) => {
+      const userId = requireUser(request).id;
+      return { items: (await list(recordsOf(context, request))).map((entry) => ({ ...entry, userId })) };
+    });
+
+    app.post(path, async (request, reply) => {
+      const { id } = bodyOf(request, identifiedSchema);
+      const value = bodyOf(request, VALUES[kind]);
+      if ('scoreId' in value) requireScore(context, value.scoreId);
+      const earlier = await recordsOf(context, request).edit(async (locked) => {
+        const [held] = await locked.list(kind, id);
+        if (!held) await locked.write([{ kind, id, value, madeAt: Date.now() } as Write]);
+        return held;
+      });
+      return reply.status(earlier ? 200 : 201).send({ id, ...(earlier ?? value), userId: requireUser(request).id });
+    });
+  }
+}

@@ -1,0 +1,8 @@
+import { usePracticeRecorder, useReadingRecorder } from '../../hooks/library/usePracticeRecorder';
+
+/** Draws nothing. Inside the Player, it keeps History and Recently played. */
+export function PracticeRecorder() {
+  usePracticeRecorder();
+  useReadingRecorder();
+  return null;
+}

@@ -1,0 +1,21 @@
+export const MAX_NAME_LENGTH = 40;
+export const LABEL_STYLES = ['letter', 'solfege'] as const;
+export const DEFAULT_SETTINGS = { labelStyle: 'letter', metronomeSound: 'click' } as const;
+
+/** Changes in one request, and score ids in one look-up. */
+export const SYNC_BATCH = 500;
+/** Records in one answer. */
+export const SYNC_PAGE = 2000;
+/** Changes made within this time of each other go up together. */
+export const SYNC_DELAY_MS = 300;
+/** A failed sync, read or write is tried again after the first wait, which doubles up to the last. */
+export const RETRY_MS = { first: 2000, last: 60_000 };
+/** The most that one account may hold, removed records included. */
+export const MAX_RECORDS = 200_000;
+
+/** How often a session in progress is saved, which is the most of it that a kill can lose. */
+export const CHECKPOINT_MS = 2000;
+/** Less than this, with no key pressed, is a false start and no practice. */
+export const MIN_SESSION_MS = 1000;
+/** A score that stays open this long has been read. */
+export const READ_AFTER_MS = 15_000;
