@@ -16,12 +16,14 @@ export interface Bar {
   barOffset: number;
   metres: [Metre, ...Metre[]];
   label: string;
+  /** From 0. A movement begins where the measure numbers start again. */
+  movement: number;
 }
 
 /** Room for any cadenza or unbarred piece. */
 const MAX_BAR_QUARTERS = 2_000;
 
-const barLength = ({ beats, beatType }: Metre) => (beats * 4) / beatType;
+export const barLength = ({ beats, beatType }: Metre) => (beats * 4) / beatType;
 
 /** Sums additive and mixed signatures, such as 3+2 over 8, in their smallest unit. */
 function readMetre(time: XmlElement, beat: number): Metre | undefined {
@@ -56,11 +58,11 @@ function lengthOf(items: Placed[], metre: Metre): number {
   return Math.abs(length - full) < 3 * SAME_MOMENT ? full : length;
 }
 
-const barlines = (bar: Bar, ...path: string[]) =>
+export const barlines = (bar: Bar, ...path: string[]) =>
   bar.elements.flatMap((measure) => select(measure, 'barline', ...path));
 const isImplicit = (bar: Bar) => bar.elements[0]?.attributes.implicit === 'yes';
 
-function closesSection(bar: Bar): boolean {
+export function closesSection(bar: Bar): boolean {
   return barlines(bar).some(
     (barline) =>
       barline.attributes.location !== 'left' &&
@@ -98,6 +100,8 @@ function labelBars(bars: Bar[]): void {
     else if (isNumbered && number !== undefined) label = Math.max(0, number + shift);
     else if (bar.index === 0 || countsAll || !(isImplicit(bar) || bar.barOffset > 0)) label++;
     bar.label = String(label);
+    const previous = bars[bar.index - 1];
+    if (previous) bar.movement = previous.movement + (label <= 1 && Number(previous.label) > 1 ? 1 : 0);
   }
 }
 
@@ -126,7 +130,7 @@ export function readBars(parts: Part[]): Bar[] {
     }
     const metres: Bar['metres'] = [opening, ...changes.filter(({ beat }) => beat > 0 && beat < quarters - SAME_MOMENT)];
     const elements = parts.flatMap(({ measures }) => measures[index] ?? []);
-    const bar = { index, elements, items, start, quarters, barOffset: 0, metres, label: '' };
+    const bar = { index, elements, items, start, quarters, barOffset: 0, metres, label: '', movement: 0 };
     bar.barOffset = offsetOf(bar, bars.at(-1), index === count - 1);
     bars.push(bar);
     start += quarters;

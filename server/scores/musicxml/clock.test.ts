@@ -66,12 +66,103 @@ describe('tempo', () => {
     expect(column(score(measures), 'durMs')).toEqual(lengths);
   });
 
+  const tempos = (...marks) =>
+    column(score(marks.map((mark) => mark + BAR)), 'tempos').map(([{ bpm }]) => Math.round(bpm));
+  const numbered = (text, bpm) => words(text, tempo(bpm));
+
+  test.each([
+    ...[
+      'a tempo',
+      'A Tempo',
+      'in tempo',
+      'im Zeitmaß',
+      'au Mouvt',
+      'in time',
+      'Tempo I',
+      'Tempo 1º',
+      'tempo primo',
+      '1er Mouvement',
+      'Erstes Zeitmass',
+      'Wie zu Anfang',
+      'Original tempo',
+    ].map((text) => [text, 100]),
+    ...['più mosso', 'Piu allegro', 'Schneller', 'Plus vite', 'Faster', 'meno lento'].map((text) => [text, 122]),
+    ...['Meno mosso', 'più lento', 'Langsamer', 'Weniger bewegt', 'Moins vite', 'Slower'].map((text) => [text, 82]),
+    ['Un poco più mosso', 110],
+    ['Doppio movimento', 200],
+    ['Allegro ma non presto', 128],
+    ['Andante, quasi allegretto', 76],
+    ['Sehr rasch', 168],
+    ['Modéré', 100],
+    ...['dolce', 'ruhig', 'sempre più mosso', 'attacca il Presto', "L'istesso tempo"].map((text) => [text, 60]),
+  ])('"%s" after a rit. from 100 to 60 is %i', (text, bpm) => {
+    expect(tempos(tempo(100), numbered('rit.', 60), words(text))).toEqual([100, 60, bpm]);
+  });
+
+  test.each([
+    [
+      'a tempo returns to the section, not the opening',
+      [tempo(60), numbered('Allegro', 140), words('rit.'), words('a tempo')],
+      [60, 140, 140, 140],
+    ],
+    [
+      'a tempo undoes a rit. in unprinted steps',
+      [tempo(90), words('rit.') + tempo(80), tempo(70), words('a tempo')],
+      [90, 80, 70, 90],
+    ],
+    ['a tempo undoes a meno mosso', [tempo(100), words('meno mosso'), words('a tempo')], [100, 82, 100]],
+    [
+      'a tempo keeps a meno mosso after its rit.',
+      [tempo(100), words('meno mosso'), numbered('rit.', 50), words('a tempo')],
+      [100, 82, 50, 82],
+    ],
+    ['a word means what it meant before', [numbered('Adagio', 50), words('Allegro'), words('Adagio')], [50, 128, 50]],
+    ['a change on both staves counts once', [tempo(100), words('più mosso') + words('più mosso')], [100, 122]],
+  ])('%s', (_, marks, bpms) => {
+    expect(tempos(...marks)).toEqual(bpms);
+  });
+
+  test("Tempo I is its own movement's", () => {
+    const marks = [tempo(60), '', numbered('Presto', 180), words('Meno mosso'), words('Tempo I')];
+    const file = score([1, 2, 1, 2, 3].map((number, index) => [`number="${number}"`, marks[index] + BAR]));
+    expect(column(file, 'tempos').at(-1)).toEqual([{ beat: 0, bpm: 180 }]);
+  });
+
   test("keeps its proportions under the editor's", () => {
     expect(read(score([tempo(60) + BAR, tempo(120) + BAR + REPEAT_END]), 30)).toMatchObject({
       baseBpm: 30,
       durationSec: 24,
       measures: [{ durMs: 8000 }, { startMs: 8000, durMs: 4000 }],
     });
+  });
+});
+
+describe('swing', () => {
+  const EIGHTHS = notes('C4 D4', 0.5) + note('r', 3);
+  const swing = (inside) => `<sound><swing>${inside}</swing></sound>`;
+  const triplet = '<time-modification><actual-notes>3</actual-notes><normal-notes>2</normal-notes></time-modification>';
+  const starts = (measures, options) => {
+    const reading = read(score([tempo(60) + measures[0], ...measures.slice(1)], options));
+    return reading.events.map(({ startMs, measure }) => startMs - reading.measures[measure - 1].startMs);
+  };
+
+  test.each([
+    ['the word', [words('Medium swing') + EIGHTHS], [0, 667]],
+    ['the element', [swing('<first>3</first><second>2</second>') + EIGHTHS], [0, 600]],
+    ['until "Straight"', [words('Swing') + EIGHTHS, words('Straight') + EIGHTHS], [0, 667, 0, 500]],
+    ['until its element', [words('Shuffle') + EIGHTHS, swing('<straight/>') + EIGHTHS], [0, 667, 0, 500]],
+    ['sixteenths', [words('Swing 16ths') + notes('C4 D4 E4 F4', 0.25) + note('r', 3)], [0, 333, 500, 833]],
+    ['not a run', [words('Swing') + notes('C4 D4 E4 F4', 0.25) + note('r', 3)], [0, 250, 500, 750]],
+    ['not a triplet', [words('Swing') + notes('C4 D4 E4', 1 / 3, { type: 'eighth', inside: triplet })], [0, 333, 667]],
+    ['not a lyric', [words('Swing low, sweet chariot') + EIGHTHS], [0, 500]],
+    ['after a pickup', [words('Swing') + notes('C4 D4 E4', 0.5), BAR], [0, 500, 1167, 0]],
+  ])('%s', (_, measures, expected) => {
+    expect(starts(measures)).toEqual(expected);
+  });
+
+  test('makes the first of a pair longer, and leaves 6/8 alone', () => {
+    expect(read(score([tempo(60) + words('Swing') + EIGHTHS])).events).toMatchObject([{ durMs: 667 }, { durMs: 333 }]);
+    expect(starts([words('With a swing') + EIGHTHS], { metre: time(6, 8) })).toEqual([0, 500]);
   });
 });
 
@@ -115,6 +206,14 @@ describe('bars', () => {
 
   test('unbarred music whose measures are all marked as not counting is counted', () => {
     expect(column(score(Array(3).fill(['number="0" implicit="yes"', BAR])), 'label')).toEqual(['1', '2', '3']);
+  });
+
+  test('attributes that follow the first notes apply to them', () => {
+    const late = score([note('C4', 1) + note('D4', 3), BAR]).replace(
+      /(<attributes>.*?<\/attributes>)(<note.*?<\/note>)/,
+      '$2$1',
+    );
+    expect(column(late, 'quarters')).toEqual([4, 4]);
   });
 
   test('metres carry on, add up and change within a measure', () => {

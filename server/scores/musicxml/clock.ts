@@ -1,12 +1,12 @@
 /** Lays the tempo marks over the bars, and turns places in the score into milliseconds. */
-import { clamp } from '../../../src/lib/numbers';
 import type { Measure, Tempo } from '../../../src/lib/score/schema';
 import { msAtBeat } from '../../../src/lib/score/tempo';
 import type { Bar } from './bars';
 import type { Direction } from './directions';
 import { lastAtOrBefore } from './lists';
 import { SAME_MOMENT } from './placement';
-import { impliedBpm, statedBpm } from './tempoMarks';
+import { readSwing } from './swing';
+import { DEFAULT_BPM, readTempoChanges } from './tempoChanges';
 
 export type TimedBar = Bar & Pick<Measure, 'startMs' | 'durMs' | 'tempos'>;
 
@@ -14,48 +14,19 @@ export interface Clock {
   bars: TimedBar[];
   /** The tempo that the piece opens with. */
   bpm: number;
-  /** Whole milliseconds at a number of quarter notes from the score's start. */
+  /** Whole milliseconds at a number of quarter notes from the score's start, with any swing. */
   msAt: (position: number) => number;
 }
 
-interface Change {
-  position: number;
-  bpm: number;
-}
-
-/** MusicXML's own default. */
-const DEFAULT_BPM = 120;
-const SLOWEST_BPM = 4;
-const FASTEST_BPM = 1_000;
-
-/** Words count only until the first number: from there on the file says what it wants. */
-function tempoChanges(directions: Direction[]): { changes: Change[]; guess?: string } {
-  const changes: Change[] = [];
-  let isStated = false;
-  let guess: string | undefined;
-  for (const direction of directions) {
-    const { position, words, bar } = direction;
-    const stated = statedBpm(direction);
-    isStated ||= stated !== undefined;
-    const returning = /^tempo (i|1|primo)\b/i.test(words) ? changes[0]?.bpm : undefined;
-    const bpm = isStated ? stated : (impliedBpm(words, bar.metres[0]) ?? returning);
-    if (bpm === undefined) continue;
-    if (position - (changes.at(-1)?.position ?? -1) < SAME_MOMENT) changes.pop();
-    if (changes.length === 0) guess = isStated ? undefined : words;
-    changes.push({ position, bpm: clamp(bpm, SLOWEST_BPM, FASTEST_BPM) });
-  }
-  return { changes, guess };
-}
-
 export function readClock(bars: Bar[], directions: Direction[], bpm: number | undefined, warnings: string[]): Clock {
-  const { changes, guess } = tempoChanges(directions);
+  const changes = readTempoChanges(directions);
   // A mark anywhere in the first full bar opens the piece, pickup included.
   const openingEnd = bars[bars[0]?.barOffset ? 2 : 1]?.start ?? Infinity;
   const [first] = changes;
   const opening = first && first.position < openingEnd - SAME_MOMENT ? first : undefined;
   const written = opening?.bpm ?? DEFAULT_BPM;
-  if (bpm === undefined && (!opening || guess)) {
-    const source = opening ? `, from "${guess}"` : '';
+  if (bpm === undefined && (!opening || opening.guessedFrom)) {
+    const source = opening ? `, from "${opening.guessedFrom}"` : '';
     warnings.push(
       `The file gives no opening tempo as a number, so it is ${written} bpm${source}. Set bpm to change it.`,
     );
@@ -78,12 +49,18 @@ export function readClock(bars: Bar[], directions: Direction[], bpm: number | un
     return { ...bar, tempos, startMs, durMs: Math.round(elapsed) - startMs };
   });
 
+  const swung = readSwing(directions);
   const msAt = (position: number) => {
     const bar = timed[lastAtOrBefore(timed, position + 1e-6, ({ start }) => start)];
     if (!bar) return 0;
     const beat = position - bar.start;
     // The nudge keeps two sums of one moment from rounding apart at half a millisecond.
-    return bar.startMs + (beat > bar.quarters - 1e-6 ? bar.durMs : Math.round(msAtBeat(bar.tempos, beat) + 1e-4));
+    return (
+      bar.startMs +
+      (beat > bar.quarters - 1e-6
+        ? bar.durMs
+        : Math.round(msAtBeat(bar.tempos, beat > 1e-6 ? swung(bar, beat) : 0) + 1e-4))
+    );
   };
   return { bars: timed, bpm: written * scale, msAt };
 }

@@ -1,6 +1,7 @@
 /** The directions of a score in the order of time, with the parts that several readers need. */
 import type { Bar } from './bars';
-import type { Placed } from './placement';
+import { groupBy } from './lists';
+import { SAME_MOMENT, type Placed } from './placement';
 import { child, select, type XmlElement } from './xml';
 
 export interface Direction extends Placed {
@@ -12,6 +13,11 @@ export interface Direction extends Placed {
   words: string;
   /** The attributes of its `<sound>`. */
   sound: XmlElement['attributes'];
+}
+
+/** Those on either side of a barline are one moment. */
+export function byMoment(directions: Direction[]): [Direction, ...Direction[]][] {
+  return groupBy(directions, ({ position }) => Math.round(position / SAME_MOMENT)) as [Direction, ...Direction[]][];
 }
 
 export function readDirections(bars: Bar[]): Direction[] {

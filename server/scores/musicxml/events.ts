@@ -4,6 +4,7 @@ import { Refusal } from '../../refusal';
 import type { Clock } from './clock';
 import type { Direction } from './directions';
 import { readDynamics } from './dynamics';
+import { readFingers } from './fingers';
 import { timeGraces } from './graces';
 import { groupBy } from './lists';
 import type { Note } from './notes';
@@ -48,7 +49,8 @@ function mergeUnisons(events: NoteEvent[]): NoteEvent[] {
   const rank = ({ kind, hidden }: NoteEvent) => (kind === 'note' ? 0 : 2) + (hidden ? 1 : 0);
   return groupBy(events, ({ trackId, startMs, midi }) => `${trackId} ${startMs} ${midi}`).map((unison) => {
     const [kept, ...others] = unison.sort((a, b) => rank(a) - rank(b)) as [NoteEvent, ...NoteEvent[]];
-    for (const { durMs, soundMs = durMs } of others) {
+    for (const { durMs, soundMs = durMs, finger } of others) {
+      if (finger) kept.finger ??= finger;
       kept.soundMs = Math.max(kept.soundMs ?? kept.durMs, soundMs);
       kept.durMs = Math.max(kept.durMs, durMs);
     }
@@ -73,6 +75,7 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
   const velocityOf = readDynamics(directions, notes);
   const releaseOf = readPedal(directions);
   const graceTimes = timeGraces(notes, clock);
+  const fingers = readFingers(notes);
   const notesByBar = Map.groupBy(notes, ({ bar }) => bar);
   const events: NoteEvent[] = [];
   const tiedOver = new Map<number, TiedOver[]>();
@@ -109,6 +112,7 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
     const event: NoteEvent = { ...key, ...place, startMs, ...lengthsFrom(startMs), kind: grace ? 'grace' : 'note' };
     events.push(event);
     if (note.alter < 0) event.flat = true;
+    if (fingers.has(note)) event.finger = fingers.get(note);
     if (note.isHidden) event.hidden = true;
     else printedAs.set(event, note.element);
     if (grace) continue;

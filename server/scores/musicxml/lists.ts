@@ -5,6 +5,6 @@ export function lastAtOrBefore<T>(items: readonly T[], position: number, positio
   return firstIndex(items, (item) => positionOf(item) > position) - 1;
 }
 
-export function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[][] {
+export function groupBy<T>(items: readonly T[], keyOf: (item: T, index: number) => unknown): T[][] {
   return [...Map.groupBy(items, keyOf).values()];
 }

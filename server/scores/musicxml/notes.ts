@@ -2,8 +2,9 @@
 import { HIGHEST_KEY, LOWEST_KEY } from '../../../src/constants/piano';
 import type { Hand } from '../../../src/lib/score/schema';
 import type { Bar } from './bars';
+import { MAX_STAVES } from './parts';
 import type { Placed } from './placement';
-import { child, numberOf, select, textOf, type XmlElement } from './xml';
+import { child, numberOf, select, textOf, toNumber, type XmlElement } from './xml';
 
 export interface Note extends Placed {
   bar: Bar;
@@ -20,6 +21,8 @@ export interface Note extends Placed {
   hand: Hand;
   isGrace: boolean;
   isHidden: boolean;
+  /** An alternative, which is printed but not played. */
+  isOssia: boolean;
   /** The articulations and ornaments of its whole chord, which files mark on one note. */
   chordMarks: XmlElement[];
 }
@@ -46,11 +49,20 @@ export const naturalAt = (degree: number) => 12 * (Math.floor(degree / 7) + 1) +
 
 export const isOnKeyboard = (midi: number) => midi >= LOWEST_KEY && midi <= HIGHEST_KEY;
 
+/** Each staff's sharps after a `<key>`, which is for all of them unless it has a number. */
+function withKey(fifths: number[], key: XmlElement): number[] {
+  return Array.from({ length: MAX_STAVES }, (_, staff) => {
+    const applies = (toNumber(key.attributes.number) ?? staff + 1) === staff + 1;
+    return (applies ? numberOf(key, 'fifths') : undefined) ?? fifths[staff] ?? 0;
+  });
+}
+
 /** In the file's order. Every note is given to the right hand until hands are assigned. */
 export function readNotes(bars: Bar[], warnings: string[]): Note[] {
   const notes: Note[] = [];
   const dropped: string[] = [];
-  const keys: number[] = [];
+  /** By part and staff. */
+  const keys: number[][] = [];
   const transpositions: number[] = [];
   for (const bar of bars) {
     let voice = '1';
@@ -58,7 +70,7 @@ export function readNotes(bars: Bar[], warnings: string[]): Note[] {
     for (const item of bar.items) {
       const { element, part } = item;
       if (element.name === 'attributes') {
-        keys[part] = numberOf(child(element, 'key'), 'fifths') ?? keys[part] ?? 0;
+        for (const key of select(element, 'key')) keys[part] = withKey(keys[part] ?? [], key);
         for (const shift of select(element, 'transpose')) {
           transpositions[part] = (numberOf(shift, 'chromatic') ?? 0) + 12 * (numberOf(shift, 'octave-change') ?? 0);
         }
@@ -85,10 +97,11 @@ export function readNotes(bars: Bar[], warnings: string[]): Note[] {
         midi,
         degree,
         alter,
-        fifths: keys[part] ?? 0,
+        fifths: keys[part]?.[item.staff] ?? 0,
         voice,
         hand: 'right',
         chordMarks,
+        isOssia: false,
         isGrace: item.length === 0,
         isHidden: element.attributes['print-object'] === 'no' || textOf(element, 'notehead') === 'none',
       });

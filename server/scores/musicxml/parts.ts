@@ -4,13 +4,14 @@ import { child, numberOf, select, textOf, type XmlElement } from './xml';
 
 export interface Part {
   element: XmlElement;
+  name: string;
   measures: XmlElement[];
   staves: number;
 }
 
-const MAX_STAVES = 4;
+export const MAX_STAVES = 4;
 const KEYBOARD =
-  /pian|pno|klavier|clav|keyboard|cembalo|harpsichord|organ|orgel|celest|synth|hand|\b[rl]\.?h\b|фортепиано|ピアノ|钢琴|鋼琴|피아노/i;
+  /pian|pno|klavier|clav|keyboard|ossia|cembalo|harpsichord|organ|orgel|celest|synth|hand|\b[rl]\.?h\b|фортепиано|ピアノ|钢琴|鋼琴|피아노/i;
 const OTHER_INSTRUMENT =
   /\b(viol[aio]|cello|contrabass|double bass|fl[uöû]te|flauto|piccolo|recorder|oboe|[ck]larinet|bassoon|fagott|sax|horn\b|trumpet|trombone|tuba\b|g[u]?itar|ukulele|banjo|mandolin|drum|percussion|timpani|voice$|vocal|choir|singstimme|gesang|strings\b|brass\b|wind\.)/i;
 /** General MIDI's pianos, tuned percussion and organs. */
@@ -21,8 +22,7 @@ const notSolo = (reason: string) => new Refusal('not_solo_keyboard', `The score 
 const hasPitch = (measure: XmlElement) => measure.children.some((note) => child(note, 'pitch'));
 
 /** Part names are often blank or arbitrary, so only a single staff that names another instrument counts. */
-function otherInstrument({ element, staves }: Part, entry: XmlElement | undefined): string | undefined {
-  const name = textOf(entry, 'part-name');
+function otherInstrument({ element, name, staves }: Part, entry: XmlElement | undefined): string | undefined {
   const instrument = child(entry, 'score-instrument');
   const clefs = select(element, 'measure', 'attributes', 'clef', 'sign');
   if (clefs.some(({ text }) => text === 'TAB')) return 'tablature';
@@ -34,25 +34,36 @@ function otherInstrument({ element, staves }: Part, entry: XmlElement | undefine
   return program > LAST_KEYBOARD_PROGRAM ? `a part for another instrument ("${name.slice(0, 40)}")` : undefined;
 }
 
-function checkSoloKeyboard(parts: Part[], entries: XmlElement[]): void {
-  const entryOf = ({ element }: Part) => entries.find(({ attributes }) => attributes.id === element.attributes.id);
-  const nameOf = (part: Part) => textOf(entryOf(part), 'part-name');
+const entryOf = (score: XmlElement, part: XmlElement) =>
+  select(score, 'part-list', 'score-part').find(({ attributes }) => attributes.id === part.attributes.id);
+
+function checkSoloKeyboard(score: XmlElement, parts: Part[]): void {
   const staves = parts.reduce((sum, part) => sum + part.staves, 0);
   if (staves > MAX_STAVES) throw notSolo(`it has ${staves} staves`);
   for (const part of parts) {
-    const other = otherInstrument(part, entryOf(part));
+    const other = otherInstrument(part, entryOf(score, part.element));
     if (other) throw notSolo(`it has ${other}`);
   }
-  if (parts.length > 2 && !parts.every((part) => KEYBOARD.test(nameOf(part)))) {
+  if (parts.length > 2 && !parts.every((part) => KEYBOARD.test(part.name))) {
     throw notSolo(`it has ${parts.length} parts`);
   }
   const isSung = (part: Part) => part.staves === 1 && select(part.element, 'measure', 'note', 'lyric').length > 0;
   if (staves > 2 && parts.some(isSung)) throw notSolo('it is a song with accompaniment');
   // A second part that is mostly empty holds alternative passages.
   const isBusy = ({ measures }: Part) => measures.filter(hasPitch).length > measures.length / 2;
-  const isOwnPlayer = (part: Part) => part.staves > 1 || (nameOf(part) !== '' && !KEYBOARD.test(nameOf(part)));
+  const isOwnPlayer = (part: Part) => part.staves > 1 || (part.name !== '' && !KEYBOARD.test(part.name));
   const players = parts.filter((part) => isBusy(part) && isOwnPlayer(part));
   if (staves > 2 && players.length > 1) throw notSolo('it is a duet');
+}
+
+/** Some files give the divisions, key and clefs only after the first notes, which need them too. */
+function openWithAttributes({ measures: [first] }: Part): void {
+  const opening = select(first, 'attributes').find((set) => child(set, 'divisions'));
+  if (!first || !opening) return;
+  const firstNote = first.children.findIndex(({ name }) => name === 'note');
+  if (firstNote >= 0 && first.children.indexOf(opening) > firstNote) {
+    first.children = [opening, ...first.children.filter((other) => other !== opening)];
+  }
 }
 
 export function keyboardParts(score: XmlElement): Part[] {
@@ -66,6 +77,7 @@ export function keyboardParts(score: XmlElement): Part[] {
     .filter((part) => part.children.some(hasPitch))
     .map((part) => ({
       element: part,
+      name: textOf(entryOf(score, part), 'part-name'),
       measures: select(part, 'measure'),
       staves: select(part, 'measure', 'attributes').reduce(
         (most, set) => Math.max(most, Math.floor(numberOf(set, 'staves') ?? 1)),
@@ -73,6 +85,7 @@ export function keyboardParts(score: XmlElement): Part[] {
       ),
     }));
   if (parts.length === 0) throw new Refusal('no_notes', 'The score has no notes.');
-  checkSoloKeyboard(parts, select(score, 'part-list', 'score-part'));
+  checkSoloKeyboard(score, parts);
+  parts.forEach(openWithAttributes);
   return parts;
 }

@@ -1,7 +1,7 @@
 /** When the damper pedal is down. */
 import { SAME_MOMENT } from './placement';
-import type { Direction } from './directions';
-import { groupBy, lastAtOrBefore } from './lists';
+import { byMoment, type Direction } from './directions';
+import { lastAtOrBefore } from './lists';
 
 interface Press {
   down: number;
@@ -25,8 +25,8 @@ function movesOf({ marks, sound, words }: Direction): string[] {
 export function readPedal(directions: Direction[]): (end: number) => number {
   const presses: Press[] = [];
   let open: Press | undefined;
-  for (const moment of groupBy(directions, ({ position }) => Math.round(position / SAME_MOMENT))) {
-    const [{ position, bar }] = moment as [Direction];
+  for (const moment of byMoment(directions)) {
+    const [{ position, bar }] = moment;
     const moves = moment.flatMap(movesOf);
     const [lifts, pushes] = [moves.includes('stop'), moves.includes('start')];
     if (open && (lifts || (pushes && position - open.down <= UNRELEASED_REACH))) open.up = position;

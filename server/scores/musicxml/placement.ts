@@ -67,8 +67,6 @@ function landing(target: number, stops: number[], rounding: number): number {
   return miss(nearest) <= rounding + EXACT ? nearest : target;
 }
 
-const isOnSixteenth = (beat: number) => Math.abs(beat * 4 - Math.round(beat * 4)) < EXACT;
-
 /** The elements of each of a part's measures. */
 export function placePart({ measures, staves }: Part, part: number): Placed[][] {
   let divisions = 1;
@@ -78,15 +76,12 @@ export function placePart({ measures, staves }: Part, part: number): Placed[][] 
     let cursor = 0;
     let chordBeat = 0;
     let rounding = 0;
-    let drift = 0;
     let run = 0;
 
     for (const element of measure.children) {
       const { name } = element;
       const stated = Math.max(0, numberOf(element, 'duration') ?? 0) / divisions;
-      // Within a tuplet the file's own times stand, until they stray or the line is back on a sixteenth.
-      if (Math.abs(drift) > SAME_MOMENT / 2 || isOnSixteenth(cursor)) drift = 0;
-      let beat = cursor + drift;
+      let beat = cursor;
       let length = 0;
       if (name === 'attributes') {
         divisions = Math.max(0, numberOf(element, 'divisions') ?? 0) || divisions;
@@ -97,7 +92,6 @@ export function placePart({ measures, staves }: Part, part: number): Placed[][] 
         else {
           chordBeat = beat;
           cursor += length;
-          drift += stated - length;
           rounding += Math.abs(stated - length);
           stops.push(cursor);
         }

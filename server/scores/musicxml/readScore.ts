@@ -1,20 +1,26 @@
 /** Reads a MusicXML file into everything that playback needs. Pictures and geometry come from `engraving`. */
-import type { Hand, Measure, NoteEvent, Track } from '../../../src/lib/score/schema';
+import type { Hand, NoteEvent, Track } from '../../../src/lib/score/schema';
 import { Refusal } from '../../refusal';
 import { readBars, type Bar } from './bars';
 import { readClock } from './clock';
 import { readCredits, type Credits } from './credits';
 import { readDirections, type Direction } from './directions';
 import { openDocument } from './document';
-import { readSounds, roundBeat } from './events';
+import { readSounds } from './events';
 import { respellGlyphs } from './glyphs';
 import { assignHands } from './hands';
 import { readKey } from './key';
+import { readMarks } from './marks';
+import { writeOutMeasureRepeats } from './measureRepeats';
+import { describeMeasures, type WrittenMeasure } from './measures';
 import { readNotes, type Note } from './notes';
+import { markOssias } from './ossia';
 import { keyboardParts, type Part } from './parts';
+import { readPhraseEnds } from './phrases';
 import { readRoadMap } from './repeats';
+import { readSlurs } from './slurs';
 import { joinTies, type Chain } from './ties';
-import { unfold, type Jump } from './unfold';
+import { unfold } from './unfold';
 import type { XmlElement } from './xml';
 
 export interface ScoreInput {
@@ -31,7 +37,7 @@ export interface Reading extends Credits {
   timeSignature: string;
   durationSec: number;
   tracks: Track[];
-  measures: Omit<Measure, 'page' | 'box'>[];
+  measures: WrittenMeasure[];
   playOrder: number[];
   events: NoteEvent[];
   warnings: string[];
@@ -55,51 +61,43 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   const score = openDocument(bytes);
   respellGlyphs(score);
   const parts = keyboardParts(score);
+  parts.forEach(writeOutMeasureRepeats);
   const bars = readBars(parts);
   const directions = readDirections(bars);
-  const { marks, endings } = readRoadMap(bars, directions);
-  const playOrder = unfold(marks, endings);
+  const { marks: road, endings } = readRoadMap(bars, directions, warnings);
+  const playOrder = unfold(road, endings);
   const clock = readClock(bars, directions, bpm, warnings);
 
   const notes = readNotes(bars, warnings);
-  assignHands(parts, notes);
+  markOssias(parts, directions, notes);
+  const sounding = notes.filter(({ isOssia }) => !isOssia);
+  assignHands(parts, sounding);
 
   const writtenArrivals = new Set(playOrder.filter((number, step) => (playOrder[step - 1] ?? 0) === number - 1));
-  const chains = joinTies(score, notes, (index) => !writtenArrivals.has(index + 1));
-  const { events, tiedOver, printedAs } = readSounds({ notes, chains, directions, clock, trackIds });
+  const chains = joinTies(notes, (index) => !writtenArrivals.has(index + 1));
+  const { events, tiedOver, printedAs } = readSounds({
+    notes: sounding,
+    chains: chains.filter(({ notes: [note] }) => !note.isOssia),
+    directions,
+    clock,
+    trackIds,
+  });
   if (events.length === 0) throw new Refusal('no_notes', "The score has no notes within the piano's 88 keys.");
 
   const played = new Set(playOrder);
   const skipped = bars.find(({ index }) => !played.has(index + 1));
   if (skipped) warnings.push(`Measure ${skipped.label} is never played. Check the repeats, endings and jumps near it.`);
 
-  const measures = clock.bars.map(({ index, label, startMs, durMs, quarters, barOffset, tempos, metres }) => {
-    const { jumps, repeatStart, repeatEnd, repeatTimes } = marks[index] as (typeof marks)[number];
-    const passes = endings.find(({ from, to }) => from <= index && index <= to)?.passes;
-    const jumpNames = Object.keys(jumps) as Jump[];
-    return {
-      number: index + 1,
-      label,
-      startMs,
-      durMs,
-      quarters: roundBeat(quarters),
-      barOffset: roundBeat(barOffset),
-      tempos,
-      metres,
-      repeatStart,
-      repeatEnd,
-      repeatTimes,
-      ...(passes && { voltaEnding: passes[0], voltaPasses: passes }),
-      ...(jumpNames.length > 0 && { jumps: jumpNames }),
-      ...(tiedOver.has(index) && { tiedOver: tiedOver.get(index) }),
-    };
-  });
+  const slurs = readSlurs(sounding);
+  const marks = readMarks(bars, directions, road);
+  const phraseEnds = readPhraseEnds({ bars, notes: sounding, slurs, road, marks });
+  const measures = describeMeasures(clock.bars, { road, endings, tiedOver, marks, phraseEnds });
   const playedMs = playOrder.reduce((sum, number) => sum + (measures[number - 1]?.durMs ?? 0), 0);
   const [{ beats, beatType }] = (bars as [Bar])[0].metres;
   const credits = readCredits(score);
   return {
     ...credits,
-    key: readKey([credits.title, credits.keywords], notes, (playOrder.at(-1) ?? 1) - 1),
+    key: readKey([credits.title, credits.keywords], sounding, (playOrder.at(-1) ?? 1) - 1),
     baseBpm: Math.round(clock.bpm),
     timeSignature: `${beats}/${beatType}`,
     durationSec: Math.max(1, Math.round(playedMs / 1000)),

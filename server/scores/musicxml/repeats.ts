@@ -1,25 +1,10 @@
 /** Reads repeat signs, endings and jumps into marks on each measure. */
 import type { Bar } from './bars';
 import type { Direction } from './directions';
-import type { Ending, Jump, RoadMarks } from './unfold';
+import { readJumps } from './jumps';
+import type { Ending, RoadMarks } from './unfold';
 import { child, select, toNumber } from './xml';
 
-const JUMP_WORDS: [Jump, RegExp][] = [
-  ['daCapo', /(^|[\s(])D\.? ?C\b|\b[Dd]a [Cc]apo\b|\bDA CAPO\b|^d\. ?c\./],
-  ['dalSegno', /(^|[\s(])D\.? ?S\b|\b[Dd]al [Ss]egno\b|\bDAL SEGNO\b|^d\. ?s\./],
-  ['toCoda', /^\(?(to|al|alla|zur|à la) (coda|\ue048|\u{1d10c})/iu],
-  ['fine', /^[([]?(fine|fin|ende)[.)\]]*$/i],
-  ['coda', /^(coda\.?|\ue048|\u{1d10c})( coda)?$/iu],
-  ['segno', /^(\ue047|\u{1d10b})$/u],
-];
-const JUMP_SOUNDS: [Jump, string][] = [
-  ['daCapo', 'dacapo'],
-  ['dalSegno', 'dalsegno'],
-  ['toCoda', 'tocoda'],
-  ['fine', 'fine'],
-  ['coda', 'coda'],
-  ['segno', 'segno'],
-];
 const MAX_PASS = 99;
 
 /** The passes in "1, 2", "1.-3." and the like. */
@@ -76,49 +61,24 @@ function readRepeatSigns(bar: Bar, marks: RoadMarks[]): void {
     }
     for (const sign of ['segno', 'coda'] as const) {
       const target = marks[location === 'left' ? bar.index : bar.index + 1];
-      if (target && child(barline, sign)) target.jumps[sign] = barline.attributes[sign] ?? '';
+      if (target && child(barline, sign)) target.jumps[sign] = { name: barline.attributes[sign] };
     }
   }
 }
 
-/** Playback attributes are surest. Words come next, as "D.S. al Coda" may be drawn with the very signs that it names. */
-function jumpOf({ sound, words, marks }: Direction): [Jump, string] | undefined {
-  const played = JUMP_SOUNDS.find(([, attribute]) => (sound[attribute] ?? 'no') !== 'no');
-  const written = JUMP_WORDS.find(([, pattern]) => pattern.test(words));
-  if (played && !(written && isTarget(played[0]))) return [played[0], sound[played[1]] ?? ''];
-  if (written) return [written[0], played?.[0] === written[0] ? (sound[played[1]] ?? '') : ''];
-  const sign = marks.find(({ name }) => isTarget(name));
-  return sign && [sign.name as Jump, ''];
-}
-
-const isTarget = (name: string) => name === 'segno' || name === 'coda';
-
-function readJumps(directions: Direction[], marks: RoadMarks[]): void {
-  for (const direction of directions) {
-    const [jump, name = ''] = jumpOf(direction) ?? [];
-    const { bar, beat } = direction;
-    // A segno on the closing barline belongs to the next measure.
-    const jumps = marks[jump === 'segno' && beat >= bar.quarters ? bar.index + 1 : bar.index]?.jumps;
-    if (jump && jumps) jumps[jump] ||= name;
-  }
-  for (const { jumps } of marks) if ('toCoda' in jumps) delete jumps.coda;
-  // Older editions print the same coda sign where the music leaves and where it arrives.
-  const [leave, arrive] = marks.filter(({ jumps }) => 'coda' in jumps);
-  if (leave && arrive && !marks.some(({ jumps }) => 'toCoda' in jumps)) {
-    delete leave.jumps.coda;
-    leave.jumps.toCoda = '';
-  }
-}
-
-export function readRoadMap(bars: Bar[], directions: Direction[]): { marks: RoadMarks[]; endings: Ending[] } {
-  const marks = bars.map(({ index, label }): RoadMarks => ({
-    opensMovement: Number(label) <= 1 && Number(bars[index - 1]?.label) > 1,
+export function readRoadMap(
+  bars: Bar[],
+  directions: Direction[],
+  warnings: string[],
+): { marks: RoadMarks[]; endings: Ending[] } {
+  const marks = bars.map(({ index, movement }): RoadMarks => ({
+    opensMovement: movement > (bars[index - 1]?.movement ?? 0),
     repeatStart: false,
     repeatEnd: false,
     repeatTimes: 2,
     jumps: {},
   }));
   for (const bar of bars) readRepeatSigns(bar, marks);
-  readJumps(directions, marks);
+  readJumps(bars, directions, marks, warnings);
   return { marks, endings: readEndings(bars, marks) };
 }

@@ -2,28 +2,8 @@
 import type { Metre } from '../../../src/lib/score/schema';
 import type { Direction } from './directions';
 import { quartersIn } from './placement';
+import { readTempoWords } from './tempoWords';
 import { element, select, textOf, toNumber, type XmlElement } from './xml';
-
-/** The first that matches wins, so diminutives and compounds come before their stems. */
-const TEMPO_WORDS: [RegExp, number][] = [
-  [/\bprestissimo\b/, 192],
-  [/\bpresto\b|très vite|sehr (schnell|rasch)/, 168],
-  [/\ballegro moderato\b/, 112],
-  [/\ballegretto\b/, 108],
-  [/\bvivace\b|\b(vivo|vif|lebhaft|lively)\b/, 144],
-  [/\ballegro\b|^(schnell|rasch|fast|vite|animé)/, 128],
-  [/\bandantino\b/, 88],
-  [/\bandante\b|^(gehend|ruhig)/, 76],
-  [/\bmoderato\b|^(moderately|modéré|mä(ß|ss)ig|not (too )?fast|nicht (zu )?schnell)/, 100],
-  [/\b(larghetto|adagietto)\b/, 64],
-  [/\badagio\b/, 58],
-  [/\blento\b|^(lent\b|(sehr )?langsam\b|(very )?slow(ly)?\b|très lent)/, 56],
-  [/\blargo\b/, 48],
-  [/^grave\b/, 40],
-  [/^(tempo di )?(marcia|march)\b/, 108],
-  [/^tempo di (minuetto|menuetto)\b/, 112],
-  [/^tempo di valse\b/, 150],
-];
 
 /** Note signs as typed in text: Unicode, SMuFL, and the letters of Sibelius's and Finale's fonts. */
 const TYPED_UNITS: [RegExp, string][] = [
@@ -66,11 +46,13 @@ export function statedBpm(direction: Direction): number | undefined {
   return positive(toNumber(direction.sound.tempo)) ?? metronomeBpm(direction);
 }
 
-/** A usual tempo for words such as "Andante". Pieces in 3/8 count eighths, and those in 6/8 or 2/2 a longer beat. */
-export function impliedBpm(words: string, { beats, beatType }: Metre): number | undefined {
-  const lower = words.toLowerCase();
-  if (/^(un )?(poco )?(più|piu|meno)\b/.test(lower)) return undefined;
-  const bpm = TEMPO_WORDS.find(([pattern]) => pattern.test(lower))?.[1];
-  const scale = beatType === 2 ? 1.4 : beatType >= 8 && beats <= 4 ? 0.7 : 1;
-  return bpm && Math.round(bpm * scale);
+/** Beats a minute as quarter notes. Pieces in 3/8 count eighths, and those in 2/2 a longer beat. */
+export function inMetre(bpm: number, { beats, beatType }: Metre): number {
+  return Math.round(bpm * (beatType === 2 ? 1.4 : beatType >= 8 && beats <= 4 ? 0.7 : 1));
+}
+
+/** A usual tempo for words such as "Andante". */
+export function impliedBpm(words: string, metre: Metre): number | undefined {
+  const [word] = readTempoWords(words);
+  return word?.kind === 'named' ? inMetre(word.bpm, metre) : undefined;
 }

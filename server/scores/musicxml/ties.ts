@@ -2,7 +2,7 @@
 import { SAME_MOMENT } from './placement';
 import { groupBy } from './lists';
 import type { Note } from './notes';
-import { select, type XmlElement } from './xml';
+import { select } from './xml';
 
 export interface Chain {
   notes: [Note, ...Note[]];
@@ -12,38 +12,29 @@ export interface Chain {
   isCarriedIn: boolean;
 }
 
-/**
- * How many barlines a tie may cross with a gap between its notes. A broken chord is tied into the next measure at most.
- * MuseScore writes both ends of each tie that it draws, so its longer ones are meant. Elsewhere they are two loose ends.
- */
-function reachIn(score: XmlElement): number {
-  return select(score, 'identification', 'encoding', 'software').some(({ text }) => /musescore/i.test(text)) ? 2 : 1;
-}
-
 export function hasTie({ element }: Note, type: 'start' | 'stop'): boolean {
   const ties = [...select(element, 'tie'), ...select(element, 'notations', 'tied')];
   return ties.some(({ attributes }) => attributes.type === type || attributes.type === 'continue');
 }
 
-/** Prefers a chain that ends just where the note starts, in its own voice. A `reach` of 0 allows no gap. */
-function chainInto(note: Note, open: Chain[], reach: number): Chain | undefined {
+/** Prefers a chain that ends just where the note starts, in its own voice. A broken chord's tie may cross a gap, and one barline. */
+function chainInto(note: Note, open: Chain[], allowsGap: boolean): Chain | undefined {
   const gap = ({ end }: Chain) => note.position - end;
   const distance = (chain: Chain) =>
     Math.abs(gap(chain)) + (chain.notes.at(-1)?.voice === note.voice ? 0 : SAME_MOMENT);
   const isInReach = (chain: Chain) =>
-    gap(chain) < SAME_MOMENT || (reach > 0 && note.bar.index - (chain.notes.at(-1)?.bar.index ?? 0) <= reach);
+    gap(chain) < SAME_MOMENT || (allowsGap && note.bar.index - (chain.notes.at(-1)?.bar.index ?? 0) <= 1);
   return open
     .filter((chain) => gap(chain) > -3 * SAME_MOMENT && isInReach(chain))
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
 /** `isJumpTarget` tells the measures that only a jump reaches. */
-export function joinTies(score: XmlElement, notes: Note[], isJumpTarget: (index: number) => boolean): Chain[] {
+export function joinTies(notes: Note[], isJumpTarget: (index: number) => boolean): Chain[] {
   const chains: Chain[] = [];
-  const reach = reachIn(score);
   // Dolet 6 for Sibelius writes only where ties start.
   const omitsStops = !notes.some((note) => hasTie(note, 'stop'));
-  for (const samePitch of groupBy(notes, ({ midi }) => midi)) {
+  for (const samePitch of groupBy(notes, ({ midi, isOssia }) => (isOssia ? -midi : midi))) {
     let open: Chain[] = [];
     samePitch.sort((a, b) => a.position - b.position || Number(b.isGrace) - Number(a.isGrace));
     for (const moment of groupBy(samePitch, ({ position }) => position)) {
@@ -52,7 +43,7 @@ export function joinTies(score: XmlElement, notes: Note[], isJumpTarget: (index:
         const isArrival = note.beat === 0 && isJumpTarget(note.bar.index);
         const isTiedTo = hasTie(note, 'stop');
         const end = note.position + note.length;
-        let chain = isTiedTo || omitsStops ? chainInto(note, open, isArrival || omitsStops ? 0 : reach) : undefined;
+        let chain = isTiedTo || omitsStops ? chainInto(note, open, !isArrival && !omitsStops) : undefined;
         if (chain) {
           chain.notes.push(note);
           chain.end = end;

@@ -88,6 +88,25 @@ test.each([
   expect(read(score(measures)).playOrder.join(' ')).toBe('1 2 3 4 2 3 5');
 });
 
+test.each([
+  [
+    'numbers',
+    ['Segno 1', 'Segno 2', 'To Coda 1', 'To Coda 2', 'D.S. 1 al Coda 1', 'Coda 1', 'D.S. 2 al Coda 2', 'Coda 2'],
+  ],
+  ['numerals', ['𝄋', '𝄋 II', 'To Coda', 'To Coda II', 'D.S. al Coda', '𝄌', 'D.S. II al Coda II', '𝄌 II']],
+  ['doubling', ['𝄋', '𝄋𝄋', 'To 𝄌', 'To 𝄌𝄌', 'D.S. al Coda', '𝄌', 'D.S.S. al Coda', '𝄌𝄌']],
+])('pairs signs that are only text, by their %s', (_, texts) => {
+  const { playOrder } = read(score(texts.map((text) => words(text) + note('C4'))));
+  expect(playOrder.join(' ')).toBe('1 2 3 4 5 1 2 3 6 7 2 3 4 8');
+});
+
+test.each(['/ DS /', '/ DS / segno'])('a D.S. with no segno before it is reported and not taken: %s', (plan) => {
+  expect(read(scoreOf(plan))).toMatchObject({
+    playOrder: [1, 2, 3],
+    warnings: expect.arrayContaining([expect.stringMatching(/D\.S\. in measure 2 has no segno/)]),
+  });
+});
+
 test('a D.C. returns to where the measure numbers last began', () => {
   const measures = [1, 2, 1].map((number) => [`number="${number}"`, note('C4')]);
   expect(read(score([...measures, ['number="2"', note('C4') + SIGNS.DC]])).playOrder).toEqual([1, 2, 3, 4, 3, 4]);

@@ -5,9 +5,18 @@ import { Refusal } from '../../refusal';
 
 export type Jump = NonNullable<Measure['jumps']>[number];
 
+/** What pairs a jump with its sign. */
+export interface Sign {
+  /** From its playback attribute. */
+  name?: string;
+  /** As printed. The first often has none. */
+  number?: number;
+  /** The number of the coda that a D.S. or D.C. leads to. */
+  coda?: number;
+}
+
 export interface RoadMarks extends Pick<Measure, 'repeatStart' | 'repeatEnd' | 'repeatTimes'> {
-  /** Each with the name that pairs a jump with its sign, or ''. */
-  jumps: Partial<Record<Jump, string>>;
+  jumps: Partial<Record<Jump, Sign>>;
   /** Measure numbers start again here, so neither a repeat nor a D.C. goes further back. */
   opensMovement: boolean;
 }
@@ -51,10 +60,17 @@ function alternativesByMeasure(marks: RoadMarks[], endings: Ending[]): Map<numbe
 
 const jumpsBack = ({ jumps }: RoadMarks) => 'daCapo' in jumps || 'dalSegno' in jumps;
 
-/** The first of `candidates` with the sign of that name, or else with any such sign. */
-function findSign(marks: RoadMarks[], candidates: number[], sign: Jump, name?: string): number | undefined {
-  const signed = candidates.filter((index) => marks[index]?.jumps[sign] !== undefined);
-  return signed.find((index) => name && marks[index]?.jumps[sign] === name) ?? signed[0];
+/** The first of `candidates` with the sign of that name, or else of that number. */
+function findPaired(marks: RoadMarks[], candidates: number[], kind: Jump, { name, number = 1 }: Sign) {
+  const signs = candidates.flatMap((index) =>
+    marks[index]?.jumps[kind] ? { ...marks[index].jumps[kind], index } : [],
+  );
+  return (signs.find((sign) => name && sign.name === name) ?? signs.find((sign) => (sign.number ?? 1) === number))
+    ?.index;
+}
+
+function findSign(marks: RoadMarks[], candidates: number[], kind: Jump, sign: Sign): number | undefined {
+  return findPaired(marks, candidates, kind, sign) ?? candidates.find((index) => marks[index]?.jumps[kind]);
 }
 
 /** Measure numbers from 1. It ends because each jump back is taken once and each repeat counts its passes. */
@@ -65,6 +81,16 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
   const jumpsTaken = new Set<number>();
   /** The furthest D.C. or D.S. taken. Music up to it is being replayed, without repeats. */
   let replayUntil = -1;
+
+  /** The number of the coda that the replay is bound for, if it says. */
+  let goal: number | undefined;
+  const codasTaken = new Set<number>();
+  /** Of several ways out, a replay takes the one that it names, or else passes those that have been used. */
+  const leavesAt = (at: number, way: Sign) => {
+    if (goal !== undefined && findPaired(marks, indices, 'toCoda', { number: goal }) !== undefined)
+      return (way.number ?? 1) === goal;
+    return !codasTaken.has(at) || !marks.slice(at + 1, replayUntil + 1).some(({ jumps }) => jumps.toCoda ?? jumps.fine);
+  };
 
   let movementStart = 0;
   let sectionStart = 0;
@@ -94,7 +120,8 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
     }
 
     const { jumps } = mark;
-    if (replaying && 'toCoda' in jumps) {
+    if (replaying && jumps.toCoda && leavesAt(index, jumps.toCoda)) {
+      codasTaken.add(index);
       const coda = findSign(marks, indices.slice(replayUntil + 1), 'coda', jumps.toCoda);
       openSection(coda ?? replayUntil + 1);
     } else if (replaying && 'fine' in jumps) {
@@ -107,8 +134,9 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
     } else if (jumpsBack(mark) && !jumpsTaken.has(index)) {
       jumpsTaken.add(index);
       replayUntil = Math.max(replayUntil, index);
+      goal = (jumps.dalSegno ?? jumps.daCapo)?.coda;
       const behind = indices.slice(0, index + 1).reverse();
-      const segno = 'dalSegno' in jumps ? findSign(marks, behind, 'segno', jumps.dalSegno) : undefined;
+      const segno = jumps.dalSegno && findSign(marks, behind, 'segno', jumps.dalSegno);
       openSection(segno ?? movementStart);
     } else if (ending ? ending.isLast && ending.to === index && sectionStart < ending.from : mark.repeatEnd) {
       openSection(index + 1);
