@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createContext,
   useEffect,
@@ -8,8 +9,12 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { AppState } from 'react-native';
+import { openStoreFront } from '../lib/adapters/storeFront';
+import { Allowance } from '../lib/membership/allowance';
 import { cachedUntil, holdsOnDevice, type Entitlement } from '../lib/membership/entitlement';
+import { Purchases } from '../lib/membership/purchases';
 import { useAccountModel } from './AccountProvider';
+import { useApi } from './ApiProvider';
 import { useRequired } from './required';
 import { useOnline } from './StoreProvider';
 
@@ -25,11 +30,12 @@ export interface Membership {
 export type UpgradeReason = 'score' | 'playAlong' | 'print';
 
 const MembershipContext = createContext<Membership | undefined>(undefined);
+const BillingContext = createContext<{ purchases: Purchases; allowance: Allowance } | undefined>(undefined);
 const SheetContext = createContext<{ open(reason?: UpgradeReason): void; close(): void } | undefined>(undefined);
 const ShownSheetContext = createContext<{ reason?: UpgradeReason } | null | undefined>(undefined);
 
 /** Checks the entitlement at launch, on coming back online or to the app, and when the cached one runs out. */
-function useCheckedMembership(): Membership {
+function useCheckedMembership(purchases: Purchases): Membership {
   const { subscribe, getState, refresh } = useAccountModel();
   const online = useOnline();
   const login = useSyncExternalStore(subscribe, () => getState().login);
@@ -42,6 +48,10 @@ function useCheckedMembership(): Membership {
   useEffect(() => {
     if (online) void refresh();
   }, [online, checks, refresh]);
+
+  useEffect(() => {
+    if (online) void purchases.retryUnfinished();
+  }, [online, checks, login?.token, purchases]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
@@ -58,7 +68,14 @@ function useCheckedMembership(): Membership {
 }
 
 export function MembershipProvider({ children }: PropsWithChildren) {
-  const membership = useCheckedMembership();
+  const api = useApi();
+  const account = useAccountModel();
+  const [billing] = useState(() => ({
+    purchases: new Purchases(api, account, openStoreFront()),
+    allowance: new Allowance(api, account, AsyncStorage),
+  }));
+  useEffect(() => billing.purchases.start(), [billing]);
+  const membership = useCheckedMembership(billing.purchases);
   const [shown, setShown] = useState<{ reason?: UpgradeReason } | null>(null);
   const sheet = useMemo(
     () => ({ open: (reason?: UpgradeReason) => setShown({ reason }), close: () => setShown(null) }),
@@ -66,14 +83,16 @@ export function MembershipProvider({ children }: PropsWithChildren) {
   );
   return (
     <MembershipContext value={membership}>
+<BillingContext value={billing}>
       <SheetContext value={sheet}>
         <ShownSheetContext value={shown}>{children}</ShownSheetContext>
-      </SheetContext>
+      </SheetContext></BillingContext>
     </MembershipContext>
   );
 }
 
 export const useMembership = () => useRequired(MembershipContext);
+export const useBilling = () => useRequired(BillingContext);
 export const useUpgradeSheet = () => useRequired(SheetContext);
 /** Null while the sheet is closed. */
 export const useShownUpgradeSheet = () => useRequired(ShownSheetContext);

@@ -5,7 +5,7 @@ import { Observable } from '../observable';
 import { accountCalls } from './calls';
 import { userSchema } from './schema';
 
-export interface SecretStorage {
+export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
@@ -40,7 +40,7 @@ export class Account extends Observable<AccountState> {
 
   constructor(
     private readonly api: ApiClient,
-    private readonly storage: SecretStorage,
+    private readonly storage: KeyValueStorage,
   ) {
     super();
     this.calls = accountCalls(api);

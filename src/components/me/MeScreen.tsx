@@ -1,0 +1,30 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { ME } from '../../constants/strings/me';
+import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { Perforation } from '../common/Perforation';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { AccountSection } from './AccountSection';
+import { MembershipCard } from './MembershipCard';
+import { MoreRows } from './MoreRows';
+
+export function MeScreen() {
+  return (
+    <Screen aboveTabs>
+      {/* The sheets are inside this view, so it must not take a tap on their buttons to close the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Text variant="display" role="heading">
+          {ME.title}
+        </Text>
+        <AccountSection />
+        <MembershipCard />
+        <Perforation />
+        <MoreRows />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', gap: SPACE.l, padding: SPACE.l },
+});

@@ -1,0 +1,13 @@
+import { useUpgradeSheet } from '../../context/MembershipProvider';
+import { useSession } from '../../context/PlayerProvider';
+import { usePlayerEvent } from '../../hooks/player/usePlayerEvent';
+import { usePlayAlongLimit } from '../../hooks/upgrade/usePlayAlongLimit';
+
+/** Mounted in a player, it holds play-along to the day's free sessions and offers VIP at the end of a preview. */
+export function FreeLimits() {
+  const { score } = useSession();
+  const { open } = useUpgradeSheet();
+  usePlayAlongLimit();
+  usePlayerEvent('end', () => score.isPreview && open('score'));
+  return null;
+}

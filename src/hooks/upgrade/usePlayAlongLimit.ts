@@ -1,0 +1,39 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useAccount } from '../../context/AccountProvider';
+import { useBilling, useMembership, useUpgradeSheet } from '../../context/MembershipProvider';
+import { useOnline } from '../../context/StoreProvider';
+import { useStartRule } from '../player/useStartRule';
+
+/** A session is one visit to the screen, and navigation gives each visit a random key. */
+const useSessionId = () => useRoute().key;
+
+/** Undefined where there is nothing to count: for a member, and once this visit has its session. */
+export function useSessionsLeft(): number | undefined {
+  const { allowance } = useBilling();
+  const { isVip } = useMembership();
+  const id = useSessionId();
+  return useSyncExternalStore(allowance.subscribe, () => (isVip || allowance.has(id) ? undefined : allowance.remaining()));
+}
+
+/** Makes play-along use one of the day's free sessions, and opens the Upgrade sheet when there is none. */
+export function usePlayAlongLimit(): void {
+  const { allowance } = useBilling();
+  const { token } = useAccount();
+  const { isVip } = useMembership();
+  const { open } = useUpgradeSheet();
+  const online = useOnline();
+  const id = useSessionId();
+
+  useEffect(() => {
+    if (!isVip) void allowance.refresh();
+  }, [allowance, isVip, token, online]);
+
+  useStartRule(({ mode }) => {
+    if (mode !== 'playAlong' || isVip || allowance.has(id)) return true;
+    return allowance.claim(id).then((granted) => {
+      if (!granted) open('playAlong');
+      return granted;
+    });
+  });
+}

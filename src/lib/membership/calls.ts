@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { PRODUCT_IDS } from '../../constants/membership';
+import type { ApiClient } from '../api/client';
+import { entitlementSchema, type StoreName } from './entitlement';
+import { remainingSchema } from './playAlong';
+import type { Receipt } from './storeFront';
+
+const storesSchema = z.object({ items: z.array(z.string()) });
+
+const timeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export const membershipCalls = ({ request }: ApiClient) => ({
+  stores: () => request({ path: '/stores', parse: storesSchema.parse }),
+  verify(token: string, store: StoreName, receipt: Receipt) {
+    const body = { store, productId: PRODUCT_IDS[receipt.plan], receipt: receipt.token };
+    return request({ method: 'POST', path: '/entitlements/verify', body, token, parse: entitlementSchema.parse });
+  },
+  sessionsLeft: (token: string) =>
+    request({ path: '/playalong', params: { timeZone: timeZone() }, token, parse: remainingSchema.parse }),
+  claimSession(token: string, id: string, signal?: AbortSignal) {
+    const body = { id, timeZone: timeZone() };
+    return request({ method: 'POST', path: '/playalong/claim', body, token, signal, parse: remainingSchema.parse });
+  },
+});
