@@ -4,6 +4,7 @@ import { codeSchema, emailSchema } from '../../src/lib/account/schema';
 import { parseFields } from '../fields';
 import { bearerToken } from '../http/adminGuard';
 import type { ServerContext } from '../http/serverContext';
+import { changeSettings, settingsOf } from '../library/settings';
 import { requireUser, usersOnly } from './auth';
 import { newCode, redeemCode, storeCode } from './codes';
 import { codeSender } from './mail';
@@ -17,6 +18,7 @@ export async function accountRoutes(app: FastifyInstance, { db, dataDir }: Serve
   const sendCode = codeSender(dataDir);
   const describe = async (user: SignedInUser) => ({
     ...user,
+    ...(await settingsOf(db, user.id)),
     entitlement: await app.memberships.entitlementOf(user.id),
   });
 
@@ -47,6 +49,12 @@ export async function accountRoutes(app: FastifyInstance, { db, dataDir }: Serve
   });
 
   app.get('/me', { onRequest: usersOnly }, (request) => describe(requireUser(request)));
+
+  app.patch('/me', { onRequest: usersOnly }, async (request) => {
+    const user = requireUser(request);
+    await changeSettings(db, user.id, request);
+    return describe(user);
+  });
 
   app.delete('/me', { onRequest: usersOnly }, async (request, reply) => {
     await deleteUser(db, requireUser(request));

@@ -11,7 +11,7 @@ import type { ServerContext } from '../http/serverContext';
 import { Refusal } from '../refusal';
 import { endOfPlan } from './periods';
 import { deleteGift, savePurchase } from './purchases';
-import { notOurProduct, type Stores } from './store';
+import { notOurProduct, type Stores } from './stores/store';
 
 const MAX_RECEIPT_LENGTH = 20_000;
 const RECEIPT_RULE = `must be text of 1 to ${MAX_RECEIPT_LENGTH} characters`;

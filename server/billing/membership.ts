@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import type { FastifyRequest } from 'fastify';
 import { isActive, type Entitlement, type Plan, type StoreName } from '../../src/lib/membership/entitlement';
 import { userOf } from '../accounts/auth';
@@ -6,7 +7,7 @@ import { timeNow } from '../accounts/time';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { savePurchase, storedEntitlement, takeDue } from './purchases';
-import type { Store, Stores } from './store';
+import type { Store, Stores } from './stores/store';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -28,15 +29,15 @@ export class Memberships {
 
   /** Asks the stores again where that is due. While one is down, its last word stands. */
   async entitlementOf(userId: string): Promise<Entitlement> {
-    const { entitlement, isDue } = await storedEntitlement(this.db, userId);
+    const { entitlement, isDue } = await storedEntitlement(this.db, userId, this.stores);
     if (!isDue) return entitlement;
     const due = await takeDue(this.db, userId);
     await Promise.allSettled(due.map(({ source, reference }) => this.update(source, reference)));
-    return (await storedEntitlement(this.db, userId)).entitlement;
+    return (await storedEntitlement(this.db, userId, this.stores)).entitlement;
   }
 
   async verify(userId: string, source: StoreName, plan: Plan, receipt: string): Promise<Entitlement> {
-    const reference = await this.ask(source, (store) => store.readReceipt(receipt, plan, userId));
+    const reference = await this.ask(source, (store) => store.readReceipt(receipt, plan));
     const { ownerId, purchase } = await this.update(source, reference, userId);
     if (ownerId !== userId) throw new Refusal('purchase_in_use', 'This purchase belongs to another account.', 409);
     if (purchase.status === 'pending') throw new Refusal('purchase_pending', 'The store has not been paid yet.', 402);
@@ -63,7 +64,7 @@ export class Memberships {
     if (!store) throw new Refusal('store_not_configured', `This server is not set up for the ${source} store.`, 503);
     return withinDeadline(question(store)).catch((error: Error) => {
       if (error instanceof Refusal) throw error;
-      console.error(`The ${source} store failed: ${error.message}`);
+      console.error(`The ${source} store failed: ${error.message || inspect(error, { depth: 0 })}`);
       throw new Refusal('store_unavailable', 'The store did not answer. Try again later.', 503);
     });
   }

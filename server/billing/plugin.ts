@@ -3,7 +3,7 @@ import type { ServerContext } from '../http/serverContext';
 import { entitlementRoutes } from './entitlementRoutes';
 import { Memberships } from './membership';
 import { playAlongRoutes } from './playAlongRoutes';
-import { openStores } from './settings';
+import { openStores } from './stores/openStores';
 
 export async function addBilling(app: FastifyInstance, context: ServerContext) {
   const stores = await openStores();

@@ -3,11 +3,12 @@ import { DAY_MS } from '../../src/constants/membership';
 import { bestEntitlement, type Entitlement, type StoreName } from '../../src/lib/membership/entitlement';
 import { timeIn, timeNow } from '../accounts/time';
 import type { Database } from '../storage/database';
-import type { Purchase } from './store';
+import type { Purchase, Stores } from './stores/store';
 import type { BillingTables } from './tables';
 
 type Row = BillingTables['purchases'];
 
+const END_OF_TIME = '9999-12-31T00:00:00.000Z';
 const RETRY_MS = 5 * 60_000;
 /** Both stores stop trying to collect a failed payment by then. */
 const RECOVERY_MS = 60 * DAY_MS;
@@ -26,6 +27,15 @@ async function ownerOf(db: Database, source: Row['source'], references: string[]
   const holder = db.selectFrom('purchases').select('user_id').where('source', '=', source);
   return buyer?.id ?? (await holder.where('reference', 'in', references).executeTakeFirst())?.user_id;
 }
+
+/** A subscription that was replaced is over, whatever its store says of it later. */
+const retire = (db: Database, source: Row['source'], reference: string) =>
+  db
+    .updateTable('purchases')
+    .set({ status: 'expired', asked_at: END_OF_TIME, ask_again_at: null })
+    .where('source', '=', source)
+    .where('reference', '=', reference)
+    .execute();
 
 interface Answer {
   source: Row['source'];
@@ -56,8 +66,7 @@ export async function savePurchase(db: Database, { source, reference, purchase, 
         .where('purchases.asked_at', '<=', askedAt),
     )
     .execute();
-  if (replaces)
-    await db.deleteFrom('purchases').where('source', '=', source).where('reference', '=', replaces).execute();
+  if (replaces) await retire(db, source, replaces);
   return ownerOf(db, source, [reference]);
 }
 
@@ -72,8 +81,10 @@ export const takeDue = (db: Database, userId: string) =>
     .$narrowType<{ source: StoreName }>()
     .execute();
 
-export async function storedEntitlement(db: Database, userId: string) {
-  const rows = await db.selectFrom('purchases').selectAll().where('user_id', '=', userId).execute();
+/** What the test store sold counts only while it is on. */
+export async function storedEntitlement(db: Database, userId: string, { test }: Stores) {
+  const all = await db.selectFrom('purchases').selectAll().where('user_id', '=', userId).execute();
+  const rows = all.filter(({ source }) => source !== 'test' || test);
   const held = rows.map(({ source, plan, status, expires_at, renews }): Entitlement => ({
     userId,
     plan,

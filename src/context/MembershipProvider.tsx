@@ -83,10 +83,11 @@ export function MembershipProvider({ children }: PropsWithChildren) {
   );
   return (
     <MembershipContext value={membership}>
-<BillingContext value={billing}>
-      <SheetContext value={sheet}>
-        <ShownSheetContext value={shown}>{children}</ShownSheetContext>
-      </SheetContext></BillingContext>
+      <BillingContext value={billing}>
+        <SheetContext value={sheet}>
+          <ShownSheetContext value={shown}>{children}</ShownSheetContext>
+        </SheetContext>
+      </BillingContext>
     </MembershipContext>
   );
 }

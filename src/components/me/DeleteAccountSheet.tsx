@@ -30,7 +30,14 @@ export function DeleteAccountSheet({ email, onClose }: { email: string; onClose(
           {error}
         </Text>
       )}
-      <Button label={DELETE_ACCOUNT.confirm} icon="delete-outline" loading={busy} disabled={busy} onPress={confirm} testID="confirm-delete" />
+      <Button
+        label={DELETE_ACCOUNT.confirm}
+        icon="delete-outline"
+        loading={busy}
+        disabled={busy}
+        onPress={confirm}
+        testID="confirm-delete"
+      />
       <Button mode="contained" label={DELETE_ACCOUNT.keep} onPress={onClose} />
     </BottomSheet>
   );

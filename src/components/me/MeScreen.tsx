@@ -7,6 +7,7 @@ import { Text } from '../common/Text';
 import { AccountSection } from './AccountSection';
 import { MembershipCard } from './MembershipCard';
 import { MoreRows } from './MoreRows';
+import { SettingsSection } from './SettingsSection';
 
 export function MeScreen() {
   return (
@@ -18,6 +19,7 @@ export function MeScreen() {
         </Text>
         <AccountSection />
         <MembershipCard />
+        <SettingsSection />
         <Perforation />
         <MoreRows />
       </ScrollView>

@@ -35,7 +35,13 @@ export function MembershipCard() {
       <View style={styles.actions}>
         {!isVip && <Button label={MEMBERSHIP.upgrade} onPress={() => open()} testID="upgrade" />}
         <ManageSubscription />
-        <Button mode="text" label={MEMBERSHIP.restore} loading={busy} disabled={busy} onPress={user ? restore : () => setSignsIn(true)} />
+        <Button
+          mode="text"
+          label={MEMBERSHIP.restore}
+          loading={busy}
+          disabled={busy}
+          onPress={user ? restore : () => setSignsIn(true)}
+        />
       </View>
       {signsIn && <SignInSheet onClose={restoreOnceSignedIn} />}
     </View>

@@ -32,7 +32,13 @@ function DeleteRow({ email }: { email: string }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Row icon="delete-outline" tone="danger" label={DELETE_ACCOUNT.title} onPress={() => setIsOpen(true)} testID="delete-account" />
+      <Row
+        icon="delete-outline"
+        tone="danger"
+        label={DELETE_ACCOUNT.title}
+        onPress={() => setIsOpen(true)}
+        testID="delete-account"
+      />
       {isOpen && <DeleteAccountSheet email={email} onClose={() => setIsOpen(false)} />}
     </>
   );

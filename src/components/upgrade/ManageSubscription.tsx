@@ -8,5 +8,7 @@ import { Button } from '../common/Button';
 export function ManageSubscription() {
   const { plan, source } = useMembership().entitlement ?? {};
   if (plan === 'lifetime' || (source !== 'apple' && source !== 'google')) return null;
-  return <Button label={MEMBERSHIP.manage} icon="open-in-new" onPress={() => Linking.openURL(SUBSCRIPTION_PAGES[source])} />;
+  return (
+    <Button label={MEMBERSHIP.manage} icon="open-in-new" onPress={() => Linking.openURL(SUBSCRIPTION_PAGES[source])} />
+  );
 }

@@ -23,7 +23,9 @@ interface Props {
 function LegalLinks() {
   return (['terms', 'privacy'] as const).map((page) => {
     const url = LEGAL_PAGES[page];
-    return url && <Button key={page} mode="text" label={UPGRADE.legalPages[page]} onPress={() => Linking.openURL(url)} />;
+    return (
+      url && <Button key={page} mode="text" label={UPGRADE.legalPages[page]} onPress={() => Linking.openURL(url)} />
+    );
   });
 }
 
@@ -70,7 +72,13 @@ export function Offer({ chosen, onChoose, onSignIn }: Props) {
           {plan === 'lifetime' ? UPGRADE.lifetimeTerms : UPGRADE.renewalTerms(price, storeName)}
         </Text>
         <View style={styles.links}>
-          <Button mode="text" label={MEMBERSHIP.restore} disabled={busy} onPress={user ? restore : () => onSignIn('restore')} testID="restore" />
+          <Button
+            mode="text"
+            label={MEMBERSHIP.restore}
+            disabled={busy}
+            onPress={user ? restore : () => onSignIn('restore')}
+            testID="restore"
+          />
           <LegalLinks />
         </View>
       </View>

@@ -44,7 +44,7 @@ export const UPGRADE = {
     `Renews automatically at ${price} until you cancel. Cancel in ${STORES[store]} at least 24 hours before a renewal.`,
   lifetimeTerms: 'One payment. Nothing renews.',
   legalPages: { terms: 'Terms of use', privacy: 'Privacy policy' },
-  testStore: { title: 'Test store', hint: 'These prices are examples. Nothing is charged, and nothing renews.' },
+  testStore: { title: 'Test store', hint: 'These prices are examples. Nothing is charged.' },
   noStore: {
     title: 'The browser has no store',
     hint: 'Buy VIP in the phone app, then sign in here with the same address.',

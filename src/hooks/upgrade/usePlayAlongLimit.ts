@@ -13,7 +13,9 @@ export function useSessionsLeft(): number | undefined {
   const { allowance } = useBilling();
   const { isVip } = useMembership();
   const id = useSessionId();
-  return useSyncExternalStore(allowance.subscribe, () => (isVip || allowance.has(id) ? undefined : allowance.remaining()));
+  return useSyncExternalStore(allowance.subscribe, () =>
+    isVip || allowance.has(id) ? undefined : allowance.remaining(),
+  );
 }
 
 /** Makes play-along use one of the day's free sessions, and opens the Upgrade sheet when there is none. */

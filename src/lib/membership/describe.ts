@@ -12,5 +12,8 @@ function detailForMember({ status, expiresAt, renews }: Entitlement): string {
 export function describeMembership(entitlement: Entitlement | undefined, isVip: boolean) {
   if (!entitlement || entitlement.plan === 'none') return { name: MEMBERSHIP.free, detail: MEMBERSHIP.freeHint };
   if (isVip) return { name: MEMBERSHIP.plans[entitlement.plan], detail: detailForMember(entitlement) };
-  return { name: MEMBERSHIP.free, detail: entitlement.status === 'expired' ? MEMBERSHIP.ended : MEMBERSHIP.unconfirmed };
+  return {
+    name: MEMBERSHIP.free,
+    detail: entitlement.status === 'expired' ? MEMBERSHIP.ended : MEMBERSHIP.unconfirmed,
+  };
 }

@@ -6,14 +6,7 @@ import type { Plan, StoreName } from './entitlement';
 import type { Prices, Receipt, StoreEvent, StoreFront } from './storeFront';
 
 export type Notice =
-  | 'pending'
-  | 'failed'
-  | 'unverified'
-  | 'rejected'
-  | 'inUse'
-  | 'restored'
-  | 'nothingToRestore'
-  | 'storeUnreachable';
+  'pending' | 'failed' | 'unverified' | 'rejected' | 'inUse' | 'restored' | 'nothingToRestore' | 'storeUnreachable';
 
 export interface PurchasesState {
   /** `closed`: the server is not set up for this device's store, so nothing that is bought there would unlock. */

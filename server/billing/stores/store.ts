@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
-import type { Entitlement, Plan, StoreName } from '../../src/lib/membership/entitlement';
-import { Refusal } from '../refusal';
+import type { Entitlement, Plan, StoreName } from '../../../src/lib/membership/entitlement';
+import { OUTSIDE_TIMEOUT_MS } from '../../accounts/deadline';
+import { Refusal } from '../../refusal';
 
 /** A purchase as its store describes it at this moment. */
 export interface Purchase {
@@ -20,7 +21,7 @@ export interface Purchase {
  */
 export interface Store {
   /** The reference of the purchase behind a receipt from the app. */
-  readReceipt(receipt: string, plan: Plan, userId: string): Promise<string>;
+  readReceipt(receipt: string, plan: Plan): Promise<string>;
   /** The reference of the purchase that a notification is about, if it is about one of ours. */
   readNotification?(request: FastifyRequest): Promise<string | undefined>;
   lookUp(reference: string): Promise<Purchase>;
@@ -28,9 +29,15 @@ export interface Store {
 
 export type Stores = Partial<Record<StoreName, Store>>;
 
+/** Every request to a store goes through here. */
+export const fetchFromStore: typeof fetch = (url, init) =>
+  fetch(url, { ...init, signal: AbortSignal.timeout(OUTSIDE_TIMEOUT_MS) });
+
+/** A store is asked about subscriptions and about single purchases in different ways, so a reference says which. */
+export const kindOf = (plan: Plan) => (plan === 'lifetime' ? 'product' : 'subscription');
+
 export const badReceipt = (cause: string) => new Refusal('bad_receipt', `The purchase was not accepted: ${cause}.`);
 export const notOurProduct = () => badReceipt('its product is not one of the VIP plans');
-export const unknownToStore = () => badReceipt('the store does not know it');
 
 export const badNotification = () =>
   new Refusal('bad_notification', 'The notification was not signed by the store for this app.', 401);
