@@ -12,16 +12,25 @@ Example:
 
 async function grantVip(email: string, { plan, until, server }: Record<string, string | undefined>) {
   const body = { email, plan, expiresAt: until };
-  const now = await callAdmin(findTarget(server), { method: 'PUT', path: '/admin/entitlements', body, schema: entitlementSchema });
+  const now = await callAdmin(findTarget(server), {
+    method: 'PUT',
+    path: '/admin/entitlements',
+    body,
+    schema: entitlementSchema,
+  });
   const end = now.expiresAt ? `until ${now.expiresAt}` : 'with no end';
-  console.log(now.status === 'expired' ? `${email} is not a VIP member.` : `${email} is a VIP member: ${now.plan}, ${end}.`);
+  console.log(
+    now.status === 'expired' ? `${email} is not a VIP member.` : `${email} is a VIP member: ${now.plan}, ${end}.`,
+  );
 }
 
 program
   .name('npm run grant-vip --')
   .description('Gives an account a VIP membership, on a running server.')
   .argument('<email>', "the account's address")
-  .addOption(new Option('--plan <plan>', 'what to give').choices(entitlementSchema.shape.plan.options).default('lifetime'))
+  .addOption(
+    new Option('--plan <plan>', 'what to give').choices(entitlementSchema.shape.plan.options).default('lifetime'),
+  )
   .option('--until <date>', 'when a monthly or yearly gift ends, such as 2030-01-31')
   .option('--server <address>', 'by default from HOST and PORT: http://127.0.0.1:8080')
   .addHelpText('after', HELP)

@@ -48,7 +48,8 @@ function purchaseOf({ productId, expiresDate, revocationDate, appAccountToken }:
 }
 
 export function appStore(settings: AppleSettings): Store {
-  const { APPLE_APP_ID, APPLE_BUNDLE_ID, APPLE_ISSUER_ID, APPLE_KEY_FILE, APPLE_KEY_ID, APPLE_ROOT_CERTIFICATE } = settings;
+  const { APPLE_APP_ID, APPLE_BUNDLE_ID, APPLE_ISSUER_ID, APPLE_KEY_FILE, APPLE_KEY_ID, APPLE_ROOT_CERTIFICATE } =
+    settings;
   // Certificates are not checked for revocation, as nothing is granted on a signature without asking Apple too.
   const verifierFor = (environment: Environment) =>
     new SignedDataVerifier([APPLE_ROOT_CERTIFICATE], false, environment, APPLE_BUNDLE_ID, APPLE_APP_ID);
@@ -66,14 +67,21 @@ export function appStore(settings: AppleSettings): Store {
 
   async function subscription(client: Client, verifier: SignedDataVerifier, id: string): Promise<Purchase> {
     const { data = [] } = await client.getAllSubscriptionStatuses(id);
-    const last = data.flatMap((group) => group.lastTransactions ?? []).find((item) => item.originalTransactionId === id);
+    const last = data
+      .flatMap((group) => group.lastTransactions ?? [])
+      .find((item) => item.originalTransactionId === id);
     if (!last) throw new Error(`subscription ${id} is missing from its own statuses`);
     const purchase = purchaseOf(await verifier.verifyAndDecodeTransaction(last.signedTransactionInfo ?? ''));
     const renewal = await verifier.verifyAndDecodeRenewalInfo(last.signedRenewalInfo ?? '');
     if (purchase.status === 'expired') return purchase;
     const renews = renewal.autoRenewStatus === AutoRenewStatus.ON;
     if (last.status === Status.BILLING_GRACE_PERIOD && renewal.gracePeriodExpiresDate) {
-      return { ...purchase, renews, status: 'grace', expiresAt: new Date(renewal.gracePeriodExpiresDate).toISOString() };
+      return {
+        ...purchase,
+        renews,
+        status: 'grace',
+        expiresAt: new Date(renewal.gracePeriodExpiresDate).toISOString(),
+      };
     }
     return { ...purchase, renews, status: last.status === Status.ACTIVE ? 'active' : 'expired' };
   }

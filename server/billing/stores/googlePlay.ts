@@ -67,7 +67,9 @@ function referenceIn(body: unknown, packageName: string): string | undefined {
   if (notification.packageName !== packageName) return undefined;
   const { subscriptionNotification: subscription, voidedPurchaseNotification: voided } = notification;
   const token = (subscription ?? voided ?? notification.oneTimeProductNotification)?.purchaseToken;
-  return token && `${subscription || voided?.productType === VOIDED_SUBSCRIPTION ? 'subscription' : 'product'} ${token}`;
+  return (
+    token && `${subscription || voided?.productType === VOIDED_SUBSCRIPTION ? 'subscription' : 'product'} ${token}`
+  );
 }
 
 export function googlePlay(settings: GoogleSettings): Store {

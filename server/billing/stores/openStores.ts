@@ -31,7 +31,9 @@ const appleSchema = z.object({
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string().refine(createPrivateKey) });
 
 const googleSchema = z.object({
-  GOOGLE_PLAY_KEY_FILE: file("a service account's JSON key", (bytes) => serviceAccountSchema.parse(JSON.parse(`${bytes}`))),
+  GOOGLE_PLAY_KEY_FILE: file("a service account's JSON key", (bytes) =>
+    serviceAccountSchema.parse(JSON.parse(`${bytes}`)),
+  ),
   GOOGLE_PLAY_PUSH_ACCOUNT: required,
   GOOGLE_PLAY_PUSH_AUDIENCE: required,
   GOOGLE_PLAY_PACKAGE: z.string().default(expo.android.package),
