@@ -13,12 +13,21 @@ interface Props extends PropsWithChildren {
   onClose(): void;
   /** For a sheet that the user did not ask for: it holds back while any other is open. */
   waits?: boolean;
+  closeLabel?: string;
   testID?: string;
   doneTestID?: string;
 }
 
 /** Open while mounted. Done, a tap outside and Android's back button close it. */
-export function BottomSheet({ title, onClose, waits = false, testID, doneTestID, children }: Props) {
+export function BottomSheet({
+  title,
+  onClose,
+  waits = false,
+  closeLabel = COMMON.done,
+  testID,
+  doneTestID,
+  children,
+}: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   if (!useSheetTurn(waits)) return null;
@@ -39,7 +48,7 @@ export function BottomSheet({ title, onClose, waits = false, testID, doneTestID,
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
-            <Button mode="text" label={COMMON.done} onPress={onClose} testID={doneTestID} />
+            <Button mode="text" label={closeLabel} onPress={onClose} testID={doneTestID} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
