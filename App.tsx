@@ -5,12 +5,21 @@ import { RootNavigator } from './src/components/navigation/RootNavigator';
 import { AccountProvider } from './src/context/AccountProvider';
 import { ApiProvider } from './src/context/ApiProvider';
 import { AudioProvider } from './src/context/AudioProvider';
+import { LibraryProvider } from './src/context/LibraryProvider';
 import { MembershipProvider } from './src/context/MembershipProvider';
 import { StoreProvider } from './src/context/StoreProvider';
 import { ThemeProvider } from './src/context/ThemeProvider';
 
 /** Outermost first: each may use those before it. */
-const PROVIDERS = [ApiProvider, StoreProvider, AccountProvider, MembershipProvider, AudioProvider, ThemeProvider];
+const PROVIDERS = [
+  ApiProvider,
+  StoreProvider,
+  AccountProvider,
+  MembershipProvider,
+  LibraryProvider,
+  AudioProvider,
+  ThemeProvider,
+];
 
 export function App() {
   return (

@@ -27,7 +27,7 @@ const forbid = (files, patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['dist', 'data', '.toolchain', '.expo', 'ios', 'android']),
+  globalIgnores(['dist', 'data', '.toolchain', '.import-cache', '.expo', 'ios', 'android']),
   js.configs.recommended,
   ts.configs.strict,
   { languageOptions: { globals: globals.node } },

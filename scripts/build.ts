@@ -13,6 +13,8 @@ const WEB_SOURCES = [
   'babel.config.js',
   'metro.config.js',
   'package-lock.json',
+  'scripts/installable.ts',
+  'scripts/serviceWorker.ts',
   'src',
   'public',
   'assets',
@@ -57,8 +59,10 @@ export function buildSamples(): Promise<void> {
 
 export async function buildWeb(): Promise<void> {
   await buildSamples();
-  await buildIfStale('dist/web', WEB_SOURCES, (folder) => {
+  await buildIfStale('dist/web', WEB_SOURCES, async (folder) => {
     execSync('expo export --platform web --output-dir dist/web', { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
+    const { makeInstallable } = await import('./installable');
+    await makeInstallable(folder);
     compress(folder);
   });
 }

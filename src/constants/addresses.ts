@@ -9,8 +9,11 @@ export const ADDRESSES = {
   Me: 'me',
   Composers: 'browse/composers',
   Sets: 'browse/sets',
-  Composer: 'composer/:name',
-  Set: 'set/:name',
+  Composer: 'browse/composers/:composer',
+  Set: 'browse/sets/:composer/:set',
   Score: 'score/:id',
   Player: 'play/:id',
 } as const;
+
+/** Pages under this address need a member's token. */
+export const MEMBERS_MEDIA = '/vip-media/';

@@ -91,5 +91,6 @@ export const TOUCH = 44;
 export const COLUMN_WIDTH = 720;
 /** Screens this wide show larger covers. */
 export const TABLET_WIDTH = 700;
+export const SHORT_SCREEN = 500;
 /** The Player's bars have no room for text larger than this. */
 export const BAR_TEXT_SCALE = 1.2;

@@ -5,17 +5,16 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Provider, useSelector } from 'react-redux';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
-import type { ApiClient } from '../lib/api/client';
-import { savedReducer, type Saved } from '../lib/saved/catalogue';
-import { useApi } from './ApiProvider';
+import { savedRowsReducer, type SavedRows } from '../lib/saved/rows';
+import { useSources, type Sources } from './ApiProvider';
 import { catalogueQueries } from './catalogueQueries';
 
-function createStore(client: ApiClient) {
+function createStore(sources: Sources) {
   const store = configureStore({
-    reducer: { saved: savedReducer(AsyncStorage), [catalogueQueries.reducerPath]: catalogueQueries.reducer },
+    reducer: { saved: savedRowsReducer(AsyncStorage), [catalogueQueries.reducerPath]: catalogueQueries.reducer },
     // The development checks would walk every note of a score on each action.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: client }, serializableCheck: false, immutableCheck: false }).concat(
+      defaults({ thunk: { extraArgument: sources }, serializableCheck: false, immutableCheck: false }).concat(
         catalogueQueries.middleware,
       ),
   });
@@ -23,8 +22,8 @@ function createStore(client: ApiClient) {
 }
 
 export function StoreProvider({ children }: PropsWithChildren) {
-  const client = useApi();
-  const [{ store, persistor }] = useState(() => createStore(client));
+  const sources = useSources();
+  const [{ store, persistor }] = useState(() => createStore(sources));
 
   useEffect(() => {
     const { onOnline, onOffline } = catalogueQueries.internalActions;
@@ -43,8 +42,8 @@ export function StoreProvider({ children }: PropsWithChildren) {
 
 type State = ReturnType<ReturnType<typeof createStore>['store']['getState']>;
 
-export function useSaved<T>(select: (saved: Saved) => T): T {
-  return useSelector((state: State) => select(state.saved));
+export function useSavedRows(): SavedRows['rows'] {
+  return useSelector((state: State) => state.saved.rows);
 }
 
 export function useOnline(): boolean {

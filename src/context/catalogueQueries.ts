@@ -1,13 +1,22 @@
 /** The cache of server data. Replies are kept by request, so a slow old one can never replace a newer one. */
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import { getScore, listScores, type ScoreFilter } from '../lib/api/catalogue';
-import type { ApiClient, ApiFailure, ApiResult } from '../lib/api/client';
+import { getScore, listComposers, listScores, listSets, type ScoreFilter } from '../lib/api/catalogue';
+import type { ApiFailure, ApiResult } from '../lib/api/client';
+import type { Download } from '../lib/downloads/manifest';
+import { rowLoaded } from '../lib/saved/rows';
 import type { Score } from '../lib/score/parse';
-import type { Category, Layout, ScoreList } from '../lib/score/schema';
-import { rowLoaded, scoreWithdrawn } from '../lib/saved/catalogue';
+import type { Category, Composer, Layout, ScoreList, ScoreSet } from '../lib/score/schema';
+import type { Sources } from './ApiProvider';
 
-/** The store hands every query the client. */
-const clientOf = (api: { extra: unknown }) => api.extra as ApiClient;
+interface ScoreQuery {
+  id: string;
+  layout: Layout;
+  isMember: boolean;
+  download: Download | undefined;
+}
+
+/** The store hands every query the sources. */
+const sourcesOf = (query: { extra: unknown }) => query.extra as Sources;
 
 const outcome = <T>(result: ApiResult<T>): { data: T } | { error: ApiFailure } =>
   'data' in result ? result : { error: result.error };
@@ -20,9 +29,9 @@ export const catalogueQueries = createApi({
   keepUnusedDataFor: 0,
   endpoints: (build) => ({
     row: build.query<ScoreList, Category>({
-      async queryFn(category, api) {
-        const result = await listScores(clientOf(api), { category }, 1, api.signal);
-        if ('data' in result) api.dispatch(rowLoaded({ category, scores: result.data.items }));
+      async queryFn(category, query) {
+        const result = await listScores(sourcesOf(query).api, { category }, 1, query.signal);
+        if ('data' in result) query.dispatch(rowLoaded({ category, scores: result.data.items }));
         return outcome(result);
       },
     }),
@@ -31,17 +40,25 @@ export const catalogueQueries = createApi({
         initialPageParam: 1,
         getNextPageParam: ({ page, size, total }) => (page * size < total ? page + 1 : undefined),
       },
-      queryFn: ({ queryArg, pageParam }, api) =>
-        listScores(clientOf(api), queryArg, pageParam, api.signal).then(outcome),
+      queryFn: ({ queryArg, pageParam }, query) =>
+        listScores(sourcesOf(query).api, queryArg, pageParam, query.signal).then(outcome),
     }),
-    score: build.query<Score, { id: string; layout: Layout }>({
-      async queryFn({ id, layout }, api) {
-        const result = await getScore(clientOf(api), id, layout, api.signal);
-        if ('error' in result && result.error === 'notFound') api.dispatch(scoreWithdrawn(id));
+    composers: build.query<Composer[], undefined>({
+      queryFn: (_, query) => listComposers(sourcesOf(query).api, query.signal).then(outcome),
+    }),
+    sets: build.query<ScoreSet[], { composer?: string }>({
+      queryFn: ({ composer }, query) => listSets(sourcesOf(query).api, composer, query.signal).then(outcome),
+    }),
+    score: build.query<Score, ScoreQuery>({
+      async queryFn({ id, layout, isMember, download }, query) {
+        const { api, downloads } = sourcesOf(query);
+        const saved = download && (await downloads.folders.open(download, layout, isMember).catch(() => undefined));
+        const result = saved ? { data: saved } : await getScore(api, id, layout, query.signal);
         // Frozen at the top, the store need not walk its thousands of notes.
         if ('data' in result) Object.freeze(result.data);
         return outcome(result);
       },
+      structuralSharing: false,
     }),
   }),
 });

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { MEMBERS_MEDIA } from '../constants/addresses';
 import { useApi } from '../context/ApiProvider';
 import { ImageLoads } from '../lib/images/imageLoads';
 
@@ -8,17 +9,23 @@ NetInfo.addEventListener(({ isConnected }) => isConnected && loads.retryFailed()
 
 /** A picture's address and progress. Key the image by `attempt`, so that it is asked for again. */
 export function useImage(path: string) {
-  const url = useApi().url(path);
+  const api = useApi();
   const watch = useCallback((listener: () => void) => loads.watch(path, listener), [path]);
   const { status, attempt, hangs } = useSyncExternalStore(watch, () => loads.get(path));
 
-  const needsNewAddress = hangs > 0 && url !== path;
+  // In a browser, each new source with headers is fetched again.
+  const source = useMemo(() => {
+    const url = api.url(path);
+    const uri = hangs > 0 && url !== path ? `${url}?attempt=${hangs}` : url;
+    return path.startsWith(MEMBERS_MEDIA) ? { uri, headers: api.authHeaders() } : uri;
+  }, [api, path, hangs]);
+
   return {
     status,
     attempt,
     retry: () => loads.retryFailed(),
     imageProps: {
-      source: needsNewAddress ? `${url}${url.includes('?') ? '&' : '?'}attempt=${hangs}` : url,
+      source,
       onLoad: () => loads.loaded(path),
       onError: () => loads.failed(path),
     },

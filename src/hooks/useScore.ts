@@ -1,23 +1,51 @@
-import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
 import { useAudio } from '../context/AudioProvider';
 import { catalogueQueries } from '../context/catalogueQueries';
+import { useLibrary } from '../context/LibraryProvider';
+import { useMembership } from '../context/MembershipProvider';
 import { SAMPLED_KEYS } from '../lib/audio/samples';
 import { wholeTimeline } from '../lib/playback/timeline';
 import type { Score } from '../lib/score/parse';
-import type { Layout } from '../lib/score/schema';
-import { scorePlayed } from '../lib/saved/catalogue';
+import { scoreSummarySchema, type Layout } from '../lib/score/schema';
+import { useDownloads } from './downloads/useDownloads';
 import { useFailure } from './useFailure';
 
-/** While another layout of the same score loads, the last one stays. */
-export function useScore(id: string, layout: Layout = 'phone') {
-  const { data, error, isFetching, refetch } = catalogueQueries.useScoreQuery(
-    { id, layout },
-    {
-      // Replacing the document would restart a piece that is playing.
-      refetchOnReconnect: false,
-    },
+/** The score's download as it was when the screen opened, or as it is now. Undefined until the device is read. */
+function useCopy(id: string, follows: boolean) {
+  const ready = useDownloads((state) => state.ready);
+  const download = useDownloads((state) => state.saved.get(id));
+  const [copy, setCopy] = useState(ready ? { id, download } : undefined);
+  if (ready && (copy?.id !== id || (follows && copy.download !== download))) setCopy({ id, download });
+  return copy?.id === id ? copy : undefined;
+}
+
+/**
+ * A score from the device if it is there, else from the server, and only its preview if it is not for this user.
+ * While another layout loads, the last one stays. A newer download replaces it only if `followsDownload`, as that
+ * would restart a piece that is playing.
+ */
+export function useScore(id: string, layout: Layout = 'phone', followsDownload = false) {
+  const { isVip: isMember, refresh } = useMembership();
+  const copy = useCopy(id, followsDownload);
+  const { data, currentData, error, isFetching, refetch } = catalogueQueries.useScoreQuery(
+    copy ? { ...copy, layout, isMember } : skipToken,
+    { refetchOnReconnect: false },
   );
+
+  // Lists that name the score take its latest details. A download's may be older.
+  const { scores } = useLibrary();
+  const fromServer = copy?.download ? undefined : currentData;
+  useEffect(() => {
+    if (fromServer) scores.refresh([scoreSummarySchema.parse(fromServer)]);
+    if (error === 'notFound') scores.withdraw(id);
+  }, [scores, id, fromServer, error]);
+
+  const isRefused = isMember && currentData?.isPreview;
+  useEffect(() => {
+    if (isRefused) void refresh();
+  }, [isRefused, refresh]);
+
   return {
     score: data?.id === id ? data : undefined,
     failure: useFailure(isFetching ? undefined : error),
@@ -37,10 +65,7 @@ export function useReadyToPlay(score: Score): void {
       .catch(() => undefined);
   }, [getAudio, score]);
 }
-
 export function useRememberPlayed(score: Score): void {
-  const dispatch = useDispatch();
-  useEffect(() => {
-    dispatch(scorePlayed(score));
-  }, [dispatch, score]);
+  const library = useLibrary();
+  useEffect(() => library.addRecent(score), [library, score]);
 }

@@ -8,7 +8,7 @@ export const PORTRAIT = { width: 390, height: 844 };
 export const LANDSCAPE = { width: 844, height: 390 };
 
 /** `scores` maps each title to its MusicXML, or to `[MusicXML, fields]`. Their documents appear in `app.scores`. */
-export function appUnderTest({ scores = {}, starterDir = '' } = {}) {
+export function appUnderTest({ scores = {}, starterDir = '', env = {} } = {}) {
   let browser;
   let errors = [];
   const app = {
@@ -16,7 +16,9 @@ export function appUnderTest({ scores = {}, starterDir = '' } = {}) {
     scores: {},
     /** Opens an address in a fresh profile. `prepare` gets the page first. */
     async open(path, { prepare = () => undefined, ...options } = {}) {
-      const context = await browser.newContext({ viewport: PORTRAIT, hasTouch: true, ...options });
+      // A service worker would answer requests before a test's routes see them.
+      const defaults = { viewport: PORTRAIT, hasTouch: true, serviceWorkers: 'block' };
+      const context = await browser.newContext({ ...defaults, ...options });
       const page = await context.newPage();
       page.setDefaultTimeout(20_000);
       page.on('pageerror', (error) => errors.push(error.message));
@@ -33,7 +35,7 @@ export function appUnderTest({ scores = {}, starterDir = '' } = {}) {
   };
 
   beforeAll(async () => {
-    [browser, app.server] = await Promise.all([launchChromium(), startServer({ starterDir })]);
+    [browser, app.server] = await Promise.all([launchChromium(), startServer({ starterDir, env })]);
     for (const [title, entry] of Object.entries(scores)) {
       const [file, fields] = [entry].flat();
       app.scores[title] = await published(app.server, 'score.musicxml', file, { title, composer: 'Test', ...fields });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
@@ -11,13 +11,14 @@ interface Props {
   title: string;
   hint: string;
   onRetry?(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Reports a problem beside content that can still be used. */
-export function Banner({ icon = 'cloud-off-outline', title, hint, onRetry }: Props) {
+export function Banner({ icon = 'cloud-off-outline', title, hint, onRetry, style }: Props) {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.banner}>
+    <View role="alert" style={[styles.banner, style]}>
       <Icon name={icon} tone="accent" />
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>

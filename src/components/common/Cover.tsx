@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
+import { useDownloads } from '../../hooks/downloads/useDownloads';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useImage } from '../../hooks/useImage';
 import { Icon } from './Icon';
@@ -8,7 +9,8 @@ import { Icon } from './Icon';
 /** The note behind the picture shows until it loads, and if it never does. */
 export function Cover({ url, size }: { url: string; size: number }) {
   const styles = useStyles();
-  const { status, attempt, imageProps } = useImage(url);
+  const saved = useDownloads((state) => state.covers.get(url));
+  const { status, attempt, imageProps } = useImage(saved ?? url);
   const square = { width: size, height: size };
   return (
     <View aria-hidden style={[styles.cover, square]}>

@@ -5,12 +5,18 @@ import type { ScoreSummary } from '../../lib/score/schema';
 import type { RootNavigation } from '../navigation/routes';
 import { Tappable, type TappableProps } from './Tappable';
 
-/** Opens a score's detail, and reads as one sentence to a screen reader. */
-export function ScoreLink({ score, note, ...props }: TappableProps & { score: ScoreSummary; note?: string }) {
+interface Props extends TappableProps {
+  score: ScoreSummary;
+  note?: string;
+  to?: 'Score' | 'Player';
+}
+
+/** Opens a score, and reads as one sentence to a screen reader. */
+export function ScoreLink({ score, note, to = 'Score', ...props }: Props) {
   const navigation = useNavigation<RootNavigation>();
   function open() {
     Keyboard.dismiss();
-    navigation.navigate('Score', { id: score.id });
+    navigation.navigate(to, { id: score.id });
   }
   return (
     <Tappable

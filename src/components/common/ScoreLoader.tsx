@@ -16,13 +16,14 @@ import { Spinner } from './Spinner';
 interface Props {
   id: string;
   layout?: Layout;
+  followsDownload?: boolean;
   children(score: Score): ReactNode;
 }
 
 /** A screen about one score, with the states that come before the score or in its place. */
-export function ScoreLoader({ id, layout, children }: Props) {
+export function ScoreLoader({ id, layout, followsDownload, children }: Props) {
   const navigation = useNavigation<RootNavigation>();
-  const { score, failure, retry } = useScore(id, layout);
+  const { score, failure, retry } = useScore(id, layout, followsDownload);
 
   useEffect(() => {
     if (score) navigation.setOptions({ title: score.title });

@@ -1,24 +1,14 @@
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
 import type { ScoreSummary } from '../../lib/score/schema';
-import { Cover } from '../common/Cover';
 import { Difficulty } from '../common/Difficulty';
 import { ScoreLink } from '../common/ScoreLink';
-import { Text } from '../common/Text';
+import { Card } from './Card';
 
-export function ScoreCard({ score, size }: { score: ScoreSummary; size: number }) {
+export function ScoreCard({ score, resumes }: { score: ScoreSummary; resumes?: boolean }) {
   return (
-    <ScoreLink score={score} style={[styles.card, { width: size }]}>
-      <Cover url={score.coverUrl} size={size} />
-      <Difficulty level={score.difficulty} />
-      <Text variant="strong" numberOfLines={3}>
-        {score.title}
-      </Text>
-      <Text variant="small" tone="muted" numberOfLines={2} style={styles.composer}>
-        {score.composer}
-      </Text>
+    <ScoreLink score={score} to={resumes ? 'Player' : 'Score'}>
+      <Card coverUrl={score.coverUrl} title={score.title} subtitle={score.composer} isVip={score.isVip}>
+        <Difficulty level={score.difficulty} />
+      </Card>
     </ScoreLink>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACE.xs + 2 }, composer: { marginTop: -SPACE.xs } });

@@ -2,7 +2,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { APP_NAME } from '../../constants/strings/common';
+import { DISCOVER } from '../../constants/strings/discover';
 import { useTheme } from '../../context/ThemeProvider';
+import { useFreshDownloads } from '../../hooks/downloads/useDownloadActions';
+import { ComposersScreen, SetsScreen } from '../browse/GroupListScreens';
+import { ComposerScreen, SetScreen } from '../browse/GroupScreens';
 import { withErrorBoundary } from '../common/ErrorBoundary';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
@@ -17,6 +21,7 @@ const documentTitle = {
 
 export function RootNavigator() {
   const { dark, colours } = useTheme();
+  useFreshDownloads();
   const theme = useMemo(() => {
     const { accent, ground, surface, ink, rule } = colours;
     const colors = {
@@ -34,7 +39,15 @@ export function RootNavigator() {
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
       <Stack.Navigator screenLayout={withErrorBoundary} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Score" component={ScoreDetailScreen} getId={({ params }) => params.id} />
+        <Stack.Screen name="Composers" component={ComposersScreen} options={{ title: DISCOVER.composers }} />
+        <Stack.Screen name="Sets" component={SetsScreen} options={{ title: DISCOVER.sets }} />
+        <Stack.Screen
+          name="Composer"
+          component={ComposerScreen}
+          options={({ route }) => ({ title: route.params.composer })}
+        />
+        <Stack.Screen name="Set" component={SetScreen} options={({ route }) => ({ title: route.params.set })} />
+        <Stack.Screen name="Score" component={ScoreDetailScreen} />
         {/* A swipe in the Player turns the page, so it must not also go back. */}
         <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'none', gestureEnabled: false }} />
       </Stack.Navigator>

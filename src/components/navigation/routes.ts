@@ -10,6 +10,10 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
+  Composers: undefined;
+  Sets: undefined;
+  Composer: { composer: string };
+  Set: { composer: string; set: string };
   Score: { id: string };
   Player: { id: string };
 };
@@ -28,6 +32,10 @@ export const linking: LinkingOptions<RootRoutes> = {
           Search: { path: ADDRESSES.Search, parse: { category: (text) => categorySchema.safeParse(text).data } },
         },
       },
+      Composers: ADDRESSES.Composers,
+      Sets: ADDRESSES.Sets,
+      Composer: ADDRESSES.Composer,
+      Set: ADDRESSES.Set,
       Score: ADDRESSES.Score,
       Player: ADDRESSES.Player,
     },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { DETAIL } from '../../constants/strings/detail';
 import type { Score } from '../../lib/score/parse';
 import { PageImage } from '../common/PageImage';
+import { PageStatus } from '../common/PageStatus';
 
 /** The first system of the music, cut from the first page. Showing it also loads that page for the Player. */
 export function Opening({ score }: { score: Score }) {
@@ -14,6 +15,7 @@ export function Opening({ score }: { score: Score }) {
         accessibilityLabel={DETAIL.opening}
         style={{ width: '100%', aspectRatio: pageRatio }}
       />
+      <PageStatus path={score.pageImageUrls[0]} />
     </View>
   );
 }

@@ -1,25 +1,31 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { COMMON } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
-import { COLUMN_WIDTH, RADIUS, SPACE, TABLET_WIDTH } from '../../constants/theme';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { useUpgradeSheet } from '../../context/MembershipProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useReadyToPlay } from '../../hooks/useScore';
 import { formatDuration } from '../../lib/format';
+import { measureCount } from '../../lib/score/measureCount';
 import type { Score } from '../../lib/score/parse';
 import { BackButton } from '../common/BackButton';
 import { Button } from '../common/Button';
-import { Cover } from '../common/Cover';
-import { Difficulty } from '../common/Difficulty';
 import { Fact } from '../common/Fact';
 import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
+import { DownloadButton } from '../downloads/DownloadButton';
+import { DownloadFailure } from '../downloads/DownloadFailure';
+import { PrintButtons } from '../print/PrintButtons';
+import { Credit } from './Credit';
+import { Heading } from './Heading';
 import { Opening } from './Opening';
+import { Related } from './Related';
 
 export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void }) {
   const styles = useStyles();
+  const upgrade = useUpgradeSheet();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
-  const coverSize = Math.min(width, height) >= TABLET_WIDTH ? 240 : Math.min(width, height) * 0.34;
+  const measures = measureCount(score.measures);
   const play = (
     <Button
       mode="contained"
@@ -38,40 +44,36 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
         <BackButton />
       </View>
       <ScrollView contentContainerStyle={[styles.column, styles.content]}>
-        <View style={styles.head}>
-          <Cover url={score.coverUrl} size={coverSize} />
-          <View style={styles.names}>
-            <Text variant="label" tone="accent">
-              {COMMON.categories[score.category]}
-            </Text>
-            <Text variant={width >= TABLET_WIDTH ? 'display' : 'heading'} role="heading">
-              {score.title}
-            </Text>
-            <Text>{score.composer}</Text>
-            {!!score.arranger && (
-              <Text variant="small" tone="muted">
-                {DETAIL.arrangedBy(score.arranger)}
-              </Text>
-            )}
-            <Difficulty level={score.difficulty} />
-          </View>
-          {sideways && play}
+        <Heading score={score}>{sideways && play}</Heading>
+        <View style={styles.actions}>
+          <DownloadButton score={score} />
+          <PrintButtons score={score} />
         </View>
+        <DownloadFailure id={score.id} />
+        {score.isPreview && (
+          <View style={styles.preview}>
+            <Text variant="small" tone="muted" style={styles.previewWords}>
+              {DETAIL.preview(measures)}
+            </Text>
+            <Button label={DETAIL.upgrade} onPress={() => upgrade.open('score')} />
+          </View>
+        )}
 
         <View style={styles.ticket}>
           <View style={styles.figures}>
             <Fact large label={DETAIL.duration} value={formatDuration(score.durationSec)} />
-            <Fact large label={DETAIL.pages} value={score.pageCount} />
+            <Fact large label={DETAIL.pages} value={score.printPageCount ?? score.pageCount} />
             <Fact large label={DETAIL.metre} value={score.timeSignature} />
-            <Fact large label={DETAIL.measures} value={score.measures.at(-1)?.label ?? ''} />
+            {!score.isPreview && <Fact large label={DETAIL.measures} value={measures} />}
           </View>
           <Perforation />
           <Opening score={score} />
         </View>
 
+        {!!score.note && <Text>{score.note}</Text>}
+        <Related score={score} />
         <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
-        {!!score.source && <Fact label={DETAIL.source} value={score.source} />}
-        <Fact label={DETAIL.licence} value={score.licence} />
+        <Credit score={score} />
       </ScrollView>
       {!sideways && <View style={[styles.column, styles.footer]}>{play}</View>}
     </>
@@ -82,8 +84,9 @@ const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', padding: SPACE.xs },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.l },
   content: { gap: SPACE.l, paddingBottom: SPACE.l },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
-  names: { flex: 1, gap: SPACE.xs },
+  actions: { flexDirection: 'row' },
+  preview: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  previewWords: { flex: 1 },
   ticket: {
     gap: SPACE.m,
     padding: SPACE.m,

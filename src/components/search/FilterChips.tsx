@@ -13,7 +13,13 @@ interface Props<T> {
 }
 
 /** One option at most. Tapping the chosen one clears it. */
-export function FilterChips<T extends string | number>({ label, options, nameOf, chosen, onChoose }: Props<T>) {
+export function FilterChips<T extends string | number | boolean>({
+  label,
+  options,
+  nameOf,
+  chosen,
+  onChoose,
+}: Props<T>) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.chips}>
@@ -21,7 +27,7 @@ export function FilterChips<T extends string | number>({ label, options, nameOf,
         const on = option === chosen;
         return (
           <Tappable
-            key={option}
+            key={String(option)}
             role="checkbox"
             aria-checked={on}
             onPress={() => onChoose(on ? undefined : option)}

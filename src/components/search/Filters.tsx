@@ -46,13 +46,28 @@ export function Filters({ filter, onChange, oneLine }: Props) {
       onChoose={(difficulty) => onChange({ difficulty })}
     />
   );
+  const access = (
+    <FilterChips
+      label={SEARCH.access}
+      options={[false, true]}
+      nameOf={SEARCH.accessName}
+      chosen={filter.vip}
+      onChoose={(vip) => onChange({ vip })}
+    />
+  );
+  const more = (
+    <>
+      {access}
+      {difficulties}
+    </>
+  );
   return (
     <>
       <Line>
         {categories}
-        {oneLine && difficulties}
+        {oneLine && more}
       </Line>
-      {!oneLine && <Line>{difficulties}</Line>}
+      {!oneLine && <Line>{more}</Line>}
     </>
   );
 }

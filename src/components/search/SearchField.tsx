@@ -5,7 +5,13 @@ import { SEARCH } from '../../constants/strings/search';
 import { RADIUS, SPACE, TYPE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 
-export function SearchField({ text, onChange }: { text: string; onChange(text: string): void }) {
+interface Props {
+  text: string;
+  onChange(text: string): void;
+  onSubmit(): void;
+}
+
+export function SearchField({ text, onChange, onSubmit }: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -17,6 +23,8 @@ export function SearchField({ text, onChange }: { text: string; onChange(text: s
       clearAccessibilityLabel={SEARCH.clear}
       value={text}
       onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      onIconPress={onSubmit}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       maxLength={MAX_QUERY_LENGTH}

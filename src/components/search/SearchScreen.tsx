@@ -1,26 +1,25 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SEARCH } from '../../constants/strings/search';
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
-import { useSearch } from '../../hooks/useSearch';
+import { useSearch } from '../../hooks/catalogue/useSearch';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScoreFilter } from '../../lib/api/catalogue';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import type { TabRoutes } from '../navigation/routes';
 import { Filters } from './Filters';
-import { Results } from './Results';
+import { ScoreResults } from '../common/ScoreResults';
 import { SearchField } from './SearchField';
 
-/** Below this height the title is left out and the filters share a line, to leave room for results. */
-const SHORT_SCREEN = 500;
-
 export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'>) {
-  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const short = useIsShortScreen();
   const [filter, setFilter] = useState<ScoreFilter>({ category: route.params?.category });
-  const { q = '', category, difficulty } = filter;
+  const { q = '', ...filters } = filter;
   const change = (changes: ScoreFilter) => setFilter((old) => ({ ...old, ...changes }));
-  const search = useSearch(q, { category, difficulty });
+  const search = useSearch(q, filters);
+  const isFiltered = Object.values(filters).some((value) => value !== undefined);
 
   // "See all" on Discover starts a new search of that category.
   const [arrivedWith, setArrivedWith] = useState(route.params);
@@ -37,9 +36,15 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
             {SEARCH.title}
           </Text>
         )}
-        <SearchField text={q} onChange={(text) => change({ q: text })} />
-        <Filters filter={filter} onChange={change} oneLine={short} />
-        <Results search={search} onClearFilters={category || difficulty ? () => setFilter({ q }) : undefined} />
+        <View style={short && styles.oneLine}>
+          <View style={short && styles.half}>
+            <SearchField text={q} onChange={(text) => change({ q: text })} onSubmit={search.retry} />
+          </View>
+          <View style={short && [styles.half, styles.filters]}>
+            <Filters filter={filter} onChange={change} oneLine={short} />
+          </View>
+        </View>
+        <ScoreResults search={search} onClearFilters={isFiltered ? () => setFilter({ q }) : undefined} />
       </View>
     </Screen>
   );
@@ -47,5 +52,8 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + 2 * SPACE.xxl, alignSelf: 'center' },
+  oneLine: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+  filters: { flex: 1.3, paddingTop: SPACE.s },
   title: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l },
 });

@@ -1,5 +1,12 @@
 export const DETAIL = {
   play: 'Play',
+  preview: (measures: number) =>
+    `You can see and play the first ${measures} measures. VIP members get the whole score.`,
+  upgrade: 'Upgrade',
+  inSet: (position: number | undefined) => (position ? `Piece ${position} of the set` : 'Part of the set'),
+  moreBy: (composer: string) => `More by ${composer}`,
+  typesetter: 'Typesetter',
+  openSource: 'Open the source',
   arrangedBy: (arranger: string) => `Arranged by ${arranger}`,
   duration: 'Duration',
   pages: 'Pages',

@@ -1,6 +1,12 @@
+import { count } from './common';
+
 export const DISCOVER = {
   title: 'Discover',
   recent: 'Recently played',
+  composers: 'Composers',
+  sets: 'Sets',
+  pieces: (pieces: number) => count(pieces, 'piece'),
+  nothingToBrowse: 'Nothing here yet',
   seeAll: 'See all',
   seeAllOf: (row: string) => `See all: ${row}`,
   showingSaved: 'Showing the pieces from your last visit.',

@@ -2,11 +2,14 @@ import { count } from './common';
 
 export const SEARCH = {
   title: 'Search',
-  placeholder: 'Title, composer or arranger',
+  placeholder: 'Title, composer or opus',
   find: 'Find',
   clear: 'Clear the text',
   category: 'Category',
   difficulty: 'Difficulty',
+  access: 'Free or VIP',
+  accessName: (vip: boolean) => (vip ? 'VIP' : 'Free'),
+  guess: (total: number) => `No exact match. ${count(total, 'similar score')}`,
   found: (total: number) => count(total, 'score'),
   searching: 'Searching',
   none: 'No scores match',

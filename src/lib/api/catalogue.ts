@@ -1,9 +1,20 @@
 /** The catalogue's calls. */
-import { PAGE_SIZE } from '../../constants/catalogue';
+import { z } from 'zod';
+import { IDS_AT_ONCE, PAGE_SIZE } from '../../constants/catalogue';
+import { FILE_TIMEOUT_MS } from '../../constants/downloads';
 import { parseScore, type Score } from '../score/parse';
-import { scoreListSchema, scoreSummarySchema, type Category, type Layout, type ScoreList } from '../score/schema';
+import {
+  composerSchema,
+  scoreListSchema,
+  scoreSetSchema,
+  scoreSummarySchema,
+  type Category,
+  type Layout,
+  type ScoreList,
+  type ScoreSummary,
+} from '../score/schema';
 import { validItems } from '../validItems';
-import type { ApiClient, ApiResult } from './client';
+import type { ApiClient, ApiRequest, ApiResult } from './client';
 
 export interface ScoreFilter {
   q?: string;
@@ -12,15 +23,52 @@ export interface ScoreFilter {
   vip?: boolean;
   composer?: string;
   set?: string;
+  tag?: string;
 }
 
 const listSchema = scoreListSchema.extend({ items: validItems(scoreSummarySchema) });
 
-export const scorePath = (id: string) => `/scores/${encodeURIComponent(id)}`;
+const scorePath = (id: string) => `/scores/${encodeURIComponent(id)}`;
+export const pdfPath = (id: string) => `${scorePath(id)}/pdf`;
+
+export const documentRequest = (id: string, layout: Layout, isPreview: boolean) => ({
+  path: isPreview ? `${scorePath(id)}/preview` : scorePath(id),
+  params: layout === 'phone' ? {} : { layout },
+});
+
+export const fileRequest = (path: string): ApiRequest<Uint8Array> => ({
+  path,
+  responseType: 'arraybuffer',
+  timeout: FILE_TIMEOUT_MS,
+  parse: (buffer) => new Uint8Array(buffer as ArrayBuffer),
+});
 
 export function listScores(api: ApiClient, filter: ScoreFilter, page: number, signal?: AbortSignal) {
   const params = { ...filter, page, size: PAGE_SIZE };
   return api.request<ScoreList>({ path: '/scores', params, parse: listSchema.parse, signal });
+}
+
+const itemsOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: validItems(item) }).transform(({ items }) => items);
+
+export function listComposers(api: ApiClient, signal?: AbortSignal) {
+  return api.request({ path: '/composers', parse: itemsOf(composerSchema).parse, signal });
+}
+
+export function listSets(api: ApiClient, composer: string | undefined, signal?: AbortSignal) {
+  return api.request({ path: '/sets', params: { composer }, parse: itemsOf(scoreSetSchema).parse, signal });
+}
+
+/** Today's details of these scores. A withdrawn one is left out. */
+export async function summariesOf(api: ApiClient, ids: string[]): Promise<ApiResult<ScoreSummary[]>> {
+  const data: ScoreSummary[] = [];
+  for (let from = 0; from < ids.length; from += IDS_AT_ONCE) {
+    const params = { ids: ids.slice(from, from + IDS_AT_ONCE).join(','), size: IDS_AT_ONCE };
+    const result = await api.request({ path: '/scores', params, parse: listSchema.parse });
+    if ('error' in result) return result;
+    data.push(...result.data.items);
+  }
+  return { data };
 }
 
 /** The whole score, or its preview when it is not for this reader. */
@@ -30,8 +78,8 @@ export async function getScore(
   layout: Layout,
   signal?: AbortSignal,
 ): Promise<ApiResult<Score>> {
-  const get = (path: string) =>
-    api.request({ path, params: layout === 'phone' ? {} : { layout }, parse: parseScore, signal });
-  const whole = await get(scorePath(id));
-  return 'error' in whole && whole.error === 'forbidden' ? get(`${scorePath(id)}/preview`) : whole;
+  const get = (isPreview: boolean) =>
+    api.request({ ...documentRequest(id, layout, isPreview), parse: parseScore, signal });
+  const whole = await get(false);
+  return 'error' in whole && whole.error === 'forbidden' ? get(true) : whole;
 }

@@ -38,6 +38,9 @@ export interface ApiRequest<T> {
   /** Replaces the current token, so that a call made for one account is never sent as another. Null sends none. */
   token?: string | null;
   signal?: AbortSignal;
+  /** For a file: `parse` then gets an ArrayBuffer. */
+  responseType?: 'arraybuffer';
+  timeout?: number;
 }
 
 export interface ApiClient {
@@ -45,13 +48,13 @@ export interface ApiClient {
   setToken(token: string | undefined): void;
   /** The listener gets the token that the server refused. Returns a way to stop listening. */
   onUnauthorized(listener: (token: string) => void): () => void;
-  /** For files that are fetched outside this client. */
+  /** For a picture that only a member may fetch. */
   authHeaders(): Record<string, string>;
   /** The full address of a path on the server. An address that is already full stays as it is. */
   url(path: string): string;
 }
 
-export function failureOfStatus(status: number): ApiFailure {
+function failureOfStatus(status: number): ApiFailure {
   if (status in REFUSALS) return REFUSALS[status as keyof typeof REFUSALS];
   if (status === 408) return 'timeout';
   return status >= 400 && status < 500 ? 'rejected' : 'server';
@@ -77,11 +80,11 @@ export function createApiClient(serverUrl: string): ApiClient {
   let currentToken: string | undefined;
 
   return {
-    async request({ method, path, params, body, parse, token = currentToken, signal }) {
+    async request({ path, body, parse, token = currentToken, ...options }) {
       // Without a body, axios would call a POST a form.
       const headers = { ...bearer(token), ...(body === undefined && { 'content-type': false }) };
       try {
-        return { data: parse((await http.request({ method, url: path, params, data: body, headers, signal })).data) };
+        return { data: parse((await http.request({ url: path, data: body, headers, ...options })).data) };
       } catch (thrown) {
         const result = errorOf(thrown);
         if (token && result.error === 'unauthorized') for (const listener of listeners) listener(token);

@@ -1,29 +1,30 @@
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { DISCOVER } from '../../constants/strings/discover';
-import { RADIUS, SPACE, TABLET_WIDTH, TOUCH } from '../../constants/theme';
+import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
-import type { ScoreSummary } from '../../lib/score/schema';
 import { Button } from '../common/Button';
 import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
-import { ScoreCard } from './ScoreCard';
+import { useCoverSize } from './Card';
 
-interface Props {
+interface Props<Item> {
   title: string;
   /** Undefined until the row has loaded once. */
-  scores: ScoreSummary[] | undefined;
+  items: Item[] | undefined;
+  keyOf(item: Item): string;
+  children(item: Item): ReactElement;
   loading?: boolean;
   onSeeAll?(): void;
 }
 
-export function ScoreRow({ title, scores, loading, onSeeAll }: Props) {
+export function Row<Item>({ title, items, keyOf, loading, onSeeAll, children }: Props<Item>) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(width, height) >= TABLET_WIDTH ? 168 : 140;
+  const size = useCoverSize();
 
   const empty =
-    !scores && loading ? (
+    !items && loading ? (
       <View role="progressbar" aria-label={COMMON.loading} style={styles.blanks}>
         {[0, 1, 2, 3, 4].map((index) => (
           <View key={index} style={[styles.blank, { width: size, height: size }]} />
@@ -31,7 +32,7 @@ export function ScoreRow({ title, scores, loading, onSeeAll }: Props) {
       </View>
     ) : (
       <Text variant="small" tone="muted" style={styles.empty}>
-        {scores ? DISCOVER.emptyRow : DISCOVER.unloadedRow}
+        {items ? DISCOVER.emptyRow : DISCOVER.unloadedRow}
       </Text>
     );
 
@@ -42,7 +43,7 @@ export function ScoreRow({ title, scores, loading, onSeeAll }: Props) {
           {title}
         </Text>
         <Perforation style={styles.holes} />
-        {onSeeAll && !!scores?.length && (
+        {onSeeAll && !!items?.length && (
           <Button
             mode="text"
             label={DISCOVER.seeAll}
@@ -52,12 +53,13 @@ export function ScoreRow({ title, scores, loading, onSeeAll }: Props) {
           />
         )}
       </View>
-      {scores?.length ? (
+      {items?.length ? (
         <FlatList
           horizontal
-          data={scores}
-          keyExtractor={(score) => score.id}
-          renderItem={({ item }) => <ScoreCard score={item} size={size} />}
+          data={items}
+          keyExtractor={keyOf}
+          initialNumToRender={6}
+          renderItem={({ item }) => children(item)}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.cards}
         />

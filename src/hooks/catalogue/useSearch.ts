@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
-import { SEARCH_DEBOUNCE_MS } from '../constants/catalogue';
-import { catalogueQueries } from '../context/catalogueQueries';
-import type { ScoreFilter } from '../lib/api/catalogue';
-import { useDebounced } from './useDebounced';
-import { useListFailure } from './useFailure';
+import { SEARCH_DEBOUNCE_MS } from '../../constants/catalogue';
+import { catalogueQueries } from '../../context/catalogueQueries';
+import type { ScoreFilter } from '../../lib/api/catalogue';
+import { useDebounced } from '../useDebounced';
+import { useListFailure } from '../useFailure';
+import { useOnReturn } from './useOnReturn';
 
 /** The results for what is typed, a page at a time. The last results stay until the next ones arrive. */
 export function useSearch(text: string, filter: Omit<ScoreFilter, 'q'>) {
   const q = useDebounced(text.trim(), SEARCH_DEBOUNCE_MS) || undefined;
-  const query = catalogueQueries.useSearchInfiniteQuery({ ...filter, q });
+  const query = catalogueQueries.useSearchInfiniteQuery({ ...filter, q }, { refetchOnMountOrArgChange: true });
+  useOnReturn(query.refetch);
   const failure = useListFailure(query.isError ? query.error : undefined);
   const pages = (query.isError ? query.currentData : query.data)?.pages;
 
@@ -19,7 +21,9 @@ export function useSearch(text: string, filter: Omit<ScoreFilter, 'q'>) {
   );
 
   return {
-    /** Changes when the results shown belong to a new search. */
+    searchKey: JSON.stringify({ ...filter, q }),
+    /** The results shown are those of the search before. */
+    isOutdated: query.isFetching && !query.currentData,
     firstPage: pages?.[0],
     scores,
     failure,

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE, TABLET_WIDTH } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { Cover } from '../common/Cover';
+import { Text } from '../common/Text';
+import { VipBadge } from '../common/VipBadge';
+
+export function useCoverSize(): number {
+  const { width, height } = useWindowDimensions();
+  if (useIsShortScreen()) return 84;
+  return Math.min(width, height) >= TABLET_WIDTH ? 168 : 140;
+}
+
+interface Props {
+  coverUrl: string;
+  title: string;
+  subtitle: string;
+  isVip?: boolean;
+  /** A line above the title. */
+  children?: ReactNode;
+}
+
+/** A cover with its words below it, or beside it on a short screen. */
+export function Card({ coverUrl, title, subtitle, isVip, children }: Props) {
+  const size = useCoverSize();
+  const short = useIsShortScreen();
+  return (
+    <View style={short ? styles.sideways : [styles.upright, { width: size }]}>
+      <View>
+        <Cover url={coverUrl} size={size} />
+        {isVip && <VipBadge style={styles.badge} />}
+      </View>
+      <View style={[styles.upright, short && styles.words]}>
+        {children}
+        <Text variant="strong" numberOfLines={short ? 2 : 3}>
+          {title}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={short ? 1 : 2} style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  upright: { gap: SPACE.xs + 2 },
+  sideways: { flexDirection: 'row', gap: SPACE.s },
+  words: { width: 152 },
+  badge: { position: 'absolute', top: SPACE.xs + 2, right: SPACE.xs + 2 },
+  subtitle: { marginTop: -SPACE.xs },
+});

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useSources } from '../../context/ApiProvider';
+import { useMembership } from '../../context/MembershipProvider';
+import { useOnline } from '../../context/StoreProvider';
+import type { ScoreSummary } from '../../lib/score/schema';
+
+export function useDownloadActions() {
+  const { downloads } = useSources();
+  const { isVip } = useMembership();
+  const [isUndeleted, setUndeleted] = useState(false);
+  return {
+    add: (score: ScoreSummary) => void downloads.add(score, isVip),
+    remove: (id: string) =>
+      void downloads.remove(id).then(
+        () => setUndeleted(false),
+        () => setUndeleted(true),
+      ),
+    /** The last deletion failed. */
+    isUndeleted,
+  };
+}
+
+/** Checks the downloads, or one score's, against the catalogue: at once, on return, and when the membership changes. */
+export function useFreshDownloads(id?: string): void {
+  const { downloads } = useSources();
+  const { isVip } = useMembership();
+  const online = useOnline();
+  useEffect(() => {
+    if (!online) return;
+    const refresh = () => void downloads.refresh(isVip, id);
+    refresh();
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    return () => listener.remove();
+  }, [downloads, id, isVip, online]);
+}
