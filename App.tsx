@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootNavigator } from './src/components/navigation/RootNavigator';
+import { UpgradeSheet } from './src/components/upgrade/UpgradeSheet';
 import { AccountProvider } from './src/context/AccountProvider';
 import { ApiProvider } from './src/context/ApiProvider';
 import { AudioProvider } from './src/context/AudioProvider';
@@ -29,7 +30,10 @@ export function App() {
           (children, Provider) => (
             <Provider>{children}</Provider>
           ),
-          <RootNavigator />,
+          <>
+            <RootNavigator />
+            <UpgradeSheet />
+          </>,
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

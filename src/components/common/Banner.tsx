@@ -11,11 +11,12 @@ interface Props {
   title: string;
   hint: string;
   onRetry?(): void;
+  retryLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Reports a problem beside content that can still be used. */
-export function Banner({ icon = 'cloud-off-outline', title, hint, onRetry, style }: Props) {
+export function Banner({ icon = 'cloud-off-outline', title, hint, onRetry, retryLabel = COMMON.retry, style }: Props) {
   const styles = useStyles();
   return (
     <View role="alert" style={[styles.banner, style]}>
@@ -26,7 +27,7 @@ export function Banner({ icon = 'cloud-off-outline', title, hint, onRetry, style
           {hint}
         </Text>
       </View>
-      {onRetry && <Button label={COMMON.retry} onPress={onRetry} />}
+      {onRetry && <Button label={retryLabel} onPress={onRetry} />}
     </View>
   );
 }

@@ -14,6 +14,8 @@ export function PageImage({ path = '', ...props }: ImageProps & { path: string |
       accessible
       contentFit="fill"
       cachePolicy="memory-disk"
+      // One page is drawn in several strips, and iOS would make a smaller copy for each.
+      allowDownscaling={false}
       loading="eager"
       draggable={false}
       {...props}

@@ -1,11 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { DISCOVER } from '../../constants/strings/discover';
+import { ME } from '../../constants/strings/me';
 import { SEARCH } from '../../constants/strings/search';
-import { TYPE } from '../../constants/theme';
+import { TABLET_WIDTH, TYPE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 import { withErrorBoundary } from '../common/ErrorBoundary';
 import { Icon, type IconName } from '../common/Icon';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
+import { MeScreen } from '../me/MeScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import type { TabRoutes } from './routes';
 
@@ -18,18 +21,21 @@ function tab(title: string, icon: IconName) {
 
 export function Tabs() {
   const { colours } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const isWide = width > height || width >= TABLET_WIDTH;
   return (
     <Tab.Navigator
       screenLayout={withErrorBoundary}
       screenOptions={{
         headerShown: false,
-        tabBarLabelPosition: 'beside-icon',
-        tabBarLabelStyle: TYPE.strong,
+        tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+        tabBarLabelStyle: isWide ? TYPE.strong : TYPE.caption,
         tabBarInactiveTintColor: colours.muted,
       }}
     >
       <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(DISCOVER.title, 'piano')} />
       <Tab.Screen name="Search" component={SearchScreen} options={tab(SEARCH.title, 'magnify')} />
+      <Tab.Screen name="Me" component={MeScreen} options={tab(ME.title, 'account-outline')} />
     </Tab.Navigator>
   );
 }

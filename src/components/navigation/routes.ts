@@ -6,6 +6,7 @@ import { categorySchema, type Category } from '../../lib/score/schema';
 export type TabRoutes = {
   Discover: undefined;
   Search: { category?: Category } | undefined;
+  Me: undefined;
 };
 
 export type RootRoutes = {
@@ -30,6 +31,7 @@ export const linking: LinkingOptions<RootRoutes> = {
         screens: {
           Discover: ADDRESSES.Discover,
           Search: { path: ADDRESSES.Search, parse: { category: (text) => categorySchema.safeParse(text).data } },
+          Me: ADDRESSES.Me,
         },
       },
       Composers: ADDRESSES.Composers,
