@@ -8,15 +8,23 @@ import { sha256 } from './secrets';
 import { timeIn, timeNow } from './time';
 
 /** A client's limits leave room for a classroom behind one address. */
-export const LIMITS = {
+const LIMITS = {
   codesForAddress: { max: 5, minutes: 15 },
   dailyCodesForAddress: { max: 20, minutes: 24 * 60 },
   codesForClient: { max: 50, minutes: 15 },
   triesForClient: { max: 150, minutes: 15 },
 };
 
+let hasWarned = false;
+
 /** One client holds a whole IPv6 subnet. */
-export const clientOf = (request: FastifyRequest) => normalizeIP(request.ip);
+export function clientOf({ ip, headers, socket }: FastifyRequest): string {
+  if (!hasWarned && headers['x-forwarded-for'] && ip === socket.remoteAddress) {
+    console.warn(`If ${ip} is your proxy, name it in TRUST_PROXY. Until then its clients share one sign-in limit.`);
+    hasWarned = true;
+  }
+  return normalizeIP(ip);
+}
 
 /** Counts a request, and refuses it when it is over the limit. */
 export async function countRequest(db: Database, reply: FastifyReply, limit: keyof typeof LIMITS, subject: string) {
