@@ -3,7 +3,7 @@
  * `store.onRequest` to say how a purchase ends: with `store.deliver(purchase)` or `store.fail(code)`.
  */
 jest.mock('react-native-iap', () => {
-  const { ErrorCode } = jest.requireActual('react-native-iap/src/types');
+  const { ErrorCode } = jest.requireActual('../../../node_modules/react-native-iap/src/types');
   const updates = new Set();
   const errors = new Set();
   const listenerOf = (listeners) => (listener) => {

@@ -9,8 +9,8 @@ const APP_ID = 1234567890;
 const OUR_APP = expo.ios.bundleIdentifier;
 const STATUSES = { active: 1, cancelled: 1, expired: 2, onHold: 3, grace: 4, refunded: 5 };
 
-export async function appleStandIn(folder, purchases) {
-  const [apple, forger] = await Promise.all([appleSigner(), appleSigner()]);
+export function appleStandIn(folder, purchases) {
+  const [apple, forger] = [appleSigner(), appleSigner()];
   const apiKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   writeFileSync(join(folder, 'key.p8'), apiKey.privateKey.export({ type: 'pkcs8', format: 'pem' }));
   writeFileSync(join(folder, 'root.cer'), apple.root);

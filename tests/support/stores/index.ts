@@ -12,7 +12,7 @@ import { googleStandIn } from './google';
 export async function startStores(folder, now = Date.now) {
   const purchases = new Map();
   const stores = {
-    apple: await appleStandIn(folder, purchases),
+    apple: appleStandIn(folder, purchases),
     google: googleStandIn(folder, purchases),
     /** Awaited between making an answer and sending it. It may hang, or give a status to send in its place. */
     trouble: undefined,

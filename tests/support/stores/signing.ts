@@ -1,9 +1,6 @@
-import { KeyObject, sign, verify } from 'node:crypto';
+import { generateKeyPairSync, sign, verify } from 'node:crypto';
+import { KJUR } from 'jsrsasign';
 
-// Jest's own `require` cannot load this package.
-const x509 = process.getBuiltinModule('node:module').createRequire(__filename)('@peculiar/x509');
-
-const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const encoded = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
 const asJose = (key) => ({ key, dsaEncoding: 'ieee-p1363' });
 
@@ -19,30 +16,27 @@ export function readJwt(jwt, publicKey) {
   return isSigned ? JSON.parse(Buffer.from(payload, 'base64url').toString()) : undefined;
 }
 
-async function certificate(name, issuer, { isAuthority = true, oid = '' }) {
-  const keys = await crypto.subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
-  const made = await x509.X509CertificateGenerator.create({
-    subject: `CN=${name}`,
-    issuer: issuer?.subject ?? `CN=${name}`,
-    notBefore: new Date('2020-01-01'),
-    notAfter: new Date('2049-01-01'),
-    signingAlgorithm: ALGORITHM,
-    publicKey: keys.publicKey,
-    signingKey: (issuer?.keys ?? keys).privateKey,
-    extensions: [
-      new x509.BasicConstraintsExtension(isAuthority),
-      ...(oid ? [new x509.Extension(oid, false, Uint8Array.of(5, 0))] : []),
-    ],
+function certificate(name, issuer, { cA = true, oid = '' }) {
+  const keys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const made = new KJUR.asn1.x509.Certificate({
+    serial: { int: 1 },
+    subject: { str: `/CN=${name}` },
+    issuer: { str: `/CN=${issuer?.name ?? name}` },
+    notbefore: '200101000000Z',
+    notafter: '490101000000Z',
+    sbjpubkey: keys.publicKey.export({ type: 'spki', format: 'pem' }),
+    ext: [{ extname: 'basicConstraints', cA }, ...(oid ? [{ extname: oid, extn: '0500' }] : [])],
+    sigalg: 'SHA256withECDSA',
+    cakey: (issuer?.keys ?? keys).privateKey.export({ type: 'pkcs8', format: 'pem' }),
   });
-  return { subject: made.subject, keys, der: Buffer.from(made.rawData) };
+  return { name, keys, der: Buffer.from(made.tohex(), 'hex') };
 }
 
 /** A chain of three certificates with the marks that Apple's verifier looks for. */
-export async function appleSigner() {
-  const root = await certificate('Test root', undefined, {});
-  const middle = await certificate('Test intermediate', root, { oid: '1.2.840.113635.100.6.2.1' });
-  const leaf = await certificate('Test leaf', middle, { isAuthority: false, oid: '1.2.840.113635.100.6.11.1' });
+export function appleSigner() {
+  const root = certificate('Test root', undefined, {});
+  const middle = certificate('Test intermediate', root, { oid: '1.2.840.113635.100.6.2.1' });
+  const leaf = certificate('Test leaf', middle, { cA: false, oid: '1.2.840.113635.100.6.11.1' });
   const header = { alg: 'ES256', x5c: [leaf, middle, root].map(({ der }) => der.toString('base64')) };
-  const key = KeyObject.from(leaf.keys.privateKey);
-  return { root: root.der, sign: (payload) => signJwt(header, { ...payload, signedDate: Date.now() }, key) };
+  return { root: root.der, sign: (payload) => signJwt(header, { ...payload, signedDate: Date.now() }, leaf.keys.privateKey) };
 }

@@ -1,0 +1,105 @@
+/** Walks the running server's own table of routes, so a new route is held to these rules without being listed. */
+import { randomUUID } from 'node:crypto';
+import { PRODUCT_IDS } from '../../src/constants/membership';
+import { caller, signIn } from '../../tests/support/accounts';
+import { published } from '../../tests/support/catalogue';
+import { A_SECTION_REPEAT } from '../../tests/support/pieces';
+import { preload } from '../../tests/support/preload';
+import { startServer } from '../../tests/support/server';
+
+/** What a guest may call. Each holds nothing of any user's, or checks a proof of its own. */
+const OPEN = new Set([
+  'POST /auth/code',
+  'POST /auth/signin',
+  'POST /score-lookup',
+  'POST /stores/apple/notifications',
+  'POST /stores/google/notifications',
+  ...['/health', '/stores', '/scores', '/scores/:id', '/scores/:id/preview', '/media/:name'].map((path) => `GET ${path}`),
+]);
+const SCREEN = /^GET \/(\*|search|score\/|play\/|learn|library|me\/|browse\/|$)/;
+
+let server, routes, ann, scoreId, collectionId, annsRecord;
+
+beforeAll(async () => {
+  server = await startServer({ env: { TEST_STORE: '1', ...preload('routeTable') } });
+  routes = [...server.output().matchAll(/^ROUTE (\w+) (.+)$/gm)].map(([, method, pattern]) => ({ method, pattern }));
+  scoreId = (await published(server, 'a.musicxml', A_SECTION_REPEAT, { title: 'Repeat' })).id;
+
+  ann = await signIn(server);
+  const time = new Date().toISOString();
+  annsRecord = {
+    ...{ id: randomUUID(), scoreId, mode: 'listen', track: 'both', tempoPct: 100, startedAt: time, durationSec: 9 },
+    ...{ notesHit: 0, notesMissed: 0, drill: 'bass', questions: 10, correct: 9, waitSec: 1, finishedAt: time },
+  };
+  collectionId = (await ann.call('POST', '/collections', { name: 'Secret recital' })).body.id;
+  for (const call of [
+    ['PUT', `/collections/${collectionId}/items/${scoreId}`],
+    ['PUT', `/favorites/${scoreId}`],
+    ['POST', '/sessions', annsRecord],
+    ['POST', '/quiz-results', annsRecord],
+    ['PATCH', '/me', { labelStyle: 'solfege' }],
+    ['POST', '/playalong/claim', { id: annsRecord.id, timeZone: 'UTC' }],
+    ['POST', '/entitlements/verify', { store: 'test', productId: PRODUCT_IDS.yearly, receipt: 'receipt' }],
+  ]) {
+    expect([call, (await ann.call(...call)).status < 300]).toEqual([call, true]);
+  }
+});
+afterAll(() => server.stop());
+
+const nameOf = ({ method, pattern }) => `${method.replace('HEAD', 'GET')} ${pattern}`;
+const isOpen = (route) => OPEN.has(nameOf(route)) || SCREEN.test(nameOf(route));
+const isAdmin = ({ pattern }) => pattern.startsWith('/admin/');
+
+/** Calls a route with Ann's ids wherever an id may go, and with a body that most routes take. */
+function visit(call, { method, pattern }) {
+  const path = pattern.replace(/(?<=^\/collections\/):id/, collectionId).replace(/:\w+|\*/g, scoreId);
+  const change = { kind: 'collection', id: collectionId, value: null, chain: 'bob', step: 1, base: 0, madeAt: Date.now() };
+  const body = {
+    ...{ ...annsRecord, userId: ann.user.id, name: 'Taken over', items: [], timeZone: 'UTC', tempoPct: 50, correct: 1 },
+    ...{ since: 0, sentAt: Date.now(), changes: [change], store: 'test', productId: PRODUCT_IDS.yearly, receipt: 'receipt' },
+  };
+  const sent = pattern === '/me' ? { labelStyle: 'letter' } : body;
+  return call(method, `${path}?timeZone=UTC&userId=${ann.user.id}`, /GET|HEAD/.test(method) ? undefined : sent);
+}
+
+/** The routes among these that answer with another status. */
+async function notRefused(call, chosen, statuses = [401]) {
+  const replies = await Promise.all(chosen.map((route) => visit(call, route)));
+  return chosen.filter((_route, index) => !statuses.includes(replies[index].status)).map(nameOf);
+}
+
+const allThatAnnSees = () =>
+  Promise.all(routes.filter((route) => route.method === 'GET' && !isOpen(route)).map(async (route) => (await visit(ann.call, route)).body));
+
+test('the table has the routes of every subject', () => {
+  expect(routes.map(nameOf)).toEqual(expect.arrayContaining([...OPEN, 'DELETE /me', 'POST /sync', 'PUT /admin/entitlements']));
+});
+
+test('no token, a made-up one and one that has ended get nothing but the open routes', async () => {
+  const gone = await signIn(server);
+  await gone.call('POST', '/auth/signout');
+  const closed = routes.filter((route) => !isOpen(route));
+  for (const call of [caller(server), caller(server, 'made-up'), gone.call]) {
+    expect(await notRefused(call, closed)).toEqual([]);
+  }
+});
+
+test("a user's token opens no admin route, and the admin token no user's route", async () => {
+  expect(await notRefused(ann.call, routes.filter(isAdmin))).toEqual([]);
+  const usersRoutes = routes.filter((route) => !isOpen(route) && !isAdmin(route) && !route.pattern.startsWith('/scores'));
+  expect(await notRefused(caller(server, server.token), usersRoutes)).toEqual([]);
+});
+
+test("another user's token neither reads nor changes anything of Ann's", async () => {
+  const before = await allThatAnnSees();
+  const secrets = [ann.user.id, ann.email, 'Secret recital', 'solfege', 'yearly', '"tempoPct":100', '"correct":9', 'addedAt'];
+  for (const secret of secrets) expect(JSON.stringify(before)).toContain(secret);
+
+  for (const route of routes) {
+    const bob = await signIn(server);
+    const { status, body } = await visit(bob.call, route);
+    const leaks = secrets.filter((secret) => JSON.stringify(body).includes(secret));
+    expect({ route, leaks, failed: status === 500 }).toEqual({ route, leaks: [], failed: false });
+  }
+  expect(await allThatAnnSees()).toEqual(before);
+});
