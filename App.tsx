@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SaveFailure } from './src/components/library/Notices';
 import { RootNavigator } from './src/components/navigation/RootNavigator';
 import { UpgradeSheet } from './src/components/upgrade/UpgradeSheet';
 import { AccountProvider } from './src/context/AccountProvider';
@@ -33,6 +34,7 @@ export function App() {
           <>
             <RootNavigator />
             <UpgradeSheet />
+            <SaveFailure />
           </>,
         )}
       </SafeAreaProvider>

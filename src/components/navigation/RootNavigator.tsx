@@ -8,6 +8,7 @@ import { useFreshDownloads } from '../../hooks/downloads/useDownloadActions';
 import { ComposersScreen, SetsScreen } from '../browse/GroupListScreens';
 import { ComposerScreen, SetScreen } from '../browse/GroupScreens';
 import { withErrorBoundary } from '../common/ErrorBoundary';
+import { CollectionScreen } from '../library/CollectionScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
 import { linking, type RootRoutes } from './routes';
@@ -47,6 +48,7 @@ export function RootNavigator() {
           options={({ route }) => ({ title: route.params.composer })}
         />
         <Stack.Screen name="Set" component={SetScreen} options={({ route }) => ({ title: route.params.set })} />
+        <Stack.Screen name="Collection" component={CollectionScreen} />
         <Stack.Screen name="Score" component={ScoreDetailScreen} />
         {/* A swipe in the Player turns the page, so it must not also go back. */}
         <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'none', gestureEnabled: false }} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { DISCOVER } from '../../constants/strings/discover';
+import { LIBRARY } from '../../constants/strings/library';
 import { ME } from '../../constants/strings/me';
 import { SEARCH } from '../../constants/strings/search';
 import { TABLET_WIDTH, TYPE } from '../../constants/theme';
@@ -8,6 +9,7 @@ import { useTheme } from '../../context/ThemeProvider';
 import { withErrorBoundary } from '../common/ErrorBoundary';
 import { Icon, type IconName } from '../common/Icon';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
+import { LibraryScreen } from '../library/LibraryScreen';
 import { MeScreen } from '../me/MeScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import type { TabRoutes } from './routes';
@@ -35,6 +37,7 @@ export function Tabs() {
     >
       <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(DISCOVER.title, 'piano')} />
       <Tab.Screen name="Search" component={SearchScreen} options={tab(SEARCH.title, 'magnify')} />
+      <Tab.Screen name="Library" component={LibraryScreen} options={tab(LIBRARY.title, 'bookshelf')} />
       <Tab.Screen name="Me" component={MeScreen} options={tab(ME.title, 'account-outline')} />
     </Tab.Navigator>
   );

@@ -6,6 +6,7 @@ import { categorySchema, type Category } from '../../lib/score/schema';
 export type TabRoutes = {
   Discover: undefined;
   Search: { category?: Category } | undefined;
+  Library: undefined;
   Me: undefined;
 };
 
@@ -15,6 +16,7 @@ export type RootRoutes = {
   Sets: undefined;
   Composer: { composer: string };
   Set: { composer: string; set: string };
+  Collection: { id: string };
   Score: { id: string };
   Player: { id: string };
 };
@@ -31,6 +33,7 @@ export const linking: LinkingOptions<RootRoutes> = {
         screens: {
           Discover: ADDRESSES.Discover,
           Search: { path: ADDRESSES.Search, parse: { category: (text) => categorySchema.safeParse(text).data } },
+          Library: ADDRESSES.Library,
           Me: ADDRESSES.Me,
         },
       },
@@ -38,6 +41,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Sets: ADDRESSES.Sets,
       Composer: ADDRESSES.Composer,
       Set: ADDRESSES.Set,
+      Collection: ADDRESSES.Collection,
       Score: ADDRESSES.Score,
       Player: ADDRESSES.Player,
     },

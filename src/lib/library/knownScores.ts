@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { DeviceStore } from '../device/deviceStore';
 import type { Edit } from '../device/rowStorage';
-import type { Table } from '../device/table';
+import { derived, type Table } from '../device/table';
 import { scoreSummarySchema, type ScoreSummary } from '../score/summarySchema';
 import type { LookUpReply } from './schema';
 
@@ -13,9 +13,17 @@ export type KnownScore = z.infer<typeof knownScoreSchema>;
 /** The details of each score that the user's lists name, so that the lists can be shown with no network. */
 export class KnownScores {
   readonly table: Table<KnownScore>;
+  /** Those that can be opened, by id. */
+  readonly available: () => ReadonlyMap<string, ScoreSummary>;
 
   constructor(private readonly store: DeviceStore) {
     this.table = store.table('score', knownScoreSchema);
+    this.available = derived([this.table], () => {
+      const summaries = [...this.table.rows.values()].flatMap(({ summary, unavailable }) =>
+        summary && !unavailable ? [summary] : [],
+      );
+      return new Map(summaries.map((summary) => [summary.id, summary]));
+    });
   }
 
   get(id: string): KnownScore | undefined {

@@ -61,6 +61,11 @@ export class Library {
     });
   }
 
+  /** How many changes the server has yet to confirm. */
+  waiting(): number {
+    return Object.values(this.replicas).reduce((sum, { tables: [, changes] }) => sum + changes.rows.size, 0);
+  }
+
   setFavourite(score: ScoreSummary, on: boolean): void {
     const value = on ? { scoreId: score.id, addedAt: this.time() } : null;
     this.commit([...this.scores.keep(score), ...this.change('favourite', score.id, value)]);

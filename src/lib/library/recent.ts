@@ -20,8 +20,7 @@ export class Recent {
     this.table = store.table('recent', z.number());
     this.list = derived([this.table, scores.table], () =>
       this.newestFirst()
-        .map(([id]) => scores.get(id))
-        .flatMap((score) => (score?.summary && !score.unavailable ? [score.summary] : []))
+        .flatMap(([id]) => scores.available().get(id) ?? [])
         .slice(0, MAX_RECENT_SCORES),
     );
   }

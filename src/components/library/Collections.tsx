@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { COMMON } from '../../constants/strings/common';
+import { COLLECTIONS, LIBRARY } from '../../constants/strings/library';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useLibrary } from '../../context/LibraryProvider';
+import { useLibraryView } from '../../hooks/library/useLibraryView';
+import { useNameDraft } from '../../hooks/library/useNameDraft';
+import { themedStyles } from '../../hooks/themedStyles';
+import type { Collection } from '../../lib/library/collections';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { Cover } from '../common/Cover';
+import { Icon } from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+import type { RootNavigation } from '../navigation/routes';
+import { Empty } from './Empty';
+import { LongList } from './LongList';
+import { NameForm } from './NameForm';
+
+const COVER = 64;
+
+export function Collections() {
+  const styles = useStyles();
+  const library = useLibrary();
+  const collections = useLibraryView(({ collections }) => collections());
+  const [naming, setNaming] = useState(false);
+  const draft = useNameDraft((name) => {
+    library.createCollection(name);
+    setNaming(false);
+  });
+  const create = { testID: 'new-collection', icon: 'plus', label: COLLECTIONS.create } as const;
+
+  return (
+    <>
+      {collections.length === 0 ? (
+        <Empty list="collections">
+          <Button {...create} mode="contained" onPress={() => setNaming(true)} />
+        </Empty>
+      ) : (
+        <LongList
+          data={collections}
+          ListHeaderComponent={<Button {...create} onPress={() => setNaming(true)} style={styles.create} />}
+          renderItem={({ item }) => <CollectionRow collection={item} />}
+        />
+      )}
+      {naming && (
+        <BottomSheet title={COLLECTIONS.create} closeLabel={COMMON.cancel} onClose={() => setNaming(false)}>
+          <NameForm main draft={draft} label={COLLECTIONS.name} action={COLLECTIONS.createButton} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+function CollectionRow({ collection: { id, name, items } }: { collection: Collection }) {
+  const styles = useStyles();
+  const navigation = useNavigation<RootNavigation>();
+  const coverUrl = useLibraryView(({ scores }) => items[0] && scores.get(items[0].scoreId)?.summary?.coverUrl);
+  return (
+    <Tappable
+      aria-label={`${name}, ${LIBRARY.pieces(items.length)}`}
+      onPress={() => navigation.navigate('Collection', { id })}
+      style={styles.row}
+    >
+      <View style={styles.box}>
+        {coverUrl ? <Cover url={coverUrl} size={COVER} /> : <Icon name="playlist-music-outline" tone="muted" />}
+      </View>
+      <View style={styles.words}>
+        <Text variant="title" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" tone="muted">
+          {LIBRARY.pieces(items.length)}
+        </Text>
+      </View>
+      <Icon name="chevron-right" tone="muted" />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  create: { marginHorizontal: SPACE.l, marginVertical: SPACE.m },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    marginHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: 1,
+    borderTopColor: colours.rule,
+  },
+  box: {
+    width: COVER,
+    height: COVER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colours.surface,
+  },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { COMMON } from '../../constants/strings/common';
+import { LIBRARY } from '../../constants/strings/library';
+import { SPACE } from '../../constants/theme';
+import { useLibraryView } from '../../hooks/library/useLibraryView';
+import { themedStyles } from '../../hooks/themedStyles';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { ScoreListItem } from '../common/ScoreListItem';
+import { Text } from '../common/Text';
+
+interface Props {
+  scoreId: string;
+  note?: string;
+  compact?: boolean;
+  /** What stands at the row's end. */
+  children(title: string): ReactNode;
+}
+
+/** A score in one of the user's lists, with the details last known of it. */
+export function SavedScore({ scoreId, note, compact, children }: Props) {
+  const styles = useStyles();
+  const short = useIsShortScreen();
+  const { summary, unavailable } = useLibraryView(({ scores }) => scores.get(scoreId)) ?? {};
+  if (summary) {
+    return (
+      <ScoreListItem score={summary} note={note} unavailable={unavailable} compact={compact || short}>
+        {children(summary.title)}
+      </ScoreListItem>
+    );
+  }
+
+  const title = unavailable ? LIBRARY.erasedScore : LIBRARY.unknownScore;
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" tone={unavailable ? 'danger' : 'muted'}>
+          {[unavailable ? COMMON.unavailable : LIBRARY.unknownScoreHint, note].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {children(title)}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: 1,
+    borderTopColor: colours.rule,
+  },
+  words: { flex: 1, gap: 2 },
+}));

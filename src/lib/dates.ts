@@ -1,0 +1,13 @@
+import { HISTORY } from '../constants/strings/library';
+
+export const isSameDay = (a: string | Date, b: string | Date) =>
+  new Date(a).toDateString() === new Date(b).toDateString();
+
+/** "Today", "Yesterday" or the date, in the device's time zone. The year is left out while it is this one. */
+export function formatDay(time: string, now = new Date()): string {
+  const date = new Date(time);
+  if (isSameDay(date, now)) return HISTORY.today;
+  if (isSameDay(date, new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1))) return HISTORY.yesterday;
+  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(undefined, { weekday: 'short', day: 'numeric', month: 'short', year });
+}
