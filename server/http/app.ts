@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { addAccounts } from '../accounts/plugin';
+import { libraryRoutes } from '../library/routes';
 import { Refusal } from '../refusal';
 import { adminGuard } from './adminGuard';
 import { adminRoutes } from '../catalogue/adminRoutes';
@@ -41,6 +42,7 @@ export async function buildApp({ adminToken, webDir, trustProxy, ready, ...parts
 
   await addWebApp(app, webDir);
   await addAccounts(app, context);
+  await app.register(libraryRoutes, context);
   addReaderRoutes(app, context.catalogue);
   await app.register(adminRoutes, context);
   return app;

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
 import { accountsMigration } from '../accounts/tables';
 import { billingMigration } from '../billing/tables';
+import { libraryMigration } from '../library/tables';
 
 /** Run in order of name. Add to the end, and never edit one that has been released. */
 export const migrations: Record<string, Migration> = {
@@ -51,5 +52,6 @@ export const migrations: Record<string, Migration> = {
     },
   },
   '003-accounts': accountsMigration,
+  '004-library': libraryMigration,
   '005-billing': billingMigration,
 };
