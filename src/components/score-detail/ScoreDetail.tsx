@@ -14,6 +14,8 @@ import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
 import { DownloadButton } from '../downloads/DownloadButton';
 import { DownloadFailure } from '../downloads/DownloadFailure';
+import { AddToCollectionButton } from '../library/AddToCollectionButton';
+import { FavouriteButton } from '../library/FavouriteButton';
 import { PrintButtons } from '../print/PrintButtons';
 import { Credit } from './Credit';
 import { Heading } from './Heading';
@@ -46,6 +48,8 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
       <ScrollView contentContainerStyle={[styles.column, styles.content]}>
         <Heading score={score}>{sideways && play}</Heading>
         <View style={styles.actions}>
+          <FavouriteButton score={score} />
+          <AddToCollectionButton score={score} />
           <DownloadButton score={score} />
           <PrintButtons score={score} />
         </View>
