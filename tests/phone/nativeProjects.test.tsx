@@ -4,10 +4,12 @@ import { expo } from '../../app.json';
 
 const read = (path) => readFileSync(join(__dirname, '../..', path), 'utf8');
 const permissionsIn = (manifest) =>
-  [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)].map(([, name, rest]) => ({
-    name,
-    isBlocked: rest.includes('"remove"'),
-  }));
+  [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)].map(
+    ([, name, rest]) => ({
+      name,
+      isBlocked: rest.includes('"remove"'),
+    }),
+  );
 
 test('iOS can explain why it asks for the microphone and the local network', () => {
   const plist = read('ios/PianoSheetMusic/Info.plist');

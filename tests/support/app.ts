@@ -15,7 +15,7 @@ export function appUnderTest({ scores = {}, starterDir = '', env = {} } = {}) {
     server: undefined,
     scores: {},
     /** Opens an address in a fresh profile. `prepare` gets the page first. */
-    async open(path, { prepare = () => undefined, ...options } = {}) {
+    async open(path, { prepare = () => undefined, origin = app.server.origin, ...options } = {}) {
       // A service worker would answer requests before a test's routes see them.
       const defaults = { viewport: PORTRAIT, hasTouch: true, serviceWorkers: 'block' };
       const context = await browser.newContext({ ...defaults, ...options });
@@ -24,7 +24,7 @@ export function appUnderTest({ scores = {}, starterDir = '', env = {} } = {}) {
       page.on('pageerror', (error) => errors.push(error.message));
       await page.addInitScript(installAudioSpy);
       await prepare(page);
-      await page.goto(app.server.origin + path);
+      await page.goto(origin + path);
       return page;
     },
     async openPlayer(title, options = {}) {

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApiClient, isTemporary } from './client';
+
+/** Answers /STATUS with that status and the token that it was sent, and /hang never. */
+const server = createServer((request, reply) => {
+  if (request.url === '/hang') return;
+  reply.writeHead(Number(request.url.slice(1)), { 'content-type': 'application/json' });
+  reply.end(JSON.stringify({ error: { code: 'code', message: request.headers.authorization ?? 'none' } }));
+});
+let api;
+const call = (path, options = {}) => api.request({ path, parse: (json) => json.error.message, ...options });
+
+beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+beforeEach(() => void (api = createApiClient(`http://127.0.0.1:${server.address().port}`)));
+afterAll(() => server.close().closeAllConnections());
+
+test.each([
+  [400, 'rejected', false],
+  [401, 'unauthorized', false],
+  [403, 'forbidden', false],
+  [404, 'notFound', false],
+  [409, 'conflict', false],
+  [429, 'rateLimited', true],
+  [503, 'server', true],
+])('%i is %s', async (status, error, temporary) => {
+  expect(await call(`/${status}`)).toEqual({ error, detail: { code: 'code', message: 'none' } });
+  expect(isTemporary(error)).toBe(temporary);
+});
+
+test('a hang is a timeout, and an answer that cannot be read is a fault of the server', async () => {
+  expect(await call('/hang', { timeout: 50 })).toEqual({ error: 'timeout' });
+  expect(await call('/200', { parse: (json) => json.missing.field })).toEqual({ error: 'server' });
+});
+
+test("a call's own token replaces the current one, and a 401 names the token refused", async () => {
+  const refused = [];
+  api.onUnauthorized((token) => refused.push(token));
+  api.setToken('current');
+  expect(await call('/200')).toEqual({ data: 'Bearer current' });
+  expect(await call('/200', { token: null })).toEqual({ data: 'none' });
+  await call('/401', { token: 'earlier' });
+  await call('/401', { token: null });
+  expect(refused).toEqual(['earlier']);
+});

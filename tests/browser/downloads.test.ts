@@ -1,0 +1,95 @@
+import { appUnderTest, tap } from '../support/app';
+import { correct, published, withdraw } from '../support/catalogue';
+import { plainScore } from '../support/plainScore';
+
+const app = appUnderTest({ scores: { Short: plainScore() } });
+
+const downloaded = (page) => page.getByLabel(/^Downloaded, \d+ kB$/).waitFor();
+const openShort = (options) => app.open(`/score/${app.scores.Short.id}`, options);
+const storedFiles = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const db = await done(indexedDB.open('downloads'));
+    const paths = await done(db.transaction('files').objectStore('files').getAllKeys());
+    return paths.map((path) => path.split('/')[1]);
+  });
+
+async function openDownloads(page) {
+  await page.goto(`${app.server.origin}/library`);
+  await page.getByText('Downloads', { exact: true }).click();
+}
+
+test('a download holds both layouts and the cover, is listed with its size, and can be deleted', async () => {
+  const page = await openShort();
+  await tap(page, 'download');
+  await downloaded(page);
+  expect(await storedFiles(page)).toEqual([
+    'cover.webp',
+    'download.json',
+    'page-1.webp',
+    'page.json',
+    'phone-1.webp',
+    'phone.json',
+  ]);
+
+  await openDownloads(page);
+  await page.getByText(/^1 score · \d+ kB$/).waitFor();
+  await page.getByRole('button', { name: 'Delete the download of Short' }).click();
+  await page.getByText(/^1 score/).waitFor({ state: 'detached' });
+  expect(await storedFiles(page)).toEqual([]);
+});
+
+test('a cut connection leaves nothing, and Retry finishes the download', async () => {
+  const page = await openShort();
+  await page.route('**/media/*', (route) => route.abort());
+  await tap(page, 'download');
+  const banner = page.getByRole('alert').filter({ hasText: "The download didn't finish" });
+  await banner.waitFor();
+  expect(await storedFiles(page)).toEqual([]);
+  await page.unrouteAll();
+  await banner.getByRole('button', { name: 'Retry' }).click();
+  await downloaded(page);
+});
+
+test('a disk that fills up half way leaves nothing, and says so', async () => {
+  const page = await openShort();
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    let room = 3;
+    IDBObjectStore.prototype.put = function (...args) {
+      if (this.name === 'files' && room-- <= 0) throw new DOMException('Full', 'QuotaExceededError');
+      return put.apply(this, args);
+    };
+  });
+  await tap(page, 'download');
+  await page.getByText(/There is no room on this device/).waitFor();
+  expect(await storedFiles(page)).toEqual([]);
+});
+
+test('a download shows its progress, and a second tap stops it', async () => {
+  const page = await openShort();
+  await page.getByTestId('download').waitFor();
+  await page.route(`**${app.scores.Short.pageImageUrls[0]}`, () => undefined);
+  await tap(page, 'download');
+  await page.getByLabel('Downloading, 67%').waitFor();
+  await tap(page, 'download');
+  await page.getByLabel('Download', { exact: true }).waitFor();
+  expect(await storedFiles(page)).toEqual([]);
+});
+
+test('a download opens from the device, follows a correction, and outlasts a withdrawal', async () => {
+  const { id } = await published(app.server, 'a.musicxml', plainScore({ title: 'Draft', measures: 5 }));
+  const page = await app.open(`/score/${id}`);
+  await tap(page, 'download');
+  await downloaded(page);
+
+  await correct(app.server, id, { title: 'Final', file: plainScore({ measures: 7 }) });
+  await page.reload();
+  await page.getByRole('heading', { name: 'Final' }).waitFor();
+
+  await withdraw(app.server, id);
+  await openDownloads(page);
+  await page.getByRole('button', { name: /^Final,.*No longer available/ }).click();
+  await page.getByText('7', { exact: true }).waitFor();
+  expect(await storedFiles(page)).toHaveLength(6);
+});
