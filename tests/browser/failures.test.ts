@@ -18,9 +18,7 @@ test('a missing page shows a placeholder, and Retry brings the page', async () =
 
 test.each([
   ['events that are no list', () => ({ events: 'damaged' })],
-  ['a pitch off the keyboard', ({ events }) => ({ events: [{ ...events[0], midi: 300 }] })],
-  ['an event in no measure', ({ events }) => ({ events: [{ ...events[0], measure: 99 }] })],
-  ['a play order past the end', () => ({ playOrder: [1, 99] })],
+  ['empty tempos', ({ measures }) => ({ measures: measures.map((measure) => ({ ...measure, tempos: [] })) })],
 ])('%s: the score shows, with "Playback unavailable"', async (_, damage) => {
   const score = app.scores.repeat;
   const page = await app.openPlayer('repeat', {
@@ -60,4 +58,41 @@ test('samples that fail to load are reported, and Retry plays', async () => {
   await retry(page);
   await untilSounds(page, 2);
   await untilLabel(page, 'play-pause', 'Pause');
+});
+
+test('slow samples show their progress, and then the music starts by itself', async () => {
+  const held = [];
+  const page = await app.openPlayer('repeat', {
+    prepare: (blank) => blank.route('**/*.flac', (route) => void held.push(route)),
+  });
+  await tap(page, 'play-pause');
+  await page.getByText('Loading the piano, 0%').waitFor();
+  expect(await labelOf(page, 'play-pause')).toBe('Pause');
+  await held.shift().continue();
+  await page.getByText(/Loading the piano, [1-9]/).waitFor();
+  await page.unrouteAll();
+  await untilSounds(page, 2);
+  await page.getByText(/Loading the piano/).waitFor({ state: 'detached' });
+});
+
+test('a key that cannot sound says why', async () => {
+  const page = await app.openPlayer('repeat', refuse('**/*.flac'));
+  await tap(page, 'key-60');
+  await page.getByText("The piano's sound didn't load.").waitFor();
+});
+
+test('a page that hangs gets a spinner', async () => {
+  const page = await app.openPlayer('repeat', {
+    prepare: (blank) => blank.route(`**${app.scores.repeat.pageImageUrls[0]}`, () => undefined),
+  });
+  await page.getByTestId('score-page').getByRole('progressbar').waitFor();
+});
+
+test('a summary waits until the open sheet is closed', async () => {
+  const page = await app.openPlayer('repeat');
+  await tap(page, 'hand-right', 'play-along', 'measure-5', 'key-67', 'player-options');
+  await untilLabel(page, 'play-pause', 'Play');
+  expect(await page.getByTestId('summary').count()).toBe(0);
+  await tap(page, 'player-options-done');
+  await page.getByTestId('summary').waitFor();
 });

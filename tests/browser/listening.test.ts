@@ -23,7 +23,7 @@ const app = appUnderTest({
   scores: {
     repeat: A_SECTION_REPEAT,
     spelling: at120([notes('Bb4', 4), notes('A#4', 4)]),
-    long: at120([...Array(39).fill(busy), busy + REPEAT_END, busy]),
+    long: at120([...Array(69).fill(busy), busy + REPEAT_END, busy]),
   },
 });
 
@@ -75,7 +75,7 @@ test('a black key is named as the score writes it', async () => {
 test('pages turn with no blank frame, also back for a repeat', async () => {
   const page = await app.openPlayer('long');
   const { measures } = app.scores.long;
-  expect(measures[39].page).toBeGreaterThan(2);
+  expect(measures[69].page).toBeGreaterThan(2);
   await tapTimes(page, 'tempo-up', 20);
   await tap(page, `measure-${measures.findLast((measure) => measure.page === 1).number}`);
   await page.waitForLoadState('networkidle');
@@ -85,8 +85,8 @@ test('pages turn with no blank frame, also back for a repeat', async () => {
   await tap(page, 'play-pause');
   expect(await page.evaluate(() => window.seen.blankFrames)).toBe(0);
 
-  for (let number = 2; number < measures[39].page; number++) await page.keyboard.press('PageDown');
-  await tap(page, 'measure-40');
+  for (let number = 2; number < measures[69].page; number++) await page.keyboard.press('PageDown');
+  await tap(page, 'measure-70');
   await page.waitForFunction(() => [...document.querySelectorAll('img[alt^="Page"]')].every((image) => image.complete));
   await page.evaluate(() => (window.seen.blankFrames = 0));
   await tap(page, 'play-pause');

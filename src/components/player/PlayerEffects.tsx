@@ -1,14 +1,29 @@
+import { useEffect } from 'react';
 import { useSession } from '../../context/PlayerProvider';
+import { useSettings } from '../../hooks/library/useSettings';
+import { useRememberSetup } from '../../hooks/player/useMemory';
+import { usePedal } from '../../hooks/player/usePageTurns';
 import { useAudioFocus } from '../../hooks/useAudioFocus';
 import { usePlayerClock } from '../../hooks/usePlayerClock';
-import { useReadyToPlay, useRememberPlayed } from '../../hooks/useScore';
+import { useReadyToPlay } from '../../hooks/useScore';
+import type { Reader } from '../../lib/reading/reader';
+import { PracticeRecorder } from '../library/PracticeRecorder';
+import { FreeLimits } from '../upgrade/FreeLimits';
 
 /** Draws nothing, so that these hooks can watch the player without rendering the screen again. */
-export function PlayerEffects() {
-  const { score } = useSession();
+export function PlayerEffects({ reader }: { reader: Reader }) {
+  const { score, piano } = useSession();
+  const { metronomeSound } = useSettings();
+  useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
   useReadyToPlay(score);
-  useRememberPlayed(score);
+  useRememberSetup(reader);
+  usePedal(reader);
   usePlayerClock();
   useAudioFocus();
-  return null;
+  return (
+    <>
+      <PracticeRecorder />
+      <FreeLimits />
+    </>
+  );
 }

@@ -1,21 +1,43 @@
 import type { StackScreenProps } from '@react-navigation/stack';
+import { useState } from 'react';
 import { BAR_TEXT_SCALE } from '../../constants/theme';
+import { useAccount } from '../../context/AccountProvider';
 import { PlayerProvider } from '../../context/PlayerProvider';
+import { useLibraryReady } from '../../hooks/library/useLibraryView';
+import { useDisplay } from '../../hooks/player/useDisplay';
+import { useRememberedSetup } from '../../hooks/player/useMemory';
+import { useSafeSize } from '../../hooks/player/useSafeSize';
+import { chooseFormat } from '../../lib/reading/format';
+import type { Score } from '../../lib/score/parse';
 import { ScoreLoader } from '../common/ScoreLoader';
 import { TextScaleLimit } from '../common/Text';
 import type { RootRoutes } from '../navigation/routes';
 import { PlayerLayout } from './PlayerLayout';
 
-export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) {
+/** Differs when the music does, as when a preview gives way to the whole piece, and not with the layout. */
+const musicKey = ({ id, isPreview, measures, events, playOrder }: Score) =>
+  [id, isPreview, measures.length, events.length, playOrder.length].join();
+
+/** The first document is played to the end. Later ones, in other layouts, are only looked at. */
+function OpenScore({ sheet }: { sheet: Score }) {
+  const [score] = useState(sheet);
   return (
-    <ScoreLoader id={route.params.id}>
-      {(score) => (
-        <PlayerProvider key={score.id} score={score}>
-          <TextScaleLimit value={BAR_TEXT_SCALE}>
-            <PlayerLayout />
-          </TextScaleLimit>
-        </PlayerProvider>
-      )}
+    <PlayerProvider score={score} setup={useRememberedSetup(score)}>
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        <PlayerLayout sheet={sheet} />
+      </TextScaleLimit>
+    </PlayerProvider>
+  );
+}
+
+export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) {
+  const [{ noteSize }] = useDisplay();
+  const { layout } = chooseFormat(useSafeSize(), noteSize);
+  const isMemoryRead = useLibraryReady();
+  const { user } = useAccount();
+  return (
+    <ScoreLoader id={route.params.id} layout={layout}>
+      {(sheet) => isMemoryRead && <OpenScore key={`${user?.id}:${musicKey(sheet)}`} sheet={sheet} />}
     </ScoreLoader>
   );
 }

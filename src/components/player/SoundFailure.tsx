@@ -1,14 +1,17 @@
 import { Snackbar } from 'react-native-paper';
 import { COMMON } from '../../constants/strings/common';
 import { PLAYER } from '../../constants/strings/player';
-import type { PlayPause } from '../../hooks/player/usePlayPause';
+import type { PianoLoading } from '../../hooks/player/usePianoLoading';
 
-export function SoundFailure({ status, toggle, dismissFailure }: PlayPause) {
+export function SoundFailure({ failed, retry, dismiss }: PianoLoading) {
   return (
     <Snackbar
-      visible={status === 'failed'}
-      onDismiss={dismissFailure}
-      action={{ label: COMMON.retry, onPress: toggle }}
+      visible={failed !== undefined}
+      duration={Infinity}
+      onDismiss={() => undefined}
+      onIconPress={dismiss}
+      iconAccessibilityLabel={PLAYER.dismiss}
+      action={{ label: COMMON.retry, onPress: retry }}
     >
       {PLAYER.soundFailed}
     </Snackbar>

@@ -1,5 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useSession } from '../../context/PlayerProvider';
+import type { Reader } from '../../lib/reading/reader';
+import type { Fragment } from '../../lib/reading/systems';
 
 export interface LoopPicker {
   /** Set while the user is tapping the loop's ends; `from` once the first is chosen. */
@@ -7,25 +9,29 @@ export interface LoopPicker {
   /** Starts picking, or cancels it, or ends the loop. */
   toggle(): void;
   /** Picks an end of the loop, or else seeks. */
-  tapMeasure(number: number): void;
+  tapMeasure(fragment: Fragment): void;
 }
 
-export function useLoopPicker(): LoopPicker {
+/** While a loop is being picked, the music leaves the page to the user. */
+export function useLoopPicker(reader: Reader): LoopPicker {
   const { player } = useSession();
   const [picking, setPicking] = useState<LoopPicker['picking']>();
 
-  const tapMeasure = useCallback(
-    (number: number) => {
-      if (!picking) return player.seekMeasure(number);
-      if (picking.from === undefined) return setPicking({ from: number });
-      player.setLoop({ from: picking.from, to: number });
-      setPicking(undefined);
-    },
-    [picking, player],
-  );
+  function pick(next: LoopPicker['picking']) {
+    setPicking(next);
+    reader.hold(next !== undefined);
+  }
+
+  function tapMeasure({ measure: { number }, beat }: Fragment) {
+    if (!picking) return player.seekMeasure(number, beat);
+    if (picking.from === undefined) return pick({ from: number });
+    player.setLoop({ from: picking.from, to: number });
+    pick(undefined);
+    reader.showMusic();
+  }
 
   function toggle() {
-    setPicking(picking || player.getState().loop ? undefined : {});
+    pick(picking || player.getState().loop ? undefined : {});
     player.setLoop(undefined);
   }
 

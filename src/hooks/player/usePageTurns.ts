@@ -1,12 +1,13 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useLibrary } from '../../context/LibraryProvider';
 import { useSession } from '../../context/PlayerProvider';
-import { onHardwareKey } from '../../lib/adapters/hardwareKeys';
-import { clamp } from '../../lib/numbers';
-import { frameIndexByMeasure, framesOf, type Size } from '../../lib/score/frames';
-import { usePlayerState } from '../usePlayerState';
+import type { Direction } from '../../lib/reading/handTurns';
+import type { Reader } from '../../lib/reading/reader';
+import { useIsSheetOpen } from '../useOpenSheets';
+import { useDisplay } from './useDisplay';
+import { useHardwareKeys } from './useHardwareKeys';
 
 /** What page-turn pedals send. */
-const TURNS: Record<string, number> = {
+const TURNS: Record<string, Direction> = {
   ArrowRight: 1,
   ArrowDown: 1,
   PageDown: 1,
@@ -15,44 +16,24 @@ const TURNS: Record<string, number> = {
   PageUp: -1,
 };
 
-/** Which frame of the score shows: the one being played, unless the user has turned away from it since. */
-export function usePageTurns({ width, height }: Size) {
-  const { score, player } = useSession();
-  const frames = useMemo(() => framesOf(score, { width, height }), [score, width, height]);
-  const frameOf = useMemo(() => frameIndexByMeasure(frames), [frames]);
-  const current = usePlayerState((state) => frameOf.get(state.step.measure.number) ?? 0);
-  const upcoming = usePlayerState((state) => frameOf.get(state.nextStep.measure.number) ?? 0);
-  /** A measure of the frame turned to, which keeps the reader's place through a rotation. */
-  const [turnedTo, setTurnedTo] = useState<number>();
-  const shown = turnedTo === undefined ? current : (frameOf.get(turnedTo) ?? current);
-
-  // The music takes the page back when it starts, is moved, or reaches another frame.
-  useEffect(() => {
-    let last = player.getState();
-    return player.subscribe(() => {
-      const state = player.getState();
-      const turned = frameOf.get(state.step.measure.number) !== frameOf.get(last.step.measure.number);
-      if (turned || state.moves !== last.moves) setTurnedTo(undefined);
-      last = state;
-    });
-  }, [frameOf, player]);
-
-  const turn = useCallback(
-    (by: number) => setTurnedTo(frames[clamp(shown + by, 0, frames.length - 1)]?.measures[0]?.number),
-    [frames, shown],
-  );
-
-  useEffect(
-    () =>
-      onHardwareKey((key) => {
-        const by = TURNS[key];
-        if (by) turn(by);
-        return by !== undefined;
-      }),
-    [turn],
-  );
-
-  return { frames, shown, current, upcoming, turn };
+/** Turning by hand, in the order that the user has asked for. A piece whose pages are turned has been read. */
+export function useTurn(reader: Reader): (by: Direction) => void {
+  const [{ turnsAsPlayed }] = useDisplay();
+  const library = useLibrary();
+  const { score } = useSession();
+  return (by) => {
+    if (turnsAsPlayed) reader.turnAsPlayed(by);
+    else reader.turn(by);
+    library.addRecent(score);
+  };
 }
 
-export type PageTurns = ReturnType<typeof usePageTurns>;
+/** A pedal that is held down turns one page. */
+export function usePedal(reader: Reader): void {
+  const turn = useTurn(reader);
+  useHardwareKeys(!useIsSheetOpen(), (key, isRepeat) => {
+    const by = TURNS[key];
+    if (by && !isRepeat) turn(by);
+    return by !== undefined;
+  });
+}

@@ -4,14 +4,14 @@ import { SPACE } from '../../../constants/theme';
 import { useSession } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { usePlayerState } from '../../../hooks/usePlayerState';
-import type { PlayPause } from '../../../hooks/player/usePlayPause';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
+import { SessionsLeftBadge } from '../../upgrade/SessionsLeftBadge';
 import { PlayButton } from './PlayButton';
 import { TempoStepper } from './TempoStepper';
 import { Toggle } from './Toggle';
 
-export function Controls({ loopPicker, playPause }: { loopPicker: LoopPicker; playPause: PlayPause }) {
+export function Controls({ loopPicker }: { loopPicker: LoopPicker }) {
   const { player, score } = useSession();
   const metronome = usePlayerState((state) => state.metronome);
   const playAlong = usePlayerState((state) => state.playAlong);
@@ -33,7 +33,7 @@ export function Controls({ loopPicker, playPause }: { loopPicker: LoopPicker; pl
 
   return (
     <View style={styles.controls}>
-      <PlayButton {...playPause} />
+      <PlayButton />
       <TempoStepper />
       <Toggle
         icon="metronome"
@@ -56,7 +56,9 @@ export function Controls({ loopPicker, playPause }: { loopPicker: LoopPicker; pl
         on={playAlong}
         onPress={() => player.setPlayAlong(!playAlong)}
         testID="play-along"
-      />
+      >
+        <SessionsLeftBadge />
+      </Toggle>
     </View>
   );
 }
@@ -66,7 +68,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    gap: 2,
   },
   unavailable: {
     flexDirection: 'row',

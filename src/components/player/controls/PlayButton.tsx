@@ -1,22 +1,23 @@
 import { ActivityIndicator } from 'react-native-paper';
 import { PLAYER } from '../../../constants/strings/player';
+import { useSession } from '../../../context/PlayerProvider';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';
-import type { PlayPause } from '../../../hooks/player/usePlayPause';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 
-export function PlayButton({ status, toggle }: PlayPause) {
+export function PlayButton() {
   const styles = useStyles();
   const { colours } = useTheme();
   const playing = usePlayerState((state) => state.playing);
-  const loading = status === 'loading';
+  const loading = usePlayerState((state) => state.starting);
+  const { player } = useSession();
   return (
     <Tappable
       aria-label={playing || loading ? PLAYER.pause : PLAYER.play}
       aria-busy={loading}
-      onPress={toggle}
+      onPress={() => (playing || loading ? player.pause() : player.play())}
       style={styles.button}
       testID="play-pause"
     >
@@ -31,7 +32,7 @@ export function PlayButton({ status, toggle }: PlayPause) {
 
 const useStyles = themedStyles((colours) => ({
   button: {
-    width: 52,
+    width: 48,
     borderRadius: 22,
     alignItems: 'center',
     justifyContent: 'center',

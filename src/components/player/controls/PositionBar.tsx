@@ -1,30 +1,58 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { SPACE } from '../../../constants/theme';
 import { useSession } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
-import type { PageTurns } from '../../../hooks/player/usePageTurns';
+import { useTurn } from '../../../hooks/player/usePageTurns';
+import { useReading } from '../../../hooks/player/useReader';
 import { usePlayerState } from '../../../hooks/usePlayerState';
+import { turnedAwayTo, type Reader } from '../../../lib/reading/reader';
 import { adjustable } from '../../common/adjustable';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { Slider } from '../../common/Slider';
+import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
+import { OptionsSheet } from '../options/OptionsSheet';
 
-interface Props {
-  pages: PageTurns;
-  loopPicker: LoopPicker;
+/** Names the measure and page being read, and opens Go to. Screen readers take swipes, so they turn pages here. */
+function Counter({ reader }: { reader: Reader }) {
+  const turn = useTurn(reader);
+  const [goesTo, setGoesTo] = useState(false);
+  const { measure, page } = useReading(reader, (reading) => (turnedAwayTo(reading) ?? reading.current).fragment);
+  const pageCount = useReading(reader, (reading) => reading.stand.sheet.pageCount);
+  const folio = { min: 1, max: pageCount, now: page, text: PLAYER.page(page, pageCount) };
+  return (
+    <>
+      <Tappable
+        role={undefined}
+        {...adjustable(PLAYER.pages, folio, turn)}
+        onPress={() => setGoesTo(true)}
+        style={styles.counter}
+        testID="page-number"
+      >
+        <Text variant="number">{PLAYER.measureShort(measure.label)}</Text>
+        <Text variant="number" tone="muted">
+          {PLAYER.pageShort(page, pageCount)}
+        </Text>
+      </Tappable>
+      {goesTo && <OptionsSheet reader={reader} opensOnGoTo onClose={() => setGoesTo(false)} />}
+    </>
+  );
 }
 
-function Position({ pages }: Pick<Props, 'pages'>) {
+function Position({ reader }: { reader: Reader }) {
   const { player, score } = useSession();
   const progress = usePlayerState((state) => state.progress);
   const label = usePlayerState((state) => state.step.measure.label);
-  const page = pages.frames[pages.shown]?.page ?? 1;
-  const folio = { min: 1, max: score.pageCount, now: page, text: PLAYER.page(page, score.pageCount) };
+  function restart() {
+    player.restart();
+    reader.showMusic();
+  }
   return (
     <>
-      <IconButton icon="skip-previous" label={PLAYER.restart} onPress={() => player.restart()} testID="restart" />
+      <IconButton icon="skip-previous" label={PLAYER.restart} onPress={restart} testID="restart" />
       <Slider
         label={PLAYER.position}
         valueText={PLAYER.measure(label)}
@@ -33,19 +61,13 @@ function Position({ pages }: Pick<Props, 'pages'>) {
         step={1}
         onChange={(step) => step !== player.getState().progress && player.seekStep(step)}
       />
-      {/* Screen readers take swipes for themselves, so they turn pages here. */}
-      <View {...adjustable(PLAYER.pages, folio, pages.turn)} style={styles.place} testID="page-number">
-        <Text variant="number">{PLAYER.measureShort(label)}</Text>
-        <Text variant="number" tone="muted">
-          {PLAYER.pageShort(page, score.pageCount)}
-        </Text>
-      </View>
+      <Counter reader={reader} />
     </>
   );
 }
 
 /** The seek slider, which gives way to an instruction while a loop is being picked. */
-export function PositionBar({ pages, loopPicker }: Props) {
+export function PositionBar({ reader, loopPicker }: { reader: Reader; loopPicker: LoopPicker }) {
   const { picking } = loopPicker;
   const instruction = picking && (picking.from === undefined ? PLAYER.pickLoopStart : PLAYER.pickLoopEnd);
   return (
@@ -55,7 +77,7 @@ export function PositionBar({ pages, loopPicker }: Props) {
           {instruction}
         </Text>
       ) : (
-        <Position pages={pages} />
+        <Position reader={reader} />
       )}
       {picking && <Button mode="text" label={PLAYER.cancel} onPress={loopPicker.toggle} />}
     </View>
@@ -64,6 +86,12 @@ export function PositionBar({ pages, loopPicker }: Props) {
 
 const styles = StyleSheet.create({
   bar: { flex: 2, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.xs },
-  place: { minWidth: 76, alignItems: 'flex-end', paddingLeft: SPACE.s, paddingRight: SPACE.m },
+  counter: {
+    minWidth: 76,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingLeft: SPACE.s,
+    paddingRight: SPACE.m,
+  },
   notice: { flex: 1, paddingLeft: SPACE.m },
 });

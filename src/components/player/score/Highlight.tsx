@@ -1,38 +1,71 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
+import { useReading } from '../../../hooks/player/useReader';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';
-import type { Frame } from '../../../lib/score/frames';
+import type { Reader } from '../../../lib/reading/reader';
+import type { DrawnFragment } from '../../../lib/reading/geometry';
+import type { Layout } from '../../../lib/score/schema';
 import { boxStyle } from './boxStyle';
 
 /** As a share of the page's width: a little wider than a note head. */
-const CURSOR_WIDTH = 0.03;
+const CURSOR_WIDTH: Record<Layout, number> = { phone: 0.03, page: 0.017 };
 
-/** The current measure and the cursor at its sounding notes. Only this renders for each note. */
-export function Highlight({ frame }: { frame: Frame }) {
+interface Props {
+  reader: Reader;
+  shown: DrawnFragment[];
+}
+
+/** Marks the notes last struck. Only this renders for each note. */
+function Cursor({ reader, drawn: { fragment, box, xOf } }: Pick<Props, 'reader'> & { drawn: DrawnFragment }) {
   const styles = useStyles();
-  const measure = usePlayerState(({ step }) => (frame.measures.includes(step.measure) ? step.measure : undefined));
-  const cursorX = usePlayerState((state) => (state.step.measure === measure ? state.cursorX : undefined));
-  if (!measure) return null;
+  const { events, layout } = useReading(reader, (reading) => reading.stand.sheet);
+  const notes = useMemo(
+    () => events.filter(({ measure, kind }) => measure === fragment.measure.number && kind === 'note'),
+    [events, fragment],
+  );
+  const x = usePlayerState(({ cursorBeat }) =>
+    notes.find((note) => note.beat === cursorBeat && note.beat >= fragment.beat && note.x !== undefined),
+  )?.x;
+  if (x === undefined) return null;
 
-  const { box, label } = measure;
-  const cursor = cursorX !== undefined && { ...box, x: cursorX - CURSOR_WIDTH / 2, w: CURSOR_WIDTH };
+  const left = xOf(x - CURSOR_WIDTH[layout] / 2);
+  return <View style={[styles.cursor, boxStyle({ ...box, x: left, w: 2 * (xOf(x) - left) })]} testID="cursor" />;
+}
+
+/** The current measure, and an outline where a repeat or a jump is about to land. */
+export function Highlight({ reader, shown }: Props) {
+  const styles = useStyles();
+  const drawnAs = (wanted: unknown) => shown.find(({ fragment }) => fragment === wanted);
+  const current = drawnAs(useReading(reader, (reading) => reading.current.fragment));
+  const landing = drawnAs(useReading(reader, (reading) => reading.landing));
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={PLAYER.measure(label)}
-        style={[styles.measure, boxStyle(box, frame.pageSize)]}
-        testID="current-measure"
-      />
-      {cursor && <View style={[styles.cursor, boxStyle(cursor, frame.pageSize)]} testID="cursor" />}
+      {landing && <View style={[styles.landing, boxStyle(landing.box)]} testID="landing" />}
+      {current && (
+        <View
+          accessible
+          role="img"
+          aria-label={PLAYER.measure(current.fragment.measure.label)}
+          style={[styles.measure, boxStyle(current.box)]}
+          testID="current-measure"
+        />
+      )}
+      {current && <Cursor reader={reader} drawn={current} />}
     </>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  measure: { borderRadius: RADIUS, backgroundColor: colours.measure },
-  cursor: { borderRadius: 99, backgroundColor: colours.cursor },
+  measure: { borderRadius: RADIUS, backgroundColor: colours.measure, pointerEvents: 'none' },
+  cursor: { borderRadius: 99, backgroundColor: colours.cursor, pointerEvents: 'none' },
+  landing: {
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colours.accent,
+    pointerEvents: 'none',
+  },
 }));

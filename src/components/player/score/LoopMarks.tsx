@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';
-import type { Frame } from '../../../lib/score/frames';
+import type { DrawnFragment } from '../../../lib/reading/geometry';
 import { Text } from '../../common/Text';
 import { boxStyle } from './boxStyle';
 
 /** Tints the looped measures, with a flag A at the first and B at the last. */
-export function LoopMarks({ frame, pickedFrom }: { frame: Frame; pickedFrom: number | undefined }) {
+export function LoopMarks({ shown, pickedFrom }: { shown: DrawnFragment[]; pickedFrom: number | undefined }) {
   const styles = useStyles();
   const loop = usePlayerState((state) => state.loop);
   const from = loop?.from ?? pickedFrom;
@@ -17,28 +17,28 @@ export function LoopMarks({ frame, pickedFrom }: { frame: Frame; pickedFrom: num
       {letter}
     </Text>
   );
-  return frame.visible
-    .filter(({ number }) => number >= from && number <= (loop?.to ?? from))
-    .map(({ number, box }) => (
-      <View
-        key={number}
-        aria-hidden
-        style={[
-          styles.looped,
-          number === from && styles.first,
-          number === loop?.to && styles.last,
-          boxStyle(box, frame.pageSize),
-        ]}
-        testID="looped-measure"
-      >
-        {number === from && flag('A', styles.atStart)}
-        {number === loop?.to && flag('B', styles.atEnd)}
-      </View>
-    ));
+  return shown
+    .filter(({ fragment: { measure } }) => measure.number >= from && measure.number <= (loop?.to ?? from))
+    .map(({ fragment, box }) => {
+      const { number, continuations } = fragment.measure;
+      const isFirst = number === from && fragment.beat === 0;
+      const isLast = number === loop?.to && fragment.beat === (continuations?.at(-1)?.beat ?? 0);
+      return (
+        <View
+          key={`${number}:${fragment.beat}`}
+          aria-hidden
+          style={[styles.looped, isFirst && styles.first, isLast && styles.last, boxStyle(box)]}
+          testID="looped-measure"
+        >
+          {isFirst && flag('A', styles.atStart)}
+          {isLast && flag('B', styles.atEnd)}
+        </View>
+      );
+    });
 }
 
 const useStyles = themedStyles((colours) => ({
-  looped: { borderColor: colours.accent, backgroundColor: colours.loop },
+  looped: { borderColor: colours.accent, backgroundColor: colours.loop, pointerEvents: 'none' },
   first: { borderLeftWidth: 2 },
   last: { borderRightWidth: 2 },
   flag: { position: 'absolute', bottom: 0, paddingHorizontal: 3, backgroundColor: colours.accent },

@@ -1,55 +1,68 @@
-import { View } from 'react-native';
-import { themedStyles } from '../../../hooks/themedStyles';
+import { useMemo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { PLAYER } from '../../../constants/strings/player';
+import { useDisplay } from '../../../hooks/player/useDisplay';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
-import type { PageTurns } from '../../../hooks/player/usePageTurns';
-import type { Size } from '../../../lib/score/frames';
-import { FrameView } from './FrameView';
-import { Swipeable } from './Swipeable';
+import { useTurn } from '../../../hooks/player/usePageTurns';
+import { useReading } from '../../../hooks/player/useReader';
+import { pinchedNoteSize } from '../../../lib/reading/format';
+import { fragmentsIn } from '../../../lib/reading/geometry';
+import type { Reader } from '../../../lib/reading/reader';
+import { boxStyle } from './boxStyle';
+import { Dividers } from './Dividers';
+import { Highlight } from './Highlight';
+import { LoopMarks } from './LoopMarks';
+import { PageStatuses } from './PageStatuses';
+import { ScoreGestures } from './ScoreGestures';
+import { Strips } from './Strips';
+import { TapZones } from './TapZones';
+import { WeakMarks } from './WeakMarks';
 
 interface Props {
-  size: Size;
-  pages: PageTurns;
+  reader: Reader;
   loopPicker: LoopPicker;
-  /** False for the first paint, which draws one page and no more. */
+  /** False for the first paint, which draws the notation and no more. */
   settled: boolean;
+  isFullScreen: boolean;
+  onShowControls(): void;
 }
 
-/** The pages, side by side. Those that may show next are already drawn off screen, so a turn is never blank. */
-export function ScoreView({ size, pages, loopPicker, settled }: Props) {
-  const styles = useStyles();
-  const { frames, shown, current, upcoming, turn } = pages;
-  const mounted = settled
-    ? [...new Set([shown - 1, shown, shown + 1, current, upcoming])].sort((a, b) => a - b)
-    : [shown];
+/** What is on the stand: marks behind the ink, and touch targets over it. */
+export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowControls }: Props) {
+  const [{ noteSize }, changeDisplay] = useDisplay();
+  const turn = useTurn(reader);
+  const stand = useReading(reader, (reading) => reading.stand);
+  const view = useReading(reader, (reading) => reading.view);
+  const shown = useMemo(() => view.slots.flatMap((slot) => fragmentsIn(stand, slot)), [stand, view]);
 
   return (
-    <View style={[styles.view, size]}>
-      <Swipeable onTurn={turn}>
-        {mounted.map((index) => {
-          const frame = frames[index];
-          return (
-            frame && (
-              <View
-                key={index}
-                aria-hidden={index !== shown}
-                style={[styles.slot, size, { left: (index - shown) * size.width }]}
-              >
-                <FrameView
-                  frame={frame}
-                  shown={index === shown}
-                  pickedFrom={loopPicker.picking?.from}
-                  onTapMeasure={settled && index === shown ? loopPicker.tapMeasure : undefined}
-                />
-              </View>
-            )
-          );
-        })}
-      </Swipeable>
-    </View>
+    <ScoreGestures onTurn={turn} onPinch={(factor) => changeDisplay({ noteSize: pinchedNoteSize(noteSize, factor) })}>
+      <View style={styles.paper} testID="score-page">
+        <Highlight reader={reader} shown={shown} />
+        <LoopMarks shown={shown} pickedFrom={loopPicker.picking?.from} />
+        <WeakMarks shown={shown} />
+        <Strips stand={stand} view={view} settled={settled} />
+        <Dividers stand={stand} slots={view.slots} />
+        {settled &&
+          shown.map(({ fragment, box }) => {
+            const { number, label } = fragment.measure;
+            const id = fragment.beat === 0 ? `measure-${number}` : `continued-${number}-${fragment.beat}`;
+            return (
+              <Pressable
+                key={id}
+                role="button"
+                aria-label={fragment.beat === 0 ? PLAYER.goToMeasure(label) : PLAYER.goIntoMeasure(label)}
+                onPress={() => loopPicker.tapMeasure(fragment)}
+                style={boxStyle(box)}
+                testID={id}
+              />
+            );
+          })}
+        {isFullScreen && <TapZones onTurn={turn} onShowControls={onShowControls} />}
+        <PageStatuses stand={stand} slots={view.slots} />
+      </View>
+    </ScoreGestures>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  view: { overflow: 'hidden', backgroundColor: colours.paper },
-  slot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-}));
+const styles = StyleSheet.create({ paper: { flex: 1 } });

@@ -1,8 +1,8 @@
 import type { ViewStyle } from 'react-native';
-import type { Size } from '../../../lib/score/frames';
 import type { Box } from '../../../lib/score/schema';
 
-/** Places a view over a measure's box. */
-export function boxStyle({ x, y, w, h }: Box, { width, height }: Size): ViewStyle {
-  return { position: 'absolute', left: x * width, top: y * height, width: w * width, height: h * height };
+/** Places a view over a box, in points. Edges are rounded, so that neighbours meet with no seam. */
+export function boxStyle({ x, y, w, h }: Box): ViewStyle {
+  const [left, top] = [Math.round(x), Math.round(y)];
+  return { position: 'absolute', left, top, width: Math.round(x + w) - left, height: Math.round(y + h) - top };
 }

@@ -1,0 +1,46 @@
+import { NOTE_SIZES } from '../../../constants/reading';
+import { PLAYER } from '../../../constants/strings/player';
+import { useDisplay } from '../../../hooks/player/useDisplay';
+import { usePlayerState } from '../../../hooks/usePlayerState';
+import { Icon } from '../../common/Icon';
+import { Tappable } from '../../common/Tappable';
+import { OptionGroup, OptionRow, StepperRow, SwitchRow } from './OptionRows';
+
+export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
+  const [{ noteSize, keyboard, turnsAsPlayed }, change] = useDisplay();
+  const playAlong = usePlayerState((state) => state.playAlong);
+  const sizeIndex = NOTE_SIZES.indexOf(noteSize);
+  return (
+    <OptionGroup title={PLAYER.reading}>
+      <Tappable aria-label={PLAYER.goTo} onPress={onGoTo} testID="go-to">
+        <OptionRow label={PLAYER.goTo} hint={PLAYER.goToHint}>
+          <Icon name="chevron-right" />
+        </OptionRow>
+      </Tappable>
+      <StepperRow
+        label={PLAYER.noteSize}
+        value={sizeIndex}
+        min={0}
+        max={NOTE_SIZES.length - 1}
+        names={[PLAYER.smallerNotes, PLAYER.largerNotes]}
+        onStep={(by) => change({ noteSize: NOTE_SIZES[sizeIndex + by] ?? noteSize })}
+      >
+        {`${noteSize}%`}
+      </StepperRow>
+      <SwitchRow
+        label={PLAYER.keyboard}
+        hint={playAlong ? PLAYER.keyboardHint : undefined}
+        on={keyboard}
+        onChange={(on) => change({ keyboard: on })}
+        testID="show-keyboard"
+      />
+      <SwitchRow
+        label={PLAYER.turnsAsPlayed}
+        hint={PLAYER.turnsAsPlayedHint}
+        on={turnsAsPlayed}
+        onChange={(on) => change({ turnsAsPlayed: on })}
+        testID="turns-as-played"
+      />
+    </OptionGroup>
+  );
+}

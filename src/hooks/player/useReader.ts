@@ -1,0 +1,24 @@
+import { useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useSession } from '../../context/PlayerProvider';
+import type { Format, Size } from '../../lib/reading/format';
+import { Reader, type Reading } from '../../lib/reading/reader';
+import { setStand } from '../../lib/reading/stand';
+import type { ScoreDocument } from '../../lib/score/schema';
+
+/** One reader for as long as the score is open, through every change of size and layout. */
+export function useReader(sheet: ScoreDocument, { width, height }: Size, { layout, columns, scale }: Format): Reader {
+  const { player } = useSession();
+  const stand = useMemo(
+    () => setStand(sheet, { width, height }, { layout, columns, scale }),
+    [sheet, width, height, layout, columns, scale],
+  );
+  const [reader] = useState(() => new Reader(stand, player.getState()));
+  useLayoutEffect(() => reader.setStand(stand), [reader, stand]);
+  useEffect(() => player.subscribe(() => reader.follow(player.getState())), [player, reader]);
+  return reader;
+}
+
+/** Renders again only when the selected value changes, so `select` must not build a new object. */
+export function useReading<T>(reader: Reader, select: (reading: Reading) => T): T {
+  return useSyncExternalStore(reader.subscribe, () => select(reader.getState()));
+}

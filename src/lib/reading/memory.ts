@@ -1,0 +1,45 @@
+/** What the Player remembers on the device. A damaged value falls back by itself and leaves the others whole. */
+import { z } from 'zod';
+import { NOTE_SIZES, USUAL_NOTE_SIZE } from '../../constants/reading';
+import { DEFAULT_SETTINGS as DEFAULTS } from '../playback/settings';
+import { ordinal } from '../score/schema';
+
+const orEmpty = <T extends z.ZodObject>(schema: T) => schema.catch(() => schema.parse({}));
+
+/** How the user likes to read, in every piece. */
+export const displaySchema = orEmpty(
+  z.object({
+    noteSize: z.literal(NOTE_SIZES).catch(USUAL_NOTE_SIZE),
+    keyboard: z.boolean().catch(true),
+    /** Unset, it goes by the piece's difficulty. */
+    fallingNotes: z.boolean().optional().catch(undefined),
+    turnsAsPlayed: z.boolean().catch(false),
+    knowsFullScreen: z.boolean().catch(false),
+  }),
+);
+
+/** The player's settings that hold for every piece. */
+export const habitsSchema = orEmpty(
+  z.object({
+    metronomeVolume: z.number().catch(DEFAULTS.metronomeVolume),
+    countIn: z.boolean().catch(DEFAULTS.countIn),
+    otherHandVolume: z.object({ listen: z.number(), playAlong: z.number() }).catch(DEFAULTS.otherHandVolume),
+    soundDelayMs: z.number().catch(DEFAULTS.soundDelayMs),
+    expression: z.boolean().catch(DEFAULTS.expression),
+  }),
+);
+
+/** Where and how one piece was left. */
+export const pieceSchema = orEmpty(
+  z.object({
+    progress: z.int().min(0).catch(0),
+    tempoPct: z.number().catch(DEFAULTS.tempoPct),
+    hands: z.enum(['left', 'both', 'right']).catch(DEFAULTS.hands),
+    metronome: z.boolean().catch(DEFAULTS.metronome),
+    loop: z.object({ from: ordinal, to: ordinal }).optional().catch(undefined),
+    loopRest: z.boolean().catch(DEFAULTS.loopRest),
+    ramp: z.object({ fromPct: z.number(), toPct: z.number() }).optional().catch(undefined),
+  }),
+);
+
+export type Display = z.infer<typeof displaySchema>;

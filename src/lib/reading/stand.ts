@@ -1,0 +1,118 @@
+/**
+ * The music stand: a score cut into passages to suit the room on screen. Passages are systems stacked in columns or,
+ * where two systems do not fit, measures along one line. Either way they take places on a single track, and none is
+ * longer than half of it, so the next one can always be shown beside the one being read.
+ */
+import { firstIndex } from '../numbers';
+import type { Layout, ScoreDocument } from '../score/schema';
+import type { Format, Size } from './format';
+import { cutSystem, systemsOf, type Cutting, type Fragment } from './systems';
+
+export interface Passage extends Cutting, Size {
+  index: number;
+  /** Its extent along the track, in points. */
+  length: number;
+  /** Set on the first passage of a page or system that should stay together: their lengths, added up. */
+  groupLength?: number;
+}
+
+export interface Stand {
+  sheet: ScoreDocument;
+  size: Size;
+  /** Whether the track runs from left to right, and not down the columns. */
+  isOneLine: boolean;
+  columns: number;
+  /** The length of one column, or of the line. */
+  room: number;
+  /** The width that a column's systems fill. */
+  systemWidth: number;
+  passages: Passage[];
+}
+
+/** A passage, and which of its fragments. */
+export interface Spot {
+  passage: Passage;
+  fragment: Fragment;
+}
+
+/** Music may shrink this far so that a page fits whole. */
+const LEAST_PAGE_SCALE = 0.86;
+/** Whole pages must fill this much of a column. Otherwise systems run on from page to page. */
+const LEAST_PAGE_FILL = 0.75;
+/** Most systems may shrink this far so that two fit. A phone's systems have too few measures to be read in one line. */
+const LEAST_STACKED_SCALE: Record<Layout, number> = { page: 0.86, phone: 0.7 };
+
+export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
+
+function byPage(systems: readonly Cutting[]): Cutting[][] {
+  const pages: Cutting[][] = [];
+  for (const system of systems) (pages[system.page] ??= []).push(system);
+  return pages.filter(Boolean);
+}
+
+function upperQuartile(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length * 0.75)] ?? 0;
+}
+
+/** `groups` stay together on screen. `page` is the size at which a page is drawn, unless a cutting is too large. */
+function passagesOf(groups: Cutting[][], page: Size, most: Size, lengthOf: (size: Size) => number): Passage[] {
+  let index = 0;
+  return groups.flatMap((group) => {
+    const passages = group.map((cutting): Passage => {
+      const [width, height] = [cutting.box.w * page.width, cutting.box.h * page.height];
+      const shrink = Math.min(1, most.width / width, most.height / height);
+      const size = { width: width * shrink, height: height * shrink };
+      return { ...cutting, ...size, index: index++, length: lengthOf(size) };
+    });
+    if (passages[0]) passages[0].groupLength = sum(passages.map(({ length }) => length));
+    return passages;
+  });
+}
+
+export function setStand(sheet: ScoreDocument, size: Size, format: Format): Stand {
+  const { layout, columns, scale } = format;
+  const systems = systemsOf(sheet.measures);
+  const columnWidth = size.width / columns;
+  const systemShare = systems[0]?.box.w ?? 1;
+  const pageAt = (shrink: number): Size => {
+    const width = (columnWidth * scale * shrink) / systemShare;
+    return { width, height: (width * sheet.pageSize.height) / sheet.pageSize.width };
+  };
+  const heightsOf = (cuttings: Cutting[]) => cuttings.map(({ box }) => box.h * pageAt(1).height);
+  const tallest = (size.height * columns) / 2;
+
+  if (columns === 1 && upperQuartile(heightsOf(systems)) * LEAST_STACKED_SCALE[layout] > tallest) {
+    const measures = systems.map((system) => cutSystem(system, 0));
+    const most = { width: Infinity, height: size.height };
+    const passages = passagesOf(measures, pageAt(1), most, ({ width }) => Math.min(width, size.width / 2));
+    return { sheet, size, isOneLine: true, columns, room: size.width, systemWidth: size.width, passages };
+  }
+
+  const pages = byPage(systems);
+  const pageFill = Math.max(...pages.map((page) => sum(heightsOf(page)))) / size.height;
+  const showsPages = scale <= 1 && pageFill >= LEAST_PAGE_FILL && pageFill * LEAST_PAGE_SCALE <= 1;
+  const shrink = showsPages ? Math.min(1, 1 / pageFill) : 1;
+  const lines = scale > 1 ? systems.flatMap((system) => cutSystem(system, systemShare / scale)) : systems;
+  const most = { width: columnWidth, height: tallest };
+  const passages = passagesOf(showsPages ? pages : [lines], pageAt(shrink), most, ({ height }) => height);
+  const systemWidth = columnWidth * Math.min(1, scale * shrink);
+  return { sheet, size, isOneLine: false, columns, room: size.height, systemWidth, passages };
+}
+
+/** Where the music is `beat` quarter notes into a measure. */
+export function spotAt({ passages }: Stand, number: number, beat = 0): Spot {
+  const isLater = (fragment?: Fragment) =>
+    !!fragment &&
+    (fragment.measure.number > number || (fragment.measure.number === number && fragment.beat > Math.max(0, beat)));
+  const lastReached = <T>(items: readonly T[], later: (item: T) => boolean) =>
+    items[Math.max(0, firstIndex(items, later) - 1)] as T;
+  const passage = lastReached(passages, ({ fragments }) => isLater(fragments[0]));
+  return { passage, fragment: lastReached(passage.fragments, isLater) };
+}
+
+/** A measure's spots in order, from the one at `beat` on. */
+export function spotsOf(stand: Stand, number: number, beat = 0): Spot[] {
+  const first = spotAt(stand, number, beat);
+  const later = first.fragment.measure.continuations?.filter((part) => part.beat > first.fragment.beat) ?? [];
+  return [first, ...later.map((part) => spotAt(stand, number, part.beat))];
+}
