@@ -1,0 +1,138 @@
+import { DAY_MS } from '../../src/constants/membership';
+import { newEmail, signIn, signInMember } from '../support/accounts';
+import { appUnderTest, labelOf, sounds, tap, untilLabel, untilSamples } from '../support/app';
+import { note, notes, score, tempo } from '../support/musicxml';
+import { at120 } from '../support/pieces';
+import { fillSignIn, startSignedIn } from '../support/signInScreen';
+
+const SCALE = 'C4 D4 E4 F4 G4 A4 B4 C5 D5 E5'.split(' ');
+
+const app = appUnderTest({
+  env: { TEST_STORE: '1' },
+  scores: {
+    vip: [score(SCALE.map((pitch, index) => (index === 0 ? tempo(480) : '') + note(pitch))), { vip: 'true' }],
+    short: at120([notes('C4 D4', 2)]),
+  },
+});
+
+const sheet = (page) => page.getByTestId('upgrade-sheet');
+const untilLeft = (page, words) => untilLabel(page, 'sessions-left', `${words} left today`);
+const openDetail = (title, options) => app.open(`/score/${app.scores[title].id}`, options);
+
+async function visitAndPlayAlong(page) {
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await tap(page, 'play-along', 'play-pause');
+}
+
+async function useSession(page) {
+  await visitAndPlayAlong(page);
+  await untilLabel(page, 'play-pause', 'Pause');
+  await page.goBack();
+}
+
+test('acceptance check 10: a free user hears eight measures of a VIP score, and the Upgrade sheet opens', async () => {
+  const page = await app.openPlayer('vip');
+  await untilSamples(page);
+  expect(await sheet(page).count()).toBe(0);
+  await tap(page, 'play-pause');
+  await sheet(page).getByText('Hear the rest of this piece').waitFor();
+  expect((await sounds(page)).filter(({ isTick }) => !isTick)).toHaveLength(8);
+  expect(await labelOf(page, 'play-pause')).toBe('Play');
+
+  await tap(page, 'buy');
+  await fillSignIn(page, app.server, newEmail());
+  await tap(page, 'buy', 'upgrade-continue');
+  await page.getByText('Preview').waitFor({ state: 'detached' });
+  await tap(page, 'play-pause');
+  await untilLabel(page, 'current-measure', 'Measure 10');
+});
+
+test('acceptance check 11: a guest signs in and buys the monthly plan, and Save PDF works with no restart', async () => {
+  const page = await openDetail('short');
+  await tap(page, 'open-save-pdf');
+  await sheet(page).getByText('Test store', { exact: true }).waitFor();
+  await tap(page, 'plan-yearly', 'buy');
+  await fillSignIn(page, app.server, newEmail());
+  await sheet(page).getByText('Renews automatically at $29.99 a year').waitFor();
+  await tap(page, 'plan-monthly', 'buy');
+  await sheet(page).getByTestId('member-badge').waitFor();
+
+  await tap(page, 'upgrade-continue', 'open-save-pdf');
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'save-pdf')]);
+  expect(download.suggestedFilename()).toMatch(/\.pdf$/);
+  await page.goto(`${app.server.origin}/me`);
+  expect(await page.getByTestId('membership').innerText()).toMatch(/Monthly\s+VIP\s+Renews on \w+ \d+, \d{4}/);
+});
+
+test('a failed verification is retried at launch, and the purchase is restored after its account is deleted', async () => {
+  const page = await app.open('/me', { prepare: startSignedIn(await signIn(app.server)) });
+  await page.route('**/entitlements/verify', (route) => route.abort(), { times: 1 });
+  await tap(page, 'upgrade', 'plan-lifetime', 'buy');
+  await sheet(page).getByText("We couldn't confirm your purchase yet").waitFor();
+  await page.reload();
+  await page.getByTestId('member-badge').waitFor();
+
+  await tap(page, 'delete-account', 'confirm-delete');
+  await page.getByText('Playing as a guest').waitFor();
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await fillSignIn(page, app.server, newEmail());
+  await page.getByText('Your membership is restored.').waitFor();
+  await page.getByText('Never expires').waitFor();
+});
+
+test('without the server, a membership holds for seven days, and comes back with it', async () => {
+  const page = await app.open('/me', { prepare: startSignedIn(await signInMember(app.server)) });
+  await page.getByTestId('member-badge').waitFor();
+  await page.route('**/me', (route) => (route.request().isNavigationRequest() ? route.continue() : route.abort()));
+  await page.clock.install({ time: Date.now() + 6.9 * DAY_MS });
+  await page.reload();
+  await page.getByTestId('member-badge').waitFor();
+  await page.clock.fastForward(0.2 * DAY_MS);
+  await page.getByText('Go online to confirm').waitFor();
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByTestId('member-badge').waitFor();
+});
+
+test('a guest has three visits of play-along a day, however often each is paused or played again', async () => {
+  const page = await openDetail('short');
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await untilLeft(page, '3 free sessions');
+  await tap(page, 'play-along', 'play-pause');
+  await untilLabel(page, 'play-pause', 'Pause');
+  await tap(page, 'play-pause', 'play-pause', 'key-60');
+  await untilLabel(page, 'key-62', 'D4, right hand');
+  await tap(page, 'key-62');
+  await page.getByRole('button', { name: 'Play again' }).click();
+  await untilLabel(page, 'play-pause', 'Pause');
+  await page.goBack();
+  await useSession(page);
+  await useSession(page);
+
+  await page.reload();
+  await visitAndPlayAlong(page);
+  await sheet(page).getByText("Today's 3 free play-along sessions are used").waitFor();
+  await tap(page, 'upgrade-done');
+  expect(await labelOf(page, 'play-pause')).toBe('Play');
+  await tap(page, 'play-along', 'play-pause');
+  await untilLabel(page, 'play-pause', 'Pause');
+
+  await page.clock.install({ time: Date.now() + DAY_MS });
+  await page.reload();
+  await untilLeft(page, '3 free sessions');
+});
+
+test("the server's count holds on a second device, until the user buys", async () => {
+  const ann = await signIn(app.server);
+  for (const id of ['a', 'b']) await ann.call('POST', '/playalong/claim', { id, timeZone: 'UTC' });
+  const page = await app.openPlayer('short', { prepare: startSignedIn(ann) });
+  await untilLeft(page, '1 free session');
+  await ann.call('POST', '/playalong/claim', { id: 'c', timeZone: 'UTC' });
+  await tap(page, 'play-along', 'play-pause');
+  await untilLeft(page, 'No free sessions');
+
+  await tap(page, 'buy', 'upgrade-continue', 'play-pause');
+  await untilLabel(page, 'play-pause', 'Pause');
+  expect(await page.getByTestId('sessions-left').count()).toBe(0);
+});
