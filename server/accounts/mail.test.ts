@@ -23,10 +23,17 @@ const smtp = new SMTPServer({
     if (!address.startsWith('hang+')) done(address.startsWith('refuse+') ? new Error('No such mailbox') : null);
   },
   async onData(stream, { envelope }, done) {
-    mails.push({ from: envelope.mailFrom.address, to: envelope.rcptTo.map(({ address }) => address), text: await text(stream) });
+    mails.push({
+      from: envelope.mailFrom.address,
+      to: envelope.rcptTo.map(({ address }) => address),
+      text: await text(stream),
+    });
     done();
   },
 });
+
+// A client that gives up resets its connection.
+smtp.on('error', () => undefined);
 
 beforeAll(async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

@@ -58,10 +58,13 @@ function stock(store, state = 'active') {
   phoneStore.products = Object.entries(PRICES).map(([plan, displayPrice]) => {
     const product = { id: PRODUCT_IDS[plan], type: plan === 'lifetime' ? 'in-app' : 'subs', displayPrice, price: 1 };
     const subscriptionOffers = [offer('trial', 'Free', displayPrice), offer(`base-${plan}`, displayPrice)];
-    return store === 'google' && plan !== 'lifetime' ? { ...product, displayPrice: 'Free', subscriptionOffers } : product;
+    return store === 'google' && plan !== 'lifetime'
+      ? { ...product, displayPrice: 'Free', subscriptionOffers }
+      : product;
   });
   phoneStore.onRequest = ({ request: { apple, google } }) => {
-    const [productId, buyerId] = store === 'apple' ? [apple.sku, apple.appAccountToken] : [google.skus[0], google.obfuscatedAccountId];
+    const [productId, buyerId] =
+      store === 'apple' ? [apple.sku, apple.appAccountToken] : [google.skus[0], google.obfuscatedAccountId];
     const sold = stores.sell(store, productId.replace('vip_', ''), { buyerId, state });
     const purchaseState = state === 'pending' ? 'pending' : 'purchased';
     phoneStore.deliver({ id: sold.id, productId, purchaseState, purchaseToken: stores[store].receipt(sold), sold });
@@ -90,7 +93,12 @@ test('acceptance check 11: buying the monthly plan shows the badge and enables S
   const { token, user } = JSON.parse(SecureStore.items.get('account.1'));
   const subscriptionOffers = [{ sku: 'vip_monthly', offerToken: 'base-monthly' }];
   expect(requestPurchase.mock.calls).toMatchObject([
-    [{ type: 'subs', request: { google: { skus: ['vip_monthly'], subscriptionOffers, obfuscatedAccountId: user.id } } }],
+    [
+      {
+        type: 'subs',
+        request: { google: { skus: ['vip_monthly'], subscriptionOffers, obfuscatedAccountId: user.id } },
+      },
+    ],
   ]);
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
 

@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ME } from '../../constants/strings/me';
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
 import { Perforation } from '../common/Perforation';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
+import { QuizHistory } from '../library/QuizHistory';
 import { AccountSection } from './AccountSection';
 import { MembershipCard } from './MembershipCard';
 import { MoreRows } from './MoreRows';
@@ -21,6 +22,13 @@ export function MeScreen() {
         <MembershipCard />
         <SettingsSection />
         <Perforation />
+        <View style={styles.quizzes}>
+          <Text variant="title" role="heading">
+            {ME.quizHistory}
+          </Text>
+          <QuizHistory />
+        </View>
+        <Perforation />
         <MoreRows />
       </ScrollView>
     </Screen>
@@ -29,4 +37,5 @@ export function MeScreen() {
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', gap: SPACE.l, padding: SPACE.l },
+  quizzes: { gap: SPACE.xs },
 });

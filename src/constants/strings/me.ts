@@ -7,6 +7,7 @@ export const ME = {
   signedInAs: 'Signed in as',
   metronomeSound: 'Metronome sound',
   metronomeSounds: { click: 'Click', wood: 'Wood', beep: 'Beep' },
+  quizHistory: 'Quiz history',
   labelStyle: 'Key labels',
   labelStyles: { letter: 'C4', solfege: 'Do' },
 };

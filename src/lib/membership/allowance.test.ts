@@ -59,7 +59,8 @@ test("offline the device's count applies, and the sessions reach their own user'
 
 test('a server that hangs holds the music up for three seconds at most', async () => {
   signInAs('ann');
-  answer = (signal) => new Promise((resolve) => signal.addEventListener('abort', () => resolve({ error: 'unreachable' })));
+  answer = (signal) =>
+    new Promise((resolve) => signal.addEventListener('abort', () => resolve({ error: 'unreachable' })));
   const claim = launch().claim('a');
   await jest.advanceTimersByTimeAsync(CLAIM_WAIT_MS);
   expect(await claim).toBe(true);
