@@ -43,7 +43,7 @@ async function buildIfStale(output: string, sources: string[], build: (folder: s
 
 /** The server sends these twins in place of the files. */
 function compress(folder: string): void {
-  for (const file of filesIn(folder).filter((name) => /\.(js|html|ttf)$/.test(name))) {
+  for (const file of filesIn(folder).filter((name) => /\.(js|html)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(bytes));
     writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 8 } }));
@@ -59,6 +59,10 @@ export function buildSamples(): Promise<void> {
 
 export async function buildWeb(): Promise<void> {
   await buildSamples();
+  await buildIfStale('assets/web', ['scripts/webFonts.ts', 'package-lock.json', 'src'], async (folder) => {
+    const { writeWebFonts } = await import('./webFonts');
+    await writeWebFonts(folder);
+  });
   await buildIfStale('dist/web', WEB_SOURCES, async (folder) => {
     execSync('expo export --platform web --output-dir dist/web', { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
     const { makeInstallable } = await import('./installable');

@@ -1,7 +1,9 @@
 import { useFonts } from 'expo-font';
 import { createContext, useContext, useMemo, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bundle every component for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import plexMono from '@expo-google-fonts/ibm-plex-mono/500Medium/IBMPlexMono_500Medium.ttf';
 import zillaRegular from '@expo-google-fonts/zilla-slab/400Regular/ZillaSlab_400Regular.ttf';
 import zillaSemiBold from '@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf';

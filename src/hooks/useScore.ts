@@ -65,7 +65,3 @@ export function useReadyToPlay(score: Score): void {
       .catch(() => undefined);
   }, [getAudio, score]);
 }
-export function useRememberPlayed(score: Score): void {
-  const library = useLibrary();
-  useEffect(() => library.addRecent(score), [library, score]);
-}
