@@ -1,51 +1,35 @@
 /** The phone's own code paths, with the real server and stand-ins for the native modules. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import KeyEvents from 'expo-key-event/build/ExpoKeyEventModule';
 import { AppState, DeviceEventEmitter, StyleSheet } from 'react-native';
 import { AudioContext, AudioManager, events, PlaybackNotificationManager } from 'react-native-audio-api';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { KEYS, WHITE_KEYS } from '../../src/lib/keyboard/keys';
 import savedBy010 from '../fixtures/saved-state-0.1.0.json';
-import { published } from '../support/catalogue';
+import { published, withdraw } from '../support/catalogue';
+import { phoneUnderTest, press, SLOW } from '../support/phoneApp';
 import { A_SECTION_REPEAT, MELODY_OVER_BASS } from '../support/pieces';
-import { startServer } from '../support/server';
+import { plainScore } from '../support/plainScore';
 
-const SLOW = { timeout: 20_000 };
-let server;
-let App;
+const ANDROID_KEYS = { pageDown: '93', left: '21' };
+const phone = phoneUnderTest();
 
-// The app's caches and animations leave timers behind, which would keep Jest waiting.
-const timers = [];
-const { setTimeout: startTimer } = globalThis;
-globalThis.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
-
-beforeAll(async () => {
-  // With real timers and a real server, updates rightly arrive outside `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  server = await startServer();
-  await published(server, 'repeat.musicxml', A_SECTION_REPEAT, { title: 'Repeat' });
-  process.env.EXPO_PUBLIC_SERVER_URL = `${server.origin}/`;
-  ({ App } = jest.requireActual('../../App'));
-}, 240_000);
-afterAll(async () => {
-  await server.stop();
-  timers.forEach(clearTimeout);
-});
+beforeAll(() => published(phone.server, 'repeat.musicxml', A_SECTION_REPEAT, { title: 'Repeat' }), 240_000);
 beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
   return AsyncStorage.clear();
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, SLOW));
 const button = () => screen.getByTestId('play-pause');
 const audio = () => AudioContext.mock.results.at(-1).value;
 const notes = () => audio().sources.filter((source) => source.buffer.key);
 
-async function openPlayer() {
-  await render(<App />);
-  await press(/^Repeat,/);
+async function openPlayer(title = 'Repeat') {
+  await phone.launch();
+  await press(new RegExp(`^${title},`));
   await press('Play');
   await screen.findByTestId('key-bed', {}, SLOW);
 }
@@ -63,7 +47,7 @@ const goToBackground = () =>
 
 test('pages come from the configured server, the screen stays awake, and sound ignores silent mode', async () => {
   await openPlayer();
-  expect(screen.getByLabelText('Page 1 of 1').props.source).toMatch(`${server.origin}/media/`);
+  expect(screen.getByLabelText('Page 1 of 1').props.source).toMatch(`${phone.server.origin}/media/`);
   expect(useKeepAwake).toHaveBeenCalled();
   expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith(
     expect.objectContaining({ iosCategory: 'playback' }),
@@ -134,6 +118,35 @@ test('two fingers on the one touch target play their own keys', async () => {
   ]);
 });
 
+test('a screen reader can step the slider, and hears its value', async () => {
+  await openPlayer();
+  const slider = screen.getByLabelText('Position');
+  await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(slider).toHaveProp('accessibilityRole', 'adjustable');
+  expect(slider).toHaveAccessibilityValue({ now: 1, text: 'Measure 2' });
+});
+
+test('a pedal turns one page a press, and listens again after a sheet has had the focus', async () => {
+  const { id } = await published(phone.server, 'long.musicxml', plainScore({ measures: 80 }), { title: 'Long' });
+  await openPlayer('Long');
+  const pedal = (key, repeat = false) => act(() => DeviceEventEmitter.emit('onKeyPress', { key, repeat }));
+  const firstMeasure = () => screen.getAllByTestId(/^measure-/)[0].props.testID;
+  await pedal(ANDROID_KEYS.pageDown);
+  const turnedTo = firstMeasure();
+  expect(turnedTo).not.toBe('measure-1');
+  await pedal(ANDROID_KEYS.pageDown, true);
+  expect(firstMeasure()).toBe(turnedTo);
+
+  await press('Practice options');
+  await pedal(ANDROID_KEYS.left);
+  await press('Done');
+  expect(firstMeasure()).toBe(turnedTo);
+  expect(KeyEvents.startListening).toHaveBeenCalledTimes(2);
+  await pedal(ANDROID_KEYS.left);
+  expect(firstMeasure()).toBe('measure-1');
+  await withdraw(phone.server, id);
+});
+
 test("Android's back button leaves the Player and gives the output back", async () => {
   await openPlayer();
   await play();
@@ -143,18 +156,18 @@ test("Android's back button leaves the Player and gives the output back", async 
 });
 
 test('a pull on Discover fetches the rows again', async () => {
-  await render(<App />);
+  await phone.launch();
   await screen.findByText('Repeat', {}, SLOW);
-  await published(server, 'new.musicxml', MELODY_OVER_BASS, { title: 'Newly published' });
+  await published(phone.server, 'new.musicxml', MELODY_OVER_BASS, { title: 'Newly published' });
   const [list] = screen.container.queryAll((node) => node.props.refreshControl);
   await act(() => list.props.refreshControl.props.onRefresh());
   expect(screen.getByText('Newly published')).toBeOnTheScreen();
 });
 
 test('the state saved by 0.1.0 opens whole', async () => {
-  await server.stop();
+  await phone.server.stop();
   await AsyncStorage.multiSet(Object.entries(savedBy010));
-  await render(<App />);
+  await phone.launch();
   await screen.findByText('Showing the pieces from your last visit.', {}, SLOW);
   expect(screen.getByText('Recently played')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /Difficulty/ }).map((card) => card.props.accessibilityLabel)).toEqual([

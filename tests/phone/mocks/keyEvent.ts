@@ -4,3 +4,6 @@ jest.mock('expo-key-event/build/ExpoKeyEventModule', () => {
   const addListener = (name, listener) => DeviceEventEmitter.addListener(name, listener);
   return { __esModule: true, default: { addListener, startListening: jest.fn(), stopListening: jest.fn() } };
 });
+
+// It needs this one hook of Expo's. The rest would install Expo's native runtime.
+jest.mock('expo', () => jest.requireActual('expo/build/hooks/useEvent'));
