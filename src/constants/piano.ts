@@ -6,11 +6,16 @@ export const HIGHEST_KEY = 108;
 export const SAMPLE_INTERVAL = 3;
 /** More than this crackles on cheap phones. */
 export const MAX_VOICES = 32;
-/** The dampers' time constant, and how long a released note takes to fall silent. */
+/** The dampers' time constant. */
 export const DAMPING_MS = 45;
-export const RELEASE_MS = 5 * DAMPING_MS;
+/** Once the dampers have taken a note 20 dB down, it dies away more slowly, as in a small room. */
+export const ROOM = { afterMs: 100, decayMs: 100 } as const;
+/** How long a released note takes to fall silent. */
+export const RELEASE_MS = 420;
 export const METRONOME_SOUNDS = ['click', 'wood', 'beep'] as const;
 export type MetronomeSound = (typeof METRONOME_SOUNDS)[number];
+/** The notes that an ornament adds have this share of the written one's velocity. */
+export const ORNAMENT_TOUCH = 0.85;
 export const TOUCH_VELOCITY = 88;
 /** How long a key sounds when a screen reader plays it. */
 export const TAPPED_KEY_MS = 400;

@@ -31,6 +31,7 @@ export function fakeGraph() {
     destination: {},
     sources: [],
     createGain: () => node({ gain: fakeParam(graph) }),
+    createStereoPanner: () => node({ pan: fakeParam(graph) }),
     createBuffer: (_, length, sampleRate) => ({ duration: length / sampleRate, copyToChannel: jest.fn() }),
     createBufferSource() {
       const source = node({
@@ -43,6 +44,13 @@ export function fakeGraph() {
           if (!('startsAt' in source)) throw new Error('Cannot stop before starting.');
           source.stopsAt = when;
         },
+      });
+      // Tests still ask what a finished source played.
+      let played;
+      Object.defineProperty(source, 'buffer', {
+        enumerable: true,
+        get: () => played,
+        set: (buffer) => (buffer ? (played = buffer) : (source.isFreed = true)),
       });
       graph.sources.push(source);
       return source;

@@ -1,5 +1,6 @@
 /** From written notes to what is heard. */
 import type { Hand, NoteEvent, TiedOver } from '../../../src/lib/score/schema';
+import { ORNAMENT_TOUCH } from '../../../src/constants/piano';
 import { Refusal } from '../../refusal';
 import type { Clock } from './clock';
 import type { Direction } from './directions';
@@ -8,14 +9,23 @@ import { readFingers } from './fingers';
 import { timeGraces } from './graces';
 import { groupBy } from './lists';
 import type { Note } from './notes';
-import { flourishesOf } from './ornaments';
+import { flourishesOf, hasTrill } from './ornaments';
 import { readPedal } from './pedal';
 import type { Chain } from './ties';
 import type { XmlElement } from './xml';
 
+/** A written note with its ties, and what is played for it. Two voices in unison share their event. */
+export interface Strike {
+  chain: Chain;
+  event: NoteEvent;
+  ornaments: NoteEvent[];
+  isTrill: boolean;
+}
+
 export interface Sounds {
   /** By start. */
   events: NoteEvent[];
+  strikes: Strike[];
   /** By measure index. */
   tiedOver: Map<number, TiedOver[]>;
   /** The `<note>` of each printed event. */
@@ -39,15 +49,16 @@ const DETACHED = new Map([
 ]);
 /** Bounds what ornaments can add. A dense score of the most measures allowed has about 150,000. */
 const MAX_EVENTS = 500_000;
-/** Added notes are lighter than written ones. */
-const LIGHTER = 0.85;
 
 export const roundBeat = (beat: number) => Math.round(beat * 1e6) / 1e6;
+
+const unisonOf = ({ trackId, startMs, midi }: NoteEvent) => `${trackId} ${startMs} ${midi}`;
+const byStart = (a: NoteEvent, b: NoteEvent) => a.startMs - b.startMs || a.midi - b.midi;
 
 /** Two voices of one hand that share a note strike one key: the printed one, for the longer time. */
 function mergeUnisons(events: NoteEvent[]): NoteEvent[] {
   const rank = ({ kind, hidden }: NoteEvent) => (kind === 'note' ? 0 : 2) + (hidden ? 1 : 0);
-  return groupBy(events, ({ trackId, startMs, midi }) => `${trackId} ${startMs} ${midi}`).map((unison) => {
+  return groupBy(events, unisonOf).map((unison) => {
     const [kept, ...others] = unison.sort((a, b) => rank(a) - rank(b)) as [NoteEvent, ...NoteEvent[]];
     for (const { durMs, soundMs = durMs, finger } of others) {
       if (finger) kept.finger ??= finger;
@@ -78,10 +89,12 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
   const fingers = readFingers(notes);
   const notesByBar = Map.groupBy(notes, ({ bar }) => bar);
   const events: NoteEvent[] = [];
+  const strikes: Strike[] = [];
   const tiedOver = new Map<number, TiedOver[]>();
   const printedAs = new Map<NoteEvent, XmlElement>();
 
-  for (const { notes: tied, end, isCarriedIn } of chains) {
+  for (const chain of chains) {
+    const { notes: tied, end, isCarriedIn } = chain;
     const [note] = tied;
     const last = tied.at(-1) ?? note;
     const grace = graceTimes.get(note);
@@ -110,7 +123,9 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
 
     const place = { measure: note.bar.index + 1, beat: roundBeat(note.beat) };
     const event: NoteEvent = { ...key, ...place, startMs, ...lengthsFrom(startMs), kind: grace ? 'grace' : 'note' };
+    const ornaments: NoteEvent[] = [];
     events.push(event);
+    strikes.push({ chain, event, ornaments, isTrill: hasTrill(note) });
     if (note.alter < 0) event.flat = true;
     if (fingers.has(note)) event.finger = fingers.get(note);
     if (note.isHidden) event.hidden = true;
@@ -123,10 +138,10 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
     for (const { midi, afterMs, durMs } of flourishes) {
       const position = note.position + (afterMs / ownMs) * note.length;
       const bar = tied.findLast((link) => link.bar.start <= position)?.bar ?? note.bar;
-      events.push({
+      ornaments.push({
         ...key,
         midi,
-        velocity: Math.round(key.velocity * LIGHTER),
+        velocity: Math.round(key.velocity * ORNAMENT_TOUCH),
         measure: bar.index + 1,
         beat: roundBeat(Math.min(position - bar.start, bar.quarters)),
         startMs: startMs + Math.round(afterMs),
@@ -134,9 +149,12 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
         kind: 'ornament',
       });
     }
+    events.push(...ornaments);
   }
 
-  const merged = mergeUnisons(events).sort((a, b) => a.startMs - b.startMs || a.midi - b.midi);
+  const merged = mergeUnisons(events).sort(byStart);
   dampRestruck(merged);
-  return { events: merged, tiedOver, printedAs };
+  const kept = new Map(merged.map((event) => [unisonOf(event), event]));
+  for (const strike of strikes) strike.event = kept.get(unisonOf(strike.event)) ?? strike.event;
+  return { events: merged, strikes: strikes.sort((a, b) => byStart(a.event, b.event)), tiedOver, printedAs };
 }

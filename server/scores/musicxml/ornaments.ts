@@ -10,10 +10,10 @@ export interface Flourish {
   durMs: number;
 }
 
-const QUICK_MS = 75;
+export const QUICK_MS = 75;
 /** No hand repeats faster. */
 const QUICKEST_MS = 45;
-const MAX_STROKES = 400;
+export const MAX_STROKES = 400;
 
 /** The notes after the written one: 1 is its upper neighbour and -1 its lower. */
 const FIGURES: Record<string, number[]> = {
@@ -91,6 +91,10 @@ function isSpelledOut(note: Note, barNotes: Note[]): boolean {
   );
 }
 
+export const hasTrill = (note: Note) =>
+  !note.chordMarks.some(({ name }) => name === 'tremolo') &&
+  notationsOf(note, 'ornaments').some(({ name }) => name === 'trill-mark' || name === 'shake');
+
 /** `durMs` is the note's length through its ties, and `ownMs` without them. */
 export function flourishesOf(note: Note, durMs: number, ownMs: number, barNotes: Note[]): Flourish[] {
   const signs = notationsOf(note, 'ornaments');
@@ -102,7 +106,7 @@ export function flourishesOf(note: Note, durMs: number, ownMs: number, barNotes:
   let added: Flourish[] = [];
   if (tremoloSign) {
     added = tremolo(note, tremoloSign, ownMs, barNotes);
-  } else if (signs.some(({ name }) => name === 'trill-mark' || name === 'shake')) {
+  } else if (hasTrill(note)) {
     const pitches = [note.midi, pitch(1)];
     const count = 2 * Math.max(1, Math.floor(durMs / QUICK_MS / 2)) + 1;
     added = strokes(count, durMs, (stroke) => [pitches[stroke % 2] ?? note.midi]);

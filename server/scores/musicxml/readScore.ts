@@ -1,6 +1,7 @@
 /** Reads a MusicXML file into everything that playback needs. Pictures and geometry come from `engraving`. */
 import type { Hand, NoteEvent, Track } from '../../../src/lib/score/schema';
 import { Refusal } from '../../refusal';
+import { addExpression } from '../expression/express';
 import { readBars, type Bar } from './bars';
 import { readClock } from './clock';
 import { readCredits, type Credits } from './credits';
@@ -75,7 +76,7 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
 
   const writtenArrivals = new Set(playOrder.filter((number, step) => (playOrder[step - 1] ?? 0) === number - 1));
   const chains = joinTies(notes, (index) => !writtenArrivals.has(index + 1));
-  const { events, tiedOver, printedAs } = readSounds({
+  const { events, strikes, tiedOver, printedAs } = readSounds({
     notes: sounding,
     chains: chains.filter(({ notes: [note] }) => !note.isOssia),
     directions,
@@ -92,6 +93,7 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   const marks = readMarks(bars, directions, road);
   const phraseEnds = readPhraseEnds({ bars, notes: sounding, slurs, road, marks });
   const measures = describeMeasures(clock.bars, { road, endings, tiedOver, marks, phraseEnds });
+  addExpression({ clock, directions, notes: sounding, slurs, strikes, measures, playOrder });
   const playedMs = playOrder.reduce((sum, number) => sum + (measures[number - 1]?.durMs ?? 0), 0);
   const [{ beats, beatType }] = (bars as [Bar])[0].metres;
   const credits = readCredits(score);

@@ -1,4 +1,5 @@
 import { AudioContext, AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
+import { SAMPLE_RATE } from '../audio/samples';
 import type { AudioDevice, BackgroundPlayback, Unsubscribe } from './audioDevice.types';
 import { sampleFile } from './sampleFiles';
 
@@ -51,7 +52,7 @@ function showNotification({ title, artist, onPause }: BackgroundPlayback): Unsub
 export function openAudioDevice(): AudioDevice {
   // The playback category is the one that sounds in silent mode.
   AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
-  const context = new AudioContext();
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   let awake = false;
   const listeners = new Set<() => void>();
   const interrupt = () => listeners.forEach((listener) => listener());
@@ -60,7 +61,7 @@ export function openAudioDevice(): AudioDevice {
 
   return {
     graph: context,
-    decode: (sampledKey) => context.decodeAudioData(sampleFile(sampledKey)),
+    decode: (name) => context.decodeAudioData(sampleFile(name)),
     wake() {
       if (awake) return;
       awake = true;

@@ -14,7 +14,7 @@ export interface BackgroundPlayback {
 /** The platform's audio output. */
 export interface AudioDevice {
   graph: Graph;
-  decode(sampledKey: number): Promise<Sound>;
+  decode(name: string): Promise<Sound>;
   /** Takes the output and starts the clock. Browsers allow this only after a touch. */
   wake(): void;
   /** Gives the output back. */

@@ -1,18 +1,16 @@
 import { Asset } from 'expo-asset';
 import axios from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
+import { SAMPLE_RATE } from '../audio/samples';
 import type { AudioDevice } from './audioDevice.types';
 import { sampleFile } from './sampleFiles';
-
-/** Fixed, as a sound card running at 96 or 192 kHz would multiply the samples' memory. */
-const SAMPLE_RATE = 48_000;
 
 export function openAudioDevice(): AudioDevice {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' });
   return {
     graph: context,
-    async decode(sampledKey) {
-      const { uri } = Asset.fromModule(sampleFile(sampledKey));
+    async decode(name) {
+      const { uri } = Asset.fromModule(sampleFile(name));
       const { data } = await axios.get<ArrayBuffer>(uri, { responseType: 'arraybuffer', timeout: REQUEST_TIMEOUT_MS });
       return context.decodeAudioData(data);
     },

@@ -1,4 +1,4 @@
-import { DAMPING_MS, RELEASE_MS } from '../../constants/piano';
+import { DAMPING_MS, RELEASE_MS, ROOM } from '../../constants/piano';
 import type { Voice } from './output';
 import type { Graph, Sound } from './webAudio';
 
@@ -47,6 +47,7 @@ export class SampleVoice implements Voice {
     // Natively the level is itself a scheduled value, which the cancel erases if it was set in this audio tick.
     gain.setValueAtTime(this.level, atMs / 1000);
     gain.setTargetAtTime(0, atMs / 1000, DAMPING_MS / 1000);
+    gain.setTargetAtTime(0, (atMs + ROOM.afterMs) / 1000, ROOM.decayMs / 1000);
     this.source.stop((atMs + RELEASE_MS) / 1000);
   }
 
@@ -58,8 +59,12 @@ export class SampleVoice implements Voice {
     this.source.stop(atMs / 1000);
   }
 
-  /** Whether it has died away. */
-  retire(nowMs: number): boolean {
+  isOver(nowMs: number): boolean {
     return nowMs > this.endMs + RELEASE_MS;
+  }
+
+  /** Natively each source holds its own copy of the recording, which would otherwise wait for garbage collection. */
+  dispose(): void {
+    this.source.buffer = null;
   }
 }

@@ -2,25 +2,75 @@ import { fakeGraph } from '../../../tests/support/fakeGraph';
 import { MAX_VOICES } from '../../constants/piano';
 import { Sampler } from './sampler';
 
-async function samplerWith(keys) {
+const decodeAny = async (name) => ({ name, duration: 5 });
+/** As on a connection so slow that the layers never arrive. */
+const decodeQuick = (name) => (name.startsWith('quick') ? decodeAny(name) : new Promise(() => undefined));
+
+async function samplerWith(keys, decodeSound = decodeAny) {
   const graph = fakeGraph();
-  const decode = jest.fn(async (key) => ({ key, duration: 5 }));
+  const decode = jest.fn(decodeSound);
   const sampler = new Sampler(graph, decode);
   await sampler.load(keys);
+  if (decodeSound === decodeAny) await sampler.settled();
   return { graph, decode, sampler };
 }
+const played = (graph) => graph.sources.map(({ buffer, playbackRate }) => [buffer.name, playbackRate.value]);
 
-test('only the recordings that are needed are decoded, once each', async () => {
-  const { decode, sampler } = await samplerWith([59, 60, 61, 64]);
+test('play waits only for the quick recordings, and two others load at a time', async () => {
+  const { decode, graph, sampler } = await samplerWith([59, 60, 64], decodeQuick);
   await sampler.load([60]);
-  expect(decode.mock.calls.flat()).toEqual([60, 63]);
-  expect([sampler.isLoaded([62]), sampler.isLoaded([65])]).toEqual([true, false]);
+  expect(decode.mock.calls.flat()).toEqual(['quick60', 'quick66', 'medium60', 'medium63']);
+  expect([sampler.isLoaded([62]), sampler.isLoaded([72])]).toEqual([true, false]);
+  sampler.note(60, 120, 0);
+  expect(played(graph)).toEqual([['quick60', 0.5]]);
+});
+
+test("each recording is decoded once, and soft and loud ones only for the piece's keys", async () => {
+  const { decode, sampler } = await samplerWith([60, 61]);
+  await sampler.load([60]);
+  await sampler.settled();
+  const names = decode.mock.calls.flat();
+  expect(names.filter((name) => !name.startsWith('medium'))).toEqual(['quick60', 'soft60', 'loud60']);
+  expect(names).toHaveLength(33);
+});
+
+test('velocity chooses the layer, and a key outside the piece has the medium one', async () => {
+  const { graph, sampler } = await samplerWith([60]);
+  for (const velocity of [30, 70, 115]) sampler.note(60, velocity, 0);
+  sampler.note(96, 115, 0);
+  expect(played(graph)).toEqual([
+    ['soft60', 0.5],
+    ['medium60', 0.5],
+    ['loud60', 0.5],
+    ['medium96', 1],
+  ]);
+});
+
+test('a layer that fails to load leaves the music playing, and is tried again with the next piece', async () => {
+  const { decode, graph, sampler } = await samplerWith([]);
+  decode.mockImplementation((name) => (name === 'loud60' ? Promise.reject(new Error('offline')) : decodeAny(name)));
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await sampler.load([60]);
+    await sampler.settled();
+    sampler.note(60, 115, 0);
+    decode.mockImplementation(decodeAny);
+  }
+  expect(played(graph).map(([name]) => name)).toEqual(['medium60', 'loud60']);
 });
 
 test('a key whose recording is not ready borrows the nearest, at its own pitch', async () => {
-  const { graph, sampler } = await samplerWith([48, 60]);
+  const { graph, sampler } = await samplerWith([48, 60], decodeQuick);
   sampler.note(72, 80, 0);
-  expect(graph.sources).toMatchObject([{ buffer: { key: 60 }, playbackRate: { value: 2 } }]);
+  expect(played(graph)).toEqual([['quick60', 1]]);
+});
+
+test('a voice that has died away gives up its copy of the recording', async () => {
+  const { graph, sampler } = await samplerWith([60]);
+  sampler.note(60, 80, 0).release(100);
+  sampler.note(62, 80, 0);
+  graph.currentTime = 1;
+  sampler.note(64, 80, 1000);
+  expect(graph.sources.map(({ isFreed = false }) => isFreed)).toEqual([true, false, false]);
 });
 
 test('the oldest voices give way to keep the number bounded', async () => {
@@ -55,7 +105,7 @@ test('a note released in the audio tick of its start fades from its own level', 
   const { gain } = graph.sources[0].output;
   const level = gain.value;
   voice.release(0);
-  expect(level).toBeLessThan(0.5);
+  expect(level).toBeLessThan(1);
   expect(gain.fadesFrom).toBe(level);
 });
 

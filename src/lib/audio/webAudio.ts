@@ -7,7 +7,7 @@ interface Param {
   cancelScheduledValues(cancelTime: number): unknown;
 }
 
-export interface Node {
+interface Node {
   connect(destination: object): unknown;
 }
 
@@ -21,6 +21,7 @@ export interface Graph {
   readonly sampleRate: number;
   readonly destination: object;
   createGain(): Node & { readonly gain: Param };
+  createStereoPanner(): Node & { readonly pan: Param };
   createBuffer(channels: number, length: number, sampleRate: number): Sound;
   createBufferSource(): Node & {
     buffer: Sound | null;

@@ -1,4 +1,5 @@
 /** Reads the expression that the server worked out. Free time is strict time bent by each measure's `rubato`. */
+import { ORNAMENT_TOUCH } from '../../constants/piano';
 import { firstIndex } from '../numbers';
 import type { Measure, NoteEvent, Rubato, ScoreDocument } from './schema';
 
@@ -21,7 +22,7 @@ function touched(event: NoteEvent): NoteEvent {
 
 /** A note at its place in a roll, and the run that takes over from it. */
 function freed(event: NoteEvent, measures: readonly Measure[]): NoteEvent[] {
-  const { rollMs = 0, run = [], strictOnly, trackId, velocity, durMs, soundMs = durMs } = event;
+  const { rollMs = 0, run = [], strictOnly, trackId, durMs, soundMs = durMs } = event;
   if (strictOnly) return [];
   if (rollMs === 0 && run.length === 0) return [event];
   const lengthAfterRoll = (ms: number) => Math.max(0, ms - rollMs);
@@ -31,6 +32,7 @@ function freed(event: NoteEvent, measures: readonly Measure[]): NoteEvent[] {
     durMs: lengthAfterRoll(durMs),
     soundMs: lengthAfterRoll(run[0]?.[1] ?? soundMs),
   };
+  const velocity = Math.round(event.velocity * ORNAMENT_TOUCH);
   const added = run.flatMap(([midi, afterMs, length]): NoteEvent[] => {
     const startMs = event.startMs + afterMs;
     const measure = measures[firstIndex(measures, (other) => other.startMs + other.durMs > startMs)];

@@ -1,4 +1,4 @@
-jest.mock('../../../src/lib/adapters/sampleFiles', () => ({ sampleFile: (key) => key }));
+jest.mock('../../../src/lib/adapters/sampleFiles', () => ({ sampleFile: (name) => name }));
 
 jest.mock('react-native-audio-api', () => {
   const { EventEmitter } = jest.requireActual('node:events');
@@ -13,7 +13,7 @@ jest.mock('react-native-audio-api', () => {
     events,
     AudioContext: jest.fn(() =>
       Object.assign(fakeGraph(), {
-        decodeAudioData: async (key) => ({ key, duration: 5 }),
+        decodeAudioData: async (name) => ({ name, key: Number(/\d+/.exec(name)), duration: 5 }),
         resume: resolved(),
         suspend: resolved(),
       }),
