@@ -1,4 +1,4 @@
-/** Builds what is made from the sources, when they have changed: the piano's samples and the browser build. */
+/** Builds what is made from the sources, when they have changed: assets and the browser build. */
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
@@ -50,15 +50,20 @@ function compress(folder: string): void {
   }
 }
 
-export function buildSamples(): Promise<void> {
-  return buildIfStale('assets/piano', ['scripts/pianoSamples.ts', 'src/lib/audio/samples.ts'], async (folder) => {
+/** What the app's source imports from `assets/`. */
+export async function buildAssets(): Promise<void> {
+  await buildIfStale('assets/notation', ['scripts/notationGlyphs.ts'], async (folder) => {
+    const { writeNotationGlyphs } = await import('./notationGlyphs');
+    writeNotationGlyphs(folder);
+  });
+  await buildIfStale('assets/piano', ['scripts/pianoSamples.ts', 'scripts/signal.ts', 'src/lib/audio/samples.ts'], async (folder) => {
     const { writePianoSamples } = await import('./pianoSamples');
     await writePianoSamples(folder);
   });
 }
 
 export async function buildWeb(): Promise<void> {
-  await buildSamples();
+  await buildAssets();
   await buildIfStale('assets/web', ['scripts/webFonts.ts', 'package-lock.json', 'src'], async (folder) => {
     const { writeWebFonts } = await import('./webFonts');
     await writeWebFonts(folder);

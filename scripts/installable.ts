@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 import sharp from 'sharp';
 
 const ICON_SIZES = [192, 512];
-const NEEDED_OFFLINE = /\.(js|html|woff2|flac|png|ico|webmanifest)$/;
+const NEEDED_OFFLINE = /\.(js|html|woff2|png|ico|webmanifest)$|\/quick\d+\.[^/]*flac$/;
 /** These carry their hash in their name. */
 const HASHED = /^(_expo|assets)\//;
 

@@ -1,4 +1,4 @@
-/** Prepares a checkout for a phone build: the launcher has installed the packages, and this makes the samples. */
-import { buildSamples } from './build';
+/** Prepares a checkout for a phone build: the launcher has installed the packages, and this makes the assets. */
+import { buildAssets } from './build';
 
-void buildSamples();
+void buildAssets();

@@ -1,6 +1,6 @@
 /** Every check, cheapest first. With arguments it runs only Jest, and passes them on. */
 import { spawnSync } from 'node:child_process';
-import { buildWeb } from './build';
+import { buildAssets, buildWeb } from './build';
 import { ensureChromium } from './chromium';
 
 function check(command: string, ...args: string[]): void {
@@ -11,6 +11,7 @@ function check(command: string, ...args: string[]): void {
 async function main(jestArgs: string[]): Promise<void> {
   const everything = jestArgs.length === 0;
   if (everything) {
+    await buildAssets();
     check('eslint', '--max-warnings=0', '.');
     check('tsc', '--noEmit');
   }

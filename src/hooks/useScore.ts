@@ -4,7 +4,6 @@ import { useAudio } from '../context/AudioProvider';
 import { catalogueQueries } from '../context/catalogueQueries';
 import { useLibrary } from '../context/LibraryProvider';
 import { useMembership } from '../context/MembershipProvider';
-import { SAMPLED_KEYS } from '../lib/audio/samples';
 import { wholeTimeline } from '../lib/playback/timeline';
 import type { Score } from '../lib/score/parse';
 import { scoreSummarySchema, type Layout } from '../lib/score/schema';
@@ -53,7 +52,7 @@ export function useScore(id: string, layout: Layout = 'phone', followsDownload =
   };
 }
 
-/** Unfolds the piece, and decodes its samples and then the rest. Pressing play retries and reports any that failed. */
+/** Unfolds the piece, and decodes its samples. Pressing play retries and reports any that failed. */
 export function useReadyToPlay(score: Score): void {
   const getAudio = useAudio();
   useEffect(() => {
@@ -61,7 +60,6 @@ export function useReadyToPlay(score: Score): void {
     const { piano } = getAudio();
     piano
       .load(score.keys)
-      .then(() => piano.load(SAMPLED_KEYS))
       .catch(() => undefined);
   }, [getAudio, score]);
 }
