@@ -6,6 +6,19 @@ export const SOUND_DELAY_MS = { max: 500, step: 10 } as const;
 /** The summary offers this many weak passages to loop, each of this many measures at most. */
 export const WEAK_PASSAGES = { count: 3, measures: 4 } as const;
 
+/** The lane of falling notes, in points. */
+export const LANE = {
+  /** Above each row of keys, by the number of rows. */
+  height: { 1: 112, 2: 64 },
+  /** Any lower and it shows nothing of use. */
+  leastHeight: 32,
+  /** It is on by default up to this difficulty. */
+  upToDifficulty: 2,
+  /** The length of a piece's short notes, within the limits of points for a millisecond. */
+  usualNote: 18,
+  scale: { min: 0.025, max: 0.1 },
+} as const;
+
 // Times below are on the audio clock, whatever the tempo.
 
 /** How far ahead sound is scheduled, and so how long the JS thread may stall unheard. */

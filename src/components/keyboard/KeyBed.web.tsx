@@ -8,11 +8,11 @@ function withKey(event: SyntheticEvent, handle: (midi: number) => void): void {
 }
 
 /** Pointer events cover mouse, pen and several fingers alike. */
-export function KeyBed({ fingers, size, children }: KeyBedProps) {
+export function KeyBed({ fingers, layout: { width, height }, children }: KeyBedProps) {
   const lift = (event: { pointerId: number }) => fingers.up(event.pointerId);
   return (
     <div
-      style={{ ...size, position: 'relative', flexShrink: 0, touchAction: 'pan-x' }}
+      style={{ width, height, position: 'relative', flexShrink: 0, touchAction: 'none' }}
       onPointerDown={(event) => withKey(event, (midi) => fingers.down(event.pointerId, midi))}
       onPointerUp={lift}
       onPointerCancel={lift}

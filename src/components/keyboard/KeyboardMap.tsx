@@ -1,15 +1,18 @@
 import { useRef, useSyncExternalStore } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import { KEYBOARD } from '../../constants/strings/keyboard';
 import { SPACE, TOUCH } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { keyAt, keyName, KEYS, WHITE_KEYS } from '../../lib/keyboard/keys';
+import { centreOf } from '../../lib/keyboard/stretches';
 import type { Strip } from '../../lib/keyboard/strip';
-import { centreOf } from '../../lib/keyboard/viewport';
 import { adjustable } from '../common/adjustable';
-import { across } from './across';
 
 const OCTAVE = 7;
+
+function across(left: number, width: number): ViewStyle {
+  return { left: `${(100 * left) / WHITE_KEYS}%`, width: `${(100 * width) / WHITE_KEYS}%` };
+}
 
 function SmallKeys() {
   const styles = useStyles();
@@ -20,19 +23,24 @@ function SmallKeys() {
 
 const smallKeys = <SmallKeys />;
 
-/** The whole keyboard in small, framing the keys in view. Dragging it scrolls the strip without playing a key. */
+/** The whole keyboard in small, framing the keys in view. Dragging it is the way to scroll, and plays no key. */
 export function KeyboardMap({ strip }: { strip: Strip }) {
   const styles = useStyles();
-  const view = useSyncExternalStore(strip.subscribe, strip.getState);
+  const { stretches } = useSyncExternalStore(strip.subscribe, strip.getState);
   const width = useRef(1);
   const drag = (event: GestureResponderEvent) =>
     strip.centreOn((event.nativeEvent.locationX / width.current) * WHITE_KEYS);
 
-  const centre = centreOf(view);
-  const value = { min: 0, max: WHITE_KEYS, now: Math.round(centre), text: keyName(keyAt(centre, 1)?.midi ?? 0) };
+  const centres = stretches.map(centreOf);
+  const text = centres.map((centre) => keyName(keyAt(centre, 1)?.midi ?? 0)).join(', ');
+  const step = (by: number) => centres.forEach((centre, index) => strip.move(index, centre + by * OCTAVE));
   return (
     <View
-      {...adjustable(KEYBOARD.keyboardPosition, value, (by) => strip.centreOn(centre + by * OCTAVE))}
+      {...adjustable(
+        KEYBOARD.keyboardPosition,
+        { min: 0, max: WHITE_KEYS, now: Math.round(centres[0] ?? 0), text },
+        step,
+      )}
       onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={drag}
@@ -42,7 +50,9 @@ export function KeyboardMap({ strip }: { strip: Strip }) {
     >
       <View style={styles.map}>
         {smallKeys}
-        <View style={[styles.frame, across(view.left, view.span)]} />
+        {stretches.map(({ left, span }, index) => (
+          <View key={index} style={[styles.frame, across(left, span)]} />
+        ))}
       </View>
     </View>
   );

@@ -1,72 +1,88 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import { KEY_WIDTH } from '../../constants/keyboard';
 import { KEYBOARD } from '../../constants/strings/keyboard';
 import { RADIUS, type Colours } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useTapKey } from '../../hooks/useFingers';
-import { usePlayerState } from '../../hooks/usePlayerState';
-import { BLACK_LENGTH, keyName, noteName, type Key } from '../../lib/keyboard/keys';
-import { isWrittenFlat } from '../../lib/playback/picture';
+import { BLACK_LENGTH, keyName, noteName, type Key, type NameStyle } from '../../lib/keyboard/keys';
+import type { KeyLight } from '../../lib/keyboard/lights';
+import { shapeOf } from '../../lib/keyboard/panes';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { across } from './across';
 
-type Light = keyof typeof KEYBOARD.keyLight;
+interface Props extends Partial<KeyLight> {
+  shape: Key;
+  /** Of a white key, in points. */
+  keyWidth: number;
+  down: boolean;
+  names: NameStyle;
+  labels: boolean;
+  onTap(midi: number): void;
+}
 
-const LABEL_TONES: Record<Light, keyof Colours> = {
+const INK: Record<KeyLight['tone'], keyof Colours> = {
   right: 'onRight',
   left: 'onLeft',
   rightNext: 'keyLabel',
   leftNext: 'keyLabel',
+  correct: 'onCorrect',
   wrong: 'onWrong',
 };
+const MARKS = { correct: 'check-bold', wrong: 'close-thick' } as const;
 
 /** Renders only when its own light or touch changes. */
-export function PianoKey({ shape }: { shape: Key }) {
-  const { midi, black } = shape;
+export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, labels, onTap, ...light }: Props) {
+  const { tone, flat, finger, named } = light;
+  const { midi, black, left, width } = shapeOf(shape, keyWidth, light);
   const styles = useStyles();
   const { colours } = useTheme();
-  const tap = useTapKey();
-  const light = usePlayerState((state): Light | undefined =>
-    state.wrongKeys.includes(midi) ? 'wrong' : state.due[midi],
-  );
-  const down = usePlayerState((state) => state.keysDown.includes(midi));
-  const flat = usePlayerState((state) => black && midi in state.due && isWrittenFlat(state, midi));
 
   const isC = noteName(midi) === 'C';
-  const label = light === 'wrong' ? '×' : isC ? keyName(midi) : light && noteName(midi, flat);
-  const unlit = `${black ? 'black' : 'white'}Key${down ? 'Down' : ''}` as const;
-  const fill = { backgroundColor: colours[light ?? unlit] };
+  const ink = tone ? INK[tone] : 'keyLabel';
+  const mark = tone === 'correct' || tone === 'wrong' ? MARKS[tone] : undefined;
+  const roomy = keyWidth >= KEY_WIDTH.named;
+  const showsName = named || (labels && (tone ? roomy : isC));
+  const name = (isC ? keyName : noteName)(midi, flat, names);
+  const fill = { backgroundColor: colours[tone ?? `${black ? 'black' : 'white'}Key${down ? 'Down' : ''}`] };
+  const spoken = keyName(midi, flat, names);
   return (
     <View
       accessible
       role="button"
-      aria-label={light ? `${keyName(midi, flat)}, ${KEYBOARD.keyLight[light]}` : keyName(midi)}
+      aria-label={tone ? `${spoken}, ${KEYBOARD.keyLight[tone]}` : spoken}
+      accessibilityHint={finger ? KEYBOARD.finger(finger) : undefined}
       // Tab stops at the C keys and the lit ones, not at all 88.
-      tabIndex={label ? 0 : -1}
+      tabIndex={isC || tone ? 0 : -1}
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => tap(midi)}
+      onAccessibilityAction={() => onTap(midi)}
       style={[
         styles.key,
         black ? styles.black : styles.white,
         down && styles.down,
-        across(shape.left, shape.width),
+        { left: left * keyWidth, width: width * keyWidth },
         fill,
       ]}
       testID={`key-${midi}`}
     >
-      {label && (
-        <Text
-          variant="caption"
-          tone={light ? LABEL_TONES[light] : 'keyLabel'}
-          allowFontScaling={false}
-          style={black ? [styles.blackLabel, fill] : styles.label}
-        >
-          {black ? label.split('').join('\n') : label}
-        </Text>
+      {mark && <Icon name={mark} size={Math.min(16, width * keyWidth)} tone={ink} />}
+      {finger && !mark && roomy && (
+        <View style={styles.finger} testID={`finger-${midi}`}>
+          <Text variant="caption" tone="whiteKey" allowFontScaling={false}>
+            {finger}
+          </Text>
+        </View>
+      )}
+      {showsName && (
+        <View style={styles.label}>
+          <Text variant="caption" tone={ink} allowFontScaling={false} style={black && [styles.blackName, fill]}>
+            {name}
+          </Text>
+        </View>
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   key: {
@@ -78,7 +94,7 @@ const useStyles = themedStyles((colours) => ({
     borderBottomRightRadius: RADIUS,
     userSelect: 'none',
   },
-  white: { bottom: 0, paddingBottom: 4, borderRightWidth: 1, borderBottomWidth: 3, borderColor: colours.keyEdge },
+  white: { bottom: 0, paddingBottom: 2, borderRightWidth: 1, borderBottomWidth: 3, borderColor: colours.keyEdge },
   black: {
     zIndex: 1,
     height: `${BLACK_LENGTH * 100}%`,
@@ -88,7 +104,16 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.blackKey,
   },
   down: { borderBottomWidth: 1 },
-  // A narrow black key is thinner than its label, which therefore brings its own ground.
-  blackLabel: { width: 13, borderRadius: 3, textAlign: 'center', pointerEvents: 'none' },
-  label: { width: 24, textAlign: 'center', pointerEvents: 'none' },
+  finger: {
+    width: 15,
+    height: 15,
+    borderRadius: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.blackKey,
+    pointerEvents: 'none',
+  },
+  label: { width: 36, alignItems: 'center', pointerEvents: 'none' },
+  // A narrow black key is thinner than its name, which therefore brings its own ground.
+  blackName: { borderRadius: 3, paddingHorizontal: 1 },
 }));

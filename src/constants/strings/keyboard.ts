@@ -6,8 +6,10 @@ export const KEYBOARD = {
     left: 'left hand',
     rightNext: 'next for the right hand',
     leftNext: 'next for the left hand',
+    correct: 'correct',
     wrong: 'wrong key',
   },
+  finger: (finger: number) => `Finger ${finger}`,
   zoomIn: 'Larger keys',
   zoomOut: 'Smaller keys',
 };

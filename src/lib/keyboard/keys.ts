@@ -17,14 +17,19 @@ const NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A�
 /** Black keys sit off the line between their neighbours, fanned out within each group. */
 const BLACK_SHIFTS: Record<string, number> = { 'C♯': -0.08, 'D♯': 0.08, 'F♯': -0.1, 'G♯': 0, 'A♯': 0.1 };
 
-export function noteName(midi: number, flat = false): string {
-  const name = NAMES[midi % 12] ?? '';
-  return flat && name.endsWith('♯') ? `${noteName(midi + 1)}♭` : name;
+const SOLFEGE: Record<string, string> = { C: 'Do', D: 'Re', E: 'Mi', F: 'Fa', G: 'Sol', A: 'La', B: 'Si' };
+
+export type NameStyle = 'letter' | 'solfege';
+
+export function noteName(midi: number, flat = false, style: NameStyle = 'letter'): string {
+  const sharp = NAMES[midi % 12] ?? '';
+  const name = flat && sharp.endsWith('♯') ? `${noteName(midi + 1)}♭` : sharp;
+  return style === 'solfege' ? name.replace(/^./, (letter) => SOLFEGE[letter] ?? letter) : name;
 }
 
-/** Middle C is "C4". */
-export function keyName(midi: number, flat = false): string {
-  return `${noteName(midi, flat)}${Math.floor(midi / 12) - 1}`;
+/** Middle C is "C4", or "Do4". */
+export function keyName(midi: number, flat = false, style: NameStyle = 'letter'): string {
+  return `${noteName(midi, flat, style)}${Math.floor(midi / 12) - 1}`;
 }
 
 function layOut(): Key[] {
@@ -40,8 +45,17 @@ function layOut(): Key[] {
 
 export const KEYS: readonly Key[] = layOut();
 
-/** The key under a point. `depth` runs from 0 at the back of the keys to 1 at the front. */
-export function keyAt(x: number, depth: number): Key | undefined {
-  const under = KEYS.filter((key) => x >= key.left && x < key.left + key.width);
+export const keyOf = (midi: number) => KEYS[midi - LOWEST_KEY] as Key;
+
+/** A black key is widened about its middle. */
+export function widened(key: Key, leastWidth: number): Key {
+  const width = Math.max(key.width, Math.min(1, leastWidth));
+  return { ...key, left: key.left - (width - key.width) / 2, width };
+}
+
+/** The key under a point, if any. `depth` runs from 0 at the back of the keys to 1 at the front. */
+export function keyAt(x: number, depth: number, keys = KEYS): Key | undefined {
+  if (depth < 0 || depth > 1) return undefined;
+  const under = keys.filter((key) => x >= key.left && x < key.left + key.width);
   return under.find((key) => key.black && depth < BLACK_LENGTH) ?? under.find((key) => !key.black);
 }

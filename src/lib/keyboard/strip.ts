@@ -1,75 +1,102 @@
-import { KEY_WIDTH } from '../../constants/piano';
+import { KEY_WIDTH } from '../../constants/keyboard';
 import { clamp } from '../numbers';
 import { Observable } from '../observable';
-import type { PlayerState } from '../playback/playerState';
-import { plays } from '../playback/timeline';
+import { arrange, stretchWidth, type Arrangement, type Form } from './arrangement';
 import { WHITE_KEYS } from './keys';
-import { centredOn, centreOf, follow, openingSpan, stretchOf, type Stretch } from './viewport';
+import { centreOf, fits, longestRun, shows, stretchesFor, stretchOf, type KeyChord, type Stretch } from './stretches';
 
-interface View extends Stretch {
-  /** The keys are already there, and may still be gliding, so the view must not be moved. */
-  scrolledByUser?: boolean;
+/** The keys in view. Two stretches never overlap, and the lower one comes first. */
+export interface KeyboardView {
+  form: Form;
+  stretches: readonly Stretch[];
 }
 
-type Music = Pick<PlayerState, 'due' | 'step' | 'nextStep' | 'hands' | 'playAlong'>;
+/** The chord at `index` is due, and the others follow it. */
+export interface Upcoming {
+  chords: readonly KeyChord[];
+  index: number;
+  cyclic: boolean;
+}
 
-/** In white keys: a scroll view rounds its offset to whole pixels. */
-const SCROLL_NOISE = 0.04;
+/** Keys that had to narrow for a wide chord stay so while another comes within this many. */
+const NARROW_FOR_CHORDS = 8;
+const MIDDLE_C: KeyChord = new Map([[60, { hand: 'right' }]]);
 
-/** The stretch of keys that the strip shows. */
-export class Strip extends Observable<View> {
-  protected state: View;
-  private preferredSpan: number;
-  private zoomedByUser = false;
-  private followed?: Music;
+/** All these keys at once, however narrow that makes them, and two octaves at least. */
+export function wholeRange(keys: readonly number[]): KeyboardView {
+  const own = stretchOf(keys.length > 0 ? keys : [...MIDDLE_C.keys()]);
+  const span = clamp(own.span + 2, 15, WHITE_KEYS);
+  return {
+    form: 'single',
+    stretches: [{ left: clamp(Math.round(centreOf(own) - span / 2), 0, WHITE_KEYS - span), span }],
+  };
+}
 
-  /** Opens on the piece's range, then makes sure of the keys that are due. */
+/** Keeps the due chord in view. When it has to move, it goes where it can stay for longest. */
+export class Strip extends Observable<KeyboardView> {
+  protected state: KeyboardView;
+  private readonly arrangement: Arrangement;
+  private due?: KeyChord;
+
+  /** `chords` are all that will be asked for. `width` and the user's own `keyWidth` are in points. */
   constructor(
-    pieceKeys: readonly number[],
-    private readonly widthPt: number,
-    music: Music,
+    chords: readonly KeyChord[],
+    private readonly width: number,
+    keyWidth?: number,
   ) {
     super();
-    const range = stretchOf(pieceKeys);
-    this.preferredSpan = openingSpan(range, widthPt);
-    this.state = centredOn(range ? centreOf(range) : WHITE_KEYS / 2, this.preferredSpan);
-    this.show(music, this.preferredSpan);
+    const known = chords.length > 0 ? chords : [MIDDLE_C];
+    this.arrangement = arrange(known, width, keyWidth);
+    this.state = this.viewFor({ chords: known, index: 0, cyclic: false });
   }
 
-  /** Moves only when the due keys change, so the user can look elsewhere in between. */
-  follow(music: Music): void {
-    if (music.due === this.followed?.due && music.playAlong === this.followed.playAlong) return;
-    const narrowestKey = music.playAlong ? KEY_WIDTH.phrasePlayed : KEY_WIDTH.phraseHeard;
-    this.show(music, this.zoomedByUser ? this.preferredSpan : this.widthPt / narrowestKey);
+  /** The key width, in points, that a zoom from here leads to. Above 1 the keys grow. */
+  zoomed(factor: number): number {
+    const { form, span } = this.arrangement;
+    return clamp((factor * stretchWidth(form, this.width)) / span, KEY_WIDTH.least, KEY_WIDTH.largest);
   }
 
-  /** Above 1 the keys grow. */
-  zoom(factor: number): void {
-    this.zoomedByUser = true;
-    this.preferredSpan = clamp(this.state.span / factor, this.widthPt / KEY_WIDTH.largest, WHITE_KEYS);
-    this.publish(centredOn(centreOf(this.state), this.preferredSpan));
+  /** Moves only when the due chord changes, so the user can look elsewhere in between. */
+  follow(upcoming: Upcoming): void {
+    const { chords, index } = upcoming;
+    const due = chords[index];
+    if (!due || due === this.due) return;
+    this.due = due;
+    const { stretches } = this.state;
+    const inView = [...due.keys()].every((midi) => shows(stretches, midi));
+    const widens =
+      stretches[0]?.span !== this.arrangement.span &&
+      chords.slice(index, index + NARROW_FOR_CHORDS).every((chord) => fits(chord, this.arrangement));
+    if (!inView || widens) this.publish(this.viewFor(upcoming));
   }
 
+  /** Brings the nearest stretch there. */
   centreOn(centre: number): void {
-    this.publish(centredOn(centre, this.state.span));
+    const distances = this.state.stretches.map((stretch) => Math.abs(centreOf(stretch) - centre));
+    this.move(distances.indexOf(Math.min(...distances)), centre);
   }
 
-  /** Takes note of where the user's own scrolling has left the keys. */
-  scrolledTo(left: number): void {
-    if (Math.abs(left - this.state.left) > SCROLL_NOISE)
-      this.publish({ left, span: this.state.span, scrolledByUser: true });
+  /** Centres one stretch there. It pushes the other out of its way. */
+  move(index: number, centre: number): void {
+    const { form, stretches } = this.state;
+    const span = stretches[index]?.span ?? 0;
+    const whole = Math.ceil(span);
+    const left = clamp(centre - span / 2, index * whole, WHITE_KEYS - span - (stretches.length - 1 - index) * whole);
+    const moved = stretches.map((other, at) => {
+      if (at === index) return { left, span };
+      if (at < index) return { left: Math.min(other.left, Math.floor(left) - span), span };
+      return { left: Math.min(WHITE_KEYS - span, Math.max(other.left, Math.ceil(left + span))), span };
+    });
+    this.publish({ form, stretches: moved });
   }
 
-  private show(music: Music, widest: number): void {
-    const { due, step, nextStep, hands } = music;
-    const sameHands = hands === (this.followed ?? music).hands;
-    this.followed = music;
-    const dueKeys = Object.keys(due).map(Number);
-    const ahead = [...step.notes, ...nextStep.notes].filter((note) => plays(hands, note)).map((note) => note.midi);
-    const phrase = stretchOf([...dueKeys, ...ahead]);
-    const dueStretch = stretchOf(dueKeys);
-    if (!dueStretch || !phrase) return;
-    const view = sameHands ? this.state : centredOn(centreOf(phrase), this.preferredSpan);
-    this.publish(follow(view, dueStretch, phrase, { preferred: this.preferredSpan, widest }));
+  /** The keys narrow only for a chord that cannot be shown otherwise. */
+  private viewFor({ chords, index, cyclic }: Upcoming): KeyboardView {
+    const { form, count } = this.arrangement;
+    for (let { span } = this.arrangement; span * count <= WHITE_KEYS; span = Math.floor(span) + 1) {
+      const run = longestRun(chords, index, cyclic, { count, span });
+      if (run.chords.length > 0) return { form, stretches: stretchesFor(run, { count, span }) };
+    }
+    return { ...wholeRange([...(chords[index]?.keys() ?? [])]), form };
   }
 }

@@ -52,8 +52,3 @@ export function pictureAt(timeline: Timeline, positionMs: number, fromMs: number
 export function dueLights(notes: readonly PlayedNote[], open: boolean): Readonly<Record<number, DueLight>> {
   return Object.fromEntries(notes.map(({ midi, hand }) => [midi, open ? hand : `${hand}Next`]));
 }
-
-/** Whether the music at hand writes this key with a flat. */
-export function isWrittenFlat({ dueNotes }: Picture, midi: number): boolean {
-  return dueNotes.some((note) => note.midi === midi && note.flat);
-}

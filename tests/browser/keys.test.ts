@@ -1,0 +1,98 @@
+import {
+  appUnderTest,
+  isOnScreen,
+  labelOf,
+  LANDSCAPE,
+  sounds,
+  tap,
+  touchscreen,
+  untilLabel,
+  untilSamples,
+} from '../support/app';
+import { note, notes } from '../support/musicxml';
+import { at120, bothHands, chord, left, MELODY_OVER_BASS } from '../support/pieces';
+
+const ADVANCED = { difficulty: 4 };
+const app = appUnderTest({
+  scores: {
+    close: [MELODY_OVER_BASS, ADVANCED],
+    apart: [at120([bothHands(chord('F#5 D6', 2) + note('C7', 2), left('D2', 2) + left('C1', 2))]), ADVANCED],
+    leaps: [at120([notes('C2 C4 C6 C8')]), ADVANCED],
+  },
+});
+
+const boxOf = (page, id) => page.getByTestId(id).boundingBox();
+const front = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height - 8 });
+
+/** How many points across the key's middle a touch would land on it. */
+async function touchWidth(page, midi) {
+  const { y, height } = await boxOf(page, `key-${midi}`);
+  return page.evaluate(
+    ([id, atY]) =>
+      Array.from({ length: innerWidth }, (_, x) => document.elementFromPoint(x, atY)).filter((node) =>
+        node?.closest(`[data-testid="${id}"]`),
+      ).length,
+    [`key-${midi}`, y + height * 0.8],
+  );
+}
+
+test('hands far apart get a row each, where every awaited key takes touches 24 points wide', async () => {
+  const page = await app.openPlayer('apart');
+  await tap(page, 'play-along');
+  for (const midi of [38, 78, 86]) expect(await touchWidth(page, midi)).toBeGreaterThanOrEqual(24);
+  expect((await boxOf(page, 'key-38')).y).toBeGreaterThan((await boxOf(page, 'key-86')).y);
+
+  await untilSamples(page);
+  await tap(page, 'key-38');
+  await untilLabel(page, 'key-38', 'D2, correct');
+  expect(await labelOf(page, 'key-78')).toBe('F♯5, right hand');
+});
+
+test('a zoom keeps the awaited keys in view, and outlasts playing and a rotation', async () => {
+  const page = await app.openPlayer('close');
+  await tap(page, 'play-along');
+  const opening = await boxOf(page, 'key-64');
+  await tap(page, 'zoom-in');
+  const { width } = await boxOf(page, 'key-64');
+  expect(width).toBeGreaterThan(opening.width * 1.2);
+  expect([await isOnScreen(page, 'key-48'), await isOnScreen(page, 'key-64')]).toEqual([true, true]);
+
+  await tap(page, 'play-along', 'play-pause');
+  await untilLabel(page, 'current-measure', 'Measure 2');
+  await page.setViewportSize(LANDSCAPE);
+  await page.waitForFunction(() => document.querySelector('[data-testid="keyboard"]').firstChild.clientWidth > 800);
+  expect((await boxOf(page, 'key-64')).width).toBeCloseTo(width, 1);
+});
+
+test('only the map scrolls the keys, and it plays none', async () => {
+  const page = await app.openPlayer('close');
+  await untilSamples(page);
+  const touch = await touchscreen(page);
+  const before = await boxOf(page, 'key-60');
+  const map = await boxOf(page, 'keyboard-map');
+  await touch.drag(front(before), { ...front(before), x: 10 });
+  expect(await boxOf(page, 'key-60')).toEqual(before);
+
+  const heard = (await sounds(page)).length;
+  await touch.drag(front(map), { ...front(map), x: map.x + map.width - 2 });
+  await page.waitForFunction(
+    () => document.querySelector('[data-testid="key-108"]').getBoundingClientRect().right < innerWidth + 1,
+  );
+  expect(await sounds(page)).toHaveLength(heard);
+});
+
+test('the keys do not move under a finger, and do once it lifts', async () => {
+  const page = await app.openPlayer('leaps');
+  await tap(page, 'play-along', 'zoom-in', 'zoom-in', 'key-36');
+  await untilLabel(page, 'key-60', 'C4, right hand');
+  const touch = await touchscreen(page);
+  const before = await boxOf(page, 'key-60');
+  await touch.press([front(before)]);
+  await untilLabel(page, 'key-84', 'C6, right hand');
+  expect([await boxOf(page, 'key-60'), await touchWidth(page, 84)]).toEqual([before, 0]);
+  await touch.lift();
+  await page.waitForFunction(
+    () => document.querySelector('[data-testid="key-84"]').getBoundingClientRect().right < innerWidth + 1,
+  );
+  expect(await touchWidth(page, 84)).toBeGreaterThan(24);
+});
