@@ -6,7 +6,9 @@ import type { KeyWindowProps } from './KeyWindow';
 export function KeyWindow({ pane: { box, left, span, keyWidth }, onReveal, children }: KeyWindowProps) {
   const element = useRef<HTMLDivElement>(null);
   const offset = left * keyWidth;
-  useLayoutEffect(() => element.current?.scrollTo({ left: offset }), [offset, keyWidth]);
+  useLayoutEffect(() => {
+    if (element.current) element.current.scrollLeft = offset;
+  }, [offset, keyWidth]);
   return (
     <div
       ref={element}

@@ -10,7 +10,7 @@ export interface Key {
 
 export const WHITE_KEYS = 52;
 /** A black key's length, as a share of a white key's. */
-export const BLACK_LENGTH = 0.6;
+export const BLACK_LENGTH = 0.56;
 const BLACK_WIDTH = 0.62;
 
 const NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'];

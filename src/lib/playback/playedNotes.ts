@@ -77,7 +77,7 @@ export function playedNotes(score: ScoreDocument, placements: readonly Placement
       if (note.endMs >= (longestOnKey.get(midi)?.endMs ?? 0)) longestOnKey.set(midi, note);
     };
 
-    for (const tie of measure.tiedOver ?? []) {
+    for (const tie of score.measures[measure.number - 1]?.tiedOver ?? []) {
       const held = longestOnKey.get(tie.midi);
       if (!held || held.endMs < startMs - ROUNDING_MS) strike(tie, startMs, false);
       else if (held.endMs <= startMs + ROUNDING_MS) Object.assign(held, ends(tie, startMs));

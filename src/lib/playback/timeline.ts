@@ -55,7 +55,7 @@ export function buildTimeline(
   const score = rendering === 'plain' ? written : withExpression(written, rendering === 'free');
   let durationMs = 0;
   const steps = order.map((number, index): Step => {
-    const measure = score.measures[number - 1] as Measure;
+    const measure = written.measures[number - 1] as Measure;
     const startMs = durationMs;
     durationMs += measure.durMs;
     return { measure, index, startMs, endMs: durationMs, notes: [] };
