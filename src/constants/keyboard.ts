@@ -14,8 +14,7 @@ export const ZOOM_FACTOR = 1.3;
 /** In points: the strip of felt behind a row of keys, and the gap between two stretches side by side. */
 export const FELT = 4;
 export const STRETCH_GAP = 8;
-/** Each of two rows is at least this high. From this width on, two stretches lie side by side instead. */
-export const LEAST_ROW_HEIGHT = 76;
+/** From this width on, two stretches lie side by side instead of in rows. */
 export const LEAST_UNSTACKED_WIDTH = 540;
 /** The keys' height when they only show what to play on a real piano. */
 export const GUIDE_HEIGHT = 56;

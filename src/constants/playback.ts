@@ -8,10 +8,6 @@ export const WEAK_PASSAGES = { count: 3, measures: 4 } as const;
 
 /** The lane of falling notes, in points. */
 export const LANE = {
-  /** Above each row of keys, by the number of rows. */
-  height: { 1: 112, 2: 64 },
-  /** Any lower and it shows nothing of use. */
-  leastHeight: 32,
   /** It is on by default up to this difficulty. */
   upToDifficulty: 2,
   /** The length of a piece's short notes, within the limits of points for a millisecond. */

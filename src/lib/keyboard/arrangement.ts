@@ -1,7 +1,7 @@
 /** Chooses, once for a piece, how many stretches of keyboard to show and how wide their keys are. */
 import { KEY_WIDTH, LEAST_UNSTACKED_WIDTH, STRETCH_GAP } from '../../constants/keyboard';
 import { WHITE_KEYS } from './keys';
-import { fits, longestRun, type KeyChord, type Room } from './stretches';
+import { fits, longestRun, stretchOf, type KeyChord, type Room } from './stretches';
 
 /** One stretch, or two side by side, or two in rows with the higher keys on top. */
 export type Form = 'single' | 'beside' | 'stacked';
@@ -24,6 +24,11 @@ const COST = {
 
 export function stretchWidth(form: Form, width: number): number {
   return form === 'beside' ? (width - STRETCH_GAP) / 2 : width;
+}
+
+/** Whether these keys may well be shown in two rows, which want more height. It is quick, unlike `arrange`. */
+export function needsTwoRows(keys: readonly number[], width: number): boolean {
+  return width < LEAST_UNSTACKED_WIDTH && keys.length > 0 && stretchOf(keys).span * KEY_WIDTH.least > width;
 }
 
 /** The cost of following these chords. It gives up on reaching `limit`. */

@@ -1,5 +1,5 @@
 /** Where each stretch of keys is drawn, in points from the keyboard's own top left corner. */
-import { FELT, KEY_WIDTH, LEAST_ROW_HEIGHT } from '../../constants/keyboard';
+import { FELT, KEY_WIDTH } from '../../constants/keyboard';
 import { stretchWidth } from './arrangement';
 import { keyAt, KEYS, widened, type Key } from './keys';
 import type { KeyLight, KeyLights } from './lights';
@@ -22,17 +22,17 @@ export interface KeyboardLayout {
   panes: readonly Pane[];
 }
 
-/** Two rows share `keysHeight`, unless they need more. Each row has `headroom` of its own. */
+/** The keyboard is `keysHeight` and `allHeadroom` high. Two rows share both. */
 export function layOutKeyboard(
   { form, stretches }: KeyboardView,
   width: number,
   keysHeight: number,
-  headroom = 0,
+  allHeadroom = 0,
 ): KeyboardLayout {
-  const stacked = form === 'stacked';
-  const height = stacked ? 2 * (headroom + Math.max(LEAST_ROW_HEIGHT, keysHeight / 2)) : headroom + keysHeight;
+  const rows = form === 'stacked' ? stretches.length : 1;
+  const height = keysHeight + allHeadroom;
+  const [rowHeight, headroom] = [height / rows, allHeadroom / rows];
   const border = stretches[1]?.left ?? Infinity;
-  const rowHeight = stacked ? height / stretches.length : height;
   const paneWidth = stretches.length > 1 ? stretchWidth(form, width) : width;
 
   const panes = stretches.map((stretch, index): Pane => {

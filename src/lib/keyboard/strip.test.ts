@@ -8,6 +8,7 @@ import { KEY_WIDTH, ZOOM_FACTOR } from '../../constants/keyboard';
 import { chordsOf } from '../playback/chords';
 import { upcomingChords, writtenChords } from '../playback/keyGuide';
 import { wholeTimeline } from '../playback/timeline';
+import { needsTwoRows } from './arrangement';
 import { WHITE_KEYS } from './keys';
 import { layOutKeyboard } from './panes';
 import { shows } from './stretches';
@@ -69,6 +70,14 @@ test.each([390, 750])('at %d points a chosen zoom holds through Ode to Joy, with
   const keyWidth = opened.zoomed(ZOOM_FACTOR);
   expect(keyWidth).toBeCloseTo(keyWidthOf(opened, 390) * ZOOM_FACTOR);
   expect(playThrough(score, 'both', width, keyWidth)).toMatchObject({ hidden: 0, narrowest: expect.closeTo(keyWidth) });
+});
+
+test('only a range that overflows one row of a narrow screen asks for the height of two', () => {
+  expect([needsTwoRows([48, 72], 390), needsTwoRows([48, 76], 390), needsTwoRows([21, 108], 750)]).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test('zooming out stops at the least width', () => {

@@ -1,7 +1,5 @@
 /** Which notes the lane of falling notes holds, and how fast they fall. */
 import { LANE } from '../../constants/playback';
-import { layOutKeyboard, type KeyboardLayout } from '../keyboard/panes';
-import type { KeyboardView } from '../keyboard/strip';
 import { clamp, firstIndex } from '../numbers';
 import type { ScoreDocument } from '../score/schema';
 import type { PlayedNote } from './playedNotes';
@@ -51,17 +49,4 @@ export function sheetsInView(timeline: Timeline, positionMs: number, aheadMs: nu
     first: Math.max(0, sheetAt(timeline, positionMs - heldForMs)),
     last: sheetAt(timeline, positionMs + aheadMs),
   };
-}
-
-/** The keyboard with as high a lane as `maxHeight` leaves room for, or with none if that would be too low to read. */
-export function layOutWithLane(
-  view: KeyboardView,
-  width: number,
-  keysHeight: number,
-  maxHeight: number,
-): KeyboardLayout {
-  const bare = layOutKeyboard(view, width, keysHeight);
-  const rows = view.form === 'stacked' ? 2 : 1;
-  const headroom = Math.floor(Math.min(LANE.height[rows], (maxHeight - bare.height) / rows));
-  return headroom < LANE.leastHeight ? bare : layOutKeyboard(view, width, keysHeight, headroom);
 }

@@ -1,30 +1,30 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { GUIDE_HEIGHT } from '../../../constants/keyboard';
 import { useSession } from '../../../context/PlayerProvider';
+import { useSettings } from '../../../hooks/library/useSettings';
 import { usePlayerState } from '../../../hooks/usePlayerState';
+import { layOutKeyboard } from '../../../lib/keyboard/panes';
 import { wholeRange, type Strip } from '../../../lib/keyboard/strip';
 import { keyLights } from '../../../lib/playback/keyGuide';
-import { layOutWithLane } from '../../../lib/playback/lane';
 import { Keyboard } from '../../keyboard/Keyboard';
 import { FallingNotes } from './FallingNotes';
 
 export interface KeysOptions {
   width: number;
-  /** Of one row. Two rows take more. */
   keysHeight: number;
-  /** Shows falling notes in what the keys leave of this height. */
-  laneWithin?: number;
-  /** For use beside a real piano: the piece's whole range, low, and never moving. */
+  /** Of the falling notes, above the keys. Two rows share both heights. */
+  laneHeight?: number;
+  /** For use beside a real piano: the piece's whole range, never moving. It needs only `GUIDE_HEIGHT`. */
   guide?: boolean;
 }
 
 /** The keyboard, lit by the open score's player and played into it. */
-export function PlayerKeys({ strip, width, keysHeight, laneWithin = 0, guide }: KeysOptions & { strip: Strip }) {
+export function PlayerKeys({ strip, width, keysHeight, laneHeight, guide }: KeysOptions & { strip: Strip }) {
   const { player, device, score } = useSession();
+  const { labelStyle } = useSettings();
   const followed = useSyncExternalStore(strip.subscribe, () => (guide ? undefined : strip.getState()));
   const layout = useMemo(
-    () => layOutWithLane(followed ?? wholeRange(score.keys), width, followed ? keysHeight : GUIDE_HEIGHT, laneWithin),
-    [followed, score, width, keysHeight, laneWithin],
+    () => layOutKeyboard(followed ?? wholeRange(score.keys), width, keysHeight, laneHeight),
+    [followed, score, width, keysHeight, laneHeight],
   );
   const lights = keyLights({
     due: usePlayerState((state) => state.due),
@@ -39,6 +39,7 @@ export function PlayerKeys({ strip, width, keysHeight, laneWithin = 0, guide }: 
       layout={layout}
       lights={lights}
       down={down}
+      names={labelStyle}
       clock={player.output}
       onNote={(note) => {
         if (note.down) device.wake();
