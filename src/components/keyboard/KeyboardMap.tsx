@@ -9,6 +9,7 @@ import type { Strip } from '../../lib/keyboard/strip';
 import { adjustable } from '../common/adjustable';
 
 const OCTAVE = 7;
+const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 function across(left: number, width: number): ViewStyle {
   return { left: `${(100 * left) / WHITE_KEYS}%`, width: `${(100 * width) / WHITE_KEYS}%` };
@@ -45,6 +46,13 @@ export function KeyboardMap({ strip }: { strip: Strip }) {
       onStartShouldSetResponder={() => true}
       onResponderGrant={drag}
       onResponderMove={drag}
+      tabIndex={0}
+      onKeyDown={(event) => {
+        const by = ARROWS[event.nativeEvent.key];
+        if (!by) return;
+        event.preventDefault();
+        step(by);
+      }}
       style={styles.target}
       testID="keyboard-map"
     >

@@ -12,7 +12,7 @@ import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
 
 /** How a play-along went, once it reaches the end. It waits for any other sheet to close. */
-export function Summary({ onPlayAgain }: { onPlayAgain?(): void }) {
+export function Summary() {
   const { player, score } = useSession();
   const summary = usePlayerState((state) => state.summary);
   if (!summary) return null;
@@ -60,7 +60,7 @@ export function Summary({ onPlayAgain }: { onPlayAgain?(): void }) {
           ))}
         </View>
       )}
-      <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={onPlayAgain ?? (() => player.play())} />
+      <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={() => player.play()} />
     </BottomSheet>
   );
 }

@@ -20,9 +20,7 @@ export type DueLight = Hand | `${Hand}Next`;
 export interface Picture {
   step: Step;
   nextStep: Step;
-  /** The latest notes struck in this measure, as a fraction of the page's width. */
-  cursorX: number | undefined;
-  /** The beat of those notes. */
+  /** The beat of the chosen hands' latest notes in this measure. */
   cursorBeat: number | undefined;
   /** The beat of the latest notes of either hand in this measure, or the one that the music was moved to since. */
   beat: number;
@@ -46,7 +44,7 @@ export function pictureAt(timeline: Timeline, positionMs: number, fromMs: number
     if (plays(hands, note)) cursor = note;
   }
   const dueNotes = notesAt(timeline, positionMs).filter((note) => plays(hands, note));
-  return { step, nextStep: stepAfter(timeline, step), cursorX: cursor?.x, cursorBeat: cursor?.beat, beat, dueNotes };
+  return { step, nextStep: stepAfter(timeline, step), cursorBeat: cursor?.beat, beat, dueNotes };
 }
 
 export function dueLights(notes: readonly PlayedNote[], open: boolean): Readonly<Record<number, DueLight>> {

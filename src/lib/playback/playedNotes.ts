@@ -16,7 +16,6 @@ export interface PlayedNote {
   step: number;
   /** In its measure. */
   beat: number;
-  x?: number;
   flat?: boolean;
   finger?: number;
 }
@@ -70,9 +69,9 @@ export function playedNotes(score: ScoreDocument, placements: readonly Placement
       soundEndMs: Math.min(jumpMs, atMs + (sound.soundMs ?? sound.durMs)),
     });
     const strike = (sound: TiedOver & Partial<NoteEvent>, atMs: number, awaited: boolean) => {
-      const { midi, velocity, beat = 0, x, flat, finger } = sound;
+      const { midi, velocity, beat = 0, flat, finger } = sound;
       const hand = hands.get(sound.trackId) ?? 'right';
-      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, beat, x, flat, finger };
+      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, beat, flat, finger };
       notes.push(note);
       if (note.endMs >= (longestOnKey.get(midi)?.endMs ?? 0)) longestOnKey.set(midi, note);
     };
