@@ -1,4 +1,6 @@
 /** The real Player on a score read from real MusicXML, with a clock that the test turns and an output that takes notes. */
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Player } from '../../src/lib/playback/player';
 import { read } from './musicxml';
 
@@ -96,3 +98,6 @@ export function rig(file, setup = {}) {
     tickTimes: () => output.ticks().map((tick, _, [first]) => Math.round(tick.atMs - first.atMs)),
   };
 }
+
+/** A piece of the starter catalogue, by its file's name without the ending. */
+export const starter = (name) => read(readFileSync(join(__dirname, `../../catalogue/${name}.musicxml`)));

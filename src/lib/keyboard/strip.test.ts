@@ -1,9 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import fc from 'fast-check';
 import catalogue from '../../../catalogue/catalogue.json';
-import { read } from '../../../tests/support/musicxml';
-import { rig } from '../../../tests/support/playerRig';
+import { rig, starter } from '../../../tests/support/playerRig';
 import { KEY_WIDTH, ZOOM_FACTOR } from '../../constants/keyboard';
 import { chordsOf } from '../playback/chords';
 import { upcomingChords, writtenChords } from '../playback/keyGuide';
@@ -14,7 +11,6 @@ import { layOutKeyboard } from './panes';
 import { shows } from './stretches';
 import { Strip, wholeRange } from './strip';
 
-const starter = (name) => read(readFileSync(join(__dirname, '../../../catalogue', name)));
 const chordOf = (...keys) => new Map(keys.map((midi) => [midi, { hand: midi < 60 ? 'left' : 'right' }]));
 const keyWidthOf = (strip, width) => layOutKeyboard(strip.getState(), width, 120).panes[0].keyWidth;
 
@@ -39,7 +35,7 @@ function playThrough(score, hands, width, keyWidth = undefined) {
 test.each(catalogue.map(({ file, difficulty }) => [file, difficulty]))(
   'through %s every chord is in view on keys a finger wide, which seldom move',
   (file, difficulty) => {
-    const score = starter(file);
+    const score = starter(file.replace('.musicxml', ''));
     for (const width of [390, 750]) {
       for (const hands of ['both', 'left', 'right']) {
         const { hidden, narrowest, share } = playThrough(score, hands, width);
@@ -65,7 +61,7 @@ test('a piece within a hand-span stays on one row of large keys, and hands far a
 });
 
 test.each([390, 750])('at %d points a chosen zoom holds through Ode to Joy, with every chord in view', (width) => {
-  const score = starter('ode-to-joy.musicxml');
+  const score = starter('ode-to-joy');
   const opened = new Strip(writtenChords(score, 'both'), 390);
   const keyWidth = opened.zoomed(ZOOM_FACTOR);
   expect(keyWidth).toBeCloseTo(keyWidthOf(opened, 390) * ZOOM_FACTOR);
@@ -120,7 +116,7 @@ test('any chords on any screen are in view, on stretches that never overlap, whe
 test.each([false, true])(
   "with play-along %s, the user's own scrolling stands until the due chord changes",
   (playAlong) => {
-    const { player, score, state, run } = rig(starter('ode-to-joy.musicxml'), { playAlong });
+    const { player, score, state, run } = rig(starter('ode-to-joy'), { playAlong });
     const strip = new Strip(writtenChords(score, 'both'), 390);
     player.subscribe(() => strip.follow(upcomingChords(state(), player.positionMs)));
     const inView = (midi) => shows(strip.getState().stretches, midi);

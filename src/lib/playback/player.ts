@@ -122,12 +122,18 @@ export class Player extends Observable<PlayerState> {
     this.update();
   }
 
-  /** Plays these measures once, as a new try. The `end` event brings the result. */
-  playPassage(measures: Loop, settings: Partial<Settings>): void {
+  /** Sets a new try up that plays these measures once, from `play` or the first key. `end` brings its result. */
+  setPassage(measures: Loop, settings: Partial<Settings>): void {
     this.stop();
+    this.attempt.summary = undefined;
     this.set(settings);
     this.ensemble.moveTo(this.ensemble.route.enter(this.ensemble.place, measures, false));
     this.restart();
+  }
+
+  playPassage(measures: Loop, settings: Partial<Settings>): void {
+    this.attempt.begin();
+    this.setPassage(measures, settings);
     this.play();
   }
 
@@ -234,7 +240,7 @@ export class Player extends Observable<PlayerState> {
   private read(): PlayerState {
     const { attempt, playing, keys } = this;
     return {
-      ...readMusic(this.ensemble, attempt.takesKeys),
+      ...readMusic(this.ensemble, attempt.takesKeys || !playing),
       playing,
       starting: this.gate.asking,
       hits: attempt.scorecard.total.hits,
