@@ -21,7 +21,7 @@ export class SampleBank {
 
   /** Resolves once these keys can sound. A recording that failed is tried again by the next call. */
   async load(keys: readonly number[], onProgress?: (share: number) => void): Promise<void> {
-    const needed = recordingsFor('quick', keys);
+    const needed = recordingsFor('quick', keys.filter((midi) => !this.has('medium', midi)));
     let done = 0;
     await Promise.all(
       needed.map(async (recording) => {
@@ -40,7 +40,7 @@ export class SampleBank {
   }
 
   isLoaded(keys: readonly number[]): boolean {
-    return keys.every((midi) => this.sounds.has(recordingFor('quick', midi)));
+    return keys.every((midi) => this.has('quick', midi) || this.has('medium', midi));
   }
 
   /** Resolves when nothing more is loading in the background. */
@@ -55,6 +55,10 @@ export class SampleBank {
       if (sound) return [recording, sound];
     }
     return [...this.sounds].sort(([a], [b]) => Math.abs(a.key - midi) - Math.abs(b.key - midi))[0];
+  }
+
+  private has(layer: Layer, midi: number): boolean {
+    return this.sounds.has(recordingFor(layer, midi));
   }
 
   private fetch(recording: Recording): Promise<void> {

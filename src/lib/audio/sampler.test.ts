@@ -38,6 +38,7 @@ test('velocity chooses the layer, and a key outside the piece has the medium one
   const { graph, sampler } = await samplerWith([60]);
   for (const velocity of [30, 70, 115]) sampler.note(60, velocity, 0);
   sampler.note(96, 115, 0);
+  expect(sampler.isLoaded([96])).toBe(true);
   expect(played(graph)).toEqual([
     ['soft60', 0.5],
     ['medium60', 0.5],
@@ -118,7 +119,7 @@ test('volume scales a note', async () => {
 });
 
 test('loading reports its progress, and can be tried again after a failure', async () => {
-  const { decode, sampler } = await samplerWith([]);
+  const { decode, sampler } = await samplerWith([60], decodeQuick);
   decode.mockRejectedValueOnce(new Error('offline'));
   await expect(sampler.load([33, 57])).rejects.toThrow('offline');
   const shares = [];
