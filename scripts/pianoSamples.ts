@@ -27,7 +27,7 @@ const LEVEL = { rms: 0.14, windowSec: 0.3 };
 const STEP = { quick: 32, other: 8 };
 
 function secondsOf({ layer, key, rate }: Recording): number {
-  if (layer === 'quick') return rate < 1 ? 2.6 : 1.2;
+  if (layer === 'quick') return rate < 1 ? 2.2 : 1;
   const height = (key - LOWEST_KEY) / (HIGHEST_KEY - LOWEST_KEY);
   return rate < 1 ? 12 - 5 * height : 12 - 9.5 * height;
 }

@@ -21,7 +21,10 @@ export class SampleBank {
 
   /** Resolves once these keys can sound. A recording that failed is tried again by the next call. */
   async load(keys: readonly number[], onProgress?: (share: number) => void): Promise<void> {
-    const needed = recordingsFor('quick', keys.filter((midi) => !this.has('medium', midi)));
+    const needed = recordingsFor(
+      'quick',
+      keys.filter((midi) => !this.has('medium', midi)),
+    );
     let done = 0;
     await Promise.all(
       needed.map(async (recording) => {

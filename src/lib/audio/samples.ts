@@ -36,9 +36,6 @@ export const RECORDINGS: Record<Layer, Recording[]> = {
   loud: recordingsOf('loud', SAMPLE_INTERVAL),
 };
 
-/** The keys that have a recording. */
-export const SAMPLED_KEYS = RECORDINGS.medium.map(({ key }) => key);
-
 /** All recordings start at one level, which falls away in the top octaves as a piano's does. */
 export const trebleDb = (key: number) => -0.3 * Math.max(0, key - 76);
 
