@@ -1,20 +1,21 @@
 /** From an uploaded MusicXML file to everything that the catalogue stores about its music. */
-import type { Layout, ScoreDocument } from '../../src/lib/score/schema';
+import type { Layout, MeasurePlace, ScoreDocument } from '../../src/lib/score/schema';
 import { drawCover } from './engraving/cover';
-import { createEngraver, type Engraving } from './engraving/engrave';
+import { engrave, type Engraving } from './engraving/engrave';
 import { FORMATS, pixelSize } from './engraving/formats';
 import type { Finding } from './engraving/geometry';
 import { rasterise } from './engraving/raster';
-import { readScore, type Reading, type ScoreInput } from './musicxml/readScore';
+import { opening } from './engraving/source';
+import { tidyScore } from './engraving/tidy';
+import { groupBy } from './musicxml/lists';
+import { readScore, type Notation, type Reading, type ScoreInput } from './musicxml/readScore';
 import { previewLength, previewOf } from './preview';
 import { packSheets } from './print';
 
 export type { Finding };
+export { ENGRAVER_VERSION } from './engraverVersion';
 
 type Music = Pick<Reading, 'tracks' | 'measures' | 'playOrder' | 'events'>;
-
-/** Raise it when a file would be read or drawn differently, and stored editions are made again. */
-export const ENGRAVER_VERSION = 2;
 
 /** A score's document in one layout, without its details and the addresses of its pages. */
 export type Content = Pick<ScoreDocument, 'layout' | 'isPreview' | 'pageSize' | keyof Music>;
@@ -35,50 +36,53 @@ export interface CompiledScore extends Omit<Reading, keyof Music> {
   findings: Finding[];
 }
 
-function contentOf(music: Music, layout: Layout, { places, xOf }: Engraving): Content {
+function contentOf(music: Music, layout: Layout, { places, xs }: Engraving, { printedAs }: Notation): Content {
   return {
     ...music,
     layout,
     pageSize: pixelSize(FORMATS[layout]),
-    measures: music.measures.map((measure, index) => ({ ...measure, ...(places[index] as (typeof places)[number]) })),
+    measures: music.measures.map((measure, index) => ({ ...measure, ...(places[index] as MeasurePlace) })),
     events: music.events.map((event) => {
-      const x = xOf(event);
+      const x = xs.get(printedAs.get(event)?.attributes.id);
       return x === undefined ? event : { ...event, x };
     }),
   };
+}
+
+function warningsOf({ notes }: Notation, { xs }: Engraving, findings: Finding[]): string[] {
+  const lost = notes.find(({ element, isHidden }) => !isHidden && !xs.has(element.attributes.id));
+  return [
+    ...(lost ? [`Some notes sound but could not be engraved, the first in measure ${lost.bar.label}.`] : []),
+    ...groupBy(findings, ({ kind }) => kind).flatMap(([first]) => first?.message ?? []),
+  ];
 }
 
 /** Keeps its thread busy for seconds, so call it in a worker. Throws a `Refusal` for a file that cannot be published. */
 export async function compileScore(input: ScoreInput): Promise<CompiledScore & Content & Engraved['phone']> {
   const { notation, tracks, measures, playOrder, events, ...reading } = readScore(input);
   const music = { tracks, measures, playOrder, events };
-  const engrave = await createEngraver(notation, reading.warnings);
+  const source = tidyScore(notation, reading.warnings);
 
-  const edition = async (count: number, finish: (content: Content) => Content) => {
-    const phone = await engrave('phone', count);
-    const [pages, page] = await Promise.all([rasterise(phone.drawing, FORMATS.phone), engrave('page', count)]);
-    const engraved: Engraved = {
-      phone: { content: finish(contentOf(music, 'phone', phone)), pages },
-      page: {
-        content: finish(contentOf(music, 'page', page)),
-        sheets: packSheets(page.drawing),
-        pageCount: page.drawing.pages.length,
-      },
-    };
-    return { engraved, findings: [...phone.findings, ...page.findings] };
-  };
-  const { engraved: whole, findings } = await edition(measures.length, (content) => content);
-  const { engraved: preview } = await edition(previewLength(measures), previewOf);
+  const finish = async (
+    { phone, page }: Record<Layout, Engraving>,
+    cut = (all: Content) => all,
+  ): Promise<Engraved> => ({
+    phone: {
+      content: cut(contentOf(music, 'phone', phone, notation)),
+      pages: await rasterise(phone.drawing, FORMATS.phone),
+    },
+    page: {
+      content: cut(contentOf(music, 'page', page, notation)),
+      sheets: packSheets(page.drawing),
+      pageCount: page.drawing.pages.length,
+    },
+  });
+  const engraved = await engrave(source);
+  const count = previewLength(measures);
+  const start = count < measures.length ? await engrave(opening(source, count)) : engraved;
+  const [whole, preview, cover] = await Promise.all([finish(engraved), finish(start, previewOf), drawCover(music)]);
 
-  for (const [first] of Map.groupBy(findings, ({ kind }) => kind).values())
-    if (first) reading.warnings.push(first.message);
-  return {
-    ...reading,
-    ...whole.phone.content,
-    ...whole.phone,
-    whole,
-    preview,
-    cover: await drawCover(music),
-    findings,
-  };
+  const findings = [...engraved.phone.findings, ...engraved.page.findings];
+  reading.warnings.push(...warningsOf(notation, engraved.phone, findings));
+  return { ...reading, ...whole.phone.content, ...whole.phone, whole, preview, cover, findings };
 }

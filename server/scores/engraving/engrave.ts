@@ -1,25 +1,27 @@
-/** Engraves a score's pages, and finds each measure and note on them. */
-import type { Layout, MeasurePlace, NoteEvent } from '../../../src/lib/score/schema';
+/** Engraves a score's pages in both layouts, and finds each measure and note on them. */
+import type { Layout, MeasurePlace } from '../../../src/lib/score/schema';
 import { Refusal } from '../../refusal';
-import type { Notation } from '../musicxml/readScore';
 import type { Drawing } from './drawing';
 import { FORMATS, lineWidth, type Format } from './formats';
 import { checkGeometry, type Finding } from './geometry';
-import { outlineOf } from './ink';
-import { planLines, type Line } from './lineBreaks';
+import { outlineOf, type Ink } from './ink';
+import { planLines, type Plan } from './lineBreaks';
 import { placeMarks } from './marks';
-import { MIN_GAP, stackSystems, type PlacedSystem } from './pageBreaks';
-import { measureId, opening, toMusicXml, withLines } from './source';
-import { readSpacing } from './spacing';
+import { mendMei } from './mei';
+import { MIN_GAP, shortPages, sizeToFill, stackSystems, type PlacedSystem } from './pageBreaks';
+import { piecesOf, type Piece } from './pieces';
+import { flattenStubs } from './slurEnds';
+import { toMusicXml, type Source } from './source';
+import { readSpacing, type MeasureSpacing } from './spacing';
 import { readSystem, type System } from './system';
-import { tidyScore } from './tidy';
 import { drawSystems } from './verovio';
 
 export interface Engraving {
   drawing: Drawing;
   /** By measure index. */
   places: MeasurePlace[];
-  xOf: (event: NoteEvent) => number | undefined;
+  /** The centre of each note's head as a fraction of the page's width, by id. */
+  xs: Map<string | undefined, number>;
   findings: Finding[];
 }
 
@@ -29,37 +31,31 @@ const PADDING = MIN_GAP * 0.45;
 const WIDTHLESS = /<(direction|technical|articulations)[ >].*?<\/\1>|<slur [^>]*\/>/gs;
 
 const fraction = (length: number, whole: number) => Math.round((length / whole) * 1e4) / 1e4;
-const indexIn = (id = '') => Number(/\d+/.exec(id)?.[0]);
 
-/** Refuses systems that do not hold each measure exactly once, in order, with `lines` telling which are broken. */
-export function checkMeasures(systems: Pick<System, 'measures'>[], lines: Line[], labels: string[]): void {
-  const cuts = Map.groupBy(lines, ({ measure, beat }) => beat > 0 && measure);
-  const expected = labels.flatMap((_, index) => [
-    measureId(index),
-    ...(cuts.get(index) ?? []).map((_, piece) => `${measureId(index)}-${piece + 1}`),
-  ]);
-  const drawn = systems.flatMap(({ measures }) => measures.map(({ id }) => id));
-  const wrong = expected.find((id, at) => drawn[at] !== id) ?? drawn[expected.length];
-  if (wrong !== undefined) {
-    throw new Refusal('engraving_failed', `Measure ${labels[indexIn(wrong)] ?? labels.at(-1)} could not be engraved.`);
-  }
+/** Refuses systems that do not hold each piece of each measure exactly once, in order and as planned. */
+export function checkMeasures(systems: Pick<System, 'measures'>[], pieces: Piece[]): void {
+  const drawn = systems.flatMap(({ measures }, line) => measures.map(({ id }) => `${line} ${id}`));
+  const wrong =
+    pieces.find(({ line, id }, at) => drawn[at] !== `${line} ${id}`) ?? (drawn.length > pieces.length && pieces.at(-1));
+  if (wrong) throw new Refusal('engraving_failed', `Measure ${wrong.bar.label} could not be engraved.`);
 }
 
-function locate(pages: PlacedSystem[][], lines: Line[], { width, height, margin }: Format) {
+function locate(pages: PlacedSystem[][], pieces: Piece[], { width, height, margin }: Format) {
   const places: MeasurePlace[] = [];
-  const xs = new Map<string | undefined, number>();
-  const cuts = lines.filter(({ beat }) => beat > 0).values();
+  const xs: Engraving['xs'] = new Map();
+  let next = 0;
   pages.forEach((systems, index) => {
     for (const { system, scale, y, height: tall } of systems) {
       const across = (x: number) => fraction(margin.left + x * scale, width);
       const rows = { y: fraction(y - PADDING, height), h: fraction(tall + 2 * PADDING, height) };
-      for (const { id, left, right } of system.measures) {
+      for (const { left, right } of system.measures) {
+        const { bar, from } = pieces[next++] as Piece;
         const place = {
           page: index + 1,
           box: { x: across(left), w: fraction((right - left) * scale, width), ...rows },
         };
-        const begun = places[indexIn(id)];
-        if (begun) (begun.continuations ??= []).push({ beat: cuts.next().value?.beat ?? 0, ...place });
+        const begun = places[bar.index];
+        if (begun) (begun.continuations ??= []).push({ beat: from, ...place });
         else places.push(place);
       }
       for (const [id, { left, right }] of system.heads) xs.set(id, across((left + right) / 2));
@@ -78,36 +74,58 @@ function drawingOf(pages: PlacedSystem[][], { margin }: Format): Drawing {
   return { pages: pages.map((page) => page.map(blockOf)), outlines };
 }
 
-/** Prepares a score, which changes its tree. The function returned engraves its first `count` measures in a layout. */
-export async function createEngraver(notation: Notation, warnings: string[]) {
-  const { bars, notes, printedAs } = notation;
-  const parts = tidyScore(notation, warnings);
-  const labels = bars.map(({ label }) => label);
-  const drafts = await drawSystems(toMusicXml(parts).replace(WIDTHLESS, ''), [], readSystem);
-  checkMeasures(drafts, [], labels);
-  const [draft] = drafts as [System];
-  const spacing = readSpacing(bars, notes, draft);
+/** Draws the score on one line, with its natural spacing. */
+async function measure(source: Source): Promise<MeasureSpacing[]> {
+  const pieces = piecesOf(source.bars, [{ measure: 0, beat: 0 }]);
+  const musicXml = toMusicXml(source, pieces).replace(WIDTHLESS, '');
+  const systems = await drawSystems({ musicXml, mend: (mei) => mendMei(mei, source, pieces) }, readSystem);
+  checkMeasures(systems, pieces);
+  return readSpacing(source, systems[0] as System);
+}
 
-  const lost = notes.find(({ element, isHidden }) => !isHidden && !draft.heads.has(element.attributes.id ?? ''));
-  if (lost) warnings.push(`Some notes sound but could not be engraved, the first in measure ${lost.bar.label}.`);
-
-  return async (layout: Layout, count: number): Promise<Engraving> => {
-    const format = FORMATS[layout];
-    const { size, lines } = planLines(spacing.slice(0, count), format);
-    const musicXml = toMusicXml(withLines(count < bars.length ? opening(parts, count) : parts, lines));
-    const systems = await drawSystems(
-      musicXml,
-      lines.map(({ width }) => width),
-      (svg) => readSystem(svg, (ink, width) => placeMarks(ink, Math.max(width, lineWidth(format) / size))),
-    );
-    checkMeasures(systems, lines, labels.slice(0, count));
-    const pages = stackSystems(systems, size, format);
-    const { places, xs } = locate(pages, lines, format);
-    return {
-      drawing: drawingOf(pages, format),
-      places,
-      xOf: (event) => xs.get(printedAs.get(event)?.attributes.id),
-      findings: checkGeometry(pages.flat(), layout, (id) => labels[indexIn(id)] ?? ''),
-    };
+async function layOut(source: Source, { size, lines }: Plan, format: Format) {
+  const pieces = piecesOf(source.bars, lines);
+  // Verovio leaves no air before a barline that it does not draw, so it draws one at each cut, which is taken out.
+  const cut = new Set<string | undefined>(pieces.filter(({ to }) => to < Infinity).map(({ id }) => id));
+  const finish = (drawn: Ink[], width: number) => {
+    const ink = drawn.filter(({ group }) => group.kind !== 'barLine' || !cut.has(group.parent?.id));
+    flattenStubs(ink, width);
+    placeMarks(ink, Math.max(width, lineWidth(format) / size));
+    return ink;
   };
+  const job = {
+    musicXml: toMusicXml(source, pieces),
+    mend: (mei: string) => mendMei(mei, source, pieces),
+    widths: lines.map(({ width }) => width),
+  };
+  const systems = await drawSystems(job, (svg) => readSystem(svg, finish));
+  checkMeasures(systems, pieces);
+  return { pieces, pages: stackSystems(systems, size, format) };
+}
+
+/** Heights are known only after engraving. Where they leave pages short, a smaller size is tried once. */
+async function fillPages(source: Source, spacing: MeasureSpacing[], format: Format) {
+  const plan = planLines(spacing, format);
+  const first = await layOut(source, plan, format);
+  const size = sizeToFill(first.pages, plan.size, format);
+  if (size === plan.size) return first;
+  const second = await layOut(source, planLines(spacing, { ...format, sizes: [size] }), format);
+  const faults = ({ pages }: typeof first) => pages.length + shortPages(pages, format).length;
+  return faults(second) < faults(first) ? second : first;
+}
+
+async function engraveLayout(source: Source, spacing: MeasureSpacing[], layout: Layout): Promise<Engraving> {
+  const format = FORMATS[layout];
+  const { pieces, pages } = await fillPages(source, spacing, format);
+  const labels = new Map<string | undefined, string>(pieces.map(({ id, bar }) => [id, bar.label]));
+  return {
+    drawing: drawingOf(pages, format),
+    ...locate(pages, pieces, format),
+    findings: checkGeometry(pages.flat(), layout, (id) => labels.get(id) ?? ''),
+  };
+}
+
+export async function engrave(source: Source): Promise<Record<Layout, Engraving>> {
+  const spacing = await measure(source);
+  return { phone: await engraveLayout(source, spacing, 'phone'), page: await engraveLayout(source, spacing, 'page') };
 }

@@ -13,7 +13,10 @@ export interface Format {
   measuresPerSystem: number;
   /** One system may shrink to this share of its score's size, to take one more measure. */
   squeeze: number;
-  systemsPerPage: number;
+  /** Verovio's natural spacing is the tightest that reads well. Systems are planned this much looser. */
+  looseness: number;
+  /** `least` is an aim, which systems of three staves may miss. */
+  systemsPerPage: { least: number; most: number };
 }
 
 /** Between two lines of a staff. */
@@ -31,19 +34,21 @@ export const FORMATS: Record<Layout, Format> = {
     sizes: [1, 0.93, 0.86],
     measuresPerSystem: 3,
     squeeze: 0.9,
-    systemsPerPage: Infinity,
+    looseness: 1,
+    systemsPerPage: { least: 1, most: Infinity },
   },
   // As wide as A4 and as tall as Letter, 210 × 279 mm. The normal staff is 6.5 mm.
   page: {
     width: 23_400,
     height: 31_090,
-    margin: { left: 1_650, right: 1_350, top: 1_650, firstTop: 3_900, bottom: 1_600 },
+    margin: { left: 1_650, right: 1_350, top: 1_550, firstTop: 3_800, bottom: 1_600 },
     // Two pixels to a point on a tablet 820 points wide.
     pixelWidth: 1640,
     sizes: [1, 0.94, 0.88],
     measuresPerSystem: 4,
     squeeze: 0.97,
-    systemsPerPage: 6,
+    looseness: 1.1,
+    systemsPerPage: { least: 5, most: 6 },
   },
 };
 

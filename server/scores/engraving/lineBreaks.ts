@@ -10,6 +10,12 @@ export interface Line {
   width: number;
 }
 
+export interface Plan {
+  /** Of the staff, as a share of the normal one. */
+  size: number;
+  lines: Line[];
+}
+
 interface Breakpoint {
   measure: number;
   beat: number;
@@ -20,11 +26,10 @@ interface Breakpoint {
 }
 
 /** Each system costs 1, and these are added to it. */
-const COST = { loose: 2, squeezed: 8, overfull: 100, brokenMeasure: 0.3, loneEnding: 0.6 };
-/** Natural spacing is the tightest that reads well. A system is at its best when that fills this much of it. */
-const BEST_FILL = 0.87;
+const COST = { loose: 2, tight: 25, squeezed: 4, overfull: 100, brokenMeasure: 0.3, loneEnding: 0.6 };
 /** A last system that is emptier than this is left short. */
 const LEAST_LAST_FILL = 0.45;
+const SHORT_LINE_STRETCH = 1.45;
 
 /** Every barline, and the places inside those measures that are too long for one system. */
 function breakpoints(spacing: MeasureSpacing[], longest: number): Breakpoint[] {
@@ -42,7 +47,7 @@ function breakpoints(spacing: MeasureSpacing[], longest: number): Breakpoint[] {
   return [...points, { measure: spacing.length, beat: 0, x, header: 0, penalty: 0 }];
 }
 
-function breakLines(spacing: MeasureSpacing[], room: number, squeeze: number): Line[] {
+function breakLines(spacing: MeasureSpacing[], room: number, { squeeze, looseness }: Format): Line[] {
   const longest = room / squeeze;
   const points = breakpoints(spacing, longest);
   const best: { cost: number; from: number; width: number }[] = [{ cost: 0, from: 0, width: 0 }];
@@ -52,15 +57,16 @@ function breakLines(spacing: MeasureSpacing[], room: number, squeeze: number): L
       const natural = start.header + end.x - start.x;
       if (natural > longest && from < to - 1) break;
       const fill = natural / room;
+      const slack = 1 / looseness - fill;
       const isLast = to === points.length - 1;
       const cost =
         (best[from]?.cost ?? 0) +
         1 +
         end.penalty +
-        COST.loose * (BEST_FILL - fill) ** 2 +
+        (slack > 0 ? COST.loose : COST.tight) * slack ** 2 +
         (fill > 1 ? (natural > longest ? COST.overfull : COST.squeezed) * (fill - 1) : 0) +
         (isLast && from > 0 && end.measure - start.measure === 1 ? COST.loneEnding : 0);
-      const width = isLast && fill < LEAST_LAST_FILL ? (natural * 1.25) / BEST_FILL : Math.max(room, natural);
+      const width = isLast && fill < LEAST_LAST_FILL ? natural * SHORT_LINE_STRETCH : Math.max(room, natural);
       if (cost < (best[to]?.cost ?? Infinity)) best[to] = { cost, from, width };
     }
   });
@@ -76,12 +82,10 @@ function breakLines(spacing: MeasureSpacing[], room: number, squeeze: number): L
 }
 
 /** Dense music is set smaller, as engravers do, where that saves a fair share of systems or a page. */
-export function planLines(spacing: MeasureSpacing[], format: Format): { size: number; lines: Line[] } {
-  const plans = format.sizes.map((size) => {
-    const lines = breakLines(spacing, lineWidth(format) / size, format.squeeze);
-    const isRoomy = spacing.length / lines.length >= format.measuresPerSystem;
-    const pages = Math.ceil(lines.length / format.systemsPerPage) || lines.length;
-    return { size, lines, cost: (lines.length * pages) / size ** (isRoomy ? 3.5 : 1) };
-  });
-  return plans.reduce((chosen, plan) => (plan.cost < chosen.cost ? plan : chosen));
+export function planLines(spacing: MeasureSpacing[], format: Format): Plan {
+  const plans = format.sizes.map((size) => ({ size, lines: breakLines(spacing, lineWidth(format) / size, format) }));
+  const isRoomy = spacing.length / (plans[0]?.lines.length ?? 1) >= format.measuresPerSystem;
+  const cost = ({ size, lines }: Plan) =>
+    (Math.ceil(lines.length / format.systemsPerPage.most) || lines.length) / size ** (isRoomy ? 2.5 : 0.6);
+  return plans.reduce((chosen, plan) => (cost(plan) < cost(chosen) ? plan : chosen));
 }

@@ -1,4 +1,6 @@
 /** Small steps in rewriting MusicXML. */
+import type { Direction } from '../musicxml/directions';
+import type { Part } from '../musicxml/parts';
 import { child, element, removeChildren, select, type XmlElement } from '../musicxml/xml';
 
 export const holding = (name: string, ...children: XmlElement[]): XmlElement => ({ ...element(name), children });
@@ -20,3 +22,20 @@ export function removeMarks(direction: XmlElement, unwanted: (mark: XmlElement) 
 
 export const directionOf = (mark: XmlElement, ...place: XmlElement[]) =>
   holding('direction', holding('direction-type', mark), ...place);
+
+export const marksOf = (direction: XmlElement) =>
+  select(direction, 'direction-type').flatMap(({ children }) => children);
+
+/** Gives `parent` a new list of children, with `replacement` for those of its name. */
+export function replaceChildren(parent: XmlElement, replacement: XmlElement): void {
+  parent.children = [...parent.children.filter(({ name }) => name !== replacement.name), replacement];
+}
+
+/** Copies of what puts a direction at its moment and on its staff. */
+export const placeOf = (direction: XmlElement) =>
+  structuredClone(direction.children.filter(({ name }) => name === 'offset' || name === 'staff'));
+
+export function insertBefore(parts: Part[], { part, bar, element: next }: Direction, added: XmlElement): void {
+  const siblings = parts[part]?.measures[bar.index]?.children ?? [];
+  siblings.splice(siblings.indexOf(next), 0, added);
+}

@@ -1,45 +1,31 @@
 /** The tidied score, and the MusicXML that Verovio is given for it. */
+import type { Part } from '../musicxml/parts';
+import type { Notation } from '../musicxml/readScore';
 import { element, select, serializeXml, type XmlElement } from '../musicxml/xml';
-import type { Line } from './lineBreaks';
-import { directionOf, holding } from './markup';
-import { splitMeasure } from './splitMeasure';
+import { directionOf, holding, marksOf } from './markup';
+import type { Piece } from './pieces';
+import type { Staff } from './staves';
+import { writePiece } from './writePiece';
 
-export interface SourcePart {
-  staves: number;
-  measures: XmlElement[];
+export interface Source extends Pick<Notation, 'parts' | 'bars' | 'notes'> {
+  staves: Staff[];
+  /** Each note's steps above the bottom line of its staff, by id. */
+  steps: Map<string | undefined, number>;
 }
 
 const BRACE =
   '<part-group type="start"><group-symbol>brace</group-symbol><group-barline>yes</group-barline></part-group>';
 const LINES = ['octave-shift', 'wedge', 'pedal', 'dashes', 'bracket'];
 
-export const measureId = (index: number) => `measure-${index}`;
-
-export function toMusicXml(parts: SourcePart[]): string {
+export function toMusicXml({ parts }: Source, pieces: Piece[]): string {
   const entries = parts.map((_, part) => `<score-part id="P${part}"><part-name/></score-part>`).join('');
   const isSplit = parts.length > 1 && parts.every(({ staves }) => staves === 1);
   const list = isSplit ? `${BRACE}${entries}<part-group type="stop"/>` : entries;
-  const body = parts.map(({ measures }, part) =>
-    serializeXml({ ...element('part', { id: `P${part}` }), children: measures }),
-  );
+  const body = parts.map(({ measures }, part) => {
+    const written = pieces.map((piece) => writePiece(measures[piece.bar.index] ?? element('measure'), piece));
+    return serializeXml({ ...element('part', { id: `P${part}` }), children: written });
+  });
   return `<score-partwise version="4.0"><part-list>${list}</part-list>${body.join('')}</score-partwise>`;
-}
-
-/** Starts a new page, which is a system, at each line. */
-export function withLines(parts: SourcePart[], lines: Line[]): SourcePart[] {
-  const starts = Map.groupBy(lines.slice(1), ({ measure }) => measure);
-  return parts.map((part) => ({
-    ...part,
-    measures: part.measures.flatMap((measure, index) => {
-      const beats = starts.get(index)?.map(({ beat }) => beat) ?? [];
-      const cuts = beats.filter((beat) => beat > 0);
-      return (cuts.length > 0 ? splitMeasure(measure, cuts) : [measure]).map((piece, at) =>
-        at > 0 || beats[0] === 0
-          ? { ...piece, children: [element('print', { 'new-page': 'yes' }), ...piece.children] }
-          : piece,
-      );
-    }),
-  }));
 }
 
 /** Stops for the octave lines, hairpins and endings that run on past these measures. Verovio would leave them out. */
@@ -52,7 +38,7 @@ function stopsAfter(measures: XmlElement[]): XmlElement[] {
   };
   for (const item of measures.flatMap(({ children }) => children)) {
     for (const ending of select(item, 'ending')) track(ending, (stop) => holding('barline', stop));
-    for (const mark of select(item, 'direction-type').flatMap(({ children }) => children)) {
+    for (const mark of marksOf(item)) {
       const isLine = LINES.includes(mark.name) && (mark.name !== 'pedal' || mark.attributes.line === 'yes');
       if (isLine) track(mark, (stop) => directionOf(stop, ...select(item, 'staff')));
     }
@@ -60,12 +46,17 @@ function stopsAfter(measures: XmlElement[]): XmlElement[] {
   return [...open.values()];
 }
 
-/** The first `count` measures, as a score of their own. */
-export function opening(parts: SourcePart[], count: number): SourcePart[] {
-  return parts.map((part) => {
-    const measures = part.measures.slice(0, count);
-    const stops = stopsAfter(measures);
-    const closed = measures.slice(-1).map((last) => ({ ...last, children: [...last.children, ...stops] }));
-    return { ...part, measures: [...measures.slice(0, -1), ...closed] };
-  });
+function shortened(part: Part, count: number): Part {
+  const measures = part.measures.slice(0, count);
+  const stops = stopsAfter(measures);
+  const closed = measures.slice(-1).map((last) => ({ ...last, children: [...last.children, ...stops] }));
+  return { ...part, measures: [...measures.slice(0, -1), ...closed] };
 }
+
+/** The first `count` measures, as a score of their own. */
+export const opening = (source: Source, count: number): Source => ({
+  ...source,
+  parts: source.parts.map((part) => shortened(part, count)),
+  bars: source.bars.slice(0, count),
+  notes: source.notes.filter(({ bar }) => bar.index < count),
+});

@@ -2,8 +2,9 @@
 import type { Bar } from '../musicxml/bars';
 import type { Note } from '../musicxml/notes';
 import { SAME_MOMENT } from '../musicxml/placement';
-import { child, numberOf, select, type XmlElement } from '../musicxml/xml';
+import { child, select, type XmlElement } from '../musicxml/xml';
 import { SPACE } from './formats';
+import type { Source } from './source';
 import type { System } from './system';
 
 /** A place inside a measure where a system could end. */
@@ -24,6 +25,10 @@ export interface MeasureSpacing {
 
 const CLEF_WIDTH = 4.4 * SPACE;
 const ACCIDENTAL_WIDTH = 1.05 * SPACE;
+/** The least for each note in a row. Verovio lets short notes of different voices interlock more tightly than reads well. */
+const MOMENT_WIDTH = 1.6 * SPACE;
+/** The least for a measure, so that a system of long notes does not hold more than the eye can count. */
+const MEASURE_WIDTH = 10.5 * SPACE;
 const PENALTY = { offStrongBeat: 0.05, offBeat: 0.6, offHalfBeat: 1, beam: 0.15, tuplet: 0.3, held: 0.05 };
 
 const isMultiple = (length: number, unit: number) => Math.abs(length - Math.round(length / unit) * unit) < SAME_MOMENT;
@@ -57,22 +62,23 @@ function cutsIn(bar: Bar, notes: Note[], xOf: (note: Note) => number | undefined
     .sort((a, b) => a.beat - b.beat);
 }
 
-export function readSpacing(bars: Bar[], notes: Note[], draft: System): MeasureSpacing[] {
+export function readSpacing({ bars, notes, staves }: Source, draft: System): MeasureSpacing[] {
   const notesByBar = Map.groupBy(notes, ({ bar }) => bar);
-  let accidentals = 0;
   return bars.map((bar) => {
-    const keys = bar.elements.flatMap((measure) => select(measure, 'attributes', 'key'));
-    if (keys.length > 0) accidentals = Math.max(...keys.map((key) => Math.abs(numberOf(key, 'fifths') ?? 0)));
+    const accidentals = Math.max(...staves.map(({ keys }) => Math.abs(keys[bar.index] ?? 0)));
     const { left = 0, right = 0 } = draft.measures[bar.index] ?? {};
+    const own = notesByBar.get(bar) ?? [];
+    const moments = new Set(own.filter(({ isHidden }) => !isHidden).map(({ beat }) => beat)).size;
+    const width = Math.max(right - left, moments * MOMENT_WIDTH, bar.barOffset > 0 ? 0 : MEASURE_WIDTH);
     const xOf = ({ element }: Note) => {
       const head = draft.heads.get(element.attributes.id ?? '');
-      return head && head.left - SPACE - left;
+      return head && ((head.left - SPACE - left) * width) / (right - left);
     };
     let cuts: Cut[] | undefined;
     return {
-      width: right - left,
+      width,
       header: CLEF_WIDTH + accidentals * ACCIDENTAL_WIDTH,
-      cuts: () => (cuts ??= cutsIn(bar, notesByBar.get(bar) ?? [], xOf)),
+      cuts: () => (cuts ??= cutsIn(bar, own, xOf)),
     };
   });
 }

@@ -1,18 +1,22 @@
 /** Rewrites a score for our own pages. Fonts, colours, layout and whatever points outside the file are left behind. */
 import type { Notation } from '../musicxml/readScore';
-import { element, removeChildren, walk, type XmlElement } from '../musicxml/xml';
+import { removeChildren, walk, type XmlElement } from '../musicxml/xml';
+import { retime } from './retime';
+import type { Source } from './source';
+import { clefAt, staffIndex, stepOf, takeStaves, type Staff } from './staves';
+import { tidyBeams } from './tidyBeams';
+import { tidyDynamics } from './tidyDynamics';
 import { tidyNotes } from './tidyNotes';
 import { tidyOctaves } from './tidyOctaves';
 import { tidyPedal } from './tidyPedal';
+import { tidySlurs } from './tidySlurs';
 import { tidyText } from './tidyText';
-import { retime } from './retime';
-import { measureId, type SourcePart } from './source';
 
 const DROPPED_ELEMENTS = new Set([
   ...['image', 'link', 'bookmark', 'instrument'],
-  ...['print', 'part-symbol', 'staff-size'],
-  // It would merge measures, each of which needs a box.
-  'multiple-rest',
+  ...['print', 'part-symbol', 'staff-details'],
+  // It would merge measures, each of which needs a box, or put a repeat sign in place of their notes.
+  'measure-style',
 ]);
 const DROPPED_ATTRIBUTES =
   /^(id|color|width|use-symbols|font-(family|size)|(default|relative)-[xy]|bezier-.*|xlink:.*|xml:.*)$/;
@@ -22,22 +26,25 @@ function tidyElement(part: XmlElement): void {
   removeChildren(part, ({ name }) => DROPPED_ELEMENTS.has(name));
 }
 
-/** Changes the tree, and gives each measure and note an id. */
-export function tidyScore(notation: Notation, warnings: string[]): SourcePart[] {
+/** Changes the tree, and gives each note an id. */
+export function tidyScore(notation: Notation, warnings: string[]): Source {
   const { parts, bars, notes } = notation;
   tidyNotes(notation);
+  tidySlurs(notes);
+  tidyBeams(bars);
   tidyText(notation, warnings);
   retime(notation);
+  tidyDynamics(notation);
   tidyPedal(notation);
-  tidyOctaves(notation);
-  const tidied = parts.map(({ staves, measures }) => ({
-    staves,
-    measures: bars.map(({ index, label }) => {
-      const measure = measures[index] ?? element('measure');
-      walk(measure, tidyElement);
-      return { ...measure, attributes: { id: measureId(index), number: label } };
-    }),
-  }));
-  notes.forEach(({ element: note }, index) => (note.attributes.id = `note-${index}`));
-  return tidied;
+  const shifts = tidyOctaves(notation);
+  const staves = takeStaves(notation);
+  for (const measure of parts.flatMap(({ measures }) => measures)) walk(measure, tidyElement);
+
+  const steps: Source['steps'] = new Map();
+  notes.forEach((note, index) => {
+    const clef = clefAt(staves[staffIndex(notation, note)] as Staff, note.position);
+    note.element.attributes.id = `note-${index}`;
+    steps.set(note.element.attributes.id, stepOf(note.degree - 7 * (shifts.get(note) ?? 0), clef));
+  });
+  return { parts, bars, notes, staves, steps };
 }

@@ -4,10 +4,7 @@ import { ACCIDENTALS, alterInKey, type Note } from '../musicxml/notes';
 import type { Notation } from '../musicxml/readScore';
 import { hasTie, type Chain } from '../musicxml/ties';
 import { child, element, removeChildren, select, textOf, type XmlElement } from '../musicxml/xml';
-
-function removeNotations(note: XmlElement, unwanted: (notation: XmlElement) => boolean): void {
-  for (const notations of select(note, 'notations')) removeChildren(notations, unwanted);
-}
+import { notationsFor, removeNotations } from './markup';
 
 /** A chord's beams and tuplet belong on its first note alone, and an unprinted note shows no marks. */
 function removeStrayMarks(note: XmlElement): void {
@@ -33,23 +30,6 @@ function removeRepeatedArticulations(notes: Note[]): void {
   }
 }
 
-/** Verovio draws a long slur from one staff to the other straight through the notes between. */
-function removeCrossingSlurs(notes: Note[]): void {
-  const open = new Map<string, { note: Note; slur: XmlElement }>();
-  for (const note of notes) {
-    for (const slur of select(note.element, 'notations', 'slur')) {
-      const key = `${note.part} ${slur.attributes.number ?? 1}`;
-      const start = open.get(key);
-      if (slur.attributes.type === 'start') open.set(key, { note, slur });
-      if (slur.attributes.type !== 'stop' || !start) continue;
-      open.delete(key);
-      if (start.note.staff === note.staff || start.note.bar === note.bar) continue;
-      removeNotations(start.note.element, (notation) => notation === start.slur);
-      removeNotations(note.element, (notation) => notation === slur);
-    }
-  }
-}
-
 /** Verovio needs both ends of a tie, and would join loose ends however far apart. So it gets the ties that are played. */
 function matchTies(chains: Chain[]): void {
   for (const { notes, isCarriedIn } of chains) {
@@ -59,8 +39,7 @@ function matchTies(chains: Chain[]): void {
         const isEnd = ({ name, attributes }: XmlElement) => name === 'tied' && attributes.type === type;
         if (!isTied) removeNotations(note, isEnd);
         if (!isTied || select(note, 'notations', 'tied').some(isEnd)) continue;
-        if (!child(note, 'notations')) note.children.push(element('notations'));
-        child(note, 'notations')?.children.unshift(element('tied', { type }));
+        notationsFor(note).children.unshift(element('tied', { type }));
       }
     });
   }
@@ -85,7 +64,6 @@ export function tidyNotes({ bars, notes, chains }: Notation): void {
   for (const { items } of bars)
     for (const item of items) if (item.element.name === 'note') removeStrayMarks(item.element);
   removeRepeatedArticulations(notes);
-  removeCrossingSlurs(notes);
   matchTies(chains);
   addAccidentals(notes);
 }

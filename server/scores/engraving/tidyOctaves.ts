@@ -1,13 +1,14 @@
 /**
  * Verovio moves the notes that lie between an octave line's ends in the file, not those that lie under it in time.
- * It would print a second voice an octave off, so the notes are moved here and Verovio only draws the lines.
+ * It would print a second voice an octave off, so we place the notes and Verovio only draws the lines.
  */
 import type { Direction } from '../musicxml/directions';
 import type { Note } from '../musicxml/notes';
 import type { Part } from '../musicxml/parts';
 import { SAME_MOMENT } from '../musicxml/placement';
 import type { Notation } from '../musicxml/readScore';
-import { child, element, removeChildren, select, toNumber, type XmlElement } from '../musicxml/xml';
+import { child, element, toNumber, type XmlElement } from '../musicxml/xml';
+import { directionOf, removeMarks } from './markup';
 
 interface Line {
   start: Direction;
@@ -30,7 +31,7 @@ function takeLines(directions: Direction[]): Line[] {
   const lines: Line[] = [];
   const open = new Map<string, Omit<Line, 'end'>>();
   for (const { direction, sign } of signs) {
-    for (const type of select(direction.element, 'direction-type')) removeChildren(type, isShift);
+    removeMarks(direction.element, isShift);
     const key = `${direction.part} ${direction.staff}`;
     const line = open.get(key);
     if (sign.attributes.type === 'continue') continue;
@@ -43,8 +44,7 @@ function takeLines(directions: Direction[]): Line[] {
 
 function signAt({ staff }: Note, attributes: XmlElement['attributes']): XmlElement {
   const number = String(staff + 1);
-  const type = { ...element('direction-type'), children: [element('octave-shift', { ...attributes, number })] };
-  return { ...element('direction'), children: [type, element('staff', {}, number)] };
+  return directionOf(element('octave-shift', { ...attributes, number }), element('staff', {}, number));
 }
 
 /** Sets a line's ends around the chords of its first and last notes, given in the file's order. */
@@ -63,7 +63,8 @@ function setLine({ sign }: Line, under: [Note, ...Note[]], parts: Part[]): void 
   insert(last, 1, { type: 'stop', size });
 }
 
-export function tidyOctaves({ parts, bars, directions, notes, chains }: Notation): void {
+/** Returns how many octaves below its pitch each note is printed. */
+export function tidyOctaves({ parts, bars, directions, notes, chains }: Notation): Map<Note, number> {
   const notesByBar = Map.groupBy(notes, ({ bar }) => bar.index);
   const shifts = new Map<Note, number>();
   for (const line of takeLines(directions)) {
@@ -76,13 +77,10 @@ export function tidyOctaves({ parts, bars, directions, notes, chains }: Notation
       }
     }
     for (const note of under) shifts.set(note, octavesOf(sign));
-    if (under.length > 0) setLine(line, under as [Note], parts);
+    const printed = under.filter(({ isHidden }) => !isHidden);
+    if (printed.length > 0) setLine(line, printed as [Note], parts);
   }
-  // Tied notes stay level with the one that is struck, or their tie would be lost.
-  for (const { notes: tied } of chains) {
-    const shift = shifts.get(tied[0]);
-    if (!shift) continue;
-    for (const octave of tied.flatMap((note) => select(note.element, 'pitch', 'octave')))
-      octave.text = String(Number(octave.text) - shift);
-  }
+  // Tied notes stay level with the one that is struck.
+  for (const { notes: tied } of chains) for (const note of tied) shifts.set(note, shifts.get(tied[0]) ?? 0);
+  return shifts;
 }

@@ -1,6 +1,7 @@
 /** Verovio loses every later pedal line after a "change" or a release with no press, so lines become plain pairs. */
 import type { Notation } from '../musicxml/readScore';
-import { element, removeChildren, select } from '../musicxml/xml';
+import { element } from '../musicxml/xml';
+import { directionOf, insertBefore, placeOf, removeMarks } from './markup';
 
 const RELEASES = ['stop', 'discontinue'];
 
@@ -14,20 +15,13 @@ export function tidyPedal({ directions, parts }: Notation): void {
   moves.sort((a, b) => a.position - b.position || Number(a.presses) - Number(b.presses));
 
   let isDown = false;
-  for (const { element: direction, part, bar, pedal, presses } of moves) {
+  for (const move of moves) {
+    const { element: direction, pedal, presses } = move;
     pedal.attributes.type = presses ? 'start' : 'stop';
     if (presses && isDown) {
-      const mark = {
-        ...element('direction-type'),
-        children: [element('pedal', { ...pedal.attributes, type: 'stop' })],
-      };
-      const place = direction.children.filter(({ name }) => name === 'offset' || name === 'staff');
-      const release = { ...direction, children: [mark, ...structuredClone(place)] };
-      const siblings = parts[part]?.measures[bar.index]?.children ?? [];
-      siblings.splice(siblings.indexOf(direction), 0, release);
-    } else if (!presses && !isDown) {
-      for (const holder of select(direction, 'direction-type')) removeChildren(holder, (mark) => mark === pedal);
-    }
+      const release = directionOf(element('pedal', { ...pedal.attributes, type: 'stop' }), ...placeOf(direction));
+      insertBefore(parts, move, { ...release, attributes: direction.attributes });
+    } else if (!presses && !isDown) removeMarks(direction, (mark) => mark === pedal);
     isDown = presses;
   }
 }

@@ -1,8 +1,10 @@
 /** Keeps the words and tempo marks that are meant for a reader, in characters that the fonts have. */
 import type { Direction } from '../musicxml/directions';
+import type { Part } from '../musicxml/parts';
 import type { Notation } from '../musicxml/readScore';
 import { impliedBpm, statedBpm, typedMetronome } from '../musicxml/tempoMarks';
-import { child, element, removeChildren, select, toNumber, walk, type XmlElement } from '../musicxml/xml';
+import { child, element, toNumber, walk, type XmlElement } from '../musicxml/xml';
+import { holding, removeMarks } from './markup';
 import { printable } from './typeset';
 
 /** Metronome marks this few measures apart are a ritardando written out for playback. */
@@ -13,12 +15,8 @@ const MAX_CLOSING_WORDS = 20;
 
 const isWordy = (text: string) => /\p{L}{3}/u.test(text);
 
-function dropMarks({ element: direction }: Direction, unwanted: (mark: XmlElement) => boolean): void {
-  for (const type of select(direction, 'direction-type')) removeChildren(type, unwanted);
-}
-
 function addMark({ element: direction }: Direction, mark: XmlElement): void {
-  direction.children.unshift({ ...element('direction-type'), children: [mark] });
+  direction.children.unshift(holding('direction-type', mark));
 }
 
 /** Verovio sets a direction in the style of a tempo when it carries one. */
@@ -26,7 +24,7 @@ function restyleTempo(direction: Direction): void {
   const { words, bar, marks } = direction;
   const typed = !marks.some(({ name }) => name === 'metronome') && typedMetronome(words);
   if (typed) {
-    dropMarks(direction, ({ name }) => name === 'words');
+    removeMarks(direction.element, ({ name }) => name === 'words');
     addMark(direction, typed.metronome);
     if (typed.rest) addMark(direction, element('words', {}, `${typed.rest} `));
   }
@@ -44,24 +42,30 @@ function thinTempoMarks(directions: Direction[]): void {
     const isInRun = printed !== undefined && (isNear(tempos[index - 1]) || isNear(tempos[index + 1]));
     const bpm = statedBpm(direction);
     if (isInRun || bpm === printed || /^[\d.]+$/.test(words)) {
-      dropMarks(direction, ({ name }) => name === 'metronome' || (name === 'words' && !isWordy(words)));
+      removeMarks(direction.element, ({ name }) => name === 'metronome' || (name === 'words' && !isWordy(words)));
     } else printed = bpm;
   });
 }
 
-/** Some programs give only a height, and no staff. Left so, Verovio would put "Fine" or "D.C." between the staves. */
+/** Verovio would use the staff of whichever note it read last. */
+function giveStaff({ element: direction, marks, part }: Direction, parts: Part[]): void {
+  const staff = marks.some(({ name }) => name === 'pedal') ? parts[part]?.staves : 1;
+  if (!child(direction, 'staff')) direction.children.push(element('staff', {}, String(staff)));
+}
+
+/** Some programs give only a height. Left so, Verovio would put "Fine" or "D.C." between the staves. */
 function placeWords({ element: direction, marks, words: text, beat, bar }: Direction): void {
   const words = marks.find(({ name }) => name === 'words');
   if (!words) return;
-  if (!child(direction, 'staff')) direction.children.push(element('staff', {}, '1'));
   direction.attributes.placement ??= (toNumber(words.attributes['default-y']) ?? 0) < 0 ? 'below' : 'above';
   // Words on a closing barline end there, or they would seem to belong to the next measure.
   if (beat >= bar.quarters && text.length <= MAX_CLOSING_WORDS) words.attributes.halign = 'right';
 }
 
-export function tidyText({ bars, directions }: Notation, warnings: string[]): void {
+export function tidyText({ parts, bars, directions }: Notation, warnings: string[]): void {
   for (const direction of directions) {
-    dropMarks(direction, ({ attributes }) => attributes['print-object'] === 'no');
+    removeMarks(direction.element, ({ attributes }) => attributes['print-object'] === 'no');
+    giveStaff(direction, parts);
     placeWords(direction);
     restyleTempo(direction);
   }

@@ -15,7 +15,7 @@ export interface Span {
 export const ANCHORS = { start: 0, middle: 0.5, end: 1 };
 export type Anchor = keyof typeof ANCHORS;
 
-const SIGN_ENLARGEMENT = 1.6;
+const SIGN_ENLARGEMENT = 1.75;
 const bidi = bidiFactory();
 
 /** Other spellings of the music signs that are usual within text, from Unicode and SMuFL. */
@@ -32,6 +32,10 @@ const SIGNS = new Map(
     '\ue048': '𝄌',
   }).flatMap(([sign, spellings]) => [...spellings].map((spelling) => [spelling, sign] as const)),
 );
+
+/** Music signs in their Unicode spelling, where they have one. */
+export const plainSpelling = (signs: string) =>
+  Array.from(signs, (sign) => [...SIGNS].find(([, same]) => same === sign)?.[0] ?? sign).join('');
 
 /** Text in the characters that the fonts have. `onLoss` hears of each one that is left out. */
 export function printable(text: string, onLoss?: () => void): string {
@@ -60,6 +64,14 @@ export function extentOfRun(run: TextRun): Extent {
   };
 }
 
+/** fontkit turns a run round when its letters call for that, so this turns only runs of spaces and punctuation. */
+const rightToLeft = (text: string) =>
+  /\p{L}/u.test(text)
+    ? text
+    : Array.from(text, (sign) => bidi.getMirroredCharacter(sign) ?? sign)
+        .reverse()
+        .join('');
+
 function runsOf(spans: Span[]): Pick<TextRun, 'text' | 'font' | 'size'>[] {
   const whole = spans.map(({ text }) => text).join('');
   const embedding = bidi.getEmbeddingLevels(whole);
@@ -77,7 +89,9 @@ function runsOf(spans: Span[]): Pick<TextRun, 'text' | 'font' | 'size'>[] {
       index += character.length;
     }
   }
-  return runs.sort((a, b) => a.place - b.place).map(({ text, font, size }) => ({ text, font, size }));
+  return runs
+    .sort((a, b) => a.place - b.place)
+    .map(({ text, font, size, level = 0 }) => ({ text: level % 2 ? rightToLeft(text) : text, font, size }));
 }
 
 export function typeset(spans: Span[], x = 0, y = 0, anchor: Anchor = 'start'): { runs: TextRun[]; width: number } {

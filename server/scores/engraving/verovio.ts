@@ -8,11 +8,19 @@ interface Bindings {
   enableLogToBuffer: (enabled: boolean, module: VerovioModule) => void;
 }
 
+interface Job {
+  musicXml: string;
+  /** Changes the MEI that Verovio has made of it. */
+  mend: (mei: string) => string;
+  /** The length of each system. Without them the score is drawn on one line, with its natural spacing. */
+  widths?: number[];
+}
+
 /** SVG units to one of those that Verovio's options use. */
 const SVG_UNITS = 10;
 
 const OPTIONS = {
-  inputFrom: 'musicxml',
+  outputFormatRaw: true,
   pageWidth: 2100,
   pageMarginLeft: 0,
   pageMarginRight: 0,
@@ -31,7 +39,6 @@ const OPTIONS = {
   smuflTextFont: 'none',
   svgFormatRaw: true,
   svgRemoveXlink: true,
-  xmlIdSeed: 1,
 } as VerovioOptions;
 
 let loaded: Promise<Toolkit> | undefined;
@@ -45,18 +52,20 @@ async function load(): Promise<Toolkit> {
   return new VerovioToolkit(module);
 }
 
-/**
- * Each system, as `read` makes it out from its SVG. The score marks its systems as pages, and `widths` gives the
- * length of each. With no widths it is drawn as one line, with its natural spacing.
- */
-export async function drawSystems<T>(musicXml: string, widths: number[], read: (svg: string) => T): Promise<T[]> {
+/** Each system, as `read` makes it out from its SVG. */
+export async function drawSystems<T>({ musicXml, mend, widths }: Job, read: (svg: string) => T): Promise<T[]> {
   const toolkit = await (loaded ??= load());
+  const open = (data: string, options: object) => {
+    toolkit.setOptions({ ...OPTIONS, ...options });
+    if (!toolkit.loadData(data)) throw new Error('the engraver could not read it');
+  };
   try {
-    toolkit.setOptions({ ...OPTIONS, breaks: widths.length > 0 ? 'encoded' : 'none' });
-    if (!toolkit.loadData(musicXml)) throw new Error('the engraver could not read it');
+    open(musicXml, { inputFrom: 'musicxml', breaks: 'none', xmlIdSeed: 1 });
+    // With the same seed, the ids that it makes up now would clash with those in the MEI.
+    open(mend(toolkit.getMEI()), { inputFrom: 'mei', breaks: widths ? 'encoded' : 'none', xmlIdSeed: 2 });
     return Array.from({ length: toolkit.getPageCount() }, (_, index) => {
       // A system is justified when it is first drawn, so each can have its own width.
-      const width = widths[index];
+      const width = widths?.[index];
       if (width) toolkit.setOptions({ pageWidth: Math.ceil(width / SVG_UNITS) });
       return read(toolkit.renderToSVG(index + 1));
     });

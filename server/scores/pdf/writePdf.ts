@@ -6,6 +6,7 @@ import { fontPath } from '../engraving/fonts';
 import { FORMATS } from '../engraving/formats';
 import { CREDIT_EXTENT, creditOf, type Heading } from '../engraving/heading';
 import { tracePath } from '../engraving/paths';
+import { plainSpelling } from '../engraving/typeset';
 import { nodeRequire } from '../nodeRequire';
 
 /** In points. The sheet is centred on A4, so printing it on Letter at full size loses only blank paper. */
@@ -52,7 +53,10 @@ function drawMarks(pdf: PDFKit.PDFDocument, marks: Mark[], forms: Map<string, PD
     } else {
       // With `features`, a run is shaped whole and not word by word, which right-to-left text needs.
       const options = { baseline: 'alphabetic' as const, lineBreak: false, features: [] };
+      const isSigns = mark.font === 'music';
+      if (isSigns) pdf.markContent('Span', { actual: plainSpelling(mark.text) });
       pdf.font(fontPath(mark.font)).fontSize(mark.size).text(mark.text, mark.x, mark.y, options);
+      if (isSigns) pdf.endMarkedContent();
     }
   }
   pdf.addContent(operators.join('\n'));
