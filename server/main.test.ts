@@ -10,11 +10,14 @@ test.each([
   [{ PORT: '70000' }, /PORT must be a whole number/],
   [{ ADMIN_TOKEN: 'two words' }, /ADMIN_TOKEN must/],
   [{ DATA_DIR: __filename }, /DATA_DIR .* cannot be opened/],
+  [{ TRUST_PROXY: 'true' }, /TRUST_PROXY must list/],
+  [{ DATABASE_URL: 'mysql://127.0.0.1/scores' }, /DATABASE_URL must be like/],
+  [{ S3_BUCKET: 'scores', S3_ENDPOINT: '' }, /S3_ENDPOINT must be set along with/],
   [{ STARTER_DIR: join(__dirname, 'missing') }, /STARTER_DIR.*no such file or folder/],
 ])('%j stops the start with a message', (env, message) => expect(startServer({ env })).rejects.toThrow(message));
 
 test('a second server is refused the same port and the same data folder', async () => {
-  const server = await startServer();
+  const server = await startServer({ local: true });
   try {
     await expect(startServer({ env: { PORT: new URL(server.origin).port } })).rejects.toThrow(/Port \d+ is in use/);
     await expect(startServer({ dataDir: server.dataDir })).rejects.toThrow(/Another server is already using/);

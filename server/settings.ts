@@ -6,6 +6,13 @@ export const PROJECT_ROOT = join(__dirname, '..');
 /** A fault in how the server or the command was set up. Its message is all that the operator needs to see. */
 export class SetupError extends Error {}
 
+export interface Bucket {
+  url: string;
+  accessKey: string;
+  secretKey: string;
+  region?: string;
+}
+
 export interface Settings {
   port: number;
   host: string;
@@ -14,6 +21,8 @@ export interface Settings {
   starterDir?: string;
   webDir: string;
   trustProxy?: string;
+  databaseUrl?: string;
+  bucket?: Bucket;
 }
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
@@ -35,6 +44,20 @@ const environmentSchema = z.object({
     .string()
     .refine((list) => list.split(',').every((item) => addressSchema.safeParse(item.trim()).success), PROXY_RULE)
     .optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be like postgres://user:password@host/database')
+    .optional(),
+});
+
+const required = () => z.string('must be set along with the other S3_ settings');
+
+const bucketSchema = z.object({
+  S3_ENDPOINT: required().pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https address' })),
+  S3_BUCKET: required().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/, 'must be a name, or name/folder'),
+  S3_ACCESS_KEY: required(),
+  S3_SECRET_KEY: required(),
+  S3_REGION: z.string().optional(),
 });
 
 /** npm runs scripts in the project's root, but a path that someone typed is meant from where they stood. */
@@ -50,6 +73,17 @@ export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.out
   return data;
 }
 
+function readBucket(): Bucket | undefined {
+  if (!Object.keys(bucketSchema.shape).some((name) => process.env[name])) return undefined;
+  const data = readEnvironment(bucketSchema);
+  return {
+    url: `${data.S3_ENDPOINT.replace(/\/$/, '')}/${data.S3_BUCKET}`,
+    accessKey: data.S3_ACCESS_KEY,
+    secretKey: data.S3_SECRET_KEY,
+    region: data.S3_REGION,
+  };
+}
+
 export function readSettings(): Settings {
   const data = readEnvironment(environmentSchema);
   return {
@@ -60,5 +94,7 @@ export function readSettings(): Settings {
     starterDir: process.env.STARTER_DIR === '' ? undefined : fromCallersFolder(data.STARTER_DIR),
     webDir: fromCallersFolder(data.WEB_DIR),
     trustProxy: data.TRUST_PROXY,
+    databaseUrl: data.DATABASE_URL,
+    bucket: readBucket(),
   };
 }

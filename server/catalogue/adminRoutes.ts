@@ -1,37 +1,60 @@
 import multipart from '@fastify/multipart';
+import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance } from 'fastify';
-import { noSuchScore } from './catalogue';
+import { z } from 'zod';
+import { flag, parseFields } from '../fields';
 import type { ServerContext } from '../http/serverContext';
-import { readSubmission } from './publishing/upload';
+import type { Publisher } from './publishing/publisher';
+import { readCorrection, readSubmission } from './publishing/upload';
+import { allRefs, allScores } from './store/scoreQueries';
+import { toSummary } from './store/scoreRows';
 
-const percentEncoded = (text: string) => Buffer.from(text).toString('hex').replace(/../g, '%$&');
+interface ById {
+  Params: { id: string };
+}
 
-export async function adminRoutes(app: FastifyInstance, { catalogue, requireAdmin }: ServerContext) {
+const withdrawalSchema = z.object({ purge: flag.optional() });
+
+export async function adminRoutes(app: FastifyInstance, options: ServerContext & { publisher: Publisher }) {
+  const { db, publisher, requireAdmin } = options;
   // Any other body is left unread, so that the routes give their own answers to it.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
   await app.register(multipart);
-
   app.addHook('onRequest', requireAdmin);
 
+  app.get('/admin/scores', async (_request, reply) => {
+    const refs = new Map((await allRefs(db)).map(({ id, ref }) => [id, ref]));
+    const rows = await allScores(db);
+    const items = rows.map((row) => ({ ...toSummary(row), ref: refs.get(row.id), withdrawnAt: row.withdrawn_at ?? undefined }));
+    return reply.header('cache-control', 'no-store').send({ items });
+  });
+
   app.post('/admin/scores', async (request, reply) => {
-    const receipt = await catalogue.publish(await readSubmission(request));
+    const receipt = await publisher.publish(await readSubmission(request));
+    if (receipt.withdrawn) return receipt;
     return reply.status(201).header('location', `/scores/${receipt.id}`).send(receipt);
   });
 
-  app.delete<{ Params: { id: string } }>('/admin/scores/:id', async (request, reply) => {
-    await catalogue.withdraw(request.params.id);
+  app.put<ById>('/admin/scores/:id', async (request) => publisher.correct(request.params.id, await readCorrection(request)));
+
+  app.delete<ById>('/admin/scores/:id', async ({ params: { id }, query }, reply) => {
+    const { purge } = parseFields(withdrawalSchema, query, 'bad_parameter');
+    await (purge ? publisher.purge(id) : publisher.withdraw(id));
     return reply.status(204).send();
   });
 
-  app.get<{ Params: { id: string } }>('/admin/scores/:id/original', async (request, reply) => {
-    const upload = await catalogue.store.upload(request.params.id);
-    const bytes = upload && (await catalogue.store.media.get(upload.original));
-    if (!upload || !bytes) throw noSuchScore();
+  app.post<ById>('/admin/scores/:id/restore', async (request, reply) => {
+    await publisher.restore(request.params.id);
+    return reply.status(204).send();
+  });
+
+  app.get<ById>('/admin/scores/:id/original', async (request, reply) => {
+    const { bytes, fileName } = await publisher.original(request.params.id);
     return reply
       .type('application/octet-stream')
       .header('cache-control', 'no-store')
-      .header('content-disposition', `attachment; filename*=UTF-8''${percentEncoded(upload.fileName)}`)
+      .header('content-disposition', contentDisposition(fileName))
       .send(bytes);
   });
 }

@@ -1,74 +1,79 @@
-import { mergeDetails, type Details, type RequiredField } from './publishing/details';
-import type { WorkerPool } from './publishing/workerPool';
+import pLimit from 'p-limit';
+import type { ScoreSummary } from '../../src/lib/score/schema';
 import { Refusal } from '../refusal';
-import type { ScoreIndex } from './search/scoreIndex';
-import type { ScoreStore } from './store/scoreStore';
-
-export interface Submission {
-  bytes: Uint8Array;
-  fileName: string;
-  details: Details;
-  onlyIfNew?: RequiredField[];
-}
-
-export interface Receipt {
-  id: string;
-  /** False when a published score was updated. */
-  created: boolean;
-  warnings: string[];
-}
+import type { Database } from '../storage/database';
+import { ScoreIndex } from './search/scoreIndex';
+import { allScores, changesSince, latestRevision } from './store/scoreQueries';
+import { toSummary, type ScoreRow } from './store/scoreRows';
 
 export const noSuchScore = () => new Refusal('score_not_found', 'There is no score with this id.', 404);
 
-/** Publishes and withdraws scores, keeping the store and the index in step. */
+export interface Listing {
+  summary: ScoreSummary;
+  withdrawn: boolean;
+}
+
+const searchable = (row: ScoreRow) => ({ score: toSummary(row), keywords: row.keywords ?? undefined });
+
+/** This process's copy of every score's summary. It only follows the database, which decides what exists. */
 export class Catalogue {
-  private readonly changing = new Map<string, Promise<unknown>>();
+  /** The published scores. */
+  readonly index: ScoreIndex;
+  private readonly withdrawn = new Map<string, ScoreSummary>();
+  private readonly queue = pLimit(1);
+  private waiting?: Promise<void>;
 
-  constructor(
-    readonly store: ScoreStore,
-    readonly index: ScoreIndex,
-    private readonly workers: WorkerPool,
-  ) {}
-
-  async publish(submission: Submission): Promise<Receipt> {
-    const id = await this.workers.run('identify', submission.bytes);
-    return this.inTurn(id, () => this.engrave(id, submission));
+  static async load(db: Database): Promise<Catalogue> {
+    // In this order, a change between the two queries is applied again and not missed.
+    const revision = await latestRevision(db);
+    return new Catalogue(db, revision, await allScores(db));
   }
 
-  async publishIfNew(submission: Submission): Promise<void> {
-    const id = await this.workers.run('identify', submission.bytes);
-    await this.inTurn(id, async () => this.index.get(id) ?? this.engrave(id, submission));
+  private constructor(
+    private readonly db: Database,
+    private revision: number,
+    rows: ScoreRow[],
+  ) {
+    this.index = new ScoreIndex(rows.filter((row) => !row.withdrawn_at).map(searchable));
+    for (const row of rows) if (row.withdrawn_at) this.withdrawn.set(row.id, toSummary(row));
   }
 
-  withdraw(id: string): Promise<void> {
-    return this.inTurn(id, async () => {
-      if (!this.index.get(id)) throw noSuchScore();
-      // Once an editor takes a score out, no later start may put one in.
-      await this.store.reach('starters-done');
-      await this.store.remove(id);
-      this.index.remove(id);
+  /** Changes whenever any score does, and is the same on every server that has caught up. */
+  version(): string {
+    return String(this.revision);
+  }
+
+  /** Leaves out the ids that no score has. */
+  lookUp(ids: string[]): Listing[] {
+    return ids.flatMap((id) => {
+      const summary = this.index.get(id) ?? this.withdrawn.get(id);
+      return summary ? { summary, withdrawn: this.withdrawn.has(id) } : [];
     });
   }
 
-  private async engrave(id: string, { bytes, fileName, details: given, onlyIfNew = [] }: Submission): Promise<Receipt> {
-    const published = this.index.get(id);
-    const bpm = (await this.store.upload(id))?.chosenBpm;
-    const details = published ? mergeDetails({ ...published, bpm }, given, onlyIfNew) : given;
-    const publishedAt = published?.publishedAt ?? new Date().toISOString();
-    const { edition, warnings } = await this.workers.run('makeEdition', { id, bytes, fileName, details, publishedAt });
-    await this.store.save(edition);
-    this.index.put(edition.summary);
-    return { id, created: !published, warnings };
+  /** Asks the database before it refuses, as another server may have published the score a moment ago. */
+  async published(id: string): Promise<ScoreSummary> {
+    if (!this.index.get(id)) await this.catchUp();
+    const score = this.index.get(id);
+    if (!score) throw noSuchScore();
+    return score;
   }
 
-  /** Changes to one score run one after another, as each builds on the last. */
-  private async inTurn<Result>(id: string, change: () => Promise<Result>): Promise<Result> {
-    const turn = (this.changing.get(id) ?? Promise.resolve()).then(change, change);
-    this.changing.set(id, turn);
-    try {
-      return await turn;
-    } finally {
-      if (this.changing.get(id) === turn) this.changing.delete(id);
-    }
+  /** Resolves once every change committed before the call shows here. Those who call during one query share the next. */
+  catchUp(): Promise<void> {
+    return (this.waiting ??= this.queue(async () => {
+      this.waiting = undefined;
+      for (const { changed_id: id, change, ...columns } of await changesSince(this.db, this.revision)) {
+        this.apply(id, columns.id === null ? undefined : (columns as ScoreRow));
+        this.revision = change;
+      }
+    }));
+  }
+
+  private apply(id: string, row?: ScoreRow) {
+    this.index.remove(id);
+    this.withdrawn.delete(id);
+    if (row?.withdrawn_at) this.withdrawn.set(id, toSummary(row));
+    else if (row) this.index.put(searchable(row));
   }
 }

@@ -1,44 +1,89 @@
-import type { FastifyInstance } from 'fastify';
+/** A score's documents, pictures and PDF. */
+import { create as contentDisposition } from 'content-disposition';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { MAX_QUERY_LENGTH, PAGE_SIZE } from '../../src/constants/catalogue';
-import { noSuchScore, type Catalogue } from './catalogue';
-import { category, difficulty, parseFields, text, wholeNumber } from '../fields';
+import { LAYOUTS } from '../../src/lib/score/schema';
+import { parseQuery } from '../fields';
+import { answerCache, CACHED_FOR_GOOD } from '../http/answerCache';
 import { noSuchAddress } from '../http/errors';
+import { sendJson, sendTagged, sizeOfJson } from '../http/preparedJson';
+import { Refusal } from '../refusal';
+import { readStored } from '../storage/mediaStore';
+import type { Storage } from '../storage/storage';
+import { admit, isForAnyone, type Part } from './access';
+import type { Catalogue } from './catalogue';
+import { loadDocument, partOf, type PreparedDocument } from './documents';
+import { ownersOf, readScore } from './store/scoreQueries';
 
-export const CACHED_FOR_GOOD = 'public, max-age=31536000, immutable';
+type Request = FastifyRequest<{ Params: { id: string; name: string } }>;
 
-/** Originals lie in the same store, and this keeps them private. */
-const IMAGE_NAME = /^[0-9a-f]{64}\.webp$/;
+interface Picture {
+  owners: { id: string; isSample: number }[];
+  bytes: Buffer;
+}
 
-const querySchema = z.object({
-  q: text(MAX_QUERY_LENGTH).optional(),
-  category: category.optional(),
-  difficulty: difficulty.optional(),
-  page: wholeNumber(1, 1_000_000).default(1),
-  size: wholeNumber(1, 100).default(PAGE_SIZE),
-});
+/** Originals and PDFs lie in the same store, and this keeps them private. */
+const PICTURE_NAME = /^[0-9a-f]{64}\.webp$/;
 
-export function addReaderRoutes(app: FastifyInstance, { index, store }: Catalogue) {
-  app.get<{ Querystring: Record<string, string | string[]> }>('/scores', async (request, reply) => {
-    const given = Object.entries(request.query).filter(([, value]) => String(value).trim() !== '');
-    reply.header('cache-control', 'no-cache');
-    return index.find(parseFields(querySchema, Object.fromEntries(given), 'bad_parameter'));
+const querySchema = z.object({ layout: z.enum(LAYOUTS, `must be ${LAYOUTS.join(' or ')}`).default('phone') });
+
+const notEngravedYet = () => new Refusal('edition_pending', 'This score is being engraved again. Try later.', 503);
+
+export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db, media }: Storage) {
+  const documents = answerCache<PreparedDocument>(48, ({ json }) => sizeOfJson(json));
+  const pictures = answerCache<Picture>(32, ({ bytes }) => bytes.length);
+  const get = (path: string, handler: (request: Request, reply: FastifyReply) => Promise<unknown>) =>
+    app.get(path, { compress: false }, handler);
+
+  const sendDocument = (extent: 'whole' | 'preview') => async (request: Request, reply: FastifyReply) => {
+    const view = `${extent}-${parseQuery(querySchema, request.query).layout}` as const;
+    const { id, revision } = await catalogue.published(request.params.id);
+    const document = await documents(`${id} ${revision} ${view}`, () => loadDocument(db, id, view));
+    if (!document) throw notEngravedYet();
+    await admit(request, reply, document.score, partOf(view));
+    return sendJson(reply, document.json);
+  };
+  get('/scores/:id', sendDocument('whole'));
+  get('/scores/:id/preview', sendDocument('preview'));
+
+  get('/scores/:id/pdf', async (request, reply) => {
+    const score = await catalogue.published(request.params.id);
+    await admit(request, reply, score, 'pdf');
+    const name = (await readScore(db, score.id))?.edition.pdf;
+    if (!name) throw notEngravedYet();
+    reply.type('application/pdf').header('content-disposition', contentDisposition(`${score.title.replace(/[/\\]/g, '-')}.pdf`));
+    return sendTagged(reply, name, await readStored(media, name));
   });
 
-  // The stored document is already gzipped. It passes through as it is, or is unpacked for a client without gzip.
-  const compress = { encodings: ['gzip' as const], inflateIfDeflated: true, threshold: 0 };
-  app.get<{ Params: { id: string } }>('/scores/:id', { compress }, async (request, reply) => {
-    const document = await store.document(request.params.id);
-    if (!document) throw noSuchScore();
-    const tag = `"${document.hash}"`;
-    reply.headers({ etag: `W/${tag}`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
-    if (request.headers['if-none-match']?.includes(tag)) return reply.status(304).send();
-    return reply.type('application/json; charset=utf-8').send(document.gzipped);
+  async function loadPicture(name: string): Promise<Picture | undefined> {
+    const owners = await ownersOf(db, name);
+    const bytes = owners.length > 0 ? await media.get(name) : undefined;
+    // Another server may have made this picture, and made its score VIP, a moment ago.
+    await catalogue.catchUp();
+    return bytes && { owners, bytes };
+  }
+
+  /** With what it is to each published score that has it. */
+  async function findPicture(name: string) {
+    const picture = PICTURE_NAME.test(name) ? await pictures(name, () => loadPicture(name)) : undefined;
+    if (!picture) throw noSuchAddress();
+    const uses = picture.owners.flatMap(({ id, isSample }) => {
+      const score = catalogue.index.get(id);
+      return score ? { score, part: (isSample ? 'sample' : 'music') as Part } : [];
+    });
+    return { bytes: picture.bytes, uses };
+  }
+
+  get('/media/:name', async (request, reply) => {
+    const { bytes, uses } = await findPicture(request.params.name);
+    if (!uses.some(({ score, part }) => isForAnyone(score, part))) throw noSuchAddress();
+    return reply.type('image/webp').header('cache-control', CACHED_FOR_GOOD).send(bytes);
   });
 
-  app.get<{ Params: { name: string } }>('/media/:name', async ({ params: { name } }, reply) => {
-    const image = IMAGE_NAME.test(name) && (await store.media.get(name));
-    if (!image) throw noSuchAddress();
-    return reply.type('image/webp').header('cache-control', CACHED_FOR_GOOD).send(image);
+  get('/vip-media/:name', async (request, reply) => {
+    const { bytes, uses: [use] } = await findPicture(request.params.name);
+    if (!use) throw noSuchAddress();
+    await admit(request, reply, use.score, use.part);
+    return sendTagged(reply.type('image/webp'), request.params.name, bytes);
   });
 }

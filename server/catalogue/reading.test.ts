@@ -4,12 +4,11 @@ import { text } from 'node:stream/consumers';
 import { brotliCompressSync } from 'node:zlib';
 import { performanceSchema, scoreListSchema, sheetSchema } from '../../src/lib/score/schema';
 import {
-  expectRefusal,
+  expectImages, expectRefusal,
   getJson,
   listedTitles,
   published,
   scratchFolders,
-  storedMedia,
 } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
@@ -17,6 +16,7 @@ import { startServer } from '../../tests/support/server';
 const folderWith = scratchFolders();
 let server;
 let elise;
+let air;
 const request = (path, headers) => fetch(server.origin + path, { headers });
 
 beforeAll(async () => {
@@ -26,9 +26,10 @@ beforeAll(async () => {
     '_expo/app-1a.js.br': brotliCompressSync('packed'),
   });
   server = await startServer({ env: { WEB_DIR } });
-  elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }));
-  await published(server, 'b.xml', plainScore({ title: 'Study' }), { category: 'etude', difficulty: 1 });
-  await published(server, 'c.xml', plainScore({ title: 'Air', measures: 1 }));
+  elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }), { set: 'Album', setPosition: 1 });
+  const study = { category: 'etude', difficulty: 1, composer: 'Beethoven', set: 'Album', setPosition: 2, tags: 'scales' };
+  await published(server, 'b.xml', plainScore({ title: 'Study' }), study);
+  air = await published(server, 'c.xml', plainScore({ title: 'Air', measures: 1 }));
 });
 afterAll(() => server.stop());
 
@@ -50,11 +51,32 @@ describe('the list', () => {
     ['category=Etude+', ['Study']],
     ['difficulty=3&size=1&page=2', ['Für Elise']],
     ['page=9', []],
+    ['composer=Beethoven', ['Study', 'Für Elise']],
+    ['set=Album', ['Für Elise', 'Study']],
+    ['tag=scales', ['Study']],
+    ['q=easy+beethoven', ['Study']],
   ])('answers %s', async (query, expected) => {
     expect(await listedTitles(server, query)).toEqual(expected);
   });
 
-  test.each(['page=0', 'page=1e3', 'size=101', 'difficulty=2.5', 'category=jazz', 'q=a&q=b', `q=${'a'.repeat(61)}`])(
+  test('gives the published scores among some ids, in their order', async () => {
+    expect(await listedTitles(server, `ids=${elise.id},gone,${air.id}`)).toEqual(['Für Elise', 'Air']);
+    await expectRefusal(request(`/scores?ids=${[...Array(101).keys()]}`), 400, /^ids must list at most 100/);
+  });
+
+  test('says when it is a guess', async () => {
+    expect((await getJson(server, '/scores?q=beethoven')).guess).toBeUndefined();
+    expect(await getJson(server, '/scores?q=stdy')).toMatchObject({ guess: true, total: 1 });
+  });
+
+  test('has composers and sets', async () => {
+    const coverUrl = expect.stringMatching(/^\/media\//);
+    expect((await getJson(server, '/composers')).items).toEqual([{ name: 'Beethoven', count: 2, coverUrl }, { name: 'Unknown', count: 1, coverUrl }]);
+    expect((await getJson(server, '/sets')).items).toEqual([{ name: 'Album', composer: 'Beethoven', count: 2, coverUrl }]);
+    expect(await getJson(server, '/sets?composer=Unknown')).toEqual({ items: [] });
+  });
+
+  test.each(['vip=maybe', 'page=0', 'page=1e3', 'size=101', 'difficulty=2.5', 'category=jazz', 'q=a&q=b', `q=${'a'.repeat(61)}`])(
     'refuses %s by name',
     (query) => expectRefusal(request(`/scores?${query}`), 400, new RegExp(`^${query.split('=')[0]} must`)),
   );
@@ -65,6 +87,15 @@ describe('a score document', () => {
     const document = await getJson(server, `/scores/${elise.id}`);
     expect(document).toEqual({ ...sheetSchema.parse(document), ...performanceSchema.parse(document) });
     expect(document.events).toHaveLength(24);
+  });
+
+  test('comes in the layout asked for, with the same music', async () => {
+    const page = await getJson(server, `/scores/${elise.id}?layout=page`);
+    const timing = ({ events }) => events.map(({ midi, startMs }) => [midi, startMs]);
+    expect([elise.layout, page.layout, timing(page)]).toEqual(['phone', 'page', timing(elise)]);
+    expect(page.pageSize).not.toEqual(elise.pageSize);
+    await expectImages(server, page);
+    await expectRefusal(request(`/scores/${elise.id}?layout=scroll`), 400, /^layout must be phone or page/);
   });
 
   test('is gzipped only for a client that takes gzip', async () => {
@@ -87,18 +118,27 @@ describe('a score document', () => {
   });
 });
 
-test('images are cached for good, and originals are not served', async () => {
+test('images are cached for good, and nothing else in the store is served', async () => {
   const { headers } = await request(elise.pageImageUrls[0]);
   expect(headers.get('content-type')).toBe('image/webp');
   expect(headers.get('cache-control')).toContain('immutable');
-  const original = storedMedia(server.dataDir).find((name) => name.endsWith('.original'));
-  expect(original).toBeDefined();
-  await expectRefusal(request(`/media/${original}`), 404, /nothing/);
+  for (const kind of ['.original', '.pdf', '.sheets']) {
+    const name = (await server.storedMedia()).find((name) => name.endsWith(kind));
+    expect(name).toBeDefined();
+    for (const path of ['media', 'vip-media']) await expectRefusal(request(`/${path}/${name}`), 404, /nothing/);
+  }
 });
 
-test.each(['/', '/search', '/score/abc', '/play/abc?x=1'])('%s is the app, uncached', async (path) => {
+test.each(['/', '/search', '/score/abc', '/play/abc?x=1', '/learn', '/library'])('%s is the app, uncached', async (path) => {
   const reply = await request(path);
   expect([await reply.text(), reply.headers.get('cache-control')]).toEqual(['<p>app</p>', 'no-cache']);
+});
+
+test('/me is the app for a browser, and a call for the app', async () => {
+  const reply = await request('/me', { accept: 'text/html,*/*' });
+  expect(await reply.text()).toBe('<p>app</p>');
+  expect(reply.headers.get('vary')).toMatch(/accept(,|$)/);
+  expect((await request('/me', { accept: 'application/json' })).status).toBe(401);
 });
 
 test('a hashed file comes from its compressed twin and is cached for good', async () => {

@@ -1,9 +1,12 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { z } from 'zod';
-import { readKeptToken } from '../http/adminToken';
+import { scoreSummarySchema } from '../../src/lib/score/schema';
+import { receiptSchema } from '../catalogue/publishing/receipt';
 import { tooLarge } from '../catalogue/publishing/upload';
+import { readKeptToken } from '../http/adminToken';
 import { MAX_UPLOAD_BYTES } from '../limits';
+import { Refusal } from '../refusal';
 import { originOf, readSettings, SetupError } from '../settings';
 
 export interface Target {
@@ -14,8 +17,10 @@ export interface Target {
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const EVERY_INTERFACE: Record<string, string> = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
-const receiptSchema = z.object({ id: z.string(), created: z.boolean(), warnings: z.array(z.string()) });
-const errorSchema = z.object({ error: z.object({ message: z.string() }) });
+const errorSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+const listSchema = z.object({
+  items: z.array(scoreSummarySchema.extend({ ref: z.string().optional(), withdrawnAt: z.string().optional() })),
+});
 
 /** The token kept in DATA_DIR belongs to the server on this machine, and is sent to no other. */
 export function findTarget(server?: string): Target {
@@ -41,7 +46,7 @@ interface Call<Answer> {
   schema: z.ZodType<Answer>;
 }
 
-/** Throws a SetupError when no other call would fare better, and an Error with the server's message when it refuses. */
+/** Throws a SetupError when no other call would fare better, and the server's Refusal when it gives one. */
 export async function callAdmin<Answer>({ address, token }: Target, { method, path, body, schema }: Call<Answer>) {
   const isJson = body && !(body instanceof FormData);
   const reply = await fetch(address + path, {
@@ -57,9 +62,10 @@ export async function callAdmin<Answer>({ address, token }: Target, { method, pa
   const parsed = schema.safeParse(answer);
   if (reply.ok && parsed.success) return parsed.data;
 
-  const message = errorSchema.safeParse(answer).data?.error.message;
+  const refusal = errorSchema.safeParse(answer).data?.error;
   if (reply.status === 401) throw new SetupError(`${address} refused the admin token. Set ADMIN_TOKEN or DATA_DIR.`);
-  throw new Error(message ?? `${address} answered with status ${reply.status}, and not as a catalogue server does.`);
+  if (refusal) throw new Refusal(refusal.code, refusal.message, reply.status);
+  throw new Error(`${address} answered with status ${reply.status}, and not as a catalogue server does.`);
 }
 
 async function formOf(path: string | undefined, fields: Record<string, unknown>) {
@@ -74,3 +80,20 @@ async function formOf(path: string | undefined, fields: Record<string, unknown>)
 /** Publishes the file at `path`, or updates the score that the server knows it as. */
 export const sendScore = async (target: Target, path: string | undefined, fields: Record<string, unknown>) =>
   callAdmin(target, { method: 'POST', path: '/admin/scores', body: await formOf(path, fields), schema: receiptSchema });
+
+export const correctScore = async (
+  target: Target,
+  id: string,
+  path: string | undefined,
+  fields: Record<string, unknown>,
+) =>
+  callAdmin(target, {
+    method: 'PUT',
+    path: `/admin/scores/${encodeURIComponent(id)}`,
+    body: await formOf(path, fields),
+    schema: receiptSchema,
+  });
+
+/** Every score, the withdrawn ones too. */
+export const listScores = async (target: Target) =>
+  (await callAdmin(target, { method: 'GET', path: '/admin/scores', schema: listSchema })).items;

@@ -1,5 +1,5 @@
 import { clearLine, cursorTo } from 'node:readline';
-import { tidy } from '../fields';
+import { oneLine } from '../../src/lib/text';
 
 const BAR_WIDTH = 30;
 
@@ -24,7 +24,7 @@ export function startProgress(total: number) {
     /** File names and warnings come from outside, so none of their control characters reach the terminal. */
     report(outcome: string, name: string, notes: string[]) {
       eraseBar();
-      console.log([`[${++done}/${total}] ${outcome} ${tidy(name)}`, ...notes.map(tidy)].join('\n    '));
+      console.log([`[${++done}/${total}] ${outcome} ${oneLine(name)}`, ...notes.map(oneLine)].join('\n    '));
       drawBar();
     },
     stop: eraseBar,

@@ -1,8 +1,10 @@
 import { execFile } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { getJson, scratchFolders } from '../../tests/support/catalogue';
+import { correct, getJson, scratchFolders, withdraw } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
+import { readKeptToken } from '../http/adminToken';
 
 const folderWith = scratchFolders();
 let server;
@@ -61,6 +63,47 @@ test('options override the manifest, and defaults override nothing', async () =>
   expect(await found('described')).toMatchObject(expected);
   expect(await run(folder, ['bare'])).toMatchObject({ code: 0 });
   expect(await found('described')).toMatchObject(expected);
+});
+
+test('a changed file is the score that it was, and other music at its path is not', async () => {
+  const folder = folderWith({ 'a.xml': plainScore({ title: 'Berceus', composer: 'Fauré', measures: 7 }) });
+  await run(folder, ['.']);
+  const [{ id }] = await found('berceus');
+
+  const corrected = plainScore({ title: 'Berceuse', composer: 'Fauré', measures: 7 }).replace('<step>D', '<step>E');
+  writeFileSync(join(folder, 'a.xml'), corrected);
+  expect((await run(folder, ['.'])).output).toContain(`updated a.xml\n    "Berceuse" by Fauré\n    id: ${id}`);
+
+  writeFileSync(join(folder, 'a.xml'), plainScore({ title: 'Unrelated' }).replaceAll('<octave>5', '<octave>6'));
+  expect((await run(folder, ['.'])).output).toContain('1 published, 0 updated');
+  expect(await found('berceus')).toMatchObject([{ id, title: 'Berceuse' }]);
+
+  writeFileSync(join(folder, 'moved.xml'), corrected.replace('Fauré', 'Gabriel Fauré'));
+  await run(folder, ['moved.xml', '--id', id, '--vip']);
+  expect(await found('berceus')).toMatchObject([{ id, composer: 'Gabriel Fauré', isVip: true }]);
+});
+
+test("a rerun keeps the editor's changes and withdrawals and says so, unless told to overwrite", async () => {
+  const entry = { file: 'a.xml', title: 'Rerun misspellt', category: 'etude', difficulty: 1, licence: 'CC0' };
+  const folder = folderWith({
+    'a.xml': plainScore({ measures: 2 }),
+    'b.xml': plainScore({ title: 'Rerun withdrawn' }),
+    'catalogue.json': JSON.stringify([entry]),
+  });
+  const command = ['.', '--difficulty', '2'];
+  await run(folder, command);
+  const [[{ id }], [withdrawn]] = [await found('misspellt'), await found('withdrawn')];
+  const editor = { ...server, token: readKeptToken(server.dataDir) };
+  await correct(editor, id, { title: 'Rerun right', difficulty: 5 });
+  await withdraw(editor, withdrawn.id);
+
+  const { code, output } = await run(folder, [...command, '--bpm', '90']);
+  expect(await found('rerun')).toMatchObject([{ title: 'Rerun right', difficulty: 5, baseBpm: 90 }]);
+  expect(output).toContain("Kept the editor's own title, difficulty. --overwrite");
+  expect([code, output]).toEqual([0, expect.stringContaining('1 updated, 0 failed, 1 left withdrawn.')]);
+
+  await run(folder, [...command, '--overwrite']);
+  expect(await found('rerun')).toMatchObject([{ title: 'Rerun misspellt', difficulty: 2 }, { id: withdrawn.id }]);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { relative } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { ADDRESSES } from '../../src/constants/addresses';
-import { CACHED_FOR_GOOD } from '../catalogue/readerRoutes';
+import { CACHED_FOR_GOOD } from './answerCache';
 
 const SCREENS = Object.values(ADDRESSES).map((address) => `/${address}`);
 /** Addresses that are both a screen and a call. A browser's address bar asks for HTML, and the app never does. */

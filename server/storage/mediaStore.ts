@@ -1,6 +1,9 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+/** How many files to write or delete at a time. */
+export const FILES_AT_ONCE = 8;
+
 /** Files named after their content, so a name never changes its meaning. */
 export interface MediaStore {
   /** Resolves once the whole file would survive a power cut. */
@@ -37,4 +40,11 @@ export function folderMediaStore(root: string): MediaStore {
       await rm(pathOf(name), { force: true });
     },
   };
+}
+
+/** For a file that the database says is there. */
+export async function readStored(media: MediaStore, name: string): Promise<Buffer> {
+  const bytes = await media.get(name);
+  if (!bytes) throw new Error(`${name} is missing from the media store.`);
+  return bytes;
 }

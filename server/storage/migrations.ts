@@ -1,56 +1,14 @@
-import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
 import { accountsMigration } from '../accounts/tables';
 import { billingMigration } from '../billing/tables';
+import { editionsMigration } from '../catalogue/store/editionsMigration';
+import { firstMigration } from '../catalogue/store/firstMigration';
 import { libraryMigration } from '../library/tables';
 
 /** Run in order of name. Add to the end, and never edit one that has been released. */
 export const migrations: Record<string, Migration> = {
-  '001-catalogue': {
-    async up(db: Kysely<unknown>) {
-      await db.schema
-        .createTable('scores')
-        .addColumn('id', 'text', (column) => column.primaryKey())
-        .addColumn('title', 'text', (column) => column.notNull())
-        .addColumn('composer', 'text', (column) => column.notNull())
-        .addColumn('arranger', 'text')
-        .addColumn('category', 'text', (column) => column.notNull())
-        .addColumn('difficulty', 'integer', (column) => column.notNull())
-        .addColumn('licence', 'text', (column) => column.notNull())
-        .addColumn('source', 'text')
-        .addColumn('page_count', 'integer', (column) => column.notNull())
-        .addColumn('duration_sec', 'integer', (column) => column.notNull())
-        .addColumn('base_bpm', 'integer', (column) => column.notNull())
-        .addColumn('time_signature', 'text', (column) => column.notNull())
-        .addColumn('cover_url', 'text', (column) => column.notNull())
-        .addColumn('published_at', 'text', (column) => column.notNull())
-        .execute();
-      await db.schema
-        .createTable('score_contents')
-        .addColumn('score_id', 'text', (column) => column.primaryKey().references('scores.id').onDelete('cascade'))
-        .addColumn('original', 'text', (column) => column.notNull())
-        .addColumn('file_name', 'text', (column) => column.notNull())
-        .addColumn('chosen_bpm', 'double precision')
-        .addColumn('document_hash', 'text', (column) => column.notNull())
-        .addColumn('document', 'blob', (column) => column.notNull())
-        .execute();
-      await db.schema
-        .createTable('score_media')
-        .addColumn('score_id', 'text', (column) => column.notNull().references('scores.id').onDelete('cascade'))
-        .addColumn('name', 'text', (column) => column.notNull())
-        .addPrimaryKeyConstraint('score_media_key', ['score_id', 'name'])
-        .execute();
-      await db.schema.createIndex('score_media_by_name').on('score_media').column('name').execute();
-      await db.schema
-        .createTable('loose_media')
-        .addColumn('name', 'text', (column) => column.primaryKey())
-        .execute();
-      await db.schema
-        .createTable('milestones')
-        .addColumn('name', 'text', (column) => column.primaryKey())
-        .execute();
-    },
-  },
+  '001-catalogue': firstMigration,
+  '002-editions': editionsMigration,
   '003-accounts': accountsMigration,
   '004-library': libraryMigration,
   '005-billing': billingMigration,

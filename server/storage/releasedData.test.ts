@@ -1,6 +1,3 @@
-/** The fixture is a DATA_DIR as release 0.1.0 wrote it. Never regenerate it: every later release must open it. */
-import { cpSync } from 'node:fs';
-import { join } from 'node:path';
 import { performanceSchema, sheetSchema } from '../../src/lib/score/schema';
 import {
   asEditor,
@@ -8,12 +5,12 @@ import {
   getJson,
   published,
   scratchFolders,
-  storedMedia,
-  withdraw,
+  purge,
+  until,
 } from '../../tests/support/catalogue';
+import { RELEASED_ID as id, releasedFolder } from '../../tests/support/releasedData';
 import { startServer } from '../../tests/support/server';
 
-const id = '93f66d59-d942-887c-854b-d3b36880428e';
 const summary = {
   id,
   title: 'Étude in C',
@@ -27,13 +24,13 @@ const summary = {
 };
 
 const folderWith = scratchFolders();
+let dataDir;
 let server;
-beforeEach(async () => {
-  const dataDir = folderWith();
-  cpSync(join(__dirname, '../../tests/fixtures/data-0.1.0'), dataDir, { recursive: true });
+beforeAll(async () => {
+  dataDir = releasedFolder(folderWith);
   server = await startServer({ dataDir });
 });
-afterEach(() => server.stop());
+afterAll(() => server.stop());
 
 test('its score is found, shown and playable', async () => {
   expect((await getJson(server, '/scores?q=etude')).items).toMatchObject([summary]);
@@ -44,10 +41,25 @@ test('its score is found, shown and playable', async () => {
   await expectImages(server, document);
 });
 
-test('its original is engraved again under the same id and details, and can be withdrawn', async () => {
+test('it gains the page layout and a preview, though killed meanwhile, and keeps its details', async () => {
+  await until(() => server.output().includes('older editions'));
+  await server.kill();
+  server = await startServer({ dataDir });
+  const old = await getJson(server, `/scores/${id}?layout=page`);
+  await until(async () => (await getJson(server, `/scores/${id}`)).printPageCount);
+
+  for (const path of ['?layout=page', '/preview?layout=page']) {
+    const document = await getJson(server, `/scores/${id}${path}`);
+    expect(document).toMatchObject({ ...summary, layout: 'page', publishedAt: '2027-01-05T02:48:19.986Z' });
+    await expectImages(server, document);
+  }
+  await expectImages(server, old);
+});
+
+test('its original is known again, and it can be purged', async () => {
   const original = await (await asEditor(server, `/admin/scores/${id}/original`)).bytes();
   const again = await published(server, 'a.xml', original, { onlyIfNew: 'category,difficulty,licence' });
   expect(again).toMatchObject({ ...summary, created: false });
-  await withdraw(server, id);
-  expect(storedMedia(server.dataDir)).toEqual([]);
+  await purge(server, id);
+  expect(await server.storedMedia()).toEqual([]);
 });

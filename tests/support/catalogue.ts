@@ -1,6 +1,7 @@
 /** Shorthands for tests that talk to a running server. */
-import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { scratchFolder } from './server';
 
 export const getJson = async (server, path) => (await fetch(server.origin + path)).json();
@@ -12,6 +13,23 @@ export const asEditor = (server, path, options = {}) =>
   fetch(server.origin + path, { ...options, headers: { authorization: `Bearer ${server.token}`, ...options.headers } });
 
 export const withdraw = (server, id) => asEditor(server, `/admin/scores/${id}`, { method: 'DELETE' });
+export const purge = (server, id) => withdraw(server, `${id}?purge=true`);
+export const restore = (server, id) => asEditor(server, `/admin/scores/${id}/restore`, { method: 'POST' });
+
+/** PUTs details, a file as `file`, or both. */
+export function correct(server, id, { file = undefined, ...details }) {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(details)) body.set(name, String(value));
+  if (file) body.set('file', new Blob([file]), 'corrected.xml');
+  return asEditor(server, `/admin/scores/${id}`, { method: 'PUT', body });
+}
+
+/** Waits for a condition. */
+export async function until(condition) {
+  for (const end = Date.now() + 120_000; !(await condition()); await sleep(25)) {
+    if (Date.now() > end) throw new Error(`This never came true: ${condition}`);
+  }
+}
 
 /** Publishes a score and returns its document, with the receipt's fields added. */
 export async function published(server, name, bytes, fields) {
@@ -33,12 +51,6 @@ export async function expectImages(server, { coverUrl, pageImageUrls }) {
     expect(image.toString('latin1', 8, 12)).toBe('WEBP');
     expect(image.readUInt32LE(4) + 8).toBe(image.length);
   }
-}
-
-export function storedMedia(dataDir) {
-  const folder = join(dataDir, 'media');
-  const entries = existsSync(folder) ? readdirSync(folder, { recursive: true, withFileTypes: true }) : [];
-  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
 }
 
 /** Returns a maker of scratch folders, filled from `{ path: content }` and deleted after the file's tests. */

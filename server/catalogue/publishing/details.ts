@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import type { ScoreSummary } from '../../../src/lib/score/schema';
-import { category, decimal, difficulty, text } from '../../fields';
+import { category, decimal, difficulty, flag, listOf, text, wholeNumber } from '../../fields';
 
 export const MAX_NAME_LENGTH = 200;
 const MAX_NOTICE_LENGTH = 500;
+export const MAX_TAG_LENGTH = 40;
+const MAX_TAGS = 20;
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
 const blank = (value: unknown) => (typeof value === 'string' && value.trim() === '' ? null : value);
 
@@ -19,24 +22,27 @@ export const detailsSchema = z.strictObject({
   difficulty,
   licence: text(MAX_NOTICE_LENGTH).refine(Boolean, 'must not be empty'),
   source: optional(text(MAX_NOTICE_LENGTH)),
+  sourceUrl: optional(text(MAX_NOTICE_LENGTH).pipe(webAddress)),
+  typesetter: optional(text(MAX_NAME_LENGTH)),
+  opus: optional(text(MAX_NAME_LENGTH)),
+  key: optional(text(MAX_NAME_LENGTH)),
+  tags: optional(listOf(text(MAX_TAG_LENGTH), MAX_TAGS)),
+  set: optional(text(MAX_NAME_LENGTH)),
+  setPosition: optional(wholeNumber(1, 10_000)),
+  note: optional(text(MAX_NAME_LENGTH)),
+  popularity: optional(wholeNumber(0, 100)),
+  vip: optional(flag),
   bpm: optional(decimal(10, 400)),
 });
 
 export type Details = z.output<typeof detailsSchema>;
+
+/** What can be chosen for a score: its details and its file. */
+export const FIELDS = ['file', ...detailsSchema.keyof().options] as const;
+export type Field = (typeof FIELDS)[number];
 
 export const REQUIRED_FIELDS = ['category', 'difficulty', 'licence'] as const;
 export type RequiredField = (typeof REQUIRED_FIELDS)[number];
 
 /** For a file that nobody has described. */
 export const DEFAULT_DETAILS = { category: 'classical', difficulty: 3, licence: 'Not stated' } satisfies Details;
-
-/** The details of a score that is sent again. Fields in `onlyIfNew` were guesses, and give way to what is published. */
-export function mergeDetails(
-  published: ScoreSummary & { bpm?: number | null },
-  given: Details,
-  onlyIfNew: RequiredField[],
-): Details {
-  const { title, composer, arranger, source, bpm } = published;
-  const kept = Object.fromEntries(onlyIfNew.map((field) => [field, published[field]]));
-  return { title, composer, arranger, source, bpm, ...given, ...kept };
-}

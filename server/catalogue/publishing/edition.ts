@@ -1,81 +1,95 @@
-import { createHash } from 'node:crypto';
-import { parse } from 'node:path';
+/** Prepares all that is stored for a score, so that serving it takes no further work. Runs in a worker. */
 import { gzipSync } from 'node:zlib';
-import type { ScoreDocument, ScoreSummary } from '../../../src/lib/score/schema';
-import { compileScore } from '../../scores/compile';
-import { tidy } from '../../fields';
-import type { Edition } from '../store/scoreStore';
-import { MAX_NAME_LENGTH, type Details } from './details';
-import { uuidOf } from './identity';
+import { LAYOUTS } from '../../../src/lib/score/schema';
+import { oneLine } from '../../../src/lib/text';
+import { compileScore, ENGRAVER_VERSION } from '../../scores/compile';
+import { drawSheets, makePdf, type Heading } from '../../scores/print';
+import { asName, headingOf, type Edition } from '../store/scoreRecord';
+import type { Products } from '../store/scoreStore';
+import type { Details } from './details';
+import { mediaName, uuidOf } from './identity';
 
-const UNKNOWN_COMPOSER = 'Unknown';
-
-export interface Order {
-  id: string;
+export interface Upload {
   bytes: Uint8Array;
   fileName: string;
-  details: Details;
-  publishedAt: string;
 }
 
-const hashOf = (content: Uint8Array | string) => createHash('sha256').update(content).digest('hex');
-const asName = (found = '') => [...tidy(found)].slice(0, MAX_NAME_LENGTH).join('') || undefined;
+export interface MadeEdition {
+  edition: Edition;
+  products: Products;
+}
 
-/** Engraves a file and prepares all that is stored for it, so that serving it takes no further work. */
-export async function makeEdition(order: Order): Promise<{ edition: Edition; warnings: string[] }> {
-  const { id, bytes, fileName, details, publishedAt } = order;
-  const chosenBpm = details.bpm ?? undefined;
-  const trackIds = { right: uuidOf(`${id}/right`), left: uuidOf(`${id}/left`) };
-  const score = await compileScore({ bytes, bpm: chosenBpm, trackIds });
+type Sheets = Record<'whole' | 'preview', Uint8Array>;
 
-  const media = new Map<string, Uint8Array>();
-  const keep = (content: Uint8Array, extension: string) => {
-    const name = `${hashOf(content)}.${extension}`;
-    media.set(name, content);
+function collectFiles(id: string) {
+  const files = new Map<string, Uint8Array>();
+  const keeper = (extension: string, purpose = '') => (bytes: Uint8Array) => {
+    const name = mediaName(id + purpose, bytes, extension);
+    files.set(name, bytes);
     return name;
   };
-  const imageUrl = (image: Uint8Array) => `/media/${keep(image, 'webp')}`;
+  return { files, keeper, keepPage: keeper('webp'), keepSample: keeper('webp', '/sample') };
+}
 
-  const title = details.title || asName(score.title);
-  const summary: ScoreSummary = {
-    id,
-    title: title ?? asName(parse(fileName).name.replaceAll('_', ' ')) ?? 'Untitled',
-    composer: details.composer || asName(score.composer) || UNKNOWN_COMPOSER,
-    arranger: details.arranger || asName(score.arranger),
-    category: details.category,
-    difficulty: details.difficulty,
-    isVip: false,
-    pageCount: score.pages.length,
-    durationSec: score.durationSec,
-    baseBpm: score.baseBpm,
-    timeSignature: score.timeSignature,
-    coverUrl: imageUrl(score.cover),
-    publishedAt,
-    licence: details.licence,
-    source: details.source || undefined,
+async function print(sheets: Sheets, heading: Heading, { keeper, keepPage, keepSample }: ReturnType<typeof collectFiles>) {
+  const pages = {
+    'whole-page': (await drawSheets(sheets.whole, heading)).map(keepPage),
+    'preview-page': (await drawSheets(sheets.preview, heading)).map(keepSample),
+  };
+  return { pages, pdf: keeper('pdf')(await makePdf(sheets.whole, heading)) };
+}
+
+export async function makeEdition(input: { id: string; upload: Upload; details: Details }): Promise<MadeEdition> {
+  const { id, upload, details } = input;
+  const { bytes, fileName } = upload;
+  const bpm = details.bpm ?? undefined;
+  const trackIds = { right: uuidOf(`${id}/right`), left: uuidOf(`${id}/left`) };
+  const score = await compileScore({ bytes, bpm, trackIds });
+  const { whole, preview, durationSec, baseBpm, timeSignature, warnings, findings } = score;
+  const found = {
+    title: asName(score.title),
+    composer: asName(score.composer),
+    arranger: asName(score.arranger),
+    opus: asName(score.opus),
+    key: asName(score.key),
+    keywords: score.keywords && oneLine(score.keywords),
   };
 
-  const warnings = [...score.warnings];
-  if (!title) warnings.push(`The file gives no title, so it is listed as "${summary.title}".`);
-  if (summary.composer === UNKNOWN_COMPOSER)
-    warnings.push(`No composer is named, so it is listed as "${UNKNOWN_COMPOSER}".`);
-
-  const { pageSize, tracks, measures, playOrder, events } = score;
-  const pageImageUrls = score.pages.map(imageUrl);
-  const document: ScoreDocument = {
-    ...summary,
-    layout: 'phone',
-    pageImageUrls,
-    pageSize,
-    tracks,
-    measures,
-    playOrder,
-    events,
-  };
-  const json = JSON.stringify(document);
-  const original = keep(bytes, 'original');
-  return {
-    edition: { summary, document: gzipSync(json), documentHash: hashOf(json), media, original, fileName, chosenBpm },
+  const collected = collectFiles(id);
+  const { files, keeper, keepPage, keepSample } = collected;
+  const sheets = { whole: whole.page.sheets, preview: preview.page.sheets };
+  const { pages, pdf } = await print(sheets, headingOf(details, { found, fileName }), collected);
+  const edition: Edition = {
+    engraverVersion: ENGRAVER_VERSION,
+    original: keeper('original')(bytes),
+    fileName,
+    bpm,
+    found,
+    music: { durationSec, baseBpm, timeSignature },
     warnings,
+    findings,
+    cover: keepSample(score.cover),
+    pages: {
+      ...pages,
+      'whole-phone': whole.phone.pages.map(keepPage),
+      'preview-phone': preview.phone.pages.map(keepSample),
+    },
+    sheets: { whole: keeper('sheets')(sheets.whole), preview: keeper('sheets')(sheets.preview) },
+    pdf,
   };
+  const documents = (['whole', 'preview'] as const).flatMap((extent) =>
+    LAYOUTS.map((layout) => ({
+      view: `${extent}-${layout}` as const,
+      content: gzipSync(JSON.stringify(score[extent][layout].content)),
+    })),
+  );
+  return { edition, products: { files, documents } };
+}
+
+/** Puts a changed heading on the printed pages and the PDF, and engraves nothing. */
+export async function reprint(input: { id: string; edition: Edition; sheets: Sheets; heading: Heading }): Promise<MadeEdition> {
+  const { id, edition, sheets, heading } = input;
+  const collected = collectFiles(id);
+  const { pages, pdf } = await print(sheets, heading, collected);
+  return { edition: { ...edition, pages: { ...edition.pages, ...pages }, pdf }, products: { files: collected.files } };
 }

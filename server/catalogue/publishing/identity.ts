@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { clamp } from '../../../src/lib/numbers';
 
 /** A name-based UUID (RFC 9562, version 8): the same text always gives the same one. */
 export function uuidOf(name: string): string {
@@ -7,10 +8,32 @@ export function uuidOf(name: string): string {
 }
 
 /**
- * A score's id comes from its XML, whatever the file's name, packing, encoding, line ends or indentation.
- * Changing this rule would give every published file a second id.
+ * Recognises a file by its XML, whatever its name, packing, encoding, line ends or indentation. A score's id is the
+ * fingerprint of its first file. Changing this rule would make every published file a stranger.
  */
-export function scoreIdOf(xml: string): string {
+export function fingerprintOf(xml: string): string {
   const withoutDeclaration = xml.replace(/^\s*<\?xml\s[^>]*>/, '');
   return uuidOf(withoutDeclaration.replace(/\s+/g, '').normalize());
+}
+
+/** The owner is part of the name, so two scores share no address even where they share a picture. */
+export const mediaName = (owner: string, bytes: Uint8Array, extension: string) =>
+  `${createHash('sha256').update(owner).update(bytes).digest('hex')}.${extension}`;
+
+const PHRASE_NOTES = 5;
+const LEAST_SHARED = 0.6;
+
+/**
+ * Whether one file could be a correction of the other: most runs of notes in the shorter are in the longer too.
+ * In a piece of a few bars one note would spoil most runs, so there they are shorter.
+ */
+export function isSameMusic(first: string, second: string): boolean {
+  const scores = [first, second].map((xml) =>
+    Array.from(xml.matchAll(/<step>\s*([A-G])\s*<\/step>.{0,200}?<octave>\s*(\d)/gs), ([, step, octave]) => `${step}${octave}`),
+  );
+  const length = clamp(Math.floor(Math.min(...scores.map((notes) => notes.length)) / 5), 1, PHRASE_NOTES);
+  const [a = new Set(), b = new Set()] = scores.map(
+    (notes) => new Set(notes.slice(length - 1).map((_, at) => notes.slice(at, at + length).join())),
+  );
+  return a.intersection(b).size >= LEAST_SHARED * Math.max(Math.min(a.size, b.size), 1);
 }

@@ -2,23 +2,30 @@ import { once } from 'node:events';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Submission } from '../catalogue';
-import { parseFields } from '../../fields';
+import { oneLine } from '../../../src/lib/text';
+import { flag, listOf, parseFields, text } from '../../fields';
 import { MAX_UPLOAD_BYTES } from '../../limits';
-import { detailsSchema, REQUIRED_FIELDS } from './details';
 import { Refusal } from '../../refusal';
+import { detailsSchema, FIELDS, MAX_NAME_LENGTH, REQUIRED_FIELDS } from './details';
+import type { Correction, Submission } from './publisher';
 
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, fieldSize: 8 * 1024, parts: 32 };
 const MAX_FORM_BYTES = LIMITS.fileSize + LIMITS.fieldSize * LIMITS.parts;
 
-const formSchema = detailsSchema.extend({
+const namesAmong = <Name extends string>(names: readonly [Name, ...Name[]]) =>
+  listOf(z.enum(names, `may list only ${names.join(', ')}`), names.length);
+
+const submissionSchema = detailsSchema.extend({
   file: z.object({ bytes: z.instanceof(Buffer), fileName: z.string() }, 'is required and must be an uploaded file'),
-  onlyIfNew: z
-    .string('must be text')
-    .transform((names): string[] => names.match(/[^,\s]+/g) ?? [])
-    .pipe(z.array(z.enum(REQUIRED_FIELDS, `may list only ${REQUIRED_FIELDS.join(', ')}`)))
-    .optional(),
+  origin: text(MAX_NAME_LENGTH).optional(),
+  ref: text(MAX_NAME_LENGTH).optional(),
+  onlyIfNew: namesAmong(REQUIRED_FIELDS).optional(),
+  unlessEdited: z.preprocess((given) => (given === 'all' ? FIELDS : given), namesAmong(FIELDS)).optional(),
+  overwrite: flag.optional(),
+  strict: flag.optional(),
 });
+
+const correctionSchema = submissionSchema.pick({ file: true, origin: true }).extend(detailsSchema.shape).partial();
 
 export const tooLarge = () =>
   new Refusal('file_too_large', `The file is larger than the limit of ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`, 413);
@@ -27,7 +34,7 @@ export const tooLarge = () =>
 async function readFilePart(part: MultipartFile) {
   const bytes = await Promise.race([part.toBuffer(), once(part.file, 'limit').then(() => undefined)]);
   if (!bytes || part.file.truncated) throw tooLarge();
-  return { bytes, fileName: part.filename ?? '' };
+  return { bytes, fileName: oneLine(part.filename ?? '') };
 }
 
 async function readParts(request: FastifyRequest) {
@@ -39,16 +46,27 @@ async function readParts(request: FastifyRequest) {
   return Object.fromEntries(form);
 }
 
-export async function readSubmission(request: FastifyRequest): Promise<Submission> {
+async function readForm(request: FastifyRequest) {
   if (!request.isMultipart()) throw new Refusal('not_multipart', 'Send the score as multipart/form-data.', 415);
   if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw tooLarge();
-  const form = await readParts(request).catch((error: NodeJS.ErrnoException) => {
+  return readParts(request).catch((error: NodeJS.ErrnoException) => {
     // What is left of the upload must be read, or the sender may never get to the answer.
     request.raw.unpipe().resume();
     if (error instanceof Refusal) throw error;
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
     throw new Refusal('bad_form', `The form could not be read: ${error.message}.`, 400);
   });
-  const { file, onlyIfNew, ...details } = parseFields(formSchema, form, 'bad_field');
-  return { ...file, details, onlyIfNew };
+}
+
+/** A known `ref` needs no file. */
+export async function readSubmission(request: FastifyRequest): Promise<Submission> {
+  const form = await readForm(request);
+  const schema = form.ref ? submissionSchema.partial({ file: true }) : submissionSchema;
+  const { file, origin, ref, onlyIfNew, unlessEdited, overwrite, strict, ...details } = parseFields(schema, form, 'bad_field');
+  return { upload: file, details, origin, ref, onlyIfNew, unlessEdited, overwrite, strict };
+}
+
+export async function readCorrection(request: FastifyRequest): Promise<Correction> {
+  const { file, origin, ...details } = parseFields(correctionSchema, await readForm(request), 'bad_field');
+  return { upload: file, details, origin };
 }

@@ -1,19 +1,23 @@
 /** The entry point of an engraving process. */
 import { Worker } from 'node:worker_threads';
-import { unpack } from '../../scores/musicxml/unpack';
 import { Refusal } from '../../refusal';
-import { makeEdition } from './edition';
-import { scoreIdOf } from './identity';
+import { unpack } from '../../scores/musicxml/unpack';
+import { makeEdition, reprint } from './edition';
+import { fingerprintOf, isSameMusic } from './identity';
 
-const jobs = { identify: (bytes: Uint8Array) => scoreIdOf(unpack(bytes)), makeEdition };
+const jobs = {
+  fingerprint: (bytes: Uint8Array) => fingerprintOf(unpack(bytes)),
+  isSameMusic: ([first, second]: [Uint8Array, Uint8Array]) => isSameMusic(unpack(first), unpack(second)),
+  makeEdition,
+  reprint,
+};
 
 export type Job = keyof typeof jobs;
 export type Input<Name extends Job> = Parameters<(typeof jobs)[Name]>[0];
 export type Output<Name extends Job> = Awaited<ReturnType<(typeof jobs)[Name]>>;
 
-/** A thrown error loses its class and fields between processes, so a refusal travels as a value. */
-type Outcome = { value: unknown } | { refusal: Pick<Refusal, 'code' | 'message' | 'status'> };
-export type Answer = Outcome & { residentBytes: number };
+/** A thrown error loses its class between processes, so a refusal travels as a value. */
+export type Outcome = { value: unknown } | { refusal: Pick<Refusal, 'code' | 'message' | 'status'> };
 
 function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
@@ -21,7 +25,7 @@ function asRefusal(error: unknown): Refusal {
   return new Refusal('engraving_failed', `The file holds something that could not be read (${String(error)}).`);
 }
 
-async function attempt(job: Job, input: never): Promise<Outcome> {
+export async function work({ job, input }: { job: Job; input: never }): Promise<Outcome> {
   try {
     return { value: await jobs[job](input) };
   } catch (error) {
@@ -30,12 +34,14 @@ async function attempt(job: Job, input: never): Promise<Outcome> {
   }
 }
 
-// If the server is killed, a job would run on with no time limit. This thread is free to notice while the job is busy.
-const WATCHDOG = `setInterval(() => process.ppid === ${process.ppid} || process.kill(process.pid, 'SIGKILL'), 250)`;
-new Worker(WATCHDOG, { eval: true, execArgv: [] }).unref();
-
-process.on('message', async ({ job, input }: { job: Job; input: never }) => {
-  const answer: Answer = { ...(await attempt(job, input)), residentBytes: process.memoryUsage.rss() };
-  process.send?.(answer);
-});
-process.send?.('ready');
+// A thread of its own is free while a job is busy. It ends the process when the server has died, and when memory passes
+// the cap, which V8's limit cannot do, as the engraver and the rasteriser take theirs outside the heap.
+const WATCHDOG = `
+  const { serverPid, maxBytes } = require('node:worker_threads').workerData;
+  setInterval(() => {
+    const isBloated = process.memoryUsage.rss() > maxBytes;
+    if (isBloated) require('node:fs').writeSync(2, 'An engraving process passed its memory cap.\\n');
+    if (isBloated || process.ppid !== serverPid) process.kill(process.pid, 'SIGKILL');
+  }, 100);`;
+const [serverPid, maxBytes] = process.argv.slice(2).map(Number);
+new Worker(WATCHDOG, { eval: true, execArgv: [], workerData: { serverPid, maxBytes } }).unref();

@@ -1,46 +1,63 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import pLimit from 'p-limit';
+import { Tinypool } from 'tinypool';
 import { clamp } from '../../../src/lib/numbers';
-import type { Input, Job, Output } from './worker';
-import { WorkerProcess } from './workerProcess';
+import { MAX_ENGRAVING_MS, MAX_WORKER_BYTES } from '../../limits';
+import { Refusal } from '../../refusal';
+import type { Input, Job, Outcome, Output } from './worker';
 
 /** One core is left to the readers. */
-const MAX_WORKERS = clamp(availableParallelism() - 1, 1, 4);
+export const MAX_WORKERS = clamp(availableParallelism() - 1, 1, 4);
 
 export const IDLE_WORKER_MS = 5_000;
 
-/** Starts workers as jobs need them, and ends those that have had nothing to do for a while. */
+/**
+ * Starts workers as jobs need them, and ends those that are idle. They are processes because the rasteriser is native
+ * code: a crash there would end the whole server, and its memory is not given back when a thread ends.
+ */
 export class WorkerPool {
+  /** Jobs wait here and not in the pool, so that the time limit leaves out the wait. */
   private readonly queue = pLimit(MAX_WORKERS);
-  private readonly busy = new Set<WorkerProcess>();
-  private readonly idle = new Map<WorkerProcess, NodeJS.Timeout>();
+  private readonly pool: Tinypool;
 
+  constructor(private readonly limits = { runningMs: MAX_ENGRAVING_MS, bytes: MAX_WORKER_BYTES }) {
+    this.pool = new Tinypool({
+      filename: pathToFileURL(join(__dirname, 'worker.ts')).href,
+      runtime: 'child_process',
+      serialization: 'advanced',
+      minThreads: 0,
+      maxThreads: MAX_WORKERS,
+      idleTimeout: IDLE_WORKER_MS,
+      argv: [process.pid, limits.bytes].map(String),
+      execArgv: ['--import', 'tsx', `--max-old-space-size=${Math.floor(limits.bytes / 2 ** 21)}`],
+      // Has glibc give page-sized buffers back to the system, which nearly halves a worker's memory.
+      env: { MALLOC_MMAP_THRESHOLD_: String(2 ** 20), ...process.env },
+    });
+    // A worker died while it had no job. If it was still starting, the job that it was started for would wait for ever.
+    this.pool.on('error', () => this.pool.cancelPendingTasks());
+  }
+
+  /** A worker's death is no proof against the file, so the job is tried once more and then fails as the server's fault. */
   run<Name extends Job>(job: Name, input: Input<Name>): Promise<Output<Name>> {
-    return this.queue(() => {
-      const worker = this.take();
-      return worker.run(job, input).finally(() => this.rest(worker));
+    return this.queue(async () => {
+      const outcome = await this.attempt(job, input).catch(({ message }: Error) => {
+        console.error(`An engraving process died (${message}). Its job is tried once more.`);
+        return this.attempt(job, input);
+      });
+      if ('value' in outcome) return outcome.value as Output<Name>;
+      throw new Refusal(outcome.refusal.code, outcome.refusal.message, outcome.refusal.status);
     });
   }
 
-  end() {
-    for (const worker of [...this.busy, ...this.idle.keys()]) worker.end();
-  }
-
-  /** The one that worked last, so that the others get to retire. */
-  private take(): WorkerProcess {
-    const worker = [...this.idle.keys()].findLast(({ isUsable }) => isUsable) ?? new WorkerProcess();
-    clearTimeout(this.idle.get(worker));
-    this.idle.delete(worker);
-    this.busy.add(worker);
-    return worker;
-  }
-
-  private rest(worker: WorkerProcess) {
-    const retire = () => {
-      this.idle.delete(worker);
-      worker.end();
-    };
-    this.busy.delete(worker);
-    this.idle.set(worker, setTimeout(retire, IDLE_WORKER_MS));
+  private attempt(job: Job, input: unknown): Promise<Outcome> {
+    const { runningMs } = this.limits;
+    const signal = AbortSignal.timeout(runningMs);
+    return this.pool.run({ job, input }, { name: 'work', signal }).catch((error) => {
+      if (!signal.aborted) throw error;
+      const message = `Engraving took longer than the limit of ${runningMs / 1000} s.`;
+      return { refusal: { code: 'engraving_too_slow', message, status: 422 } };
+    });
   }
 }

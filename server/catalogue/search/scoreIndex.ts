@@ -1,45 +1,42 @@
 import type { Category, ScoreList, ScoreSummary } from '../../../src/lib/score/schema';
-import { Vocabulary } from './vocabulary';
-import { analyse, wordsOf } from './words';
+import { describe, meritFor, type Searchable, type Wording } from './ranking';
+import { hasTypo, Vocabulary } from './vocabulary';
+import { requiredWords, wordsOf } from './words';
 
-export interface ScoreQuery {
-  q?: string;
+export interface Filters {
   category?: Category;
   difficulty?: number;
+  vip?: boolean;
+  composer?: string;
+  set?: string;
+  tag?: string;
+  ids?: string[];
+}
+
+export interface ScoreQuery extends Filters {
+  q?: string;
   page: number;
   size: number;
 }
 
-interface Entry {
+interface Entry extends Searchable, Wording {
   /** Its place in the arrays that a search tallies in. */
   slot: number;
-  score: ScoreSummary;
-  /** Difficulty, then title with its numbers in order, then id. */
   sortKey: string;
-  /** The words of the title and the composer, each between spaces. */
-  phrase: string;
-  titleWords: number;
 }
 
-type Filter = (slot: number) => boolean;
-
-const spaced = (words: string[]) => ` ${words.join(' ')} `;
-const fieldsOf = ({ title, composer, arranger = '' }: ScoreSummary) => [title, composer, arranger].map(analyse);
-const termsOf = (fields: { terms: string[] }[]) => new Set(fields.flatMap((field) => field.terms));
-
-function countHeld(phrase: string, parts: string[]): number {
-  let count = 0;
-  for (const part of parts) if (phrase.includes(part)) count++;
-  return count;
+function filterBy({ category, difficulty, vip, composer, set, tag, ids }: Filters) {
+  return (score: ScoreSummary) =>
+    (!category || score.category === category) &&
+    (!difficulty || score.difficulty === difficulty) &&
+    (vip === undefined || score.isVip === vip) &&
+    (!composer || score.composer === composer) &&
+    (!set || score.set === set) &&
+    (!tag || score.tags?.includes(tag)) &&
+    (!ids || ids.includes(score.id));
 }
 
-/** Best fit first, then words in the typed order, then not by the arranger alone, then the shorter title. */
-function meritFor(words: string[]) {
-  const pairs = words.slice(1).map((word, at) => spaced([words[at] ?? '', word]));
-  const starts = words.map((word) => ` ${word}`);
-  return ({ phrase, titleWords }: Entry, fit: number) =>
-    ((fit * 100 + countHeld(phrase, pairs)) * 100 + countHeld(phrase, starts)) * 200 - titleWords;
-}
+const placeInSet = ({ setPosition = Number.MAX_SAFE_INTEGER }: ScoreSummary) => setPosition;
 
 /** The whole catalogue's summaries in memory, listed and searched without touching the database. */
 export class ScoreIndex {
@@ -49,7 +46,7 @@ export class ScoreIndex {
   /** Slots in listing order. */
   private readonly order: number[];
 
-  constructor(scores: ScoreSummary[]) {
+  constructor(scores: Searchable[]) {
     const entries = scores.map((score) => this.enter(score));
     this.order = entries.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1)).map(({ slot }) => slot);
   }
@@ -62,9 +59,9 @@ export class ScoreIndex {
     return this.byId.get(id)?.score;
   }
 
-  put(score: ScoreSummary) {
-    this.remove(score.id);
-    const { slot, sortKey } = this.enter(score);
+  put(searchable: Searchable) {
+    this.remove(searchable.score.id);
+    const { slot, sortKey } = this.enter(searchable);
     const before = this.order.findLastIndex((other) => this.at(other).sortKey < sortKey);
     this.order.splice(before + 1, 0, slot);
   }
@@ -72,62 +69,67 @@ export class ScoreIndex {
   remove(id: string) {
     const entry = this.byId.get(id);
     if (!entry) return;
-    for (const term of termsOf(fieldsOf(entry.score))) this.vocabulary.remove(term, entry.slot);
+    for (const term of describe(entry).terms) this.vocabulary.remove(term, entry.slot);
     this.byId.delete(id);
     this.bySlot[entry.slot] = undefined;
     this.order.splice(this.order.indexOf(entry.slot), 1);
   }
 
-  find({ q, category, difficulty, page, size }: ScoreQuery): ScoreList {
-    const passes = (slot: number) =>
-      (!category || this.at(slot).score.category === category) &&
-      (!difficulty || this.at(slot).score.difficulty === difficulty);
-    const found = q === undefined ? this.order.filter(passes) : this.search(wordsOf(q), passes);
-    const items = found.slice((page - 1) * size, page * size).map((slot) => this.at(slot).score);
-    return { items, total: found.length, page, size };
+  /** In listing order, unless `ids` or a set have an order of their own. */
+  all(filters: Filters): ScoreSummary[] {
+    const scores = filters.ids?.flatMap((id) => this.get(id) ?? []) ?? this.order.map((slot) => this.at(slot).score);
+    const found = scores.filter(filterBy(filters));
+    return filters.set ? found.sort((a, b) => placeInSet(a) - placeInSet(b)) : found;
+  }
+
+  find({ q, page, size, ...filters }: ScoreQuery): ScoreList {
+    const { found, guess } = q === undefined ? { found: this.all(filters) } : this.search(wordsOf(q), filters);
+    return { items: found.slice((page - 1) * size, page * size), total: found.length, page, size, guess };
   }
 
   private at(slot: number) {
     return this.bySlot[slot] as Entry;
   }
 
-  private enter(score: ScoreSummary): Entry {
+  private enter({ score, keywords }: Searchable): Entry {
     const slot = this.bySlot.length;
-    const fields = fieldsOf(score);
-    for (const term of termsOf(fields)) this.vocabulary.add(term, slot);
-    const [title = [], composer = []] = fields.map((field) => field.words);
-    const sortTitle = spaced(title).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-    const entry = {
-      slot,
-      score,
-      sortKey: [score.difficulty, sortTitle, score.id].join('\t'),
-      phrase: [title, composer].map(spaced).join(''),
-      titleWords: title.length,
-    };
+    const { terms, sortKey, wording } = describe({ score, keywords });
+    for (const term of terms) this.vocabulary.add(term, slot);
+    const { names, labels, titleWords } = wording;
+    const entry = { slot, score, keywords, sortKey, names, labels, titleWords };
     this.byId.set(score.id, entry);
     this.bySlot.push(entry);
     return entry;
   }
 
-  private search(words: string[], passes: Filter): number[] {
-    if (words.length === 0) return [];
-    const strict = this.rank(words, passes, false);
-    return strict.length > 0 ? strict : this.rank(words, passes, true);
+  private search(words: string[], filters: Filters): { found: ScoreSummary[]; guess?: boolean } {
+    for (const lenient of [false, true]) {
+      const { found, isSure } = this.rank(words, filters, lenient);
+      if (found.length > 0) return { found, guess: lenient || !isSure || undefined };
+    }
+    return { found: [] };
   }
 
   /** Matches are dealt into piles of equal merit in listing order, so only the piles need sorting. */
-  private rank(words: string[], passes: Filter, lenient: boolean): number[] {
-    const fits = this.vocabulary.tally(words, this.bySlot.length, lenient);
+  private rank(words: string[], filters: Filters, lenient: boolean) {
+    const required = requiredWords(words);
+    const fits = this.vocabulary.tally(required, this.bySlot.length, lenient);
+    const passes = filterBy(filters);
     const meritOf = meritFor(words);
-    const piles = new Map<number, number[]>();
+    const piles = new Map<number, ScoreSummary[]>();
+    let bestFit = 0;
     this.order.forEach((slot) => {
       const fit = fits[slot];
-      if (!fit || !passes(slot)) return;
-      const merit = meritOf(this.at(slot), fit);
+      if (!fit) return;
+      const entry = this.at(slot);
+      if (!passes(entry.score)) return;
+      if (fit > bestFit) bestFit = fit;
+      const merit = meritOf(entry, entry.score, fit);
       const pile = piles.get(merit);
-      if (pile) pile.push(slot);
-      else piles.set(merit, [slot]);
+      if (pile) pile.push(entry.score);
+      else piles.set(merit, [entry.score]);
     });
-    return ([] as number[]).concat(...[...piles].sort(([a], [b]) => b - a).map(([, pile]) => pile));
+    const found = ([] as ScoreSummary[]).concat(...[...piles].sort(([a], [b]) => b - a).map(([, pile]) => pile));
+    return { found, isSure: !hasTypo(bestFit, required.length) };
   }
 }

@@ -1,14 +1,20 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { isNumber } from './words';
+import { isNumber, SYNONYMS } from './words';
 
 /** How well a term answers a typed word. The gap keeps every match without a typo above every match with one. */
 const Fit = { farTypo: 1, typo: 2, prefix: 100, exact: 101 } as const;
+
+/** Whether a sum of fits from `tally` includes a typo. */
+export const hasTypo = (sum: number, wordCount: number) => sum < wordCount * Fit.prefix;
 
 /** Short words lie one letter from many others, so they are forgiven only in a lenient search. */
 function typosAllowed(word: string, lenient: boolean): number {
   if (word.length >= (lenient ? 7 : 9)) return 2;
   return word.length >= (lenient ? 3 : 5) ? 1 : 0;
 }
+
+/** A short word with another first letter is another word, as "pop" is not "op". */
+const couldBeMeant = (word: string, term: string) => word.length >= 5 || (term.length >= 3 && term[0] === word[0]);
 
 const withSwaps = (word: string) =>
   Array.from({ length: word.length - 1 }, (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2));
@@ -46,14 +52,13 @@ export class Vocabulary {
     this.tree.delete(term);
   }
 
-  /** Gives each slot the sum of its best fit to every word, or 0 if a word does not fit at all. */
+  /** Gives each slot the sum of its best fit to each of these distinct words, or 0 if a word does not fit at all. */
   tally(words: string[], slotCount: number, lenient: boolean): Uint16Array {
     const wordsMet = new Uint16Array(slotCount);
     const sums = new Uint16Array(slotCount);
     const fits = new Uint16Array(slotCount);
-    const distinct = [...new Set(words)];
-    for (const [at, word] of distinct.entries()) {
-      const into = at === distinct.length - 1 ? fits : sums;
+    for (const [at, word] of words.entries()) {
+      const into = at === words.length - 1 ? fits : sums;
       let isMet = false;
       for (const [slots, fit] of this.lookUp(word, lenient)) {
         slots.forEach((slot) => {
@@ -70,15 +75,15 @@ export class Vocabulary {
 
   /** The holders of each term that could be meant, best fit first. A number has no typos, and is a prefix only if lenient. */
   private *lookUp(word: string, lenient: boolean): Generator<[number[], number]> {
-    yield [this.holders.get(word) ?? [], Fit.exact];
+    for (const term of [word, ...(SYNONYMS.get(word) ?? [])]) yield [this.holders.get(term) ?? [], Fit.exact];
     if (isNumber(word) && !lenient) return;
     for (const slots of this.tree.atPrefix(word).values()) yield [slots, Fit.prefix];
 
     const typos = isNumber(word) ? 0 : typosAllowed(word, lenient);
     if (typos === 0) return;
     for (const swapped of withSwaps(word)) yield [this.holders.get(swapped) ?? [], Fit.typo];
-    const near = [...this.tree.fuzzyGet(word, typos).values()].sort(([, a], [, b]) => a - b);
-    for (const [slots, distance] of near) yield [slots, distance > 1 ? Fit.farTypo : Fit.typo];
+    const near = [...this.tree.fuzzyGet(word, typos)].filter(([term]) => couldBeMeant(word, term));
+    for (const [, [slots, distance]] of near.sort(([, [, a]], [, [, b]]) => a - b)) yield [slots, distance > 1 ? Fit.farTypo : Fit.typo];
 
     if (!lenient || word.length < 5) return;
     const unfinished = nearPrefix(word);

@@ -49,3 +49,31 @@ export function analyse(text: string): { words: string[]; terms: string[] } {
 }
 
 export const isNumber = (word: string) => /^\p{N}/u.test(word);
+
+const SMALL_WORDS = new Set('an and by de for from in no nr number of on the to van von with'.split(' '));
+const KEY_WORDS = new Set(['major', 'minor', 'flat', 'sharp']);
+
+/** Leaves them in where there is nothing else. "A" is small only where it does not name a key. */
+export function withoutSmallWords(words: string[]): string[] {
+  const isArticle = (at: number) => words[at] === 'a' && at < words.length - 1 && words[at - 1] !== 'in' && !KEY_WORDS.has(words[at + 1] ?? '');
+  const others = words.filter((word, at) => !SMALL_WORDS.has(word) && !isArticle(at));
+  return others.length > 0 ? others : words;
+}
+
+/** The words of a search that a score must match. */
+export const requiredWords = (words: string[]) => [...new Set(withoutSmallWords(words))];
+
+/** Stands for a difficulty in the index. No typed word is one, or begins one. */
+export const levelTerm = (difficulty: number) => `#${difficulty}`;
+
+const levels = (words: string, ...difficulties: number[]) =>
+  words.split(' ').map((word): [string, string[]] => [word, difficulties.map(levelTerm)]);
+
+/** The terms that a typed word matches besides itself. */
+export const SYNONYMS = new Map([
+  ...levels('easy simple beginner beginners', 1, 2),
+  ...levels('intermediate', 3),
+  ...levels('advanced hard difficult', 4, 5),
+  ['opus', ['op']],
+  ['kv', ['k']],
+]);

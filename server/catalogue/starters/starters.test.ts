@@ -1,39 +1,62 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { getJson, listedTitles, published, scratchFolders, withdraw } from '../../../tests/support/catalogue';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { correct, getJson, listedTitles, published, purge, scratchFolders, until, withdraw } from '../../../tests/support/catalogue';
 import { plainScore } from '../../../tests/support/plainScore';
+import { RELEASED_ID, releasedFolder } from '../../../tests/support/releasedData';
 import { launchServer, startServer } from '../../../tests/support/server';
+import { freePorts } from '../../../tests/support/services';
 
 const folderWith = scratchFolders();
 let server;
 afterEach(() => server.stop());
 
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return String(port);
-}
+const entry = (file, more) => ({ file: `${file}.xml`, category: 'etude', difficulty: 1, licence: 'CC0', ...more });
+const fileOf = (title, measures = 1) => plainScore({ title, measures });
+const byTitle = async () => Object.fromEntries((await getJson(server, '/scores')).items.map((score) => [score.title, score]));
 
-test('starter scores are published as the manifest says, and stay withdrawn', async () => {
-  const manifest = [{ file: 'a.musicxml', title: 'Named', category: 'etude', difficulty: 1, licence: 'CC0' }];
+test("a later start brings new starters and corrections, and leaves the editor's work alone", async () => {
+  const names = ['edited', 'withdrawn', 'purged'];
   const starterDir = folderWith({
-    'a.musicxml': plainScore(),
+    ...Object.fromEntries(names.map((name) => [`${name}.xml`, fileOf(name)])),
     'bad.xml': '',
-    'catalogue.json': JSON.stringify(manifest),
+    'catalogue.json': JSON.stringify(names.map((name) => entry(name))),
   });
   const options = { starterDir, dataDir: folderWith() };
   server = await startServer(options);
-  const { items } = await getJson(server, '/scores');
-  expect(items).toMatchObject([{ title: 'Named', category: 'etude', difficulty: 1, licence: 'CC0' }]);
+  const { edited, withdrawn, purged } = await byTitle();
+  expect(edited).toMatchObject({ category: 'etude', difficulty: 1, licence: 'CC0' });
   expect(server.output()).toMatch(/bad.xml was left out/);
-
-  await withdraw(server, items[0].id);
+  await correct(server, edited.id, { difficulty: 4 });
+  await withdraw(server, withdrawn.id);
+  await purge(server, purged.id);
   await server.stop();
+
+  const manifest = [...names, 'new'].map((name) => entry(name, { difficulty: 2, popularity: 50 }));
+  writeFileSync(join(starterDir, 'catalogue.json'), JSON.stringify(manifest));
+  for (const name of [...names, 'new']) writeFileSync(join(starterDir, `${name}.xml`), fileOf(name, 2));
   server = await startServer(options);
-  expect(await listedTitles(server)).toEqual([]);
+  await until(async () => (await server.query('select * from starters')).length === 4 && /bad.xml/.test(server.output()));
+  await until(async () => (await byTitle()).edited.popularity);
+  expect(await listedTitles(server)).toEqual(['new', 'edited']);
+  expect((await byTitle()).edited).toMatchObject({ id: edited.id, difficulty: 4, durationSec: 4 });
+});
+
+test("a folder of 0.1.0 gains starters and details, but not what was withdrawn or what the editor changed", async () => {
+  const dataDir = releasedFolder(folderWith, "insert into milestones values ('starters-begun'), ('starters-done')");
+  const shipped = { title: 'Étude in C', composer: 'Anonymous', difficulty: 2, licence: 'CC0 1.0', bpm: 90 };
+  const now = { title: 'Étude in C major', difficulty: 3, opus: 'Op. 1' };
+  const starterDir = folderWith({
+    'released-0.1.0.json': JSON.stringify([entry('etude', { id: RELEASED_ID, ...shipped }), entry('withdrawn', { id: 'erased' })]),
+    'catalogue.json': JSON.stringify([entry('etude', { ...shipped, ...now }), entry('withdrawn'), entry('new')]),
+    'etude.xml': fileOf('corrected', 3),
+    'withdrawn.xml': fileOf('withdrawn'),
+    'new.xml': fileOf('new'),
+  });
+  server = await startServer({ dataDir, starterDir });
+  await until(async () => (await server.query("select * from starters where hash <> ''")).length === 3);
+  expect(await listedTitles(server)).toEqual(['Étude in C major', 'new']);
+  const kept = { difficulty: 1, source: 'Written for this test' };
+  expect(await getJson(server, `/scores/${RELEASED_ID}`)).toMatchObject({ ...now, ...kept, playOrder: [1, 2, 3] });
 });
 
 test('a catalogue that an editor has begun gets none', async () => {
@@ -46,12 +69,12 @@ test('a catalogue that an editor has begun gets none', async () => {
 });
 
 test('a first start is not healthy half-way, and if killed there is finished by the next', async () => {
-  const files = { 'a.xml': plainScore({ title: 'Short' }), 'b.xml': plainScore({ title: 'Long', measures: 500 }) };
-  const options = { starterDir: folderWith(files), dataDir: folderWith(), env: { PORT: await freePort() } };
+  const files = { 'a.xml': plainScore({ title: 'Short' }), 'b.xml': plainScore({ title: 'Long', measures: 120 }) };
+  const options = { starterDir: folderWith(files), dataDir: folderWith(), env: { PORT: String(await freePorts(1)) } };
   const first = { origin: `http://127.0.0.1:${options.env.PORT}` };
   server = launchServer(options);
   server.started.catch(() => {});
-  while ((await listedTitles(first).catch(() => [])).length === 0) await sleep(10);
+  await until(async () => (await listedTitles(first).catch(() => [])).length > 0);
   expect((await fetch(`${first.origin}/health`)).status).toBe(503);
   await server.kill();
 

@@ -1,7 +1,10 @@
 import type { ScoreSummary } from '../../../src/lib/score/schema';
-import type { Tables } from '../../storage/database';
+import type { CatalogueTables } from './tables';
 
-export const toRow = (score: ScoreSummary): Tables['scores'] => ({
+export type ScoreRow = CatalogueTables['scores'];
+
+/** The columns that a summary fills. */
+export const toRow = (score: ScoreSummary) => ({
   id: score.id,
   title: score.title,
   composer: score.composer,
@@ -16,16 +19,27 @@ export const toRow = (score: ScoreSummary): Tables['scores'] => ({
   time_signature: score.timeSignature,
   cover_url: score.coverUrl,
   published_at: score.publishedAt,
+  is_vip: Number(score.isVip),
+  print_page_count: score.printPageCount ?? null,
+  opus: score.opus ?? null,
+  music_key: score.key ?? null,
+  tags: score.tags?.join() ?? null,
+  set_name: score.set ?? null,
+  set_position: score.setPosition ?? null,
+  typesetter: score.typesetter ?? null,
+  source_url: score.sourceUrl ?? null,
+  popularity: score.popularity ?? null,
+  note: score.note ?? null,
 });
 
-export const toSummary = (row: Tables['scores']): ScoreSummary => ({
+export const toSummary = (row: ScoreRow): ScoreSummary => ({
   id: row.id,
   title: row.title,
   composer: row.composer,
   arranger: row.arranger ?? undefined,
   category: row.category,
   difficulty: row.difficulty,
-  isVip: false,
+  isVip: row.is_vip === 1,
   pageCount: row.page_count,
   durationSec: row.duration_sec,
   baseBpm: row.base_bpm,
@@ -34,4 +48,15 @@ export const toSummary = (row: Tables['scores']): ScoreSummary => ({
   publishedAt: row.published_at,
   licence: row.licence,
   source: row.source ?? undefined,
+  printPageCount: row.print_page_count ?? undefined,
+  opus: row.opus ?? undefined,
+  key: row.music_key ?? undefined,
+  tags: row.tags?.split(','),
+  set: row.set_name ?? undefined,
+  setPosition: row.set_position ?? undefined,
+  typesetter: row.typesetter ?? undefined,
+  sourceUrl: row.source_url ?? undefined,
+  popularity: row.popularity ?? undefined,
+  note: row.note ?? undefined,
+  revision: String(row.revision),
 });

@@ -1,144 +1,140 @@
-import pLimit from 'p-limit';
-import type { ScoreSummary } from '../../../src/lib/score/schema';
-import type { Database, Milestone } from '../../storage/database';
-import type { MediaStore } from '../../storage/mediaStore';
-import { toRow, toSummary } from './scoreRows';
+import type { Database } from '../../storage/database';
+import type { Storage } from '../../storage/storage';
+import { claimMedia, releaseMedia, sweep, writeLoose } from './looseMedia';
+import { idByKey, latestRevision, type ScoreKey } from './scoreQueries';
+import { mediaOf, summaryOf, type ScoreRecord } from './scoreRecord';
+import { toRow } from './scoreRows';
+import type { View } from './tables';
 
-/** All that is stored for one score. */
-export interface Edition {
-  summary: ScoreSummary;
-  /** Gzipped JSON. */
-  document: Uint8Array;
-  documentHash: string;
-  /** Pages, cover and original, by name. */
-  media: Map<string, Uint8Array>;
-  original: string;
-  fileName: string;
-  chosenBpm?: number;
+/** What a new or changed edition brings to be stored. */
+export interface Products {
+  files: Map<string, Uint8Array>;
+  /** Given, they replace all of the score's. */
+  documents?: { view: View; content: Uint8Array }[];
 }
 
-/**
- * Keeps the database and the media in step. A file is listed as loose before it is written and when its score lets go
- * of it, so whenever the process dies, the next sweep finds what is left over.
- */
+export interface Change {
+  score: ScoreRecord;
+  /** The revision that it builds on. A new score has none. */
+  basedOn?: number;
+  products?: Products;
+  keys: ScoreKey[];
+}
+
+/** Every write to the catalogue. They run one at a time over all processes, so revisions commit in their order. */
 export class ScoreStore {
-  /** Scores can share a file, so a sweep must not run between another score's writing and its commit. */
-  private readonly inTurn = pLimit(1);
+  constructor(private readonly storage: Storage) {}
 
-  constructor(
-    private readonly db: Database,
-    readonly media: MediaStore,
-  ) {}
-
-  async summaries(): Promise<ScoreSummary[]> {
-    return (await this.db.selectFrom('scores').selectAll().execute()).map(toSummary);
-  }
-
-  document(id: string) {
-    return this.contents(id).select(['document as gzipped', 'document_hash as hash']).executeTakeFirst();
-  }
-
-  upload(id: string) {
-    return this.contents(id)
-      .select(['original', 'file_name as fileName', 'chosen_bpm as chosenBpm'])
-      .executeTakeFirst();
-  }
-
-  save(edition: Edition): Promise<void> {
-    const { id } = edition.summary;
-    const names = [...edition.media.keys()];
-    return this.thenSweep(async () => {
-      await markLoose(this.db, names);
-      for (const [name, bytes] of edition.media) await this.media.put(name, bytes);
-      await this.db.transaction().execute(async (db) => {
-        const row = toRow(edition.summary);
-        await releaseContents(db, id);
-        await db
-          .insertInto('scores')
-          .values(row)
-          .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-          .execute();
-        await db
-          .insertInto('score_contents')
-          .values({
-            score_id: id,
-            original: edition.original,
-            file_name: edition.fileName,
-            chosen_bpm: edition.chosenBpm ?? null,
-            document_hash: edition.documentHash,
-            document: edition.document,
-          })
-          .execute();
-        await db
-          .insertInto('score_media')
-          .values(names.map((name) => ({ score_id: id, name })))
-          .execute();
+  /** All or nothing. Resolves to false, having stored nothing, if another change came first. */
+  async save(change: Change): Promise<boolean> {
+    const { exclusively, media, reserve } = this.storage;
+    try {
+      return await exclusively(async (db) => {
+        if (await isOvertaken(db, change)) return false;
+        if (change.products) await writeLoose(db, media, change.products.files);
+        await db.transaction().execute((transaction) => writeScore(transaction, change));
+        reserve?.fill();
+        return true;
       });
+    } catch (error) {
+      await this.sweep();
+      throw error;
+    }
+  }
+
+  /** Readers see no difference, so the revision stays. */
+  addKeys(id: string, keys: ScoreKey[]): Promise<void> {
+    return this.storage.exclusively((db) => writeKeys(db, id, keys));
+  }
+
+  setWithdrawn(id: string, isWithdrawn: boolean): Promise<void> {
+    return this.evenOnAFullDisk(async (db) => {
+      const columns = { withdrawn_at: isWithdrawn ? new Date().toISOString() : null };
+      const revision = await noteChange(db, id);
+      await db.updateTable('scores').set({ ...columns, revision }).where('id', '=', id).execute();
     });
   }
 
-  remove(id: string): Promise<void> {
-    return this.thenSweep(() =>
-      this.db.transaction().execute(async (db) => {
-        await releaseContents(db, id);
-        await db.deleteFrom('scores').where('id', '=', id).execute();
-      }),
-    );
+  async purge(id: string): Promise<void> {
+    await this.evenOnAFullDisk(async (db) => {
+      await releaseMedia(db, 'score_id', '=', id);
+      await db.deleteFrom('scores').where('id', '=', id).execute();
+      await noteChange(db, id);
+    });
+    await this.sweep();
   }
 
-  /** Deletes the loose media that no score uses. A failure only leaves them for the next sweep. */
+  /** Deletes the media that no score has. A failure only leaves them for the next sweep. */
   sweep(): Promise<void> {
-    return this.inTurn(async () => {
-      const orphans = await this.db
-        .selectFrom('loose_media')
-        .leftJoin('score_media', 'score_media.name', 'loose_media.name')
-        .where('score_media.name', 'is', null)
-        .select('loose_media.name')
-        .execute();
-      for (const { name } of orphans) await this.media.remove(name);
-      await this.db.deleteFrom('loose_media').execute();
-    }).catch((error) => console.error('Unused media could not be deleted:', error));
+    return this.storage
+      .exclusively((db) => sweep(db, this.storage.media))
+      .catch((error) => console.error('Unused media could not be deleted:', error));
   }
 
-  async hasReached(name: Milestone): Promise<boolean> {
-    return Boolean(await this.db.selectFrom('milestones').select('name').where('name', '=', name).executeTakeFirst());
+  private evenOnAFullDisk(work: (db: Database) => Promise<void>): Promise<void> {
+    const { exclusively, reserve } = this.storage;
+    const attempt = () => exclusively((db) => db.transaction().execute(work));
+    return reserve ? reserve.spendOn(attempt) : attempt();
   }
+}
 
-  async reach(name: Milestone): Promise<void> {
-    await this.db
-      .insertInto('milestones')
-      .values({ name })
-      .onConflict((conflict) => conflict.doNothing())
+async function isOvertaken(db: Database, { score, basedOn, keys }: Change) {
+  const current = await db.selectFrom('scores').select('revision').where('id', '=', score.id).executeTakeFirst();
+  if (current?.revision !== basedOn) return true;
+  const ref = keys.find(({ kind }) => kind === 'ref');
+  return Boolean(!current && ref && (await idByKey(db, ref)));
+}
+
+async function noteChange(db: Database, id: string): Promise<number> {
+  const revision = (await latestRevision(db)) + 1;
+  await db
+    .insertInto('score_changes')
+    .values({ score_id: id, revision })
+    .onConflict((conflict) => conflict.column('score_id').doUpdateSet({ revision }))
+    .execute();
+  return revision;
+}
+
+/** Only an origin passes to another score, when its path comes to hold other music. */
+async function writeKeys(db: Database, id: string, keys: ScoreKey[]) {
+  for (const key of keys) {
+    await db
+      .insertInto('score_keys')
+      .values({ ...key, score_id: id })
+      .onConflict((conflict) =>
+        key.kind === 'origin' ? conflict.columns(['kind', 'value']).doUpdateSet({ score_id: id }) : conflict.doNothing(),
+      )
       .execute();
   }
-
-  close(): Promise<void> {
-    return this.inTurn(() => this.db.destroy());
-  }
-
-  private contents(id: string) {
-    return this.db.selectFrom('score_contents').where('score_id', '=', id);
-  }
-
-  private thenSweep(change: () => Promise<void>): Promise<void> {
-    return this.inTurn(change).finally(() => this.sweep());
-  }
 }
 
-async function markLoose(db: Database, names: string[]) {
-  if (names.length === 0) return;
+async function writeScore(db: Database, { score, products, keys }: Change) {
+  const { id, choices, edition } = score;
+  const row = { ...toRow(summaryOf(score)), keywords: edition.found.keywords ?? null, revision: await noteChange(db, id) };
   await db
-    .insertInto('loose_media')
-    .values(names.map((name) => ({ name })))
-    .onConflict((conflict) => conflict.doNothing())
+    .insertInto('scores')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
-}
 
-async function releaseContents(db: Database, id: string) {
-  const released = await db.deleteFrom('score_media').where('score_id', '=', id).returning('name').execute();
-  await markLoose(
-    db,
-    released.map(({ name }) => name),
-  );
-  await db.deleteFrom('score_contents').where('score_id', '=', id).execute();
+  const contents = {
+    score_id: id,
+    engraver_version: edition.engraverVersion,
+    choices: JSON.stringify(choices),
+    edition: JSON.stringify(edition),
+  };
+  await db
+    .insertInto('score_contents')
+    .values(contents)
+    .onConflict((conflict) => conflict.column('score_id').doUpdateSet(contents))
+    .execute();
+
+  await writeKeys(db, id, keys);
+  if (products) await claimMedia(db, id, mediaOf(edition));
+  if (!products?.documents) return;
+  await db.deleteFrom('score_documents').where('score_id', '=', id).execute();
+  await db
+    .insertInto('score_documents')
+    .values(products.documents.map((document) => ({ score_id: id, ...document })))
+    .execute();
 }

@@ -1,0 +1,172 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '../../refusal';
+import type { Database } from '../../storage/database';
+import type { Storage } from '../../storage/storage';
+import { noSuchScore, type Catalogue } from '../catalogue';
+import { idByKey, readScore, type ScoreKey, type StoredScore } from '../store/scoreQueries';
+import type { Edition } from '../store/scoreRecord';
+import { ScoreStore } from '../store/scoreStore';
+import { choose, chosenDetails, type Precedence } from './choices';
+import type { Details } from './details';
+import type { Upload } from './edition';
+import { EditionMaker, isOutdated } from './editionMaker';
+import { receiptFor, type Receipt } from './receipt';
+import type { WorkerPool } from './workerPool';
+
+export interface Correction {
+  upload?: Upload;
+  details: Partial<Details>;
+  /** Where the file lies. Another file from there is a correction if it holds much the same music. */
+  origin?: string;
+}
+
+export interface Submission extends Correction, Precedence {
+  details: Details;
+  /** The sender's own lasting name for the score. */
+  ref?: string;
+  /** Refuses a file whose pages fail the geometry check. */
+  strict?: boolean;
+}
+
+type Sent = Correction & Omit<Submission, 'details'>;
+
+/** What was sent, with what its score can be recognised by. */
+type Offer = Sent & { fingerprint?: string; keys: ScoreKey[] };
+
+/** Workers engrave with no lock held, so a change may find at its commit that another came first. It then starts over. */
+async function untilSaved<Result>(attempt: () => Promise<Result | false>): Promise<Result> {
+  for (;;) {
+    const result = await attempt();
+    if (result !== false) return result;
+  }
+}
+
+function refuseFindings({ findings }: Edition) {
+  const messages = findings.slice(0, 3).map(({ message }) => message);
+  if (messages.length > 0) throw new Refusal('bad_geometry', messages.join(' '));
+}
+
+/** Everything that changes the catalogue. Each call resolves once its change is stored, and shows on this server. */
+export class Publisher {
+  readonly store: ScoreStore;
+  private readonly db: Database;
+  private readonly editions: EditionMaker;
+
+  constructor(
+    storage: Storage,
+    private readonly catalogue: Catalogue,
+    private readonly workers: WorkerPool,
+  ) {
+    this.db = storage.db;
+    this.store = new ScoreStore(storage);
+    this.editions = new EditionMaker(storage.media, workers);
+  }
+
+  /** Adds a score, or updates the one that it is recognised as. */
+  async publish(submission: Submission): Promise<Receipt> {
+    const offer = await this.identify(submission);
+    const receipt = await untilSaved(async () => {
+      const known = await this.recognise(offer);
+      return known ? this.update(known, offer) : this.create(offer);
+    });
+    await this.catalogue.catchUp();
+    if (!receipt.withdrawn || !submission.overwrite) return receipt;
+    await this.restore(receipt.id);
+    return { ...receipt, withdrawn: false };
+  }
+
+  async correct(id: string, correction: Correction): Promise<Receipt> {
+    await this.listing(id);
+    const offer = await this.identify({ ...correction, overwrite: true });
+    const receipt = await untilSaved(async () => this.update(await this.stored(id), offer));
+    await this.catalogue.catchUp();
+    return receipt;
+  }
+
+  /** Engraves an outdated edition again from its original. */
+  async refresh(id: string): Promise<void> {
+    await untilSaved(async () => {
+      const known = await readScore(this.db, id);
+      if (!known || !isOutdated(known.edition)) return true;
+      const { edition, products } = await this.editions.remake(known, chosenDetails(known.choices));
+      return this.store.save({ score: { ...known, edition }, basedOn: known.revision, products, keys: [] });
+    });
+    await this.catalogue.catchUp();
+  }
+
+  async withdraw(id: string): Promise<void> {
+    if ((await this.listing(id)).withdrawn) throw noSuchScore();
+    await this.store.setWithdrawn(id, true);
+    await this.catalogue.catchUp();
+  }
+
+  async restore(id: string): Promise<void> {
+    if ((await this.listing(id)).withdrawn) await this.store.setWithdrawn(id, false);
+    await this.catalogue.catchUp();
+  }
+
+  async purge(id: string): Promise<void> {
+    await this.listing(id);
+    await this.store.purge(id);
+    await this.catalogue.catchUp();
+  }
+
+  async original(id: string): Promise<Upload> {
+    await this.listing(id);
+    return this.editions.original((await this.stored(id)).edition);
+  }
+
+  private async listing(id: string) {
+    await this.catalogue.catchUp();
+    const [listing] = this.catalogue.lookUp([id]);
+    if (!listing) throw noSuchScore();
+    return listing;
+  }
+
+  private async stored(id: string): Promise<StoredScore> {
+    const score = await readScore(this.db, id);
+    if (!score) throw noSuchScore();
+    return score;
+  }
+
+  private async identify(sent: Sent): Promise<Offer> {
+    const fingerprint = sent.upload && (await this.workers.run('fingerprint', sent.upload.bytes));
+    const surestFirst = Object.entries({ ref: sent.ref, content: fingerprint, origin: sent.origin });
+    const keys = surestFirst.flatMap(([kind, value]) => (value ? ({ kind, value } as ScoreKey) : []));
+    return { ...sent, fingerprint, keys };
+  }
+
+  private async recognise({ keys, upload }: Offer): Promise<StoredScore | undefined> {
+    for (const key of keys) {
+      const id = await idByKey(this.db, key);
+      const known = id && (await readScore(this.db, id));
+      if (!known) continue;
+      if (key.kind !== 'origin') return known;
+      const { bytes } = await this.editions.original(known.edition);
+      if (upload && (await this.workers.run('isSameMusic', [bytes, upload.bytes]))) return known;
+    }
+    return undefined;
+  }
+
+  private async create(offer: Offer): Promise<Receipt | false> {
+    const { upload, fingerprint: id, details, keys } = offer;
+    if (!upload || !id) throw new Refusal('bad_field', 'file is required and must be an uploaded file.', 400);
+    const { choices, kept } = choose({}, { ...details, file: id }, offer);
+    const { edition, products } = await this.editions.make(id, upload, chosenDetails(choices));
+    if (offer.strict) refuseFindings(edition);
+    const score = { id, publishedAt: new Date().toISOString(), choices, edition };
+    return (await this.store.save({ score, products, keys })) && receiptFor(score, { created: true, withdrawn: false, kept });
+  }
+
+  private async update(known: StoredScore, offer: Offer): Promise<Receipt | false> {
+    const { keys } = offer;
+    const { choices, kept } = choose(known.choices, { ...offer.details, file: offer.fingerprint }, offer);
+    const upload = kept.includes('file') ? undefined : offer.upload;
+    const { edition, products } = await this.editions.revise(known, chosenDetails(choices), upload);
+    if (offer.strict && upload) refuseFindings(edition);
+    const score = { ...known, choices, edition };
+    if (isDeepStrictEqual(score, known)) await this.store.addKeys(known.id, keys);
+    else if (!(await this.store.save({ score, basedOn: known.revision, products, keys }))) return false;
+    return receiptFor(score, { created: false, withdrawn: known.isWithdrawn, kept });
+  }
+}

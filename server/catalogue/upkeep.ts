@@ -1,0 +1,49 @@
+/** The catalogue's work in the background. All that it has left to do is in the database, so a kill loses none. */
+import pLimit from 'p-limit';
+import { ENGRAVER_VERSION } from '../scores/compile';
+import type { Database } from '../storage/database';
+import type { Catalogue } from './catalogue';
+import type { Publisher } from './publishing/publisher';
+import { MAX_WORKERS } from './publishing/workerPool';
+import { idsEngravedBefore } from './store/scoreQueries';
+
+const FOLLOW_MS = 500;
+const TIDY_MS = 60 * 60 * 1000;
+
+/** Leaves a worker to the editor. */
+export const BACKGROUND_JOBS = Math.max(MAX_WORKERS - 1, 1);
+
+/** Runs a task now, and again a while after each time that it ends. A failure is logged once, until the task recovers. */
+function repeat(what: string, pauseMs: number, task: () => Promise<void>, hasFailed = false) {
+  const again = (failed: boolean) => setTimeout(repeat, pauseMs, what, pauseMs, task, failed).unref();
+  task().then(
+    () => again(false),
+    (error) => {
+      if (!hasFailed) console.error(`${what} failed:`, error);
+      again(true);
+    },
+  );
+}
+
+/** Picks up what other servers change. */
+export const followDatabase = (catalogue: Catalogue) => repeat('Reading the catalogue', FOLLOW_MS, () => catalogue.catchUp());
+
+async function refreshEditions(db: Database, publisher: Publisher) {
+  const ids = await idsEngravedBefore(db, ENGRAVER_VERSION);
+  if (ids.length === 0) return;
+  console.log(`Engraving ${ids.length} older editions again.`);
+  let failed = 0;
+  await pLimit(BACKGROUND_JOBS).map(ids, (id) =>
+    publisher.refresh(id).catch((error: Error) => {
+      failed++;
+      console.error(`Score ${id} keeps its older edition: ${error.message}`);
+    }),
+  );
+  console.log(`${ids.length - failed} editions were brought up to date.`);
+}
+
+export const keepEditionsFresh = (db: Database, publisher: Publisher) =>
+  repeat('Upkeep', TIDY_MS, async () => {
+    await publisher.store.sweep();
+    await refreshEditions(db, publisher);
+  });
