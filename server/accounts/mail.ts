@@ -13,6 +13,7 @@ import { timeIn, timeNow } from './time';
 
 export type SendCode = (email: string, code: string) => Promise<Delivery>;
 
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 const OUTBOX_KEEPS_MS = 60 * 60_000;
 /** Closes the connection to a server that has gone silent. */
 const SILENCE_MS = 10_000;
@@ -41,7 +42,9 @@ If you did not ask for it, you can ignore this mail.
 
 function throughSmtp(url: string, from: string): SendCode {
   const timeouts = { connectionTimeout: SILENCE_MS, greetingTimeout: SILENCE_MS, socketTimeout: SILENCE_MS };
-  const transport = createTransport({ url, ...timeouts });
+  // A relay on this machine usually has a certificate of its own making, and nobody can come between us and it.
+  const tls = { rejectUnauthorized: !THIS_MACHINE.includes(new URL(url).hostname) };
+  const transport = createTransport({ url, tls, ...timeouts });
   return async (email, code) => {
     await withinDeadline(transport.sendMail(mailOf(from, email, code))).catch((error: Error) => {
       console.error(`A sign-in code could not be sent through SMTP_URL: ${error.message}`);

@@ -1,8 +1,8 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, PRODUCT_IDS } from '../../src/constants/membership';
 import { caller, grantVip, signIn, signInMember } from '../../tests/support/accounts';
 import { scratchFolders } from '../../tests/support/catalogue';
+import { runCommand } from '../../tests/support/command';
 import { preload, serverClock } from '../../tests/support/preload';
 import { startServer } from '../../tests/support/server';
 
@@ -25,7 +25,8 @@ const verify = (user, store) =>
 describe('the play-along limit', () => {
   const claim = (timeZone = 'Europe/Vienna', id = randomUUID(), user = ann) =>
     user.call('POST', '/playalong/claim', { id, timeZone });
-  const remaining = async (timeZone = 'Europe/Vienna') => (await ann.call('GET', `/playalong?timeZone=${timeZone}`)).body.remaining;
+  const remaining = async (timeZone = 'Europe/Vienna') =>
+    (await ann.call('GET', `/playalong?timeZone=${timeZone}`)).body.remaining;
   const useUp = async (timeZone) => {
     for (const left of [2, 1, 0]) expect((await claim(timeZone)).body).toEqual({ remaining: left });
   };
@@ -34,7 +35,13 @@ describe('the play-along limit', () => {
     expect(await remaining()).toBe(3);
     const zones = ['Europe/Vienna', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'UTC', 'Asia/Tokyo'];
     const replies = await Promise.all(zones.map((zone) => claim(zone)));
-    expect(replies.map(({ body }) => body.remaining ?? body.error.code).sort()).toEqual([0, 1, 2, 'play_along_limit', 'play_along_limit']);
+    expect(replies.map(({ body }) => body.remaining ?? body.error.code).sort()).toEqual([
+      0,
+      1,
+      2,
+      'play_along_limit',
+      'play_along_limit',
+    ]);
     expect(replies.filter(({ status }) => status === 403)).toHaveLength(2);
     expect(await remaining()).toBe(0);
   });
@@ -77,21 +84,27 @@ describe('the play-along limit', () => {
 });
 
 describe('gifts', () => {
-  const grant = (...args) =>
-    new Promise((resolve) => {
-      const env = { ...process.env, ADMIN_TOKEN: server.token };
-      const command = ['--import', 'tsx', 'server/cli/grantVip.ts', '--server', server.origin, ...args];
-      execFile(process.execPath, command, { env }, (error, stdout, stderr) => resolve([error?.code ?? 0, stdout + stderr]));
-    });
+  const grant = (email) => runCommand('grantVip', [email, '--server', server.origin], { ADMIN_TOKEN: server.token });
 
   test('a gift runs out by itself, is replaced by the next, and can be taken back', async () => {
-    expect((await grantVip(server, ` ${ann.email.toUpperCase()}`, 'monthly')).body).toMatchObject({ plan: 'monthly', status: 'active', renews: false });
+    expect((await grantVip(server, ` ${ann.email.toUpperCase()}`, 'monthly')).body).toMatchObject({
+      plan: 'monthly',
+      status: 'active',
+      renews: false,
+    });
     clock.advance(30 * DAY_MS);
     expect((await entitlementOf(ann)).status).toBe('active');
     clock.advance(2 * DAY_MS);
     expect(await entitlementOf(ann)).toMatchObject({ plan: 'monthly', status: 'expired' });
-    expect((await grantVip(server, ann.email, 'yearly', '2099-01-01T01:00:00+01:00')).body.expiresAt).toBe('2099-01-01T00:00:00.000Z');
-    expect((await grantVip(server, ann.email, 'none')).body).toEqual({ userId: ann.user.id, plan: 'none', status: 'expired', renews: false });
+    expect((await grantVip(server, ann.email, 'yearly', '2099-01-01T01:00:00+01:00')).body.expiresAt).toBe(
+      '2099-01-01T00:00:00.000Z',
+    );
+    expect((await grantVip(server, ann.email, 'none')).body).toEqual({
+      userId: ann.user.id,
+      plan: 'none',
+      status: 'expired',
+      renews: false,
+    });
   });
 
   test.each([
@@ -114,7 +127,8 @@ describe('gifts', () => {
 describe('setting up the stores', () => {
   test('with none set up, nothing is granted', async () => {
     expect((await caller(server)('GET', '/stores')).body).toEqual({ items: [] });
-    for (const store of ['apple', 'google', 'test']) expect((await verify(ann, store)).body.error.code).toBe('store_not_configured');
+    for (const store of ['apple', 'google', 'test'])
+      expect((await verify(ann, store)).body.error.code).toBe('store_not_configured');
     expect((await entitlementOf(ann)).plan).toBe('none');
   });
 
