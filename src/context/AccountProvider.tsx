@@ -19,9 +19,9 @@ export const useAccountModel = (): Account => useRequired(AccountContext);
 
 /** A guest has no `user` and no `token`. */
 export function useAccount() {
-  const { subscribe, getState, sendCode, signIn, signOut, deleteAccount, onDeleted } = useAccountModel();
+  const { subscribe, getState, signOut, deleteAccount, onDeleted } = useAccountModel();
   const user = useSyncExternalStore(subscribe, () => getState().login?.user);
   const token = useSyncExternalStore(subscribe, () => getState().login?.token);
   const wasSignedOut = useSyncExternalStore(subscribe, () => getState().wasSignedOut);
-  return { user, token, wasSignedOut, sendCode, signIn, signOut, deleteAccount, onDeleted };
+  return { user, token, wasSignedOut, signOut, deleteAccount, onDeleted };
 }

@@ -22,6 +22,8 @@ test('signing in names each mistake, says where the code is, survives a restart,
   await page.getByLabel('Email address').press('Enter');
   await page.getByText(`This server sends no mail. The code for ${email} is in its terminal`).waitFor();
 
+  await page.keyboard.press('Escape');
+  await tap(page, 'sign-in');
   const code = outboxCode(app.server, email);
   await page.getByLabel('6-digit code').fill(code === '000000' ? '000001' : '000000');
   await tap(page, 'confirm-code');

@@ -98,7 +98,7 @@ test('without the server, a membership holds for seven days, and comes back with
 test('a guest has three visits of play-along a day, however often each is paused or played again', async () => {
   const page = await openDetail('short');
   await page.getByRole('button', { name: 'Play', exact: true }).click();
-  await untilLeft(page, '3 free sessions');
+  await untilLeft(page, '3 sessions');
   await tap(page, 'play-along', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
   await tap(page, 'play-pause', 'play-pause', 'key-60');
@@ -120,17 +120,17 @@ test('a guest has three visits of play-along a day, however often each is paused
 
   await page.clock.install({ time: Date.now() + DAY_MS });
   await page.reload();
-  await untilLeft(page, '3 free sessions');
+  await untilLeft(page, '3 sessions');
 });
 
 test("the server's count holds on a second device, until the user buys", async () => {
   const ann = await signIn(app.server);
   for (const id of ['a', 'b']) await ann.call('POST', '/playalong/claim', { id, timeZone: 'UTC' });
   const page = await app.openPlayer('short', { prepare: startSignedIn(ann) });
-  await untilLeft(page, '1 free session');
+  await untilLeft(page, '1 session');
   await ann.call('POST', '/playalong/claim', { id: 'c', timeZone: 'UTC' });
   await tap(page, 'play-along', 'play-pause');
-  await untilLeft(page, 'No free sessions');
+  await untilLeft(page, 'No sessions');
 
   await tap(page, 'buy', 'upgrade-continue', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');

@@ -1,6 +1,6 @@
 /** Buying on the phone's code paths: the real server, stand-ins for both stores and for react-native-iap. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { ErrorCode, finishTransaction, requestPurchase, store as phoneStore } from 'react-native-iap';
@@ -13,33 +13,20 @@ import { createApiClient } from '../../src/lib/api/client';
 import { Purchases } from '../../src/lib/membership/purchases';
 import { newEmail, outboxCode } from '../support/accounts';
 import { published, scratchFolders } from '../support/catalogue';
+import { phoneUnderTest, press, SLOW, tap, type } from '../support/phoneApp';
 import { A_SECTION_REPEAT } from '../support/pieces';
 import { preload } from '../support/preload';
-import { startServer } from '../support/server';
 import { startStores } from '../support/stores';
 
-const SLOW = { timeout: 20_000 };
 const PRICES = { monthly: '4,49 €', yearly: '27,99 €', lifetime: '74,99 €' };
 const folder = scratchFolders()();
-let server, stores, App;
+let stores;
 
-// The app's caches and animations leave timers behind, which would keep Jest waiting.
-const timers = [];
-const { setTimeout: startTimer } = globalThis;
-globalThis.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
-
-beforeAll(async () => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+const phone = phoneUnderTest(async () => {
   stores = await startStores(folder);
-  server = await startServer({ env: { ...stores.env, ...preload('redirectStores') } });
-  await published(server, 'repeat.musicxml', A_SECTION_REPEAT, { title: 'Repeat' });
-  process.env.EXPO_PUBLIC_SERVER_URL = server.origin;
-  ({ App } = jest.requireActual('../../App'));
-}, 240_000);
-afterAll(async () => {
-  await Promise.all([server.stop(), stores.stop()]);
-  timers.forEach(clearTimeout);
+  return { env: { ...stores.env, ...preload('redirectStores') } };
 });
+afterAll(() => stores.stop());
 beforeEach(() => {
   jest.clearAllMocks();
   SecureStore.items.clear();
@@ -72,19 +59,18 @@ function stock(store, state = 'active') {
 }
 
 test('acceptance check 11: buying the monthly plan shows the badge and enables Save PDF, with no restart', async () => {
-  const tap = async (id) => fireEvent.press(await screen.findByTestId(id, {}, SLOW));
-  const type = async (id, text) => fireEvent.changeText(await screen.findByTestId(id, {}, SLOW), text);
+  await published(phone.server, 'repeat.musicxml', A_SECTION_REPEAT, { title: 'Repeat' });
   const email = newEmail();
   stock('google');
-  await render(<App />);
-  await fireEvent.press((await screen.findAllByRole('button', { name: /^Repeat,/ }, SLOW))[0]);
+  await phone.launch();
+  await press(/^Repeat,/);
   await tap('open-save-pdf');
   await screen.findByText(/^Renews automatically at 4,49 € a month .* Google Play/, {}, SLOW);
   await tap('buy');
   await type('sign-in-email', email);
   await tap('send-code');
   await screen.findByTestId('sign-in-code', {}, SLOW);
-  await type('sign-in-code', outboxCode(server, email));
+  await type('sign-in-code', outboxCode(phone.server, email));
   await tap('confirm-code');
   await screen.findByRole('button', { name: 'Subscribe', disabled: false }, SLOW);
   await tap('buy');
@@ -122,13 +108,13 @@ describe.each([
   async function signIn() {
     const email = newEmail();
     await account.sendCode(email);
-    await account.signIn(email, outboxCode(server, email));
+    await account.signIn(email, outboxCode(phone.server, email));
   }
 
   beforeEach(async () => {
     jest.replaceProperty(Platform, 'OS', os);
     stock(store);
-    const api = createApiClient(server.origin);
+    const api = createApiClient(phone.server.origin);
     account = new Account(api, secretStorage);
     purchases = new Purchases(api, account, openStoreFront());
     stop = purchases.start();
@@ -191,7 +177,7 @@ describe.each([
     await purchases.restore();
     expect([plan(), notice()]).toEqual(['none', 'inUse']);
 
-    await fetch(`${server.origin}/me`, { method: 'DELETE', headers: { authorization: `Bearer ${token}` } });
+    await fetch(`${phone.server.origin}/me`, { method: 'DELETE', headers: { authorization: `Bearer ${token}` } });
     phoneStore.onRequest = () => phoneStore.fail(ErrorCode.AlreadyOwned);
     await buy('lifetime');
     expect([plan(), notice()]).toEqual(['lifetime', 'restored']);

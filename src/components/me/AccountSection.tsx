@@ -8,38 +8,42 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { SignInSheet } from './SignInSheet';
 
-export function AccountSection() {
-  const { user, wasSignedOut, signOut } = useAccount();
+function Guest() {
+  const { wasSignedOut } = useAccount();
   const [signsIn, setSignsIn] = useState(false);
   return (
-    <View style={styles.section}>
-      {user ? (
-        <View accessible>
-          <Text variant="label" tone="muted">
-            {ME.signedInAs}
-          </Text>
-          <Text variant="title" testID="account-email">
-            {user.email}
-          </Text>
-        </View>
-      ) : (
-        <View style={styles.words}>
-          <Text variant="title">{wasSignedOut ? ME.signedOut : ME.guest}</Text>
-          <Text tone="muted">{wasSignedOut ? ME.signedOutHint : ME.guestHint}</Text>
-        </View>
-      )}
-      {user ? (
-        <Button label={ACCOUNT.signOut} onPress={signOut} style={styles.signOut} testID="sign-out" />
-      ) : (
-        <Button mode="contained" label={ACCOUNT.signIn} onPress={() => setSignsIn(true)} testID="sign-in" />
-      )}
+    <View style={styles.guest}>
+      <Text variant="title">{wasSignedOut ? ME.signedOut : ME.guest}</Text>
+      <Text tone="muted" style={styles.hint}>
+        {wasSignedOut ? ME.signedOutHint : ME.guestHint}
+      </Text>
+      <Button mode="contained" label={ACCOUNT.signIn} onPress={() => setSignsIn(true)} testID="sign-in" />
       {signsIn && <SignInSheet onClose={() => setSignsIn(false)} />}
     </View>
   );
 }
 
+export function AccountSection() {
+  const { user, signOut } = useAccount();
+  if (!user) return <Guest />;
+  return (
+    <View style={styles.user}>
+      <View accessible style={styles.address}>
+        <Text variant="label" tone="muted">
+          {ME.signedInAs}
+        </Text>
+        <Text variant="strong" testID="account-email">
+          {user.email}
+        </Text>
+      </View>
+      <Button label={ACCOUNT.signOut} onPress={signOut} testID="sign-out" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  section: { gap: SPACE.m },
-  words: { gap: SPACE.xs },
-  signOut: { alignSelf: 'flex-start' },
+  guest: { gap: SPACE.xs },
+  hint: { marginBottom: SPACE.s },
+  user: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  address: { flex: 1, gap: SPACE.xs },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { DELETE_ACCOUNT } from '../../constants/strings/account';
+import { COMMON } from '../../constants/strings/common';
 import { useAccount } from '../../context/AccountProvider';
 import { messageOf } from '../../hooks/me/useSignIn';
 import { BottomSheet } from '../common/BottomSheet';
@@ -21,7 +22,7 @@ export function DeleteAccountSheet({ email, onClose }: { email: string; onClose(
   }
 
   return (
-    <BottomSheet title={DELETE_ACCOUNT.title} onClose={onClose}>
+    <BottomSheet title={DELETE_ACCOUNT.title} closeLabel={COMMON.cancel} onClose={onClose}>
       <Text>{DELETE_ACCOUNT.what(email)}</Text>
       <Note icon="alert-outline" title={DELETE_ACCOUNT.subscriptionTitle} hint={DELETE_ACCOUNT.subscription} />
       <ManageSubscription />

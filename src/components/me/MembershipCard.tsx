@@ -36,7 +36,7 @@ export function MembershipCard() {
         {!isVip && <Button label={MEMBERSHIP.upgrade} onPress={() => open()} testID="upgrade" />}
         <ManageSubscription />
         <Button
-          mode="text"
+          mode={isVip ? 'outlined' : 'text'}
           label={MEMBERSHIP.restore}
           loading={busy}
           disabled={busy}

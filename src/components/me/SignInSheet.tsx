@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { ACCOUNT } from '../../constants/strings/account';
+import { COMMON } from '../../constants/strings/common';
 import { useAccount } from '../../context/AccountProvider';
 import { BottomSheet } from '../common/BottomSheet';
 import { SignInForm } from './SignInForm';
@@ -10,7 +11,7 @@ export function SignInSheet({ onClose }: { onClose(): void }) {
     if (user) onClose();
   }, [user, onClose]);
   return (
-    <BottomSheet title={ACCOUNT.signIn} onClose={onClose} testID="sign-in-sheet">
+    <BottomSheet title={ACCOUNT.signIn} closeLabel={COMMON.cancel} onClose={onClose} testID="sign-in-sheet">
       <SignInForm />
     </BottomSheet>
   );

@@ -5,9 +5,10 @@ import { usePlayAlongLimit } from '../../hooks/upgrade/usePlayAlongLimit';
 
 /** Mounted in a player, it holds play-along to the day's free sessions and offers VIP at the end of a preview. */
 export function FreeLimits() {
-  const { score } = useSession();
+  const { score, player } = useSession();
   const { open } = useUpgradeSheet();
   usePlayAlongLimit();
-  usePlayerEvent('end', () => score.isPreview && open('score'));
+  // The passages of a lesson end too, and the lesson makes its own offer.
+  usePlayerEvent('end', () => score.isPreview && !player.getState().passage && open('score'));
   return null;
 }

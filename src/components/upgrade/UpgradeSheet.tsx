@@ -41,7 +41,13 @@ function OpenSheet({ reason }: { reason?: UpgradeReason }) {
 
   const title = signsIn ? ACCOUNT.signIn : isVip ? UPGRADE.welcome : UPGRADE.title;
   return (
-    <BottomSheet title={title} onClose={close} testID="upgrade-sheet" doneTestID="upgrade-done">
+    <BottomSheet
+      title={title}
+      closeLabel={isVip ? undefined : UPGRADE.notNow}
+      onClose={close}
+      testID="upgrade-sheet"
+      doneTestID="upgrade-done"
+    >
       {signsIn ? (
         <>
           <SignInForm />

@@ -3,7 +3,7 @@ export const ME = {
   guest: 'Playing as a guest',
   guestHint: 'Your library is on this device only. Sign in to keep it on all of them.',
   signedOut: 'You were signed out',
-  signedOutHint: 'Sign in again to get your library back. Nothing was lost.',
+  signedOutHint: 'Sign in again to reach your library.',
   signedInAs: 'Signed in as',
   metronomeSound: 'Metronome sound',
   metronomeSounds: { click: 'Click', wood: 'Wood', beep: 'Beep' },

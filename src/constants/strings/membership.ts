@@ -7,7 +7,7 @@ type Store = keyof typeof STORES;
 export const MEMBERSHIP = {
   title: 'Membership',
   free: 'Free',
-  freeHint: `Every free score, and ${FREE_SESSIONS_PER_DAY} play-along sessions a day.`,
+  freeHint: `Free scores, and ${FREE_SESSIONS_PER_DAY} play-along sessions a day.`,
   plans: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
   forGood: 'Never expires',
   renews: (date: string) => `Renews on ${date}`,
@@ -19,7 +19,7 @@ export const MEMBERSHIP = {
   upgrade: 'Upgrade',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
-  sessionsLeft: (left: number) => `${left === 0 ? 'No free sessions' : count(left, 'free session')} left today`,
+  sessionsLeft: (left: number) => `${left === 0 ? 'No sessions' : count(left, 'session')} left today`,
 };
 
 export const UPGRADE = {
@@ -53,6 +53,7 @@ export const UPGRADE = {
   unreachable: { title: "Can't load the prices", hint: 'Check your connection, then try again.' },
   welcome: 'You are a VIP member',
   carryOn: 'Continue',
+  notNow: 'Not now',
 };
 
 export const PURCHASE_NOTICES = {

@@ -1,24 +1,18 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { ACCOUNT } from '../../constants/strings/account';
-import { useAccount } from '../../context/AccountProvider';
-import { codeSchema, emailSchema, type Delivery } from '../../lib/account/schema';
+import { useAccountModel } from '../../context/AccountProvider';
+import { codeSchema, emailSchema } from '../../lib/account/schema';
 import type { ApiError } from '../../lib/api/client';
-
-interface SentCode {
-  address: string;
-  delivery: Delivery;
-  replacesAnother: boolean;
-}
 
 /** The server's own words name the cause, and how long to wait. */
 export const messageOf = ({ detail }: ApiError) => detail?.message ?? ACCOUNT.noAnswer;
 
 /** The two steps of signing in. `sent` is set once the first is done. */
 export function useSignIn() {
-  const account = useAccount();
-  const [email, setEmail] = useState('');
+  const account = useAccountModel();
+  const sent = useSyncExternalStore(account.subscribe, () => account.getState().sentCode);
+  const [email, setEmail] = useState(sent?.address ?? '');
   const [code, setCode] = useState('');
-  const [sent, setSent] = useState<SentCode>();
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
 
@@ -34,12 +28,8 @@ export function useSignIn() {
   function sendCode() {
     const address = emailSchema.safeParse(email).data;
     if (!address) return setError(ACCOUNT.badEmail);
-    void attempt(async () => {
-      const result = await account.sendCode(address);
-      if ('error' in result) return result;
-      setCode('');
-      setSent({ address, delivery: result.data.delivery, replacesAnother: !!sent });
-    });
+    setCode('');
+    void attempt(() => account.sendCode(address));
   }
 
   function signIn() {
@@ -49,7 +39,7 @@ export function useSignIn() {
   }
 
   function changeAddress() {
-    setSent(undefined);
+    account.changeAddress();
     setError(undefined);
   }
 

@@ -3,7 +3,7 @@ import type { ApiClient, ApiError } from '../api/client';
 import { entitlementSchema, type Entitlement } from '../membership/entitlement';
 import { Observable } from '../observable';
 import { accountCalls } from './calls';
-import { userSchema } from './schema';
+import { userSchema, type Delivery } from './schema';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -29,6 +29,8 @@ export interface AccountState {
   login?: Login;
   /** The server ended the last sign-in, and not the user. */
   wasSignedOut?: boolean;
+  /** Kept here, so that closing the form on the way to the mail does not waste the code. */
+  sentCode?: { address: string; delivery: Delivery; replacesAnother: boolean };
 }
 
 /** Who is signed in on this device, and what the server last said of their membership. */
@@ -36,6 +38,7 @@ export class Account extends Observable<AccountState> {
   protected state: AccountState = { isLoaded: false };
   private readonly calls;
   private readonly deletionListeners = new Set<(userId: string) => void>();
+  private triedToDelete?: string;
   private saving = Promise.resolve();
 
   constructor(
@@ -54,7 +57,14 @@ export class Account extends Observable<AccountState> {
     });
   }
 
-  readonly sendCode = (email: string) => this.calls.sendCode(email);
+  readonly sendCode = async (address: string): Promise<ApiError | undefined> => {
+    const result = await this.calls.sendCode(address);
+    if ('error' in result) return result;
+    const replacesAnother = this.state.sentCode?.address === address;
+    this.publish({ ...this.state, sentCode: { address, delivery: result.data.delivery, replacesAnother } });
+  };
+
+  readonly changeAddress = (): void => this.publish({ ...this.state, sentCode: undefined });
 
   readonly signIn = async (email: string, code: string): Promise<ApiError | undefined> => {
     const result = await this.calls.signIn(email, code);
@@ -74,7 +84,10 @@ export class Account extends Observable<AccountState> {
     const { login } = this.state;
     if (!login) return;
     const result = await this.calls.deleteAccount(login.token);
-    if ('error' in result) return result;
+    // If the last try got through and only its answer was lost, the token has ended.
+    const wasDone = 'error' in result && result.error === 'unauthorized' && this.triedToDelete === login.token;
+    this.triedToDelete = login.token;
+    if ('error' in result && !wasDone) return result;
     for (const listener of this.deletionListeners) listener(login.user.id);
     await this.change({});
   };

@@ -84,12 +84,15 @@ export class Purchases extends Observable<PurchasesState> {
   private async verifyOwned(): Promise<void> {
     const owned = await this.store.owned().catch(() => undefined);
     if (!owned) return this.change({ notice: 'storeUnreachable' });
+    const before = this.account.getState().login;
     const notices: (Notice | undefined)[] = [];
     for (const purchase of owned) notices.push(purchase === 'pending' ? purchase : await this.verify(purchase));
     // A membership from the other store, or a gift, comes with the account.
     if (owned.length === 0) await this.account.refresh();
-    const isMember = this.account.getState().login?.entitlement.status !== 'expired';
-    this.change({ notice: notices.find(Boolean) ?? (isMember ? 'restored' : 'nothingToRestore') });
+    const { login } = this.account.getState();
+    const outcome = login?.entitlement.status === 'expired' ? 'nothingToRestore' : 'restored';
+    // Any answer from the server replaces the login.
+    this.change({ notice: notices.find(Boolean) ?? (login && login !== before ? outcome : 'storeUnreachable') });
   }
 
   /** Resolves to what went wrong, if anything did. */
