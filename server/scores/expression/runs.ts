@@ -1,4 +1,5 @@
 /** Trills and glissandi. They are laid out in free time, so they keep their speed where the music holds back. */
+import { keyOf } from '../../../src/lib/keyboard/keys';
 import type { NoteEvent, Rubato } from '../../../src/lib/score/schema';
 import type { Strike } from '../musicxml/events';
 import type { Note } from '../musicxml/notes';
@@ -8,7 +9,6 @@ import { freeLength, strictAfter } from './curve';
 import type { Music } from './express';
 
 const GLISSANDO = { stepMs: 50, mostOfNote: 0.8 };
-const BLACK_KEYS = new Set([1, 3, 6, 8, 10]);
 
 /** `bounds` are free milliseconds after the note's start: where each pitch begins, and where the last one ends. */
 function setRun(event: NoteEvent, curve: Rubato, pitches: number[], bounds: number[]): void {
@@ -44,7 +44,7 @@ function trill({ event, ornaments }: Strike, curve: Rubato): void {
 
 /** Over the white keys, or the black ones if it both starts and ends on them. It arrives on time. */
 function glissando(event: NoteEvent, target: number, targetMs: number, curve: Rubato): void {
-  const isBlack = (midi: number) => BLACK_KEYS.has(midi % 12);
+  const isBlack = (midi: number) => keyOf(midi).black;
   const way = Math.sign(target - event.midi);
   const between = Array.from(
     { length: Math.abs(target - event.midi) - 1 },

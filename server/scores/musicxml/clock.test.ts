@@ -1,5 +1,6 @@
 import {
   backup,
+  barline,
   direction,
   ending,
   metronome,
@@ -120,6 +121,16 @@ describe('tempo', () => {
     ['a change on both staves counts once', [tempo(100), words('più mosso') + words('più mosso')], [100, 122]],
   ])('%s', (_, marks, bpms) => {
     expect(tempos(...marks)).toEqual(bpms);
+  });
+
+  test('Tempo I returns to an opening that had no mark', () => {
+    expect(tempos('', words('Meno mosso'), words('Adagio'), words('Tempo I'))).toEqual([120, 98, 58, 120]);
+  });
+
+  test('Tempo I stays within a movement that follows a final barline', () => {
+    const closed = tempo(60) + barline('right', '<bar-style>light-heavy</bar-style>');
+    const opened = `<attributes>${time(4, 4)}</attributes>${numbered('Presto', 180)}`;
+    expect(tempos(closed, opened, words('Adagio'), words('Tempo I'))).toEqual([60, 180, 58, 180]);
   });
 
   test("Tempo I is its own movement's", () => {

@@ -1,12 +1,12 @@
 /** Lays the tempo marks over the bars, and turns places in the score into milliseconds. */
-import type { Measure, Tempo } from '../../../src/lib/score/schema';
+import type { Mark, Measure, Tempo } from '../../../src/lib/score/schema';
 import { msAtBeat } from '../../../src/lib/score/tempo';
 import type { Bar } from './bars';
 import type { Direction } from './directions';
 import { lastAtOrBefore } from './lists';
 import { SAME_MOMENT } from './placement';
 import { readSwing } from './swing';
-import { DEFAULT_BPM, readTempoChanges } from './tempoChanges';
+import { DEFAULT_BPM, isInOpening, readTempoChanges } from './tempoChanges';
 
 export type TimedBar = Bar & Pick<Measure, 'startMs' | 'durMs' | 'tempos'>;
 
@@ -18,12 +18,20 @@ export interface Clock {
   msAt: (position: number) => number;
 }
 
-export function readClock(bars: Bar[], directions: Direction[], bpm: number | undefined, warnings: string[]): Clock {
-  const changes = readTempoChanges(directions);
-  // A mark anywhere in the first full bar opens the piece, pickup included.
-  const openingEnd = bars[bars[0]?.barOffset ? 2 : 1]?.start ?? Infinity;
+interface Source {
+  bars: Bar[];
+  directions: Direction[];
+  /** By measure index. */
+  marks: Mark[][];
+  /** Replaces the opening tempo. */
+  bpm?: number;
+}
+
+export function readClock({ bars, directions, marks, bpm }: Source, warnings: string[]): Clock {
+  const movements = bars.filter(({ index }) => index === 0 || marks[index]?.some(({ kind }) => kind === 'movement'));
+  const changes = readTempoChanges(bars, directions, movements);
   const [first] = changes;
-  const opening = first && first.position < openingEnd - SAME_MOMENT ? first : undefined;
+  const opening = first && isInOpening(first.bar, bars[0] as Bar) ? first : undefined;
   const written = opening?.bpm ?? DEFAULT_BPM;
   if (bpm === undefined && (!opening || opening.guessedFrom)) {
     const source = opening ? `, from "${opening.guessedFrom}"` : '';

@@ -67,7 +67,8 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   const directions = readDirections(bars);
   const { marks: road, endings } = readRoadMap(bars, directions, warnings);
   const playOrder = unfold(road, endings);
-  const clock = readClock(bars, directions, bpm, warnings);
+  const marks = readMarks(bars, directions, road);
+  const clock = readClock({ bars, directions, marks, bpm }, warnings);
 
   const notes = readNotes(bars, warnings);
   markOssias(parts, directions, notes);
@@ -90,7 +91,6 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   if (skipped) warnings.push(`Measure ${skipped.label} is never played. Check the repeats, endings and jumps near it.`);
 
   const slurs = readSlurs(sounding);
-  const marks = readMarks(bars, directions, road);
   const phraseEnds = readPhraseEnds({ bars, notes: sounding, slurs, road, marks });
   const measures = describeMeasures(clock.bars, { road, endings, tiedOver, marks, phraseEnds });
   addExpression({ clock, directions, notes: sounding, slurs, strikes, measures, playOrder });
