@@ -17,18 +17,3 @@ export type MetronomeSound = (typeof METRONOME_SOUNDS)[number];
 /** The notes that an ornament adds have this share of the written one's velocity. */
 export const ORNAMENT_TOUCH = 0.85;
 export const TOUCH_VELOCITY = 88;
-/** How long a key sounds when a screen reader plays it. */
-export const TAPPED_KEY_MS = 400;
-
-/** Widths of a white key, in points. */
-export const KEY_WIDTH = {
-  /** The strip opens between these. */
-  finger: 30,
-  roomy: 48,
-  /** It may narrow its keys this far to show a whole phrase. */
-  phrasePlayed: 26,
-  phraseHeard: 13,
-  /** The limit of zooming in. */
-  largest: 72,
-} as const;
-export const ZOOM_FACTOR = 1.3;
