@@ -1,6 +1,6 @@
 /** The catalogue's work in the background. All that it has left to do is in the database, so a kill loses none. */
 import pLimit from 'p-limit';
-import { ENGRAVER_VERSION } from '../scores/compile';
+import { ENGRAVER_VERSION } from '../scores/engraverVersion';
 import type { Database } from '../storage/database';
 import type { Catalogue } from './catalogue';
 import type { Publisher } from './publishing/publisher';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ENGRAVER_VERSION } from '../../scores/compile';
+import { ENGRAVER_VERSION } from '../../scores/engraverVersion';
 import { readStored, type MediaStore } from '../../storage/mediaStore';
 import { headingOf, type Edition, type ScoreRecord } from '../store/scoreRecord';
 import type { Products } from '../store/scoreStore';
