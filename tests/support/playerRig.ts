@@ -69,7 +69,7 @@ export function rig(file, setup = {}) {
   function playLitKeysToTheEnd() {
     const chords = [];
     for (;;) {
-      runUntil(() => state().waiting || !state().playing);
+      runUntil(() => (state().waiting && litKeys().length > 0) || !state().playing);
       if (!state().playing) return chords;
       if (chords.push(litKeys()) > 1000) throw new Error('Playing the lit keys does not move the music on.');
       tap(...litKeys());

@@ -1,6 +1,7 @@
 /** Which parts of the keyboard to show, so that a run of chords can be played. Lengths are in white keys. */
+import { LOWEST_KEY } from '../../constants/piano';
 import { clamp } from '../numbers';
-import { keyOf, WHITE_KEYS } from './keys';
+import { KEYS, WHITE_KEYS } from './keys';
 import type { Side } from './lights';
 
 export interface Stretch {
@@ -24,8 +25,9 @@ export interface Run {
 }
 
 /** A black key is shown with both its neighbours. */
-const leftOf = (midi: number) => Math.floor(keyOf(midi).left);
-const rightOf = (midi: number) => Math.ceil(keyOf(midi).left + keyOf(midi).width);
+const EDGES = KEYS.map(({ left, width }) => [Math.floor(left), Math.ceil(left + width)] as const);
+const leftOf = (midi: number) => EDGES[midi - LOWEST_KEY]?.[0] ?? 0;
+const rightOf = (midi: number) => EDGES[midi - LOWEST_KEY]?.[1] ?? 0;
 
 /** The whole white keys from the lowest of these to the highest. `keys` must hold one at least. */
 export function stretchOf(keys: readonly number[]): Stretch {
@@ -68,9 +70,10 @@ export function longestRun(chords: readonly KeyChord[], index: number, cyclic: b
   const run: Run = { chords: [], keys: [] };
   for (let at = index; at < chords.length + (cyclic ? index : 0); at++) {
     const chord = chords[at % chords.length] as KeyChord;
-    const added = [...chord.keys()].filter((midi) => !run.keys.includes(midi));
-    if (added.length > 0) {
-      const keys = [...run.keys, ...added].sort((a, b) => a - b);
+    let { keys } = run;
+    for (const midi of chord.keys()) if (!keys.includes(midi)) keys = [...keys, midi];
+    if (keys !== run.keys) {
+      keys.sort((a, b) => a - b);
       if (count === 1 ? !fitsOne(keys, 0, keys.length, span) : splitsOf(keys, span).length === 0) break;
       run.keys = keys;
     }

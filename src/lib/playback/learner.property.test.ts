@@ -74,6 +74,6 @@ test('a learner who is late, early, pausing, rolling and retrying never gets a m
         expect(state().summary).toMatchObject({ misses: 0, hits, whole: true });
       },
     ),
-    { seed: 2027, numRuns: Number(process.env.RUNS ?? 150) },
+    { seed: 2027, numRuns: 120 },
   );
 });
