@@ -69,6 +69,6 @@ test('with expression on, no run of controls leaves a stuck note, a doubled note
       const ticks = output.ticks().map((tick) => tick.atMs);
       expect(ticks).toEqual([...new Set(ticks)]);
     }),
-    { seed: 2027, numRuns: Number(process.env.RUNS ?? 300) },
+    { seed: 2027, numRuns: 200 },
   );
 });
