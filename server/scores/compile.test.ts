@@ -6,7 +6,10 @@ import { backup, direction, note, notes, score, TRACK_IDS, words } from '../../t
 import { compileScore } from './compile';
 import { drawSystems } from './engraving/verovio';
 
-const compile = (file) => compileScore({ bytes: Buffer.from(file), bpm: 60, trackIds: TRACK_IDS });
+async function compile(file) {
+  const { whole, ...rest } = await compileScore({ bytes: Buffer.from(file), bpm: 60, trackIds: TRACK_IDS });
+  return { ...rest, ...whole.phone.content, pages: whole.phone.pages };
+}
 const BAR = notes('C5 D5 E5 F5') + backup() + note('C3', 4, { staff: 2 });
 
 async function inkOf(page) {

@@ -58,7 +58,7 @@ function warningsOf({ notes }: Notation, { xs }: Engraving, findings: Finding[])
 }
 
 /** Keeps its thread busy for seconds, so call it in a worker. Throws a `Refusal` for a file that cannot be published. */
-export async function compileScore(input: ScoreInput): Promise<CompiledScore & Content & Engraved['phone']> {
+export async function compileScore(input: ScoreInput): Promise<CompiledScore> {
   const { notation, tracks, measures, playOrder, events, ...reading } = readScore(input);
   const music = { tracks, measures, playOrder, events };
   const source = tidyScore(notation, reading.warnings);
@@ -84,5 +84,5 @@ export async function compileScore(input: ScoreInput): Promise<CompiledScore & C
 
   const findings = [...engraved.phone.findings, ...engraved.page.findings];
   reading.warnings.push(...warningsOf(notation, engraved.phone, findings));
-  return { ...reading, ...whole.phone.content, ...whole.phone, whole, preview, cover, findings };
+  return { ...reading, whole, preview, cover, findings };
 }

@@ -1,6 +1,7 @@
 /** Engraves a score's pages in both layouts, and finds each measure and note on them. */
 import type { Layout, MeasurePlace } from '../../../src/lib/score/schema';
 import { Refusal } from '../../refusal';
+import { drawUncrowded } from './crowding';
 import type { Drawing } from './drawing';
 import { FORMATS, lineWidth, type Format } from './formats';
 import { checkGeometry, type Finding } from './geometry';
@@ -8,6 +9,7 @@ import { outlineOf, type Ink } from './ink';
 import { planLines, type Plan } from './lineBreaks';
 import { placeMarks } from './marks';
 import { mendMei } from './mei';
+import { pullBackWords } from './overhang';
 import { MIN_GAP, shortPages, sizeToFill, stackSystems, type PlacedSystem } from './pageBreaks';
 import { piecesOf, type Piece } from './pieces';
 import { flattenStubs } from './slurEnds';
@@ -78,12 +80,13 @@ function drawingOf(pages: PlacedSystem[][], { margin }: Format): Drawing {
 async function measure(source: Source): Promise<MeasureSpacing[]> {
   const pieces = piecesOf(source.bars, [{ measure: 0, beat: 0 }]);
   const musicXml = toMusicXml(source, pieces).replace(WIDTHLESS, '');
-  const systems = await drawSystems({ musicXml, mend: (mei) => mendMei(mei, source, pieces) }, readSystem);
+  const job = { musicXml, mend: (mei: string) => mendMei(mei, source, pieces) };
+  const systems = await drawUncrowded(source, () => drawSystems(job, readSystem));
   checkMeasures(systems, pieces);
   return readSpacing(source, systems[0] as System);
 }
 
-async function layOut(source: Source, { size, lines }: Plan, format: Format) {
+async function layOut(source: Source, spacing: MeasureSpacing[], { size, lines }: Plan, format: Format) {
   const pieces = piecesOf(source.bars, lines);
   // Verovio leaves no air before a barline that it does not draw, so it draws one at each cut, which is taken out.
   const cut = new Set<string | undefined>(pieces.filter(({ to }) => to < Infinity).map(({ id }) => id));
@@ -95,10 +98,10 @@ async function layOut(source: Source, { size, lines }: Plan, format: Format) {
   };
   const job = {
     musicXml: toMusicXml(source, pieces),
-    mend: (mei: string) => mendMei(mei, source, pieces),
+    mend: (mei: string) => mendMei(pullBackWords(mei, pieces, spacing, lines), source, pieces),
     widths: lines.map(({ width }) => width),
   };
-  const systems = await drawSystems(job, (svg) => readSystem(svg, finish));
+  const systems = await drawUncrowded(source, () => drawSystems(job, (svg) => readSystem(svg, finish)));
   checkMeasures(systems, pieces);
   return { pieces, pages: stackSystems(systems, size, format) };
 }
@@ -106,10 +109,10 @@ async function layOut(source: Source, { size, lines }: Plan, format: Format) {
 /** Heights are known only after engraving. Where they leave pages short, a smaller size is tried once. */
 async function fillPages(source: Source, spacing: MeasureSpacing[], format: Format) {
   const plan = planLines(spacing, format);
-  const first = await layOut(source, plan, format);
+  const first = await layOut(source, spacing, plan, format);
   const size = sizeToFill(first.pages, plan.size, format);
   if (size === plan.size) return first;
-  const second = await layOut(source, planLines(spacing, { ...format, sizes: [size] }), format);
+  const second = await layOut(source, spacing, planLines(spacing, { ...format, sizes: [size] }), format);
   const faults = ({ pages }: typeof first) => pages.length + shortPages(pages, format).length;
   return faults(second) < faults(first) ? second : first;
 }

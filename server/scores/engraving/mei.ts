@@ -9,7 +9,7 @@ import type { Source } from './source';
 import { clefAt, clefMei, keyMei, staffIndex, type Staff } from './staves';
 
 // Its texts mix words with elements, which our XML tree cannot hold, so only the staves are parsed.
-const MEASURE = /(?:<ending [^>]*>)?<measure [^>]*xml:id="([^"]*)".*?<\/measure>/gs;
+export const MEI_MEASURE = /(?:<ending [^>]*>)?<measure [^>]*xml:id="([^"]*)".*?<\/measure>/gs;
 const STAFF = /<staff [^>]*[^/]>.*?<\/staff>/gs;
 const STAFF_DEFINITION = /<staffDef ([^>]*?)\/?>/g;
 const MARK_ON_STAFF = /(<(?:dir|tempo|dynam|hairpin|pedal|reh|repeatMark|harm) [^>]*\bstaff=")(\d+)/g;
@@ -54,7 +54,7 @@ export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
   const shownOn = shownStaves(source, pieces);
   const byId = new Map(pieces.map((piece) => [piece.id, piece]));
   const plain = mei.replace(SHARED_LINE, '$1').replace(EDGE_SPACE, '$1\u00a0');
-  return defineStaves(plain, source).replace(MEASURE, (measure, id) => {
+  return defineStaves(plain, source).replace(MEI_MEASURE, (measure, id) => {
     const piece = byId.get(id);
     if (!piece) return measure;
     const shown = shownOn[piece.line] ?? [];
@@ -64,7 +64,7 @@ export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
     const mendStaff = (markup: string) => {
       const staff = parseXml(markup);
       const index = Number(staff.attributes.n) - 1;
-      mendLayers(staff, source.steps);
+      mendLayers(staff, source);
       if (!shown.includes(index)) return serializeXml(staff);
       const clefs = source.staves[index]?.clefs.filter(
         ({ position }) => position > start + SAME_MOMENT && position < last,

@@ -2,11 +2,15 @@
 import { child, element, removeChildren, select, toNumber, walk, type XmlElement } from '../musicxml/xml';
 import { holding } from './markup';
 import { DIVISIONS } from './retime';
+import type { Source } from './source';
 import { clefMei, type Clef } from './staves';
 
 const LONG_VALUES: Record<string, number> = { maxima: 1 / 8, long: 1 / 4, breve: 1 / 2 };
 /** Past the numbers of real voices. */
 const SPARE_LAYER = '999';
+
+/** In divisions. Too short to take room of its own. */
+const DELAY = DIVISIONS / 960;
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
 
@@ -31,13 +35,29 @@ function keepTime(parent: XmlElement, ratio: number): void {
   }
 }
 
+/** Puts a short space before each delayed chord, out of its own length. */
+function delayChords(parent: XmlElement, delays: Source['delays']): void {
+  parent.children = parent.children.flatMap((inner) => {
+    if (['beam', 'tuplet'].includes(inner.name)) delayChords(inner, delays);
+    const heads = inner.name === 'chord' ? inner.children : [inner];
+    const delay = DELAY * Math.max(...heads.map(({ attributes }) => delays.get(attributes['xml:id']) ?? 0));
+    const length = toNumber(inner.attributes['dur.ppq']) ?? 0;
+    if (!(delay > 0 && delay < length)) return inner;
+    inner.attributes['dur.ppq'] = String(length - delay);
+    return [element('space', { dur: '4', 'dur.ppq': String(delay) }), inner];
+  });
+}
+
 const isBlank = ({ children }: XmlElement) => children.every(({ name }) => name === 'space' || name === 'mSpace');
 
-/** `steps` gives each note's place on its staff by id, since no voice but the clefs' own knows of them. */
-export function mendLayers(staff: XmlElement, steps: Map<string | undefined, number>): void {
+/** Each note is given its place on the staff, since no voice but the clefs' own knows of them. */
+export function mendLayers(staff: XmlElement, { steps, delays }: Source): void {
   // An empty voice would push the rests of the others off their line.
   if (!staff.children.every(isBlank)) removeChildren(staff, isBlank);
-  for (const layer of select(staff, 'layer')) keepTime(layer, 1);
+  for (const layer of select(staff, 'layer')) {
+    if (delays.size > 0) delayChords(layer, delays);
+    keepTime(layer, 1);
+  }
   walk(staff, ({ name, attributes }) => {
     if (name === 'note') attributes.loc = steps.get(attributes['xml:id'])?.toString();
   });

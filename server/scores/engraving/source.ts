@@ -11,6 +11,8 @@ export interface Source extends Pick<Notation, 'parts' | 'bars' | 'notes'> {
   staves: Staff[];
   /** Each note's steps above the bottom line of its staff, by id. */
   steps: Map<string | undefined, number>;
+  /** How many columns to the right of its moment a note's chord is set, by id. Filled while engraving. */
+  delays: Map<string | undefined, number>;
 }
 
 const BRACE =
@@ -56,6 +58,7 @@ function shortened(part: Part, count: number): Part {
 /** The first `count` measures, as a score of their own. */
 export const opening = (source: Source, count: number): Source => ({
   ...source,
+  delays: new Map(),
   parts: source.parts.map((part) => shortened(part, count)),
   bars: source.bars.slice(0, count),
   notes: source.notes.filter(({ bar }) => bar.index < count),

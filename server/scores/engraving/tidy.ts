@@ -46,5 +46,5 @@ export function tidyScore(notation: Notation, warnings: string[]): Source {
     note.element.attributes.id = `note-${index}`;
     steps.set(note.element.attributes.id, stepOf(note.degree - 7 * (shifts.get(note) ?? 0), clef));
   });
-  return { parts, bars, notes, staves, steps };
+  return { parts, bars, notes, staves, steps, delays: new Map() };
 }

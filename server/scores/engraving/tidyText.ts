@@ -4,7 +4,7 @@ import type { Part } from '../musicxml/parts';
 import type { Notation } from '../musicxml/readScore';
 import { impliedBpm, statedBpm, typedMetronome } from '../musicxml/tempoMarks';
 import { child, element, toNumber, walk, type XmlElement } from '../musicxml/xml';
-import { holding, removeMarks } from './markup';
+import { holding, marksOf, removeMarks } from './markup';
 import { printable } from './typeset';
 
 /** Metronome marks this few measures apart are a ritardando written out for playback. */
@@ -26,7 +26,7 @@ function restyleTempo(direction: Direction): void {
   if (typed) {
     removeMarks(direction.element, ({ name }) => name === 'words');
     addMark(direction, typed.metronome);
-    if (typed.rest) addMark(direction, element('words', {}, `${typed.rest} `));
+    if (typed.rest) addMark(direction, element('words', {}, typed.rest));
   }
   const implied = /^\p{Lu}/u.test(words) && impliedBpm(words, bar.metres[0]);
   if (implied && !child(direction.element, 'sound'))
@@ -62,12 +62,23 @@ function placeWords({ element: direction, marks, words: text, beat, bar }: Direc
   if (beat >= bar.quarters && text.length <= MAX_CLOSING_WORDS) words.attributes.halign = 'right';
 }
 
+/** Verovio joins a direction's words to its dynamics or metronome mark with no space. */
+function spaceWords(direction: XmlElement): void {
+  const isSign = (mark?: XmlElement) => mark?.name === 'dynamics' || mark?.name === 'metronome';
+  marksOf(direction).forEach((mark, index, marks) => {
+    if (mark.name !== 'words') return;
+    if (isSign(marks[index - 1])) mark.text = mark.text.replace(/^\s*(?=[\p{L}(])/u, ' ');
+    if (isSign(marks[index + 1])) mark.text = mark.text.replace(/(?<=[^\s(])\s*$/, ' ');
+  });
+}
+
 export function tidyText({ parts, bars, directions }: Notation, warnings: string[]): void {
   for (const direction of directions) {
     removeMarks(direction.element, ({ attributes }) => attributes['print-object'] === 'no');
     giveStaff(direction, parts);
     placeWords(direction);
     restyleTempo(direction);
+    spaceWords(direction.element);
   }
   thinTempoMarks(directions);
 
