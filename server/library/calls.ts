@@ -28,8 +28,10 @@ export function claimOf(request: FastifyRequest): Claim {
 export const recordsOf = ({ db }: ServerContext, request: FastifyRequest) => new Records(db, requireUser(request).id);
 
 /** A withdrawn score still counts: it stays in its lists, and may come back. */
-export function requireScore({ catalogue }: ServerContext, id: string): void {
-  if (!catalogue.index.get(id)) throw noSuchScore();
+export async function requireScore({ catalogue }: ServerContext, id: string): Promise<void> {
+  // Another process may have published it a moment ago.
+  if (!catalogue.lookUp([id])[0]) await catalogue.catchUp();
+  if (!catalogue.lookUp([id])[0]) throw noSuchScore();
 }
 
 /** Whether part of an address could name anything. */

@@ -79,8 +79,8 @@ export function addCollectionRoutes(app: FastifyInstance, context: ServerContext
     const { scoreId } = request.params;
     const { position } = bodyOf(request, placedSchema);
     const claim = claimOf(request);
+    await requireScore(context, scoreId);
     await edit(request, async (locked, { id: collectionId, items }) => {
-      requireScore(context, scoreId);
       const held = items.find((item) => item.scoreId === scoreId);
       const item = held ?? { collectionId, scoreId, position: positionAfter(items) };
       const all = held ? items : [...items, item];

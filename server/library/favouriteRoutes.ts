@@ -41,7 +41,8 @@ export function addFavouriteRoutes(app: FastifyInstance, context: ServerContext)
 
   app.post('/favorites', async (request) => {
     const records = recordsOf(context, request);
-    const known = bodyOf(request, mergeSchema).items.filter(({ scoreId }) => context.catalogue.index.get(scoreId));
+    await context.catalogue.catchUp();
+    const known = bodyOf(request, mergeSchema).items.filter(({ scoreId }) => context.catalogue.lookUp([scoreId])[0]);
     const now = new Date().toISOString();
     await add(
       records,
@@ -58,7 +59,7 @@ export function addFavouriteRoutes(app: FastifyInstance, context: ServerContext)
   });
 
   app.put<OfScore>('/favorites/:scoreId', async (request, reply) => {
-    requireScore(context, request.params.scoreId);
+    await requireScore(context, request.params.scoreId);
     await add(recordsOf(context, request), [[request.params.scoreId, claimOf(request)]]);
     return reply.status(204).send();
   });

@@ -32,7 +32,7 @@ export function addHistoryRoutes(app: FastifyInstance, context: ServerContext) {
     app.post(path, async (request, reply) => {
       const { id } = bodyOf(request, identifiedSchema);
       const value = bodyOf(request, VALUES[kind]);
-      if ('scoreId' in value) requireScore(context, value.scoreId);
+      if ('scoreId' in value) await requireScore(context, value.scoreId);
       const earlier = await recordsOf(context, request).edit(async (locked) => {
         const [held] = await locked.list(kind, id);
         if (!held) await locked.write([{ kind, id, value, madeAt: Date.now() } as Write]);

@@ -12,10 +12,8 @@ export async function libraryRoutes(app: FastifyInstance, context: ServerContext
   // Open to guests, whose lists are on their devices only.
   app.post('/score-lookup', async (request): Promise<LookUpReply> => {
     const { ids } = bodyOf(request, lookUpRequestSchema);
-    const items = ids
-      .flatMap((id) => context.catalogue.index.get(id) ?? [])
-      .map((summary) => ({ summary, withdrawn: false }));
-    return { version: String(Date.now()), items };
+    const items = context.catalogue.lookUp(ids).map(({ summary, withdrawn }) => ({ summary, withdrawn }));
+    return { version: context.catalogue.version(), items };
   });
 
   await app.register(async (own) => {

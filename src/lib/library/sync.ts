@@ -104,7 +104,7 @@ export class Sync extends Observable<SyncState> {
     if (scores.all().length === 0) return undefined;
     const first = await this.lookUp([]);
     if ('error' in first) return first.error;
-    const { version } = first.data;
+    let { version } = first.data;
     const stale = version !== marks.rows.get('catalogue');
 
     for (const ids = stale ? scores.all() : scores.unknown(); ids.length > 0;) {
@@ -112,8 +112,10 @@ export class Sync extends Observable<SyncState> {
       const result = await this.lookUp(batch);
       if ('error' in result) return result.error;
       store.write(scores.lookedUp(batch, result.data.items));
+      // The catalogue is changing, or this server lags behind another, so the next round asks again.
+      if (result.data.version !== version) version = '';
     }
-    if (stale) store.write([marks.put('catalogue', version)]);
+    if (version !== marks.rows.get('catalogue')) store.write([marks.put('catalogue', version)]);
     return undefined;
   }
 
