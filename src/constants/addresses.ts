@@ -3,6 +3,7 @@ export const ADDRESSES = {
   Discover: '',
   Search: 'search',
   Learn: 'learn',
+  Path: 'learn/path',
   Drill: 'learn/:drill',
   Library: 'library',
   Collection: 'library/:id',

@@ -3,11 +3,14 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { APP_NAME } from '../../constants/strings/common';
 import { DISCOVER } from '../../constants/strings/discover';
+import { PATH } from '../../constants/strings/learn';
 import { useTheme } from '../../context/ThemeProvider';
 import { useFreshDownloads } from '../../hooks/downloads/useDownloadActions';
 import { ComposersScreen, SetsScreen } from '../browse/GroupListScreens';
 import { ComposerScreen, SetScreen } from '../browse/GroupScreens';
 import { withErrorBoundary } from '../common/ErrorBoundary';
+import { DrillScreen } from '../learn/DrillScreen';
+import { PathScreen } from '../learn/PathScreen';
 import { CollectionScreen } from '../library/CollectionScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
@@ -48,6 +51,9 @@ export function RootNavigator() {
           options={({ route }) => ({ title: route.params.composer })}
         />
         <Stack.Screen name="Set" component={SetScreen} options={({ route }) => ({ title: route.params.set })} />
+        <Stack.Screen name="Path" component={PathScreen} options={{ title: PATH.title }} />
+        {/* A finger that slides off the lowest key must not go back. */}
+        <Stack.Screen name="Drill" component={DrillScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Collection" component={CollectionScreen} />
         <Stack.Screen name="Score" component={ScoreDetailScreen} />
         {/* A swipe in the Player turns the page, so it must not also go back. */}

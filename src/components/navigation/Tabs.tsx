@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCOVER } from '../../constants/strings/discover';
+import { LEARN } from '../../constants/strings/learn';
 import { LIBRARY } from '../../constants/strings/library';
 import { ME } from '../../constants/strings/me';
 import { SEARCH } from '../../constants/strings/search';
@@ -9,12 +11,16 @@ import { useTheme } from '../../context/ThemeProvider';
 import { withErrorBoundary } from '../common/ErrorBoundary';
 import { Icon, type IconName } from '../common/Icon';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
+import { LearnScreen } from '../learn/LearnScreen';
 import { LibraryScreen } from '../library/LibraryScreen';
 import { MeScreen } from '../me/MeScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** The default height cuts the descenders of a label below its icon. */
+const STACKED_HEIGHT = 56;
 
 function tab(title: string, icon: IconName) {
   const tabBarIcon = ({ focused }: { focused: boolean }) => <Icon name={icon} tone={focused ? 'accent' : 'muted'} />;
@@ -24,6 +30,7 @@ function tab(title: string, icon: IconName) {
 export function Tabs() {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const isWide = width > height || width >= TABLET_WIDTH;
   return (
     <Tab.Navigator
@@ -32,11 +39,13 @@ export function Tabs() {
         headerShown: false,
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarLabelStyle: isWide ? TYPE.strong : TYPE.caption,
+        tabBarStyle: isWide ? undefined : { height: STACKED_HEIGHT + bottom },
         tabBarInactiveTintColor: colours.muted,
       }}
     >
       <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(DISCOVER.title, 'piano')} />
       <Tab.Screen name="Search" component={SearchScreen} options={tab(SEARCH.title, 'magnify')} />
+      <Tab.Screen name="Learn" component={LearnScreen} options={tab(LEARN.title, 'school-outline')} />
       <Tab.Screen name="Library" component={LibraryScreen} options={tab(LIBRARY.title, 'bookshelf')} />
       <Tab.Screen name="Me" component={MeScreen} options={tab(ME.title, 'account-outline')} />
     </Tab.Navigator>

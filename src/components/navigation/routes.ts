@@ -6,6 +6,7 @@ import { categorySchema, type Category } from '../../lib/score/schema';
 export type TabRoutes = {
   Discover: undefined;
   Search: { category?: Category } | undefined;
+  Learn: undefined;
   Library: undefined;
   Me: undefined;
 };
@@ -16,9 +17,11 @@ export type RootRoutes = {
   Sets: undefined;
   Composer: { composer: string };
   Set: { composer: string; set: string };
+  Path: undefined;
+  Drill: { drill: string };
   Collection: { id: string };
   Score: { id: string };
-  Player: { id: string };
+  Player: { id: string; lesson?: boolean };
 };
 
 export type RootNavigation = StackNavigationProp<RootRoutes>;
@@ -33,6 +36,7 @@ export const linking: LinkingOptions<RootRoutes> = {
         screens: {
           Discover: ADDRESSES.Discover,
           Search: { path: ADDRESSES.Search, parse: { category: (text) => categorySchema.safeParse(text).data } },
+          Learn: ADDRESSES.Learn,
           Library: ADDRESSES.Library,
           Me: ADDRESSES.Me,
         },
@@ -41,9 +45,11 @@ export const linking: LinkingOptions<RootRoutes> = {
       Sets: ADDRESSES.Sets,
       Composer: ADDRESSES.Composer,
       Set: ADDRESSES.Set,
+      Path: ADDRESSES.Path,
+      Drill: ADDRESSES.Drill,
       Collection: ADDRESSES.Collection,
       Score: ADDRESSES.Score,
-      Player: ADDRESSES.Player,
+      Player: { path: ADDRESSES.Player, parse: { lesson: (text) => text === 'true' } },
     },
   },
 };

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { LESSON } from '../../constants/strings/learn';
+import { useDeviceValue } from '../../hooks/library/useDeviceValue';
+import { progressKey, progressSchema } from '../../lib/learn/lesson';
+import type { Score } from '../../lib/score/parse';
+import { Button } from '../common/Button';
+import type { RootNavigation } from '../navigation/routes';
+
+export function LearnButton({ score }: { score: Score }) {
+  const navigation = useNavigation<RootNavigation>();
+  const [progress] = useDeviceValue(progressKey(score), progressSchema);
+  if (!score.playable) return null;
+  return (
+    <Button
+      icon="school-outline"
+      label={progress?.step ? LESSON.resume : progress?.learnt ? LESSON.again : LESSON.start}
+      onPress={() => navigation.navigate('Player', { id: score.id, lesson: true })}
+      testID="learn-piece"
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { note, notes, read, REPEAT_END, REPEAT_START } from '../../../tests/support/musicxml';
+import { at120, bothHands, firstEnding, left, secondEnding } from '../../../tests/support/pieces';
+import { rig } from '../../../tests/support/playerRig';
+import { SECTION } from '../../constants/learn';
+import { afterTry, isOnStep, planLesson, resume, setUpStep } from './lesson';
+import { cutSections } from './sections';
+
+const RUN = notes('C4 D4 E4 F4');
+const runs = (amount) => Array(amount).fill(RUN);
+const cuts = (measures) =>
+  cutSections(measures)
+    .map(({ from, to }) => `${from}-${to}`)
+    .join(' ');
+const plain = (amount, phraseEnds = {}) =>
+  read(at120(runs(amount))).measures.map((measure) => ({ ...measure, phraseEnd: phraseEnds[measure.number] }));
+
+test.each([
+  [1, {}, '1-1'],
+  [3, {}, '1-3'],
+  [12, { 4: 1, 8: 1 }, '1-4 5-8 9-12'],
+  [12, { 3: 2, 9: 2 }, '1-3 4-9 10-12'],
+  [9, { 1: 3, 5: 2, 8: 2 }, '1-5 6-9'],
+])('%d measures with the phrase ends %j are cut %s', (amount, phraseEnds, expected) => {
+  expect(cuts(plain(amount, phraseEnds))).toBe(expected);
+});
+
+test('sections end where repeats begin and end, and a second ending opens the next', () => {
+  const repeated = [...runs(2), REPEAT_START + RUN, ...runs(3), RUN + REPEAT_END, ...runs(3)];
+  expect(cuts(read(at120(repeated)).measures)).toBe('1-2 3-7 8-10');
+  const endings = [...runs(3), firstEnding(RUN), secondEnding(RUN), ...runs(3)];
+  expect(cuts(read(at120(endings)).measures)).toBe('1-4 5-8');
+});
+
+test('a section has a step for each hand that plays in it, and rests have none', () => {
+  const twice = (content) => [content, content + REPEAT_END];
+  const score = read(at120([bothHands(RUN), RUN, RUN, note('r'), note('r'), left('C3'), left('C3')]));
+  expect(planLesson(read(at120(twice(bothHands(RUN))))).map(({ task }) => task)).toEqual([
+    'listen',
+    'right',
+    'left',
+    'together',
+    'whole',
+  ]);
+  const measures = score.measures.map((measure) => ({
+    ...measure,
+    phraseEnd: 3,
+    repeatEnd: [3, 5].includes(measure.number),
+  }));
+  const steps = planLesson({ ...score, measures }).map(({ task, measures }) => `${task}${measures?.from ?? ''}`);
+  expect(steps).toEqual(['listen1', 'right1', 'left1', 'together1', 'listen6', 'left6', 'whole']);
+});
+
+test('a try leads on when it is whole and accurate enough, and the last one ends the lesson', () => {
+  const at = (step) => ({ step, of: 5, learnt: false });
+  const result = (hits, misses, whole = true) => ({ hits, misses, whole });
+  expect(afterTry(at(0), undefined)).toEqual({ verdict: 'heard', progress: at(1) });
+  expect(afterTry(at(1), result(8, 2))).toEqual({ verdict: 'passed', progress: at(2) });
+  expect(afterTry(at(1), result(8, 3))).toEqual({ verdict: 'again', progress: at(1) });
+  expect(afterTry(at(1), result(8, 0, false))).toEqual({ verdict: 'incomplete', progress: at(1) });
+  expect(afterTry(at(4), result(8, 0))).toEqual({ verdict: 'learnt', progress: { step: 0, of: 5, learnt: true } });
+});
+
+test('a lesson is taken up where it was left, or about there if the score has changed', () => {
+  const saved = { step: 8, of: 9, learnt: true };
+  expect([resume(undefined, 9).step, resume(saved, 9), resume(saved, 5).step]).toEqual([0, saved, 4]);
+});
+
+describe('every starter, or every score in SCORES_DIR', () => {
+  const folder = process.env.SCORES_DIR ?? join(__dirname, '../../../catalogue');
+  const files = readdirSync(folder).filter((name) => /\.(musicxml|mxl|xml)$/.test(name));
+
+  test.each(files)('%s is covered by sections of two to eight measures, and each step has something to do', (file) => {
+    const score = read(readFileSync(join(folder, file)));
+    const sections = cutSections(score.measures);
+    const lengths = sections.map(({ from, to }) => to - from + 1);
+    expect(sections.map(({ from }) => from)).toEqual([1, ...sections.slice(0, -1).map(({ to }) => to + 1)]);
+    expect(sections.at(-1).to).toBe(score.measures.length);
+    expect(lengths.filter((length) => length < SECTION.shortest || length > SECTION.longest)).toEqual([]);
+
+    const { player, state } = rig(score);
+    const idle = planLesson(score).filter((step) => {
+      setUpStep(player, step);
+      return !isOnStep(step, state()) || (step.task !== 'listen' && Object.keys(state().due).length === 0);
+    });
+    expect(idle).toEqual([]);
+  });
+});

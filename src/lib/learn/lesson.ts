@@ -1,0 +1,89 @@
+/** "Learn this piece": its steps, and how a learner moves through them. */
+import { z } from 'zod';
+import { LESSON_TEMPO, PASS_ACCURACY } from '../../constants/learn';
+import { lapOf, type Loop } from '../playback/passes';
+import type { Player } from '../playback/player';
+import type { PlayerState } from '../playback/playerState';
+import { accuracyOf, type Result } from '../playback/scorecard';
+import type { Settings } from '../playback/settings';
+import type { Hand, ScoreDocument } from '../score/schema';
+import { cutSections } from './sections';
+
+export type Task = keyof typeof LESSON_TEMPO;
+
+export interface LessonStep {
+  task: Task;
+  /** From 1. The last step, which is the whole piece, has none. */
+  section?: number;
+  measures?: Loop;
+}
+
+/** Listen, each hand that has something to play, and both. A section of rests is left out. */
+export function planLesson({ measures, events, tracks, playOrder }: ScoreDocument): LessonStep[] {
+  const handOf = new Map(tracks.map(({ id, hand }) => [id, hand]));
+  const struck = new Set(
+    events.filter(({ kind }) => kind === 'note').map((note) => `${handOf.get(note.trackId)}${note.measure}`),
+  );
+  const sections = cutSections(measures).flatMap((range) => {
+    const lap = lapOf(measures, playOrder, Math.max(0, playOrder.indexOf(range.from)), range);
+    const hands = (['right', 'left'] satisfies Hand[]).filter((hand) =>
+      lap.some(({ number }) => struck.has(`${hand}${number}`)),
+    );
+    const tasks: Task[] = ['listen', ...hands, ...(hands.length > 1 ? (['together'] as const) : [])];
+    return hands.length > 0 ? [{ range, tasks }] : [];
+  });
+  const steps = sections.flatMap(({ range, tasks }, at) =>
+    tasks.map((task) => ({ task, section: at + 1, measures: range })),
+  );
+  return [...steps, { task: 'whole' }];
+}
+
+function settingsFor({ task }: LessonStep) {
+  const hands = task === 'right' || task === 'left' ? task : 'both';
+  return {
+    hands,
+    playAlong: task !== 'listen',
+    tempoPct: LESSON_TEMPO[task],
+    ramp: undefined,
+  } satisfies Partial<Settings>;
+}
+
+/** Leaves the player at the step's start, waiting for Play or the first key. */
+export function setUpStep(player: Player, step: LessonStep): void {
+  if (step.measures) return player.setPassage(step.measures, settingsFor(step));
+  player.pause();
+  player.dismissSummary();
+  player.setLoop(undefined);
+  player.set(settingsFor(step));
+  player.restart();
+}
+
+/** The tempo is the learner's to change. Other hands, another mode or a loop are practice of their own. */
+export function isOnStep(step: LessonStep, { passage, loop, hands, playAlong }: PlayerState): boolean {
+  const wanted = settingsFor(step);
+  const inPlace = !loop && passage?.from === step.measures?.from && passage?.to === step.measures?.to;
+  return inPlace && hands === wanted.hands && playAlong === wanted.playAlong;
+}
+
+export const progressSchema = z.object({ step: z.int().min(0), of: z.int().min(1), learnt: z.boolean() });
+export type Progress = z.infer<typeof progressSchema>;
+
+/** A preview has a lesson of its own. */
+export const progressKey = ({ id, isPreview }: { id: string; isPreview?: boolean }) =>
+  `lesson:${id}${isPreview ? ':preview' : ''}`;
+
+/** Where to take a lesson of this many steps up. If the score has been corrected, that is about as far along. */
+export function resume(saved: Progress | undefined, of: number): Progress {
+  const step = saved ? Math.min(of - 1, Math.floor((saved.step * of) / saved.of)) : 0;
+  return { step, of, learnt: saved?.learnt ?? false };
+}
+
+export type Verdict = 'heard' | 'passed' | 'again' | 'incomplete' | 'learnt';
+
+/** Listening has no result. A lesson that has been learnt starts from its beginning next time. */
+export function afterTry(progress: Progress, result: Result | undefined): { verdict: Verdict; progress: Progress } {
+  if (result && !result.whole) return { verdict: 'incomplete', progress };
+  if (result && result.misses > 0 && accuracyOf(result) < PASS_ACCURACY) return { verdict: 'again', progress };
+  if (progress.step === progress.of - 1) return { verdict: 'learnt', progress: { ...progress, step: 0, learnt: true } };
+  return { verdict: result ? 'passed' : 'heard', progress: { ...progress, step: progress.step + 1 } };
+}

@@ -1,0 +1,61 @@
+/** Cuts a piece into sections to learn, where the music itself breathes. */
+import { SECTION } from '../../constants/learn';
+import type { Loop } from '../playback/passes';
+import type { Measure } from '../score/schema';
+
+/** What makes a way of cutting worse. */
+const COST = {
+  /** For a cut after a measure, by how surely a phrase ends there. */
+  cut: [5, 2, 0.5, 0],
+  cutThroughTie: 4,
+  /** For each measure's length by which a section differs from the best. */
+  length: 0.9,
+  /** For running on past a sure phrase end, past the start of a repeat, and past a sign that sends the player away. */
+  pastSection: 6,
+  pastRepeatStart: 10,
+  pastJump: 40,
+};
+
+const turnsAway = ({ repeatEnd, jumps }: Measure) =>
+  repeatEnd || jumps?.some((jump) => !['segno', 'coda'].includes(jump));
+const opens = ({ repeatStart, jumps, marks }: Measure) =>
+  repeatStart || jumps?.some((jump) => ['segno', 'coda'].includes(jump)) || marks?.length;
+
+function costOfCut(last: Measure, next: Measure | undefined): number {
+  if (!next || turnsAway(last) || opens(next)) return 0;
+  return (COST.cut[last.phraseEnd ?? 0] ?? 0) + (next.tiedOver?.length ? COST.cutThroughTie : 0);
+}
+
+function costOfRunningOn(last: Measure, next: Measure): number {
+  if (turnsAway(last)) return COST.pastJump;
+  if (opens(next)) return COST.pastRepeatStart;
+  return last.phraseEnd === 3 ? COST.pastSection : 0;
+}
+
+/** A pickup or half of a split bar is less than one. */
+function barsIn({ quarters, metres: [{ beats, beatType }] }: Measure): number {
+  return Math.min(1, quarters / ((4 * beats) / beatType));
+}
+
+/** The cheapest way to cover the measures, in written order. Only a piece of one measure has a shorter section. */
+export function cutSections(measures: readonly Measure[]): Loop[] {
+  const best: { cost: number; from: number }[] = [{ cost: 0, from: 0 }];
+  for (let to = 1; to <= measures.length; to++) {
+    const cut = costOfCut(measures[to - 1] as Measure, measures[to]);
+    let cheapest = { cost: Infinity, from: 1 };
+    for (let from = to, bars = 0, within = 0; from > Math.max(0, to - SECTION.longest); from--) {
+      const measure = measures[from - 1] as Measure;
+      bars += barsIn(measure);
+      if (from < to) within += costOfRunningOn(measure, measures[from] as Measure);
+      const cost = (best[from - 1]?.cost ?? 0) + cut + within + COST.length * Math.abs(bars - SECTION.best);
+      if (to - from + 1 >= SECTION.shortest && cost < cheapest.cost) cheapest = { cost, from };
+    }
+    best.push(cheapest);
+  }
+
+  const sections: Loop[] = [];
+  for (let to = measures.length; to > 0; to = (sections[0]?.from ?? 0) - 1) {
+    sections.unshift({ from: best[to]?.from ?? 1, to });
+  }
+  return sections;
+}

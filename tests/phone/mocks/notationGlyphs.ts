@@ -1,0 +1,3 @@
+jest.mock('../../../src/lib/adapters/notationGlyphs', () => ({
+  GLYPHS: new Proxy({}, { get: () => ({ path: 'M0 0', width: 100 }) }),
+}));
