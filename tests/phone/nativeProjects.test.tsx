@@ -35,6 +35,7 @@ test("Android asks only for what the app uses, whatever its libraries' manifests
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
+      'RECORD_AUDIO',
     ]),
   );
 });
