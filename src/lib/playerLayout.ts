@@ -9,26 +9,30 @@ export interface Parts {
   keyboard: boolean;
   twoRowsOfKeys?: boolean;
   fallingNotes?: boolean;
+  /** Falling notes leave the score this much, as far as they can. */
+  systemHeight?: number;
 }
 
 /** Shares of the screen's height, and their limits in points. */
 const HEIGHTS = {
-  upright: { keys: [0.15, 84, 190], twoRows: [0.2, 120, 190], lane: [0.13, 56, 150] },
-  sideways: { keys: [0.23, 76, 170], twoRows: [0.23, 76, 170], lane: [0.13, 40, 110] },
+  oneRow: { keys: [0.15, 84, 190], lane: [0.135, 32, 150] },
+  twoRows: { keys: [0.2, 120, 190], lane: [0.165, 64, 150] },
+  sideways: { keys: [0.23, 76, 170], lane: [0.15, 32, 110] },
 } as const;
 
-export function playerLayout(screen: Size, { keyboard, twoRowsOfKeys, fallingNotes }: Parts) {
+export function playerLayout(screen: Size, { keyboard, twoRowsOfKeys, fallingNotes, systemHeight = 0 }: Parts) {
   const sideways = isSideways(screen);
-  const { keys, twoRows, lane } = HEIGHTS[sideways ? 'sideways' : 'upright'];
-  const heightOf = ([share, least, most]: readonly [number, number, number]) =>
-    keyboard ? Math.round(clamp(screen.height * share, least, most)) : 0;
-  const keysHeight = heightOf(twoRowsOfKeys ? twoRows : keys);
-  const laneHeight = fallingNotes ? heightOf(lane) : 0;
+  const { keys, lane } = HEIGHTS[sideways ? 'sideways' : twoRowsOfKeys ? 'twoRows' : 'oneRow'];
+  const heightOf = ([share, least, most]: readonly [number, number, number], room = Infinity) =>
+    Math.round(clamp(Math.min(screen.height * share, room), least, most));
   /** Otherwise the position shares the bar with the choice of hands. */
   const hasPositionBar = keyboard && !sideways;
 
   const { header, position, controls, keyboardTools } = BAR_HEIGHT;
   const barsHeight = header + keyboardTools + (sideways ? 0 : controls) + (hasPositionBar ? position : 0);
-  const height = Math.max(1, screen.height - barsHeight - keysHeight - laneHeight);
-  return { sideways, hasPositionBar, keysHeight, laneHeight, score: { width: screen.width, height } };
+  const keysHeight = keyboard ? heightOf(keys) : 0;
+  const room = screen.height - barsHeight - keysHeight;
+  const laneHeight = keyboard && fallingNotes ? heightOf(lane, room - systemHeight) : 0;
+  const score = { width: screen.width, height: Math.max(1, room - laneHeight) };
+  return { sideways, hasPositionBar, keysHeight, laneHeight, score };
 }

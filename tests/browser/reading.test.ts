@@ -1,3 +1,4 @@
+import { signIn } from '../support/accounts';
 import {
   appUnderTest,
   isOnScreen,
@@ -12,6 +13,7 @@ import {
 } from '../support/app';
 import { note, notes, REPEAT_END } from '../support/musicxml';
 import { at120, bothHands } from '../support/pieces';
+import { startSignedIn } from '../support/signInScreen';
 
 const busy = bothHands(notes('C5 D5 E5 F5 G5 F5 E5 D5', 0.5));
 const REHEARSAL_B = '<direction><direction-type><rehearsal>B</rehearsal></direction-type></direction>';
@@ -243,6 +245,18 @@ describe('practising', () => {
     await untilPage(page, 3);
   });
 
+  test('the next account does not see how a piece was left', async () => {
+    const page = await app.openPlayer('long', { prepare: startSignedIn(await signIn(app.server)) });
+    await tap(page, 'tempo-down', 'measure-2');
+    await page.reload();
+    await untilLabel(page, 'current-measure', 'Measure 2');
+    await page.goto(`${app.server.origin}/me`);
+    await Promise.all([page.waitForResponse('**/auth/signout'), tap(page, 'sign-out')]);
+    await page.goto(`${app.server.origin}/play/${app.scores.long.id}`);
+    await page.getByTestId('tempo').getByText('100%').waitFor();
+    expect(await labelOf(page, 'current-measure')).toBe('Measure 1');
+  });
+
   test('the tempo is set in beats a minute or in percent, within its limits', async () => {
     const page = await app.openPlayer('long');
     const [bpm, percent] = ['tempo-bpm', 'tempo-percent'].map((id) => page.getByTestId(id));
@@ -288,12 +302,19 @@ describe('practising', () => {
       page.locator('div[dir="auto"]:visible').evaluateAll((nodes) =>
         nodes
           .filter((node) => !node.closest('[data-testid="keyboard"]'))
-          .filter((node) => node.scrollWidth > node.clientWidth + 1 || node.getBoundingClientRect().right > 320)
+          .filter(
+            (node) =>
+              node.scrollWidth > node.clientWidth + 1 ||
+              node.scrollHeight > node.clientHeight + 8 ||
+              node.getBoundingClientRect().right > 320,
+          )
           .map((node) => node.textContent),
       );
     await tap(page, 'loop');
     expect(await cutLabels()).toEqual([]);
-    await tap(page, 'measure-1', 'measure-2', 'play-along', 'player-options', 'speed-ramp');
+    await tap(page, 'loop', 'play-along');
+    expect(await cutLabels()).toEqual([]);
+    await tap(page, 'loop', 'measure-1', 'measure-2', 'player-options', 'speed-ramp');
     expect(await cutLabels()).toEqual([]);
   });
 });

@@ -11,12 +11,12 @@ import { PracticeRecorder } from '../library/PracticeRecorder';
 import { FreeLimits } from '../upgrade/FreeLimits';
 
 /** Draws nothing, so that these hooks can watch the player without rendering the screen again. */
-export function PlayerEffects({ reader }: { reader: Reader }) {
+export function PlayerEffects({ reader, isLesson }: { reader: Reader; isLesson: boolean }) {
   const { score, piano } = useSession();
   const { metronomeSound } = useSettings();
   useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
   useReadyToPlay(score);
-  useRememberSetup(reader);
+  useRememberSetup(reader, isLesson);
   usePedal(reader);
   usePlayerClock();
   useAudioFocus();

@@ -1,43 +1,50 @@
 import { useDeferredValue, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useDisplay } from '../../hooks/player/useDisplay';
+import { useLesson } from '../../hooks/learn/useLesson';
 import { useLoopPicker } from '../../hooks/player/useLoopPicker';
 import { usePianoLoading } from '../../hooks/player/usePianoLoading';
+import { usePlayerLayout } from '../../hooks/player/usePlayerLayout';
 import { useReader } from '../../hooks/player/useReader';
-import { useSafeSize } from '../../hooks/player/useSafeSize';
 import { themedStyles } from '../../hooks/themedStyles';
-import { usePlayerState } from '../../hooks/usePlayerState';
-import { BAR_HEIGHT, playerLayout } from '../../lib/playerLayout';
-import { chooseFormat } from '../../lib/reading/format';
+import { BAR_HEIGHT } from '../../lib/playerLayout';
 import type { Score } from '../../lib/score/parse';
-import { KeyboardPanel } from '../keyboard/KeyboardPanel';
+import { LessonBar } from '../learn/LessonBar';
 import { Controls } from './controls/Controls';
 import { HandPicker } from './controls/HandPicker';
 import { PositionBar } from './controls/PositionBar';
 import { Header } from './Header';
+import { KeyboardPanel } from './keys/KeyboardPanel';
+import { LiveTally } from './LiveTally';
 import { PlayerEffects } from './PlayerEffects';
 import { ScoreView } from './score/ScoreView';
 import { SoundFailure } from './SoundFailure';
 import { Summary } from './Summary';
+import { Title } from './Title';
 
 /** Arranges the Player's parts. It does not render again as the music plays; each part watches what it shows. */
-export function PlayerLayout({ sheet }: { sheet: Score }) {
+export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: boolean }) {
   const styles = useStyles();
-  const screen = useSafeSize();
-  const [display] = useDisplay();
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const keyboard = usePlayerState((state) => state.playAlong) || display.keyboard;
-  const { sideways, hasPositionBar, keysHeight, score } = playerLayout(screen, { keyboard });
+  const lesson = useLesson(isLesson);
+  const { screen, format, score, sideways, hasPositionBar, keyboard, keysHeight, laneHeight } = usePlayerLayout(
+    sheet,
+    lesson !== undefined,
+  );
   const scoreSize = isFullScreen ? screen : score;
-  const reader = useReader(sheet, scoreSize, chooseFormat(screen, display.noteSize, sheet.layout));
+  const reader = useReader(sheet, scoreSize, format);
   const loopPicker = useLoopPicker(reader);
   const sound = usePianoLoading();
   // The notation is painted first, and everything else a moment later.
   const settled = useDeferredValue(true, false);
 
   const controls = <Controls loopPicker={loopPicker} />;
-  const position = <PositionBar reader={reader} loopPicker={loopPicker} />;
+  const position =
+    lesson && !loopPicker.picking ? (
+      <LessonBar lesson={lesson} />
+    ) : (
+      <PositionBar reader={reader} loopPicker={loopPicker} />
+    );
   function enterFullScreen() {
     if (loopPicker.picking) loopPicker.toggle();
     setIsFullScreen(true);
@@ -52,7 +59,9 @@ export function PlayerLayout({ sheet }: { sheet: Score }) {
       ) : (
         <View style={styles.header}>
           {settled && (
-            <Header reader={reader} soundProgress={sound.progress} onFullScreen={enterFullScreen}>
+            <Header reader={reader}>
+              <Title soundProgress={sound.progress} onFullScreen={enterFullScreen} />
+              <LiveTally />
               {sideways && controls}
             </Header>
           )}
@@ -67,20 +76,20 @@ export function PlayerLayout({ sheet }: { sheet: Score }) {
             {hasPositionBar && <View style={styles.position}>{position}</View>}
             {!keyboard && (
               <View style={styles.hands}>
-                {sheet.playable && <HandPicker />}
+                {sheet.playable && !loopPicker.picking && <HandPicker />}
                 {position}
               </View>
             )}
             {!sideways && <View style={styles.controls}>{controls}</View>}
             {keyboard && (
-              <KeyboardPanel width={screen.width} keysHeight={keysHeight}>
+              <KeyboardPanel width={screen.width} keysHeight={keysHeight} laneHeight={laneHeight}>
                 {sideways && position}
               </KeyboardPanel>
             )}
           </View>
           <Summary />
           <SoundFailure {...sound} />
-          <PlayerEffects reader={reader} />
+          <PlayerEffects reader={reader} isLesson={isLesson} />
         </>
       )}
     </>

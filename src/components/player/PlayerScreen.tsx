@@ -19,12 +19,12 @@ const musicKey = ({ id, isPreview, measures, events, playOrder }: Score) =>
   [id, isPreview, measures.length, events.length, playOrder.length].join();
 
 /** The first document is played to the end. Later ones, in other layouts, are only looked at. */
-function OpenScore({ sheet }: { sheet: Score }) {
+function OpenScore({ sheet, isLesson }: { sheet: Score; isLesson: boolean }) {
   const [score] = useState(sheet);
   return (
-    <PlayerProvider score={score} setup={useRememberedSetup(score)}>
+    <PlayerProvider score={score} setup={useRememberedSetup(score, isLesson)}>
       <TextScaleLimit value={BAR_TEXT_SCALE}>
-        <PlayerLayout sheet={sheet} />
+        <PlayerLayout sheet={sheet} isLesson={isLesson} />
       </TextScaleLimit>
     </PlayerProvider>
   );
@@ -34,10 +34,15 @@ export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) 
   const [{ noteSize }] = useDisplay();
   const { layout } = chooseFormat(useSafeSize(), noteSize);
   const isMemoryRead = useLibraryReady();
+  const isLesson = route.params.lesson === true;
   const { user } = useAccount();
   return (
     <ScoreLoader id={route.params.id} layout={layout}>
-      {(sheet) => isMemoryRead && <OpenScore key={`${user?.id}:${musicKey(sheet)}`} sheet={sheet} />}
+      {(sheet) =>
+        isMemoryRead && (
+          <OpenScore key={`${user?.id}:${isLesson}:${musicKey(sheet)}`} sheet={sheet} isLesson={isLesson} />
+        )
+      }
     </ScoreLoader>
   );
 }

@@ -17,13 +17,14 @@ function useMemory({ id, isPreview }: Score) {
   return { habits, saveHabits, piece, savePiece };
 }
 
-export function useRememberedSetup(score: Score): Partial<Setup> {
+/** A lesson sets its own hands and tempo, so it neither takes nor changes what the piece remembers. */
+export function useRememberedSetup(score: Score, isLesson: boolean): Partial<Setup> {
   const { habits, piece } = useMemory(score);
-  return { ...habits, ...piece };
+  return { ...habits, ...(!isLesson && piece) };
 }
 
 /** Saves at each change of a setting or of the page, and on leaving. While music plays, not at each measure. */
-export function useRememberSetup(reader: Reader): void {
+export function useRememberSetup(reader: Reader, isLesson: boolean): void {
   const { player, score } = useSession();
   const { habits, saveHabits, piece, savePiece } = useMemory(score);
   const view = useReading(reader, (reading) => reading.view);
@@ -37,7 +38,7 @@ export function useRememberSetup(reader: Reader): void {
     const newHabits = habitsSchema.parse(setup);
     const newPiece = pieceSchema.parse({ ...setup, progress: pageRead?.step ?? setup.progress });
     if (JSON.stringify(newHabits) !== JSON.stringify(habits)) saveHabits(newHabits);
-    if (JSON.stringify(newPiece) !== JSON.stringify(piece)) savePiece(newPiece);
+    if (!isLesson && JSON.stringify(newPiece) !== JSON.stringify(piece)) savePiece(newPiece);
   });
   useEffect(() => save(), [settings, view]);
   useEffect(() => () => save(), []);

@@ -6,12 +6,9 @@ import { setStand } from '../../lib/reading/stand';
 import type { ScoreDocument } from '../../lib/score/schema';
 
 /** One reader for as long as the score is open, through every change of size and layout. */
-export function useReader(sheet: ScoreDocument, { width, height }: Size, { layout, columns, scale }: Format): Reader {
+export function useReader(sheet: ScoreDocument, size: Size, format: Format): Reader {
   const { player } = useSession();
-  const stand = useMemo(
-    () => setStand(sheet, { width, height }, { layout, columns, scale }),
-    [sheet, width, height, layout, columns, scale],
-  );
+  const stand = useMemo(() => setStand(sheet, size, format), [sheet, size, format]);
   const [reader] = useState(() => new Reader(stand, player.getState()));
   useLayoutEffect(() => reader.setStand(stand), [reader, stand]);
   useEffect(() => player.subscribe(() => reader.follow(player.getState())), [player, reader]);

@@ -50,10 +50,6 @@ function byPage(systems: readonly Cutting[]): Cutting[][] {
   return pages.filter(Boolean);
 }
 
-function upperQuartile(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length * 0.75)] ?? 0;
-}
-
 /** `groups` stay together on screen. `page` is the size at which a page is drawn, unless a cutting is too large. */
 function passagesOf(groups: Cutting[][], page: Size, most: Size, lengthOf: (size: Size) => number): Passage[] {
   let index = 0;
@@ -69,32 +65,42 @@ function passagesOf(groups: Cutting[][], page: Size, most: Size, lengthOf: (size
   });
 }
 
+/** A page's size in points when its systems have the format's width. */
+function pageSizeIn({ pageSize }: ScoreDocument, systems: Cutting[], width: number, { columns, scale }: Format): Size {
+  const drawn = ((width / columns) * scale) / (systems[0]?.box.w ?? 1);
+  return { width: drawn, height: (drawn * pageSize.height) / pageSize.width };
+}
+
+/** The height in points that most of a score's systems keep within, on a stand of this width. */
+export function systemHeight(sheet: ScoreDocument, width: number, format: Format): number {
+  const systems = systemsOf(sheet.measures);
+  const heights = systems.map(({ box }) => box.h).sort((a, b) => a - b);
+  return (heights[Math.floor(heights.length * 0.75)] ?? 0) * pageSizeIn(sheet, systems, width, format).height;
+}
+
 export function setStand(sheet: ScoreDocument, size: Size, format: Format): Stand {
   const { layout, columns, scale } = format;
   const systems = systemsOf(sheet.measures);
   const columnWidth = size.width / columns;
-  const systemShare = systems[0]?.box.w ?? 1;
-  const pageAt = (shrink: number): Size => {
-    const width = (columnWidth * scale * shrink) / systemShare;
-    return { width, height: (width * sheet.pageSize.height) / sheet.pageSize.width };
-  };
-  const heightsOf = (cuttings: Cutting[]) => cuttings.map(({ box }) => box.h * pageAt(1).height);
+  const page = pageSizeIn(sheet, systems, size.width, format);
   const tallest = (size.height * columns) / 2;
 
-  if (columns === 1 && upperQuartile(heightsOf(systems)) * LEAST_STACKED_SCALE[layout] > tallest) {
+  if (columns === 1 && systemHeight(sheet, size.width, format) * LEAST_STACKED_SCALE[layout] > tallest) {
     const measures = systems.map((system) => cutSystem(system, 0));
     const most = { width: Infinity, height: size.height };
-    const passages = passagesOf(measures, pageAt(1), most, ({ width }) => Math.min(width, size.width / 2));
+    const passages = passagesOf(measures, page, most, ({ width }) => Math.min(width, size.width / 2));
     return { sheet, size, isOneLine: true, columns, room: size.width, systemWidth: size.width, passages };
   }
 
   const pages = byPage(systems);
-  const pageFill = Math.max(...pages.map((page) => sum(heightsOf(page)))) / size.height;
+  const pageFill =
+    (Math.max(...pages.map((onPage) => sum(onPage.map(({ box }) => box.h)))) * page.height) / size.height;
   const showsPages = scale <= 1 && pageFill >= LEAST_PAGE_FILL && pageFill * LEAST_PAGE_SCALE <= 1;
   const shrink = showsPages ? Math.min(1, 1 / pageFill) : 1;
-  const lines = scale > 1 ? systems.flatMap((system) => cutSystem(system, systemShare / scale)) : systems;
+  const lines = scale > 1 ? systems.flatMap((system) => cutSystem(system, columnWidth / page.width)) : systems;
   const most = { width: columnWidth, height: tallest };
-  const passages = passagesOf(showsPages ? pages : [lines], pageAt(shrink), most, ({ height }) => height);
+  const shrunk = { width: page.width * shrink, height: page.height * shrink };
+  const passages = passagesOf(showsPages ? pages : [lines], shrunk, most, ({ height }) => height);
   const systemWidth = columnWidth * Math.min(1, scale * shrink);
   return { sheet, size, isOneLine: false, columns, room: size.height, systemWidth, passages };
 }

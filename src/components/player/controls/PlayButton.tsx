@@ -32,7 +32,8 @@ export function PlayButton() {
 
 const useStyles = themedStyles((colours) => ({
   button: {
-    width: 48,
+    width: 52,
+    flexShrink: 1,
     borderRadius: 22,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { TEMPO_PCT } from '../../../constants/playback';
+import { RAMP_STEP_PCT, TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/usePlayerState';
@@ -80,7 +80,7 @@ export function LoopOptions() {
       />
       <SwitchRow
         label={PLAYER.ramp}
-        hint={PLAYER.rampHint(TEMPO_PCT.step, playAlong)}
+        hint={PLAYER.rampHint(RAMP_STEP_PCT, playAlong)}
         on={ramp !== undefined}
         onChange={switchRamp}
         testID="speed-ramp"

@@ -1,13 +1,17 @@
 import { NOTE_SIZES } from '../../../constants/reading';
 import { PLAYER } from '../../../constants/strings/player';
+import { useSession } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import { usePlayerState } from '../../../hooks/usePlayerState';
+import { showsFallingNotes } from '../../../lib/reading/memory';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 import { OptionGroup, OptionRow, StepperRow, SwitchRow } from './OptionRows';
 
 export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
-  const [{ noteSize, keyboard, turnsAsPlayed }, change] = useDisplay();
+  const { score } = useSession();
+  const [display, change] = useDisplay();
+  const { noteSize, keyboard, turnsAsPlayed } = display;
   const playAlong = usePlayerState((state) => state.playAlong);
   const sizeIndex = NOTE_SIZES.indexOf(noteSize);
   return (
@@ -34,6 +38,15 @@ export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
         onChange={(on) => change({ keyboard: on })}
         testID="show-keyboard"
       />
+      {score.playable && (keyboard || playAlong) && (
+        <SwitchRow
+          label={PLAYER.fallingNotes}
+          hint={PLAYER.fallingNotesHint}
+          on={showsFallingNotes(display, score)}
+          onChange={(on) => change({ fallingNotes: on })}
+          testID="show-falling-notes"
+        />
+      )}
       <SwitchRow
         label={PLAYER.turnsAsPlayed}
         hint={PLAYER.turnsAsPlayedHint}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PLAYER } from '../../constants/strings/player';
+import { BAR_TEXT_SCALE, SPACE, TYPE } from '../../constants/theme';
+import { useSession } from '../../context/PlayerProvider';
+import { useStatus } from '../../hooks/player/useStatus';
+import { Icon } from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+
+const ONE_LINE = TYPE.small.lineHeight * BAR_TEXT_SCALE + 2;
+
+interface Props {
+  /** From 0 to 1, while the user waits for the piano's sound. */
+  soundProgress: number | undefined;
+  onFullScreen(): void;
+}
+
+/** The title over the composer or the status, which takes both lines if it needs them. A tap gives a full screen. */
+export function Title({ soundProgress, onFullScreen }: Props) {
+  const { score } = useSession();
+  const status = useStatus(soundProgress);
+  const [wraps, setWraps] = useState(false);
+  return (
+    <View style={styles.names}>
+      <View style={[styles.title, wraps && styles.hidden]}>
+        <Text variant="strong" role="heading" numberOfLines={1} style={styles.shrinks}>
+          {score.title}
+        </Text>
+        <Icon name="arrow-expand" size={16} tone="muted" />
+      </View>
+      <Text
+        variant="small"
+        tone={status ? 'accent' : 'muted'}
+        numberOfLines={status ? 2 : 1}
+        aria-live="polite"
+        onLayout={(event) => setWraps(event.nativeEvent.layout.height > ONE_LINE)}
+      >
+        {status ?? score.composer}
+      </Text>
+      <Tappable
+        aria-label={PLAYER.fullScreen}
+        onPress={onFullScreen}
+        style={StyleSheet.absoluteFill}
+        testID="full-screen"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  hidden: { position: 'absolute', left: 0, right: 0, opacity: 0 },
+  shrinks: { flexShrink: 1 },
+});
