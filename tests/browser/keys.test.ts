@@ -12,11 +12,13 @@ import {
 import { note, notes } from '../support/musicxml';
 import { at120, bothHands, chord, left, MELODY_OVER_BASS } from '../support/pieces';
 
+const FINGER = '<technical><fingering>1</fingering></technical>';
 const ADVANCED = { difficulty: 4 };
 const app = appUnderTest({
   scores: {
     close: [MELODY_OVER_BASS, ADVANCED],
     apart: [at120([bothHands(chord('F#5 D6', 2) + note('C7', 2), left('D2', 2) + left('C1', 2))]), ADVANCED],
+    easy: [at120([note('C4', 1, { notations: FINGER }) + note('E4', 1) + note('F#4', 2), note('G4')]), { difficulty: 1 }],
     leaps: [at120([notes('C2 C4 C6 C8')]), ADVANCED],
   },
 });
@@ -42,6 +44,7 @@ test('hands far apart get a row each, where every awaited key takes touches 24 p
   for (const midi of [38, 78, 86]) expect(await touchWidth(page, midi)).toBeGreaterThanOrEqual(24);
   expect((await boxOf(page, 'key-38')).y).toBeGreaterThan((await boxOf(page, 'key-86')).y);
 
+  expect(await page.getByTestId('falling-notes').count()).toBe(0);
   await untilSamples(page);
   await tap(page, 'key-38');
   await untilLabel(page, 'key-38', 'D2, correct');
@@ -95,4 +98,27 @@ test('the keys do not move under a finger, and do once it lifts', async () => {
     () => document.querySelector('[data-testid="key-84"]').getBoundingClientRect().right < innerWidth + 1,
   );
   expect(await touchWidth(page, 84)).toBeGreaterThan(24);
+});
+
+test('in an easy piece notes fall onto their keys and hold there, and a lit key shows its finger', async () => {
+  const page = await app.openPlayer('easy');
+  await tap(page, 'play-along');
+  expect(await page.getByTestId('finger-60').innerText()).toBe('1');
+  const lane = await boxOf(page, 'falling-notes');
+  const middle = ({ x, width }) => x + width / 2;
+  const gapBelow = ({ y, height }) => lane.y + lane.height - y - height;
+  for (const midi of [60, 64, 66]) {
+    expect(middle(await boxOf(page, `falling-${midi}`))).toBeCloseTo(middle(await boxOf(page, `key-${midi}`)), 0);
+  }
+  const [quarter, half] = [await boxOf(page, 'falling-64'), await boxOf(page, 'falling-66')];
+  expect(half.height).toBeGreaterThan(1.9 * quarter.height);
+  expect(gapBelow(quarter)).toBeGreaterThan(10);
+
+  await tap(page, 'key-60');
+  await page.waitForFunction(
+    (foot) => document.querySelector('[data-testid="falling-64"]').getBoundingClientRect().bottom > foot - 0.5,
+    lane.y + lane.height,
+  );
+  await page.waitForTimeout(700);
+  expect(gapBelow(await boxOf(page, 'falling-64'))).toBeCloseTo(0, 0);
 });

@@ -56,15 +56,25 @@ test('acceptance check 6: at 50% of 120 bpm the metronome ticks every 1000 ms', 
   expect(Math.max(...errors)).toBeLessThanOrEqual(20);
 });
 
-test('a play-along ends with a summary, from which it can be played again', async () => {
+test('a play-along ends with a summary, and a double tap on Play again starts a clean try', async () => {
   const page = await app.openPlayer('short');
   await tap(page, 'play-along', 'key-60', 'key-64');
   await untilLabel(page, 'key-62', 'D4, right hand');
   await tap(page, 'key-62');
-  expect(await textOf(page, 'summary')).toMatch(/hits\s+2\s+misses\s+1\s+accuracy\s+66%/i);
-  await page.getByRole('button', { name: 'Play again' }).click();
+  expect(await textOf(page, 'summary')).toMatch(/hits\s+2\s+misses\s+1\s+accuracy\s+66%\s+in time\s+\d+%/i);
+  await page.getByRole('button', { name: 'Play again' }).dblclick();
   await untilLabel(page, 'play-pause', 'Pause');
-  expect(await textOf(page, 'miss-count')).toBe('0');
+  expect([await textOf(page, 'hit-count'), await textOf(page, 'miss-count')]).toEqual(['0', '0']);
+});
+
+test('the summary says which measures were played, and loops a weak one with one tap', async () => {
+  const page = await app.openPlayer('repeat');
+  await tap(page, 'hand-right', 'play-along', 'measure-5', 'key-64', 'key-67');
+  expect(await textOf(page, 'summary')).toContain('You played measure 5.');
+  await page.getByRole('button', { name: 'Loop measure 5' }).click();
+  await page.getByText('Looping measure 5').waitFor();
+  await untilLabel(page, 'play-pause', 'Pause');
+  expect(await page.getByTestId('weak-measure').count()).toBe(1);
 });
 
 test('the strip fits a chord that is wider than itself', async () => {
