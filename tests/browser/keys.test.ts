@@ -18,7 +18,10 @@ const app = appUnderTest({
   scores: {
     close: [MELODY_OVER_BASS, ADVANCED],
     apart: [at120([bothHands(chord('F#5 D6', 2) + note('C7', 2), left('D2', 2) + left('C1', 2))]), ADVANCED],
-    easy: [at120([note('C4', 1, { notations: FINGER }) + note('E4', 1) + note('F#4', 2), note('G4')]), { difficulty: 1 }],
+    easy: [
+      at120([note('C4', 1, { notations: FINGER }) + note('E4', 1) + note('F#4', 2), note('G4')]),
+      { difficulty: 1 },
+    ],
     leaps: [at120([notes('C2 C4 C6 C8')]), ADVANCED],
   },
 });

@@ -54,10 +54,12 @@ export function rig(file, setup = {}) {
     }
   }
 
+  const touch = (midi, down) => player.input({ midi, down, atMs: output.now(), source: 'screen' });
+
   /** Strikes keys together. Their own sound lasts no time, which keeps it out of `output.notes()`. */
   function tap(...keys) {
-    for (const midi of keys) player.keyDown(midi);
-    for (const midi of keys) player.keyUp(midi);
+    for (const midi of keys) touch(midi, true);
+    for (const midi of keys) touch(midi, false);
   }
 
   const litKeys = () =>
@@ -84,6 +86,7 @@ export function rig(file, setup = {}) {
     run,
     runUntil,
     tap,
+    hold: (midi) => touch(midi, true),
     litKeys,
     playLitKeysToTheEnd,
     runToEnd: () => runUntil(() => !state().playing),

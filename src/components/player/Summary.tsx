@@ -10,6 +10,7 @@ import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
+import { NextPieceButton } from '../learn/NextPieceButton';
 
 /** How a play-along went, once it reaches the end. It waits for any other sheet to close. */
 export function Summary() {
@@ -61,6 +62,7 @@ export function Summary() {
         </View>
       )}
       <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={() => player.play()} />
+      <NextPieceButton score={score} />
     </BottomSheet>
   );
 }

@@ -136,8 +136,8 @@ describe('C-E-G twice', () => {
   });
 
   test('holding the keys does not pass the second chord', () => {
-    const { player, run, state } = playAlong(TWO_CHORDS);
-    for (const midi of [C4, E4, G4]) player.keyDown(midi);
+    const { hold, run, state } = playAlong(TWO_CHORDS);
+    for (const midi of [C4, E4, G4]) hold(midi);
     run(5000);
     expect(state()).toMatchObject({ hits: 3, waiting: true });
   });

@@ -9,16 +9,14 @@ import type { Loop } from './passes';
 import { readMusic, reconcile, writtenBpm, type PlayerState } from './playerState';
 import { atBeat, type Place } from './route';
 import type { Result } from './scorecard';
-import { SessionLog, type PracticeSession } from './sessionLog';
+import { SessionLog, type PracticeSession, type SessionEvents } from './sessionLog';
 import { DEFAULT_SETTINGS, modeOf, withChanges, type Mode, type Settings, type Setup } from './settings';
 import { SoundLog } from './soundLog';
 import { StartGate, type StartRule } from './startGate';
 import type { Hands } from './timeline';
 import { TouchedKeys } from './touchedKeys';
 
-export interface PlayerEvents {
-  sessionStart: PracticeSession;
-  sessionEnd: PracticeSession;
+export interface PlayerEvents extends SessionEvents {
   /** The music has reached the end of the piece or the passage. Play-along has a result. */
   end: { mode: Mode; result?: Result };
 }
@@ -44,16 +42,13 @@ export class Player extends Observable<PlayerState> {
     super();
     this.output = new SoundLog(output);
     this.keys = new TouchedKeys(this.output);
-    this.sessions = new SessionLog(output);
+    this.sessions = new SessionLog(output, this.events);
     this.attempt = new Attempt(output);
     this.ensemble = new Ensemble(score, this.output, withChanges(DEFAULT_SETTINGS, settings), (lap) =>
       this.attempt.mend(lap),
     );
+    this.ensemble.moveTo(this.ensemble.route.restore(progress, loop));
     this.state = this.read();
-    this.seekStep(progress);
-    if (!loop) return;
-    this.setLoop(loop);
-    if (this.ensemble.route.covers(progress)) this.seekStep(progress);
   }
 
   /** The position being heard, on `state.timeline`. It changes too often to be part of the state. */
@@ -85,8 +80,8 @@ export class Player extends Observable<PlayerState> {
       if (allowed) {
         this.playing = true;
         this.ensemble.start(keys[0]);
-        this.startSession();
-        for (const midi of keys) this.judge(midi, this.output.now());
+        this.sessions.start(this.ensemble.settings);
+        for (const midi of keys) if (this.playing) this.judge(midi, this.output.now());
       }
       this.update();
     });
@@ -145,9 +140,9 @@ export class Player extends Observable<PlayerState> {
     if (restarts) this.stop();
     if (settings.playAlong !== old.playAlong) this.attempt = new Attempt(this.output);
     const changesSession = this.playing && settings.hands !== old.hands;
-    if (changesSession) this.endSession();
+    if (changesSession) this.sessions.end(old);
     this.ensemble.apply(settings);
-    if (changesSession) this.startSession();
+    if (changesSession) this.sessions.start(settings);
     if (restarts) this.play();
     else this.update();
   }
@@ -181,14 +176,6 @@ export class Player extends Observable<PlayerState> {
     this.update();
   }
 
-  keyDown(midi: number): void {
-    this.input({ midi, down: true, atMs: this.output.now(), source: 'screen' });
-  }
-
-  keyUp(midi: number): void {
-    this.input({ midi, down: false, atMs: this.output.now(), source: 'screen' });
-  }
-
   /** Schedules the sound that has come due, then tells the views what changed. */
   update(): void {
     if (this.ensemble.transport.ended) return this.finish();
@@ -216,7 +203,7 @@ export class Player extends Observable<PlayerState> {
     if (!this.playing) return;
     this.playing = false;
     this.ensemble.moveTo(this.ensemble.place);
-    this.endSession();
+    this.sessions.end(this.ensemble.settings);
   }
 
   private finish(): void {
@@ -225,16 +212,6 @@ export class Player extends Observable<PlayerState> {
     this.stop();
     this.restart();
     this.events.emit('end', { mode: modeOf(settings), result });
-  }
-
-  private startSession(): void {
-    this.events.emit('sessionStart', this.sessions.start(this.ensemble.settings));
-  }
-
-  private endSession(): void {
-    const { session } = this;
-    this.sessions.stop();
-    if (session) this.events.emit('sessionEnd', session);
   }
 
   private read(): PlayerState {

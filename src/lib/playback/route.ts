@@ -44,11 +44,6 @@ export class Route {
     return this.section?.lap[index]?.step ?? index;
   }
 
-  /** Whether a step of the whole piece lies in the loop or passage. */
-  covers(index: number): boolean {
-    return this.section?.lap.some((step) => step.step === index) ?? false;
-  }
-
   /** The same place as these settings play it, if that is on another timeline. */
   follow(from: Place, settings: Settings): Place | undefined {
     const old = this.settings;
@@ -88,6 +83,14 @@ export class Route {
     const lap = lapOf(measures, playOrder, this.wholeIndex(stepAt(timeline, positionMs).index), range);
     this.section = { range, cyclic, lap };
     return { timeline: this.build(), positionMs: 0 };
+  }
+
+  /** A remembered step of the whole piece, in its loop if it had one. */
+  restore(index: number, loop: Loop | undefined): Place {
+    const place = this.leaveAt(index);
+    if (!loop) return place;
+    const { timeline } = this.enter(place, loop, true);
+    return startOf(timeline, this.section?.lap.findIndex(({ step }) => step === index) ?? 0);
   }
 
   /** The same moment of the same measure, in the whole piece. */

@@ -12,17 +12,24 @@ export interface PracticeSession extends Tally {
   durationMs: number;
 }
 
-type Running = Tally & { startMs: number };
+export interface SessionEvents {
+  sessionStart: PracticeSession;
+  sessionEnd: PracticeSession;
+}
 
-/** Keeps the figures of the session that is running. */
+/** Keeps the figures of the session that is running, and tells of its start and end. */
 export class SessionLog {
-  private running?: Running;
+  private running?: Tally & { startMs: number };
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly events: { emit(name: keyof SessionEvents, session: PracticeSession): void },
+  ) {}
 
-  start(settings: Settings): PracticeSession {
+  start(settings: Settings): void {
     this.running = { startMs: this.clock.now(), hits: 0, misses: 0 };
-    return this.describe(this.running, settings);
+    const session = this.read(settings);
+    if (session) this.events.emit('sessionStart', session);
   }
 
   count({ hits, misses }: Tally): void {
@@ -31,15 +38,15 @@ export class SessionLog {
     this.running.misses += misses;
   }
 
-  stop(): void {
+  end(settings: Settings): void {
+    const session = this.read(settings);
     this.running = undefined;
+    if (session) this.events.emit('sessionEnd', session);
   }
 
   read(settings: Settings): PracticeSession | undefined {
-    return this.running && this.describe(this.running, settings);
-  }
-
-  private describe({ startMs, ...tally }: Running, settings: Settings): PracticeSession {
+    if (!this.running) return undefined;
+    const { startMs, ...tally } = this.running;
     const durationMs = Math.round(this.clock.now() - startMs);
     return {
       mode: modeOf(settings),
