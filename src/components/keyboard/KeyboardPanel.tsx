@@ -1,1 +1,0 @@
-export { KeyboardPanel } from '../player/keys/KeyboardPanel';
