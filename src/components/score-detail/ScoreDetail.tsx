@@ -14,6 +14,7 @@ import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
 import { DownloadButton } from '../downloads/DownloadButton';
 import { DownloadFailure } from '../downloads/DownloadFailure';
+import { LearnButton } from '../learn/LearnButton';
 import { AddToCollectionButton } from '../library/AddToCollectionButton';
 import { FavouriteButton } from '../library/FavouriteButton';
 import { PrintButtons } from '../print/PrintButtons';
@@ -74,6 +75,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
           <Opening score={score} />
         </View>
 
+        <LearnButton score={score} />
         {!!score.note && <Text>{score.note}</Text>}
         <Related score={score} />
         <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
