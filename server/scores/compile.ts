@@ -49,6 +49,20 @@ function contentOf(music: Music, layout: Layout, { places, xs }: Engraving, { pr
   };
 }
 
+async function finish({ phone, page }: Record<Layout, Engraving>, music: Music, notation: Notation): Promise<Engraved> {
+  return {
+    phone: {
+      content: contentOf(music, 'phone', phone, notation),
+      pages: await rasterise(phone.drawing, FORMATS.phone),
+    },
+    page: {
+      content: contentOf(music, 'page', page, notation),
+      sheets: packSheets(page.drawing),
+      pageCount: page.drawing.pages.length,
+    },
+  };
+}
+
 function warningsOf({ notes }: Notation, { xs }: Engraving, findings: Finding[]): string[] {
   const lost = notes.find(({ element, isHidden }) => !isHidden && !xs.has(element.attributes.id));
   return [
@@ -63,24 +77,19 @@ export async function compileScore(input: ScoreInput): Promise<CompiledScore> {
   const music = { tracks, measures, playOrder, events };
   const source = tidyScore(notation, reading.warnings);
 
-  const finish = async (
-    { phone, page }: Record<Layout, Engraving>,
-    cut = (all: Content) => all,
-  ): Promise<Engraved> => ({
-    phone: {
-      content: cut(contentOf(music, 'phone', phone, notation)),
-      pages: await rasterise(phone.drawing, FORMATS.phone),
-    },
-    page: {
-      content: cut(contentOf(music, 'page', page, notation)),
-      sheets: packSheets(page.drawing),
-      pageCount: page.drawing.pages.length,
-    },
-  });
   const engraved = await engrave(source);
   const count = previewLength(measures);
-  const start = count < measures.length ? await engrave(opening(source, count)) : engraved;
-  const [whole, preview, cover] = await Promise.all([finish(engraved), finish(start, previewOf), drawCover(music)]);
+  const start = count < measures.length && (await engrave(opening(source, count)));
+  const [whole, startPages, cover] = await Promise.all([
+    finish(engraved, music, notation),
+    start && finish(start, music, notation),
+    drawCover(music),
+  ]);
+  const { phone, page } = startPages || whole;
+  const preview = {
+    phone: { ...phone, content: previewOf(phone.content) },
+    page: { ...page, content: previewOf(page.content) },
+  };
 
   const findings = [...engraved.phone.findings, ...engraved.page.findings];
   reading.warnings.push(...warningsOf(notation, engraved.phone, findings));

@@ -12,6 +12,7 @@ import { mendMei } from './mei';
 import { pullBackWords } from './overhang';
 import { MIN_GAP, shortPages, sizeToFill, stackSystems, type PlacedSystem } from './pageBreaks';
 import { piecesOf, type Piece } from './pieces';
+import { gatherRests } from './rests';
 import { flattenStubs } from './slurEnds';
 import { toMusicXml, type Source } from './source';
 import { readSpacing, type MeasureSpacing } from './spacing';
@@ -93,6 +94,7 @@ async function layOut(source: Source, spacing: MeasureSpacing[], { size, lines }
   const finish = (drawn: Ink[], width: number) => {
     const ink = drawn.filter(({ group }) => group.kind !== 'barLine' || !cut.has(group.parent?.id));
     flattenStubs(ink, width);
+    gatherRests(ink);
     placeMarks(ink, Math.max(width, lineWidth(format) / size));
     return ink;
   };

@@ -14,7 +14,7 @@ export interface Finding {
 }
 
 /** Heads may touch, as those of a second do. Past these shares of the smaller one's size, they overprint. */
-const MOST_OVERLAP = { x: 0.4, y: 0.3 };
+const MOST_OVERLAP = { x: 0.27, y: 0.3 };
 
 const codeOf = ({ mark }: Ink) => (mark.kind === 'sign' ? mark.code : '');
 

@@ -84,7 +84,8 @@ function textInk(text: XmlElement, outer: Style, group: Group): Ink[] {
     if (x || !last) lines.push({ x: Number(x ?? 0), y: Number(y), anchor: anchor as Anchor, spans: [] });
     const { isBold, isItalic, isMusic, size } = style;
     const face = isBold ? (isItalic ? 'boldItalic' : 'bold') : isItalic ? 'italic' : 'regular';
-    if (span.text) lines.at(-1)?.spans.push({ text: span.text.replace(/\s+/g, ' '), size, style: face, isMusic });
+    if (span.text)
+      lines.at(-1)?.spans.push({ text: span.text.replace(/[\n \u00a0]+/g, ' '), size, style: face, isMusic });
     for (const inner of span.children) if (inner.name === 'tspan') visit(inner, style);
   };
   visit(text, outer);

@@ -1,4 +1,4 @@
-/** Moves the words and dynamics that Verovio leaves off the page, on top of each other or out of line. */
+/** Moves the words and dynamics that Verovio leaves off the page, on each other or on a slur, or out of line. */
 import { overlapX, overlapY, union, type Extent } from './drawing';
 import { SPACE } from './formats';
 import { moveInk, type Group, type Ink } from './ink';
@@ -10,7 +10,7 @@ interface Figure extends Extent {
 }
 
 const DYNAMICS = ['dynam', 'hairpin'];
-const MOVABLE = [...DYNAMICS, 'dir', 'tempo', 'harm', 'reh', 'repeatMark', 'mNum'];
+const MOVABLE = [...DYNAMICS, 'dir', 'tempo', 'harm', 'reh', 'repeatMark', 'mNum', 'fing'];
 /** How far past the ends of the staff text may reach. */
 const OVERHANG = { left: 280, right: 100 };
 /** Kept clear around a mark that is moved. */
@@ -23,6 +23,9 @@ const steps = (count: number) => Array.from({ length: 2 * count + 1 }, (_, step)
 const MOVES = steps(9)
   .flatMap((x) => steps(21).map((y) => ({ x, y })))
   .sort((a, b) => Math.hypot(2 * a.x, a.y) - Math.hypot(2 * b.x, b.y));
+
+/** A finger stays in line with its note, and in its place among those of a chord. */
+const FINGER_MOVES = MOVES.filter(({ x, y }) => x === 0 && Math.abs(y) <= 2 * SPACE);
 
 const ownerOf = (group: Group | undefined): Group | undefined =>
   !group || MOVABLE.includes(group.kind) ? group : ownerOf(group.parent);
@@ -55,6 +58,7 @@ export function placeMarks(ink: Ink[], width: number): void {
   const owned = Map.groupBy(ink, ({ group }) => ownerOf(group));
   const figures = [...owned].flatMap(([owner, parts]) => (owner ? { kind: owner.kind, parts, ...union(parts) } : []));
   const obstacles = [...(owned.get(undefined) ?? []).flatMap(obstaclesOf), ...figures];
+  const slurs = ink.filter(({ group }) => group.kind === 'slur').flatMap(obstaclesOf);
   const staffLines = ink.filter(({ group }) => group.kind === 'staff');
 
   /** A mark never moves across a staff. */
@@ -70,8 +74,9 @@ export function placeMarks(ink: Ink[], width: number): void {
   // Words give way to dynamics, whose place says more.
   const byRank = figures.toSorted((a, b) => Number(DYNAMICS.includes(a.kind)) - Number(DYNAMICS.includes(b.kind)));
   for (const figure of byRank) {
-    if (!figures.some((other) => other !== figure && touch(figure, other, -CLEARANCE))) continue;
-    const free = MOVES.find(({ x, y }) => canMove(figure, x, y));
+    const isCovered = figures.some((other) => other !== figure && touch(figure, other, -CLEARANCE));
+    if (!isCovered && !slurs.some((stretch) => touch(figure, stretch, 0))) continue;
+    const free = (figure.kind === 'fing' ? FINGER_MOVES : MOVES).find(({ x, y }) => canMove(figure, x, y));
     if (free) move(figure, free.x, free.y);
   }
 

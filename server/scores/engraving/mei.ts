@@ -1,6 +1,7 @@
 /** Verovio converts MusicXML to MEI, its own format. This puts into the MEI what that conversion gets wrong. */
 import { SAME_MOMENT } from '../musicxml/placement';
 import { element, parseXml, serializeXml, type XmlElement } from '../musicxml/xml';
+import { stackFingers } from './fingers';
 import { holding } from './markup';
 import { addClefs, keepShown, mendLayers } from './meiLayers';
 import { spanOf, type Piece } from './pieces';
@@ -17,6 +18,8 @@ const MARK_ON_STAFF = /(<(?:dir|tempo|dynam|hairpin|pedal|reh|repeatMark|harm) [
 const SHARED_LINE = /(<(?:dynam|hairpin) [^>]*?) vgrp="\d+"/g;
 /** Between words of two styles. Verovio would drop a plain space there. */
 const EDGE_SPACE = / +(?=<\/?rend)|(<\/?rend[^>]*>) +/g;
+/** In a metronome mark, where it is far too wide. */
+const SPACE_BEFORE_DOT = / (?=\uecb7)/g;
 const OSSIA_SIZE = '80%';
 
 /** Each staff's opening clef and key, and its size. */
@@ -38,22 +41,31 @@ function defineStaves(mei: string, source: Source): string {
 /** What changes before a piece: keys, and the clef of a staff that was hidden while it changed. */
 function changesBefore({ staves }: Source, piece: Piece, isBack: (staff: number) => boolean): string {
   const { index } = piece.bar;
-  const isNewKey = ({ keys }: Staff) => piece.from === 0 && index > 0 && keys[index] !== keys[index - 1];
-  const changes = staves.flatMap((staff, at): XmlElement[] => {
+  const keyOf = ({ keys }: Staff) => keys[index] ?? 0;
+  const changed = staves.filter(
+    (staff) => piece.from === 0 && keyOf(staff) !== (staff.keys[index - 1] ?? keyOf(staff)),
+  );
+  // Verovio cancels a key with naturals only when it is the whole score's, so other staves then override that.
+  const shared = changed.length > 0 ? changed.map(keyOf).sort((a, b) => Math.abs(a) - Math.abs(b))[0] : undefined;
+  const own = staves.flatMap((staff, at): XmlElement[] => {
     const signs = [
       ...(isBack(at) ? [clefMei(clefAt(staff, spanOf(piece).start))] : []),
-      ...(isNewKey(staff) ? [keyMei(staff.keys[index] ?? 0)] : []),
+      ...(shared !== undefined && keyOf(staff) !== shared ? [keyMei(keyOf(staff))] : []),
     ];
     return signs.length > 0 ? [{ ...element('staffDef', { n: String(at + 1) }), children: signs }] : [];
   });
-  return changes.length > 0 ? serializeXml(holding('scoreDef', holding('staffGrp', ...changes))) : '';
+  const changes = [
+    ...(shared === undefined ? [] : [keyMei(shared)]),
+    ...(own.length > 0 ? [holding('staffGrp', ...own)] : []),
+  ];
+  return changes.length > 0 ? serializeXml(holding('scoreDef', ...changes)) : '';
 }
 
 /** Also makes each system a page, which is how Verovio is asked for one. */
 export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
   const shownOn = shownStaves(source, pieces);
   const byId = new Map(pieces.map((piece) => [piece.id, piece]));
-  const plain = mei.replace(SHARED_LINE, '$1').replace(EDGE_SPACE, '$1\u00a0');
+  const plain = mei.replace(SHARED_LINE, '$1').replace(EDGE_SPACE, '$1\u00a0').replace(SPACE_BEFORE_DOT, '\u200a');
   return defineStaves(plain, source).replace(MEI_MEASURE, (measure, id) => {
     const piece = byId.get(id);
     if (!piece) return measure;
@@ -80,6 +92,6 @@ export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
 
     const pageBreak = piece.opensLine && piece.line > 0 ? '<pb/>' : '';
     const mended = measure.replace(STAFF, mendStaff).replace(MARK_ON_STAFF, nearestShown);
-    return pageBreak + changesBefore(source, piece, isBack) + mended;
+    return pageBreak + changesBefore(source, piece, isBack) + stackFingers(mended, source.steps);
   });
 }

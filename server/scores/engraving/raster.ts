@@ -36,6 +36,13 @@ function markSvg(mark: Mark, outlines: Drawing['outlines']): string {
   );
 }
 
+function roundInk(pixels: Uint8Array): void {
+  for (let index = 3, { length } = pixels; index < length; index += 4) {
+    const alpha = pixels[index];
+    if (alpha) pixels[index] = Math.round(alpha / INK_STEP) * INK_STEP;
+  }
+}
+
 async function drawPage(page: Block[], outlines: Drawing['outlines'], format: Format): Promise<Uint8Array> {
   const { width, height } = pixelSize(format);
   const blocks = page.map(({ x, y, scale, marks }) => {
@@ -45,10 +52,7 @@ async function drawPage(page: Block[], outlines: Drawing['outlines'], format: Fo
   const size = `width="${width}" height="${height}" viewBox="0 0 ${format.width} ${format.height}"`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${blocks.join('')}</svg>`;
   const { pixels } = await renderAsync(svg, { font: { loadSystemFonts: false }, logLevel: 'off' });
-  for (let index = 3; index < pixels.length; index += 4) {
-    const alpha = pixels[index];
-    if (alpha) pixels[index] = Math.round(alpha / INK_STEP) * INK_STEP;
-  }
+  roundInk(pixels);
   return sharp(pixels, { raw: { width, height, channels: 4 } })
     .webp({ lossless: true, effort: 1, quality: 30, exact: true })
     .toBuffer();

@@ -23,6 +23,8 @@ const OTHER_VOICE = 20;
 const number = (name: string, value: number) => element(name, {}, String(value));
 const isLead = ({ item, length }: Timed) => length > 0 && !child(item, 'chord');
 
+const isTiedTo = (note: XmlElement) =>
+  select(note, 'notations', 'tied').some(({ attributes }) => attributes.type === 'stop');
 const stopIn = (item: XmlElement) => marksOf(item).find(({ attributes }) => attributes.type === 'stop');
 
 function timed(measure: XmlElement): Timed[] {
@@ -85,10 +87,26 @@ function shorten(placed: Timed, length: number): void {
   replaceChildren(placed.item, element('type', {}, 'whole'));
 }
 
+/** An accidental from before the cut is printed again, since the reader no longer has it in view. */
+function restateAccidentals(all: Timed[], start: number): void {
+  const pitched = all.filter(({ item }) => child(item, 'pitch') && item.attributes['print-object'] !== 'no');
+  const placeOf = ({ item }: Timed) =>
+    textOf(item, 'staff') + ['step', 'octave'].map((name) => textOf(child(item, 'pitch'), name)).join('');
+  for (const notes of groupBy(
+    pitched.sort((a, b) => a.at - b.at),
+    placeOf,
+  )) {
+    const last = notes.findLast(({ item, at }) => at < start - SLACK && child(item, 'accidental'));
+    const next = notes.find(({ item, at }) => at >= start - SLACK && !isTiedTo(item))?.item;
+    if (next && !child(next, 'accidental')) next.children.push(...select(last?.item, 'accidental'));
+  }
+}
+
 function cutOut(measure: XmlElement, piece: Piece): Timed[] {
   const all = timed(structuredClone(measure));
   const kept = itemsIn(all, piece);
   const [start, end] = [Math.round(piece.from * DIVISIONS), Math.round(piece.to * DIVISIONS)];
+  restateAccidentals(all, start);
   for (const [run, notes] of Map.groupBy(kept.filter(isLead), (placed) => placed.run)) {
     const before = all.filter((placed) => placed.run === run && placed.at < start - SLACK);
     closeGroups(...([before, notes].map((some) => some.map(({ item }) => item)) as [XmlElement[], XmlElement[]]));
