@@ -2,9 +2,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { TestServer } from './server';
 
 /** Makes `call(method, path, body)`, which resolves to `{ status, headers, body }`. */
-export function caller(server, token?: string, extraHeaders = {}) {
+export function caller(server: TestServer, token?: string, extraHeaders = {}) {
   return async (method: string, path: string, body?: unknown) => {
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
@@ -18,34 +19,34 @@ export function caller(server, token?: string, extraHeaders = {}) {
 }
 
 /** A guest behind the proxy, with an address and therefore limits of its own. */
-export const newClient = (server) =>
+export const newClient = (server: TestServer) =>
   caller(server, undefined, { 'x-forwarded-for': `10.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}` });
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
-export const codeIn = (mail: string) => /^(\d{6})\r?$/m.exec(mail)[1];
+export const codeIn = (mail: string) => /^(\d{6})\r?$/m.exec(mail)?.[1] ?? '';
 
 /** The code in the latest mail to an address. */
-export function outboxCode(server, email: string) {
+export function outboxCode(server: TestServer, email: string) {
   const outbox = join(server.dataDir, 'outbox');
   const mails = readdirSync(outbox)
     .sort()
     .map((name) => readFileSync(join(outbox, name), 'utf8'));
-  return codeIn(mails.findLast((mail) => mail.includes(`To: ${email}`)));
+  return codeIn(mails.findLast((mail) => mail.includes(`To: ${email}`)) ?? '');
 }
 
 /** An address gets five codes in a quarter of an hour. */
-export async function signIn(server, email = newEmail()) {
+export async function signIn(server: TestServer, email = newEmail()) {
   const guest = newClient(server);
   await guest('POST', '/auth/code', { email });
   const { body } = await guest('POST', '/auth/signin', { email, code: outboxCode(server, email) });
   return { token: body.token, user: body.user, email, call: caller(server, body.token) };
 }
 
-export const grantVip = (server, email: string, plan = 'lifetime', expiresAt?: string) =>
+export const grantVip = (server: TestServer, email: string, plan = 'lifetime', expiresAt?: string) =>
   caller(server, server.token)('PUT', '/admin/entitlements', { email, plan, expiresAt });
 
-export async function signInMember(server, email = newEmail()) {
+export async function signInMember(server: TestServer, email = newEmail()) {
   const member = await signIn(server, email);
   await grantVip(server, email);
   return member;

@@ -10,10 +10,12 @@ interface Props<T extends string> {
   names: Record<T, string>;
   chosen: T;
   onChoose(option: T): void;
+  /** Each option gets this, a hyphen and its key. */
+  testID?: string;
 }
 
 /** A choice of exactly one from a few. */
-export function Segments<T extends string>({ label, names, chosen, onChoose }: Props<T>) {
+export function Segments<T extends string>({ label, names, chosen, onChoose, testID }: Props<T>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
@@ -21,6 +23,7 @@ export function Segments<T extends string>({ label, names, chosen, onChoose }: P
         <Tappable
           key={option}
           role="radio"
+          testID={testID && `${testID}-${option}`}
           aria-checked={option === chosen}
           onPress={() => onChoose(option)}
           style={[styles.segment, option === chosen && styles.chosen]}
