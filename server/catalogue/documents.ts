@@ -25,7 +25,8 @@ export async function loadDocument(db: Database, id: string, view: View): Promis
   if (!row) return view === 'whole-page' ? loadDocument(db, id, 'whole-phone') : undefined;
   const score = toSummary(row);
   const { pages }: Edition = JSON.parse(row.edition);
-  const head = JSON.stringify({ ...score, pageImageUrls: pages[view]?.map((name) => pictureUrl(score, partOf(view), name)) });
+  const pageImageUrls = (pages[view] ?? []).map((name) => pictureUrl(score, partOf(view), name));
+  const head = JSON.stringify({ ...score, pageCount: pageImageUrls.length, pageImageUrls });
   // Two JSON objects become one without parsing the long one.
   const content = await unpack(row.content);
   return { score, json: await prepareJson(Buffer.concat([Buffer.from(`${head.slice(0, -1)},`), content.subarray(1)])) };

@@ -14,6 +14,8 @@ export interface ServerOptions {
   dataDir?: string;
   /** SQLite and files, even under `npm run test:services`. So is a `dataDir` that holds a database already. */
   local?: boolean;
+  /** A command and its arguments, which must exec the server's command that follows them. */
+  wrapper?: string[];
   env?: Record<string, string>;
 }
 
@@ -43,12 +45,13 @@ export interface TestServer {
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'piano-'));
 
 /** Spawns the real server on a free port. `started` rejects with its output if it exits before it is ready. */
-export function launchServer({ starterDir = '', dataDir: givenDir, local, env }: ServerOptions = {}) {
+export function launchServer({ starterDir = '', dataDir: givenDir, local, wrapper = [], env }: ServerOptions = {}) {
   const dataDir = givenDir ?? scratchFolder();
   const backend = backendFor(dataDir, local || existsSync(join(dataDir, 'catalogue.sqlite')));
   const token = env?.ADMIN_TOKEN ?? 'test-token';
   const settings = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, STARTER_DIR: starterDir, ADMIN_TOKEN: token };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const [command = '', ...args] = [...wrapper, process.execPath, '--import', 'tsx', 'server/main.ts'];
+  const child = spawn(command, args, {
     cwd: ROOT,
     // Tests stand in for a proxy, so that each user can come from an address of their own.
     env: { ...process.env, TRUST_PROXY: '127.0.0.1', ...settings, ...backend.storage, ...env },

@@ -67,14 +67,14 @@ export async function freePorts(count: number): Promise<number[]> {
 }
 
 /**
- * PostgreSQL will not run as root. It runs as nobody then, with the one right to read any folder, as the project may
- * lie in root's home.
+ * PostgreSQL will not run as root. It runs as nobody then, keeping root's access to files, as the project may lie
+ * in a folder that only root can enter.
  */
 function unprivileged(folder: string, name: string, args: string[]): [string, string[]] {
   if (process.getuid?.() !== 0) return [program(name), args];
   chownSync(folder, NOBODY, NOBODY);
   const ids = [`--reuid=${NOBODY}`, `--regid=${NOBODY}`, '--clear-groups'];
-  const right = ['--inh-caps=+dac_override', '--ambient-caps=+dac_override'];
+  const right = ['--inh-caps=+dac_override', '--ambient-caps=+dac_override', '--securebits=+no_setuid_fixup'];
   return ['setpriv', [...ids, ...right, program(name), ...args]];
 }
 

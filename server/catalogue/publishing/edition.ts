@@ -2,7 +2,8 @@
 import { gzipSync } from 'node:zlib';
 import { LAYOUTS } from '../../../src/lib/score/schema';
 import { oneLine } from '../../../src/lib/text';
-import { compileScore, ENGRAVER_VERSION } from '../../scores/compile';
+import { compileScore } from '../../scores/compile';
+import { ENGRAVER_VERSION } from '../../scores/engraverVersion';
 import { drawSheets, makePdf, type Heading } from '../../scores/print';
 import { asName, headingOf, type Edition } from '../store/scoreRecord';
 import type { Products } from '../store/scoreStore';
@@ -32,10 +33,10 @@ function collectFiles(id: string) {
 }
 
 async function print(sheets: Sheets, heading: Heading, { keeper, keepPage, keepSample }: ReturnType<typeof collectFiles>) {
-  const pages = {
-    'whole-page': (await drawSheets(sheets.whole, heading)).map(keepPage),
-    'preview-page': (await drawSheets(sheets.preview, heading)).map(keepSample),
-  };
+  const whole = await drawSheets(sheets.whole, heading);
+  const isShort = Buffer.compare(sheets.whole, sheets.preview) === 0;
+  const preview = isShort ? whole : await drawSheets(sheets.preview, heading);
+  const pages = { 'whole-page': whole.map(keepPage), 'preview-page': preview.map(keepSample) };
   return { pages, pdf: keeper('pdf')(await makePdf(sheets.whole, heading)) };
 }
 
