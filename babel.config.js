@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves the unused Paper components out of release bundles.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Leaves the unused Paper components out of release bundles.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

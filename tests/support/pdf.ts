@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { plainScore } from './plainScore';
 
-export const SIX_PAGES = plainScore({ measures: 190 });
+export const SIX_PAGES = plainScore({ measures: 280 });
 
 /** A hash of what each page of a PDF draws. */
 export async function pageContents(pdf) {

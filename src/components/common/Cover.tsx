@@ -9,17 +9,16 @@ import { Icon } from './Icon';
 /** The note behind the picture shows until it loads, and if it never does. */
 export function Cover({ url, size }: { url: string; size: number }) {
   const styles = useStyles();
-  const saved = useDownloads((state) => state.covers.get(url));
-  const { status, attempt, imageProps } = useImage(saved ?? url);
+  const path = useDownloads((state) => state.covers.get(url)) ?? url;
+  const { status, attempt, imageProps } = useImage(path);
   const square = { width: size, height: size };
   return (
     <View aria-hidden style={[styles.cover, square]}>
       <Icon name="music-note" size={size / 3} tone="rule" />
       <Image
-        key={attempt}
+        key={`${attempt} ${path}`}
         {...imageProps}
         accessibilityLabel=""
-        recyclingKey={url}
         cachePolicy="memory-disk"
         style={[styles.picture, square, status === 'failed' && styles.hidden]}
       />
