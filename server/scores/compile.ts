@@ -13,7 +13,6 @@ import { previewLength, previewOf } from './preview';
 import { packSheets } from './print';
 
 export type { Finding };
-export { ENGRAVER_VERSION } from './engraverVersion';
 
 type Music = Pick<Reading, 'tracks' | 'measures' | 'playOrder' | 'events'>;
 

@@ -1,5 +1,5 @@
 /** The opening of a score, which anyone may see and hear. */
-import type { Measure } from '../../src/lib/score/schema';
+import type { Measure, NoteEvent } from '../../src/lib/score/schema';
 import type { Content } from './compile';
 
 const PREVIEW_MEASURES = 8;
@@ -14,6 +14,16 @@ function openingOrder(playOrder: number[], count: number): number[] {
   return end < 0 ? playOrder : playOrder.slice(0, playOrder[end] === count ? end + 1 : end);
 }
 
+function cutAfter<Sound extends Pick<NoteEvent, 'durMs' | 'soundMs' | 'touchMs' | 'run'>>(
+  sound: Sound,
+  leftMs: number,
+): Sound {
+  const cut = { ...sound, ...(sound.run && { run: sound.run.filter(([, afterMs]) => afterMs < leftMs) }) };
+  for (const key of ['durMs', 'soundMs', 'touchMs'] as const)
+    if ((cut[key] ?? 0) > leftMs) cut[key] = Math.max(0, leftMs);
+  return cut;
+}
+
 /** Cuts off the later measures. Notes that are tied or pedalled into them end at the barline. */
 export function previewOf(content: Content): Content {
   const { layout, pageSize, tracks, measures, playOrder, events } = content;
@@ -21,12 +31,6 @@ export function previewOf(content: Content): Content {
   const endMs = measures[count]?.startMs;
   if (endMs === undefined) return { ...content, isPreview: true };
 
-  const cut = <Sound extends { durMs: number; soundMs?: number }>(sound: Sound, startMs: number): Sound => {
-    const { soundMs, ...rest } = sound;
-    const until = (lengthMs: number) => Math.max(0, Math.min(lengthMs, endMs - startMs));
-    const durMs = until(sound.durMs);
-    return { ...rest, durMs, ...(until(soundMs ?? durMs) !== durMs && { soundMs: until(soundMs ?? durMs) }) } as Sound;
-  };
   const heard = events.filter(({ measure }) => measure <= count);
   return {
     layout,
@@ -35,9 +39,9 @@ export function previewOf(content: Content): Content {
     tracks,
     measures: measures.slice(0, count).map(({ tiedOver, ...measure }) => ({
       ...measure,
-      ...(tiedOver && { tiedOver: tiedOver.map((tied) => cut(tied, measure.startMs)) }),
+      ...(tiedOver && { tiedOver: tiedOver.map((tied) => cutAfter(tied, endMs - measure.startMs)) }),
     })),
     playOrder: openingOrder(playOrder, count),
-    events: heard.map((event) => cut(event, event.startMs)),
+    events: heard.map((event) => cutAfter(event, endMs - event.startMs)),
   };
 }

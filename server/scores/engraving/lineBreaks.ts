@@ -27,6 +27,8 @@ interface Breakpoint {
 
 /** Each system costs 1, and these are added to it. */
 const COST = { loose: 2, tight: 25, squeezed: 4, overfull: 100, brokenMeasure: 0.3, loneEnding: 0.6 };
+/** A smaller size must save paper by this power of its share. Music with room to spare is seldom made smaller. */
+const KEEP_SIZE = { roomy: 4, dense: 0.6 };
 /** A last system that is emptier than this is left short. */
 const LEAST_LAST_FILL = 0.45;
 const SHORT_LINE_STRETCH = 1.45;
@@ -86,6 +88,7 @@ export function planLines(spacing: MeasureSpacing[], format: Format): Plan {
   const plans = format.sizes.map((size) => ({ size, lines: breakLines(spacing, lineWidth(format) / size, format) }));
   const isRoomy = spacing.length / (plans[0]?.lines.length ?? 1) >= format.measuresPerSystem;
   const cost = ({ size, lines }: Plan) =>
-    (Math.ceil(lines.length / format.systemsPerPage.most) || lines.length) / size ** (isRoomy ? 2.5 : 0.6);
+    (Math.ceil(lines.length / format.systemsPerPage.most) || lines.length) /
+    size ** (isRoomy ? KEEP_SIZE.roomy : KEEP_SIZE.dense);
   return plans.reduce((chosen, plan) => (cost(plan) < cost(chosen) ? plan : chosen));
 }
