@@ -19,16 +19,6 @@ export const summaryOf = (id: string, fields = {}) => ({
   ...fields,
 });
 
-export const SESSION = {
-  mode: 'playAlong',
-  track: 'right',
-  tempoPct: 60,
-  startedAt: '2027-01-02T10:00:00.000Z',
-  durationSec: 95,
-  notesHit: 40,
-  notesMissed: 3,
-} as const;
-
 /** Each `launch` is the app started again, or another tab. `beforeRead` and `beforeWrite` may wait or throw. */
 export function testDevice() {
   const spaces = new Map<string, Map<string, string>>();
