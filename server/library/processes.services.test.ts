@@ -1,5 +1,5 @@
 import { caller, signIn } from '../../tests/support/accounts';
-import { SESSION } from '../../tests/support/devices';
+import { SESSION } from '../../tests/support/practiceSession';
 import { startServer } from '../../tests/support/server';
 
 let servers;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { caller, signIn } from '../../tests/support/accounts';
 import { published, restore, withdraw } from '../../tests/support/catalogue';
-import { SESSION } from '../../tests/support/devices';
+import { SESSION } from '../../tests/support/practiceSession';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
 

@@ -7,14 +7,18 @@ export class Retry {
 
   constructor(private readonly task: () => void) {}
 
+  /** Does nothing while a try is already due. */
   later(): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(this.task, this.waitMs);
-    this.waitMs = Math.min(this.waitMs * 2, RETRY_MS.last);
+    this.timer ??= setTimeout(() => {
+      this.timer = undefined;
+      this.waitMs = Math.min(this.waitMs * 2, RETRY_MS.last);
+      this.task();
+    }, this.waitMs);
   }
 
   reset(): void {
     clearTimeout(this.timer);
+    this.timer = undefined;
     this.waitMs = RETRY_MS.first;
   }
 }

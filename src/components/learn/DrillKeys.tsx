@@ -31,7 +31,7 @@ export function DrillKeys({ drill, state: { feedback, notesInPlay }, ...props }:
   const view = useMemo(() => drillKeyboard(drill, notesInPlay, width), [drill, notesInPlay, width]);
   const layout = useMemo(() => {
     const keysHeight = clamp(height * (view.form === 'stacked' ? 0.3 : 0.26), 120, 250);
-    return layOutKeyboard(view, width, keysHeight, drill === 'keyFind' ? LANDMARK.height : 0);
+    return layOutKeyboard(view, width, keysHeight, drill === 'keyFind' ? LANDMARK.height * view.stretches.length : 0);
   }, [view, drill, width, height]);
   const lights = feedback ? feedbackLights(drill, feedback, view) : {};
   return <Keyboard {...props} layout={layout} lights={lights} labels={false} names={labelStyle} above={landmark} />;

@@ -18,7 +18,8 @@ export function LessonBar({ lesson }: { lesson: Lesson }) {
   const { step, number, progress, verdict, strayed, move } = lesson;
   const labelOf = (measure: number) => score.measures[measure - 1]?.label ?? '';
   const where = step.measures && LESSON.measures(labelOf(step.measures.from), labelOf(step.measures.to));
-  const cue = verdict && !playing ? LESSON.cues[verdict] : undefined;
+  const prompt = step.task === 'listen' ? undefined : LESSON.cues.heard;
+  const cue = playing ? undefined : verdict ? LESSON.cues[verdict] : prompt;
   const place = LESSON.step(number, progress.of);
 
   if (strayed && verdict !== 'learnt') {

@@ -17,7 +17,7 @@ import { Staff } from './Staff';
 export function QuizView({ quiz }: { quiz: Quiz }) {
   const short = useIsShortScreen();
   const { state, onNote, clock } = useQuiz(quiz);
-  const { phase, number, note, answers, feedback } = state;
+  const { number, note, answers, feedback } = state;
   const { drill, setup } = quiz;
   const question = DRILL.question(number, setup.questions);
   const tones = Array.from(
@@ -45,7 +45,7 @@ export function QuizView({ quiz }: { quiz: Quiz }) {
   );
   const staff = (
     <Paper style={styles.paper}>
-      <Staff drill={drill} note={note} tone={phase === 'waiting' ? tones[number - 1] : 'ink'} testID="quiz-staff" />
+      <Staff drill={drill} note={note} testID="quiz-staff" />
     </Paper>
   );
   const verdict = <Feedback drill={drill} answer={feedback} />;

@@ -1,9 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import type { Drill } from '../../constants/learn';
 import { DRILL } from '../../constants/strings/learn';
-import type { Colours } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 import { GLYPHS } from '../../lib/adapters/notationGlyphs';
 import { clefFor, clefsOf, ledgersOf, placeOf, TOP_LINE, type Clef, type Note } from '../../lib/learn/notes';
@@ -24,15 +23,13 @@ const yOf = (place: number) => ((TOP_LINE - place) * SPACE) / 2;
 interface Props {
   drill: Drill;
   note: Note;
-  /** Of the note. */
-  tone?: keyof Colours;
   /** Of the staff, in staff spaces. The drawing is scaled to fill its box. */
   length?: number;
   testID?: string;
 }
 
 /** One whole note on the drill's staff, or on a grand staff. */
-export const Staff = memo(function Staff({ drill, note, tone = 'ink', length = 11, testID }: Props) {
+export const Staff = memo(function Staff({ drill, note, length = 11, testID }: Props) {
   const { colours } = useTheme();
   const clefs = clefsOf(drill);
   const clef = clefFor(drill, note);
@@ -48,12 +45,12 @@ export const Staff = memo(function Staff({ drill, note, tone = 'ink', length = 1
   const label = [DRILL.clefs[clef], DRILL.place(place), DRILL.signs[note.alter]].filter(Boolean).join(', ');
 
   return (
-    <View accessible role="img" aria-label={label} testID={testID} style={{ flex: 1, alignSelf: 'stretch' }}>
+    <View accessible role="img" aria-label={label} testID={testID} style={styles.box}>
       <Svg
         width="100%"
         height="100%"
         viewBox={`${left} ${-MARGIN} ${width - left} ${height + 2 * MARGIN}`}
-        style={{ position: 'absolute' }}
+        style={StyleSheet.absoluteFill}
       >
         <G fill={colours.ink}>
           {clefs.map((each) => (
@@ -84,7 +81,7 @@ export const Staff = memo(function Staff({ drill, note, tone = 'ink', length = 1
                 height={LEDGER.thickness}
               />
             ))}
-            <G fill={colours[tone]} transform={`translate(0 ${yOf(place)})`}>
+            <G transform={`translate(0 ${yOf(place)})`}>
               <Path d={GLYPHS.whole.path} />
               {sign && <Path d={sign.path} transform={`translate(${-sign.width - signGap} 0)`} />}
             </G>
@@ -94,3 +91,5 @@ export const Staff = memo(function Staff({ drill, note, tone = 'ink', length = 1
     </View>
   );
 });
+
+const styles = StyleSheet.create({ box: { flex: 1, alignSelf: 'stretch' } });

@@ -12,19 +12,18 @@ import { Text } from '../common/Text';
 interface Props {
   scoreId: string;
   note?: string;
-  compact?: boolean;
   /** What stands at the row's end. */
   children(title: string): ReactNode;
 }
 
 /** A score in one of the user's lists, with the details last known of it. */
-export function SavedScore({ scoreId, note, compact, children }: Props) {
+export function SavedScore({ scoreId, note, children }: Props) {
   const styles = useStyles();
   const short = useIsShortScreen();
   const { summary, unavailable } = useLibraryView(({ scores }) => scores.get(scoreId)) ?? {};
   if (summary) {
     return (
-      <ScoreListItem score={summary} note={note} unavailable={unavailable} compact={compact || short}>
+      <ScoreListItem score={summary} note={note} unavailable={unavailable} compact={short}>
         {children(summary.title)}
       </ScoreListItem>
     );

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { Drill } from '../../constants/learn';
 import { useLibrary } from '../../context/LibraryProvider';
 import { drillMemorySchema, type DrillMemory } from '../../lib/learn/mastery';
@@ -12,24 +12,27 @@ export function useDrill(drill: Drill) {
   const memory = saved ?? drillMemorySchema.parse(undefined);
   const [quiz, setQuiz] = useState<Quiz>();
 
-  useEffect(() => {
-    let answered = quiz?.getState().answers.length;
-    return quiz?.subscribe(() => {
-      const { answers, streaks } = quiz.getState();
+  /** A run stays with the account that began it. */
+  function start() {
+    const run = new Quiz(drill, memory, () => performance.now(), Math.random() * 2 ** 31);
+    const { questions, waitSec } = memory;
+    let answered = 0;
+    run.subscribe(() => {
+      const { answers, streaks } = run.getState();
       if (answers.length === answered) return;
       answered = answers.length;
-      const { questions, waitSec } = quiz.setup;
       save({ questions, waitSec, streaks });
       if (answered === questions) library.saveQuizResult({ drill, questions, waitSec, correct: countRight(answers) });
     });
-  }, [quiz, drill, library, save]);
+    setQuiz(run);
+  }
 
   return {
     ready,
     memory,
     quiz,
     change: (changes: Partial<DrillMemory>) => save({ ...memory, ...changes }),
-    start: () => setQuiz(new Quiz(drill, memory, () => performance.now(), Math.random() * 2 ** 31)),
+    start,
     leave: () => setQuiz(undefined),
   };
 }

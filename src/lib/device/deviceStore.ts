@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { RETRY_MS } from '../../constants/library';
 import { Observable } from '../observable';
 import { Retry } from '../retry';
 import type { Edit, RowStorage } from './rowStorage';
@@ -48,8 +49,9 @@ export class DeviceStore extends Observable<DeviceState> {
   /** Deletes every row, understood or not. */
   async erase(): Promise<void> {
     await this.settle();
-    const keys = [...(await this.storage.read()), ...this.unsaved.flat()];
-    this.write(keys.map(([key]) => [key, null]));
+    const rows = await this.storage.read().catch(() => undefined);
+    if (!rows) return void setTimeout(() => void this.erase(), RETRY_MS.last);
+    this.write([...rows, ...this.unsaved.flat()].map(([key]) => [key, null]));
   }
 
   private async read(): Promise<void> {

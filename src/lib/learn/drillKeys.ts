@@ -16,7 +16,7 @@ export function drillKeyboard(drill: Drill, notesInPlay: number, width: number):
   if (drill !== 'keyFind') {
     const octaves = wide ? 2 : 1;
     const left = MIDDLE_C.left - (drill === 'bass' ? octaves * OCTAVE : 0);
-    return { form: 'single', stretches: [{ left, span: octaves * OCTAVE + 1 }] };
+    return { form: 'single', stretches: [{ left, span: octaves * OCTAVE }] };
   }
   const inPlay = DRILL_NOTES.keyFind.slice(0, notesInPlay);
   const span = inPlay.every(({ degree }) => degree >= -OCTAVE && degree < OCTAVE) ? OCTAVE : 2 * OCTAVE;

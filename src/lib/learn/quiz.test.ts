@@ -38,7 +38,7 @@ test('each drill starts with the notes nearest middle C, and ends with sharps an
     'C4 D4 B3 E4 A3',
   ]);
   expect(names(DRILL_NOTES.treble)).toMatch(/ C5 .* F♯4 .* B♭4 .* G♭4 /);
-  expect(DRILLS.map((drill) => DRILL_NOTES[drill].length)).toEqual([39, 39, 68]);
+  expect(DRILLS.map((drill) => DRILL_NOTES[drill].length)).toEqual([39, 41, 68]);
 });
 
 test.each([

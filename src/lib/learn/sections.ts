@@ -6,10 +6,13 @@ import type { Measure } from '../score/schema';
 /** What makes a way of cutting worse. */
 const COST = {
   /** For a cut after a measure, by how surely a phrase ends there. */
-  cut: [5, 2, 0.5, 0],
+  cut: [3.5, 2, 0.5, 0],
+  /** More for a doubtful cut after an odd number of bars, as phrases tend to come in pairs of them. */
+  oddBars: 2,
   cutThroughTie: 4,
   /** For each measure's length by which a section differs from the best. */
-  length: 0.9,
+  shorter: 0.9,
+  longer: 1.2,
   /** For running on past a sure phrase end, past the start of a repeat, and past a sign that sends the player away. */
   pastSection: 6,
   pastRepeatStart: 10,
@@ -21,9 +24,11 @@ const turnsAway = ({ repeatEnd, jumps }: Measure) =>
 const opens = ({ repeatStart, jumps, marks }: Measure) =>
   repeatStart || jumps?.some((jump) => ['segno', 'coda'].includes(jump)) || marks?.length;
 
-function costOfCut(last: Measure, next: Measure | undefined): number {
+function costOfCut(last: Measure, next: Measure | undefined, bars: number): number {
   if (!next || turnsAway(last) || opens(next)) return 0;
-  return (COST.cut[last.phraseEnd ?? 0] ?? 0) + (next.tiedOver?.length ? COST.cutThroughTie : 0);
+  const sureness = last.phraseEnd ?? 0;
+  const odd = sureness < 2 && Math.floor(bars) % 2 === 1;
+  return (COST.cut[sureness] ?? 0) + (odd ? COST.oddBars : 0) + (next.tiedOver?.length ? COST.cutThroughTie : 0);
 }
 
 function costOfRunningOn(last: Measure, next: Measure): number {
@@ -41,14 +46,16 @@ function barsIn({ quarters, metres: [{ beats, beatType }] }: Measure): number {
 export function cutSections(measures: readonly Measure[]): Loop[] {
   const best: { cost: number; from: number }[] = [{ cost: 0, from: 0 }];
   for (let to = 1; to <= measures.length; to++) {
-    const cut = costOfCut(measures[to - 1] as Measure, measures[to]);
     let cheapest = { cost: Infinity, from: 1 };
     for (let from = to, bars = 0, within = 0; from > Math.max(0, to - SECTION.longest); from--) {
       const measure = measures[from - 1] as Measure;
       bars += barsIn(measure);
       if (from < to) within += costOfRunningOn(measure, measures[from] as Measure);
-      const cost = (best[from - 1]?.cost ?? 0) + cut + within + COST.length * Math.abs(bars - SECTION.best);
-      if (to - from + 1 >= SECTION.shortest && cost < cheapest.cost) cheapest = { cost, from };
+      const length = Math.max(COST.shorter * (SECTION.best - bars), COST.longer * (bars - SECTION.best));
+      const cost =
+        (best[from - 1]?.cost ?? 0) + within + length + costOfCut(measures[to - 1] as Measure, measures[to], bars);
+      // Of equal ways, the one with its odd section last, as phrases are counted from the start.
+      if (to - from + 1 >= SECTION.shortest && cost < cheapest.cost + 1e-9) cheapest = { cost, from };
     }
     best.push(cheapest);
   }

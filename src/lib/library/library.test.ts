@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { SESSION, summaryOf, testDevice } from '../../../tests/support/devices';
+import { summaryOf, testDevice } from '../../../tests/support/devices';
+import { SESSION } from '../../../tests/support/practiceSession';
 import { MAX_RECENT_SCORES } from '../../constants/catalogue';
 import { RETRY_MS } from '../../constants/library';
 import { freeName, nameFault, nameKey } from './names';
