@@ -80,7 +80,9 @@ test('pages turn with no blank frame, also back for a repeat', async () => {
   await watchFrames(page);
   async function playAcross(from, to) {
     await tap(page, `measure-${from}`);
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await page.waitForFunction(() =>
+      [...document.querySelectorAll('[data-testid="score-page"] img')].every((image) => image.complete),
+    );
     await page.evaluate(() => (window.seen.blankFrames = 0));
     await tap(page, 'play-pause');
     await page.waitForFunction((label) => window.seen.measures.slice(1).includes(label), `Measure ${to}`);

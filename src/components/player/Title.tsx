@@ -9,6 +9,8 @@ import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 
 const ONE_LINE = TYPE.small.lineHeight * BAR_TEXT_SCALE + 2;
+/** With less room, as on the smallest phone on its side in play-along, words are left to screen readers. */
+const LEAST_WIDTH = 80;
 
 interface Props {
   /** From 0 to 1, while the user waits for the piano's sound. */
@@ -21,19 +23,23 @@ export function Title({ soundProgress, onFullScreen }: Props) {
   const { score } = useSession();
   const status = useStatus(soundProgress);
   const [wraps, setWraps] = useState(false);
+  const [isCramped, setIsCramped] = useState(false);
+  const icon = <Icon name="arrow-expand" size={16} tone="muted" />;
   return (
-    <View style={styles.names}>
-      <View style={[styles.title, wraps && styles.hidden]}>
+    <View style={styles.names} onLayout={(event) => setIsCramped(event.nativeEvent.layout.width < LEAST_WIDTH)}>
+      {isCramped && icon}
+      <View style={[styles.title, (wraps || isCramped) && styles.hidden]}>
         <Text variant="strong" role="heading" numberOfLines={1} style={styles.shrinks}>
           {score.title}
         </Text>
-        <Icon name="arrow-expand" size={16} tone="muted" />
+        {icon}
       </View>
       <Text
         variant="small"
         tone={status ? 'accent' : 'muted'}
         numberOfLines={status ? 2 : 1}
         aria-live="polite"
+        style={isCramped && styles.hidden}
         onLayout={(event) => setWraps(event.nativeEvent.layout.height > ONE_LINE)}
       >
         {status ?? score.composer}

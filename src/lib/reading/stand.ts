@@ -37,10 +37,10 @@ export interface Spot {
 
 /** Music may shrink this far so that a page fits whole. */
 const LEAST_PAGE_SCALE = 0.86;
-/** Whole pages must fill this much of a column. Otherwise systems run on from page to page. */
-const LEAST_PAGE_FILL = 0.75;
+/** Whole pages must fill this much of a column, or systems run on from page to page. Printed pages stay pages. */
+const LEAST_PAGE_FILL: Record<Layout, number> = { page: 0, phone: 0.75 };
 /** Most systems may shrink this far so that two fit. A phone's systems have too few measures to be read in one line. */
-const LEAST_STACKED_SCALE: Record<Layout, number> = { page: 0.86, phone: 0.7 };
+const LEAST_STACKED_SCALE: Record<Layout, number> = { page: 0.9, phone: 0.7 };
 
 export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -95,7 +95,7 @@ export function setStand(sheet: ScoreDocument, size: Size, format: Format): Stan
   const pages = byPage(systems);
   const pageFill =
     (Math.max(...pages.map((onPage) => sum(onPage.map(({ box }) => box.h)))) * page.height) / size.height;
-  const showsPages = scale <= 1 && pageFill >= LEAST_PAGE_FILL && pageFill * LEAST_PAGE_SCALE <= 1;
+  const showsPages = scale <= 1 && pageFill >= LEAST_PAGE_FILL[layout] && pageFill * LEAST_PAGE_SCALE <= 1;
   const shrink = showsPages ? Math.min(1, 1 / pageFill) : 1;
   const lines = scale > 1 ? systems.flatMap((system) => cutSystem(system, columnWidth / page.width)) : systems;
   const most = { width: columnWidth, height: tallest };

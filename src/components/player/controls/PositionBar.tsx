@@ -21,7 +21,7 @@ function Counter({ reader }: { reader: Reader }) {
   const turn = useTurn(reader);
   const [goesTo, setGoesTo] = useState(false);
   const { measure, page } = useReading(reader, (reading) => (turnedAwayTo(reading) ?? reading.current).fragment);
-  const pageCount = useReading(reader, (reading) => reading.stand.sheet.pageCount);
+  const pageCount = useReading(reader, (reading) => reading.stand.sheet.pageImageUrls.length);
   const folio = { min: 1, max: pageCount, now: page, text: PLAYER.page(page, pageCount) };
   return (
     <>

@@ -5,10 +5,11 @@ import type { DrawnFragment } from '../../../lib/reading/geometry';
 import { Text } from '../../common/Text';
 import { boxStyle } from './boxStyle';
 
-/** Tints the looped measures, with a flag A at the first and B at the last. */
+/** Tints the looped measures, with a flag A at the first and B at the last. A lesson's passage has no flags. */
 export function LoopMarks({ shown, pickedFrom }: { shown: DrawnFragment[]; pickedFrom: number | undefined }) {
   const styles = useStyles();
-  const loop = usePlayerState((state) => state.loop);
+  const loop = usePlayerState((state) => state.loop ?? state.passage);
+  const hasFlags = usePlayerState((state) => state.passage === undefined);
   const from = loop?.from ?? pickedFrom;
   if (from === undefined) return null;
 
@@ -30,8 +31,8 @@ export function LoopMarks({ shown, pickedFrom }: { shown: DrawnFragment[]; picke
           style={[styles.looped, isFirst && styles.first, isLast && styles.last, boxStyle(box)]}
           testID="looped-measure"
         >
-          {isFirst && flag('A', styles.atStart)}
-          {isLast && flag('B', styles.atEnd)}
+          {hasFlags && isFirst && flag('A', styles.atStart)}
+          {hasFlags && isLast && flag('B', styles.atEnd)}
         </View>
       );
     });

@@ -15,7 +15,7 @@ interface Props extends Staged {
 
 /** One passage, cut from its page. Every strip lays the picture out at one size, so that a phone decodes it once. */
 export const Strip = memo(function Strip({ stand, slot, side, namesPage }: Props) {
-  const { pageSize, pageImageUrls, pageCount } = stand.sheet;
+  const { pageSize, pageImageUrls } = stand.sheet;
   const { page, box } = slot.passage;
   const drawn = boxOf(stand, slot);
   const [width, height] = [pageSize.width / PixelRatio.get(), pageSize.height / PixelRatio.get()];
@@ -33,7 +33,7 @@ export const Strip = memo(function Strip({ stand, slot, side, namesPage }: Props
       <View style={[styles.page, { width, height, transform }]}>
         <PageImage
           path={pageImageUrls[page - 1]}
-          accessibilityLabel={namesPage ? PLAYER.page(page, pageCount) : ''}
+          accessibilityLabel={namesPage ? PLAYER.page(page, pageImageUrls.length) : ''}
           style={StyleSheet.absoluteFill}
         />
       </View>
