@@ -3,12 +3,19 @@ import { AppState } from 'react-native';
 import { RELEASE_MS } from '../constants/piano';
 import { openAudioDevice } from '../lib/adapters/audioDevice';
 import type { AudioDevice } from '../lib/adapters/audioDevice.types';
+import { openMicrophone } from '../lib/adapters/microphone';
+import { openMidi } from '../lib/adapters/midi';
 import { Sampler } from '../lib/audio/sampler';
+import { Instrument } from '../lib/input/instrument';
+import type { Chunk } from '../lib/input/microphone';
+import { MidiKeyboard } from '../lib/input/midiKeyboard';
 import { useRequired } from './required';
 
 export interface Audio {
   device: AudioDevice;
   piano: Sampler;
+  /** The real pianos. Each stays closed until something listens to it. */
+  inputs: { microphone: Instrument<Chunk>; midi: MidiKeyboard };
 }
 
 function openAudio(): Audio {
@@ -26,6 +33,7 @@ function openAudio(): Audio {
 
   return {
     piano,
+    inputs: { microphone: new Instrument(openMicrophone), midi: new MidiKeyboard(openMidi) },
     device: {
       ...device,
       wake() {

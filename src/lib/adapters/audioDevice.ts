@@ -1,6 +1,7 @@
 import { AudioContext, AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '../audio/samples';
 import type { AudioDevice, BackgroundPlayback, Unsubscribe } from './audioDevice.types';
+import { releaseSession, setUpSession } from './audioSession';
 import { sampleFile } from './sampleFiles';
 
 const HEARTBEAT_SEC = 0.08;
@@ -50,8 +51,7 @@ function showNotification({ title, artist, onPause }: BackgroundPlayback): Unsub
 }
 
 export function openAudioDevice(): AudioDevice {
-  // The playback category is the one that sounds in silent mode.
-  AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
+  setUpSession();
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   let awake = false;
   const listeners = new Set<() => void>();
@@ -75,7 +75,7 @@ export function openAudioDevice(): AudioDevice {
       AudioManager.observeAudioInterruptions(false);
       context
         .suspend()
-        .then(() => (awake ? undefined : AudioManager.setAudioSessionActivity(false)))
+        .then(() => (awake ? undefined : releaseSession()))
         .catch(warn);
     },
     onInterruption(listener) {

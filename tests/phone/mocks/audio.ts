@@ -18,7 +18,17 @@ jest.mock('react-native-audio-api', () => {
         suspend: resolved(),
       }),
     ),
+    AudioRecorder: jest.fn(() => ({
+      start: jest.fn(async () => ({ status: 'success' })),
+      stop: resolved(),
+      onAudioReady: (_, listener) => events.on('audioReady', listener),
+      clearOnAudioReady: () => events.removeAllListeners('audioReady'),
+      onError: (listener) => events.on('recorderError', listener),
+      clearOnError: () => events.removeAllListeners('recorderError'),
+    })),
     AudioManager: {
+      checkRecordingPermissions: jest.fn(async () => 'Undetermined'),
+      requestRecordingPermissions: jest.fn(async () => 'Granted'),
       setAudioSessionOptions: jest.fn(),
       setAudioSessionActivity: resolved(),
       observeAudioInterruptions: jest.fn(),

@@ -1,0 +1,33 @@
+export const INPUT = {
+  title: 'Play on',
+  sources: { screen: 'Screen', microphone: 'Microphone', midi: 'MIDI' },
+  screenHint: 'Tap the keys on the screen, or let the app hear your own piano.',
+  microphoneHint: 'Stand the phone on your piano and play a note. The sound is never stored or sent.',
+  asking: 'Waiting for your permission…',
+  level: 'Microphone level',
+  noKeyboard: 'No keyboard found. Plug one in and switch it on.',
+  connected: (names: readonly string[]) => `Connected: ${names.join(', ')}`,
+  keyCount: 'Keys on your keyboard',
+  keyCountHint: 'Notes beyond them play by themselves.',
+  fewerKeys: 'Fewer keys',
+  moreKeys: 'More keys',
+  soundsMidi: 'Play its sound here',
+  soundsMidiHint: 'For a keyboard that makes no sound of its own.',
+  openSettings: 'Open Settings',
+  dismiss: 'Dismiss',
+  failures: {
+    microphone: {
+      refused: 'The app may not use the microphone, so it cannot hear your piano.',
+      unavailable: 'No microphone could be opened. Another app may be using it.',
+      unsupported: 'A browser lends its microphone only to a secure address, one that begins with https.',
+    },
+    midi: {
+      refused: 'The app may not use MIDI devices, so it cannot follow your keyboard.',
+      unavailable: 'MIDI could not be started. Another program may be using the keyboard.',
+      unsupported: 'This device has no MIDI.',
+    },
+  },
+  allowInBrowser: 'Allow it in this site’s settings, beside the address bar.',
+  allowInSettings: 'Allow it in Settings.',
+  screenWorks: 'The keys on the screen still work.',
+} as const;

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useSession } from '../../context/PlayerProvider';
+import { rangeOf, shiftToHold } from '../../lib/input/midi';
+import { usePlayerState } from '../usePlayerState';
+import { useInputChoice } from './useInputChoice';
+import { useInputStatus } from './useInputStatus';
+import { useInstrument } from './useInstrument';
+
+/** Plays the chosen real piano into the open player. The microphone is on for play-along alone. */
+export function usePlayerInput(): void {
+  const { player } = useSession();
+  const [{ source, soundsMidi }] = useInputChoice();
+  const { size } = useInputStatus();
+  const [octaves, setOctaves] = useState(0);
+  const playAlong = usePlayerState((state) => state.playAlong);
+
+  useInstrument({
+    active: playAlong || source === 'midi',
+    output: player.output,
+    awaited: () => player.getState().awaitedKeys,
+    soundDelayMs: () => player.getState().soundDelayMs,
+    onNote(note) {
+      const { playing, awaitedKeys } = player.getState();
+      // Any key starts a try, but a stray sound must not.
+      if (note.source === 'microphone' && note.down && !playing && !awaitedKeys.includes(note.midi)) return;
+      if (note.source === 'midi' && note.down) setOctaves((shift) => shiftToHold(note.midi, size, shift));
+      player.input(note);
+    },
+  });
+
+  useEffect(() => player.set({ soundsMidi }), [player, soundsMidi]);
+  useEffect(
+    () => player.set({ keyRange: source === 'midi' && size < 88 ? rangeOf(size, octaves) : undefined }),
+    [player, source, size, octaves],
+  );
+}

@@ -1,0 +1,57 @@
+import { METER } from '../../constants/input';
+import { Detector } from '../hearing/detector';
+import type { NoteInput } from '../keyboard/noteInput';
+import { clamp } from '../numbers';
+import type { SoundLog } from '../playback/soundLog';
+
+/** A piece of mono sound from the microphone. */
+export interface Chunk {
+  samples: Float32Array;
+  sampleRate: number;
+}
+
+/** The practice that an instrument plays into. */
+export interface NoteTarget {
+  /** The clock, and the sounds that the app itself makes. */
+  output: SoundLog;
+  awaited(): readonly number[];
+  /** How late the app's sound leaves the speaker, as over Bluetooth. */
+  soundDelayMs?(): number;
+  onNote(note: NoteInput): void;
+}
+
+/** A stream that falls this far behind the clock has lost sound, and is not merely late. */
+const MOST_BACKLOG_MS = 500;
+/** Lets a microphone's own clock run this much slower than the output's. */
+const CLOCK_SLACK = 1.01;
+
+/** Turns the microphone's sound into key presses. Pieces that queued up behind a busy thread keep their own times. */
+export function hearNotes(target: NoteTarget): (chunk: Chunk) => void {
+  const { output } = target;
+  let ear: { detector: Detector; sampleRate: number } | undefined;
+  let endMs = Infinity;
+  const practice = {
+    awaited: target.awaited,
+    ownSounds(fromMs: number, toMs: number) {
+      const earliestMs = fromMs - (target.soundDelayMs?.() ?? 0);
+      return output.between(earliestMs, toMs).filter(({ startMs }) => startMs >= earliestMs);
+    },
+    onStrike: (midi: number, atMs: number) => target.onNote({ midi, atMs, down: true, source: 'microphone' }),
+  };
+  return ({ samples, sampleRate }) => {
+    if (ear?.sampleRate !== sampleRate) ear = { detector: new Detector(sampleRate, practice), sampleRate };
+    const nowMs = output.now();
+    endMs = clamp(endMs + (CLOCK_SLACK * 1000 * samples.length) / sampleRate, nowMs - MOST_BACKLOG_MS, nowMs);
+    ear.detector.push(samples, endMs);
+  };
+}
+
+/** Turns the microphone's sound into the number of the meter's slots to fill. */
+export function meterLevel(): (chunk: Chunk) => number {
+  let shownDb: number = METER.lowestDb;
+  return ({ samples, sampleRate }) => {
+    const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+    shownDb = Math.max(20 * Math.log10(peak), shownDb - (METER.fallDbPerSec * samples.length) / sampleRate);
+    return Math.round(METER.slots * clamp((shownDb - METER.lowestDb) / (METER.highestDb - METER.lowestDb), 0, 1));
+  };
+}
