@@ -30,13 +30,18 @@ function forward({ width, units, weights, values }: Layer, input: Float32Array):
   }
 }
 
-function backward({ width, units, weights, slopes, values, errors }: Layer, input: Float32Array, below?: Float32Array): void {
+function backward(
+  { width, units, weights, slopes, values, errors }: Layer,
+  input: Float32Array,
+  below?: Float32Array,
+): void {
   below?.fill(0);
   for (let unit = 0; unit < units; unit++) {
     if (values[unit] === 0) continue;
     const [error, row] = [errors[unit] as number, unit * width];
     for (let at = 0; at < width; at++) slopes[row + at] = (slopes[row + at] as number) + error * (input[at] as number);
-    if (below) for (let at = 0; at < width; at++) below[at] = (below[at] as number) + error * (weights[row + at] as number);
+    if (below)
+      for (let at = 0; at < width; at++) below[at] = (below[at] as number) + error * (weights[row + at] as number);
   }
 }
 
@@ -66,7 +71,8 @@ export function fit(examples: Example[], hidden: number[], epochs: number, rando
       const error = weight * (1 / (1 + Math.exp(-(top.values[0] as number))) - Number(struck));
       if (Math.abs(error) < 1e-3) continue;
       top.errors[0] = error;
-      for (let at = layers.length - 1; at >= 0; at--) backward(layers[at] as Layer, layers[at - 1]?.values ?? input, layers[at - 1]?.errors);
+      for (let at = layers.length - 1; at >= 0; at--)
+        backward(layers[at] as Layer, layers[at - 1]?.values ?? input, layers[at - 1]?.errors);
     }
     for (const layer of layers) descend(layer, LEARNING_RATE * Math.min(step / 200, 1 - step / steps));
   }

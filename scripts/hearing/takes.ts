@@ -6,7 +6,13 @@ import { RATE } from '../../src/lib/hearing/spectrogram';
 import { clamp } from '../../src/lib/numbers';
 import { makeTrials, type Exercise } from '../../tests/support/hearing/exercises';
 import { household } from '../../tests/support/hearing/noises';
-import { madeUpRecordings, ownRecordings, sampledPiano, type Note, type Recording } from '../../tests/support/hearing/pianos';
+import {
+  madeUpRecordings,
+  ownRecordings,
+  sampledPiano,
+  type Note,
+  type Recording,
+} from '../../tests/support/hearing/pianos';
 import { espeak, fluidPiano, recordedVoice } from '../../tests/support/hearing/programs';
 import { Random } from '../../tests/support/hearing/random';
 import { gainAt, mix, throughRoom } from '../../tests/support/hearing/room';
@@ -23,7 +29,12 @@ function fluidRecordings(): (note: Note) => Recording {
   const [rate, slotSec] = [24_000, 3];
   const keys = Array.from({ length: HIGHEST_KEY - LOWEST_KEY + 1 }, (_, at) => LOWEST_KEY + at);
   const layers = [50, 100].map((velocity) => {
-    const notes = keys.map((midi, at) => ({ midi, velocity, atMs: 1000 * slotSec * at, endMs: 1000 * (slotSec * at + 2.2) }));
+    const notes = keys.map((midi, at) => ({
+      midi,
+      velocity,
+      atMs: 1000 * slotSec * at,
+      endMs: 1000 * (slotSec * at + 2.2),
+    }));
     const sound = fluidPiano('FluidR3 GM')(notes, { seconds: slotSec * keys.length, rate, cents: 0 });
     return mix(new Float32Array(sound.length), sound, 0.04 / rms(sound));
   });
@@ -39,10 +50,17 @@ function exercise(random: Random, silent: boolean): Exercise {
   return {
     seconds: SECONDS,
     sizes: random.pick([[1], [1], [1, 1, 2, 3], [2, 3, 4], [2, 3, 3, 4], [3, 3], [2, 3, 4, 5, 6]]),
-    faults: silent ? ['nothing'] : [...right, 'semitone', 'octave', 'octave', 'lacking', 'lacking', random.pick(['other', 'nothing'])],
+    faults: silent
+      ? ['nothing']
+      : [...right, 'semitone', 'octave', 'octave', 'lacking', 'lacking', random.pick(['other', 'nothing'])],
     lowest: isWide ? LOWEST_KEY : 36,
     highest: isWide ? HIGHEST_KEY : 96,
-    gapMs: random.pick([[160, 350], [250, 600], [250, 600], [300, 900]]),
+    gapMs: random.pick([
+      [160, 350],
+      [250, 600],
+      [250, 600],
+      [300, 900],
+    ]),
     pedal: random.chance(0.35),
   };
 }
@@ -65,21 +83,46 @@ export async function trainingTakes(): Promise<(seed: number) => Take> {
 
   /** Playing a key from a neighbour's recording makes another piano. */
   function piano(random: Random) {
-    const [find, shift] = [random.pick([own, own, fluid, fluid, random.pick(madeUp), random.pick(madeUp), random.pick(madeUp)]), random.integer(-5, 5)];
+    const [find, shift] = [
+      random.pick([own, own, fluid, fluid, random.pick(madeUp), random.pick(madeUp), random.pick(madeUp)]),
+      random.integer(-5, 5),
+    ];
     const spread = random.between(0, 6);
-    return sampledPiano((note) => {
-      const recording = find({ ...note, midi: clamp(note.midi + shift, LOWEST_KEY, HIGHEST_KEY) });
-      return { ...recording, midi: recording.midi + (spread * Math.sin(note.midi * 2.4)) / 100 };
-    }, random.between(25, 130));
+    return sampledPiano(
+      (note) => {
+        const recording = find({ ...note, midi: clamp(note.midi + shift, LOWEST_KEY, HIGHEST_KEY) });
+        return { ...recording, midi: recording.midi + (spread * Math.sin(note.midi * 2.4)) / 100 };
+      },
+      random.between(25, 130),
+    );
   }
 
   return (seed) => {
     const random = new Random(seed);
-    const kind = random.pick([...Array<string>(12).fill('playing'), 'duet', 'duet', 'duet', 'own', 'own', 'speech', 'speech', 'speech', 'noise']);
+    const kind = random.pick([
+      ...Array<string>(12).fill('playing'),
+      'duet',
+      'duet',
+      'duet',
+      'own',
+      'own',
+      'speech',
+      'speech',
+      'speech',
+      'noise',
+    ]);
     const trials = makeTrials(exercise(random, kind !== 'playing' && kind !== 'duet'), random);
-    const session = { seconds: SECONDS, rate: RATE, cents: random.pick([-40, 40, 0, random.between(-40, 40), random.between(-40, 40), 8 * random.normal()]) };
-    const sound = piano(random)(trials.flatMap(({ notes }) => notes), session);
-    const playback = kind === 'duet' || kind === 'own' ? ownPlayback(trials, sampledPiano(own), session, random) : undefined;
+    const session = {
+      seconds: SECONDS,
+      rate: RATE,
+      cents: random.pick([-40, 40, 0, random.between(-40, 40), random.between(-40, 40), 8 * random.normal()]),
+    };
+    const sound = piano(random)(
+      trials.flatMap(({ notes }) => notes),
+      session,
+    );
+    const playback =
+      kind === 'duet' || kind === 'own' ? ownPlayback(trials, sampledPiano(own), session, random) : undefined;
     if (playback) mix(sound, playback.sound, (rms(sound) || 1) * gainAt(random.between(-15, 6)));
     if (kind === 'speech') mix(sound, speech(random));
     if (kind === 'noise') mix(sound, household(SECONDS, RATE, random));

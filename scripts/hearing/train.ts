@@ -17,7 +17,9 @@ const AGE_MS = { unsure: 10, from: 45, to: 170, stale: 200 };
 /** Runs the detector with a judge who knows the truth and takes a varying time to say so, and keeps what it saw. */
 function examplesFrom(take: Take, random: Random): Example[] {
   const examples: Example[] = [];
-  const notes = take.trials.flatMap((trial) => trial.notes.map((note) => ({ ...note, heardAt: random.between(60, 140) })));
+  const notes = take.trials.flatMap((trial) =>
+    trial.notes.map((note) => ({ ...note, heardAt: random.between(60, 140) })),
+  );
   const judge: Judge = (evidence, midi, nowMs) => {
     const note = notes.findLast((each) => each.midi === midi && each.atMs + AGE_MS.unsure < nowMs);
     const age = nowMs - (note?.atMs ?? -Infinity);
@@ -37,7 +39,10 @@ async function train(): Promise<void> {
   const takeFor = await trainingTakes();
   const random = new Random(1);
   const examples = Array.from({ length: TAKES }, (_, seed) => examplesFrom(takeFor(seed * 7919), random)).flat();
-  console.log(`${examples.length} examples, ${examples.filter(({ struck }) => struck).length} of them strikes.`, process.cpuUsage().user/1e6);
+  console.log(
+    `${examples.length} examples, ${examples.filter(({ struck }) => struck).length} of them strikes.`,
+    process.cpuUsage().user / 1e6,
+  );
   const layers = fit(examples, HIDDEN, EPOCHS, random);
   writeFileSync(join(__dirname, '../../src/lib/hearing/weights.json'), `${JSON.stringify(layers)}\n`);
 }

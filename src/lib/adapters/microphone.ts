@@ -22,7 +22,9 @@ export const openMicrophone: Open<Chunk> = async ({ mayAsk, onEvent, onLost }) =
 
   // Most phones record at this rate, so the library's own resampler has nothing to do. No file output is enabled.
   const format = { sampleRate: SAMPLE_RATE, bufferLength: (SAMPLE_RATE * CHUNK_MS) / 1000, channelCount: 1 };
-  recorder.onAudioReady(format, ({ buffer }) => onEvent({ samples: buffer.getChannelData(0), sampleRate: SAMPLE_RATE }));
+  recorder.onAudioReady(format, ({ buffer }) =>
+    onEvent({ samples: buffer.getChannelData(0), sampleRate: SAMPLE_RATE }),
+  );
   recorder.onError(onLost);
   setUpSession(true);
   if ((await recorder.start()).status === 'success') return close;

@@ -29,7 +29,11 @@ export const openMicrophone: Open<Chunk> = async ({ onEvent, onLost }) => {
   };
   try {
     await context.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(TAP)}`);
-    const tap = new AudioWorkletNode(context, 'tap', { numberOfOutputs: 0, channelCount: 1, channelCountMode: 'explicit' });
+    const tap = new AudioWorkletNode(context, 'tap', {
+      numberOfOutputs: 0,
+      channelCount: 1,
+      channelCountMode: 'explicit',
+    });
     tap.port.onmessage = ({ data }) => onEvent({ samples: data, sampleRate: context.sampleRate });
     context.createMediaStreamSource(stream).connect(tap);
   } catch (error) {

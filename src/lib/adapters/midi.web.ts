@@ -14,7 +14,8 @@ export const openMidi: Open<MidiEvent> = async ({ onEvent }) => {
     access.inputs.forEach((input) => {
       if (input.state !== 'connected') return;
       // Setting the handler opens the port.
-      input.onmidimessage = ({ data, timeStamp }) => data && onEvent({ message: data, ageMs: performance.now() - timeStamp });
+      input.onmidimessage = ({ data, timeStamp }) =>
+        data && onEvent({ message: data, ageMs: performance.now() - timeStamp });
       // Linux always lists a port that only passes messages on.
       if (!input.name?.startsWith('Midi Through')) keyboards.push(input.name ?? 'MIDI');
     });

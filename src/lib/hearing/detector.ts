@@ -8,7 +8,7 @@ import { Tuning } from './tuning';
 import weights from './weights.json';
 
 /** In log odds. An awaited key counts on one very sure frame or two fairly sure ones, and any other only on two. */
-const SURE = { atOnce: 4.5, twice: 0.5, unawaited: 2 };
+export const SURE = { atOnce: 4.5, twice: 0.5, unawaited: 2 };
 /** A strike is usually heard this long after it. */
 const HEARING_MS = 75;
 /** A strike looks new for this long after it was heard. */

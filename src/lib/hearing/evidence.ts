@@ -107,7 +107,9 @@ export function describeKey(sound: Spectrogram, midi: number, context: Context, 
     const level = now[bin] as number;
     const peak = summit(now, bin);
     const nearness = Math.max(0, 1 - Math.abs(peak - place) / (reach + 0.7));
-    const around = Math.min(now[bin - 2] as number, now[bin - 3] as number) + Math.min(now[bin + 2] as number, now[bin + 3] as number);
+    const around =
+      Math.min(now[bin - 2] as number, now[bin - 3] as number) +
+      Math.min(now[bin + 2] as number, now[bin + 3] as number);
     const growth = contrast(level, before[bin] as number);
     let at = SCENE_SIZE + KEY_SIZE + probe * PER_PROBE;
     into[at++] = (2 * level) / loudest;

@@ -47,7 +47,7 @@ export class Spectrogram {
   private readonly samples = new Float32Array(WINDOW);
   private readonly windowed = new Float32Array(WINDOW);
   private readonly transform = new Float32Array(2 * WINDOW);
-  private readonly frames = Array.from({ length: FRAMES_KEPT }, () => ({
+  private readonly frames: Frame[] = Array.from({ length: FRAMES_KEPT }, () => ({
     levels: new Float32Array(BINS),
     bands: new Float32Array(BANDS),
     loudest: 0,
@@ -93,7 +93,8 @@ export class Spectrogram {
         const level = levels[bin] as number;
         if (level <= least || level < (levels[bin - 1] as number) || level <= (levels[bin + 1] as number)) continue;
         const old = Math.min(lately.levels[bin] as number, before.levels[bin] as number);
-        if (level > NEW_PEAK.overBefore * old) peaks.push({ hertz: summit(levels, bin) * BIN_HERTZ, gain: level - old });
+        if (level > NEW_PEAK.overBefore * old)
+          peaks.push({ hertz: summit(levels, bin) * BIN_HERTZ, gain: level - old });
       }
     }
     return peaks;

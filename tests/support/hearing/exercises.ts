@@ -54,11 +54,16 @@ function spoil(keys: number[], fault: Fault | undefined, random: Random): number
   if (fault === 'lacking') return keys.filter((key) => key !== wrong);
   const by = random.pick([-1, 1]) * { semitone: 1, octave: 12, other: random.pick([2, 2, 3, 4, 5, 7, 19, 24]) }[fault];
   const all = random.chance(0.25);
-  return [...new Set(keys.map((key) => (all || key === wrong ? key + by : key)))].filter((key) => key >= 21 && key <= 108);
+  return [...new Set(keys.map((key) => (all || key === wrong ? key + by : key)))].filter(
+    (key) => key >= 21 && key <= 108,
+  );
 }
 
 /** A walk over the keyboard with steps, repeats and leaps, played with uneven time and touch. */
-export function makeTrials({ seconds, sizes, faults, lowest, highest, gapMs, pedal }: Exercise, random: Random): Trial[] {
+export function makeTrials(
+  { seconds, sizes, faults, lowest, highest, gapMs, pedal }: Exercise,
+  random: Random,
+): Trial[] {
   const trials: Trial[] = [];
   const touch = random.between(50, 95);
   let [root, shape] = [random.integer(lowest, highest), [0]];
@@ -69,7 +74,10 @@ export function makeTrials({ seconds, sizes, faults, lowest, highest, gapMs, ped
       shape = shapeOf(size, random, fault === 'lacking' && random.chance(0.65));
     }
     root += random.pick([-1, 1]) * random.pick(STEPS);
-    const [low, high] = [(shape[1] ?? 12) < 7 ? Math.max(lowest, LOWEST_CLOSE_CHORD) : lowest, highest - Math.max(...shape)];
+    const [low, high] = [
+      (shape[1] ?? 12) < 7 ? Math.max(lowest, LOWEST_CLOSE_CHORD) : lowest,
+      highest - Math.max(...shape),
+    ];
     if (root < low || root > high || random.chance(0.2)) root = random.integer(low, high);
 
     const awaited = shape.map((step) => root + step);

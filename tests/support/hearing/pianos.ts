@@ -104,7 +104,11 @@ export function madeUpRecordings(seed: number): (note: Note) => Recording {
         (hertz ** 2 / (hertz ** 2 + 130 ** 2)) *
         10 ** (0.2 * random.normal());
       // A quick decay and a long aftersound, on strings that are not quite in unison.
-      for (const [share, slower] of [[1, 1], [0.3, 5]] as const) { // prettier-ignore
+      for (const [share, slower] of [
+        [1, 1],
+        [0.3, 5],
+      ] as const) {
+        // prettier-ignore
         const turn = (2 * Math.PI * hertz * 2 ** ((unisonCents * random.normal()) / 2400)) / rate;
         const fade = Math.exp(-(1 + hertz / 350) / (0.8 * decay * slower * rate));
         const [a, b] = [2 * fade * Math.cos(turn), -fade * fade];

@@ -39,7 +39,11 @@ function midiFile(notes: readonly Note[], seconds: number, cents: number): Uint8
   timed.sort((a, b) => a.atMs - b.atMs);
   const track: MidiEvent[] = [
     { deltaTime: 0, type: 'pitchBend', channel: 0, value: Math.round((cents / 200) * 8192) },
-    ...timed.map(({ atMs, ...event }, at) => ({ ...event, channel: 0, deltaTime: Math.round(atMs) - Math.round(timed[at - 1]?.atMs ?? 0) })),
+    ...timed.map(({ atMs, ...event }, at) => ({
+      ...event,
+      channel: 0,
+      deltaTime: Math.round(atMs) - Math.round(timed[at - 1]?.atMs ?? 0),
+    })),
     { deltaTime: 0, type: 'endOfTrack', meta: true },
   ];
   return Uint8Array.from(writeMidi({ header: { format: 0, numTracks: 1, ticksPerBeat: 500 }, tracks: [track] }));
@@ -52,10 +56,14 @@ export function fluidPiano(name: keyof typeof SOUNDFONTS): Piano {
     const bytes = cached([name, notes, session], (path) => {
       writeFileSync(`${path}.mid`, midiFile(notes, seconds, cents));
       const settings = ['-niq', '-R0', '-C0', '-g0.5', '-Traw', '-Os16', '-osynth.dynamic-sample-loading=1'];
-      execFileSync('fluidsynth', [...settings, `-r${rate}`, `-F${path}`, SOUNDFONTS[name], `${path}.mid`], { stdio: 'pipe' });
+      execFileSync('fluidsynth', [...settings, `-r${rate}`, `-F${path}`, SOUNDFONTS[name], `${path}.mid`], {
+        stdio: 'pipe',
+      });
     });
     const stereo = fromPcm(bytes);
-    return new Float32Array(Math.round(seconds * rate)).map((_, at) => (stereo[2 * at] ?? 0) + (stereo[2 * at + 1] ?? 0));
+    return new Float32Array(Math.round(seconds * rate)).map(
+      (_, at) => (stereo[2 * at] ?? 0) + (stereo[2 * at + 1] ?? 0),
+    );
   };
 }
 

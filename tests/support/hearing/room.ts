@@ -39,7 +39,11 @@ export function noise(length: number, rate: number, darkness: number, random: Ra
 function convolve(sound: Float32Array, response: Float32Array): Float32Array {
   const size = 2 ** Math.ceil(Math.log2(2 * response.length));
   const fft = new FFT(size);
-  const [filter, spectrum, back] = [0, 0, 0].map(() => new Float64Array(2 * size)) as [Float64Array, Float64Array, Float64Array];
+  const [filter, spectrum, back] = [0, 0, 0].map(() => new Float64Array(2 * size)) as [
+    Float64Array,
+    Float64Array,
+    Float64Array,
+  ];
   const transform = (into: Float64Array, samples: Float32Array) => {
     fft.realTransform(into, mix(new Float32Array(size), samples));
     fft.completeSpectrum(into);

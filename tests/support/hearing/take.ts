@@ -38,10 +38,18 @@ export function ownPlayback(trials: Trial[], piano: Piano, session: Session, ran
   const lateMs = random.between(15, 180);
   const notes: Note[] = trials.flatMap(({ awaited, atMs }) => {
     const startMs = atMs + random.pick([0, 90, random.between(-250, 250)]);
-    const keys = Array.from({ length: random.pick([0, 1, 1, 1, 2, 3]) }, () => random.pick(awaited) - random.pick(ACCOMPANYING));
+    const keys = Array.from(
+      { length: random.pick([0, 1, 1, 1, 2, 3]) },
+      () => random.pick(awaited) - random.pick(ACCOMPANYING),
+    );
     return [...new Set(keys)]
       .filter((midi) => midi >= 28 && midi <= 100)
-      .map((midi) => ({ midi, velocity: random.integer(45, 100), atMs: startMs, endMs: startMs + random.between(150, 900) }));
+      .map((midi) => ({
+        midi,
+        velocity: random.integer(45, 100),
+        atMs: startMs,
+        endMs: startMs + random.between(150, 900),
+      }));
   });
   const own: OwnSound[] = notes.map(({ midi, atMs, endMs }) => ({ midi, startMs: atMs, endMs }));
   const sound = piano(notes, { ...session, cents: 0 });
@@ -53,7 +61,10 @@ export function ownPlayback(trials: Trial[], piano: Piano, session: Session, ran
     }
   }
   const heard = throughSpeaker(sound, rate, random);
-  return { own, sound: mix(new Float32Array(sound.length), heard, 1 / (rms(heard) || 1), Math.round((lateMs * rate) / 1000)) };
+  return {
+    own,
+    sound: mix(new Float32Array(sound.length), heard, 1 / (rms(heard) || 1), Math.round((lateMs * rate) / 1000)),
+  };
 }
 
 /** As in play-along, the next chord is awaited from the moment that one is accepted. One that is not is given up. */
