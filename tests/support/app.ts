@@ -8,7 +8,7 @@ export const PORTRAIT = { width: 390, height: 844 };
 export const LANDSCAPE = { width: 844, height: 390 };
 
 /** `scores` maps each title to its MusicXML, or to `[MusicXML, fields]`. Their documents appear in `app.scores`. */
-export function appUnderTest({ scores = {}, starterDir = '', env = {} } = {}) {
+export function appUnderTest({ scores = {}, starterDir = '', env = {}, browserArgs = async () => [] } = {}) {
   let browser;
   let errors = [];
   const app = {
@@ -35,7 +35,7 @@ export function appUnderTest({ scores = {}, starterDir = '', env = {} } = {}) {
   };
 
   beforeAll(async () => {
-    [browser, app.server] = await Promise.all([launchChromium(), startServer({ starterDir, env })]);
+    [browser, app.server] = await Promise.all([launchChromium(await browserArgs()), startServer({ starterDir, env })]);
     for (const [title, entry] of Object.entries(scores)) {
       const [file, fields] = [entry].flat();
       app.scores[title] = await published(app.server, 'score.musicxml', file, { title, composer: 'Test', ...fields });
