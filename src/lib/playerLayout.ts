@@ -1,4 +1,5 @@
 /** Shares the screen out in the Player. Known heights let the page be drawn on the first frame, with no measuring. */
+import { GUIDE_HEIGHT } from '../constants/keyboard';
 import { TOUCH } from '../constants/theme';
 import { clamp } from './numbers';
 import { isSideways, type Size } from './reading/format';
@@ -7,6 +8,8 @@ export const BAR_HEIGHT = { header: 48, position: TOUCH, controls: 56, keyboardT
 
 export interface Parts {
   keyboard: boolean;
+  /** Low keys, which only show what to play. */
+  guide?: boolean;
   twoRowsOfKeys?: boolean;
   fallingNotes?: boolean;
   /** Falling notes leave the score this much, as far as they can. */
@@ -20,7 +23,7 @@ const HEIGHTS = {
   sideways: { keys: [0.23, 76, 170], lane: [0.15, 32, 110] },
 } as const;
 
-export function playerLayout(screen: Size, { keyboard, twoRowsOfKeys, fallingNotes, systemHeight = 0 }: Parts) {
+export function playerLayout(screen: Size, { keyboard, guide, twoRowsOfKeys, fallingNotes, systemHeight = 0 }: Parts) {
   const sideways = isSideways(screen);
   const { keys, lane } = HEIGHTS[sideways ? 'sideways' : twoRowsOfKeys ? 'twoRows' : 'oneRow'];
   const heightOf = ([share, least, most]: readonly [number, number, number], room = Infinity) =>
@@ -30,7 +33,7 @@ export function playerLayout(screen: Size, { keyboard, twoRowsOfKeys, fallingNot
 
   const { header, position, controls, keyboardTools } = BAR_HEIGHT;
   const barsHeight = header + keyboardTools + (sideways ? 0 : controls) + (hasPositionBar ? position : 0);
-  const keysHeight = keyboard ? heightOf(keys) : 0;
+  const keysHeight = !keyboard ? 0 : guide ? GUIDE_HEIGHT : heightOf(keys);
   const room = screen.height - barsHeight - keysHeight;
   const laneHeight = keyboard && fallingNotes ? heightOf(lane, room - systemHeight) : 0;
   const score = { width: screen.width, height: Math.max(1, room - laneHeight) };

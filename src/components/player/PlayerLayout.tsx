@@ -9,6 +9,7 @@ import { useReader } from '../../hooks/player/useReader';
 import { themedStyles } from '../../hooks/themedStyles';
 import { BAR_HEIGHT } from '../../lib/playerLayout';
 import type { Score } from '../../lib/score/parse';
+import { PlayerInput } from '../input/PlayerInput';
 import { LessonBar } from '../learn/LessonBar';
 import { Controls } from './controls/Controls';
 import { HandPicker } from './controls/HandPicker';
@@ -27,10 +28,8 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
   const styles = useStyles();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const lesson = useLesson(isLesson);
-  const { screen, format, score, sideways, hasPositionBar, keyboard, keysHeight, laneHeight } = usePlayerLayout(
-    sheet,
-    lesson !== undefined,
-  );
+  const layout = usePlayerLayout(sheet, lesson !== undefined);
+  const { screen, format, score, sideways, hasPositionBar, keyboard, guide, keysHeight, laneHeight } = layout;
   const scoreSize = isFullScreen ? screen : score;
   const reader = useReader(sheet, scoreSize, format);
   const loopPicker = useLoopPicker(reader);
@@ -82,12 +81,13 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
             )}
             {!sideways && <View style={styles.controls}>{controls}</View>}
             {keyboard && (
-              <KeyboardPanel width={screen.width} keysHeight={keysHeight} laneHeight={laneHeight}>
+              <KeyboardPanel width={screen.width} {...{ keysHeight, laneHeight, guide }}>
                 {sideways && position}
               </KeyboardPanel>
             )}
           </View>
           <Summary />
+          <PlayerInput />
           <SoundFailure {...sound} />
           <PlayerEffects reader={reader} isLesson={isLesson} />
         </>

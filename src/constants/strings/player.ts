@@ -59,7 +59,7 @@ export const PLAYER = {
   smallerNotes: 'Smaller notes',
   largerNotes: 'Larger notes',
   keyboard: 'Show the keyboard',
-  keyboardHint: 'Play-along always shows it',
+  keyboardHint: 'It shows while you play along on the screen',
   fallingNotes: 'Falling notes',
   fallingNotesHint: 'Shows what comes next above the keys',
   turnsAsPlayed: 'Turns follow repeats',

@@ -1,9 +1,7 @@
 /** What the Player remembers on the device. A damaged value falls back by itself and leaves the others whole. */
 import { z } from 'zod';
-import { LANE } from '../../constants/playback';
 import { NOTE_SIZES, USUAL_NOTE_SIZE } from '../../constants/reading';
 import { DEFAULT_SETTINGS as DEFAULTS } from '../playback/settings';
-import type { Score } from '../score/parse';
 import { ordinal } from '../score/schema';
 
 const orEmpty = <T extends z.ZodObject>(schema: T) => schema.catch(() => schema.parse({}));
@@ -45,7 +43,3 @@ export const pieceSchema = orEmpty(
 );
 
 export type Display = z.infer<typeof displaySchema>;
-
-export function showsFallingNotes({ fallingNotes }: Display, { playable, difficulty }: Score): boolean {
-  return playable && (fallingNotes ?? difficulty <= LANE.upToDifficulty);
-}

@@ -1,11 +1,14 @@
 import { useState } from 'react';
+import { INPUT } from '../../../constants/strings/input';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import type { Reader } from '../../../lib/reading/reader';
 import { BottomSheet } from '../../common/BottomSheet';
 import { TextScaleLimit } from '../../common/Text';
+import { InputChooser } from '../../input/InputChooser';
 import { GoTo } from './GoTo';
 import { LoopOptions } from './LoopOptions';
+import { OptionGroup } from './OptionRows';
 import { ReadingOptions } from './ReadingOptions';
 import { SoundOptions } from './SoundOptions';
 import { TempoOptions } from './TempoOptions';
@@ -30,6 +33,9 @@ export function OptionsSheet({ reader, opensOnGoTo = false, onClose }: Props) {
             <ReadingOptions onGoTo={() => setGoesTo(true)} />
             {score.playable && (
               <>
+                <OptionGroup title={INPUT.title}>
+                  <InputChooser />
+                </OptionGroup>
                 <TempoOptions />
                 <LoopOptions />
                 <SoundOptions />

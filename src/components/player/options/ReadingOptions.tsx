@@ -2,17 +2,15 @@ import { NOTE_SIZES } from '../../../constants/reading';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
-import { usePlayerState } from '../../../hooks/usePlayerState';
-import { showsFallingNotes } from '../../../lib/reading/memory';
+import { useKeyboardParts } from '../../../hooks/player/useKeyboardParts';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 import { OptionGroup, OptionRow, StepperRow, SwitchRow } from './OptionRows';
 
 export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
   const { score } = useSession();
-  const [display, change] = useDisplay();
-  const { noteSize, keyboard, turnsAsPlayed } = display;
-  const playAlong = usePlayerState((state) => state.playAlong);
+  const [{ noteSize, keyboard, turnsAsPlayed }, change] = useDisplay();
+  const parts = useKeyboardParts();
   const sizeIndex = NOTE_SIZES.indexOf(noteSize);
   return (
     <OptionGroup title={PLAYER.reading}>
@@ -33,16 +31,16 @@ export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
       </StepperRow>
       <SwitchRow
         label={PLAYER.keyboard}
-        hint={playAlong ? PLAYER.keyboardHint : undefined}
+        hint={parts.isPlayedOn ? PLAYER.keyboardHint : undefined}
         on={keyboard}
         onChange={(on) => change({ keyboard: on })}
         testID="show-keyboard"
       />
-      {score.playable && (keyboard || playAlong) && (
+      {score.playable && parts.keyboard && (
         <SwitchRow
           label={PLAYER.fallingNotes}
           hint={PLAYER.fallingNotesHint}
-          on={showsFallingNotes(display, score)}
+          on={parts.fallingNotes}
           onChange={(on) => change({ fallingNotes: on })}
           testID="show-falling-notes"
         />
