@@ -118,6 +118,7 @@ test('sync and the plain calls see the same data, and a sync with nothing new ca
     records: [],
     cursor: body.cursor,
     more: false,
+    catalogue: expect.any(String),
   });
   for (const changes of [[{ ...change, value: { metronomeSound: 'gong' } }], Array(501).fill(change)]) {
     expect(await statusOf(ann.call('POST', '/sync', { ...quiet(), changes }))).toBe(400);

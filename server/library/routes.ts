@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { lookUpRequestSchema, syncRequestSchema, type LookUpReply } from '../../src/lib/library/schema';
+import { lookUpRequestSchema, syncRequestSchema, type LookUpReply, type SyncReply } from '../../src/lib/library/schema';
 import { usersOnly } from '../accounts/auth';
 import type { ServerContext } from '../http/serverContext';
 import { bodyOf, recordsOf } from './calls';
@@ -18,7 +18,10 @@ export async function libraryRoutes(app: FastifyInstance, context: ServerContext
 
   await app.register(async (own) => {
     own.addHook('onRequest', usersOnly);
-    own.post('/sync', (request) => sync(recordsOf(context, request), bodyOf(request, syncRequestSchema)));
+    own.post('/sync', async (request): Promise<SyncReply> => ({
+      ...(await sync(recordsOf(context, request), bodyOf(request, syncRequestSchema))),
+      catalogue: context.catalogue.version(),
+    }));
     addFavouriteRoutes(own, context);
     addCollectionRoutes(own, context);
     addHistoryRoutes(own, context);

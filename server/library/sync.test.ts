@@ -52,7 +52,7 @@ async function phone(userId, clockErrorMs = 0) {
         if (network === 'slow') delayed.push(overWire(body));
         if (network === 'cut' || network === 'slow') return { error: 'unreachable' };
         const answer = await deliver(overWire(body));
-        return network === 'lost' ? { error: 'timeout' } : { data: parse(overWire(answer)) };
+        return network === 'lost' ? { error: 'timeout' } : { data: parse(overWire({ ...answer, catalogue: '1' })) };
       }
       const round = new Sync(self.library, { request }, 'token');
       round.start();

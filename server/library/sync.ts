@@ -3,7 +3,10 @@ import type { SyncReply, SyncRequest } from '../../src/lib/library/schema';
 import type { Records } from './records';
 
 /** Takes a device's changes, and answers with the next page of what that device has not seen. */
-export async function sync(records: Records, { since, sentAt, changes }: SyncRequest): Promise<SyncReply> {
+export async function sync(
+  records: Records,
+  { since, sentAt, changes }: SyncRequest,
+): Promise<Omit<SyncReply, 'catalogue'>> {
   const now = Date.now();
   const writes = changes.map((change) => ({ ...change, madeAt: serverTime(change.madeAt, sentAt, now) }));
   const outcomes = writes.length > 0 ? await records.edit((locked) => locked.write(writes)) : [];

@@ -8,6 +8,7 @@ import { DRILL_NOTES, SAMPLE_NOTES } from '../../lib/learn/notes';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { InputChooser } from '../input/InputChooser';
 import { Paper } from './Paper';
 import { Slots } from './Slots';
 import { Staff } from './Staff';
@@ -49,6 +50,7 @@ export function DrillSetup({ drill, memory: { questions, waitSec, streaks }, onC
           value={waitSec}
           onChange={(value) => onChange({ waitSec: value })}
         />
+        <InputChooser />
         <Button mode="contained" icon="play" label={DRILL.start} onPress={onStart} testID="quiz-start" />
       </View>
     </ScrollView>
@@ -93,7 +95,7 @@ function Stepper({ id, words: [label, less, more, shown], limits: { min, max, st
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.s },
   sideways: { flexDirection: 'row' },
-  sample: { flex: 1, padding: SPACE.l, minHeight: 200 },
+  sample: { flex: 1, padding: SPACE.l, minHeight: 160 },
   upright: { maxHeight: 520 },
   form: { gap: SPACE.s, justifyContent: 'space-between' },
   progress: { gap: SPACE.s },

@@ -8,6 +8,7 @@ import { countRight, type Quiz } from '../../lib/learn/quiz';
 import { BackButton } from '../common/BackButton';
 import { Screen } from '../common/Screen';
 import { Text, TextScaleLimit } from '../common/Text';
+import { InputFailure } from '../input/InputFailure';
 import { DrillKeys } from './DrillKeys';
 import { Feedback } from './Feedback';
 import { Paper } from './Paper';
@@ -69,6 +70,7 @@ export function QuizView({ quiz }: { quiz: Quiz }) {
           </View>
         )}
         <DrillKeys drill={drill} state={state} clock={clock} onNote={onNote} />
+        <InputFailure />
       </TextScaleLimit>
     </Screen>
   );

@@ -4,13 +4,18 @@ import { useAudio } from '../../context/AudioProvider';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
 import { DRILL_NOTES, midiOf } from '../../lib/learn/notes';
 import type { Quiz } from '../../lib/learn/quiz';
+import { SoundLog } from '../../lib/playback/soundLog';
 import { TouchedKeys } from '../../lib/playback/touchedKeys';
+import { useInputChoice } from '../input/useInputChoice';
+import { useInstrument } from '../input/useInstrument';
 
-/** Runs a quiz: its timer, its pause in the background, and the sound of its keys. `onNote` takes notes from anywhere. */
+/** Runs a quiz: its timer, its pause in the background, its sound, and a real piano if one is chosen. */
 export function useQuiz(quiz: Quiz) {
   const state = useSyncExternalStore(quiz.subscribe, quiz.getState);
+  const [{ soundsMidi }] = useInputChoice();
   const { device, piano } = useAudio()();
-  const [keys] = useState(() => new TouchedKeys(piano));
+  const [output] = useState(() => new SoundLog(piano));
+  const [keys] = useState(() => new TouchedKeys(output));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -42,12 +47,14 @@ export function useQuiz(quiz: Quiz) {
   }, [quiz, piano]);
 
   function onNote(note: NoteInput) {
-    const sounds = note.source === 'screen';
+    const sounds = note.source === 'screen' || (note.source === 'midi' && soundsMidi);
     if (note.down && sounds) device.wake();
     if (note.down) keys.press(note, sounds);
     else keys.lift(note.midi);
     quiz.input(note);
   }
 
-  return { state, onNote, clock: piano };
+  useInstrument({ active: true, output, awaited: () => quiz.awaited, onNote });
+
+  return { state, onNote, clock: output };
 }

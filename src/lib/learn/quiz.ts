@@ -62,7 +62,12 @@ export class Quiz extends Observable<QuizState> {
     return Math.max(0, this.answeredAtMs + afterMs - this.now());
   }
 
-  accepts(midi: number): boolean {
+  /** What a microphone should listen for. */
+  get awaited(): number[] {
+    return this.state.phase === 'asking' ? [midiOf(this.state.note)] : [];
+  }
+
+  private accepts(midi: number): boolean {
     const wanted = midiOf(this.state.note);
     return this.drill === 'keyFind' ? midi === wanted : isSameNote(midi, wanted);
   }

@@ -109,7 +109,13 @@ export const syncRequestSchema = z.object({
   changes: z.array(changeSchema).max(SYNC_BATCH, `must be at most ${SYNC_BATCH}`),
 });
 
-export const syncReplySchema = z.object({ records: validItems(recordSchema), cursor: revision, more: z.boolean() });
+export const syncReplySchema = z.object({
+  records: validItems(recordSchema),
+  cursor: revision,
+  more: z.boolean(),
+  /** The `version` that a look-up would give. */
+  catalogue: z.string(),
+});
 
 export const lookUpRequestSchema = z.object({
   ids: z.array(idSchema).max(SYNC_BATCH, `must be at most ${SYNC_BATCH}`),

@@ -1,5 +1,5 @@
 import { SYNC_BATCH, SYNC_DELAY_MS } from '../../constants/library';
-import { isTemporary, type ApiClient, type ApiFailure } from '../api/client';
+import { isTemporary, type ApiClient, type ApiFailure, type ApiResult } from '../api/client';
 import { Observable } from '../observable';
 import { Retry } from '../retry';
 import type { Library } from './library';
@@ -53,38 +53,35 @@ export class Sync extends Observable<SyncState> {
         await this.library.store.settle();
         if (!this.active) return;
         if (!this.library.store.getState().loaded) return this.retry.later();
-        const failure = (await this.exchange()) ?? (await this.lookUpScores());
+        const failure = await this.round();
         if (failure && isTemporary(failure) && this.active) this.retry.later();
         else this.retry.reset();
         this.publish({ failure });
       }));
   }
 
-  private async exchange(): Promise<ApiFailure | undefined> {
+  private async round(): Promise<ApiFailure | undefined> {
+    if (!this.token && this.library.scores.all().length === 0) return undefined;
+    const result = await (this.token ? this.exchange() : this.lookUp([]));
+    return 'error' in result ? result.error : this.refreshScores(result.data.version);
+  }
+
+  /** Gives the catalogue's version, once nothing is left to send or fetch. */
+  private async exchange(): Promise<ApiResult<{ version: string }>> {
     const { store, marks, world } = this.library;
     const replicas = Object.values(this.library.replicas);
-    if (!this.token) return undefined;
     const damaged = replicas.flatMap((replica) => replica.dropDamaged());
     if (damaged.length > 0) for (const edits of [[marks.remove('cursor')], damaged]) store.write(edits);
 
-    const queue = () => replicas.flatMap((replica) => replica.queue());
-    for (let more = true; more;) {
-      const waiting = queue();
+    for (;;) {
+      const waiting = replicas.flatMap((replica) => replica.queue());
       const changes = waiting.slice(0, SYNC_BATCH);
-      const result = await this.api.request({
-        method: 'POST',
-        path: '/sync',
-        body: { since: Number(marks.rows.get('cursor') ?? 0), sentAt: world.now(), changes },
-        token: this.token,
-        parse: syncReplySchema.parse,
-      });
-      // The account may have been erased meanwhile. If it was not, the next round gets this answer again.
-      if (!this.active) return 'unauthorized';
-      if ('error' in result) return result.error;
+      const body = { since: Number(marks.rows.get('cursor') ?? 0), sentAt: world.now(), changes };
+      const result = await this.post('/sync', body, syncReplySchema.parse, this.token);
+      if ('error' in result) return result;
       this.accept(result.data, changes);
-      more = result.data.more || waiting.length > changes.length;
+      if (!result.data.more && waiting.length === changes.length) return { data: { version: result.data.catalogue } };
     }
-    return undefined;
   }
 
   private accept({ records, cursor }: SyncReply, sent: Change[]): void {
@@ -99,12 +96,8 @@ export class Sync extends Observable<SyncState> {
   }
 
   /** Asks for the scores that have no details yet, and for all of them if the catalogue has changed. */
-  private async lookUpScores(): Promise<ApiFailure | undefined> {
+  private async refreshScores(version: string): Promise<ApiFailure | undefined> {
     const { store, marks, scores } = this.library;
-    if (scores.all().length === 0) return undefined;
-    const first = await this.lookUp([]);
-    if ('error' in first) return first.error;
-    let { version } = first.data;
     const stale = version !== marks.rows.get('catalogue');
 
     for (const ids = stale ? scores.all() : scores.unknown(); ids.length > 0;) {
@@ -119,9 +112,18 @@ export class Sync extends Observable<SyncState> {
     return undefined;
   }
 
-  private async lookUp(ids: string[]) {
-    const call = { method: 'POST', path: '/score-lookup', body: { ids }, token: null } as const;
-    const result = await this.api.request({ ...call, parse: lookUpReplySchema.parse });
-    return this.active ? result : { error: 'unauthorized' as const };
+  private lookUp(ids: string[]) {
+    return this.post('/score-lookup', { ids }, lookUpReplySchema.parse);
+  }
+
+  /** An answer that comes after `stop` is dropped, as its account may have been erased. A later round gets it again. */
+  private async post<T>(
+    path: string,
+    body: object,
+    parse: (json: unknown) => T,
+    token?: string,
+  ): Promise<ApiResult<T>> {
+    const result = await this.api.request({ method: 'POST', path, body, parse, token: token ?? null });
+    return this.active ? result : { error: 'unauthorized' };
   }
 }
