@@ -13,6 +13,9 @@ export const LANE = {
   /** The length of a piece's short notes, within the limits of points for a millisecond. */
   usualNote: 18,
   scale: { min: 0.025, max: 0.1 },
+  /** A lower lane draws its notes shorter, down to a share of that length. */
+  fullHeight: 100,
+  leastShrink: 0.4,
 } as const;
 
 // Times below are on the audio clock, whatever the tempo.

@@ -9,7 +9,7 @@ import { PlayAlong } from './playAlong';
 import { Route, type Place } from './route';
 import type { Verdict } from './scorecard';
 import { modeOf, type Settings } from './settings';
-import { plays, pulseOn, type Timeline } from './timeline';
+import { inLap, plays, pulseOn, type Timeline } from './timeline';
 import { Transport } from './transport';
 
 /** Keeps transport, metronome and play-along together: in one place, and true to the settings. */
@@ -72,7 +72,11 @@ export class Ensemble {
   moveTo(place: Place): void {
     const { output, transport, metronome, settings } = this;
     this.moves++;
-    if (place.positionMs === 0) this.lap = { endMs: Infinity, chords: 0, faults: 0 };
+    const { timeline, positionMs } = place;
+    const goesOn = timeline === transport.timeline && positionMs > 0 && positionMs >= this.place.positionMs;
+    // The transport takes the finished laps off its position, so the lap under way must lose them too.
+    if (goesOn) this.lap.endMs -= positionMs - inLap(timeline, positionMs);
+    else this.lap = { endMs: timeline.durationMs, chords: 0, faults: 0 };
     transport.stopAt(place);
     metronome.stop();
     this.findChords();
@@ -124,7 +128,6 @@ export class Ensemble {
     const { timeline, positionMs } = this.transport;
     const countIn = countsIn ? entryCountIn(pulseOn(timeline, positionMs), positionMs) : NO_COUNT_IN;
     this.startedAtMs = this.output.now();
-    this.lap.endMs = timeline.durationMs;
     this.transport.start(countIn.lengthMs);
     this.metronome.start(positionMs, countIn);
   }

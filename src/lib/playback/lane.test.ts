@@ -35,7 +35,12 @@ test('a long note stays for as long as it is held, and the other hand is left ou
 });
 
 test('quick notes fall faster than slow ones', () => {
-  expect(laneScale(starter('hanon-1'))).toBeGreaterThan(2 * laneScale(starter('ode-to-joy')));
+  expect(laneScale(starter('hanon-1'), 100)).toBeGreaterThan(2 * laneScale(starter('ode-to-joy'), 100));
+});
+
+test('a lane half as high looks as far ahead', () => {
+  const score = starter('ode-to-joy');
+  expect(50 / laneScale(score, 50)).toBeCloseTo(100 / laneScale(score, 100));
 });
 
 test.each([false, true])("with play-along %s a lit key has the score's finger and spelling", (playAlong) => {

@@ -8,11 +8,17 @@ import { inLap, notesAt, plays, type Hands, type Timeline } from './timeline';
 /** The lane is drawn in sheets of this much music, so that a frame only has to move them. */
 const SHEET_MS = 2000;
 
-/** Points for each millisecond of score time: as many as give the piece's usual note a readable length. */
-export function laneScale({ events }: ScoreDocument): number {
+/**
+ * Points for each millisecond of score time: as many as give the piece's usual note a readable length,
+ * and fewer in a low lane, which would otherwise show nothing of what comes next.
+ */
+export function laneScale({ events }: ScoreDocument, height: number): number {
   const lengths = events.map((event) => event.durMs).sort((a, b) => a - b);
   const usualMs = lengths[Math.floor(lengths.length / 4)] ?? 0;
-  return clamp(LANE.usualNote / usualMs, LANE.scale.min, LANE.scale.max);
+  return (
+    clamp(LANE.usualNote / usualMs, LANE.scale.min, LANE.scale.max) *
+    clamp(height / LANE.fullHeight, LANE.leastShrink, 1)
+  );
 }
 
 const sheetsPerLap = ({ durationMs }: Timeline) => Math.max(1, Math.ceil(durationMs / SHEET_MS));

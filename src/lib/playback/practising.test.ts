@@ -85,6 +85,17 @@ describe('a speed ramp', () => {
     expect([lapPcts, state().tempoPct]).toEqual([[80, 85, 90, 92, 92], 92]);
   });
 
+  test('counts a lap once when it is paused just before the seam', () => {
+    const { player, run, state } = playing(TWO_ENDINGS, RAMP);
+    run(2400);
+    player.pause();
+    player.play();
+    run(1000);
+    expect(state().tempoPct).toBe(85);
+    run(1500);
+    expect(state().tempoPct).toBe(90);
+  });
+
   test('adds it in play-along only after a lap with no wrong key and no stop', () => {
     const { run, runUntil, tap, litKeys, state } = playing(at120([notes('C4 D4', 2)]), { ...RAMP, playAlong: true });
     const tempos = [() => undefined, () => tap(G4), () => run(2000), () => undefined].map((mishap) => {

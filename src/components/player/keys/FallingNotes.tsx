@@ -1,5 +1,5 @@
-import { memo, useEffect, useMemo, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { useSession } from '../../../context/PlayerProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/usePlayerState';
@@ -7,6 +7,7 @@ import { keyOf, KEYS, noteName } from '../../../lib/keyboard/keys';
 import type { Pane } from '../../../lib/keyboard/panes';
 import { laneScale, notesOnSheet, sheetsInView } from '../../../lib/playback/lane';
 import type { Hands, Timeline } from '../../../lib/playback/timeline';
+import { Belt, type BeltHandle } from './Belt';
 
 interface SheetProps {
   timeline: Timeline;
@@ -51,8 +52,8 @@ export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane })
   const timeline = usePlayerState((state) => state.timeline);
   const hands = usePlayerState((state) => state.hands);
   const playing = usePlayerState((state) => state.playing);
-  const scale = useMemo(() => laneScale(score), [score]);
-  const [fallen] = useState(() => new Animated.Value(player.positionMs * scale));
+  const scale = useMemo(() => laneScale(score, pane.headroom), [score, pane.headroom]);
+  const belt = useRef<BeltHandle>(null);
   const [first, setFirst] = useState(0);
   const [last, setLast] = useState(-1);
 
@@ -63,7 +64,7 @@ export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane })
       if (player.positionMs === shownMs) return;
       shownMs = player.positionMs;
       const inView = sheetsInView(timeline, shownMs, pane.headroom / scale);
-      fallen.setValue(shownMs * scale);
+      belt.current?.moveDown(shownMs * scale);
       setFirst(inView.first);
       setLast(inView.last);
     }
@@ -77,18 +78,18 @@ export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane })
     }
     everyFrame();
     return () => cancelAnimationFrame(frame);
-  }, [player, timeline, playing, pane.headroom, scale, fallen]);
+  }, [player, timeline, playing, pane.headroom, scale]);
 
   return (
     <View aria-hidden style={styles.lane} testID="falling-notes">
       {RULED.map(({ midi, left }) => (
         <View key={midi} style={[styles.rule, { left: (left - pane.left) * pane.keyWidth - 1 }]} />
       ))}
-      <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateY: fallen }] }]}>
+      <Belt ref={belt}>
         {Array.from({ length: last - first + 1 }, (_, at) => (
           <Sheet key={first + at} timeline={timeline} hands={hands} index={first + at} pane={pane} scale={scale} />
         ))}
-      </Animated.View>
+      </Belt>
     </View>
   );
 });
