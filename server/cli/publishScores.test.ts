@@ -102,7 +102,7 @@ test("a rerun keeps the editor's changes and withdrawals and says so, unless tol
   expect(output).toContain("Kept the editor's own title, difficulty. --overwrite");
   expect([code, output]).toEqual([0, expect.stringContaining('1 updated, 0 failed, 1 left withdrawn.')]);
 
-  await run(folder, [...command, '--overwrite']);
+  expect((await run(folder, [...command, '--overwrite'])).output).toContain('Replaced the difficulty, which was 5.');
   expect(await found('rerun')).toMatchObject([{ title: 'Rerun misspellt', difficulty: 2 }, { id: withdrawn.id }]);
 });
 

@@ -35,11 +35,12 @@ interface Options {
 /** Tells the server that two files lay at one path, and not which. */
 const originOf = async (path: string) => hash('sha256', (await realpath(path)).normalize());
 
-const notesOn = ({ id, title, composer, withdrawn, kept, warnings }: Receipt) => [
+const notesOn = ({ id, title, composer, withdrawn, kept, replaced, warnings }: Receipt) => [
   `"${title}" by ${composer}`,
   `id: ${id}`,
   ...(withdrawn ? ['It was withdrawn, and stays so. --overwrite publishes it again.'] : []),
   ...(kept.length > 0 ? [`Kept the editor's own ${kept.join(', ')}. --overwrite replaces that.`] : []),
+  ...Object.entries(replaced).map(([field, value]) => `Replaced the ${field}, which was ${JSON.stringify(value)}.`),
   ...warnings.map((text) => `warning: ${text}`),
 ];
 

@@ -26,12 +26,13 @@ export const chosenDetails = (choices: Choices) =>
 
 /**
  * The editor's choice stands against a manifest, and against a value that the field has had before, as that is an old
- * command run again. `kept` names the fields where it stood.
+ * command run again. `kept` names the fields where it stood, and `replaced` has the details where it did not.
  */
 export function choose(before: Choices, offered: Partial<Record<Field, unknown>>, precedence: Precedence) {
   const { onlyIfNew = [], unlessEdited = [], overwrite } = precedence;
   const choices = { ...before };
   const kept: Field[] = [];
+  const replaced: Record<string, unknown> = {};
 
   for (const [field, value] of Object.entries(offered) as [Field, unknown][]) {
     const current = before[field];
@@ -49,7 +50,8 @@ export function choose(before: Choices, offered: Partial<Record<Field, unknown>>
     } else {
       const earlier = [...current.earlier.filter((other) => !isOffered(other)), current.value];
       choices[field] = { value, byEditor, earlier };
+      if (current.byEditor && field !== 'file') replaced[field] = current.value;
     }
   }
-  return { choices, kept };
+  return { choices, kept, replaced };
 }

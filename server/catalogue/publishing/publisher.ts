@@ -151,22 +151,22 @@ export class Publisher {
   private async create(offer: Offer): Promise<Receipt | false> {
     const { upload, fingerprint: id, details, keys } = offer;
     if (!upload || !id) throw new Refusal('bad_field', 'file is required and must be an uploaded file.', 400);
-    const { choices, kept } = choose({}, { ...details, file: id }, offer);
+    const { choices, ...outcome } = choose({}, { ...details, file: id }, offer);
     const { edition, products } = await this.editions.make(id, upload, chosenDetails(choices));
     if (offer.strict) refuseFindings(edition);
     const score = { id, publishedAt: new Date().toISOString(), choices, edition };
-    return (await this.store.save({ score, products, keys })) && receiptFor(score, { created: true, withdrawn: false, kept });
+    return (await this.store.save({ score, products, keys })) && receiptFor(score, { created: true, withdrawn: false, ...outcome });
   }
 
   private async update(known: StoredScore, offer: Offer): Promise<Receipt | false> {
     const { keys } = offer;
-    const { choices, kept } = choose(known.choices, { ...offer.details, file: offer.fingerprint }, offer);
-    const upload = kept.includes('file') ? undefined : offer.upload;
+    const { choices, ...outcome } = choose(known.choices, { ...offer.details, file: offer.fingerprint }, offer);
+    const upload = outcome.kept.includes('file') ? undefined : offer.upload;
     const { edition, products } = await this.editions.revise(known, chosenDetails(choices), upload);
     if (offer.strict && upload) refuseFindings(edition);
     const score = { ...known, choices, edition };
     if (isDeepStrictEqual(score, known)) await this.store.addKeys(known.id, keys);
     else if (!(await this.store.save({ score, basedOn: known.revision, products, keys }))) return false;
-    return receiptFor(score, { created: false, withdrawn: known.isWithdrawn, kept });
+    return receiptFor(score, { created: false, withdrawn: known.isWithdrawn, ...outcome });
   }
 }

@@ -11,6 +11,8 @@ export const receiptSchema = z.object({
   withdrawn: z.boolean(),
   /** The fields whose values were passed over for the editor's. */
   kept: z.array(z.string()),
+  /** The editor's details that new ones took the place of. */
+  replaced: z.record(z.string(), z.unknown()),
   warnings: z.array(z.string()),
   /** What the geometry check found. */
   findings: z.array(z.object({ kind: z.string(), layout: z.string(), measure: z.string(), message: z.string() })),
@@ -18,7 +20,7 @@ export const receiptSchema = z.object({
 
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export function receiptFor(score: ScoreRecord, outcome: Pick<Receipt, 'created' | 'withdrawn' | 'kept'>): Receipt {
+export function receiptFor(score: ScoreRecord, outcome: Pick<Receipt, 'created' | 'withdrawn' | 'kept' | 'replaced'>): Receipt {
   const { id, title, composer } = summaryOf(score);
   const { found, findings } = score.edition;
   const warnings = [...score.edition.warnings];
