@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl },
   buttons: { gap: SPACE.xs },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  card: { width: 104, height: 148, alignItems: 'center', padding: SPACE.s },
+  card: { flexGrow: 1, width: 88, maxWidth: 116, height: 148, alignItems: 'center', padding: SPACE.s },
 });

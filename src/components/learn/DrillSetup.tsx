@@ -23,37 +23,41 @@ interface Props {
 export function DrillSetup({ drill, memory: { questions, waitSec, streaks }, onChange, onStart }: Props) {
   const short = useIsShortScreen();
   const notes = DRILL_NOTES[drill];
+  const start = <Button mode="contained" icon="play" label={DRILL.start} onPress={onStart} testID="quiz-start" />;
   return (
-    <ScrollView contentContainerStyle={[styles.content, short && styles.sideways]}>
-      <Paper style={[styles.sample, !short && styles.upright]}>
-        <Staff drill={drill} note={SAMPLE_NOTES[drill]} />
-        <Text style={styles.centred}>{DRILL.hints[drill]}</Text>
-      </Paper>
-      <View style={[styles.form, short && styles.grows]}>
-        <View style={styles.progress}>
-          <Slots tones={notes.map((_, at) => (at < streaks.length ? 'accent' : undefined))} />
-          <Text variant="small" tone="muted">
-            {DRILL.inPlay(streaks.length, notes.length)}
-          </Text>
+    <>
+      <ScrollView contentContainerStyle={[styles.content, short && styles.sideways]}>
+        <Paper style={styles.sample}>
+          <Staff drill={drill} note={SAMPLE_NOTES[drill]} />
+          <Text style={styles.centred}>{DRILL.hints[drill]}</Text>
+        </Paper>
+        <View style={[styles.form, short && styles.grows]}>
+          <View style={styles.progress}>
+            <Slots tones={notes.map((_, at) => (at < streaks.length ? 'accent' : undefined))} />
+            <Text variant="small" tone="muted">
+              {DRILL.inPlay(streaks.length, notes.length)}
+            </Text>
+          </View>
+          <Stepper
+            id="quiz-count"
+            words={[DRILL.questions, DRILL.fewer, DRILL.more, String(questions)]}
+            limits={QUESTIONS}
+            value={questions}
+            onChange={(value) => onChange({ questions: value })}
+          />
+          <Stepper
+            id="quiz-wait"
+            words={[DRILL.wait, DRILL.shorter, DRILL.longer, DRILL.seconds(waitSec)]}
+            limits={WAIT_SEC}
+            value={waitSec}
+            onChange={(value) => onChange({ waitSec: value })}
+          />
+          <InputChooser />
+          {short && start}
         </View>
-        <Stepper
-          id="quiz-count"
-          words={[DRILL.questions, DRILL.fewer, DRILL.more, String(questions)]}
-          limits={QUESTIONS}
-          value={questions}
-          onChange={(value) => onChange({ questions: value })}
-        />
-        <Stepper
-          id="quiz-wait"
-          words={[DRILL.wait, DRILL.shorter, DRILL.longer, DRILL.seconds(waitSec)]}
-          limits={WAIT_SEC}
-          value={waitSec}
-          onChange={(value) => onChange({ waitSec: value })}
-        />
-        <InputChooser />
-        <Button mode="contained" icon="play" label={DRILL.start} onPress={onStart} testID="quiz-start" />
-      </View>
-    </ScrollView>
+      </ScrollView>
+      {!short && <View style={styles.footer}>{start}</View>}
+    </>
   );
 }
 
@@ -93,10 +97,10 @@ function Stepper({ id, words: [label, less, more, shown], limits: { min, max, st
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.s },
+  content: { flexGrow: 1, gap: SPACE.l, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
   sideways: { flexDirection: 'row' },
   sample: { flex: 1, padding: SPACE.l, minHeight: 160 },
-  upright: { maxHeight: 520 },
   form: { gap: SPACE.s, justifyContent: 'space-between' },
   progress: { gap: SPACE.s },
   stepper: { flexDirection: 'row', alignItems: 'center' },

@@ -41,5 +41,5 @@ export function LessonEnd({ lesson: { result, end } }: { lesson: Lesson }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', columnGap: SPACE.xl },
-  buttons: { gap: SPACE.s },
+  buttons: { gap: SPACE.m },
 });

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { PATH } from '../../constants/strings/learn';
+import { SPACE } from '../../constants/theme';
 import { useNextPiece } from '../../hooks/learn/usePath';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { Button } from '../common/Button';
+import { Text } from '../common/Text';
 import type { RootNavigation } from '../navigation/routes';
 
 /** In the Player, leads on to the next lesson of the beginner's path. For any other score it draws nothing. */
@@ -11,12 +14,19 @@ export function NextPieceButton({ score, mode }: { score: ScoreSummary; mode?: '
   const next = useNextPiece(score);
   if (!next) return null;
   return (
-    <Button
-      mode={mode}
-      icon="arrow-right"
-      label={PATH.next(next.title)}
-      onPress={() => navigation.replace('Player', { id: next.id, lesson: true })}
-      testID="next-piece"
-    />
+    <View style={styles.next}>
+      <Button
+        mode={mode}
+        icon="arrow-right"
+        label={PATH.next}
+        onPress={() => navigation.replace('Player', { id: next.id, lesson: true })}
+        testID="next-piece"
+      />
+      <Text variant="small" tone="muted" style={styles.words}>
+        {[next.title, next.note].filter(Boolean).join('. ')}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ next: { gap: SPACE.xs }, words: { textAlign: 'center' } });

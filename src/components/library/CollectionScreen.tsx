@@ -20,11 +20,11 @@ export function CollectionScreen({ route, navigation }: StackScreenProps<RootRou
 
   return (
     <Screen>
-      <View style={styles.bar}>
-        <BackButton />
-        {collection && <CollectionActions collection={collection} onDeleted={() => navigation.goBack()} />}
-      </View>
       <View style={styles.column}>
+        <View style={styles.bar}>
+          <BackButton />
+          {collection && <CollectionActions collection={collection} onDeleted={() => navigation.goBack()} />}
+        </View>
         {collection && <CollectionItems collection={collection} />}
         {!collection && !ready && <Spinner />}
         {!collection && ready && (

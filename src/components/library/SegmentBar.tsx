@@ -1,15 +1,19 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { LIBRARY } from '../../constants/strings/library';
-import { SPACE } from '../../constants/theme';
+import { SPACE, TYPE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+
+/** Below this width the four names fit only in smaller type. */
+const NARROW = 360;
 
 export type Segment = keyof typeof LIBRARY.segments;
 
 /** Scrolls sideways when large text makes it wider than the screen. */
 export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(segment: Segment): void }) {
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < NARROW;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.row}>
       <View role="tablist" style={styles.row}>
@@ -21,7 +25,7 @@ export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(seg
             onPress={() => onChoose(segment)}
             style={styles.segment}
           >
-            <Text variant="strong" tone={segment === chosen ? 'accent' : 'muted'}>
+            <Text variant="strong" tone={segment === chosen ? 'accent' : 'muted'} style={narrow && styles.narrow}>
               {LIBRARY.segments[segment]}
             </Text>
             <View style={[styles.slot, segment === chosen && styles.punched]} />
@@ -36,6 +40,7 @@ const useStyles = themedStyles((colours) => ({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: SPACE.l },
   row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.xs },
   segment: { justifyContent: 'center', gap: SPACE.xs, paddingTop: SPACE.s },
+  narrow: { fontSize: TYPE.small.fontSize },
   slot: { height: 4, borderRadius: 2 },
   punched: { backgroundColor: colours.accent },
 }));

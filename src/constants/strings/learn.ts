@@ -85,7 +85,7 @@ export const PATH = {
   start: 'Start the lesson',
   all: (amount: number) => `See all ${count(amount, 'piece')}`,
   finished: 'You have learnt every piece of the path.',
-  next: (title: string) => `Next piece: ${title}`,
+  next: 'Next piece',
   learnt: 'Learnt',
   upNext: 'Up next',
   offline: 'The drills work with no connection.',
