@@ -185,7 +185,7 @@ describe('the geometry check', () => {
   async function kindsFound(bar, width, scale) {
     let count = 0;
     const musicXml = score([bar, BAR]).replace(/<note /g, () => `<note id="note-${count++}" `);
-    const mend = (mei) => mei.replace(/<\/measure>/, '$&<pb/>');
+    const mend = (mei) => mei.replaceAll('<measure ', '<pb/>$&');
     const [system] = await drawSystems({ musicXml, mend, widths: [width, width] }, readSystem);
     return checkGeometry([{ system, scale }], 'phone', () => '1').map(({ kind }) => kind);
   }

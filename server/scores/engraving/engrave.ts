@@ -33,6 +33,8 @@ const PADDING = MIN_GAP * 0.45;
 /** What takes no room from left to right. The draft is quicker without it. */
 const WIDTHLESS = /<(direction|technical|articulations)[ >].*?<\/\1>|<slur [^>]*\/>/gs;
 
+const DRAFT_MEASURES = 100;
+
 const fraction = (length: number, whole: number) => Math.round((length / whole) * 1e4) / 1e4;
 
 /** Refuses systems that do not hold each piece of each measure exactly once, in order and as planned. */
@@ -77,14 +79,16 @@ function drawingOf(pages: PlacedSystem[][], { margin }: Format): Drawing {
   return { pages: pages.map((page) => page.map(blockOf)), outlines };
 }
 
-/** Draws the score on one line, with its natural spacing. */
-async function measure(source: Source): Promise<MeasureSpacing[]> {
-  const pieces = piecesOf(source.bars, [{ measure: 0, beat: 0 }]);
+/** Draws the score with its natural spacing, in stretches that bound the memory it takes. */
+async function draft(source: Source): Promise<MeasureSpacing[]> {
+  const lines = source.bars.flatMap(({ index }) => (index % DRAFT_MEASURES === 0 ? { measure: index, beat: 0 } : []));
+  const pieces = piecesOf(source.bars, lines);
   const musicXml = toMusicXml(source, pieces).replace(WIDTHLESS, '');
   const job = { musicXml, mend: (mei: string) => mendMei(mei, source, pieces) };
-  const systems = await drawUncrowded(source, () => drawSystems(job, readSystem));
+  const onlyHeads = (ink: Ink[]) => ink.filter(({ group }) => group.kind === 'notehead');
+  const systems = await drawUncrowded(source, () => drawSystems(job, (svg) => readSystem(svg, onlyHeads)));
   checkMeasures(systems, pieces);
-  return readSpacing(source, systems[0] as System);
+  return readSpacing(source, systems);
 }
 
 async function layOut(source: Source, spacing: MeasureSpacing[], { size, lines }: Plan, format: Format) {
@@ -131,6 +135,6 @@ async function engraveLayout(source: Source, spacing: MeasureSpacing[], layout: 
 }
 
 export async function engrave(source: Source): Promise<Record<Layout, Engraving>> {
-  const spacing = await measure(source);
+  const spacing = await draft(source);
   return { phone: await engraveLayout(source, spacing, 'phone'), page: await engraveLayout(source, spacing, 'page') };
 }

@@ -38,10 +38,8 @@ function breakpoints(spacing: MeasureSpacing[], longest: number): Breakpoint[] {
   const points: Breakpoint[] = [];
   let x = 0;
   spacing.forEach(({ width, header, cuts }, measure) => {
-    // The first measure was drafted with its clef and key.
-    const opening = measure === 0 ? 0 : header;
-    points.push({ measure, beat: 0, x, header: opening, penalty: 0 });
-    for (const cut of opening + width > longest ? cuts() : []) {
+    points.push({ measure, beat: 0, x, header, penalty: 0 });
+    for (const cut of header + width > longest ? cuts() : []) {
       points.push({ measure, beat: cut.beat, x: x + cut.x, header, penalty: COST.brokenMeasure + cut.penalty });
     }
     x += width;

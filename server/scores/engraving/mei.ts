@@ -61,7 +61,7 @@ function changesBefore({ staves }: Source, piece: Piece, isBack: (staff: number)
   return changes.length > 0 ? serializeXml(holding('scoreDef', ...changes)) : '';
 }
 
-/** Also makes each system a page, which is how Verovio is asked for one. */
+/** Also makes each system a page, even an only one: with no page marked, Verovio would choose its own breaks. */
 export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
   const shownOn = shownStaves(source, pieces);
   const byId = new Map(pieces.map((piece) => [piece.id, piece]));
@@ -90,7 +90,7 @@ export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
     const isBack = (staff: number) =>
       piece.opensLine && shown.includes(staff) && shownOn[piece.line - 1]?.includes(staff) === false;
 
-    const pageBreak = piece.opensLine && piece.line > 0 ? '<pb/>' : '';
+    const pageBreak = piece.opensLine ? '<pb/>' : '';
     const mended = measure.replace(STAFF, mendStaff).replace(MARK_ON_STAFF, nearestShown);
     return pageBreak + changesBefore(source, piece, isBack) + stackFingers(mended, source.steps);
   });

@@ -1,4 +1,4 @@
-/** How much room each measure needs, from a draft of the whole score on one line, and where it could be broken. */
+/** How much room each measure needs, from a draft of the score, and where it could be broken. */
 import type { Bar } from '../musicxml/bars';
 import type { Note } from '../musicxml/notes';
 import { SAME_MOMENT } from '../musicxml/placement';
@@ -62,23 +62,24 @@ function cutsIn(bar: Bar, notes: Note[], xOf: (note: Note) => number | undefined
     .sort((a, b) => a.beat - b.beat);
 }
 
-export function readSpacing({ bars, notes, staves }: Source, draft: System): MeasureSpacing[] {
+export function readSpacing({ bars, notes, staves }: Source, draft: System[]): MeasureSpacing[] {
   const notesByBar = Map.groupBy(notes, ({ bar }) => bar);
+  const drawn = draft.flatMap(({ measures, heads }) =>
+    measures.map((measure, place) => ({ ...measure, place, heads })),
+  );
   return bars.map((bar) => {
+    const { left, right, place, heads } = drawn[bar.index] as (typeof drawn)[number];
     const accidentals = Math.max(...staves.map(({ keys }) => Math.abs(keys[bar.index] ?? 0)));
-    const { left = 0, right = 0 } = draft.measures[bar.index] ?? {};
+    const header = CLEF_WIDTH + accidentals * ACCIDENTAL_WIDTH;
+    const start = place === 0 ? left + header : left;
     const own = notesByBar.get(bar) ?? [];
     const moments = new Set(own.filter(({ isHidden }) => !isHidden).map(({ beat }) => beat)).size;
-    const width = Math.max(right - left, moments * MOMENT_WIDTH, bar.barOffset > 0 ? 0 : MEASURE_WIDTH);
+    const width = Math.max(right - start, moments * MOMENT_WIDTH, bar.barOffset > 0 ? 0 : MEASURE_WIDTH);
     const xOf = ({ element }: Note) => {
-      const head = draft.heads.get(element.attributes.id ?? '');
-      return head && ((head.left - SPACE - left) * width) / (right - left);
+      const head = heads.get(element.attributes.id ?? '');
+      return head && ((head.left - SPACE - start) * width) / (right - start);
     };
     let cuts: Cut[] | undefined;
-    return {
-      width,
-      header: CLEF_WIDTH + accidentals * ACCIDENTAL_WIDTH,
-      cuts: () => (cuts ??= cutsIn(bar, own, xOf)),
-    };
+    return { width, header, cuts: () => (cuts ??= cutsIn(bar, own, xOf)) };
   });
 }

@@ -20,6 +20,8 @@ export function readSystem(svg: string, mend?: (ink: Ink[], width: number) => In
   });
   const width = measures.at(-1)?.right;
   if (!width) throw new Error('a system came out empty');
+  if (new Set(staffLines.map(({ group }) => within(group, 'system'))).size > 1)
+    throw new Error('a system came out as two');
   const ink = mend?.(drawn, width) ?? drawn;
   const heads = ink.filter(({ group }) => group.kind === 'notehead');
   return {

@@ -34,6 +34,11 @@ test('a mark typed in a music font becomes a metronome mark', () => {
   ]);
 });
 
+test('words are kept apart from the dynamic before them and the phrase after, but not from their own ending', () => {
+  const marks = '<dynamics><p/></dynamics><words>dolce</words><words>Sempre leg</words><words>ato</words>';
+  expect(texts(tidied([direction(marks) + BAR]), 'words')).toEqual([' dolce ', 'Sempre leg', 'ato']);
+});
+
 test('a typed range is printed whole', () => {
   const xml = tidied([words('Lento (q = c. 60-66)') + BAR]);
   expect(['words', 'per-minute'].flatMap((name) => texts(xml, name))).toEqual(['Lento ', 'c. 60-66']);

@@ -62,13 +62,15 @@ function placeWords({ element: direction, marks, words: text, beat, bar }: Direc
   if (beat >= bar.quarters && text.length <= MAX_CLOSING_WORDS) words.attributes.halign = 'right';
 }
 
-/** Verovio joins a direction's words to its dynamics or metronome mark with no space. */
+/** Verovio joins a direction's words to its dynamics, its metronome mark or its next phrase with no space. */
 function spaceWords(direction: XmlElement): void {
   const isSign = (mark?: XmlElement) => mark?.name === 'dynamics' || mark?.name === 'metronome';
   marksOf(direction).forEach((mark, index, marks) => {
     if (mark.name !== 'words') return;
     if (isSign(marks[index - 1])) mark.text = mark.text.replace(/^\s*(?=[\p{L}(])/u, ' ');
-    if (isSign(marks[index + 1])) mark.text = mark.text.replace(/(?<=[^\s(])\s*$/, ' ');
+    const next = marks[index + 1];
+    if (isSign(next) || (next?.name === 'words' && /^\p{Lu}/u.test(next.text) && isWordy(mark.text)))
+      mark.text = mark.text.replace(/(?<=[^\s(])\s*$/, ' ');
   });
 }
 

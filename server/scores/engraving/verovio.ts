@@ -12,7 +12,7 @@ interface Job {
   musicXml: string;
   /** Changes the MEI that Verovio has made of it. */
   mend: (mei: string) => string;
-  /** The length of each system. Without them the score is drawn on one line, with its natural spacing. */
+  /** The length of each system. Without them each has its natural spacing. */
   widths?: number[];
 }
 
@@ -62,7 +62,7 @@ export async function drawSystems<T>({ musicXml, mend, widths }: Job, read: (svg
   try {
     open(musicXml, { inputFrom: 'musicxml', breaks: 'none', xmlIdSeed: 1 });
     // With the same seed, the ids that it makes up now would clash with those in the MEI.
-    open(mend(toolkit.getMEI()), { inputFrom: 'mei', breaks: widths ? 'encoded' : 'none', xmlIdSeed: 2 });
+    open(mend(toolkit.getMEI()), { inputFrom: 'mei', breaks: 'encoded', noJustification: !widths, xmlIdSeed: 2 });
     return Array.from({ length: toolkit.getPageCount() }, (_, index) => {
       // A system is justified when it is first drawn, so each can have its own width.
       const width = widths?.[index];
