@@ -25,11 +25,12 @@ function take({ passages, isOneLine }: Stand, from: number, until: number, room:
   let spare = room + HAIR;
   for (let index = from; index < until; index++) {
     const passage = passages[index] as Passage;
-    // A lone system would leave the screen empty, so the next page follows it.
-    const keepsGroup = taken.length >= (isOneLine ? 1 : 2);
-    if (((keepsGroup && passage.groupLength) || passage.length) > spare) break;
+    const { length, groupLength } = passage;
+    // A system joins a line only whole. A page starts a new column, unless that would leave one system by itself.
+    const startsAfresh = groupLength && (isOneLine ? taken.length > 0 && groupLength > spare : taken.length > 1);
+    if (startsAfresh || length > spare) break;
     taken.push(passage);
-    spare -= passage.length;
+    spare -= length;
   }
   return taken;
 }
