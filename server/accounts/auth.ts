@@ -1,29 +1,28 @@
 /** Who is calling. */
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { bearerToken } from '../http/adminGuard';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { userByToken, type SignedInUser } from './users';
 
 declare module 'fastify' {
-  interface FastifyRequest {
-    user: SignedInUser | undefined;
+  interface FastifyInstance {
+    db: Database;
   }
 }
 
-/** Looks up the token of each request that has one. */
-export function identifyCallers(app: FastifyInstance, db: Database) {
-  app.decorateRequest('user', undefined);
-  app.addHook('onRequest', async (request) => {
-    const token = bearerToken(request);
-    if (token) request.user = await userByToken(db, token);
-  });
+const users = new WeakMap<FastifyRequest, SignedInUser | undefined>();
+
+/** Undefined for a guest, and for a token that has ended. A token is looked up only when asked for, and once. */
+export async function userOf(request: FastifyRequest): Promise<SignedInUser | undefined> {
+  const token = bearerToken(request);
+  if (token && !users.has(request)) users.set(request, await userByToken(request.server.db, token));
+  return users.get(request);
 }
 
-/** Undefined for a guest, and for a token that has ended. */
-export const userOf = (request: FastifyRequest) => request.user;
-
-export function requireUser({ user }: FastifyRequest): SignedInUser {
+/** For routes behind `usersOnly`. */
+export function requireUser(request: FastifyRequest): SignedInUser {
+  const user = users.get(request);
   if (!user) throw new Refusal('unauthorized', 'Sign in, and send the token as "Authorization: Bearer TOKEN".', 401);
   return user;
 }
@@ -31,6 +30,6 @@ export function requireUser({ user }: FastifyRequest): SignedInUser {
 /** The `onRequest` hook of a user's own routes: refuses a guest before the body is read, and keeps caches out. */
 export async function usersOnly(request: FastifyRequest, reply: FastifyReply) {
   reply.header('cache-control', 'no-store');
-  if (!request.user) reply.header('www-authenticate', 'Bearer');
+  if (!(await userOf(request))) reply.header('www-authenticate', 'Bearer');
   requireUser(request);
 }

@@ -6,10 +6,10 @@ import { scratchFolders } from '../../tests/support/catalogue';
 import { startServer } from '../../tests/support/server';
 
 const dataDir = scratchFolders()();
-let servers;
+const servers = [];
 
 beforeAll(async () => {
-  servers = await Promise.all([0, 1].map(() => startServer({ dataDir, env: { TEST_STORE: '1' } })));
+  while (servers.length < 2) servers.push(await startServer({ dataDir, env: { TEST_STORE: '1' } }));
 });
 afterAll(() => Promise.all(servers.map((server) => server.stop())));
 

@@ -16,7 +16,7 @@ declare module 'fastify' {
 }
 
 export async function isMember(request: FastifyRequest): Promise<boolean> {
-  const user = userOf(request);
+  const user = await userOf(request);
   return !!user && isActive(await request.server.memberships.entitlementOf(user.id), Date.now());
 }
 
