@@ -41,6 +41,7 @@ const SCORES = {
     ly`\key es \major c1 \key d \major d2.`,
   ),
   twoKeys: pianoScore(ly`\key g \major fis1`, 'fis1'),
+  lateStaff: pianoScore(ly`\key g \major g1 << a1 \new Staff { \key g \major d'1 } >>`, ly`\key g \major g1 d`),
   barRests: pianoScore('c1 d e', 'c1 R1*2'),
   overhang: pianoScore('c2 d1 e2', 'R1*2'),
   crossing: pianoScore(ly`c''1`, ly`c8[ g \change Staff = "up" e' g'] \change Staff = "down" c2`),
@@ -208,6 +209,7 @@ describe('an edition keeps its', () => {
 
   test('da capo, with the words and the Fine that the list supplies', () => {
     expect(converted('earlyDaCapo', { words: { 'Men.d.C.': 'D.C.' }, fine: 1 }).playOrder).toEqual([1, 2, 3, 1]);
+    expect(converted('dynamics', { words: { dolce: 'dolente' } }).texts('words')).toEqual(['dolente']);
     expect(converted('earlyDaCapo', { words: { 'Men.d.C.': '' } }).texts('words')).toEqual([]);
   });
 
@@ -223,6 +225,11 @@ describe('an edition keeps its', () => {
     const { all, texts } = converted('twoKeys');
     expect(all('key').map((key) => `${key.attributes.number}: ${textOf(key, 'fifths')}`)).toEqual(['1: 1', '2: 0']);
     expect(texts('accidental')).toEqual(['sharp']);
+  });
+
+  test('one key, where a third staff comes in later', () => {
+    const { texts } = converted('lateStaff');
+    expect([texts('staves'), texts('fifths')]).toEqual([['3'], ['1']]);
   });
 
   test('whole-bar rests', () => {

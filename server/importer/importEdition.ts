@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { sendScore, type Target } from '../cli/adminClient';
 import { Refusal } from '../refusal';
 import { PROJECT_ROOT } from '../settings';
-import { convert } from './conversion/convert';
+import { convert, type Choices } from './conversion/convert';
 import { formOf, type Edition } from './editions';
 import type { Interpret, Interpretation } from './lilypond/interpret';
 import { readDump } from './lilypond/readDump';
@@ -14,10 +14,8 @@ import { Rejection } from './rejection';
 export const DEFAULT_CACHE = join(PROJECT_ROOT, '.import-cache');
 export const musicXmlPath = ({ id }: Edition, cache: string) => join(cache, 'musicxml', `${id}.musicxml`);
 
-type Choices = Pick<Edition, 'score' | 'harmless' | 'bpm' | 'tempos' | 'words' | 'fine'>;
-
 /** The MusicXML of one of a source's scores. Throws a `Rejection` unless it is what LilyPond prints and plays. */
-export function checkedMusicXml({ rows, midi, errors }: Interpretation, choices: Choices): string {
+export function checkedMusicXml({ rows, midi, errors }: Interpretation, choices: Choices & Pick<Edition, 'score' | 'harmless'>): string {
   const [error] = errors.filter((line) => !choices.harmless.some((known) => line.includes(known.error)));
   if (error !== undefined) throw new Rejection('LilyPond error', error);
 

@@ -31,12 +31,18 @@ function clefOf(row: RowTypes['clef'], staff: number): XmlElement {
   return branch('clef', [leaf('sign', signOf(row)), leaf('line', position / 2 + 3), octaves], { number: `${staff}` });
 }
 
+/** A staff that is brought in for a passage has the opening staff's keys until then. */
+function keyRowsOf({ key, staff: staves }: Dump, id: number | undefined): RowTypes['key'][] {
+  const made = staves.find((staff) => staff.id === id)?.at ?? 0;
+  return key.filter(({ at, staff }) => staff === (at < made ? key[0]?.staff : id));
+}
+
 /** Each sign is one child of `<attributes>`, and those of one moment are in MusicXML's order. */
 export function readAttributes(dump: Dump, measures: Measure[], { numbers, count }: Staves): Sign[] {
   const nextBarline = (time: number) => (time > 0 ? (measures[measureAt(measures, time, true)]?.end ?? 0) : 0);
   const keysOf = (id: number | undefined, number?: string) =>
     changes(
-      [{ at: 0, fifths: 0 }, ...dump.key.filter(({ staff }) => staff === id)].map(({ at, fifths }) => ({
+      [{ at: 0, fifths: 0 }, ...keyRowsOf(dump, id)].map(({ at, fifths }) => ({
         at: nextBarline(at),
         xml: branch('key', leaf('fifths', fifths), { number }),
       })),

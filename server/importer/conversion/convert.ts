@@ -10,10 +10,11 @@ import { readHairpins, readOctaveLines, readPedals } from './lines';
 import { measureAt, readMeasures } from './measures';
 import { branch, byTime, leaf } from './model';
 import { addNoteMarks } from './noteMarks';
+import { respell } from './respell';
 import { addSlurs } from './slurs';
 import { readStaves } from './staves';
 import { readTempos, type TempoChoices } from './tempo';
-import { readTexts, type TextChoices } from './texts';
+import { readTexts } from './texts';
 import { writeMeasure } from './writeMeasure';
 
 export interface Conversion {
@@ -22,7 +23,14 @@ export interface Conversion {
   omitted: NoteRow[];
 }
 
-export function convert(dump: Dump, choices: TempoChoices & TextChoices = {}): Conversion {
+/** What the list of pieces says in place of the edition. */
+export interface Choices extends TempoChoices {
+  words?: Record<string, string>;
+  fine?: number;
+}
+
+export function convert(printed: Dump, choices: Choices): Conversion {
+  const dump = respell(printed, choices.words ?? {});
   const staves = readStaves(dump);
   const chords = readChords(dump, staves);
   const measures = readMeasures(dump, chords);
@@ -38,7 +46,7 @@ export function convert(dump: Dump, choices: TempoChoices & TextChoices = {}): C
   const attributes = byMeasure(readAttributes(dump, measures, staves));
   const directions = byMeasure([
     ...readTempos(dump, measures, choices),
-    ...readTexts(dump, chords, measures, staves, choices),
+    ...readTexts(dump, chords, measures, staves, choices.fine),
     ...readHairpins(dump, staves),
     ...readPedals(dump, staves),
     ...readOctaveLines(chords),

@@ -36,32 +36,24 @@ function marksOf(row: TextRow): XmlElement[] {
   return runs.filter(({ kind }) => !isParting || kind !== 'glyph').flatMap((run) => markOf(run, row));
 }
 
-export interface TextChoices {
-  /** The edition's words, and what to print in their place. */
-  words?: Record<string, string>;
-  /** The measure with which a da capo ends, where the edition takes that as known. */
-  fine?: number;
-}
-
-function textRows(dump: Dump, { words = {} }: TextChoices): TextRow[] {
+function textRows(dump: Dump): TextRow[] {
   const signs = dump.script
     .filter(({ type = '' }) => /segno|coda/.test(type))
     .map((row) => ({ ...row, type: 'TextScript', text: ['musicglyph', row.type] }));
-  const replaced = new Map(Object.entries(words));
   return [...dump.text, ...signs]
     .filter(({ hidden }) => !hidden)
-    .map((row) => ({ ...row, text: replaced.get(wordsOf(row.text)) ?? row.text }))
     .sort((a, b) => a.at - b.at);
 }
 
+/** `fine` is the measure with which a da capo ends, where the edition takes that as known. */
 export function readTexts(
   dump: Dump,
   chords: Chord[],
   measures: Measure[],
   staves: Staves,
-  choices: TextChoices,
+  fine?: number,
 ): Sign[] {
-  const texts = textRows(dump, choices).map((row) => ({ row, marks: marksOf(row) }));
+  const texts = textRows(dump).map((row) => ({ row, marks: marksOf(row) }));
   const codas = texts.filter(({ marks }) => marks.some(({ name }) => name === 'coda'));
   const lastMomentOf = ({ at, end }: Measure) => Math.max(at, chords.findLast((chord) => chord.at < end)?.at ?? 0);
   const last = measures.at(-1) as Measure;
@@ -81,7 +73,7 @@ export function readTexts(
     const isWayOut = text === codas[0] && codas.length > 1;
     return place && marks.length > 0 ? { at: timeOf(row, isWayOut), xml: direction(...place, marks) } : [];
   });
-  for (const measure of measures.filter(({ number }) => number && number === choices.fine)) {
+  for (const measure of measures.filter(({ number }) => number && number === fine)) {
     placed.push({
       at: lastMomentOf(measure),
       xml: direction(1, 1, [leaf('words', 'Fine', { 'font-style': 'italic' })]),

@@ -49,7 +49,7 @@ export interface RowTypes {
   /** In whole notes a minute. */
   midiTempo: { inBlock?: number; inMusic?: number };
   /** Staves, and lines of dynamics or lyrics, from the top. */
-  staff: { id: number; name: string; above?: string };
+  staff: { at: number; id: number; name: string; above?: string };
   voice: { id: number; home?: number };
   /** `origin` is where the bar begins. It lies ahead in a pickup, and a cadenza has none. Staves that keep their own time give no `number`. */
   bar: { at: number; number?: number; origin?: number };
