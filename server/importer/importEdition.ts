@@ -15,7 +15,10 @@ export const DEFAULT_CACHE = join(PROJECT_ROOT, '.import-cache');
 export const musicXmlPath = ({ id }: Edition, cache: string) => join(cache, 'musicxml', `${id}.musicxml`);
 
 /** The MusicXML of one of a source's scores. Throws a `Rejection` unless it is what LilyPond prints and plays. */
-export function checkedMusicXml({ rows, midi, errors }: Interpretation, choices: Choices & Pick<Edition, 'score' | 'harmless'>): string {
+export function checkedMusicXml(
+  { rows, midi, errors }: Interpretation,
+  choices: Choices & Pick<Edition, 'score' | 'harmless'>,
+): string {
   const [error] = errors.filter((line) => !choices.harmless.some((known) => line.includes(known.error)));
   if (error !== undefined) throw new Rejection('LilyPond error', error);
 

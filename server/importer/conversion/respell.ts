@@ -6,7 +6,9 @@ export function respell(dump: Dump, words: Record<string, string>): Dump {
   const pairs = Object.entries(words);
   const inParts = (markup: Markup): Markup => {
     if (Array.isArray(markup)) return markup.map((part, index) => (index === 0 ? part : inParts(part)));
-    return typeof markup === 'string' ? pairs.reduce((text, [old, given]) => text.replaceAll(old, given), markup) : markup;
+    return typeof markup === 'string'
+      ? pairs.reduce((text, [old, given]) => text.replaceAll(old, given), markup)
+      : markup;
   };
   const mend = <Row extends { text: Markup }>(row: Row): Row => ({
     ...row,

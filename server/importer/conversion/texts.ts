@@ -40,19 +40,11 @@ function textRows(dump: Dump): TextRow[] {
   const signs = dump.script
     .filter(({ type = '' }) => /segno|coda/.test(type))
     .map((row) => ({ ...row, type: 'TextScript', text: ['musicglyph', row.type] }));
-  return [...dump.text, ...signs]
-    .filter(({ hidden }) => !hidden)
-    .sort((a, b) => a.at - b.at);
+  return [...dump.text, ...signs].filter(({ hidden }) => !hidden).sort((a, b) => a.at - b.at);
 }
 
 /** `fine` is the measure with which a da capo ends, where the edition takes that as known. */
-export function readTexts(
-  dump: Dump,
-  chords: Chord[],
-  measures: Measure[],
-  staves: Staves,
-  fine?: number,
-): Sign[] {
+export function readTexts(dump: Dump, chords: Chord[], measures: Measure[], staves: Staves, fine?: number): Sign[] {
   const texts = textRows(dump).map((row) => ({ row, marks: marksOf(row) }));
   const codas = texts.filter(({ marks }) => marks.some(({ name }) => name === 'coda'));
   const lastMomentOf = ({ at, end }: Measure) => Math.max(at, chords.findLast((chord) => chord.at < end)?.at ?? 0);
