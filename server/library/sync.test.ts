@@ -12,9 +12,10 @@ import { sqliteEngine } from '../storage/sqlite';
 import { Records } from './records';
 import { sync } from './sync';
 
-// Kysely is made of ES modules, which Jest cannot load by itself.
+// These are ES modules, which Jest cannot load by itself.
 jest.mock('kysely', () => jest.requireActual('../scores/nodeRequire').nodeRequire('kysely'));
 jest.mock('kysely/migration', () => jest.requireActual('../scores/nodeRequire').nodeRequire('kysely/migration'));
+jest.mock('p-limit', () => jest.requireActual('../scores/nodeRequire').nodeRequire('p-limit'));
 
 const YEAR = 365 * 86_400_000;
 const SCORES = ['a', 'b', 'c'].map((id) => summaryOf(id));

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { DRILLS, type Drill } from '../../constants/learn';
 import { DRILL, DRILL_NAMES, LEARN } from '../../constants/strings/learn';
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
-import { themedStyles } from '../../hooks/themedStyles';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { accuracy } from '../../lib/learn/accuracy';
 import { SAMPLE_NOTES } from '../../lib/learn/notes';
 import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
-import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 import type { RootNavigation } from '../navigation/routes';
 import { Paper } from './Paper';
@@ -18,7 +17,6 @@ import { PathCard } from './PathCard';
 import { Staff } from './Staff';
 
 export function LearnScreen() {
-  const styles = useStyles();
   const short = useIsShortScreen();
   return (
     <Screen aboveTabs>
@@ -43,12 +41,11 @@ export function LearnScreen() {
 }
 
 function DrillRow({ drill }: { drill: Drill }) {
-  const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const last = useLibraryView(({ quizResults }) => quizResults().find((result) => result.drill === drill));
   const lastTime = last && LEARN.last(accuracy(last));
   return (
-    <Tappable
+    <ListRow
       aria-label={[DRILL_NAMES[drill], lastTime].filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('Drill', { drill })}
       style={styles.row}
@@ -69,23 +66,16 @@ function DrillRow({ drill }: { drill: Drill }) {
         )}
       </View>
       <Icon name="chevron-right" tone="muted" />
-    </Tappable>
+    </ListRow>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   content: { gap: SPACE.l, padding: SPACE.l },
   upright: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   sideways: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xl },
   grows: { flex: 1 },
   label: { paddingBottom: SPACE.s },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    paddingVertical: SPACE.m,
-    borderTopWidth: 1,
-    borderTopColor: colours.rule,
-  },
+  row: { marginHorizontal: 0 },
   picture: { width: 64, height: 64, paddingHorizontal: SPACE.xs },
-}));
+});

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { LESSON, PATH } from '../../constants/strings/learn';
-import { SPACE } from '../../constants/theme';
 import { usePath, type PathPiece } from '../../hooks/learn/usePath';
-import { themedStyles } from '../../hooks/themedStyles';
 import { Cover } from '../common/Cover';
 import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
 import { FailureMessage, Message } from '../common/Message';
 import { Spinner } from '../common/Spinner';
-import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 import { TitledScreen } from '../common/TitledScreen';
 import type { RootNavigation } from '../navigation/routes';
@@ -31,15 +29,13 @@ export function PathScreen() {
 }
 
 function Piece({ piece: { score, number, progress }, isNext }: { piece: PathPiece; isNext: boolean }) {
-  const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const underWay = progress?.step ? LESSON.step(progress.step + 1, progress.of) : undefined;
   const status = progress?.learnt ? PATH.learnt : (underWay ?? (isNext ? PATH.upNext : undefined));
   return (
-    <Tappable
+    <ListRow
       aria-label={[number, score.title, status, score.note].filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('Player', { id: score.id, lesson: true })}
-      style={styles.row}
     >
       <View style={styles.number}>
         {progress?.learnt ? (
@@ -62,20 +58,11 @@ function Piece({ piece: { score, number, progress }, isNext }: { piece: PathPiec
           </Text>
         )}
       </View>
-    </Tappable>
+    </ListRow>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    marginHorizontal: SPACE.l,
-    paddingVertical: SPACE.m,
-    borderTopWidth: 1,
-    borderTopColor: colours.rule,
-  },
+const styles = StyleSheet.create({
   number: { minWidth: 20, alignItems: 'center' },
   words: { flex: 1, gap: 2 },
-}));
+});

@@ -10,7 +10,8 @@ import { clefFor, clefsOf, ledgersOf, placeOf, TOP_LINE, type Clef, type Note } 
 /** In hundredths of a staff space, as the glyphs are. */
 const SPACE = 100;
 const STAFF = 4 * SPACE;
-const MARGIN = 290;
+/** Room for a sharp on the second ledger line. */
+const MARGIN = 340;
 const BETWEEN_STAVES = 400;
 const LINE = 11;
 const LEDGER = { thickness: 16, overhang: 40 };

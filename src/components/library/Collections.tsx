@@ -13,7 +13,7 @@ import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Cover } from '../common/Cover';
 import { Icon } from '../common/Icon';
-import { Tappable } from '../common/Tappable';
+import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 import type { RootNavigation } from '../navigation/routes';
 import { Empty } from './Empty';
@@ -60,10 +60,9 @@ function CollectionRow({ collection: { id, name, items } }: { collection: Collec
   const navigation = useNavigation<RootNavigation>();
   const coverUrl = useLibraryView(({ scores }) => items[0] && scores.get(items[0].scoreId)?.summary?.coverUrl);
   return (
-    <Tappable
+    <ListRow
       aria-label={`${name}, ${LIBRARY.pieces(items.length)}`}
       onPress={() => navigation.navigate('Collection', { id })}
-      style={styles.row}
     >
       <View style={styles.box}>
         {coverUrl ? <Cover url={coverUrl} size={COVER} /> : <Icon name="playlist-music-outline" tone="muted" />}
@@ -77,21 +76,12 @@ function CollectionRow({ collection: { id, name, items } }: { collection: Collec
         </Text>
       </View>
       <Icon name="chevron-right" tone="muted" />
-    </Tappable>
+    </ListRow>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   create: { marginHorizontal: SPACE.l, marginVertical: SPACE.m },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    marginHorizontal: SPACE.l,
-    paddingVertical: SPACE.m,
-    borderTopWidth: 1,
-    borderTopColor: colours.rule,
-  },
   box: {
     width: COVER,
     height: COVER,
