@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { engrave, type Engraving } from '../server/scores/engraving/engrave';
-import { tidyScore } from '../server/scores/engraving/tidy';
+import { tidyScore } from '../server/scores/engraving/tidy/tidy';
 import { groupBy } from '../server/scores/musicxml/lists';
 import { readScore } from '../server/scores/musicxml/readScore';
 import { unpack } from '../server/scores/musicxml/unpack';

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { performanceSchema, sheetSchema } from '../../src/lib/score/schema';
 import { backup, direction, note, notes, score, TRACK_IDS, words } from '../../tests/support/musicxml';
 import { compileScore } from './compile';
-import { drawSystems } from './engraving/verovio';
+import { drawSystems } from './engraving/verovio/toolkit';
 
 async function compile(file) {
   const { whole, ...rest } = await compileScore({ bytes: Buffer.from(file), bpm: 60, trackIds: TRACK_IDS });

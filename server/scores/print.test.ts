@@ -4,8 +4,8 @@ import { BAR, engraved } from '../../tests/support/engraving';
 import { score, words } from '../../tests/support/musicxml';
 import { overlapX, overlapY, union } from './engraving/drawing';
 import { FORMATS, pixelSize } from './engraving/formats';
-import { withHeading } from './engraving/heading';
-import { extentOfRun, typeset } from './engraving/typeset';
+import { withHeading } from './engraving/text/heading';
+import { extentOfRun, typeset } from './engraving/text/typeset';
 import { drawSheets, makePdf, packSheets } from './print';
 
 const HEADING = {

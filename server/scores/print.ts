@@ -2,7 +2,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Drawing } from './engraving/drawing';
 import { FORMATS } from './engraving/formats';
-import { withHeading, type Heading } from './engraving/heading';
+import { withHeading, type Heading } from './engraving/text/heading';
 import { rasterise } from './engraving/raster';
 import { writePdf } from './pdf/writePdf';
 

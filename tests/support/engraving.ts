@@ -1,6 +1,6 @@
 /** Small scores of our own, each showing one thing that the engraver must draw, and ways to look at the result. */
 import { engrave } from '../../server/scores/engraving/engrave';
-import { tidyScore } from '../../server/scores/engraving/tidy';
+import { tidyScore } from '../../server/scores/engraving/tidy/tidy';
 import { backup, barline, direction, ending, metronome, note, notes, read, score, time, words } from './musicxml';
 import { REPEAT_END, REPEAT_START } from './musicxml';
 

@@ -1,5 +1,5 @@
 /** A page as a list of black marks, from which both its picture and its PDF are drawn. */
-import type { FontName } from './fonts';
+import type { FontName } from './text/fonts';
 
 export type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number];
 

@@ -14,9 +14,9 @@ import { groupBy } from '../musicxml/lists';
 import { checkMeasures } from './engrave';
 import { SMALLEST_SIZE } from './formats';
 import { checkGeometry } from './geometry';
-import { piecesOf } from './pieces';
-import { readSystem } from './system';
-import { drawSystems } from './verovio';
+import { piecesOf } from './layout/pieces';
+import { readSystem } from './ink/system';
+import { drawSystems } from './verovio/toolkit';
 
 const BLACK_HEAD = 'E0A4';
 const RUN = beamed('C#5 Eb5 F#5 Ab5 B5 Ab5 F5 D5', 0.125);

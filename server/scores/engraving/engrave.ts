@@ -1,23 +1,23 @@
 /** Engraves a score's pages in both layouts, and finds each measure and note on them. */
 import type { Layout, MeasurePlace } from '../../../src/lib/score/schema';
 import { Refusal } from '../../refusal';
-import { drawUncrowded } from './crowding';
+import { drawUncrowded } from './layout/crowding';
 import type { Drawing } from './drawing';
 import { FORMATS, lineWidth, type Format } from './formats';
 import { checkGeometry, type Finding } from './geometry';
-import { outlineOf, type Ink } from './ink';
-import { planLines, type Plan } from './lineBreaks';
-import { placeMarks } from './marks';
-import { mendMei } from './mei';
-import { pullBackWords } from './overhang';
-import { MIN_GAP, shortPages, sizeToFill, stackSystems, type PlacedSystem } from './pageBreaks';
-import { piecesOf, type Piece } from './pieces';
-import { gatherRests } from './rests';
-import { flattenStubs } from './slurEnds';
-import { toMusicXml, type Source } from './source';
-import { readSpacing, type MeasureSpacing } from './spacing';
-import { readSystem, type System } from './system';
-import { drawSystems } from './verovio';
+import { outlineOf, type Ink } from './ink/ink';
+import { planLines, type Plan } from './layout/lineBreaks';
+import { placeMarks } from './ink/marks';
+import { mendMei } from './verovio/mei';
+import { pullBackWords } from './verovio/overhang';
+import { MIN_GAP, shortPages, sizeToFill, stackSystems, type PlacedSystem } from './layout/pageBreaks';
+import { piecesOf, type Piece } from './layout/pieces';
+import { gatherRests } from './ink/rests';
+import { flattenStubs } from './ink/slurEnds';
+import { toMusicXml, type Source } from './verovio/source';
+import { readSpacing, type MeasureSpacing } from './layout/spacing';
+import { readSystem, type System } from './ink/system';
+import { drawSystems } from './verovio/toolkit';
 
 export interface Engraving {
   drawing: Drawing;

@@ -2,8 +2,8 @@
 import type { Layout } from '../../../src/lib/score/schema';
 import { overlapX, overlapY } from './drawing';
 import { SMALLEST_SIZE, SPACE } from './formats';
-import { within, type Ink } from './ink';
-import type { PlacedSystem } from './pageBreaks';
+import { within, type Ink } from './ink/ink';
+import type { PlacedSystem } from './layout/pageBreaks';
 
 export interface Finding {
   kind: 'overlapping_heads' | 'small_system';

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { nodeRequire } from '../nodeRequire';
 import type { Block, Drawing, Mark, TextRun } from './drawing';
 import { pixelSize, type Format } from './formats';
-import { shapeRun } from './typeset';
+import { shapeRun } from './text/typeset';
 
 const { default: pLimit } = nodeRequire('p-limit') as typeof import('p-limit');
 

@@ -2,11 +2,11 @@
 import { buffer } from 'node:stream/consumers';
 import type Pdf from 'pdfkit';
 import type { Drawing, Mark, Shape } from '../engraving/drawing';
-import { fontPath } from '../engraving/fonts';
+import { fontPath } from '../engraving/text/fonts';
 import { FORMATS } from '../engraving/formats';
-import { CREDIT_EXTENT, creditOf, type Heading } from '../engraving/heading';
-import { tracePath } from '../engraving/paths';
-import { plainSpelling } from '../engraving/typeset';
+import { CREDIT_EXTENT, creditOf, type Heading } from '../engraving/text/heading';
+import { tracePath } from '../engraving/ink/paths';
+import { plainSpelling } from '../engraving/text/typeset';
 import { nodeRequire } from '../nodeRequire';
 
 /** In points. The sheet is centred on A4, so printing it on Letter at full size loses only blank paper. */
