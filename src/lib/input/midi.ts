@@ -50,7 +50,7 @@ export class MidiKeys {
 
 /** MIDI does not tell a keyboard's size, but most small ones have it in their name, as "Keystation 49" does. */
 export function sizeByName(names: readonly string[]): KeyboardSize {
-  const numbers = names.flatMap((name) => name.match(/(?<![\d:-])\d+/g) ?? []).map(Number);
+  const numbers = names.flatMap((name) => name.match(/(?<![\d:-])\d+(?![\d:])/g) ?? []).map(Number);
   return KEYBOARD_SIZES.findLast((size) => numbers.includes(size)) ?? 88;
 }
 

@@ -1,0 +1,147 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { chordsOf } from '../../src/lib/playback/chords';
+import { wholeTimeline } from '../../src/lib/playback/timeline';
+import { appUnderTest, isOnScreen, sounds, tap, tapTimes, untilLabel } from '../support/app';
+import { madeUpRecordings, sampledPiano } from '../support/hearing/pianos';
+import { Random } from '../support/hearing/random';
+import { throughRoom } from '../support/hearing/room';
+import { wavFile } from '../support/hearing/take';
+import { note } from '../support/musicxml';
+import { at120, bothHands, left } from '../support/pieces';
+import { starter } from '../support/playerRig';
+
+const ode = wholeTimeline(starter('ode-to-joy'));
+const keysOf = (hands) => chordsOf(ode, hands).map(({ keys }) => [...keys.keys()]);
+const folder = mkdtempSync(join(tmpdir(), 'real-piano-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+/** The right hand at double speed, a little unevenly, on a flat piano in a noisy room. Chromium plays it round and round. */
+function microphoneFile() {
+  const [random, rate, leadMs] = [new Random(1), 16_000, 1500];
+  const notes = chordsOf(ode, 'right').flatMap(({ keys, atMs }) => {
+    const struckMs = leadMs + atMs / 2 + random.between(0, 30);
+    return [...keys.keys()].map((midi) => ({ midi, velocity: random.integer(65, 90), atMs: struckMs, endMs: struckMs + 220 }));
+  });
+  const seconds = (leadMs + ode.durationMs / 2) / 1000;
+  const sound = sampledPiano(madeUpRecordings(101))(notes, { seconds, rate, cents: -20 });
+  const room = { reverbSec: 0.4, reverbDb: -8, noiseDb: -20, bassHertz: 150, peakDb: -15 };
+  const path = join(folder, 'ode.wav');
+  writeFileSync(path, wavFile(throughRoom(sound, rate, room, random), rate));
+  return path;
+}
+
+const app = appUnderTest({
+  scores: {
+    ode: readFileSync(join(__dirname, '../../catalogue/ode-to-joy.musicxml')),
+    wide: at120([bothHands(note('C4', 2) + note('E4', 2), left('C2', 2) + left('G2', 2))]),
+  },
+  browserArgs: () => ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${microphoneFile()}`],
+});
+
+function watchMicrophone() {
+  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  window.tracks = [];
+  navigator.mediaDevices.getUserMedia = async (wanted) => {
+    const stream = await open(wanted);
+    window.tracks.push(...stream.getTracks());
+    return stream;
+  };
+}
+
+/** Chromium has no fake MIDI device, so this stands in for Web MIDI itself. */
+function fakeMidi() {
+  const access = { inputs: new Map() };
+  navigator.requestMIDIAccess = async () => access;
+  window.plug = (name, state = 'connected') => {
+    access.inputs.set(name, { name, state, close: async () => undefined });
+    access.onstatechange?.();
+  };
+  window.send = (...data) => access.inputs.forEach((input) => input.onmidimessage?.({ data, timeStamp: performance.now() }));
+}
+
+const running = (script) => ({ prepare: (page) => page.addInitScript(script) });
+const untilStatus = (page, text) => page.getByTestId('input-status').getByText(text).waitFor();
+const untilMicrophone = (page, on) =>
+  page.waitForFunction((wanted) => window.tracks.some((track) => track.readyState === 'live') === wanted, on);
+const strike = (page, keys) =>
+  page.evaluate((all) => [80, 0].forEach((velocity) => all.forEach((key) => window.send(0x90, key, velocity))), keys);
+const untilHits = (page, count) => page.getByTestId('hit-count').getByText(String(count), { exact: true }).waitFor();
+
+async function chooseMidi(page, name) {
+  await tap(page, 'player-options', 'input-midi');
+  await untilStatus(page, 'No keyboard found');
+  await page.evaluate((keyboard) => window.plug(keyboard), name);
+  await untilStatus(page, `Connected: ${name}`);
+}
+
+test('Ode to Joy is played through from a sound file given as the microphone', async () => {
+  const page = await app.openPlayer('ode', { permissions: ['microphone'], ...running(watchMicrophone) });
+  await tapTimes(page, 'tempo-up', 20);
+  await tap(page, 'hand-right', 'player-options');
+  expect(await page.evaluate(() => window.tracks)).toEqual([]);
+  await tap(page, 'input-microphone');
+  await page.waitForFunction(() => document.querySelector('[data-testid="input-level"]').ariaValueNow > 6);
+  expect(await page.evaluate(() => window.tracks[0].getSettings())).toMatchObject({ echoCancellation: false, noiseSuppression: false });
+  await tap(page, 'player-options-done');
+  await untilMicrophone(page, false);
+
+  await tap(page, 'play-along');
+  await page.getByTestId('summary').waitFor({ timeout: 100_000 });
+  console.log(await page.getByTestId('summary').innerText());
+  expect(await page.getByTestId('summary').innerText()).toMatch(new RegExp(`hits\\s+${keysOf('right').flat().length}\\s`, 'i'));
+  await page.reload();
+  await tap(page, 'play-along');
+  await untilMicrophone(page, true);
+  await tap(page, 'play-along');
+  await untilMicrophone(page, false);
+}, 150_000);
+
+test('a refused microphone is explained, and the keys on the screen still work', async () => {
+  const page = await app.openPlayer('wide', { permissions: [] });
+  await tap(page, 'play-along', 'player-options', 'input-microphone');
+  await untilStatus(page, 'may not use the microphone');
+  await tap(page, 'player-options-done');
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  expect([await isOnScreen(page, 'key-36'), await isOnScreen(page, 'key-64')]).toEqual([true, true]);
+  await tap(page, 'key-36', 'key-60');
+  await untilHits(page, 2);
+});
+
+test('Ode to Joy is played through on a MIDI keyboard, which the app does not double', async () => {
+  const page = await app.openPlayer('ode', running(fakeMidi));
+  await tapTimes(page, 'tempo-up', 20);
+  await chooseMidi(page, 'Digital Piano');
+  await tap(page, 'player-options-done', 'play-along');
+  await page.evaluate(() => window.send(0xb0, 64, 127));
+  const chords = keysOf('both');
+  for (const [index, keys] of chords.entries()) {
+    if (index === 8) await page.evaluate(() => [window.plug('Digital Piano', 'disconnected'), window.plug('Another')]);
+    if (index > 0) await untilHits(page, chords.slice(0, index).flat().length);
+    await page.locator(`[data-testid="key-${keys[0]}"][aria-label*="hand"]:not([aria-label*="next"])`).waitFor();
+    await strike(page, keys);
+  }
+  expect(await page.getByTestId('summary').innerText()).toMatch(new RegExp(`hits\\s+${chords.flat().length}\\s+misses\\s+0`, 'i'));
+  expect(await sounds(page)).toEqual([]);
+}, 120_000);
+
+test("notes below a small keyboard play by themselves, and the keyboard's own sound when asked", async () => {
+  const page = await app.openPlayer('wide', running(fakeMidi));
+  await chooseMidi(page, 'LPK25');
+  await tap(page, 'midi-sound', 'player-options-done', 'play-along');
+  await strike(page, [60]);
+  await untilLabel(page, 'key-64', 'E4, right hand');
+  await strike(page, [64]);
+  expect(await page.getByTestId('summary').innerText()).toMatch(/hits\s+2\s+misses\s+0/i);
+  expect(await sounds(page)).toHaveLength(4);
+});
+
+test('a drill is answered on the same keyboard', async () => {
+  const page = await app.open('/learn/treble', running(fakeMidi));
+  await tap(page, 'input-midi', 'quiz-start');
+  await untilLabel(page, 'quiz-question', 'Question 1 of 20');
+  await page.evaluate(() => window.plug('Digital Piano'));
+  await strike(page, [60]);
+  await untilLabel(page, 'quiz-question', 'Question 2 of 20');
+});
