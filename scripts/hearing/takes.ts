@@ -46,13 +46,13 @@ function fluidRecordings(): (note: Note) => Recording {
 
 function exercise(random: Random, silent: boolean): Exercise {
   const isWide = random.chance(0.2);
-  const right = Array<undefined>(7).fill(undefined);
+  const right = Array<undefined>(8).fill(undefined);
   return {
     seconds: SECONDS,
     sizes: random.pick([[1], [1], [1, 1, 2, 3], [2, 3, 4], [2, 3, 3, 4], [3, 3], [2, 3, 4, 5, 6]]),
     faults: silent
       ? ['nothing']
-      : [...right, 'semitone', 'octave', 'octave', 'lacking', 'lacking', random.pick(['other', 'nothing'])],
+      : [...right, 'semitone', 'semitone', 'octave', 'octave', 'lacking', 'lacking', random.pick(['other', 'nothing'])],
     lowest: isWide ? LOWEST_KEY : 36,
     highest: isWide ? HIGHEST_KEY : 96,
     gapMs: random.pick([

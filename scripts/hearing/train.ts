@@ -8,8 +8,8 @@ import { listenTo, type Take } from '../../tests/support/hearing/take';
 import { fit, STEP, type Example } from './fit';
 import { trainingTakes } from './takes';
 
-const TAKES = Number(process.env.TAKES ?? 1200);
-const EPOCHS = Number(process.env.EPOCHS ?? 12);
+const TAKES = 2200;
+const EPOCHS = 10;
 const HIDDEN = [40, 16];
 /** A key counts as just struck between these ages. Close outside them, it is no example either way. */
 const AGE_MS = { unsure: 10, from: 45, to: 170, stale: 200 };
@@ -18,7 +18,7 @@ const AGE_MS = { unsure: 10, from: 45, to: 170, stale: 200 };
 function examplesFrom(take: Take, random: Random): Example[] {
   const examples: Example[] = [];
   const notes = take.trials.flatMap((trial) =>
-    trial.notes.map((note) => ({ ...note, heardAt: random.between(60, 140) })),
+    trial.notes.map((note) => ({ ...note, heardAt: random.between(40, 115) })),
   );
   const judge: Judge = (evidence, midi, nowMs) => {
     const note = notes.findLast((each) => each.midi === midi && each.atMs + AGE_MS.unsure < nowMs);
@@ -29,7 +29,7 @@ function examplesFrom(take: Take, random: Random): Example[] {
       // Where nobody plays, one mistake is too many.
       examples.push({ evidence: bytes, struck, weight: struck ? 1 : notes.length === 0 ? 6 : 2 });
     }
-    return note && struck && age >= note.heardAt ? Infinity : -Infinity;
+    return note && age <= AGE_MS.to && age >= note.heardAt ? Infinity : -Infinity;
   };
   listenTo(take, (rate, practice) => new Detector(rate, practice, judge));
   return examples;
@@ -40,8 +40,7 @@ async function train(): Promise<void> {
   const random = new Random(1);
   const examples = Array.from({ length: TAKES }, (_, seed) => examplesFrom(takeFor(seed * 7919), random)).flat();
   console.log(
-    `${examples.length} examples, ${examples.filter(({ struck }) => struck).length} of them strikes.`,
-    process.cpuUsage().user / 1e6,
+    `${examples.length} examples, ${examples.filter(({ struck }) => struck).length} of them strikes.`
   );
   const layers = fit(examples, HIDDEN, EPOCHS, random);
   writeFileSync(join(__dirname, '../../src/lib/hearing/weights.json'), `${JSON.stringify(layers)}\n`);

@@ -9,11 +9,11 @@ import type { NoteSource } from '../../lib/keyboard/noteInput';
 import { Button } from '../common/Button';
 import { Segments } from '../common/Segments';
 import { Text } from '../common/Text';
-import { explain } from './explain';
 import { LevelMeter } from './LevelMeter';
 import { MidiOptions } from './MidiOptions';
 
 const NAMES = Object.fromEntries(OFFERED_SOURCES.map((source) => [source, INPUT.sources[source]]));
+const REMEDY = Platform.OS === 'web' ? INPUT.allowInBrowser : INPUT.allowInSettings;
 
 /** The choice of screen, microphone or MIDI keyboard, and how the chosen one is doing. */
 export function InputChooser() {
@@ -28,7 +28,7 @@ export function InputChooser() {
 
   function hint() {
     if (source === 'screen') return INPUT.screenHint;
-    if (failure) return explain(failure);
+    if (failure) return [failure.message, ...(failure.reason === 'refused' ? [REMEDY] : []), INPUT.screenWorks].join(' ');
     if (source === 'microphone') return INPUT.microphoneHint;
     if (status !== 'on') return INPUT.asking;
     return names.length > 0 ? INPUT.connected(names) : INPUT.noKeyboard;

@@ -3,7 +3,6 @@ import { Snackbar } from 'react-native-paper';
 import { COMMON } from '../../constants/strings/common';
 import { INPUT } from '../../constants/strings/input';
 import { useInputStatus } from '../../hooks/input/useInputStatus';
-import { explain } from './explain';
 
 /** Says, during practice, why the real piano is not heard. */
 export function InputFailure() {
@@ -20,7 +19,7 @@ export function InputFailure() {
       iconAccessibilityLabel={INPUT.dismiss}
       action={{ label: COMMON.retry, onPress: retry }}
     >
-      {explain(failure)}
+      {failure.message}
     </Snackbar>
   );
 }

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { INPUT_SOURCES } from '../../constants/input';
+import { INPUT } from '../../constants/strings/input';
 import { useAudio } from '../../context/AudioProvider';
 import { OFFERS_MIDI } from '../../lib/adapters/midi';
 import { isFailure } from '../../lib/input/instrument';
@@ -18,7 +19,7 @@ export function useInputStatus() {
     status,
     names,
     size: choice.size ?? sizeByName(names),
-    failure: isFailure(status) ? ({ source, reason: status } as const) : undefined,
+    failure: isFailure(status) ? { reason: status, message: INPUT.failures[source][status] } : undefined,
     retry: instrument.ask,
   };
 }

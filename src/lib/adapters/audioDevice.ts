@@ -1,7 +1,7 @@
 import { AudioContext, AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '../audio/samples';
 import type { AudioDevice, BackgroundPlayback, Unsubscribe } from './audioDevice.types';
-import { releaseSession, setUpSession } from './audioSession';
+import { holdSession, releaseSession, setSessionCategory } from './audioSession';
 import { sampleFile } from './sampleFiles';
 
 const HEARTBEAT_SEC = 0.08;
@@ -51,7 +51,7 @@ function showNotification({ title, artist, onPause }: BackgroundPlayback): Unsub
 }
 
 export function openAudioDevice(): AudioDevice {
-  setUpSession();
+  setSessionCategory();
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   let awake = false;
   const listeners = new Set<() => void>();
@@ -65,6 +65,7 @@ export function openAudioDevice(): AudioDevice {
     wake() {
       if (awake) return;
       awake = true;
+      holdSession('output');
       AudioManager.observeAudioInterruptions(true);
       // iOS refuses the output during a call.
       context.resume().catch(interrupt);
@@ -75,7 +76,7 @@ export function openAudioDevice(): AudioDevice {
       AudioManager.observeAudioInterruptions(false);
       context
         .suspend()
-        .then(() => (awake ? undefined : releaseSession()))
+        .then(() => (awake ? undefined : releaseSession('output')))
         .catch(warn);
     },
     onInterruption(listener) {

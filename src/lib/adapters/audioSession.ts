@@ -1,19 +1,28 @@
+/** iOS's audio session, which the piano and the microphone share. Android ignores all of this. */
 import { AudioManager } from 'react-native-audio-api';
 
-let recording = false;
+type Holder = 'output' | 'microphone';
 
-/** Sets iOS's audio session up. Both categories sound in silent mode. */
-export function setUpSession(records = recording): void {
-  recording = records;
+const holders = new Set<Holder>();
+
+/** Both categories sound in silent mode. */
+export function setSessionCategory(): void {
   AudioManager.setAudioSessionOptions(
-    records
+    holders.has('microphone')
       ? // Without these options the sound moves to the earpiece, and off Bluetooth headphones.
         { iosCategory: 'playAndRecord', iosMode: 'default', iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'] }
       : { iosCategory: 'playback', iosMode: 'default' },
   );
 }
 
-/** Lets other apps' sound go on. That would stop a recording, so it waits for the microphone to close. */
-export async function releaseSession(): Promise<void> {
-  if (!recording) await AudioManager.setAudioSessionActivity(false);
+export function holdSession(holder: Holder): void {
+  holders.add(holder);
+  setSessionCategory();
+}
+
+/** Once nobody holds it, other apps' sound may go on. */
+export async function releaseSession(holder: Holder): Promise<void> {
+  holders.delete(holder);
+  setSessionCategory();
+  if (holders.size === 0) await AudioManager.setAudioSessionActivity(false);
 }

@@ -3,7 +3,7 @@ import { CHUNK_MS } from '../../constants/input';
 import { SAMPLE_RATE } from '../audio/samples';
 import type { Open } from '../input/instrument';
 import type { Chunk } from '../input/microphone';
-import { setUpSession } from './audioSession';
+import { holdSession, releaseSession } from './audioSession';
 
 /** Android opens the input for voice recognition, and iOS without voice processing: neither cancels echo. */
 export const openMicrophone: Open<Chunk> = async ({ mayAsk, onEvent, onLost }) => {
@@ -17,7 +17,7 @@ export const openMicrophone: Open<Chunk> = async ({ mayAsk, onEvent, onLost }) =
     recorder.clearOnAudioReady();
     recorder.clearOnError();
     await recorder.stop();
-    setUpSession(false);
+    await releaseSession('microphone');
   }
 
   // Most phones record at this rate, so the library's own resampler has nothing to do. No file output is enabled.
@@ -26,7 +26,7 @@ export const openMicrophone: Open<Chunk> = async ({ mayAsk, onEvent, onLost }) =
     onEvent({ samples: buffer.getChannelData(0), sampleRate: SAMPLE_RATE }),
   );
   recorder.onError(onLost);
-  setUpSession(true);
+  holdSession('microphone');
   if ((await recorder.start()).status === 'success') return close;
   await close();
   return 'unavailable';

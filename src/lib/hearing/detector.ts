@@ -7,8 +7,12 @@ import { RATE, Spectrogram, type Peak } from './spectrogram';
 import { Tuning } from './tuning';
 import weights from './weights.json';
 
-/** In log odds. An awaited key counts on one very sure frame or two fairly sure ones, and any other only on two. */
-export const SURE = { atOnce: 4.5, twice: 0.5, unawaited: 2 };
+/**
+ * A key's log odds add up from frame to frame, each less a doubt, until they are enough. No single frame is.
+ * The keys of a chord bear each other out, so they are doubted less. A voice can pass for one key, so until a piano
+ * has been heard that takes a frame more.
+ */
+export const SURE = { most: 4, single: 1.5, chord: 0.8, other: 1.5, enough: 4, enoughAtFirst: 5.5 };
 /** A strike is usually heard this long after it. */
 const HEARING_MS = 75;
 /** A strike looks new for this long after it was heard. */
@@ -38,8 +42,8 @@ export class Detector {
   private readonly tuning = new Tuning();
   private readonly evidence = new Float32Array(EVIDENCE_SIZE);
   private heard: { midi: number; atMs: number }[] = [];
-  /** The odds of the keys that were tested on the frame before. */
-  private lastOdds = new Map<number, number>();
+  /** What has added up for the keys that were tested on the frame before. */
+  private sums = new Map<number, number>();
 
   constructor(
     sampleRate: number,
@@ -55,8 +59,8 @@ export class Detector {
   }
 
   private listen(nowMs: number): void {
-    const { sound, practice, lastOdds } = this;
-    this.lastOdds = new Map();
+    const { sound, practice, sums } = this;
+    this.sums = new Map();
     const awaited = practice.awaited();
     const peaks = sound.ready && awaited.length > 0 ? sound.newPeaks() : [];
     if (peaks.length === 0) return;
@@ -72,25 +76,26 @@ export class Detector {
       ownTick: ownKeys.length < own.length,
       tuning: this.tuning.at(nowMs),
     };
-    const keys = this.keysToTest(peaks, context, [...ownKeys, ...heardKeys], lastOdds);
+    const keys = this.keysToTest(peaks, context, [...ownKeys, ...heardKeys], sums);
     if (keys.length > 0) describeScene(sound, this.evidence);
 
     for (const midi of keys) {
       const cents = describeKey(sound, midi, context, this.evidence);
-      const odds = this.judge(this.evidence, midi, nowMs);
-      this.lastOdds.set(midi, odds);
-      const twice = Math.min(odds, lastOdds.get(midi) ?? -Infinity);
-      if (awaited.includes(midi) ? odds < SURE.atOnce && twice < SURE.twice : twice < SURE.unawaited) continue;
-      if (awaited.includes(midi)) this.tuning.add(cents, nowMs);
+      const inChord = awaited.length > 1 && awaited.includes(midi);
+      const doubt = inChord ? SURE.chord : awaited.includes(midi) ? SURE.single : SURE.other;
+      const sum = (sums.get(midi) ?? 0) + Math.min(SURE.most, this.judge(this.evidence, midi, nowMs)) - doubt;
+      if (sum > 0) this.sums.set(midi, sum);
+      if (sum < (inChord || context.tuning.trust > 0 ? SURE.enough : SURE.enoughAtFirst)) continue;
+      this.tuning.add(cents, nowMs);
       this.heard.push({ midi, atMs: nowMs });
       practice.onStrike(midi, nowMs - HEARING_MS);
     }
   }
 
   /** Other keys are tested only while the awaited ones do not account for the sound. */
-  private keysToTest(peaks: Peak[], { awaited, tuning }: Context, spent: number[], lastOdds: Map<number, number>) {
+  private keysToTest(peaks: Peak[], { awaited, tuning }: Context, spent: number[], sums: Map<number, number>) {
     const keys = awaited.filter((midi) => !spent.includes(midi) && touches(midi, peaks));
-    if (this.heard.length > 0 || awaited.some((midi) => (lastOdds.get(midi) ?? -1) > 0)) return keys;
+    if (this.heard.length > 0 || awaited.some((midi) => sums.has(midi))) return keys;
     const others = likelyKeys(peaks, tuning.cents).slice(0, UNAWAITED_KEYS_TRIED);
     return [...keys, ...others.filter((midi) => !awaited.includes(midi) && !spent.includes(midi))];
   }

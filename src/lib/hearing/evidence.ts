@@ -9,9 +9,9 @@ const PROBES = [1 / 3, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9];
 const PER_PROBE = 8;
 const BAND_GROUPS = [0, 1, 2, 4, 7, 13];
 const SCENE_SIZE = 12 + 3 * (BAND_GROUPS.length - 1);
-const KEY_SIZE = 14;
+const KEY_SIZE = 18;
 export const EVIDENCE_SIZE = SCENE_SIZE + KEY_SIZE + PROBES.length * PER_PROBE;
-const SEARCH_STEP_CENTS = 10;
+const SEARCH_STEP_CENTS = 12;
 const TINY = 1e-12;
 
 const PROBE_BINS = Array.from({ length: HIGHEST_KEY + 1 }, (_, midi) =>
@@ -33,24 +33,29 @@ export interface Context {
 
 const contrast = (a: number, b: number) => (a - b) / (a + b + TINY);
 
-/** The tuning at which the key's partials hold most new sound. */
-function searchCents(sound: Spectrogram, midi: number, { cents: usual, trust }: Context['tuning']): number {
+/** How much new sound lies on a key's partials, were it this far out of tune. */
+function newSound(sound: Spectrogram, midi: number, cents: number): number {
   const now = sound.ago(0).levels;
   const before = sound.ago(6).levels;
   const partials = PARTIAL_BINS[midi] as number[];
+  const ratio = 2 ** (cents / 1200);
+  let sum = 0;
+  for (let at = 0; at < partials.length; at++) {
+    const place = (partials[at] as number) * ratio;
+    if (place >= BINS - 1) break;
+    const bin = place | 0;
+    const level = (now[bin] as number) * (bin + 1 - place) + (now[bin + 1] as number) * (place - bin);
+    sum += level * (level / (level + (before[(place + 0.5) | 0] as number) + TINY));
+  }
+  return sum;
+}
+
+/** The tuning at which the key fits best, leaning towards the piano's. */
+function searchCents(sound: Spectrogram, midi: number, { cents: usual, trust }: Context['tuning']): number {
   let [best, most] = [0, -Infinity];
   for (let cents = -MOST_CENTS; cents <= MOST_CENTS; cents += SEARCH_STEP_CENTS) {
-    const ratio = 2 ** (cents / 1200);
-    let sum = 0;
-    for (let at = 0; at < partials.length; at++) {
-      const place = (partials[at] as number) * ratio;
-      if (place >= BINS - 1) break;
-      const bin = place | 0;
-      const level = (now[bin] as number) * (bin + 1 - place) + (now[bin + 1] as number) * (place - bin);
-      sum += level * (level / (level + (before[(place + 0.5) | 0] as number) + TINY));
-    }
-    sum *= 1 - (0.004 * trust + 0.0002) * Math.abs(cents - usual);
-    if (sum > most) [best, most] = [cents, sum];
+    const fit = newSound(sound, midi, cents) * (1 - (0.004 * trust + 0.0002) * Math.abs(cents - usual));
+    if (fit > most) [best, most] = [cents, fit];
   }
   return best;
 }
@@ -132,6 +137,7 @@ export function describeKey(sound: Spectrogram, midi: number, context: Context, 
 
   const cents = searched + 1200 * Math.log2(1 + detuning / weights);
   const hertz = hertzOf(midi) * ratio;
+  const fit = newSound(sound, midi, searched);
   const height = (midi - 64) / 24;
   into.set(
     [
@@ -143,6 +149,9 @@ export function describeKey(sound: Spectrogram, midi: number, context: Context, 
       Math.max(0, Math.abs(cents) - 35) / 20,
       (tuning.trust * Math.abs(cents - tuning.cents)) / 30,
       tuning.trust,
+      Math.abs(cents - tuning.cents) / 50,
+      // The key in tune with its piano, and its near misses.
+      ...[0, -100, 100].map((off) => 3 * contrast(newSound(sound, midi, tuning.cents + off), fit)),
       // A voice wavers, and a string does not.
       Math.sqrt((4 * drift) / weights),
       Math.sqrt((4 * Math.abs(glide)) / weights),

@@ -95,13 +95,3 @@ export function listenTo({ samples, rate, trials, own }: Take, listener: Listene
   }
   return outcomes;
 }
-
-export function wavFile(samples: Float32Array, rate: number): Buffer {
-  const pcm = Buffer.from(Int16Array.from(samples, (sample) => sample * 32767).buffer);
-  const header = Buffer.from('RIFF....WAVEfmt \x10\0\0\0\x01\0\x01\0........\x02\0\x10\0data....', 'latin1');
-  header.writeUInt32LE(36 + pcm.length, 4);
-  header.writeUInt32LE(rate, 24);
-  header.writeUInt32LE(2 * rate, 28);
-  header.writeUInt32LE(pcm.length, 40);
-  return Buffer.concat([header, pcm]);
-}
