@@ -1,10 +1,11 @@
 /** The detector's training material. The benchmark's other pianos and voices must stay out of it. */
 import { readFileSync } from 'node:fs';
 import { HIGHEST_KEY, LOWEST_KEY } from '../../src/constants/piano';
+import { louderBy } from '../../src/lib/audio/loudness';
 import { Resampler } from '../../src/lib/hearing/resampler';
 import { RATE } from '../../src/lib/hearing/spectrogram';
 import { clamp } from '../../src/lib/numbers';
-import { makeTrials, type Exercise } from '../../tests/support/hearing/exercises';
+import { makeTrials, type Exercise, type Trial } from '../../tests/support/hearing/exercises';
 import { household } from '../../tests/support/hearing/noises';
 import {
   madeUpRecordings,
@@ -49,20 +50,44 @@ function exercise(random: Random, silent: boolean): Exercise {
   const right = Array<undefined>(8).fill(undefined);
   return {
     seconds: SECONDS,
-    sizes: random.pick([[1], [1], [1, 1, 2, 3], [2, 3, 4], [2, 3, 3, 4], [3, 3], [2, 3, 4, 5, 6]]),
+    sizes: random.pick([
+      [1],
+      [1],
+      [1, 1, 2, 3],
+      [2, 3, 4],
+      [2, 3, 3, 4],
+      [3, 3],
+      [1, 2, 3, 4, 5],
+      [3, 4, 4],
+      [4, 5, 6, 7],
+    ]),
     faults: silent
       ? ['nothing']
       : [...right, 'semitone', 'semitone', 'octave', 'octave', 'lacking', 'lacking', random.pick(['other', 'nothing'])],
     lowest: isWide ? LOWEST_KEY : 36,
     highest: isWide ? HIGHEST_KEY : 96,
     gapMs: random.pick([
-      [160, 350],
+      [120, 300],
       [250, 600],
       [250, 600],
       [300, 900],
     ]),
-    pedal: random.chance(0.35),
+    pedal: random.chance(0.4),
+    repeats: random.pick([0, 0, 0.5]),
   };
+}
+
+/** A pianist sings the top note out over the rest, and is not even from key to key or from chord to chord. */
+function voiced(trials: Trial[], random: Random): Note[] {
+  const [leadDb, unevenDb] = [random.pick([0, random.between(0, 16)]), random.between(0, 4)];
+  return trials.flatMap(({ notes }) => {
+    const [chordDb, hasTune] = [unevenDb * random.normal(), random.chance(0.6)];
+    const top = Math.max(...notes.map(({ midi }) => midi));
+    return notes.map((note) => {
+      const decibels = chordDb + 0.7 * unevenDb * random.normal() - (hasTune && note.midi === top ? 0 : leadDb);
+      return { ...note, velocity: louderBy(note.velocity, decibels) };
+    });
+  });
 }
 
 /** Returns the maker of the take with any seed: mostly playing, and else speech, noise or the app by itself. */
@@ -117,10 +142,7 @@ export async function trainingTakes(): Promise<(seed: number) => Take> {
       rate: RATE,
       cents: random.pick([-40, 40, 0, random.between(-40, 40), random.between(-40, 40), 8 * random.normal()]),
     };
-    const sound = piano(random)(
-      trials.flatMap(({ notes }) => notes),
-      session,
-    );
+    const sound = piano(random)(voiced(trials, random), session);
     const playback =
       kind === 'duet' || kind === 'own' ? ownPlayback(trials, sampledPiano(own), session, random) : undefined;
     if (playback) mix(sound, playback.sound, (rms(sound) || 1) * gainAt(random.between(-15, 6)));

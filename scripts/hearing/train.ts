@@ -39,9 +39,7 @@ async function train(): Promise<void> {
   const takeFor = await trainingTakes();
   const random = new Random(1);
   const examples = Array.from({ length: TAKES }, (_, seed) => examplesFrom(takeFor(seed * 7919), random)).flat();
-  console.log(
-    `${examples.length} examples, ${examples.filter(({ struck }) => struck).length} of them strikes.`
-  );
+  console.log(`${examples.length} examples, ${examples.filter(({ struck }) => struck).length} of them strikes.`);
   const layers = fit(examples, HIDDEN, EPOCHS, random);
   writeFileSync(join(__dirname, '../../src/lib/hearing/weights.json'), `${JSON.stringify(layers)}\n`);
 }

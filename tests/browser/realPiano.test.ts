@@ -37,7 +37,8 @@ function fakeMidi() {
     access.inputs.set(name, { name, state, close: async () => undefined });
     access.onstatechange?.();
   };
-  window.send = (...data) => access.inputs.forEach((input) => input.onmidimessage?.({ data, timeStamp: performance.now() }));
+  window.send = (...data) =>
+    access.inputs.forEach((input) => input.onmidimessage?.({ data, timeStamp: performance.now() }));
 }
 
 const running = (script) => ({ prepare: (page) => page.addInitScript(script) });
@@ -62,14 +63,19 @@ test('Ode to Joy is played through from a sound file given as the microphone', a
   expect(await page.evaluate(() => window.tracks)).toEqual([]);
   await tap(page, 'input-microphone');
   await page.waitForFunction(() => document.querySelector('[data-testid="input-level"]').ariaValueNow > 6);
-  expect(await page.evaluate(() => window.tracks[0].getSettings())).toMatchObject({ echoCancellation: false, noiseSuppression: false });
+  expect(await page.evaluate(() => window.tracks[0].getSettings())).toMatchObject({
+    echoCancellation: false,
+    noiseSuppression: false,
+  });
   await tap(page, 'player-options-done');
   await untilMicrophone(page, false);
 
   await tap(page, 'play-along');
   await page.getByTestId('summary').waitFor({ timeout: 100_000 });
   console.log(await page.getByTestId('summary').innerText());
-  expect(await page.getByTestId('summary').innerText()).toMatch(new RegExp(`hits\\s+${keysOf('right').flat().length}\\s`, 'i'));
+  expect(await page.getByTestId('summary').innerText()).toMatch(
+    new RegExp(`hits\\s+${keysOf('right').flat().length}\\s`, 'i'),
+  );
   await page.reload();
   await tap(page, 'play-along');
   await untilMicrophone(page, true);
@@ -101,7 +107,9 @@ test('Ode to Joy is played through on a MIDI keyboard, which the app does not do
     await page.locator(`[data-testid="key-${keys[0]}"][aria-label*="hand"]:not([aria-label*="next"])`).waitFor();
     await strike(page, keys);
   }
-  expect(await page.getByTestId('summary').innerText()).toMatch(new RegExp(`hits\\s+${chords.flat().length}\\s+misses\\s+0`, 'i'));
+  expect(await page.getByTestId('summary').innerText()).toMatch(
+    new RegExp(`hits\\s+${chords.flat().length}\\s+misses\\s+0`, 'i'),
+  );
   expect(await sounds(page)).toEqual([]);
 }, 120_000);
 

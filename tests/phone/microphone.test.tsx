@@ -16,7 +16,11 @@ beforeEach(() => {
 });
 
 const category = () => AudioManager.setAudioSessionOptions.mock.lastCall[0].iosCategory;
-const untilRecording = (on) => waitFor(() => expect([events.listenerCount('audioReady'), category()]).toEqual(on ? [1, 'playAndRecord'] : [0, 'playback']), SLOW);
+const untilRecording = (on) =>
+  waitFor(
+    () => expect([events.listenerCount('audioReady'), category()]).toEqual(on ? [1, 'playAndRecord'] : [0, 'playback']),
+    SLOW,
+  );
 
 async function openOptions() {
   await phone.launch();

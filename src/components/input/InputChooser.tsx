@@ -28,7 +28,8 @@ export function InputChooser() {
 
   function hint() {
     if (source === 'screen') return INPUT.screenHint;
-    if (failure) return [failure.message, ...(failure.reason === 'refused' ? [REMEDY] : []), INPUT.screenWorks].join(' ');
+    if (failure)
+      return [failure.message, ...(failure.reason === 'refused' ? [REMEDY] : []), INPUT.screenWorks].join(' ');
     if (source === 'microphone') return INPUT.microphoneHint;
     if (status !== 'on') return INPUT.asking;
     return names.length > 0 ? INPUT.connected(names) : INPUT.noKeyboard;

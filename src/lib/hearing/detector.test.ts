@@ -75,7 +75,9 @@ test.each(['playback', 'noise', 'silence'])('%s is neither a hit nor a miss', (k
   const exercise = { seconds, sizes: [1], faults: ['nothing'], lowest: 48, highest: 84, gapMs: [300, 600] };
   const trials = makeTrials(exercise, random);
   const { sound, own = [] } =
-    kind === 'playback' ? ownPlayback(trials, piano, { seconds, rate: RATE }, random) : { sound: household(seconds, RATE, random) };
+    kind === 'playback'
+      ? ownPlayback(trials, piano, { seconds, rate: RATE }, random)
+      : { sound: household(seconds, RATE, random) };
   const samples = kind === 'silence' ? sound.fill(0) : throughRoom(sound, RATE, ROOM, random);
   const told = listenTo({ samples, rate: RATE, trials, own }).filter((each) => each.acceptedMs || each.others.length);
   expect(told).toEqual([]);

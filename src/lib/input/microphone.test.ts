@@ -17,7 +17,12 @@ function notesHeard({ ownAtMs, soundDelayMs = 0, deliveredAt = (ms) => ms }) {
   const clock = recordingOutput();
   const output = new SoundLog(clock);
   const notes = [];
-  const receive = hearNotes({ output, awaited: () => [64], soundDelayMs: () => soundDelayMs, onNote: (note) => notes.push(note) });
+  const receive = hearNotes({
+    output,
+    awaited: () => [64],
+    soundDelayMs: () => soundDelayMs,
+    onNote: (note) => notes.push(note),
+  });
   if (ownAtMs) output.note(64, 80, ownAtMs);
   for (let ms = 10; ms <= 1500; ms += 10) {
     clock.clockMs = deliveredAt(ms);
@@ -43,6 +48,8 @@ test("the app's own note does not count, also through a late speaker, and an old
 
 test('the meter rises at once and falls slowly', () => {
   const measure = meterLevel();
-  const levels = [0, 1, 0, 0].map((value) => measure({ samples: new Float32Array(sampleRate / 2).fill(value), sampleRate }));
+  const levels = [0, 1, 0, 0].map((value) =>
+    measure({ samples: new Float32Array(sampleRate / 2).fill(value), sampleRate }),
+  );
   expect(levels).toEqual([0, METER.slots, 9, 5]);
 });

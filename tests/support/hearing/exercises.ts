@@ -23,6 +23,8 @@ export interface Exercise {
   highest: number;
   gapMs: [number, number];
   pedal: boolean;
+  /** The share of chords that are the last one again, besides those that the walk repeats by chance. */
+  repeats?: number;
 }
 
 const TRIADS = [[0, 4, 7], [0, 3, 7], [0, 3, 8], [0, 4, 9], [0, 5, 9], [0, 5, 8], [0, 3, 6]]; // prettier-ignore
@@ -37,7 +39,15 @@ const SPREAD_MS = 40;
 /** Semitones above the lowest key: in one hand, or over a bass in the other, which often doubles one of them. */
 function shapeOf(size: number, random: Random, inOneHand: boolean): number[] {
   if (size === 1) return [0];
-  if (size > 4 || (!inOneHand && random.chance(0.35))) {
+  if (size > 4) {
+    const tones = random.pick([...TRIADS, ...SEVENTHS]);
+    const above = [0, 12, 24, 36]
+      .flatMap((octave) => tones.map((step) => octave + step))
+      .filter((step) => step >= 7 && step <= 40);
+    while (above.length >= size) above.splice(random.integer(0, above.length - 1), 1);
+    return [0, ...above];
+  }
+  if (!inOneHand && random.chance(0.35)) {
     const upper = shapeOf(size - 1, random, true);
     const distance = random.pick([12, 12, 24]) - random.pick(size === 2 ? [0, -4, -3, -7, -2, -9, -5] : upper);
     return [0, ...upper.map((step) => step + (distance < 5 ? distance + 12 : distance))];
@@ -61,7 +71,7 @@ function spoil(keys: number[], fault: Fault | undefined, random: Random): number
 
 /** A walk over the keyboard with steps, repeats and leaps, played with uneven time and touch. */
 export function makeTrials(
-  { seconds, sizes, faults, lowest, highest, gapMs, pedal }: Exercise,
+  { seconds, sizes, faults, lowest, highest, gapMs, pedal, repeats }: Exercise,
   random: Random,
 ): Trial[] {
   const trials: Trial[] = [];
@@ -80,7 +90,8 @@ export function makeTrials(
     ];
     if (root < low || root > high || random.chance(0.2)) root = random.integer(low, high);
 
-    const awaited = shape.map((step) => root + step);
+    const last = trials.at(-1)?.awaited;
+    const awaited = last && repeats && random.chance(repeats) ? last : shape.map((step) => root + step);
     const gap = random.between(...gapMs);
     const endMs = atMs + (pedal ? random.between(1, 4) : random.between(0.5, 1.15)) * gap;
     const velocity = touch + 7 * random.normal();

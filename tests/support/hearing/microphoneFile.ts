@@ -29,7 +29,12 @@ export function asMicrophone(timeline: Timeline, speed: number): string[] {
   const random = new Random(1);
   const notes = chordsOf(timeline, 'right').flatMap(({ keys, atMs }) => {
     const struckMs = LEAD_MS + atMs / speed + random.between(0, 30);
-    return [...keys.keys()].map((midi) => ({ midi, velocity: random.integer(65, 90), atMs: struckMs, endMs: struckMs + 220 }));
+    return [...keys.keys()].map((midi) => ({
+      midi,
+      velocity: random.integer(65, 90),
+      atMs: struckMs,
+      endMs: struckMs + 220,
+    }));
   });
   const seconds = (LEAD_MS + timeline.durationMs / speed) / 1000;
   const sound = sampledPiano(madeUpRecordings(101))(notes, { seconds, rate: RATE, cents: -20 });
