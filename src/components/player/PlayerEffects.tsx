@@ -4,7 +4,7 @@ import { useSettings } from '../../hooks/library/useSettings';
 import { useRememberSetup } from '../../hooks/player/useMemory';
 import { usePedal } from '../../hooks/player/usePageTurns';
 import { useAudioFocus } from '../../hooks/useAudioFocus';
-import { usePlayerClock } from '../../hooks/usePlayerClock';
+import { usePlayerClock } from '../../hooks/player/usePlayerClock';
 import { useReadyToPlay } from '../../hooks/useScore';
 import type { Reader } from '../../lib/reading/reader';
 import { PracticeRecorder } from '../library/PracticeRecorder';
