@@ -133,6 +133,14 @@ export const SAMPLES = {
     note('r') + backup() + marked('C3', 1, slur('start'), LOW) + notes('E3 G3 C4', 1, LOW),
     notes('E4 G4 C5', 1, { voice: 5 }) + marked('E5', 1, slur('stop'), { voice: 5 }),
   ]),
+  'beam-between-staves': score([
+    beamed('E4 D4 C4 B3', 0.25, { options: (index) => ({ voice: 1, staff: index > 0 ? 2 : 1 }) }).replace(
+      /<staff>(\d)/g,
+      (staff, number) => `<stem>${number === '1' ? 'down' : 'up'}</stem>${staff}`,
+    ) +
+      notes('A4 B4 C5') +
+      bass('C2'),
+  ]),
   'crowded-voices': score([
     chord('B4 D5', 3, () => ({ type: 'half', inside: '<dot/><stem>down</stem>' })) +
       note('D5', 1) +

@@ -81,6 +81,14 @@ test.each(['phone', 'page'])('a measure too long for the %s layout is broken at 
   expect(outside).toEqual([]);
 });
 
+test('a system that a tie runs into keeps its own width', async () => {
+  const tied = (tie) => note('C5', 4, { tie }) + bass();
+  const musicXml = score([tied('start'), tied('stop start'), tied('stop')]);
+  const [mend, widths] = [(mei) => mei.replaceAll('<measure ', '<pb/>$&'), [9_000, 12_000, 6_000]];
+  const systems = await drawSystems({ musicXml, mend, widths }, readSystem);
+  expect(systems.map(({ width }) => Math.round(width / 100) * 100)).toEqual(widths);
+});
+
 test('a system may begin inside an ending', async () => {
   const { phone } = await engraved(
     score([

@@ -15,6 +15,7 @@ import { piecesOf, type Piece } from './layout/pieces';
 import { gatherRests } from './ink/rests';
 import { flattenStubs } from './ink/slurEnds';
 import { toMusicXml, type Source } from './verovio/source';
+import { staffGaps } from './layout/staffGaps';
 import { readSpacing, type MeasureSpacing } from './layout/spacing';
 import { readSystem, type System } from './ink/system';
 import { drawSystems } from './verovio/toolkit';
@@ -106,6 +107,7 @@ async function layOut(source: Source, spacing: MeasureSpacing[], { size, lines }
     musicXml: toMusicXml(source, pieces),
     mend: (mei: string) => mendMei(pullBackWords(mei, pieces, spacing, lines), source, pieces),
     widths: lines.map(({ width }) => width),
+    gaps: staffGaps(source, pieces),
   };
   const systems = await drawUncrowded(source, () => drawSystems(job, (svg) => readSystem(svg, finish)));
   checkMeasures(systems, pieces);
