@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
+import { KEEP_APP_AFTER_MS } from '../constants/downloads';
 import { files } from '../lib/adapters/files';
 import { keepAppOffline } from '../lib/adapters/offlineApp';
 import { SERVER_URL } from '../lib/adapters/serverUrl';
@@ -26,7 +27,10 @@ const SourcesContext = createContext<Sources | undefined>(undefined);
 
 export function ApiProvider({ children }: PropsWithChildren) {
   const [sources] = useState(createSources);
-  useEffect(() => void keepAppOffline(), []);
+  useEffect(() => {
+    const timer = setTimeout(keepAppOffline, KEEP_APP_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return <SourcesContext value={sources}>{children}</SourcesContext>;
 }
 
