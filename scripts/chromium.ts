@@ -5,6 +5,16 @@ import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+/**
+ * The address bar's pop-ups cost two more pages for each test. This switch replaces Playwright's own,
+ * so it also names what that keeps from the network and from holding back a paint.
+ */
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+  'DestroyProfileOnBrowserClose,HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,PaintHolding',
+].join();
+
 function findChromium(): string | undefined {
   const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
   return process.env.CHROMIUM_PATH || [...onPath, chromium.executablePath()].find(existsSync);
@@ -26,5 +36,8 @@ export function ensureChromium(): string {
 }
 
 export function launchChromium(args: string[] = []) {
-  return chromium.launch({ executablePath: ensureChromium(), args });
+  return chromium.launch({
+    executablePath: ensureChromium(),
+    args: [`--disable-features=${UNWANTED_FEATURES}`, ...args],
+  });
 }
