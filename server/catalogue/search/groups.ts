@@ -1,4 +1,5 @@
 /** Gathers scores by composer and by set. The scores come in listing order, so a group's first is its best known. */
+import { PATH_SET } from '../../../src/constants/learn';
 import type { Composer, ScoreSet, ScoreSummary } from '../../../src/lib/score/schema';
 
 const byName = new Intl.Collator('en', { numeric: true }).compare;
@@ -21,8 +22,8 @@ function grouped(scores: ScoreSummary[], nameOf: (score: ScoreSummary) => string
 export const composersAmong = (scores: ScoreSummary[]): Composer[] =>
   grouped(scores, ({ composer }) => composer).map(({ group }) => group);
 
-/** Two composers' sets of one name are two sets. */
+/** Two composers' sets of one name are two sets. The beginner's path is no composer's, and has its own screen. */
 export function setsAmong(scores: ScoreSummary[]): ScoreSet[] {
-  const inSets = scores.filter(({ set }) => set);
+  const inSets = scores.filter(({ set }) => set && set !== PATH_SET);
   return grouped(inSets, ({ set = '' }) => set).map(({ first, group }) => ({ ...group, composer: first.composer }));
 }

@@ -165,6 +165,10 @@ describe('among real names', () => {
     expect(composersAmong(index.all({})).slice(0, 3)).toMatchObject([{ name: beethoven, count: 3 }, { name: chopin }, { name: bach }]);
   });
 
+  test("the beginner's path is not listed as a set of each of its composers", () => {
+    expect(setsAmong([chopin, bach].map((composer) => score('Any', composer, { set: "Beginner's path" })))).toEqual([]);
+  });
+
   test("two composers' sets of one name stay apart", () => {
     const sets = setsAmong([chopin, bach, bach].map((composer) => score('Any', composer, { set: 'Preludes' })));
     expect(sets).toMatchObject([{ composer: bach, count: 2 }, { composer: chopin, count: 1 }]);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { PATH_SET } from '../../constants/learn';
 import { DETAIL } from '../../constants/strings/detail';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
@@ -35,7 +36,7 @@ export function Related({ score: { set, setPosition, composer } }: { score: Scor
         <Link
           label={DETAIL.inSet(setPosition)}
           title={set}
-          onPress={() => navigation.navigate('Set', { composer, set })}
+          onPress={() => (set === PATH_SET ? navigation.navigate('Path') : navigation.navigate('Set', { composer, set }))}
         />
       )}
       <Link title={DETAIL.moreBy(composer)} onPress={() => navigation.navigate('Composer', { composer })} />

@@ -5,7 +5,7 @@ export const DISCOVER = {
   recent: 'Recently played',
   composers: 'Composers',
   sets: 'Sets',
-  pieces: (pieces: number) => count(pieces, 'piece'),
+  pieces: (pieces: number) => count(pieces, 'piece').replace(' ', '\u00a0'),
   nothingToBrowse: 'Nothing here yet',
   seeAll: 'See all',
   seeAllOf: (row: string) => `See all: ${row}`,

@@ -17,6 +17,8 @@ test.each([
 
 test.each([
   ['5-2', { kind: 'backwards', from: 5, to: 2 }],
+  ['9-2', { kind: 'backwards', from: 9, to: 2 }],
+  ['2-0', { kind: 'noSuchPage', page: '0', pageCount: 6 }],
   ['7', { kind: 'noSuchPage', page: '7', pageCount: 6 }],
   ['0', { kind: 'noSuchPage', page: '0', pageCount: 6 }],
   ['1-99999999999999999999', { kind: 'noSuchPage', page: '99999999999999999999', pageCount: 6 }],

@@ -22,10 +22,10 @@ function parsePart(part: string, pageCount: number): PageRange {
   const match = /^(\d+)(?:\s*-\s*(\d+))?$/.exec(part);
   if (!match) return { fault: { kind: /^(\d+\s*)?-$|^-\s*\d+$/.test(part) ? 'unfinished' : 'malformed', part } };
   const [, first = '', last = first] = match;
+  const [from, to] = [Number(first), Number(last)];
+  if (from > to && to > 0) return { fault: { kind: 'backwards', from, to } };
   const page = [first, last].find((number) => Number(number) < 1 || Number(number) > pageCount);
   if (page !== undefined) return { fault: { kind: 'noSuchPage', page, pageCount } };
-  const [from, to] = [Number(first), Number(last)];
-  if (from > to) return { fault: { kind: 'backwards', from, to } };
   return { pages: Array.from({ length: to - from + 1 }, (_, index) => from + index) };
 }
 
