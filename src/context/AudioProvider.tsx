@@ -6,8 +6,7 @@ import type { AudioDevice } from '../lib/adapters/audioDevice.types';
 import { openMicrophone } from '../lib/adapters/microphone';
 import { openMidi } from '../lib/adapters/midi';
 import { Sampler } from '../lib/audio/sampler';
-import { Instrument } from '../lib/input/instrument';
-import type { Chunk } from '../lib/input/microphone';
+import { Microphone } from '../lib/input/microphone';
 import { MidiKeyboard } from '../lib/input/midiKeyboard';
 import { useRequired } from './required';
 
@@ -15,7 +14,7 @@ export interface Audio {
   device: AudioDevice;
   piano: Sampler;
   /** The real pianos. Each stays closed until something listens to it. */
-  inputs: { microphone: Instrument<Chunk>; midi: MidiKeyboard };
+  inputs: { microphone: Microphone; midi: MidiKeyboard };
 }
 
 function openAudio(): Audio {
@@ -33,7 +32,7 @@ function openAudio(): Audio {
 
   return {
     piano,
-    inputs: { microphone: new Instrument(openMicrophone), midi: new MidiKeyboard(openMidi) },
+    inputs: { microphone: new Microphone(openMicrophone), midi: new MidiKeyboard(openMidi) },
     device: {
       ...device,
       wake() {

@@ -46,6 +46,7 @@ test('the microphone is asked for when chosen, plays a note into play-along, and
   await tap('player-options-done');
   await untilRecording(false);
 
+  await tap('hand-right');
   await tap('play-along');
   await untilRecording(true);
   const middleC = [{ midi: 60, velocity: 80, atMs: 400, endMs: 800 }];

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { HEARD_KEY_MS } from '../../constants/input';
 import { useAudio } from '../../context/AudioProvider';
-import { hearNotes, type NoteTarget } from '../../lib/input/microphone';
+import type { NoteTarget } from '../../lib/input/microphone';
 import { MidiKeys } from '../../lib/input/midi';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
 import { useInputChoice } from './useInputChoice';
@@ -24,7 +24,7 @@ export function useInstrument({ active, ...practice }: NoteTarget & { active: bo
 
   useListening(inputs.microphone, active && choice.source === 'microphone', () => {
     device.wake();
-    const receive = hearNotes({
+    const receive = inputs.microphone.notesInto({
       output: practice.output,
       awaited: () => target.current.awaited(),
       soundDelayMs: () => target.current.soundDelayMs?.() ?? 0,

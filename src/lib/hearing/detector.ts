@@ -12,7 +12,9 @@ import weights from './weights.json';
  * The keys of a chord bear each other out, so they are doubted less. A voice can pass for one key, so until a piano
  * has been heard that takes a frame more.
  */
-export const SURE = { most: 4, single: 1.5, chord: 0.8, other: 1.5, enough: 4, enoughAtFirst: 5.5 };
+export const SURE = { most: 4, single: 1.5, chord: 1, fullChord: -0.5, enough: 4, enoughAtFirst: 5.5 };
+/** So many keys hide one another's partials. */
+const FULL_CHORD = 5;
 /** A strike is usually heard this long after it. */
 const HEARING_MS = 75;
 /** A strike looks new for this long after it was heard. */
@@ -82,7 +84,7 @@ export class Detector {
     for (const midi of keys) {
       const cents = describeKey(sound, midi, context, this.evidence);
       const inChord = awaited.length > 1 && awaited.includes(midi);
-      const doubt = inChord ? SURE.chord : awaited.includes(midi) ? SURE.single : SURE.other;
+      const doubt = !inChord ? SURE.single : awaited.length < FULL_CHORD ? SURE.chord : SURE.fullChord;
       const sum = (sums.get(midi) ?? 0) + Math.min(SURE.most, this.judge(this.evidence, midi, nowMs)) - doubt;
       if (sum > 0) this.sums.set(midi, sum);
       if (sum < (inChord || context.tuning.trust > 0 ? SURE.enough : SURE.enoughAtFirst)) continue;

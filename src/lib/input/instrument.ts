@@ -11,8 +11,14 @@ export interface InstrumentState {
 /** An open device, as the way to close it, or why there is none. */
 export type Opened = (() => unknown) | InputFailure;
 
-/** Opens a device. It may show the system's permission prompt only if `mayAsk`. */
-export type Open<Event> = (to: { mayAsk: boolean; onEvent(event: Event): void; onLost(): void }) => Promise<Opened>;
+export interface Opener<Event> {
+  /** Whether the system's permission prompt may show. */
+  mayAsk: boolean;
+  onEvent(event: Event): void;
+  onLost(): void;
+}
+
+export type Open<Event> = (to: Opener<Event>) => Promise<Opened>;
 
 export const isFailure = (status: InstrumentState['status']): status is InputFailure =>
   status !== 'off' && status !== 'opening' && status !== 'on';
@@ -26,7 +32,7 @@ export class Instrument<Event> extends Observable<InstrumentState> {
   /** Opening and closing take time, and must not overlap. */
   private queue = Promise.resolve();
 
-  constructor(private readonly open: Open<Event>) {
+  constructor(private readonly openDevice: Open<Event>) {
     super();
   }
 
@@ -45,6 +51,10 @@ export class Instrument<Event> extends Observable<InstrumentState> {
     this.mayAsk = true;
     this.settle();
   };
+
+  protected open(to: Opener<Event>): Promise<Opened> {
+    return this.openDevice(to);
+  }
 
   protected receive(event: Event): void {
     for (const receiver of this.receivers) receiver(event);

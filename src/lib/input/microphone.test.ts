@@ -2,7 +2,8 @@ import { madeUpRecordings, sampledPiano } from '../../../tests/support/hearing/p
 import { recordingOutput } from '../../../tests/support/playerRig';
 import { METER } from '../../constants/input';
 import { SoundLog } from '../playback/soundLog';
-import { hearNotes, meterLevel } from './microphone';
+import { hearNotes } from './hearNotes';
+import { meterLevel } from './microphone';
 
 const sampleRate = 16_000;
 const STRIKE_MS = 1000;

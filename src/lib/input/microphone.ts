@@ -1,8 +1,8 @@
 import { METER } from '../../constants/input';
-import { Detector } from '../hearing/detector';
 import type { NoteInput } from '../keyboard/noteInput';
 import { clamp } from '../numbers';
 import type { SoundLog } from '../playback/soundLog';
+import { Instrument, type Opened, type Opener } from './instrument';
 
 /** A piece of mono sound from the microphone. */
 export interface Chunk {
@@ -20,30 +20,20 @@ export interface NoteTarget {
   onNote(note: NoteInput): void;
 }
 
-/** A stream that falls this far behind the clock has lost sound, and is not merely late. */
-const MOST_BACKLOG_MS = 500;
-/** Lets a microphone's own clock run this much slower than the output's. */
-const CLOCK_SLACK = 1.01;
+/** The microphone. Its detector loads as it opens, which keeps that out of the app's start. */
+export class Microphone extends Instrument<Chunk> {
+  private hearNotes?: (target: NoteTarget) => (chunk: Chunk) => void;
 
-/** Turns the microphone's sound into key presses. Pieces that queued up behind a busy thread keep their own times. */
-export function hearNotes(target: NoteTarget): (chunk: Chunk) => void {
-  const { output } = target;
-  let ear: { detector: Detector; sampleRate: number } | undefined;
-  let endMs = Infinity;
-  const practice = {
-    awaited: target.awaited,
-    ownSounds(fromMs: number, toMs: number) {
-      const earliestMs = fromMs - (target.soundDelayMs?.() ?? 0);
-      return output.between(earliestMs, toMs).filter(({ startMs }) => startMs >= earliestMs);
-    },
-    onStrike: (midi: number, atMs: number) => target.onNote({ midi, atMs, down: true, source: 'microphone' }),
-  };
-  return ({ samples, sampleRate }) => {
-    if (ear?.sampleRate !== sampleRate) ear = { detector: new Detector(sampleRate, practice), sampleRate };
-    const nowMs = output.now();
-    endMs = clamp(endMs + (CLOCK_SLACK * 1000 * samples.length) / sampleRate, nowMs - MOST_BACKLOG_MS, nowMs);
-    ear.detector.push(samples, endMs);
-  };
+  /** A receiver that plays what it hears into the target. */
+  notesInto(target: NoteTarget): (chunk: Chunk) => void {
+    let receive: ((chunk: Chunk) => void) | undefined;
+    return (chunk) => (receive ??= this.hearNotes?.(target))?.(chunk);
+  }
+
+  protected override async open(to: Opener<Chunk>): Promise<Opened> {
+    ({ hearNotes: this.hearNotes } = await import('./hearNotes'));
+    return super.open(to);
+  }
 }
 
 /** Turns the microphone's sound into the number of the meter's slots to fill. */
