@@ -12,7 +12,7 @@ import weights from './weights.json';
  * The keys of a chord bear each other out, so they are doubted less. A voice can pass for one key, so until a piano
  * has been heard that takes a frame more.
  */
-export const SURE = { most: 4, single: 1.5, chord: 1, fullChord: -0.5, enough: 4, enoughAtFirst: 5.5 };
+const SURE = { most: 4, single: 1.4, chord: 0.6, fullChord: -0.5, enough: 4, enoughAtFirst: 5.5 };
 /** So many keys hide one another's partials. */
 const FULL_CHORD = 5;
 /** A strike is usually heard this long after it. */
