@@ -20,7 +20,7 @@ export interface Interpretation {
 
 /** Raise it after a change to what LilyPond is given or writes, so that kept results are made again. */
 const DUMP_VERSION = 1;
-/** The longest edition takes about 20 s. */
+/** The longest edition takes seconds. */
 const TIME_LIMIT_MS = 5 * 60_000;
 /** A score can run code, so it sees none of the editor's settings. */
 const ENVIRONMENT = {
@@ -60,12 +60,12 @@ export async function interpret(files: SourceFiles, root: string, timeout = TIME
   }
 }
 
-export function keptPath({ repository, commit, folder, file }: Source, cache: string): string {
+function keptPath({ repository, commit, folder, file }: Source, cache: string): string {
   const name = createHash('sha256').update([DUMP_VERSION, repository, commit, folder, file].join('\n')).digest('hex');
   return join(cache, 'lilypond', `${name}.json.gz`);
 }
 
-export async function interpretOnce(source: Source, read: ReadSource, path: string): Promise<Interpretation> {
+async function interpretOnce(source: Source, read: ReadSource, path: string): Promise<Interpretation> {
   if (existsSync(path)) return JSON.parse(String(gunzipSync(await readFile(path)))) as Interpretation;
   const interpretation = await interpret(await read(source), source.file);
   await mkdir(dirname(path), { recursive: true });
