@@ -16,7 +16,7 @@ const app = appUnderTest({
     ode: readFileSync(join(__dirname, '../../catalogue/ode-to-joy.musicxml')),
     wide: at120([bothHands(note('C4', 2) + note('E4', 2), left('C2', 2) + left('G2', 2))]),
   },
-  browserArgs: () => asMicrophone(ode, 2),
+  browserArgs: () => asMicrophone(ode, 1.5),
 });
 
 function watchMicrophone() {
@@ -58,7 +58,7 @@ async function chooseMidi(page, name) {
 
 test('Ode to Joy is played through from a sound file given as the microphone', async () => {
   const page = await app.openPlayer('ode', { permissions: ['microphone'], ...running(watchMicrophone) });
-  await tapTimes(page, 'tempo-up', 20);
+  await tapTimes(page, 'tempo-up', 10);
   await tap(page, 'hand-right', 'player-options');
   expect(await page.evaluate(() => window.tracks)).toEqual([]);
   await tap(page, 'input-microphone');
@@ -72,7 +72,6 @@ test('Ode to Joy is played through from a sound file given as the microphone', a
 
   await tap(page, 'play-along');
   await page.getByTestId('summary').waitFor({ timeout: 100_000 });
-  console.log(await page.getByTestId('summary').innerText());
   expect(await page.getByTestId('summary').innerText()).toMatch(
     new RegExp(`hits\\s+${keysOf('right').flat().length}\\s`, 'i'),
   );
