@@ -1,0 +1,63 @@
+/** A member's phone and their server, as 0.2.0 left them: synced, but for a favourite that was added offline. */
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import BlobUtil from 'react-native-blob-util';
+import saved from '../fixtures/saved-state-0.2.0/storage.json';
+import { caller } from '../support/accounts';
+import { expectImages } from '../support/catalogue';
+import { phoneUnderTest, press, SLOW } from '../support/phoneApp';
+
+const FIXTURES = join(__dirname, '../fixtures');
+const dataDir = mkdtempSync(join(tmpdir(), 'piano-'));
+cpSync(join(FIXTURES, 'data-0.2.0'), dataDir, { recursive: true });
+const phone = phoneUnderTest({ dataDir });
+const { DocumentDir } = BlobUtil.fs.dirs;
+afterAll(() => [dataDir, dirname(DocumentDir)].forEach((folder) => rmSync(folder, { recursive: true })));
+
+const get = async (path) =>
+  (await caller(phone.server, JSON.parse(saved.secureStore['account.1']).token)('GET', path)).body;
+const open = async (name) => fireEvent.press((await screen.findAllByText(name, {}, SLOW)).at(-1));
+
+async function launch() {
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(saved.asyncStorage));
+  for (const [key, value] of Object.entries(saved.secureStore)) SecureStore.items.set(key, value);
+  cpSync(join(FIXTURES, 'saved-state-0.2.0/documents'), DocumentDir, { recursive: true });
+  await phone.launch();
+}
+
+test("0.2.0's data folder opens whole, and takes the change that its phone had not sent", async () => {
+  expect(await get('/me')).toMatchObject({ labelStyle: 'solfege', entitlement: { plan: 'lifetime' } });
+  const {
+    items: [score],
+  } = await get('/scores');
+  expect(score).toMatchObject({ title: 'Air in C', opus: 'Op. 1', set: 'Airs', tags: ['calm'] });
+  await expectImages(phone.server, await get(`/scores/${score.id}?layout=page`));
+  expect(await get(`/scores/${score.id}/pdf`)).toMatch(/^%PDF/);
+  expect((await get('/collections')).items).toMatchObject([{ name: 'Recital', items: [{ scoreId: score.id }] }]);
+  expect((await get('/sessions')).items).toMatchObject([{ notesHit: 12, notesMissed: 3 }]);
+  expect((await get('/quiz-results')).items).toMatchObject([{ drill: 'bass', correct: 17 }]);
+
+  expect((await get('/favorites')).items).toEqual([]);
+  await launch();
+  await waitFor(async () => expect((await get('/favorites')).items).toMatchObject([{ scoreId: score.id }]), SLOW);
+});
+
+test("0.2.0's saved state opens whole with no server", async () => {
+  await phone.server.stop();
+  await launch();
+  await screen.findByRole('button', { name: /^Air in C/ }, SLOW);
+  await open('Library');
+  await screen.findByLabelText('Remove Air in C from favourites', {}, SLOW);
+  await open('Collections');
+  await screen.findByLabelText('Recital, 1 piece');
+  await open('History');
+  await screen.findByText(/12 hits/);
+  await open('Downloads');
+  await press(/^Air in C.*kB/);
+  expect((await screen.findByLabelText('The opening measures', {}, SLOW)).props.source).toMatch(/^file:.*\.webp$/);
+});
