@@ -56,10 +56,14 @@ export async function buildAssets(): Promise<void> {
     const { writeNotationGlyphs } = await import('./notationGlyphs');
     writeNotationGlyphs(folder);
   });
-  await buildIfStale('assets/piano', ['scripts/pianoSamples.ts', 'scripts/signal.ts', 'src/lib/audio/samples.ts'], async (folder) => {
-    const { writePianoSamples } = await import('./pianoSamples');
-    await writePianoSamples(folder);
-  });
+  await buildIfStale(
+    'assets/piano',
+    ['scripts/pianoSamples.ts', 'scripts/signal.ts', 'src/lib/audio/samples.ts'],
+    async (folder) => {
+      const { writePianoSamples } = await import('./pianoSamples');
+      await writePianoSamples(folder);
+    },
+  );
 }
 
 export async function buildWeb(): Promise<void> {

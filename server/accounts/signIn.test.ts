@@ -49,12 +49,21 @@ test('case, spaces and pasted marks in the address or the code do not matter', a
   expect(reply.body.user.id).toBe(user.id);
 });
 
-test.each(['', 'ann', 'ann@example', 'a@example.com,b@example.com', 'a@example.com\r\nBcc: b@example.com', `${'a'.repeat(250)}@example.com`, 7, null])(
-  'the address %j is refused',
-  async (address) => {
-    expect(await ask(address)).toMatchObject({ status: 400, body: { error: { message: expect.stringMatching(/^email must be/) } } });
-  },
-);
+test.each([
+  '',
+  'ann',
+  'ann@example',
+  'a@example.com,b@example.com',
+  'a@example.com\r\nBcc: b@example.com',
+  `${'a'.repeat(250)}@example.com`,
+  7,
+  null,
+])('the address %j is refused', async (address) => {
+  expect(await ask(address)).toMatchObject({
+    status: 400,
+    body: { error: { message: expect.stringMatching(/^email must be/) } },
+  });
+});
 
 test('a code works once, even when it is sent five times at once', async () => {
   const code = await newCode();
@@ -110,13 +119,20 @@ test('a client is limited by the address that the proxy saw, and by its whole IP
   expect((await ask(newEmail(), from(99))).status).toBe(429);
   expect((await ask(newEmail())).status).toBe(200);
 
-  const guesses = await times(151, (index) => from(index)('POST', '/auth/signin', { email: newEmail(), code: '000000' }));
+  const guesses = await times(151, (index) =>
+    from(index)('POST', '/auth/signin', { email: newEmail(), code: '000000' }),
+  );
   expect(statuses(guesses).slice(-2)).toEqual([401, 429]);
 });
 
 test('signing out ends one token, and deleting the account ends them all', async () => {
-  const [phone, tablet, laptop] = [await signIn(server, email), await signIn(server, email), await signIn(server, email)];
-  const signedIn = async () => (await times(3, (index) => [phone, tablet, laptop][index].call('GET', '/me'))).map(({ status }) => status);
+  const [phone, tablet, laptop] = [
+    await signIn(server, email),
+    await signIn(server, email),
+    await signIn(server, email),
+  ];
+  const signedIn = async () =>
+    (await times(3, (index) => [phone, tablet, laptop][index].call('GET', '/me'))).map(({ status }) => status);
   expect((await phone.call('POST', '/auth/signout')).status).toBe(204);
   expect(await signedIn()).toEqual([401, 200, 200]);
   expect((await tablet.call('DELETE', '/me')).status).toBe(204);
@@ -127,7 +143,10 @@ test('signing out ends one token, and deleting the account ends them all', async
 test('PATCH /me changes one setting and leaves the other', async () => {
   const { call } = await signIn(server);
   await call('PATCH', '/me', { metronomeSound: 'wood' });
-  expect((await call('PATCH', '/me', { labelStyle: 'solfege' })).body).toMatchObject({ labelStyle: 'solfege', metronomeSound: 'wood' });
+  expect((await call('PATCH', '/me', { labelStyle: 'solfege' })).body).toMatchObject({
+    labelStyle: 'solfege',
+    metronomeSound: 'wood',
+  });
   expect((await call('PATCH', '/me', { labelStyle: 'runes' })).status).toBe(400);
 });
 

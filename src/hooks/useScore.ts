@@ -58,8 +58,6 @@ export function useReadyToPlay(score: Score): void {
   useEffect(() => {
     wholeTimeline(score);
     const { piano } = getAudio();
-    piano
-      .load(score.keys)
-      .catch(() => undefined);
+    piano.load(score.keys).catch(() => undefined);
   }, [getAudio, score]);
 }

@@ -128,7 +128,13 @@ test('covers and pages that failed load by themselves when the network is back',
   await page.unrouteAll();
   await page.context().setOffline(false);
   await page.getByText("This page didn't load").waitFor({ state: 'detached' });
-  await page.waitForFunction(() => [...document.images].filter((image) => image.checkVisibility({ visibilityProperty: true })).map((image) => image.naturalWidth > 0).join() === 'true,true');
+  await page.waitForFunction(
+    () =>
+      [...document.images]
+        .filter((image) => image.checkVisibility({ visibilityProperty: true }))
+        .map((image) => image.naturalWidth > 0)
+        .join() === 'true,true',
+  );
 });
 
 test('a screen that throws is replaced by a message, and Try again brings it back', async () => {

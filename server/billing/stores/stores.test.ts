@@ -25,8 +25,10 @@ const refusal = (status, code) => ({ status, body: { error: { code } } });
 const entitlementOf = async (user = ann) => (await user.call('GET', '/me')).body.entitlement;
 
 function shop(store) {
-  const verify = (purchase, { user = ann, receipt = stores[store].receipt(purchase), productId = purchase.productId } = {}) =>
-    user.call('POST', '/entitlements/verify', { store, productId, receipt });
+  const verify = (
+    purchase,
+    { user = ann, receipt = stores[store].receipt(purchase), productId = purchase.productId } = {},
+  ) => user.call('POST', '/entitlements/verify', { store, productId, receipt });
   const send = ({ token, body }) => caller(server, token)('POST', `/stores/${store}/notifications`, body);
   const sell = (plan, details) => stores.sell(store, plan, { buyerId: ann.user.id, ...details });
   return {
@@ -50,7 +52,14 @@ describe.each(['apple', 'google'])('%s', (store) => {
   test.each(['monthly', 'yearly', 'lifetime'])('a %s purchase unlocks at once', async (plan) => {
     const purchase = sell(plan);
     const expiresAt = purchase.expiresAt && iso(purchase.expiresAt);
-    const expected = { userId: ann.user.id, plan, status: 'active', expiresAt, renews: plan !== 'lifetime', source: store };
+    const expected = {
+      userId: ann.user.id,
+      plan,
+      status: 'active',
+      expiresAt,
+      renews: plan !== 'lifetime',
+      source: store,
+    };
     expect((await verify(purchase)).body).toEqual(expected);
     expect(await entitlementOf()).toEqual(expected);
   });
@@ -100,7 +109,7 @@ describe.each(['apple', 'google'])('%s', (store) => {
     expect(await entitlementOf()).toMatchObject({ status: 'active', expiresAt: iso(purchase.expiresAt) });
   });
 
-  test("a slow answer from before a refund does not undo it", async () => {
+  test('a slow answer from before a refund does not undo it', async () => {
     const purchase = await buy('lifetime');
     const [asked, released] = [Promise.withResolvers(), Promise.withResolvers()];
     stores.trouble = () => {
@@ -135,7 +144,9 @@ describe.each(['apple', 'google'])('%s', (store) => {
   });
 
   test("a forged notification is refused, and another app's grants nothing", async () => {
-    expect(await send(stores[store].notification(sell('monthly'), { forged: true }))).toMatchObject(refusal(401, 'bad_notification'));
+    expect(await send(stores[store].notification(sell('monthly'), { forged: true }))).toMatchObject(
+      refusal(401, 'bad_notification'),
+    );
     expect(await send({ body: {} })).toMatchObject(refusal(401, 'bad_notification'));
     await send(stores[store].notification(sell('monthly', { app: 'com.example.other' })));
     expect(await entitlementOf()).toMatchObject(NONE);

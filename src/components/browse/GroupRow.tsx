@@ -19,7 +19,11 @@ export function GroupRow({ title, groups, countsOnly, onSeeAll }: Props) {
     <Row title={title} items={onSeeAll ? groups.slice(0, PAGE_SIZE) : groups} keyOf={groupKey} onSeeAll={onSeeAll}>
       {(group) => (
         <GroupLink group={group}>
-          <Card coverUrl={group.coverUrl} title={group.name} subtitle={countsOnly ? DISCOVER.pieces(group.count) : groupSubtitle(group)} />
+          <Card
+            coverUrl={group.coverUrl}
+            title={group.name}
+            subtitle={countsOnly ? DISCOVER.pieces(group.count) : groupSubtitle(group)}
+          />
         </GroupLink>
       )}
     </Row>

@@ -13,7 +13,10 @@ export function ComposerScreen({ route }: StackScreenProps<RootRoutes, 'Composer
   const sets = catalogueQueries.useSetsQuery({ composer }).currentData;
   return (
     <TitledScreen title={composer}>
-      <ScoreResults search={useSearch('', { composer })} header={<GroupRow title={DISCOVER.sets} groups={sets} countsOnly />} />
+      <ScoreResults
+        search={useSearch('', { composer })}
+        header={<GroupRow title={DISCOVER.sets} groups={sets} countsOnly />}
+      />
     </TitledScreen>
   );
 }

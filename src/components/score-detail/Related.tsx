@@ -36,7 +36,9 @@ export function Related({ score: { set, setPosition, composer } }: { score: Scor
         <Link
           label={DETAIL.inSet(setPosition)}
           title={set}
-          onPress={() => (set === PATH_SET ? navigation.navigate('Path') : navigation.navigate('Set', { composer, set }))}
+          onPress={() =>
+            set === PATH_SET ? navigation.navigate('Path') : navigation.navigate('Set', { composer, set })
+          }
         />
       )}
       <Link title={DETAIL.moreBy(composer)} onPress={() => navigation.navigate('Composer', { composer })} />

@@ -1,7 +1,10 @@
 export const CREDITS = {
   title: 'Credits',
   entries: [
-    { what: 'Piano', who: 'Salamander Grand Piano V3 by Alexander Holm, CC BY 3.0. Shortened, made mono, filtered and evened in level.' },
+    {
+      what: 'Piano',
+      who: 'Salamander Grand Piano V3 by Alexander Holm, CC BY 3.0. Shortened, made mono, filtered and evened in level.',
+    },
     {
       what: 'Engraving',
       who: 'Verovio by the RISM Digital Center, LGPL 3.0, with its Leipzig music font, SIL OFL 1.1.',

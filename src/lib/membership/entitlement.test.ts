@@ -32,7 +32,9 @@ test('the best entitlement is the active one that lasts longest, or else the las
   const [month, year] = [held('monthly', 'active', 20), held('yearly', 'active', 300)];
   expect(best(month, year, held('lifetime', 'expired'))).toBe(year);
   expect(best(year, held('lifetime', 'active')).plan).toBe('lifetime');
-  expect(best(held('yearly', 'expired', -9), held('monthly', 'active', -1, true))).toEqual(held('monthly', 'expired', -1));
+  expect(best(held('yearly', 'expired', -9), held('monthly', 'active', -1, true))).toEqual(
+    held('monthly', 'expired', -1),
+  );
   expect(best()).toEqual(held('none', 'expired'));
 });
 
@@ -62,5 +64,9 @@ test.each([
 });
 
 test('the local day follows the time zone', () => {
-  expect(['Pacific/Kiritimati', 'UTC', 'Etc/GMT+12'].map((zone) => localDay(NOW - 1, zone))).toEqual(['2030-03-11', '2030-03-10', '2030-03-09']);
+  expect(['Pacific/Kiritimati', 'UTC', 'Etc/GMT+12'].map((zone) => localDay(NOW - 1, zone))).toEqual([
+    '2030-03-11',
+    '2030-03-10',
+    '2030-03-09',
+  ]);
 });

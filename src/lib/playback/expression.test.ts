@@ -18,7 +18,11 @@ const PIECE = at120([
 function playing(file, setup = {}) {
   const session = rig(file, { expression: true, ...setup });
   session.player.play();
-  const startsOf = (midi) => session.sounds().filter(([other]) => other === midi).map(([, atMs]) => atMs);
+  const startsOf = (midi) =>
+    session
+      .sounds()
+      .filter(([other]) => other === midi)
+      .map(([, atMs]) => atMs);
   return { ...session, startsOf, gap: (from, to) => startsOf(to)[0] - startsOf(from)[0] };
 }
 
@@ -49,7 +53,16 @@ test.each([{ metronome: true }, { expression: false }])('with %j time is strict'
 
 test('play-along awaits a rolled chord as one, and a fermata takes no extra time', () => {
   const { state } = playing(PIECE, { playAlong: true });
-  expect(state().chords.slice(0, 4).map(({ atMs, keys }) => [atMs, keys.size])).toEqual([[0, 1], [500, 1], [1000, 1], [2000, 3]]);
+  expect(
+    state()
+      .chords.slice(0, 4)
+      .map(({ atMs, keys }) => [atMs, keys.size]),
+  ).toEqual([
+    [0, 1],
+    [500, 1],
+    [1000, 1],
+    [2000, 3],
+  ]);
   expect(state().timeline.rubato).toEqual([]);
 });
 
@@ -67,12 +80,16 @@ test('each key lights, and the highlight moves, within a frame of the sound', ()
   const { player, state, output, runToEnd, startsOf } = playing(PIECE);
   const firstSeen = {};
   player.subscribe(() => {
-    for (const name of [...Object.keys(state().due), `measure ${state().step.measure.number}`]) firstSeen[name] ??= output.now();
+    for (const name of [...Object.keys(state().due), `measure ${state().step.measure.number}`])
+      firstSeen[name] ??= output.now();
   });
   runToEnd();
-  const lags = [[E4, E4], [72, 72], [79, 79], ['measure 3', 65]].map(
-    ([name, midi]) => firstSeen[name] - output.notes()[0].atMs - startsOf(midi)[0],
-  );
+  const lags = [
+    [E4, E4],
+    [72, 72],
+    [79, 79],
+    ['measure 3', 65],
+  ].map(([name, midi]) => firstSeen[name] - output.notes()[0].atMs - startsOf(midi)[0]);
   expect(lags.filter((ms) => ms >= -1 && ms <= 17)).toHaveLength(4);
 });
 

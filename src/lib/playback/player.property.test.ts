@@ -10,7 +10,9 @@ const PIECE = at120([
   bothHands(notes('E4 F4 G4') + note('A4', 1, { tie: 'start' })),
   REPEAT_START +
     bothHands(note('A4', 2, { tie: 'stop' }) + note('D5', 0) + note('C5', 2, { tie: 'start' }), left('G3')),
-  firstEnding(bothHands(note('C5', 2, { tie: 'stop' }) + rolled('C4') + rolled('E4', true) + rolled('G4', true), left('r'))),
+  firstEnding(
+    bothHands(note('C5', 2, { tie: 'stop' }) + rolled('C4') + rolled('E4', true) + rolled('G4', true), left('r')),
+  ),
   secondEnding(words('rit.') + note('r') + backup() + left('F3')),
   bothHands(note('C4', 4, { notations: '<fermata/>' }), left('C4')),
 ]);

@@ -2,5 +2,7 @@
 import { subscribe } from 'node:diagnostics_channel';
 
 subscribe('fastify.initialization', ({ fastify }) =>
-  fastify.addHook('onRoute', ({ method, url }) => [method].flat().forEach((name) => console.log(`ROUTE ${name} ${url}`))),
+  fastify.addHook('onRoute', ({ method, url }) =>
+    [method].flat().forEach((name) => console.log(`ROUTE ${name} ${url}`)),
+  ),
 );

@@ -45,7 +45,8 @@ export function googleStandIn(folder, purchases) {
   writeFileSync(join(folder, 'account.json'), JSON.stringify({ client_email: 'server@project.example', private_key }));
 
   function purchaseAt(path) {
-    const [, app, productId, token] = /applications\/(.+)\/purchases\/(?:subscriptionsv2|products\/(.+))\/tokens\/(.+)$/.exec(path);
+    const [, app, productId, token] =
+      /applications\/(.+)\/purchases\/(?:subscriptionsv2|products\/(.+))\/tokens\/(.+)$/.exec(path);
     const purchase = purchases.get(token);
     if (!purchase || (purchase.app ?? OUR_APP) !== app) return failure(400, 'Invalid Value');
     if (!productId && purchase.expiresAt) return [200, subscriptionOf(purchase)];
@@ -63,7 +64,14 @@ export function googleStandIn(folder, purchases) {
 
     notification({ id: purchaseToken, app = OUR_APP, state, expiresAt }, { forged = false, sender = {} } = {}) {
       const iat = Math.floor(Date.now() / 1000);
-      const claims = { iss: 'https://accounts.google.com', email_verified: true, iat, exp: iat + 3600, ...PUSH, ...sender };
+      const claims = {
+        iss: 'https://accounts.google.com',
+        email_verified: true,
+        iat,
+        exp: iat + 3600,
+        ...PUSH,
+        ...sender,
+      };
       const event =
         state === 'refunded'
           ? { voidedPurchaseNotification: { purchaseToken, productType: expiresAt ? 1 : 2 } }

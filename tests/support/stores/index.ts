@@ -21,7 +21,13 @@ export async function startStores(folder, now = Date.now) {
     /** The test changes the purchase as time goes on. */
     sell(store, plan, details = {}) {
       const expiresAt = plan === 'lifetime' ? undefined : now() + (plan === 'yearly' ? 365 : 30) * DAY_MS;
-      const purchase = { id: stores[store].newId(), productId: PRODUCT_IDS[plan], state: 'active', expiresAt, ...details };
+      const purchase = {
+        id: stores[store].newId(),
+        productId: PRODUCT_IDS[plan],
+        state: 'active',
+        expiresAt,
+        ...details,
+      };
       purchases.set(purchase.id, purchase);
       return purchase;
     },
@@ -38,9 +44,15 @@ export async function startStores(folder, now = Date.now) {
     const store = path.includes('apple.com/') ? stores.apple : stores.google;
     const [status, body] = store.answer({ path, token, body: await text(request) });
     const failure = await stores.trouble?.();
-    response.writeHead(failure ?? status, { 'content-type': 'application/json' }).end(JSON.stringify(failure ? {} : body));
+    response
+      .writeHead(failure ?? status, { 'content-type': 'application/json' })
+      .end(JSON.stringify(failure ? {} : body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  stores.env = { STORES_ORIGIN: `http://127.0.0.1:${server.address().port}`, ...stores.apple.env, ...stores.google.env };
+  stores.env = {
+    STORES_ORIGIN: `http://127.0.0.1:${server.address().port}`,
+    ...stores.apple.env,
+    ...stores.google.env,
+  };
   return stores;
 }

@@ -12,7 +12,12 @@ export function signJwt(header, payload, privateKey) {
 /** The payload, if that key signed it. */
 export function readJwt(jwt, publicKey) {
   const [header, payload, signature = ''] = jwt.split('.');
-  const isSigned = verify('sha256', Buffer.from(`${header}.${payload}`), asJose(publicKey), Buffer.from(signature, 'base64url'));
+  const isSigned = verify(
+    'sha256',
+    Buffer.from(`${header}.${payload}`),
+    asJose(publicKey),
+    Buffer.from(signature, 'base64url'),
+  );
   return isSigned ? JSON.parse(Buffer.from(payload, 'base64url').toString()) : undefined;
 }
 
@@ -38,5 +43,8 @@ export function appleSigner() {
   const middle = certificate('Test intermediate', root, { oid: '1.2.840.113635.100.6.2.1' });
   const leaf = certificate('Test leaf', middle, { cA: false, oid: '1.2.840.113635.100.6.11.1' });
   const header = { alg: 'ES256', x5c: [leaf, middle, root].map(({ der }) => der.toString('base64')) };
-  return { root: root.der, sign: (payload) => signJwt(header, { ...payload, signedDate: Date.now() }, leaf.keys.privateKey) };
+  return {
+    root: root.der,
+    sign: (payload) => signJwt(header, { ...payload, signedDate: Date.now() }, leaf.keys.privateKey),
+  };
 }
