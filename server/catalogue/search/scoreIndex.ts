@@ -1,15 +1,10 @@
-import type { Category, ScoreList, ScoreSummary } from '../../../src/lib/score/schema';
+import type { ScoreFilter } from '../../../src/lib/api/catalogue';
+import type { ScoreList, ScoreSummary } from '../../../src/lib/score/schema';
 import { describe, meritFor, type Searchable, type Wording } from './ranking';
 import { hasTypo, Vocabulary } from './vocabulary';
 import { requiredWords, wordsOf } from './words';
 
-export interface Filters {
-  category?: Category;
-  difficulty?: number;
-  vip?: boolean;
-  composer?: string;
-  set?: string;
-  tag?: string;
+export interface Filters extends Omit<ScoreFilter, 'q'> {
   ids?: string[];
 }
 
