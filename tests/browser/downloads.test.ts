@@ -1,8 +1,10 @@
+import { signIn } from '../support/accounts';
 import { appUnderTest, tap } from '../support/app';
 import { correct, published, withdraw } from '../support/catalogue';
 import { plainScore } from '../support/plainScore';
+import { startSignedIn } from '../support/signInScreen';
 
-const app = appUnderTest({ scores: { Short: plainScore() } });
+const app = appUnderTest({ scores: { Short: plainScore(), Longer: plainScore({ measures: 6 }) } });
 
 const downloaded = (page) => page.getByLabel(/^Downloaded, \d+ kB$/).waitFor();
 const openShort = (options) => app.open(`/score/${app.scores.Short.id}`, options);
@@ -37,6 +39,20 @@ test('a download holds both layouts and the cover, is listed with its size, and 
   await page.getByRole('button', { name: 'Delete the download of Short' }).click();
   await page.getByText(/^1 score/).waitFor({ state: 'detached' });
   expect(await storedFiles(page)).toEqual([]);
+});
+
+test('a whole collection downloads in one tap', async () => {
+  const user = await signIn(app.server);
+  const { id } = (await user.call('POST', '/collections', { name: 'Recital' })).body;
+  for (const score of Object.values(app.scores)) await user.call('PUT', `/collections/${id}/items/${score.id}`);
+  const page = await app.open(`/library/${id}`, { prepare: startSignedIn(user) });
+  await page
+    .getByRole('button', { name: /^Longer,/ })
+    .first()
+    .waitFor();
+  await tap(page, 'download-all');
+  await page.getByText('All downloaded').waitFor();
+  expect((await storedFiles(page)).filter((name) => name === 'download.json')).toHaveLength(2);
 });
 
 test('a cut connection leaves nothing, and Retry finishes the download', async () => {
