@@ -49,6 +49,7 @@ function TempoRow({ label, original, step, testID }: TempoRowProps) {
         aria-label={label}
         value={draft ?? String(value)}
         onChangeText={type}
+        onSubmitEditing={finish}
         onBlur={finish}
         testID={testID}
       />
