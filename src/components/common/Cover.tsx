@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { useDownloads } from '../../hooks/downloads/useDownloads';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useImage } from '../../hooks/useImage';
+import { useImage } from '../../hooks/catalogue/useImage';
 import { Icon } from './Icon';
 
 /** The note behind the picture shows until it loads, and if it never does. */

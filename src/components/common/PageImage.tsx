@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useTheme } from '../../context/ThemeProvider';
-import { useImage } from '../../hooks/useImage';
+import { useImage } from '../../hooks/catalogue/useImage';
 
 /** An engraved page. It is black ink on nothing, so the dark theme tints it. `PageStatus` tells how it is loading. */
 export function PageImage({ path = '', ...props }: ImageProps & { path: string | undefined }) {

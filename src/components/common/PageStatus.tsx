@@ -4,7 +4,7 @@ import { COMMON } from '../../constants/strings/common';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useImage } from '../../hooks/useImage';
+import { useImage } from '../../hooks/catalogue/useImage';
 import { Button } from './Button';
 import { Spinner } from './Spinner';
 import { Text } from './Text';

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FAILURES } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
-import { useScore } from '../../hooks/useScore';
+import { useScore } from '../../hooks/catalogue/useScore';
 import type { Score } from '../../lib/score/parse';
 import type { Layout } from '../../lib/score/schema';
 import type { RootNavigation } from '../navigation/routes';

@@ -4,7 +4,7 @@ import { SPACE, TOUCH } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
 import type { Lesson } from '../../hooks/learn/useLesson';
 import { themedStyles } from '../../hooks/themedStyles';
-import { usePlayerState } from '../../hooks/usePlayerState';
+import { usePlayerState } from '../../hooks/player/usePlayerState';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';

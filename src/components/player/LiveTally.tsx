@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
-import { usePlayerState } from '../../hooks/usePlayerState';
+import { usePlayerState } from '../../hooks/player/usePlayerState';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
-import { usePlayerState } from '../../hooks/usePlayerState';
+import { usePlayerState } from '../../hooks/player/usePlayerState';
 import type { Loop } from '../../lib/playback/passes';
 import { accuracyOf, inTimeOf } from '../../lib/playback/scorecard';
 import { BottomSheet } from '../common/BottomSheet';

@@ -2,7 +2,7 @@ import { FlatList, View } from 'react-native';
 import { PRINT } from '../../constants/strings/print';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useScore } from '../../hooks/useScore';
+import { useScore } from '../../hooks/catalogue/useScore';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Icon } from '../common/Icon';
 import { PageImage } from '../common/PageImage';

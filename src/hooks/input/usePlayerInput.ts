@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '../../context/PlayerProvider';
 import { rangeOf, shiftToHold } from '../../lib/input/midi';
-import { usePlayerState } from '../usePlayerState';
+import { usePlayerState } from '../player/usePlayerState';
 import { useInputChoice } from './useInputChoice';
 import { useInputStatus } from './useInputStatus';
 import { useInstrument } from './useInstrument';

@@ -7,7 +7,7 @@ import type { Progress, Verdict } from '../../lib/learn/lesson';
 import type { Result } from '../../lib/playback/scorecard';
 import { useDeviceValue } from '../library/useDeviceValue';
 import { usePlayerEvent } from '../player/usePlayerEvent';
-import { usePlayerState } from '../usePlayerState';
+import { usePlayerState } from '../player/usePlayerState';
 
 export type Lesson = NonNullable<ReturnType<typeof useLesson>>;
 

@@ -1,7 +1,7 @@
 import { LANE } from '../../constants/playback';
 import { useSession } from '../../context/PlayerProvider';
 import { useInputChoice } from '../input/useInputChoice';
-import { usePlayerState } from '../usePlayerState';
+import { usePlayerState } from './usePlayerState';
 import { useDisplay } from './useDisplay';
 
 /** What shows below the score. Beside a real piano the keys are only a guide, and leave the room to the score. */

@@ -5,7 +5,7 @@ import { habitsSchema, pieceSchema } from '../../lib/reading/memory';
 import { turnedAwayTo, type Reader } from '../../lib/reading/reader';
 import type { Score } from '../../lib/score/parse';
 import { useDeviceValue } from '../library/useDeviceValue';
-import { usePlayerState } from '../usePlayerState';
+import { usePlayerState } from './usePlayerState';
 import { useReading } from './useReader';
 
 const REMEMBERED = [...Object.keys(habitsSchema.unwrap().shape), ...Object.keys(pieceSchema.unwrap().shape)];

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { PUMP_INTERVAL_MS } from '../../constants/playback';
 import { useSession } from '../../context/PlayerProvider';
-import { usePlayerState } from '../usePlayerState';
+import { usePlayerState } from './usePlayerState';
 
 /** Drives the player: on every frame for the picture, and on a timer for the sound, as frames stop when unseen. */
 export function usePlayerClock(): void {

@@ -3,7 +3,7 @@ import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { PLAYER } from '../../constants/strings/player';
 import { useSession } from '../../context/PlayerProvider';
 import { useSessionsLeft } from '../upgrade/usePlayAlongLimit';
-import { usePlayerState } from '../usePlayerState';
+import { usePlayerState } from './usePlayerState';
 
 /** What the player is doing, when there is something to say. */
 export function useStatus(soundProgress: number | undefined): string | undefined {

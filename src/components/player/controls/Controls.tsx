@@ -3,7 +3,7 @@ import { PLAYER } from '../../../constants/strings/player';
 import { SPACE } from '../../../constants/theme';
 import { useSession } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { SessionsLeftBadge } from '../../upgrade/SessionsLeftBadge';

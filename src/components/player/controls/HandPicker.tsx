@@ -3,7 +3,7 @@ import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
 import { useSession } from '../../../context/PlayerProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
 

@@ -3,7 +3,7 @@ import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 

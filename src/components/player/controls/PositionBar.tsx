@@ -6,7 +6,7 @@ import { useSession } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { useTurn } from '../../../hooks/player/usePageTurns';
 import { useReading } from '../../../hooks/player/useReader';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { turnedAwayTo, type Reader } from '../../../lib/reading/reader';
 import { adjustable } from '../../common/adjustable';
 import { Button } from '../../common/Button';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { nextMultiple } from '../../../lib/stepping';
 import { IconButton } from '../../common/IconButton';
 import { Tappable } from '../../common/Tappable';

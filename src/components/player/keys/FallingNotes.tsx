@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../../context/PlayerProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { keyOf, KEYS, noteName } from '../../../lib/keyboard/keys';
 import type { Pane } from '../../../lib/keyboard/panes';
 import { laneScale, notesOnSheet, sheetsInView } from '../../../lib/playback/lane';

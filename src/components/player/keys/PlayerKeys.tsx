@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useSession } from '../../../context/PlayerProvider';
 import { useSettings } from '../../../hooks/library/useSettings';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { layOutKeyboard } from '../../../lib/keyboard/panes';
 import { wholeRange, type Strip } from '../../../lib/keyboard/strip';
 import { keyLights } from '../../../lib/playback/keyGuide';

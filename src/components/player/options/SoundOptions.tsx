@@ -1,7 +1,7 @@
 import { SOUND_DELAY_MS } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { modeOf } from '../../../lib/playback/settings';
 import { OptionGroup, SliderRow, SwitchRow } from './OptionRows';
 

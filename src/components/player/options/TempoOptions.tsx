@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { clamp } from '../../../lib/numbers';
 import { writtenBpm } from '../../../lib/playback/playerState';
 import { nextMultiple, typedNumber } from '../../../lib/stepping';

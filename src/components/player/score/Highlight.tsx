@@ -4,7 +4,7 @@ import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
 import { useReading } from '../../../hooks/player/useReader';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { Reader } from '../../../lib/reading/reader';
 import type { DrawnFragment } from '../../../lib/reading/geometry';
 import type { Layout } from '../../../lib/score/schema';

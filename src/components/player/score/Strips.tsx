@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useSession } from '../../../context/PlayerProvider';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { View } from '../../../lib/reading/lookAhead';
 import { staged } from '../../../lib/reading/staged';
 import type { Stand } from '../../../lib/reading/stand';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { usePlayerState } from '../../../hooks/usePlayerState';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { DrawnFragment } from '../../../lib/reading/geometry';
 import { boxStyle } from './boxStyle';
 

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useSession } from '../context/PlayerProvider';
+import { useSession } from '../../context/PlayerProvider';
 import { usePlayerState } from './usePlayerState';
 
 /** The Player's dealings with the system: the screen, calls, the background, and leaving. */

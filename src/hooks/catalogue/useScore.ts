@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
-import { useAudio } from '../context/AudioProvider';
-import { catalogueQueries } from '../context/catalogueQueries';
-import { useLibrary } from '../context/LibraryProvider';
-import { useMembership } from '../context/MembershipProvider';
-import { wholeTimeline } from '../lib/playback/timeline';
-import type { Score } from '../lib/score/parse';
-import { scoreSummarySchema, type Layout } from '../lib/score/schema';
-import { useDownloads } from './downloads/useDownloads';
-import { useFailure } from './useFailure';
+import { useAudio } from '../../context/AudioProvider';
+import { catalogueQueries } from '../../context/catalogueQueries';
+import { useLibrary } from '../../context/LibraryProvider';
+import { useMembership } from '../../context/MembershipProvider';
+import { wholeTimeline } from '../../lib/playback/timeline';
+import type { Score } from '../../lib/score/parse';
+import { scoreSummarySchema, type Layout } from '../../lib/score/schema';
+import { useDownloads } from '../downloads/useDownloads';
+import { useFailure } from '../useFailure';
 
 /** The score's download as it was when the screen opened, or as it is now. Undefined until the device is read. */
 function useCopy(id: string, follows: boolean) {

@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { MEMBERS_MEDIA } from '../constants/addresses';
-import { useApi } from '../context/ApiProvider';
-import { ImageLoads } from '../lib/images/imageLoads';
+import { MEMBERS_MEDIA } from '../../constants/addresses';
+import { useApi } from '../../context/ApiProvider';
+import { ImageLoads } from '../../lib/images/imageLoads';
 
 const loads = new ImageLoads();
 NetInfo.addEventListener(({ isConnected }) => isConnected && loads.retryFailed());

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useSession } from '../context/PlayerProvider';
-import type { PlayerState } from '../lib/playback/playerState';
+import { useSession } from '../../context/PlayerProvider';
+import type { PlayerState } from '../../lib/playback/playerState';
 
 /** Renders again only when the selected value changes, so `select` must not build a new object. */
 export function usePlayerState<T>(select: (state: PlayerState) => T): T {
