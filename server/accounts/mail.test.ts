@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { caller, codeIn, newEmail } from '../../tests/support/accounts';
 import { startServer } from '../../tests/support/server';
+import { expectSoon } from '../../tests/support/wait';
 
 const PASSWORD = 'p@ss/word';
 const mails = [];
@@ -58,7 +59,7 @@ test('the code goes through the mail server, and nowhere else', async () => {
 test('a mail server that refuses or hangs gives an error, and the log has the cause', async () => {
   expect(await Promise.all([ask('refuse+a@example.com'), ask('hang+a@example.com')])).toMatchObject([FAILED, FAILED]);
   expect((await guest('GET', '/health')).status).toBe(200);
-  expect(server.output()).toMatch(/No such mailbox[^]*no answer in 7 s/);
+  await expectSoon(server.output).toMatch(/No such mailbox[^]*no answer in 7 s/);
 });
 
 test('a mail that fails leaves the last code working, and the password out of the log', async () => {
@@ -74,7 +75,7 @@ test('without TRUST_PROXY, a forwarded address does not dodge the limit, and the
   const from = (index) => caller(server, undefined, { 'x-forwarded-for': `10.0.0.${index}` });
   await Promise.all(Array.from({ length: 50 }, (_, index) => ask('ann@example.com', from(index))));
   expect((await ask(newEmail(), from(99))).status).toBe(429);
-  expect(server.output().match(/TRUST_PROXY/g)).toHaveLength(1);
+  await expectSoon(() => server.output().match(/TRUST_PROXY/g)).toHaveLength(1);
 });
 
 test('an SMTP_URL that is no such address stops the server', async () => {

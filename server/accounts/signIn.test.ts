@@ -4,6 +4,7 @@ import { caller, newClient, newEmail, outboxCode, signIn } from '../../tests/sup
 import { scratchFolders } from '../../tests/support/catalogue';
 import { preload, serverClock } from '../../tests/support/preload';
 import { startServer } from '../../tests/support/server';
+import { expectSoon } from '../../tests/support/wait';
 
 const MINUTE = 60_000;
 const clock = serverClock(scratchFolders()());
@@ -28,7 +29,7 @@ test('the first sign-in makes the account, with the code from the outbox and the
   expect((await ask()).body).toEqual({ delivery: 'outbox' });
   const code = outboxCode(server, email);
   const { token, user } = (await enter(code)).body;
-  expect(server.output()).toMatch(`The sign-in code for ${email} is ${code}.`);
+  await expectSoon(server.output).toMatch(`The sign-in code for ${email} is ${code}.`);
   expect(user).toEqual({
     id: expect.stringMatching(/^[\da-f-]{36}$/),
     email,

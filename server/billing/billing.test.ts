@@ -5,6 +5,7 @@ import { scratchFolders } from '../../tests/support/catalogue';
 import { runCommand } from '../../tests/support/command';
 import { preload, serverClock } from '../../tests/support/preload';
 import { startServer } from '../../tests/support/server';
+import { expectSoon } from '../../tests/support/wait';
 
 const newFolder = scratchFolders();
 const clock = serverClock(newFolder());
@@ -138,7 +139,7 @@ describe('setting up the stores', () => {
     const bob = await signIn(testing);
     const bought = await verify(bob, 'test').finally(testing.stop);
     expect(bought.body).toMatchObject({ plan: 'monthly', status: 'active', source: 'test' });
-    expect(testing.output()).toMatch('TEST_STORE is on');
+    await expectSoon(testing.output).toMatch('TEST_STORE is on');
 
     const real = await startServer({ dataDir });
     expect((await entitlementOf({ call: caller(real, bob.token) }).finally(real.stop)).plan).toBe('none');

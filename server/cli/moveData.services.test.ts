@@ -9,12 +9,12 @@ import {
   published,
   restore,
   scratchFolders,
-  until,
   withdraw,
 } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { RELEASED_ID, releasedFolder } from '../../tests/support/releasedData';
 import { startServer } from '../../tests/support/server';
+import { until } from '../../tests/support/wait';
 
 const folderWith = scratchFolders();
 let server;

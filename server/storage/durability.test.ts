@@ -9,10 +9,10 @@ import {
   listedTitles,
   published,
   scratchFolders,
-  until,
 } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
+import { until } from '../../tests/support/wait';
 
 const folderWith = scratchFolders();
 let dataDir;

@@ -1,15 +1,8 @@
 import { performanceSchema, sheetSchema } from '../../src/lib/score/schema';
-import {
-  asEditor,
-  expectImages,
-  getJson,
-  published,
-  scratchFolders,
-  purge,
-  until,
-} from '../../tests/support/catalogue';
+import { asEditor, expectImages, getJson, published, purge, scratchFolders } from '../../tests/support/catalogue';
 import { RELEASED_ID as id, releasedFolder } from '../../tests/support/releasedData';
 import { startServer } from '../../tests/support/server';
+import { until } from '../../tests/support/wait';
 
 const summary = {
   id,

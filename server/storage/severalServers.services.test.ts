@@ -11,11 +11,11 @@ import {
   published,
   purge,
   scratchFolders,
-  until,
   withdraw,
 } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
+import { expectSoon, until } from '../../tests/support/wait';
 
 const folderWith = scratchFolders();
 let options;
@@ -71,7 +71,7 @@ afterAll(async () => {
 
 test('servers that start together on an empty database publish each starter once', async () => {
   expect(second.storage.DATABASE_URL).toMatch(/^postgres/);
-  expect(await listedTitles(second)).toEqual(['Starter']);
+  await expectSoon(() => listedTitles(second)).toEqual(['Starter']);
 });
 
 test('what is done on one shows on the other', async () => {

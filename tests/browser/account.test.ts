@@ -1,6 +1,7 @@
 import { caller, newEmail, outboxCode, signIn } from '../support/accounts';
-import { appUnderTest, tap, untilSounds } from '../support/app';
+import { appUnderTest, countOf, reload, tap, textOf, untilSounds } from '../support/app';
 import { signInOnPage, startSignedIn } from '../support/signInScreen';
+import { expectSoon } from '../support/wait';
 
 const app = appUnderTest();
 
@@ -22,6 +23,8 @@ test('signing in names each mistake, says where the code is, survives a restart,
   await page.getByLabel('Email address').press('Enter');
   await page.getByText(`This server sends no mail. The code for ${email} is in its terminal`).waitFor();
 
+  // A sheet becomes a dialog, and takes Escape, once it has faded in.
+  await page.getByRole('dialog').waitFor();
   await page.keyboard.press('Escape');
   await tap(page, 'sign-in');
   const code = outboxCode(app.server, email);
@@ -32,12 +35,13 @@ test('signing in names each mistake, says where the code is, survives a restart,
   await tap(page, 'confirm-code');
   await page.getByTestId('sign-in-sheet').waitFor({ state: 'detached' });
 
-  await page.reload();
-  expect(await page.getByTestId('account-email').innerText()).toBe(email);
+  await reload(page);
+  await expectSoon(() => textOf(page, 'account-email')).toBe(email);
   const token = await storedToken(page);
   await Promise.all([page.waitForResponse('**/auth/signout'), tap(page, 'sign-out')]);
   await page.getByText('Playing as a guest').waitFor();
-  expect([await storedToken(page), (await caller(app.server, token)('GET', '/me')).status]).toEqual([undefined, 401]);
+  await expectSoon(() => storedToken(page)).toBeUndefined();
+  expect((await caller(app.server, token)('GET', '/me')).status).toBe(401);
 });
 
 test('a metronome sound is heard as it is chosen, and both settings follow the account', async () => {
@@ -46,7 +50,7 @@ test('a metronome sound is heard as it is chosen, and both settings follow the a
   await first.getByRole('radio', { name: 'Wood' }).click();
   await untilSounds(first, 1, true);
   await first.getByRole('radio', { name: 'Do', exact: true }).click();
-  while ((await ann.call('GET', '/me')).body.labelStyle !== 'solfege') await first.waitForTimeout(100);
+  await expectSoon(() => ann.call('GET', '/me')).toMatchObject({ body: { labelStyle: 'solfege' } });
 
   const second = await app.open('/');
   await signInOnPage(second, app.server, ann.email);
@@ -59,7 +63,7 @@ test('a token that the server has ended leaves a guest, who is told', async () =
   const page = await app.open('/me', { prepare: startSignedIn(ann) });
   await page.getByTestId('account-email').waitFor();
   await ann.call('POST', '/auth/signout');
-  await page.reload();
+  await reload(page);
   await page.getByText('You were signed out').waitFor();
   await page.waitForFunction(() => !localStorage.getItem('account.1'));
 });
@@ -69,11 +73,12 @@ test('deleting the account warns of subscriptions, reports a failure, and then e
   const page = await app.open('/me', { prepare: startSignedIn(ann) });
   await tap(page, 'delete-account');
   await page.getByText('You must cancel it in the App Store or Google Play').waitFor();
-  await page.route('**/me', (route) => route.abort(), { times: 1 });
+  await page.route('**/me', (route) => (route.request().method() === 'DELETE' ? route.abort() : route.continue()));
   await tap(page, 'confirm-delete');
   await page.getByText("Can't reach the server").waitFor();
   expect((await ann.call('GET', '/me')).status).toBe(200);
 
+  await page.unrouteAll();
   await tap(page, 'confirm-delete');
   await page.getByText('Playing as a guest').waitFor();
   expect((await ann.call('GET', '/me')).status).toBe(401);
@@ -83,5 +88,5 @@ test('without TEST_STORE the Upgrade sheet says that a browser has no store', as
   const page = await app.open('/me');
   await tap(page, 'upgrade');
   await page.getByTestId('upgrade-sheet').getByText('The browser has no store').waitFor();
-  expect(await page.getByTestId('buy').count()).toBe(0);
+  expect(await countOf(page, 'buy')).toBe(0);
 });

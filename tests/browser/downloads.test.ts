@@ -1,8 +1,9 @@
 import { signIn } from '../support/accounts';
-import { appUnderTest, tap } from '../support/app';
+import { appUnderTest, reload, tap, visit } from '../support/app';
 import { correct, published, withdraw } from '../support/catalogue';
 import { plainScore } from '../support/plainScore';
 import { startSignedIn } from '../support/signInScreen';
+import { expectSoon } from '../support/wait';
 
 const app = appUnderTest({ scores: { Short: plainScore(), Longer: plainScore({ measures: 6 }) } });
 
@@ -17,7 +18,7 @@ const storedFiles = (page) =>
   });
 
 async function openDownloads(page) {
-  await page.goto(`${app.server.origin}/library`);
+  await visit(page, '/library');
   await page.getByText('Downloads', { exact: true }).click();
 }
 
@@ -38,7 +39,7 @@ test('a download holds both layouts and the cover, is listed with its size, and 
   await page.getByText(/^1 score · \d+ kB$/).waitFor();
   await page.getByRole('button', { name: 'Delete the download of Short' }).click();
   await page.getByText(/^1 score/).waitFor({ state: 'detached' });
-  expect(await storedFiles(page)).toEqual([]);
+  await expectSoon(() => storedFiles(page)).toEqual([]);
 });
 
 test('a whole collection downloads in one tap', async () => {
@@ -46,10 +47,7 @@ test('a whole collection downloads in one tap', async () => {
   const { id } = (await user.call('POST', '/collections', { name: 'Recital' })).body;
   for (const score of Object.values(app.scores)) await user.call('PUT', `/collections/${id}/items/${score.id}`);
   const page = await app.open(`/library/${id}`, { prepare: startSignedIn(user) });
-  await page
-    .getByRole('button', { name: /^Longer,/ })
-    .first()
-    .waitFor();
+  for (const name of [/^Short,/, /^Longer,/]) await page.getByRole('button', { name }).first().waitFor();
   await tap(page, 'download-all');
   await page.getByText('All downloaded').waitFor();
   expect((await storedFiles(page)).filter((name) => name === 'download.json')).toHaveLength(2);
@@ -61,7 +59,7 @@ test('a cut connection leaves nothing, and Retry finishes the download', async (
   await tap(page, 'download');
   const banner = page.getByRole('alert').filter({ hasText: "The download didn't finish" });
   await banner.waitFor();
-  expect(await storedFiles(page)).toEqual([]);
+  await expectSoon(() => storedFiles(page)).toEqual([]);
   await page.unrouteAll();
   await banner.getByRole('button', { name: 'Retry' }).click();
   await downloaded(page);
@@ -79,7 +77,7 @@ test('a disk that fills up half way leaves nothing, and says so', async () => {
   });
   await tap(page, 'download');
   await page.getByText(/There is no room on this device/).waitFor();
-  expect(await storedFiles(page)).toEqual([]);
+  await expectSoon(() => storedFiles(page)).toEqual([]);
 });
 
 test('a download shows its progress, and a second tap stops it', async () => {
@@ -90,7 +88,7 @@ test('a download shows its progress, and a second tap stops it', async () => {
   await page.getByLabel('Downloading, 67%').waitFor();
   await tap(page, 'download');
   await page.getByLabel('Download', { exact: true }).waitFor();
-  expect(await storedFiles(page)).toEqual([]);
+  await expectSoon(() => storedFiles(page)).toEqual([]);
 });
 
 test('a download opens from the device, follows a correction, and outlasts a withdrawal', async () => {
@@ -100,7 +98,7 @@ test('a download opens from the device, follows a correction, and outlasts a wit
   await downloaded(page);
 
   await correct(app.server, id, { title: 'Final', file: plainScore({ measures: 7 }) });
-  await page.reload();
+  await reload(page);
   await page.getByRole('heading', { name: 'Final' }).waitFor();
 
   await withdraw(app.server, id);

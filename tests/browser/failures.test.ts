@@ -1,5 +1,16 @@
-import { appUnderTest, labelOf, tap, untilLabel, untilPage, untilSounds } from '../support/app';
+import {
+  appUnderTest,
+  countOf,
+  labelOf,
+  stopClock,
+  tap,
+  untilIdle,
+  untilLabel,
+  untilPage,
+  untilSounds,
+} from '../support/app';
 import { A_SECTION_REPEAT } from '../support/pieces';
+import { expectSoon, until } from '../support/wait';
 
 const app = appUnderTest({ scores: { repeat: A_SECTION_REPEAT } });
 
@@ -26,7 +37,7 @@ test.each([
   });
   await page.getByText('Playback unavailable').waitFor();
   await untilPage(page, 1);
-  expect(await page.getByTestId('play-pause').count()).toBe(0);
+  expect(await countOf(page, 'play-pause')).toBe(0);
 });
 
 test.each(['score', 'play'])('/%s/ with an unknown id says so, and leads back to Discover', async (screen) => {
@@ -54,7 +65,7 @@ test('samples that fail to load are reported, and Retry plays', async () => {
   const page = await app.openPlayer('repeat', refuse('**/*.flac'));
   await tap(page, 'play-pause');
   await page.getByText("The piano's sound didn't load.").waitFor();
-  expect(await labelOf(page, 'play-pause')).toBe('Play');
+  await expectSoon(() => labelOf(page, 'play-pause')).toBe('Play');
   await retry(page);
   await untilSounds(page, 2);
   await untilLabel(page, 'play-pause', 'Pause');
@@ -67,7 +78,8 @@ test('slow samples show their progress, and then the music starts by itself', as
   });
   await tap(page, 'play-pause');
   await page.getByText('Loading the piano, 0%').waitFor();
-  expect(await labelOf(page, 'play-pause')).toBe('Pause');
+  await untilLabel(page, 'play-pause', 'Pause');
+  await until(() => held.length > 0);
   await held.shift().continue();
   await page.getByText(/Loading the piano, [1-9]/).waitFor();
   await page.unrouteAll();
@@ -89,10 +101,17 @@ test('a page that hangs gets a spinner', async () => {
 });
 
 test('a summary waits until the open sheet is closed', async () => {
-  const page = await app.openPlayer('repeat');
-  await tap(page, 'hand-right', 'play-along', 'measure-5', 'key-67', 'player-options');
+  const page = await app.openPlayer('repeat', { prepare: withClock });
+  await tap(page, 'hand-right', 'play-along', 'measure-5');
+  // The last measure must not end before the sheet is open.
+  await stopClock(page);
+  await tap(page, 'key-67', 'player-options');
+  await page.getByTestId('player-options-done').waitFor();
+  await expectSoon(() => labelOf(page, 'play-pause')).toBe('Pause');
+  await page.clock.resume();
   await untilLabel(page, 'play-pause', 'Play');
-  expect(await page.getByTestId('summary').count()).toBe(0);
+  await untilIdle(page);
+  expect(await countOf(page, 'summary')).toBe(0);
   await tap(page, 'player-options-done');
   await page.getByTestId('summary').waitFor();
 });

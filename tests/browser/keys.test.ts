@@ -1,16 +1,21 @@
 import {
   appUnderTest,
+  boxOf,
+  countOf,
   isOnScreen,
   labelOf,
   LANDSCAPE,
   sounds,
   tap,
+  textOf,
   touchscreen,
+  untilIdle,
   untilLabel,
   untilSamples,
 } from '../support/app';
 import { note, notes } from '../support/musicxml';
 import { at120, bothHands, chord, left, MELODY_OVER_BASS } from '../support/pieces';
+import { expectSoon } from '../support/wait';
 
 const FINGER = '<technical><fingering>1</fingering></technical>';
 const ADVANCED = { difficulty: 4 };
@@ -26,7 +31,6 @@ const app = appUnderTest({
   },
 });
 
-const boxOf = (page, id) => page.getByTestId(id).boundingBox();
 const front = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height - 8 });
 
 /** How many points across the key's middle a touch would land on it. */
@@ -44,30 +48,36 @@ async function touchWidth(page, midi) {
 test('hands far apart get a row each, where every awaited key takes touches 24 points wide', async () => {
   const page = await app.openPlayer('apart');
   await tap(page, 'play-along');
-  for (const midi of [38, 78, 86]) expect(await touchWidth(page, midi)).toBeGreaterThanOrEqual(24);
+  for (const midi of [38, 78, 86]) await expectSoon(() => touchWidth(page, midi)).toBeGreaterThanOrEqual(24);
   expect((await boxOf(page, 'key-38')).y).toBeGreaterThan((await boxOf(page, 'key-86')).y);
 
-  expect(await page.getByTestId('falling-notes').count()).toBe(0);
+  expect(await countOf(page, 'falling-notes')).toBe(0);
   await untilSamples(page);
   await tap(page, 'key-38');
   await untilLabel(page, 'key-38', 'D2, correct');
-  expect(await labelOf(page, 'key-78')).toBe('F♯5, right hand');
+  await expectSoon(() => labelOf(page, 'key-78')).toBe('F♯5, right hand');
 });
 
 test('a zoom keeps the awaited keys in view, and outlasts playing and a rotation', async () => {
   const page = await app.openPlayer('close');
   await tap(page, 'play-along');
+  await untilIdle(page);
   const opening = await boxOf(page, 'key-64');
   await tap(page, 'zoom-in');
-  const { width } = await boxOf(page, 'key-64');
-  expect(width).toBeGreaterThan(opening.width * 1.2);
-  expect([await isOnScreen(page, 'key-48'), await isOnScreen(page, 'key-64')]).toEqual([true, true]);
+  const keyWidth = async () => (await boxOf(page, 'key-64')).width;
+  await expectSoon(keyWidth).toBeGreaterThan(opening.width * 1.2);
+  const width = await keyWidth();
+  await expectSoon(async () => [await isOnScreen(page, 'key-48'), await isOnScreen(page, 'key-64')]).toEqual([
+    true,
+    true,
+  ]);
 
   await tap(page, 'play-along', 'play-pause');
   await untilLabel(page, 'current-measure', 'Measure 2');
   await page.setViewportSize(LANDSCAPE);
   await page.waitForFunction(() => document.querySelector('[data-testid="keyboard"]').firstChild.clientWidth > 800);
-  expect((await boxOf(page, 'key-64')).width).toBeCloseTo(width, 1);
+  await untilIdle(page);
+  expect(await keyWidth()).toBeCloseTo(width, 1);
 });
 
 test('only the map scrolls the keys, and it plays none', async () => {
@@ -77,6 +87,7 @@ test('only the map scrolls the keys, and it plays none', async () => {
   const before = await boxOf(page, 'key-60');
   const map = await boxOf(page, 'keyboard-map');
   await touch.drag(front(before), { ...front(before), x: 10 });
+  await untilIdle(page);
   expect(await boxOf(page, 'key-60')).toEqual(before);
 
   const heard = (await sounds(page)).length;
@@ -91,22 +102,25 @@ test('the keys do not move under a finger, and do once it lifts', async () => {
   const page = await app.openPlayer('leaps');
   await tap(page, 'play-along', 'zoom-in', 'zoom-in', 'key-36');
   await untilLabel(page, 'key-60', 'C4, right hand');
+  await untilIdle(page);
   const touch = await touchscreen(page);
   const before = await boxOf(page, 'key-60');
   await touch.press([front(before)]);
   await untilLabel(page, 'key-84', 'C6, right hand');
+  await untilIdle(page);
   expect([await boxOf(page, 'key-60'), await touchWidth(page, 84)]).toEqual([before, 0]);
   await touch.lift();
   await page.waitForFunction(
     () => document.querySelector('[data-testid="key-84"]').getBoundingClientRect().right < innerWidth + 1,
   );
-  expect(await touchWidth(page, 84)).toBeGreaterThan(24);
+  await expectSoon(() => touchWidth(page, 84)).toBeGreaterThan(24);
 });
 
 test('in an easy piece notes fall onto their keys and hold there, and a lit key shows its finger', async () => {
   const page = await app.openPlayer('easy');
   await tap(page, 'play-along');
-  expect(await page.getByTestId('finger-60').innerText()).toBe('1');
+  await expectSoon(() => textOf(page, 'finger-60')).toBe('1');
+  await untilIdle(page);
   const lane = await boxOf(page, 'falling-notes');
   const middle = ({ x, width }) => x + width / 2;
   const gapBelow = ({ y, height }) => lane.y + lane.height - y - height;
@@ -122,6 +136,7 @@ test('in an easy piece notes fall onto their keys and hold there, and a lit key 
     (foot) => document.querySelector('[data-testid="falling-64"]').getBoundingClientRect().bottom > foot - 0.5,
     lane.y + lane.height,
   );
+  // Long enough for the note to fall further, if it were not held.
   await page.waitForTimeout(700);
   expect(gapBelow(await boxOf(page, 'falling-64'))).toBeCloseTo(0, 0);
 });

@@ -5,9 +5,24 @@ import { DRILL } from '../../src/constants/strings/learn';
 import { COLOURS } from '../../src/constants/theme';
 import { clefFor, DRILL_NOTES, midiOf, placeOf } from '../../src/lib/learn/notes';
 import { signIn } from '../support/accounts';
-import { appUnderTest, colourOf, labelOf, rgb, tap, tapTimes, untilLabel } from '../support/app';
-import { until } from '../support/catalogue';
+import {
+  appUnderTest,
+  colourOf,
+  labelOf,
+  reload,
+  rgb,
+  setVisibility,
+  stopClock,
+  tap,
+  tapTimes,
+  textOf,
+  untilIdle,
+  untilLabel,
+  untilPlayer,
+  visit,
+} from '../support/app';
 import { startSignedIn } from '../support/signInScreen';
+import { expectSoon } from '../support/wait';
 
 const CATALOGUE = join(__dirname, '../../catalogue');
 const PATH = JSON.parse(readFileSync(join(CATALOGUE, 'catalogue.json'), 'utf8'))
@@ -27,6 +42,8 @@ const app = appUnderTest({
   ),
 });
 
+const VERDICT = /Right|It is/;
+
 /** Reads the staff, as a screen reader tells it. */
 async function noteOnStaff(page, drill) {
   const label = await labelOf(page, 'quiz-staff');
@@ -34,11 +51,15 @@ async function noteOnStaff(page, drill) {
   return midiOf(DRILL_NOTES[drill].find((note) => note.alter === 0 && reads(note) === label));
 }
 
-const setVisibility = (page, state) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
+/** Read in one go, as the lesson moves on by itself. */
+const lessonOn = (page) =>
+  page.evaluate(() => ({
+    isOver: !!document.querySelector('[data-testid="lesson-end"]'),
+    task: document.querySelector('[data-testid="lesson-step"]')?.ariaLabel.split(': ')[1],
+    litKeys: [...document.querySelectorAll('[data-testid^="key-"][aria-label$="hand"]')].map(
+      (key) => key.dataset.testid,
+    ),
+  }));
 
 test.each([
   [0, 'quiz-wait-down', 3],
@@ -47,44 +68,45 @@ test.each([
 ])(
   'acceptance check 9: with a wait of %d s, the next question appears after it and not before',
   async (waitSec, id, taps) => {
-    const page = await app.open('/learn/treble');
+    const page = await app.open('/learn/treble', { prepare: withClock });
     await tapTimes(page, id, taps);
-    expect(await page.getByTestId('quiz-wait').innerText()).toBe(`${waitSec} s`);
+    await expectSoon(() => textOf(page, 'quiz-wait')).toBe(`${waitSec} s`);
     await tap(page, 'quiz-start');
     await untilLabel(page, 'quiz-question', 'Question 1 of 20');
-    const waited = page.evaluate(async () => {
-      const answeredAt = await new Promise((resolve) =>
-        addEventListener('pointerdown', () => resolve(performance.now()), { once: true, capture: true }),
-      );
-      const question = document.querySelector('[data-testid="quiz-question"]');
-      await new Promise((resolve) => new MutationObserver(resolve).observe(question, { attributes: true }));
-      return performance.now() - answeredAt;
-    });
+    await stopClock(page);
     await tap(page, 'key-71');
-    expect(await waited).toBeGreaterThanOrEqual(waitSec * 1000);
-    expect(await waited).toBeLessThan(waitSec * 1000 + 1400);
-    expect(await labelOf(page, 'quiz-question')).toBe('Question 2 of 20');
+    await expectSoon(() => textOf(page, 'quiz-feedback')).toMatch(VERDICT);
+    if (waitSec > 0) {
+      await page.clock.runFor(waitSec * 1000 - 10);
+      expect(await labelOf(page, 'quiz-question')).toBe('Question 1 of 20');
+    }
+    await page.clock.runFor(20);
+    await expectSoon(() => labelOf(page, 'quiz-question')).toBe('Question 2 of 20');
   },
 );
 
 test('a wrong key shows the right one and its name, and the wait stands still in the background', async () => {
-  const page = await app.open('/learn/keyFind');
+  const page = await app.open('/learn/keyFind', { prepare: withClock });
   await tap(page, 'quiz-wait-up', 'quiz-wait-up', 'quiz-wait-up', 'quiz-start');
-  expect(await page.getByTestId('keyboard').innerText()).not.toMatch(/[A-G]/);
+  await untilLabel(page, 'quiz-question', 'Question 1 of 20');
+  await untilIdle(page);
+  expect(await textOf(page, 'keyboard')).not.toMatch(/[A-G]/);
   const wanted = await noteOnStaff(page, 'keyFind');
   const wrong = wanted + (wanted < 60 ? 12 : -12);
+  await stopClock(page);
   await tap(page, `key-${wrong}`);
   await setVisibility(page, 'hidden');
   await page
     .getByTestId('quiz-feedback')
     .getByText(/^It is ([A-G])[34]\. You played \1[34]$/)
     .waitFor();
-  const colours = [await colourOf(page, `key-${wanted}`), await colourOf(page, `key-${wrong}`)];
-  expect(colours).toEqual([rgb(COLOURS.light.correct), rgb(COLOURS.light.wrong)]);
+  const colours = async () => [await colourOf(page, `key-${wanted}`), await colourOf(page, `key-${wrong}`)];
+  await expectSoon(colours).toEqual([rgb(COLOURS.light.correct), rgb(COLOURS.light.wrong)]);
 
-  await page.waitForTimeout(3200);
+  await page.clock.runFor(3200);
   expect(await labelOf(page, 'quiz-question')).toBe('Question 1 of 20');
   await setVisibility(page, 'visible');
+  await page.clock.resume();
   await untilLabel(page, 'quiz-question', 'Question 2 of 20');
 });
 
@@ -98,17 +120,16 @@ test('a drill runs offline, keeps its own settings, and its result is synced and
     await untilLabel(page, 'quiz-question', `Question ${number} of 10`);
     await tap(page, `key-${number === 1 ? 49 : 48 + ((await noteOnStaff(page, 'bass')) % 12)}`);
   }
-  expect(await page.getByTestId('quiz-summary').innerText()).toMatch(/9 of 10[^]*90%/);
+  expect(await textOf(page, 'quiz-summary')).toMatch(/9 of 10[^]*90%/);
 
   await page.context().setOffline(false);
   const results = async () => (await user.call('GET', '/quiz-results')).body.items;
-  await until(async () => (await results()).length > 0);
-  expect(await results()).toMatchObject([{ drill: 'bass', questions: 10, correct: 9, waitSec: 0 }]);
-  await page.goto(`${app.server.origin}/me`);
-  expect(await page.getByTestId('quiz-result').innerText()).toMatch(/Bass note names[^]*9 of 10[^]*90%/);
+  await expectSoon(results).toMatchObject([{ drill: 'bass', questions: 10, correct: 9, waitSec: 0 }]);
+  await visit(page, '/me');
+  await expectSoon(() => textOf(page, 'quiz-result')).toMatch(/Bass note names[^]*9 of 10[^]*90%/);
   for (const [drill, wait] of Object.entries({ bass: '0 s', treble: '1.5 s' })) {
-    await page.goto(`${app.server.origin}/learn/${drill}`);
-    expect(await page.getByTestId('quiz-wait').innerText()).toBe(wait);
+    await visit(page, `/learn/${drill}`);
+    await expectSoon(() => textOf(page, 'quiz-wait')).toBe(wait);
   }
 });
 
@@ -119,13 +140,10 @@ test('the first piece of the path is learnt by lit keys alone, in one session, a
   await tap(page, 'path-start');
 
   const steps = new Set();
-  const lit = page.locator('[data-testid^="key-"][aria-label$="hand"]');
-  while (!(await page.getByTestId('lesson-end').count())) {
-    const step = await labelOf(page, 'lesson-step');
-    steps.add(step.split(': ')[1]);
-    const keys = step.endsWith('Listen') ? [] : await lit.evaluateAll((all) => all.map((key) => key.dataset.testid));
-    for (const key of keys) await page.getByTestId(key).tap({ force: true });
-    await page.waitForTimeout(50);
+  await untilPlayer(page);
+  for (let now; !(now = await lessonOn(page)).isOver; await page.waitForTimeout(50)) {
+    steps.add(now.task);
+    if (now.task !== 'Listen') for (const key of now.litKeys) await page.getByTestId(key).tap({ force: true });
   }
   expect([...steps]).toEqual(expect.arrayContaining(['Listen', 'Right hand', 'The whole piece']));
   const { body } = await user.call('POST', '/playalong/claim', { id: 'another-visit', timeZone: 'UTC' });
@@ -133,9 +151,10 @@ test('the first piece of the path is learnt by lit keys alone, in one session, a
 
   await tap(page, 'next-piece');
   await page.getByRole('heading', { name: PATH[1].title }).waitFor();
+  await untilPlayer(page);
   await tap(page, 'lesson-next');
-  await page.reload();
-  expect(await labelOf(page, 'lesson-step')).toMatch(/^Step 2 of/);
-  await page.goto(`${app.server.origin}/learn/path`);
+  await reload(page);
+  await expectSoon(() => labelOf(page, 'lesson-step')).toMatch(/^Step 2 of/);
+  await visit(page, '/learn/path');
   await page.getByText('1 of 2 learnt').waitFor();
 }, 240_000);

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { newEmail, signIn } from '../support/accounts';
-import { appUnderTest, tap, untilLabel } from '../support/app';
-import { correct, published, until, withdraw } from '../support/catalogue';
+import { appUnderTest, reload, tap, untilLabel, untilPlayer, visit } from '../support/app';
+import { correct, published, withdraw } from '../support/catalogue';
 import { MELODY_OVER_BASS } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
 import { signInOnPage, startSignedIn } from '../support/signInScreen';
+import { expectSoon, until } from '../support/wait';
 
 const app = appUnderTest({ scores: { Air: plainScore({ measures: 12 }), Bourrée: MELODY_OVER_BASS } });
 
@@ -15,9 +16,14 @@ const titles = async (page) => (await pieces(page).allInnerTexts()).map((text) =
 const segment = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const toLibrary = (page) => page.getByLabel('Library', { exact: true }).click();
 const synced = (page) => untilLabel(page, 'sync-status', 'Synced. Sync now');
-const goTo = (page, path) => page.goto(app.server.origin + path);
 const detail = (title) => `/score/${app.scores[title].id}`;
 const itemsAt = async (user, path) => (await user.call('GET', path)).body.items;
+
+async function newTab(page, path) {
+  const tab = await page.context().newPage();
+  await tab.goto(app.server.origin + path);
+  return tab;
+}
 
 async function favourite(page) {
   await tap(page, 'favourite');
@@ -42,7 +48,7 @@ test('acceptance check 2: a favourite is listed, also after a restart, and on an
   await button(page, /^Air, Test/).waitFor();
   await synced(page);
   await page.route('**/sync', (route) => route.abort());
-  await page.reload();
+  await reload(page);
   await button(page, /^Air, Test/).waitFor();
 
   const other = await app.open('/library', { prepare: startSignedIn(user) });
@@ -62,7 +68,7 @@ test('acceptance check 3: a second collection named "Recital" is rejected', asyn
   await page.getByRole('alert').getByText('Name already exists').waitFor();
   await button(page, 'Cancel').click();
   await synced(page);
-  expect(await itemsAt(user, '/collections')).toMatchObject([{ name: 'Recital' }]);
+  await expectSoon(() => itemsAt(user, '/collections')).toMatchObject([{ name: 'Recital' }]);
 });
 
 test('a guest fills, reorders, renames and deletes a collection', async () => {
@@ -70,7 +76,7 @@ test('a guest fills, reorders, renames and deletes a collection', async () => {
   await tap(page, 'add-to-collection');
   await name(page, '<b>Exam</b>');
   await page.getByRole('checkbox', { name: '<b>Exam</b>', checked: true }).waitFor();
-  await goTo(page, detail('Bourrée'));
+  await visit(page, detail('Bourrée'));
   await tap(page, 'add-to-collection');
   await page.getByRole('checkbox', { name: '<b>Exam</b>' }).click();
   await button(page, 'Done').click();
@@ -84,9 +90,9 @@ test('a guest fills, reorders, renames and deletes a collection', async () => {
   await button(page, 'Rename collection').click();
   await name(page, 'Grade 1');
   await page.getByRole('heading', { name: 'Grade 1' }).waitFor();
-  await page.reload();
+  await reload(page);
   await button(page, 'Remove Air from this collection').waitFor();
-  expect(await titles(page)).toEqual(['Bourrée', 'Air']);
+  await expectSoon(() => titles(page)).toEqual(['Bourrée', 'Air']);
   await button(page, 'Remove Air from this collection').click();
   await page.getByText(/^1 piece ·/).waitFor();
   await button(page, 'Delete collection').click();
@@ -109,7 +115,7 @@ test("a guest's lists merge at sign-in, with a word on a name in use, and leave 
   await signInOnPage(page, app.server, user.email);
   await toLibrary(page);
   await page.getByText('Both were kept. One is now “recital (2)”.').waitFor();
-  expect(await itemsAt(user, '/favorites')).toMatchObject([{ scoreId: app.scores.Air.id }]);
+  await expectSoon(() => itemsAt(user, '/favorites')).toMatchObject([{ scoreId: app.scores.Air.id }]);
   await button(page, 'OK').click();
   await page.getByText('Both were kept.').waitFor({ state: 'detached' });
 
@@ -134,14 +140,14 @@ test('a change made offline outlasts a 401, and is sent at the next sign-in', as
   await signInOnPage(page, app.server, user.email);
   await toLibrary(page);
   await synced(page);
-  expect(await itemsAt(await signIn(app.server, user.email), '/favorites')).toHaveLength(1);
+  const elsewhere = await signIn(app.server, user.email);
+  await expectSoon(() => itemsAt(elsewhere, '/favorites')).toHaveLength(1);
 });
 
 test('two tabs keep and show what either does', async () => {
   const first = await app.open('/library');
   await first.getByText('No favourites yet').waitFor();
-  const second = await first.context().newPage();
-  await goTo(second, detail('Air'));
+  const second = await newTab(first, detail('Air'));
   await favourite(second);
   await button(first, /^Air, Test/).waitFor();
   await button(first, 'Remove Air from favourites').click();
@@ -151,26 +157,26 @@ test('two tabs keep and show what either does', async () => {
 
 test('History keeps a practice that was cut off by a kill, and only playing makes a piece recent', async () => {
   const page = await app.openPlayer('Bourrée');
-  await goTo(page, `/play/${app.scores.Air.id}`);
+  await visit(page, `/play/${app.scores.Air.id}`);
+  await untilPlayer(page);
   await tap(page, 'hand-right', 'tempo-down', 'play-along', 'key-73');
   await page.getByTestId('miss-count').getByText('1').waitFor();
-  const watcher = await page.context().newPage();
-  await goTo(watcher, '/library');
+  const watcher = await newTab(page, '/library');
   await segment(watcher, 'History');
   await watcher.getByText('0 hits, 1 miss').waitFor();
   void (await page.context().newCDPSession(page)).send('Page.crash').catch(() => undefined);
 
-  await watcher.reload();
+  await reload(watcher);
   await segment(watcher, 'History');
-  expect(await watcher.getByTestId('session').innerText()).toMatch(
+  await expectSoon(() => watcher.getByTestId('session').innerText()).toMatch(
     /Today[^]*Air[^]*Played along · Right hand · 95%\s0 hits, 1 miss\s0:\d\d/i,
   );
-  await goTo(watcher, '/');
+  await visit(watcher, '/');
   await watcher.getByRole('heading', { name: 'Recently played' }).waitFor();
-  await button(watcher, /^Bourrée/)
-    .first()
-    .waitFor();
-  expect([await button(watcher, /^Air/).count(), await button(watcher, /^Bourrée/).count()]).toEqual([2, 1]);
+  await expectSoon(async () => [
+    await button(watcher, /^Air/).count(),
+    await button(watcher, /^Bourrée/).count(),
+  ]).toEqual([2, 1]);
 });
 
 test('a list shows a corrected title, and marks a withdrawn score', async () => {
@@ -181,7 +187,7 @@ test('a list shows a corrected title, and marks a withdrawn score', async () => 
   await toLibrary(page);
   await button(page, /^Gavotte/).waitFor();
   await withdraw(app.server, id);
-  await page.reload();
+  await reload(page);
   await button(page, /^Gavotte.*No longer available/).waitFor();
 });
 
@@ -200,9 +206,9 @@ test('a setting follows the account, and a deleted account leaves nothing on the
         }),
       `library:user-${user.user.id}`,
     );
-  expect(await rows()).toBeGreaterThan(0);
+  await expectSoon(rows).toBeGreaterThan(0);
   await tap(page, 'delete-account', 'confirm-delete');
-  await until(async () => (await rows()) === 0);
+  await expectSoon(rows).toBe(0);
 });
 
 test('a full disk is shown, and the change is saved once there is room', async () => {
@@ -220,7 +226,7 @@ test('a full disk is shown, and the change is saved once there is room', async (
   await page.getByText('Free some space, and keep the app open.', { exact: true }).waitFor();
   await page.evaluate(() => window.makeRoom());
   await page.getByText('Free some space, and keep the app open.', { exact: true }).waitFor({ state: 'detached' });
-  await page.reload();
+  await reload(page);
   await button(page, /^Air, Test/).waitFor();
 });
 
@@ -233,5 +239,5 @@ test("Recently played comes over from 0.1.0's saved state", async () => {
     },
   });
   await page.getByRole('heading', { name: 'Recently played' }).waitFor();
-  expect(await pieces(page).first().getAttribute('aria-label')).toMatch(/^Für Elise/);
+  await expectSoon(() => pieces(page).first().getAttribute('aria-label')).toMatch(/^Für Elise/);
 });

@@ -1,7 +1,9 @@
 import { COLOURS } from '../../src/constants/theme';
 import {
   appUnderTest,
+  boxOf,
   colourOf,
+  countOf,
   isOnScreen,
   labelOf,
   LANDSCAPE,
@@ -9,7 +11,9 @@ import {
   sounds,
   tap,
   tapTimes,
+  textOf,
   touchscreen,
+  untilIdle,
   untilLabel,
   untilPage,
   untilSamples,
@@ -17,6 +21,7 @@ import {
 } from '../support/app';
 import { notes, REPEAT_END } from '../support/musicxml';
 import { A_SECTION_REPEAT, at120, bothHands } from '../support/pieces';
+import { eventually, expectSoon } from '../support/wait';
 
 const busy = bothHands(notes('C5 D5 E5 F5 G5 F5 E5 D5', 0.5));
 const app = appUnderTest({
@@ -46,6 +51,7 @@ test('acceptance check 4: the highlight passes through measures 1–4 twice, the
   const page = await app.openPlayer('repeat');
   await tapTimes(page, 'tempo-up', 20);
   await watchFrames(page);
+  await untilIdle(page);
   await tap(page, 'play-pause');
   await untilLabel(page, 'current-measure', 'Measure 5');
   await untilLabel(page, 'play-pause', 'Play');
@@ -58,19 +64,19 @@ test.each(['light', 'dark'])(
   async (colorScheme) => {
     const page = await app.openPlayer('repeat', { colorScheme });
     await tap(page, 'measure-2');
-    expect(await colourOf(page, 'key-62')).toBe(rgb(COLOURS[colorScheme].right));
-    expect(await colourOf(page, 'key-48')).toBe(rgb(COLOURS[colorScheme].left));
-    expect(await labelOf(page, 'key-62')).toBe('D4, right hand');
-    expect(await page.getByTestId('keyboard').innerText()).toMatch(/C3\s+C4\s+D\s+C5/);
-    expect(await page.locator('[data-testid^="key-"]').count()).toBe(88);
+    await expectSoon(() => colourOf(page, 'key-62')).toBe(rgb(COLOURS[colorScheme].right));
+    await expectSoon(() => colourOf(page, 'key-48')).toBe(rgb(COLOURS[colorScheme].left));
+    await expectSoon(() => labelOf(page, 'key-62')).toBe('D4, right hand');
+    await expectSoon(() => textOf(page, 'keyboard')).toMatch(/C3\s+C4\s+D\s+C5/);
+    await expectSoon(() => page.locator('[data-testid^="key-"]').count()).toBe(88);
   },
 );
 
 test('a black key is named as the score writes it', async () => {
   const page = await app.openPlayer('spelling');
-  expect(await labelOf(page, 'key-70')).toBe('B♭4, right hand');
+  await expectSoon(() => labelOf(page, 'key-70')).toBe('B♭4, right hand');
   await tap(page, 'measure-2');
-  expect(await labelOf(page, 'key-70')).toBe('A♯4, right hand');
+  await expectSoon(() => labelOf(page, 'key-70')).toBe('A♯4, right hand');
 });
 
 test('pages turn with no blank frame, also back for a repeat', async () => {
@@ -80,6 +86,7 @@ test('pages turn with no blank frame, also back for a repeat', async () => {
   await watchFrames(page);
   async function playAcross(from, to) {
     await tap(page, `measure-${from}`);
+    await untilIdle(page);
     await page.waitForFunction(() =>
       [...document.querySelectorAll('[data-testid="score-page"] img')].every((image) => image.complete),
     );
@@ -92,7 +99,10 @@ test('pages turn with no blank frame, also back for a repeat', async () => {
 
   const last = Number((await page.locator('[data-testid^="measure-"]').last().getAttribute('data-testid')).slice(8));
   await playAcross(last, last + 1);
-  while ((await page.getByTestId('measure-70').count()) === 0) await page.keyboard.press('PageDown');
+  while ((await countOf(page, 'measure-70')) === 0) {
+    await page.keyboard.press('PageDown');
+    await untilIdle(page);
+  }
   await playAcross(70, 1);
 });
 
@@ -135,9 +145,11 @@ test('a swipe, the arrow keys and the page keys turn pages without seeking, and 
   await page.mouse.move(320, 250, { steps: 8 });
   await page.mouse.up();
   await untilPage(page, 1);
+  await untilIdle(page);
   expect(await labelOf(page, 'current-measure')).toBe('Measure 1');
 
   await page.keyboard.press('PageDown');
+  await untilPage(page, 2);
   await tap(page, 'play-pause');
   await untilPage(page, 1);
 });
@@ -149,7 +161,7 @@ test('the slider seeks through the unfolded order', async () => {
   await slider.click({ position: { x: (width * 5) / 8, y: height / 2 } });
   await untilLabel(page, 'current-measure', 'Measure 2');
   await tap(page, 'measure-4');
-  expect(await slider.getAttribute('aria-valuenow')).toBe('7');
+  await expectSoon(() => slider.getAttribute('aria-valuenow')).toBe('7');
 });
 
 test('in landscape the current system stays whole above the keys', async () => {
@@ -159,13 +171,15 @@ test('in landscape the current system stays whole above the keys', async () => {
   await tap(page, `measure-${nextSystem.number - 1}`, 'play-pause');
   await untilLabel(page, 'current-measure', `Measure ${nextSystem.label}`);
   await tap(page, 'play-pause');
-  const [measure, window, keys] = await Promise.all(
-    ['current-measure', 'score-page', 'keyboard'].map((id) => page.getByTestId(id).boundingBox()),
-  );
-  expect(measure.y).toBeGreaterThanOrEqual(window.y - 1);
-  expect(measure.y + measure.height).toBeLessThanOrEqual(Math.min(window.y + window.height + 1, keys.y));
-  expect(window.width).toBeGreaterThan(390);
-  expect(await isOnScreen(page, 'keyboard')).toBe(true);
+  await eventually(async () => {
+    const [measure, window, keys] = await Promise.all(
+      ['current-measure', 'score-page', 'keyboard'].map((id) => boxOf(page, id)),
+    );
+    expect(measure.y).toBeGreaterThanOrEqual(window.y - 1);
+    expect(measure.y + measure.height).toBeLessThanOrEqual(Math.min(window.y + window.height + 1, keys.y));
+    expect(window.width).toBeGreaterThan(390);
+    expect(await isOnScreen(page, 'keyboard')).toBe(true);
+  });
 });
 
 test('three fingers sound three keys on touch-down, and lifting them damps all three', async () => {
@@ -183,15 +197,15 @@ test('three fingers sound three keys on touch-down, and lifting them damps all t
 
 test('the keyboard zooms, and its map scrolls to the far keys', async () => {
   const page = await app.openPlayer('repeat');
-  const keyWidth = async () => (await page.getByTestId('key-60').boundingBox()).width;
+  const keyWidth = async () => (await boxOf(page, 'key-60')).width;
   const opening = await keyWidth();
   await tap(page, 'zoom-in');
-  expect(await keyWidth()).toBeCloseTo(opening * 1.3, 0);
-  expect(await isOnScreen(page, 'key-21')).toBe(false);
+  await expectSoon(keyWidth).toBeCloseTo(opening * 1.3, 0);
+  await expectSoon(() => isOnScreen(page, 'key-21')).toBe(false);
   await page.getByTestId('keyboard-map').click({ position: { x: 1, y: 20 } });
-  expect(await isOnScreen(page, 'key-21')).toBe(true);
+  await expectSoon(() => isOnScreen(page, 'key-21')).toBe(true);
   await tapTimes(page, 'zoom-out', 5);
-  expect(await keyWidth()).toBeCloseTo(24, 0);
+  await expectSoon(keyWidth).toBeCloseTo(24, 0);
 });
 
 test('leaving the Player ends its sound', async () => {

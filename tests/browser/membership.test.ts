@@ -1,9 +1,23 @@
 import { DAY_MS } from '../../src/constants/membership';
 import { newEmail, signIn, signInMember } from '../support/accounts';
-import { appUnderTest, labelOf, sounds, tap, untilLabel, untilSamples } from '../support/app';
+import {
+  appUnderTest,
+  countOf,
+  labelOf,
+  reload,
+  sounds,
+  tap,
+  textOf,
+  untilIdle,
+  untilLabel,
+  untilPlayer,
+  untilSamples,
+  visit,
+} from '../support/app';
 import { note, notes, score, tempo } from '../support/musicxml';
 import { at120 } from '../support/pieces';
 import { fillSignIn, startSignedIn } from '../support/signInScreen';
+import { expectSoon } from '../support/wait';
 
 const SCALE = 'C4 D4 E4 F4 G4 A4 B4 C5 D5 E5'.split(' ');
 
@@ -21,13 +35,19 @@ const openDetail = (title, options) => app.open(`/score/${app.scores[title].id}`
 
 async function visitAndPlayAlong(page) {
   await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await untilPlayer(page);
   await tap(page, 'play-along', 'play-pause');
+}
+
+async function leavePlayer(page) {
+  await page.goBack();
+  await page.getByTestId('play-pause').waitFor({ state: 'detached' });
 }
 
 async function useSession(page) {
   await visitAndPlayAlong(page);
   await untilLabel(page, 'play-pause', 'Pause');
-  await page.goBack();
+  await leavePlayer(page);
 }
 
 test('acceptance check 10: a free user hears eight measures of a VIP score, and the Upgrade sheet opens', async () => {
@@ -37,12 +57,13 @@ test('acceptance check 10: a free user hears eight measures of a VIP score, and 
   await tap(page, 'play-pause');
   await sheet(page).getByText('Hear the rest of this piece').waitFor();
   expect((await sounds(page)).filter(({ isTick }) => !isTick)).toHaveLength(8);
-  expect(await labelOf(page, 'play-pause')).toBe('Play');
+  await expectSoon(() => labelOf(page, 'play-pause')).toBe('Play');
 
   await tap(page, 'buy');
   await fillSignIn(page, app.server, newEmail());
   await tap(page, 'buy', 'upgrade-continue');
   await page.getByText('Preview').waitFor({ state: 'detached' });
+  await untilPlayer(page);
   await tap(page, 'play-pause');
   await untilLabel(page, 'current-measure', 'Measure 10');
 });
@@ -60,8 +81,8 @@ test('acceptance check 11: a guest signs in and buys the monthly plan, and Save 
   await tap(page, 'upgrade-continue', 'open-save-pdf');
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'save-pdf')]);
   expect(download.suggestedFilename()).toMatch(/\.pdf$/);
-  await page.goto(`${app.server.origin}/me`);
-  expect(await page.getByTestId('membership').innerText()).toMatch(/Monthly\s+VIP\s+Renews on \w+ \d+, \d{4}/);
+  await visit(page, '/me');
+  await expectSoon(() => textOf(page, 'membership')).toMatch(/Monthly\s+VIP\s+Renews on \w+ \d+, \d{4}/);
 });
 
 test('a failed verification is retried at launch, and the purchase is restored after its account is deleted', async () => {
@@ -69,7 +90,7 @@ test('a failed verification is retried at launch, and the purchase is restored a
   await page.route('**/entitlements/verify', (route) => route.abort(), { times: 1 });
   await tap(page, 'upgrade', 'plan-lifetime', 'buy');
   await sheet(page).getByText("We couldn't confirm your purchase yet").waitFor();
-  await page.reload();
+  await reload(page);
   await page.getByTestId('member-badge').waitFor();
 
   await tap(page, 'delete-account', 'confirm-delete');
@@ -85,19 +106,21 @@ test('without the server, a membership holds for seven days, and comes back with
   await page.getByTestId('member-badge').waitFor();
   await page.route('**/me', (route) => (route.request().isNavigationRequest() ? route.continue() : route.abort()));
   await page.clock.install({ time: Date.now() + 6.9 * DAY_MS });
-  await page.reload();
+  await reload(page);
   await page.getByTestId('member-badge').waitFor();
+  await untilIdle(page);
   await page.clock.fastForward(0.2 * DAY_MS);
   await page.getByText('Go online to confirm').waitFor();
 
   await page.unrouteAll();
-  await page.reload();
+  await reload(page);
   await page.getByTestId('member-badge').waitFor();
 });
 
 test('a guest has three visits of play-along a day, however often each is paused or played again', async () => {
   const page = await openDetail('short');
   await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await untilPlayer(page);
   await untilLeft(page, '3 sessions');
   await tap(page, 'play-along', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
@@ -106,20 +129,20 @@ test('a guest has three visits of play-along a day, however often each is paused
   await tap(page, 'key-62');
   await page.getByRole('button', { name: 'Play again' }).click();
   await untilLabel(page, 'play-pause', 'Pause');
-  await page.goBack();
+  await leavePlayer(page);
   await useSession(page);
   await useSession(page);
 
-  await page.reload();
+  await reload(page);
   await visitAndPlayAlong(page);
   await sheet(page).getByText("Today's 3 free play-along sessions are used").waitFor();
   await tap(page, 'upgrade-done');
-  expect(await labelOf(page, 'play-pause')).toBe('Play');
+  await expectSoon(() => labelOf(page, 'play-pause')).toBe('Play');
   await tap(page, 'play-along', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
 
   await page.clock.install({ time: Date.now() + DAY_MS });
-  await page.reload();
+  await reload(page);
   await untilLeft(page, '3 sessions');
 });
 
@@ -134,5 +157,5 @@ test("the server's count holds on a second device, until the user buys", async (
 
   await tap(page, 'buy', 'upgrade-continue', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
-  expect(await page.getByTestId('sessions-left').count()).toBe(0);
+  await expectSoon(() => countOf(page, 'sessions-left')).toBe(0);
 });

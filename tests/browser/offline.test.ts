@@ -1,4 +1,4 @@
-import { appUnderTest, tap, untilLabel, untilPage, untilSounds } from '../support/app';
+import { appUnderTest, reload, tap, untilLabel, untilPage, untilPlayer, untilSounds, visit } from '../support/app';
 import { openLine } from '../support/line';
 import { plainScore } from '../support/plainScore';
 
@@ -26,7 +26,7 @@ test('acceptance check 1: a fresh install that is offline shows a banner, empty 
   // Me loads no rows.
   const page = await install('/me');
   await flightMode(page, true);
-  await page.goto(line.origin);
+  await visit(page, '/');
   await page.getByRole('alert').getByText("You're offline", { exact: true }).waitFor();
   for (const name of ['Etudes', 'Classical', 'Popular', 'Famous works']) {
     await page.getByRole('heading', { name }).waitFor();
@@ -45,18 +45,19 @@ test('acceptance check 12: in flight mode, after a reload, a downloaded score sh
   await tap(page, 'download');
   await page.getByLabel(/^Downloaded, \d+ kB$/).waitFor({ timeout: 50_000 });
   await flightMode(page, true);
-  await page.reload();
+  await reload(page);
 
   await tap(page, 'open-player');
   await untilPage(page, 1);
   await untilPainted(page);
+  await untilPlayer(page);
   await tap(page, 'play-pause');
   await untilSounds(page, 4);
   await untilLabel(page, 'play-pause', 'Pause');
 
   // A tablet takes the printed layout.
   await page.setViewportSize({ width: 820, height: 1180 });
-  await page.reload();
+  await reload(page);
   await page.getByAltText(`Page 1 of ${app.scores.Long.printPageCount}`).first().waitFor();
   await untilPainted(page);
 });
@@ -67,7 +68,7 @@ test('a new release shows at the next load, and is then the one kept for offline
     path === '/sw.js'
       ? text.replace(/(index\.html",revision:")/, '$1next')
       : text.replace('<body>', '<body data-release="next">');
-  await page.reload();
+  await reload(page);
   expect(await page.locator('body').getAttribute('data-release')).toBe('next');
 
   await page.evaluate(async () => {
@@ -75,7 +76,7 @@ test('a new release shows at the next load, and is then the one kept for offline
     while (registration.installing ?? registration.waiting) await new Promise((resolve) => setTimeout(resolve, 50));
   });
   await flightMode(page, true);
-  await page.reload();
+  await reload(page);
   expect(await page.locator('body').getAttribute('data-release')).toBe('next');
 });
 

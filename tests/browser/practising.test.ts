@@ -1,20 +1,26 @@
 import { COLOURS } from '../../src/constants/theme';
 import {
   appUnderTest,
+  boxOf,
   colourOf,
+  countOf,
   isOnScreen,
   labelOf,
   LANDSCAPE,
   PORTRAIT,
   rgb,
+  setVisibility,
   sounds,
   tap,
   tapTimes,
+  textOf,
+  untilIdle,
   untilLabel,
   untilSounds,
 } from '../support/app';
 import { note, notes } from '../support/musicxml';
 import { A_SECTION_REPEAT, at120, bothHands, left } from '../support/pieces';
+import { eventually, expectSoon } from '../support/wait';
 
 const app = appUnderTest({
   scores: {
@@ -24,22 +30,22 @@ const app = appUnderTest({
   },
 });
 
-const textOf = (page, id) => page.getByTestId(id).innerText();
-
 test('acceptance check 5: a wrong key flashes red, counts one miss and leaves the player waiting', async () => {
   const page = await app.openPlayer('repeat');
   await tap(page, 'hand-right', 'play-along', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
-  const flash = page.waitForFunction(
-    (red) => getComputedStyle(document.querySelector('[data-testid="key-59"]')).backgroundColor === red,
-    rgb(COLOURS.light.wrong),
-  );
+  await page.getByTestId('key-59').evaluate((key) => {
+    window.colours = [];
+    const observer = new MutationObserver(() => window.colours.push(getComputedStyle(key).backgroundColor));
+    observer.observe(key, { attributes: true });
+  });
   await tap(page, 'key-59');
-  await flash;
-  expect(await textOf(page, 'miss-count')).toBe('1');
+  await expectSoon(() => page.evaluate(() => window.colours)).toContain(rgb(COLOURS.light.wrong));
+  await expectSoon(() => textOf(page, 'miss-count')).toBe('1');
 
+  // Longer than the measure.
   await page.waitForTimeout(2500);
-  expect(await colourOf(page, 'key-59')).toBe(rgb(COLOURS.light.whiteKey));
+  await expectSoon(() => colourOf(page, 'key-59')).toBe(rgb(COLOURS.light.whiteKey));
   expect(await labelOf(page, 'current-measure')).toBe('Measure 1');
   expect(await labelOf(page, 'key-60')).toBe('C4, right hand');
   await tap(page, 'key-60');
@@ -64,7 +70,8 @@ test('a play-along ends with a summary, and a double tap on Play again starts a 
   expect(await textOf(page, 'summary')).toMatch(/hits\s+2\s+misses\s+1\s+accuracy\s+66%\s+in time\s+\d+%/i);
   await page.getByRole('button', { name: 'Play again' }).dblclick();
   await untilLabel(page, 'play-pause', 'Pause');
-  expect([await textOf(page, 'hit-count'), await textOf(page, 'miss-count')]).toEqual(['0', '0']);
+  await untilIdle(page);
+  await expectSoon(async () => [await textOf(page, 'hit-count'), await textOf(page, 'miss-count')]).toEqual(['0', '0']);
 });
 
 test('the summary says which measures were played, and loops a weak one with one tap', async () => {
@@ -74,23 +81,26 @@ test('the summary says which measures were played, and loops a weak one with one
   await page.getByRole('button', { name: 'Loop measure 5' }).click();
   await page.getByText('Looping measure 5').waitFor();
   await untilLabel(page, 'play-pause', 'Pause');
-  expect(await page.getByTestId('weak-measure').count()).toBe(1);
+  await expectSoon(() => countOf(page, 'weak-measure')).toBe(1);
 });
 
 test('the strip fits a chord that is wider than itself', async () => {
   const page = await app.openPlayer('wide');
   await tap(page, 'play-along');
-  expect(await isOnScreen(page, 'key-96')).toBe(false);
+  await expectSoon(() => isOnScreen(page, 'key-96')).toBe(false);
   await tap(page, 'key-60', 'key-55');
   await untilLabel(page, 'key-96', 'C7, right hand');
-  expect([await isOnScreen(page, 'key-24'), await isOnScreen(page, 'key-96')]).toEqual([true, true]);
+  await expectSoon(async () => [await isOnScreen(page, 'key-24'), await isOnScreen(page, 'key-96')]).toEqual([
+    true,
+    true,
+  ]);
 });
 
 test('a loop is picked on the page, marked there, adjusted in the options and ended', async () => {
   const page = await app.openPlayer('repeat');
   await tap(page, 'loop', 'measure-2', 'measure-3');
   await page.getByText('Looping measures 2–3').waitFor();
-  expect(await page.getByTestId('looped-measure').allInnerTexts()).toEqual(['A', 'B']);
+  await expectSoon(() => page.getByTestId('looped-measure').allInnerTexts()).toEqual(['A', 'B']);
 
   await tap(page, 'play-pause');
   await untilLabel(page, 'current-measure', 'Measure 3');
@@ -99,9 +109,9 @@ test('a loop is picked on the page, marked there, adjusted in the options and en
   await tap(page, 'player-options');
   await page.getByRole('button', { name: 'Last measure: later' }).click();
   await tap(page, 'player-options-done');
-  expect(await page.getByTestId('looped-measure').count()).toBe(3);
+  await expectSoon(() => countOf(page, 'looped-measure')).toBe(3);
   await tap(page, 'loop');
-  expect(await page.getByTestId('looped-measure').count()).toBe(0);
+  await expectSoon(() => countOf(page, 'looped-measure')).toBe(0);
 });
 
 test.each([
@@ -111,12 +121,9 @@ test.each([
   const page = await app.openPlayer('repeat');
   await tap(page, ...switches, 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
-  await page.waitForTimeout(300);
-  expect(await labelOf(page, 'play-pause')).toBe(button);
+  await setVisibility(page, 'hidden');
+  await untilIdle(page);
+  await expectSoon(() => labelOf(page, 'play-pause')).toBe(button);
 });
 
 test.each([{ width: 360, height: 640 }, PORTRAIT, { width: 568, height: 320 }, LANDSCAPE])(
@@ -125,7 +132,7 @@ test.each([{ width: 360, height: 640 }, PORTRAIT, { width: 568, height: 320 }, L
     const page = await app.openPlayer('repeat', { viewport });
     await tap(page, 'hand-left');
     await page.getByTestId('play-along').press('Space');
-    expect((await page.getByTestId('score-page').boundingBox()).width).toBeGreaterThan(300);
+    await expectSoon(async () => (await boxOf(page, 'score-page')).width).toBeGreaterThan(300);
     const controls = {
       button: [
         'Back',
@@ -141,17 +148,19 @@ test.each([{ width: 360, height: 640 }, PORTRAIT, { width: 568, height: 320 }, L
       radio: ['Left hand', 'Both hands', 'Right hand'],
       slider: ['Position', 'Keyboard position'],
     };
-    const faults = [];
-    for (const [role, names] of Object.entries(controls)) {
-      for (const name of names) {
-        const { x, width, height } = await page.getByRole(role, { name, exact: true }).boundingBox();
-        if (Math.min(width, height) < 44 || x < 0 || x + width > viewport.width) faults.push(name);
+    await eventually(async () => {
+      const faults = [];
+      for (const [role, names] of Object.entries(controls)) {
+        for (const name of names) {
+          const { x, width, height } = await page.getByRole(role, { name, exact: true }).boundingBox();
+          if (Math.min(width, height) < 44 || x < 0 || x + width > viewport.width) faults.push(name);
+        }
       }
-    }
-    expect(faults).toEqual([]);
-    const checked = await page
-      .locator('[aria-checked="true"]')
-      .evaluateAll((nodes) => nodes.map((node) => node.ariaLabel));
-    expect(checked).toEqual(['Play along', 'Left hand']);
+      expect(faults).toEqual([]);
+      const checked = await page
+        .locator('[aria-checked="true"]')
+        .evaluateAll((nodes) => nodes.map((node) => node.ariaLabel));
+      expect(checked).toEqual(['Play along', 'Left hand']);
+    });
   },
 );

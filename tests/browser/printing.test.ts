@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { signInMember } from '../support/accounts';
-import { appUnderTest, tap } from '../support/app';
+import { appUnderTest, reload, tap } from '../support/app';
 import { pageContents, SIX_PAGES } from '../support/pdf';
 import { plainScore } from '../support/plainScore';
 import { startSignedIn } from '../support/signInScreen';
+import { expectSoon } from '../support/wait';
 
 const TITLE = 'Sonata: 1/2';
 const app = appUnderTest({ scores: { [TITLE]: SIX_PAGES, Rare: [plainScore({ measures: 12 }), { vip: 'true' }] } });
@@ -45,14 +46,14 @@ test('acceptance check 8: a bad range gets an inline error, and the actions stay
   for (const [range, cause] of Object.entries(causes)) {
     await page.getByTestId('page-range').fill(range);
     await sheet.getByRole('alert').getByText(cause).waitFor();
-    for (const id of ['save-pdf', 'print-pdf']) expect(await page.getByTestId(id).isDisabled()).toBe(true);
+    for (const id of ['save-pdf', 'print-pdf']) await expectSoon(() => page.getByTestId(id).isDisabled()).toBe(true);
   }
 
   await page.getByTestId('page-range').fill('1 – 2');
   await sheet.getByRole('checkbox', { name: 'Page 3' }).click();
-  expect(await page.getByTestId('page-range').inputValue()).toBe('1-3');
-  expect(await sheet.getByRole('checkbox', { checked: true }).count()).toBe(3);
-  expect(await page.getByTestId('print-pdf').isEnabled()).toBe(true);
+  await expectSoon(() => page.getByTestId('page-range').inputValue()).toBe('1-3');
+  await expectSoon(() => sheet.getByRole('checkbox', { checked: true }).count()).toBe(3);
+  await expectSoon(() => page.getByTestId('print-pdf').isEnabled()).toBe(true);
 });
 
 test("Print hands the chosen pages to the browser's viewer", async () => {
@@ -86,12 +87,12 @@ test("a member's downloaded VIP score saves with no server, and is a preview aft
   await tap(page, 'download');
   await page.getByLabel(/^Downloaded/).waitFor();
   await page.route(/\/(scores|me|media|vip-media|entitlements|sync)\b/, (route) => route.abort());
-  await page.reload();
+  await reload(page);
   await page.getByText('12', { exact: true }).waitFor();
   expect((await save(page, '1')).pages).toHaveLength(1);
 
   await page.clock.setSystemTime(Date.now() + 7.1 * 24 * 3600_000);
-  await page.reload();
+  await reload(page);
   await page.getByText(/the first 8 measures/).waitFor();
   await page.getByLabel(/^Downloaded/).waitFor();
 });

@@ -2,11 +2,24 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chordsOf } from '../../src/lib/playback/chords';
 import { wholeTimeline } from '../../src/lib/playback/timeline';
-import { appUnderTest, isOnScreen, sounds, tap, tapTimes, untilLabel } from '../support/app';
+import {
+  appUnderTest,
+  isOnScreen,
+  reload,
+  sounds,
+  tap,
+  tapTimes,
+  textOf,
+  untilIdle,
+  untilLabel,
+  untilPlayer,
+  untilSamples,
+} from '../support/app';
 import { asMicrophone } from '../support/hearing/microphoneFile';
 import { note } from '../support/musicxml';
 import { at120, bothHands, left } from '../support/pieces';
 import { starter } from '../support/playerRig';
+import { expectSoon } from '../support/wait';
 
 const ode = wholeTimeline(starter('ode-to-joy'));
 const keysOf = (hands) => chordsOf(ode, hands).map(({ keys }) => [...keys.keys()]);
@@ -37,6 +50,7 @@ function fakeMidi() {
     access.inputs.set(name, { name, state, close: async () => undefined });
     access.onstatechange?.();
   };
+  window.isHeard = () => [...access.inputs.values()].some((input) => input.onmidimessage);
   window.send = (...data) =>
     access.inputs.forEach((input) => input.onmidimessage?.({ data, timeStamp: performance.now() }));
 }
@@ -45,9 +59,15 @@ const running = (script) => ({ prepare: (page) => page.addInitScript(script) });
 const untilStatus = (page, text) => page.getByTestId('input-status').getByText(text).waitFor();
 const untilMicrophone = (page, on) =>
   page.waitForFunction((wanted) => window.tracks.some((track) => track.readyState === 'live') === wanted, on);
-const strike = (page, keys) =>
-  page.evaluate((all) => [80, 0].forEach((velocity) => all.forEach((key) => window.send(0x90, key, velocity))), keys);
 const untilHits = (page, count) => page.getByTestId('hit-count').getByText(String(count), { exact: true }).waitFor();
+
+async function strike(page, keys) {
+  await page.waitForFunction(() => window.isHeard());
+  await page.evaluate(
+    (all) => [80, 0].forEach((velocity) => all.forEach((key) => window.send(0x90, key, velocity))),
+    keys,
+  );
+}
 
 async function chooseMidi(page, name) {
   await tap(page, 'player-options', 'input-midi');
@@ -60,9 +80,11 @@ test('Ode to Joy is played through from a sound file given as the microphone', a
   const page = await app.openPlayer('ode', { permissions: ['microphone'], ...running(watchMicrophone) });
   await tapTimes(page, 'tempo-up', 10);
   await tap(page, 'hand-right', 'player-options');
+  await page.getByTestId('input-microphone').waitFor();
+  await untilIdle(page);
   expect(await page.evaluate(() => window.tracks)).toEqual([]);
   await tap(page, 'input-microphone');
-  await page.waitForFunction(() => document.querySelector('[data-testid="input-level"]').ariaValueNow > 6);
+  await page.waitForFunction(() => document.querySelector('[data-testid="input-level"]')?.ariaValueNow > 6);
   expect(await page.evaluate(() => window.tracks[0].getSettings())).toMatchObject({
     echoCancellation: false,
     noiseSuppression: false,
@@ -72,10 +94,9 @@ test('Ode to Joy is played through from a sound file given as the microphone', a
 
   await tap(page, 'play-along');
   await page.getByTestId('summary').waitFor({ timeout: 100_000 });
-  expect(await page.getByTestId('summary').innerText()).toMatch(
-    new RegExp(`hits\\s+${keysOf('right').flat().length}\\s`, 'i'),
-  );
-  await page.reload();
+  expect(await textOf(page, 'summary')).toMatch(new RegExp(`hits\\s+${keysOf('right').flat().length}\\s`, 'i'));
+  await reload(page);
+  await untilPlayer(page);
   await tap(page, 'play-along');
   await untilMicrophone(page, true);
   await tap(page, 'play-along');
@@ -88,7 +109,10 @@ test('a refused microphone is explained, and the keys on the screen still work',
   await untilStatus(page, 'is not allowed');
   await tap(page, 'player-options-done');
   await page.getByRole('button', { name: 'Dismiss' }).click();
-  expect([await isOnScreen(page, 'key-36'), await isOnScreen(page, 'key-64')]).toEqual([true, true]);
+  await expectSoon(async () => [await isOnScreen(page, 'key-36'), await isOnScreen(page, 'key-64')]).toEqual([
+    true,
+    true,
+  ]);
   await tap(page, 'key-36', 'key-60');
   await untilHits(page, 2);
 });
@@ -98,6 +122,7 @@ test('Ode to Joy is played through on a MIDI keyboard, which the app does not do
   await tapTimes(page, 'tempo-up', 20);
   await chooseMidi(page, 'Digital Piano');
   await tap(page, 'player-options-done', 'play-along');
+  await untilIdle(page);
   await page.evaluate(() => window.send(0xb0, 64, 127));
   const chords = keysOf('both');
   for (const [index, keys] of chords.entries()) {
@@ -106,20 +131,20 @@ test('Ode to Joy is played through on a MIDI keyboard, which the app does not do
     await page.locator(`[data-testid="key-${keys[0]}"][aria-label*="hand"]:not([aria-label*="next"])`).waitFor();
     await strike(page, keys);
   }
-  expect(await page.getByTestId('summary').innerText()).toMatch(
-    new RegExp(`hits\\s+${chords.flat().length}\\s+misses\\s+0`, 'i'),
-  );
+  expect(await textOf(page, 'summary')).toMatch(new RegExp(`hits\\s+${chords.flat().length}\\s+misses\\s+0`, 'i'));
   expect(await sounds(page)).toEqual([]);
 }, 120_000);
 
 test("notes below a small keyboard play by themselves, and the keyboard's own sound when asked", async () => {
   const page = await app.openPlayer('wide', running(fakeMidi));
+  await untilSamples(page);
   await chooseMidi(page, 'LPK25');
   await tap(page, 'midi-sound', 'player-options-done', 'play-along');
+  await untilIdle(page);
   await strike(page, [60]);
   await untilLabel(page, 'key-64', 'E4, right hand');
   await strike(page, [64]);
-  expect(await page.getByTestId('summary').innerText()).toMatch(/hits\s+2\s+misses\s+0/i);
+  expect(await textOf(page, 'summary')).toMatch(/hits\s+2\s+misses\s+0/i);
   expect(await sounds(page)).toHaveLength(4);
 });
 

@@ -7,7 +7,7 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 import { AudioContext, AudioManager, events, PlaybackNotificationManager } from 'react-native-audio-api';
 import savedBy010 from '../fixtures/saved-state-0.1.0.json';
 import { published, withdraw } from '../support/catalogue';
-import { phoneUnderTest, press, SLOW } from '../support/phoneApp';
+import { openPlayer, phoneUnderTest, press } from '../support/phoneApp';
 import { A_SECTION_REPEAT, MELODY_OVER_BASS } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
 
@@ -25,16 +25,12 @@ const button = () => screen.getByTestId('play-pause');
 const audio = () => AudioContext.mock.results.at(-1).value;
 const notes = () => audio().sources.filter((source) => source.buffer.key);
 
-async function openPlayer(title = 'Repeat') {
-  await phone.launch();
-  await press(new RegExp(`^${title},`));
-  await press('Play');
-  await screen.findByTestId('play-pause', {}, SLOW);
-}
+const launchPlayer = (title = 'Repeat') => phone.launch().then(() => openPlayer(title));
 
 async function play() {
   await fireEvent.press(button());
-  await waitFor(() => expect(button()).toHaveAccessibleName('Pause'), SLOW);
+  await waitFor(() => expect(button()).toHaveAccessibleName('Pause'));
+  await waitFor(() => expect(notes()).not.toEqual([]));
 }
 
 const goToBackground = () =>
@@ -44,8 +40,8 @@ const goToBackground = () =>
   });
 
 test('pages come from the configured server, the screen stays awake, and sound ignores silent mode', async () => {
-  await openPlayer();
-  expect(screen.getByLabelText('Page 1 of 1').props.source).toMatch(`${phone.server.origin}/media/`);
+  await launchPlayer();
+  expect((await screen.findByLabelText('Page 1 of 1')).props.source).toMatch(`${phone.server.origin}/media/`);
   expect(useKeepAwake).toHaveBeenCalled();
   expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith(
     expect.objectContaining({ iosCategory: 'playback' }),
@@ -57,7 +53,7 @@ test.each([
   ['unplugged headphones', 'routeChange', { reason: 'OldDeviceUnavailable' }],
   ['pause in the notification', 'playbackNotificationPause', {}],
 ])('%s pauses playback', async (_, name, event) => {
-  await openPlayer();
+  await launchPlayer();
   await play();
   await act(() => events.emit(name, event));
   expect(button()).toHaveAccessibleName('Play');
@@ -66,7 +62,7 @@ test.each([
 });
 
 test('play after a call asks for the output again', async () => {
-  await openPlayer();
+  await launchPlayer();
   await play();
   await act(() => events.emit('interruption', { type: 'began' }));
   await play();
@@ -74,9 +70,11 @@ test('play after a call asks for the output again', async () => {
 });
 
 test('listening goes on in the background, driven by audio events instead of timers', async () => {
-  await openPlayer();
+  await launchPlayer();
   await play();
-  expect(PlaybackNotificationManager.show).toHaveBeenCalledWith(expect.objectContaining({ title: 'Repeat' }));
+  await waitFor(() =>
+    expect(PlaybackNotificationManager.show).toHaveBeenCalledWith(expect.objectContaining({ title: 'Repeat' })),
+  );
   await goToBackground();
   await act(() => {
     audio().currentTime = 1.9;
@@ -89,7 +87,7 @@ test('listening goes on in the background, driven by audio events instead of tim
 });
 
 test('a pause in the background gives the output back without waiting for a timer', async () => {
-  await openPlayer();
+  await launchPlayer();
   await play();
   await goToBackground();
   await act(() => events.emit('playbackNotificationPause', {}));
@@ -97,7 +95,7 @@ test('a pause in the background gives the output back without waiting for a time
 });
 
 test('a screen reader can step the slider, and hears its value', async () => {
-  await openPlayer();
+  await launchPlayer();
   const slider = screen.getByLabelText('Position');
   await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(slider).toHaveProp('accessibilityRole', 'adjustable');
@@ -106,7 +104,7 @@ test('a screen reader can step the slider, and hears its value', async () => {
 
 test('a pedal turns one page a press, and listens again after a sheet has had the focus', async () => {
   const { id } = await published(phone.server, 'long.musicxml', plainScore({ measures: 80 }), { title: 'Long' });
-  await openPlayer('Long');
+  await launchPlayer('Long');
   const pedal = (key, repeat = false) => act(() => DeviceEventEmitter.emit('onKeyPress', { key, repeat }));
   const firstMeasure = () => screen.getAllByTestId(/^measure-/)[0].props.testID;
   await pedal(ANDROID_KEYS.pageDown);
@@ -126,28 +124,28 @@ test('a pedal turns one page a press, and listens again after a sheet has had th
 });
 
 test("Android's back button leaves the Player and gives the output back", async () => {
-  await openPlayer();
+  await launchPlayer();
   await play();
   await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await waitFor(() => expect(screen.queryByTestId('play-pause', { includeHiddenElements: true })).toBeNull(), SLOW);
+  await waitFor(() => expect(screen.queryByTestId('play-pause', { includeHiddenElements: true })).toBeNull());
   await waitFor(() => expect(AudioManager.setAudioSessionActivity).toHaveBeenCalledWith(false));
 });
 
 test('a pull on Discover fetches the rows again', async () => {
   await phone.launch();
-  await screen.findByText('Repeat', {}, SLOW);
+  await screen.findByText('Repeat');
   await published(phone.server, 'new.musicxml', MELODY_OVER_BASS, { title: 'Newly published' });
   const [list] = screen.container.queryAll((node) => node.props.refreshControl);
   await act(() => list.props.refreshControl.props.onRefresh());
-  expect(screen.getByText('Newly published')).toBeOnTheScreen();
+  await screen.findByText('Newly published');
 });
 
 test('the state saved by 0.1.0 opens whole', async () => {
   await phone.server.stop();
   await AsyncStorage.multiSet(Object.entries(savedBy010));
   await phone.launch();
-  await screen.findByText('Showing the pieces from your last visit.', {}, SLOW);
-  expect(screen.getByText('Recently played')).toBeOnTheScreen();
+  await screen.findByText('Showing the pieces from your last visit.');
+  await screen.findByText('Recently played');
   expect(screen.getAllByRole('button', { name: /Difficulty/ }).map((card) => card.props.accessibilityLabel)).toEqual([
     'Für Elise, Ludwig van Beethoven. Difficulty 3 of 5',
     'Für Elise, Ludwig van Beethoven. Difficulty 3 of 5',

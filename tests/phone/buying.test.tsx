@@ -13,7 +13,7 @@ import { createApiClient } from '../../src/lib/api/client';
 import { Purchases } from '../../src/lib/membership/purchases';
 import { newEmail, outboxCode } from '../support/accounts';
 import { published, scratchFolders } from '../support/catalogue';
-import { phoneUnderTest, press, SLOW, tap, type } from '../support/phoneApp';
+import { phoneUnderTest, press, tap, type } from '../support/phoneApp';
 import { A_SECTION_REPEAT } from '../support/pieces';
 import { preload } from '../support/preload';
 import { startStores } from '../support/stores';
@@ -65,16 +65,16 @@ test('acceptance check 11: buying the monthly plan shows the badge and enables S
   await phone.launch();
   await press(/^Repeat,/);
   await tap('open-save-pdf');
-  await screen.findByText(/^Renews automatically at 4,49 € a month .* Google Play/, {}, SLOW);
+  await screen.findByText(/^Renews automatically at 4,49 € a month .* Google Play/);
   await tap('buy');
   await type('sign-in-email', email);
   await tap('send-code');
-  await screen.findByTestId('sign-in-code', {}, SLOW);
+  await screen.findByTestId('sign-in-code');
   await type('sign-in-code', outboxCode(phone.server, email));
   await tap('confirm-code');
-  await screen.findByRole('button', { name: 'Subscribe', disabled: false }, SLOW);
+  await screen.findByRole('button', { name: 'Subscribe', disabled: false });
   await tap('buy');
-  await screen.findByTestId('member-badge', {}, SLOW);
+  await screen.findByTestId('member-badge');
 
   const { token, user } = JSON.parse(SecureStore.items.get('account.1'));
   const subscriptionOffers = [{ sku: 'vip_monthly', offerToken: 'base-monthly' }];
@@ -91,7 +91,7 @@ test('acceptance check 11: buying the monthly plan shows the badge and enables S
   await tap('upgrade-continue');
   await tap('open-save-pdf');
   await tap('save-pdf');
-  await waitFor(() => expect(Share.open).toHaveBeenCalled(), SLOW);
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
 });
 
 describe.each([
@@ -102,7 +102,7 @@ describe.each([
 
   const plan = () => account.getState().login.entitlement.plan;
   const notice = () => purchases.getState().notice;
-  const settled = () => waitFor(() => expect(purchases.getState().busy).toBe(false), SLOW);
+  const settled = () => waitFor(() => expect(purchases.getState().busy).toBe(false));
   const buy = (chosen) => purchases.buy(chosen).then(settled);
 
   async function signIn() {

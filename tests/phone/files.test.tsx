@@ -10,7 +10,7 @@ import Share from 'react-native-share';
 import { signInMember } from '../support/accounts';
 import { published } from '../support/catalogue';
 import { pageContents, SIX_PAGES } from '../support/pdf';
-import { phoneUnderTest, press, SLOW, tap, type } from '../support/phoneApp';
+import { phoneUnderTest, press, tap, type } from '../support/phoneApp';
 
 const phone = phoneUnderTest();
 const { dirs, writeFile } = BlobUtil.fs;
@@ -43,7 +43,7 @@ async function sendPages(button, range) {
 test('acceptance check 7: "2-4,6" of six pages writes a PDF of four, and opens the Share sheet', async () => {
   await openDetail();
   await sendPages('save-pdf', '2-4,6');
-  await waitFor(() => expect(Share.open).toHaveBeenCalled(), SLOW);
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
   const [[{ url, ...options }]] = Share.open.mock.calls;
   expect(options).toEqual({ type: 'application/pdf', failOnCancel: false });
   expect(fileURLToPath(url)).toBe(`${dirs.CacheDir}/pdf/Étude #1 100%.pdf`);
@@ -56,14 +56,14 @@ test('Print opens the system dialog; closing it is no error, and a failure is sh
     Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }),
   );
   await sendPages('print-pdf', '1');
-  await waitFor(() => expect(printAsync).toHaveBeenCalled(), SLOW);
-  await waitFor(() => expect(screen.getByTestId('print-pdf')).toBeEnabled(), SLOW);
+  await waitFor(() => expect(printAsync).toHaveBeenCalled());
+  await waitFor(() => expect(screen.getByTestId('print-pdf')).toBeEnabled());
   expect(await pagesAt(printAsync.mock.calls[0][0].uri)).toHaveLength(1);
   expect(screen.queryByText(/couldn't be made/)).toBeNull();
 
   printAsync.mockRejectedValueOnce(new Error('No printer'));
   await tap('print-pdf');
-  await screen.findByText(/couldn't be made/, {}, SLOW);
+  await screen.findByText(/couldn't be made/);
 });
 
 test('a full disk leaves no folder', async () => {
@@ -71,14 +71,14 @@ test('a full disk leaves no folder', async () => {
   const write = writeFile.getMockImplementation();
   writeFile.mockImplementationOnce(write).mockRejectedValueOnce(new Error('ENOSPC'));
   await tap('download');
-  await screen.findByText(/no room on this device/, {}, SLOW);
-  expect(folders()).toEqual([]);
+  await screen.findByText(/no room on this device/);
+  await waitFor(() => expect(folders()).toEqual([]));
 });
 
 test('acceptance check 12: a download opens and saves with no server, also after an update moves the folder', async () => {
   const first = await openDetail();
   await tap('download');
-  await screen.findByLabelText(/^Downloaded/, {}, SLOW);
+  await screen.findByLabelText(/^Downloaded/);
   await first.unmount();
   await phone.server.stop();
 
@@ -89,10 +89,10 @@ test('acceptance check 12: a download opens and saves with no server, also after
   Share.open.mockClear();
 
   await openDetail();
-  const { source } = (await screen.findByLabelText('The opening measures', {}, SLOW)).props;
+  const { source } = (await screen.findByLabelText('The opening measures')).props;
   expect(readFileSync(fileURLToPath(source)).toString('latin1', 8, 12)).toBe('WEBP');
-  expect(existsSync(halfWritten)).toBe(false);
+  await waitFor(() => expect(existsSync(halfWritten)).toBe(false));
   await sendPages('save-pdf', '5-6');
-  await waitFor(() => expect(Share.open).toHaveBeenCalled(), SLOW);
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
   expect(await pagesAt(Share.open.mock.calls[0][0].url)).toHaveLength(2);
 });

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openRowStorage } from '../../src/lib/adapters/rowStorage';
 import { published } from '../support/catalogue';
-import { phoneUnderTest, press, SLOW, tap, type } from '../support/phoneApp';
+import { phoneUnderTest, press, tap, type } from '../support/phoneApp';
 import { plainScore } from '../support/plainScore';
 
 const phone = phoneUnderTest();
-const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name, {}, SLOW));
+const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
 
 test('a favourite and a collection are there after a restart', async () => {
   await published(phone.server, 'air.musicxml', plainScore({ title: 'Air', composer: 'Test' }));
@@ -16,13 +16,13 @@ test('a favourite and a collection are there after a restart', async () => {
   await tap('add-to-collection');
   await type('collection-name', 'Recital');
   await tap('collection-save');
-  await waitFor(async () => expect(String(await openRowStorage('guest').read())).toContain('"position"'), SLOW);
+  await waitFor(async () => expect(String(await openRowStorage('guest').read())).toContain('"position"'));
   await first.unmount();
 
   await phone.launch();
   await openTab('Library');
-  await screen.findByLabelText('Remove Air from favourites', {}, SLOW);
-  await fireEvent.press(screen.getByRole('tab', { name: 'Collections' }));
+  await screen.findByLabelText('Remove Air from favourites');
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Collections' }));
   await screen.findByLabelText('Recital, 1 piece');
 });
 
@@ -32,7 +32,8 @@ test('a drill draws its staff and judges a key', async () => {
   await tap('drill-treble');
   await tap('quiz-start');
   expect((await screen.findByTestId('quiz-staff')).props['aria-label']).toMatch(/^Treble clef, /);
-  await act(() => screen.getByTestId('key-71').props.onAccessibilityAction());
+  const key = await screen.findByTestId('key-71');
+  await act(() => key.props.onAccessibilityAction());
   await screen.findByText(/^It is [C-G]\. You played B$/);
 });
 

@@ -4,7 +4,7 @@ import { AppState, Linking } from 'react-native';
 import { AudioContext, AudioManager, AudioRecorder, events } from 'react-native-audio-api';
 import { published } from '../support/catalogue';
 import { madeUpRecordings, sampledPiano } from '../support/hearing/pianos';
-import { phoneUnderTest, press, SLOW, tap } from '../support/phoneApp';
+import { openPlayer, phoneUnderTest, press, tap } from '../support/phoneApp';
 import { A_SECTION_REPEAT } from '../support/pieces';
 
 const phone = phoneUnderTest();
@@ -17,17 +17,15 @@ beforeEach(() => {
 
 const category = () => AudioManager.setAudioSessionOptions.mock.lastCall[0].iosCategory;
 const untilRecording = (on) =>
-  waitFor(
-    () => expect([events.listenerCount('audioReady'), category()]).toEqual(on ? [1, 'playAndRecord'] : [0, 'playback']),
-    SLOW,
+  waitFor(() =>
+    expect([events.listenerCount('audioReady'), category()]).toEqual(on ? [1, 'playAndRecord'] : [0, 'playback']),
   );
 
 async function openOptions() {
   await phone.launch();
-  await press(/^Repeat,/);
-  await press('Play');
+  await openPlayer('Repeat');
   await tap('player-options');
-  await screen.findByTestId('input-microphone', {}, SLOW);
+  await screen.findByTestId('input-microphone');
 }
 
 const setAppState = (state) =>
@@ -57,7 +55,7 @@ test('the microphone is asked for when chosen, plays a note into play-along, and
       events.emit('audioReady', { buffer: { getChannelData: () => sound.subarray(at, at + 480) } });
     }
   });
-  await waitFor(() => expect(screen.getByTestId('hit-count')).toHaveTextContent('1'), SLOW);
+  await waitFor(() => expect(screen.getByTestId('hit-count')).toHaveTextContent('1'));
 
   await setAppState('background');
   await untilRecording(false);

@@ -9,7 +9,7 @@ import BlobUtil from 'react-native-blob-util';
 import saved from '../fixtures/saved-state-0.2.0/storage.json';
 import { caller } from '../support/accounts';
 import { expectImages } from '../support/catalogue';
-import { phoneUnderTest, press, SLOW } from '../support/phoneApp';
+import { phoneUnderTest, press } from '../support/phoneApp';
 
 const FIXTURES = join(__dirname, '../fixtures');
 const dataDir = mkdtempSync(join(tmpdir(), 'piano-'));
@@ -20,7 +20,7 @@ afterAll(() => [dataDir, dirname(DocumentDir)].forEach((folder) => rmSync(folder
 
 const get = async (path) =>
   (await caller(phone.server, JSON.parse(saved.secureStore['account.1']).token)('GET', path)).body;
-const open = async (name) => fireEvent.press((await screen.findAllByText(name, {}, SLOW)).at(-1));
+const open = async (name) => fireEvent.press((await screen.findAllByText(name)).at(-1));
 
 async function launch() {
   await AsyncStorage.clear();
@@ -44,20 +44,20 @@ test("0.2.0's data folder opens whole, and takes the change that its phone had n
 
   expect((await get('/favorites')).items).toEqual([]);
   await launch();
-  await waitFor(async () => expect((await get('/favorites')).items).toMatchObject([{ scoreId: score.id }]), SLOW);
+  await waitFor(async () => expect((await get('/favorites')).items).toMatchObject([{ scoreId: score.id }]));
 });
 
 test("0.2.0's saved state opens whole with no server", async () => {
   await phone.server.stop();
   await launch();
-  await screen.findByRole('button', { name: /^Air in C/ }, SLOW);
+  await screen.findByRole('button', { name: /^Air in C/ });
   await open('Library');
-  await screen.findByLabelText('Remove Air in C from favourites', {}, SLOW);
+  await screen.findByLabelText('Remove Air in C from favourites');
   await open('Collections');
   await screen.findByLabelText('Recital, 1 piece');
   await open('History');
   await screen.findByText(/12 hits/);
   await open('Downloads');
   await press(/^Air in C.*kB/);
-  expect((await screen.findByLabelText('The opening measures', {}, SLOW)).props.source).toMatch(/^file:.*\.webp$/);
+  expect((await screen.findByLabelText('The opening measures')).props.source).toMatch(/^file:.*\.webp$/);
 });

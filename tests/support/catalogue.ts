@@ -1,7 +1,6 @@
 /** Shorthands for tests that talk to a running server. */
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { scratchFolder } from './server';
 
 export const getJson = async (server, path) => (await fetch(server.origin + path)).json();
@@ -22,13 +21,6 @@ export function correct(server, id, { file = undefined, ...details }) {
   for (const [name, value] of Object.entries(details)) body.set(name, String(value));
   if (file) body.set('file', new Blob([file]), 'corrected.xml');
   return asEditor(server, `/admin/scores/${id}`, { method: 'PUT', body });
-}
-
-/** Waits for a condition. */
-export async function until(condition) {
-  for (const end = Date.now() + 120_000; !(await condition()); await sleep(25)) {
-    if (Date.now() > end) throw new Error(`This never came true: ${condition}`);
-  }
 }
 
 /** Publishes a score and returns its document, with the receipt's fields added. */

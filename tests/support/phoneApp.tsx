@@ -1,8 +1,8 @@
 /** The whole app on the phone's code paths, with a real server, for the tests of one file. */
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { startServer } from './server';
 
-export const SLOW = { timeout: 20_000 };
+configure({ asyncUtilTimeout: 20_000 });
 
 /** `options` may be a function that makes the server's options. */
 export function phoneUnderTest(options = {}) {
@@ -28,6 +28,24 @@ export function phoneUnderTest(options = {}) {
   return phone;
 }
 
-export const tap = async (id) => fireEvent.press(await screen.findByTestId(id, {}, SLOW));
-export const type = async (id, text) => fireEvent.changeText(await screen.findByTestId(id, {}, SLOW), text);
-export const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }, SLOW))[0]);
+/** A press on a control that is still disabled would be lost. */
+async function pressOnceEnabled(find) {
+  const control = await waitFor(() => {
+    const found = find();
+    expect(found).toBeEnabled();
+    return found;
+  });
+  await fireEvent.press(control);
+}
+
+export const tap = (id) => pressOnceEnabled(() => screen.getByTestId(id));
+export const type = async (id, text) => fireEvent.changeText(await screen.findByTestId(id), text);
+export const press = (name) => pressOnceEnabled(() => screen.getAllByRole('button', { name })[0]);
+
+/** From Discover. The Player is drawn in steps, and its effects run a turn after the last. */
+export async function openPlayer(title) {
+  await press(new RegExp(`^${title},`));
+  await press('Play');
+  for (const id of [/^measure-/, 'play-pause', 'key-60']) await screen.findAllByTestId(id);
+  await act(() => new Promise(setImmediate));
+}

@@ -1,9 +1,10 @@
 import { execFile, spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { expectImages, expectRefusal, listedTitles, published, until } from '../../../tests/support/catalogue';
+import { expectImages, expectRefusal, listedTitles, published } from '../../../tests/support/catalogue';
 import { plainScore } from '../../../tests/support/plainScore';
 import { startServer } from '../../../tests/support/server';
+import { expectSoon, until } from '../../../tests/support/wait';
 
 /** Runs one job in a pool with these limits. Jest cannot load the pool itself, as Tinypool is an ES module. */
 async function outputWith(limits) {
@@ -53,7 +54,7 @@ describe('on a server', () => {
     const upload = published(server, 'a.xml', plainScore());
     await killWorker();
     await expectImages(server, await upload);
-    expect(server.output().match(/tried once more/g)).toHaveLength(2);
+    await expectSoon(() => server.output().match(/tried once more/g)).toHaveLength(2);
   });
 
   test('idle workers end', async () => {

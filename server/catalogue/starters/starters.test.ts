@@ -1,10 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { correct, getJson, listedTitles, published, purge, scratchFolders, until, withdraw } from '../../../tests/support/catalogue';
+import { correct, getJson, listedTitles, published, purge, scratchFolders, withdraw } from '../../../tests/support/catalogue';
 import { plainScore } from '../../../tests/support/plainScore';
 import { RELEASED_ID, releasedFolder } from '../../../tests/support/releasedData';
 import { launchServer, startServer } from '../../../tests/support/server';
 import { freePorts } from '../../../tests/support/services';
+import { expectSoon, until } from '../../../tests/support/wait';
 
 const folderWith = scratchFolders();
 let server;
@@ -25,7 +26,7 @@ test("a later start brings new starters and corrections, and leaves the editor's
   server = await startServer(options);
   const { edited, withdrawn, purged } = await byTitle();
   expect(edited).toMatchObject({ category: 'etude', difficulty: 1, licence: 'CC0' });
-  expect(server.output()).toMatch(/bad.xml was left out/);
+  await expectSoon(server.output).toMatch(/bad.xml was left out/);
   await correct(server, edited.id, { difficulty: 4 });
   await withdraw(server, withdrawn.id);
   await purge(server, purged.id);
@@ -37,8 +38,8 @@ test("a later start brings new starters and corrections, and leaves the editor's
   server = await startServer(options);
   await until(async () => (await server.query('select * from starters')).length === 4 && /bad.xml/.test(server.output()));
   await until(async () => (await byTitle()).edited.popularity);
-  expect(await listedTitles(server)).toEqual(['new', 'edited']);
-  expect((await byTitle()).edited).toMatchObject({ id: edited.id, difficulty: 4, durationSec: 4 });
+  await expectSoon(() => listedTitles(server)).toEqual(['new', 'edited']);
+  await expectSoon(async () => (await byTitle()).edited).toMatchObject({ id: edited.id, difficulty: 4, durationSec: 4 });
 });
 
 test("a folder of 0.1.0 gains starters and details, but not what was withdrawn or what the editor changed", async () => {
@@ -54,7 +55,7 @@ test("a folder of 0.1.0 gains starters and details, but not what was withdrawn o
   });
   server = await startServer({ dataDir, starterDir });
   await until(async () => (await server.query("select * from starters where hash <> ''")).length === 3);
-  expect(await listedTitles(server)).toEqual(['Étude in C major', 'new']);
+  await expectSoon(() => listedTitles(server)).toEqual(['Étude in C major', 'new']);
   const kept = { difficulty: 1, source: 'Written for this test' };
   expect(await getJson(server, `/scores/${RELEASED_ID}`)).toMatchObject({ ...now, ...kept, playOrder: [1, 2, 3] });
 });
