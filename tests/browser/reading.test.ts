@@ -1,4 +1,3 @@
-import { signIn } from '../support/accounts';
 import {
   appUnderTest,
   boxOf,
@@ -7,7 +6,6 @@ import {
   labelOf,
   LANDSCAPE,
   PORTRAIT,
-  reload,
   setVisibility,
   tap,
   tapTimes,
@@ -16,26 +14,16 @@ import {
   untilIdle,
   untilLabel,
   untilPage,
-  visit,
 } from '../support/app';
-import { note, notes, REPEAT_END } from '../support/musicxml';
-import { at120, bothHands } from '../support/pieces';
-import { startSignedIn } from '../support/signInScreen';
+import { note, notes } from '../support/musicxml';
+import { at120, LONG_WITH_REPEAT } from '../support/pieces';
+import { inOptions, shown } from '../support/playerPage';
 import { eventually, expectSoon } from '../support/wait';
 
-const busy = bothHands(notes('C5 D5 E5 F5 G5 F5 E5 D5', 0.5));
-const REHEARSAL_B = '<direction><direction-type><rehearsal>B</rehearsal></direction-type></direction>';
 const CADENZA = Array(6).fill(notes('C5 D5 E5 F5 G5 F5 E5 D5 C5 E5 G5 E5', 0.25)).join('');
 const app = appUnderTest({
   scores: {
-    // Played 1–40 twice, then 41–70.
-    long: at120([
-      ...Array(39).fill(busy),
-      busy + REPEAT_END,
-      ...Array(9).fill(busy),
-      REHEARSAL_B + busy,
-      ...Array(20).fill(busy),
-    ]),
+    long: LONG_WITH_REPEAT,
     cadenza: at120([note('C5'), CADENZA, note('C5')]),
   },
 });
@@ -44,18 +32,7 @@ const TABLET = { width: 820, height: 1180 };
 const TABLET_SIDEWAYS = { width: 1180, height: 820 };
 
 const counter = async (page) => (await textOf(page, 'page-number')).split('\n');
-const shown = (page) =>
-  page
-    .locator('[data-testid^="measure-"]')
-    .evaluateAll((nodes) => nodes.map((node) => Number(node.dataset.testid.slice(8))));
 const untilShown = (page, number) => page.getByTestId(`measure-${number}`).waitFor();
-
-/** Keys reach the Player again only after the sheet has gone. */
-async function inOptions(page, ...ids) {
-  await tap(page, 'player-options', ...ids, 'player-options-done');
-  await page.getByTestId('player-options-done').waitFor({ state: 'detached' });
-  await untilIdle(page);
-}
 
 async function goTo(page, text) {
   await tap(page, 'page-number');
@@ -237,115 +214,4 @@ test('the highlight, taps and loop marks follow a measure that is broken over sy
   const parts = await page.locator('[data-testid^="continued-2"]').count();
   await expectSoon(() => countOf(page, 'looped-measure')).toBe(parts + 1);
   await expectSoon(() => page.getByTestId('looped-measure').first().innerText()).toBe('A');
-});
-
-describe('practising', () => {
-  test('a piece is picked up where and how it was left', async () => {
-    const page = await app.openPlayer('long');
-    await tapTimes(page, 'tempo-down', 8);
-    await tap(page, 'hand-left', 'metronome', 'loop', 'measure-2', 'measure-4', 'measure-3');
-    await inOptions(page, 'count-in');
-    const expectSetup = async () => {
-      await page.getByText('Looping measures 2–4').waitFor();
-      await expectSoon(() => labelOf(page, 'current-measure')).toBe('Measure 3');
-      await expectSoon(() => textOf(page, 'tempo')).toBe('60%\n72 bpm');
-      for (const id of ['hand-left', 'metronome']) await expectSoon(() => page.getByTestId(id).isChecked()).toBe(true);
-    };
-    await reload(page);
-    await expectSetup();
-
-    await visit(page, `/play/${app.scores.cadenza.id}`);
-    await tap(page, 'player-options');
-    await expectSoon(() => page.getByTestId('tempo-percent').inputValue()).toBe('100');
-    await expectSoon(() => page.getByTestId('count-in').isChecked()).toBe(true);
-  });
-
-  test('a piece that was only read opens on that page, in one tap from Recently played', async () => {
-    const page = await app.openPlayer('long');
-    for (let turn = 0; turn < 2; turn++) await page.keyboard.press('PageDown');
-    await untilPage(page, 3);
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
-    await page.getByRole('heading', { name: 'Recently played' }).waitFor();
-    await page.getByRole('button', { name: /long/ }).first().click();
-    await untilPage(page, 3);
-  });
-
-  test('the next account does not see how a piece was left', async () => {
-    const page = await app.openPlayer('long', { prepare: startSignedIn(await signIn(app.server)) });
-    await tap(page, 'tempo-down', 'measure-2');
-    await reload(page);
-    await untilLabel(page, 'current-measure', 'Measure 2');
-    await visit(page, '/me');
-    await tap(page, 'sign-out');
-    await page.getByText('Playing as a guest').waitFor();
-    await visit(page, `/play/${app.scores.long.id}`);
-    await page.getByTestId('tempo').getByText('100%').waitFor();
-    expect(await labelOf(page, 'current-measure')).toBe('Measure 1');
-  });
-
-  test('the tempo is set in beats a minute or in percent, within its limits', async () => {
-    const page = await app.openPlayer('long');
-    const [bpm, percent] = ['tempo-bpm', 'tempo-percent'].map((id) => page.getByTestId(id));
-    await tap(page, 'player-options');
-    await bpm.fill('77');
-    await percent.focus();
-    await expectSoon(async () => [await bpm.inputValue(), await percent.inputValue()]).toEqual(['77', '64']);
-    await percent.fill('900');
-    await page.getByText('From 40 to 200').waitFor();
-    await percent.press('Enter');
-    await expectSoon(async () => [await bpm.inputValue(), await percent.inputValue()]).toEqual(['240', '200']);
-  });
-
-  test('a ramp speeds a loop up lap by lap, to its target', async () => {
-    const page = await app.openPlayer('long');
-    await tap(page, 'loop', 'measure-1', 'measure-1');
-    await tapTimes(page, 'tempo-down', 2);
-    await inOptions(page, 'speed-ramp');
-    await page.getByTestId('tempo').getByText('90%').waitFor();
-    await tap(page, 'play-pause');
-    for (const pct of [95, 100]) await page.getByTestId('tempo').getByText(`${pct}%`).waitFor();
-  });
-
-  test('sliders take the keys, which then turn no page, and keep a drag from the browser', async () => {
-    const page = await app.openPlayer('long');
-    const slider = page.getByRole('slider', { name: 'Position', exact: true });
-    await slider.focus();
-    await page.keyboard.press('ArrowRight');
-    await untilLabel(page, 'current-measure', 'Measure 2');
-    await untilIdle(page);
-    await untilPage(page, 1);
-    expect(await slider.evaluate((node) => getComputedStyle(node).touchAction)).toBe('pan-y');
-
-    await slider.tap();
-    await untilIdle(page);
-    const [before] = await shown(page);
-    const progress = await slider.getAttribute('aria-valuenow');
-    await page.keyboard.press('ArrowRight');
-    await page.getByTestId(`measure-${before}`).waitFor({ state: 'detached' });
-    expect(await slider.getAttribute('aria-valuenow')).toBe(progress);
-  });
-
-  test('no label is cut at 320 points', async () => {
-    const page = await app.openPlayer('long', { viewport: { width: 320, height: 568 } });
-    const cutLabels = async () => {
-      await untilIdle(page);
-      return page.locator('div[dir="auto"]:visible').evaluateAll((nodes) =>
-        nodes
-          .filter((node) => !node.closest('[data-testid="keyboard"]'))
-          .filter(
-            (node) =>
-              node.scrollWidth > node.clientWidth + 1 ||
-              node.scrollHeight > node.clientHeight + 8 ||
-              node.getBoundingClientRect().right > 320,
-          )
-          .map((node) => node.textContent),
-      );
-    };
-    await tap(page, 'loop');
-    expect(await cutLabels()).toEqual([]);
-    await tap(page, 'loop', 'play-along');
-    expect(await cutLabels()).toEqual([]);
-    await tap(page, 'loop', 'measure-1', 'measure-2', 'player-options', 'speed-ramp');
-    expect(await cutLabels()).toEqual([]);
-  });
 });

@@ -1,5 +1,5 @@
 /** Small pieces that the playback and browser tests share. All are in 4/4 at 120, so a measure lasts 2 s. */
-import { backup, ending, note, notes, REPEAT_END, REPEAT_START, score, tempo } from './musicxml';
+import { backup, direction, ending, note, notes, REPEAT_END, REPEAT_START, score, tempo } from './musicxml';
 
 export const [C3, G3, C4, D4, E4, F4, G4, A4] = [48, 55, 60, 62, 64, 65, 67, 69];
 
@@ -34,3 +34,15 @@ export const TWO_ENDINGS = at120([
 
 /** E F G A in the right hand over C3, then the same over G3. */
 export const MELODY_OVER_BASS = at120([bothHands(notes('E4 F4 G4 A4')), bothHands(notes('E4 F4 G4 A4'), left('G3'))]);
+
+/** Eight quavers over C3. */
+export const BUSY_MEASURE = bothHands(notes('C5 D5 E5 F5 G5 F5 E5 D5', 0.5));
+
+/** Several pages, played 1–40 twice and then 41–70. Measure 50 has the rehearsal mark B. */
+export const LONG_WITH_REPEAT = at120([
+  ...Array(39).fill(BUSY_MEASURE),
+  BUSY_MEASURE + REPEAT_END,
+  ...Array(9).fill(BUSY_MEASURE),
+  direction('<rehearsal>B</rehearsal>') + BUSY_MEASURE,
+  ...Array(20).fill(BUSY_MEASURE),
+]);
