@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { sha256 } from './secrets';
 import { timeNow } from './time';
@@ -49,10 +50,25 @@ export const deleteUser = (db: Database, { id, email }: SignedInUser) =>
     await trx.deleteFrom('sign_in_codes').where('email_hash', '=', sha256(email)).execute();
   });
 
-/** Makes the rest of a transaction wait for others that change this user's data. */
-export const lockUser = (trx: Database, id: string) =>
-  trx
+/**
+ * Makes others that change this user's data, or delete the account, wait for the end of the transaction. Resolves to
+ * the id, if the account still exists.
+ */
+export async function lockUser(trx: Database, id: string): Promise<string | undefined> {
+  const { numUpdatedRows } = await trx
     .updateTable('users')
     .set((row) => ({ created_at: row.ref('created_at') }))
     .where('id', '=', id)
-    .execute();
+    .executeTakeFirst();
+  return numUpdatedRows > 0 ? id : undefined;
+}
+
+/** For a request whose account was deleted after its token had been accepted. */
+export const accountGone = () => new Refusal('unauthorized', 'This account has been deleted.', 401);
+
+/** A transaction that changes the caller's own data, with no other such under way in any process. */
+export const writeAsUser = <Result>(db: Database, id: string, write: (trx: Database) => Promise<Result>) =>
+  db.transaction().execute(async (trx) => {
+    if (!(await lockUser(trx, id))) throw accountGone();
+    return write(trx);
+  });

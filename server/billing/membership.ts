@@ -4,6 +4,7 @@ import { isActive, type Entitlement, type Plan, type StoreName } from '../../src
 import { userOf } from '../accounts/auth';
 import { withinDeadline } from '../accounts/deadline';
 import { timeNow } from '../accounts/time';
+import { accountGone } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { savePurchase, storedEntitlement, takeDue } from './purchases';
@@ -39,6 +40,7 @@ export class Memberships {
   async verify(userId: string, source: StoreName, plan: Plan, receipt: string): Promise<Entitlement> {
     const reference = await this.ask(source, (store) => store.readReceipt(receipt, plan));
     const { ownerId, purchase } = await this.update(source, reference, userId);
+    if (!ownerId) throw accountGone();
     if (ownerId !== userId) throw new Refusal('purchase_in_use', 'This purchase belongs to another account.', 409);
     if (purchase.status === 'pending') throw new Refusal('purchase_pending', 'The store has not been paid yet.', 402);
     return this.entitlementOf(userId);

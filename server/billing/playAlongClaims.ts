@@ -1,7 +1,7 @@
 import { DAY_MS, FREE_SESSIONS_PER_DAY } from '../../src/constants/membership';
 import { localDay } from '../../src/lib/membership/playAlong';
 import { timeIn, timeNow } from '../accounts/time';
-import { lockUser } from '../accounts/users';
+import { writeAsUser } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 
@@ -28,8 +28,7 @@ export const sessionsLeft = async (db: Database, userId: string, timeZone: strin
 
 /** Uses one of the day's sessions, and resolves to how many are left. */
 export const claimSession = (db: Database, userId: string, id: string, timeZone: string) =>
-  db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  writeAsUser(db, userId, async (trx) => {
     await trx
       .deleteFrom('play_along_claims')
       .where('user_id', '=', userId)

@@ -2,6 +2,7 @@
 import { DAY_MS } from '../../src/constants/membership';
 import { bestEntitlement, type Entitlement, type StoreName } from '../../src/lib/membership/entitlement';
 import { timeIn, timeNow } from '../accounts/time';
+import { lockUser } from '../accounts/users';
 import type { Database } from '../storage/database';
 import type { Purchase, Stores } from './stores/store';
 import type { BillingTables } from './tables';
@@ -46,11 +47,17 @@ interface Answer {
   claimantId?: string;
 }
 
-/** Stores what a store said, unless it has since said something newer. Resolves to the purchase's owner. */
-export async function savePurchase(db: Database, { source, reference, purchase, askedAt, claimantId }: Answer) {
+/**
+ * Stores what a store said, unless it has since said something newer. Resolves to the purchase's owner. It has none
+ * only if there is no claimant, or the claimant's account has been deleted.
+ */
+export const savePurchase = (db: Database, answer: Answer) => db.transaction().execute((trx) => save(trx, answer));
+
+async function save(db: Database, { source, reference, purchase, askedAt, claimantId }: Answer) {
   const { plan, status, expiresAt, renews, buyerId, replaces } = purchase;
-  const owner = await ownerOf(db, source, [reference, replaces ?? reference], buyerId);
-  const userId = owner ?? claimantId;
+  const lock = (id?: string) => (id === undefined ? undefined : lockUser(db, id));
+  const owner = await lock(await ownerOf(db, source, [reference, replaces ?? reference], buyerId));
+  const userId = owner ?? (await lock(claimantId));
   if (!userId || status === 'pending') return userId;
 
   const state = { plan, status, expires_at: expiresAt ?? null, renews: Number(renews) };

@@ -2,6 +2,7 @@ import { MAX_RECORDS, SYNC_PAGE } from '../../src/constants/library';
 import { judge, type Claim, type Lineage } from '../../src/lib/library/merge';
 import { freeName, nameKey } from '../../src/lib/library/names';
 import type { Entry, Kind, LibraryRecord, Value, Version } from '../../src/lib/library/schema';
+import { writeAsUser } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { Database, Tables } from '../storage/database';
 
@@ -46,16 +47,13 @@ export class Records {
 
   /** Runs with no other write to this user's records under way, so revisions are committed in their order. */
   edit<Result>(change: (records: LockedRecords) => Promise<Result>): Promise<Result> {
-    return this.db.transaction().execute(async (db) => {
+    return writeAsUser(this.db, this.userId, async (db) => {
       const totals = await db
-        .insertInto('libraries')
-        .values({ user_id: this.userId, revision: 0, records: 0 })
-        .onConflict((conflict) =>
-          conflict.column('user_id').doUpdateSet({ records: (eb) => eb.ref('libraries.records') }),
-        )
-        .returning(['revision', 'records'])
-        .executeTakeFirstOrThrow();
-      return change(new LockedRecords(db, this.userId, totals));
+        .selectFrom('libraries')
+        .select(['revision', 'records'])
+        .where('user_id', '=', this.userId)
+        .executeTakeFirst();
+      return change(new LockedRecords(db, this.userId, totals ?? { revision: 0, records: 0 }));
     });
   }
 
@@ -147,7 +145,11 @@ export class LockedRecords extends Records {
         })),
       )
       .execute();
-    await this.db.updateTable('libraries').set(this.totals).where('user_id', '=', this.userId).execute();
+    await this.db
+      .insertInto('libraries')
+      .values({ user_id: this.userId, ...this.totals })
+      .onConflict((conflict) => conflict.column('user_id').doUpdateSet(this.totals))
+      .execute();
   }
 }
 

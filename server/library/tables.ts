@@ -4,7 +4,7 @@ import type { Kind } from '../../src/lib/library/schema';
 
 declare module '../storage/database' {
   interface Tables {
-    /** One row for each user who has written. Updating it makes that user's writes take turns, in any process. */
+    /** One row for each user who has written. */
     libraries: { user_id: string; revision: number; records: number };
     /** `value` and `lineage` are JSON. A removed record stays with no value, so that the removal can win and travel. */
     library_records: {
