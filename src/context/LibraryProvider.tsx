@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../lib/adapters/foreground';
 import { newId } from '../lib/adapters/newId';
 import { openRowStorage } from '../lib/adapters/rowStorage';
 import { Libraries } from '../lib/library/libraries';
@@ -37,12 +37,10 @@ export function LibraryProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     sync.start();
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && void sync.now());
-    return () => {
-      foreground.remove();
-      sync.stop();
-    };
+    return () => sync.stop();
   }, [sync]);
+
+  useEffect(() => onForeground(() => void sync.now()), [sync]);
 
   useEffect(() => {
     void libraries.prepare(userId).then(() => sync.now());

@@ -8,7 +8,7 @@ import {
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../lib/adapters/foreground';
 import { openStoreFront } from '../lib/adapters/storeFront';
 import { Allowance } from '../lib/membership/allowance';
 import { cachedUntil, holdsOnDevice, type Entitlement } from '../lib/membership/entitlement';
@@ -53,10 +53,7 @@ function useCheckedMembership(purchases: Purchases): Membership {
     if (online) void purchases.retryUnfinished();
   }, [online, checks, login?.token, purchases]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => onForeground(check), []);
 
   useEffect(() => {
     if (!login || !isVip) return;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { newEmail, signIn } from '../support/accounts';
-import { appUnderTest, reload, tap, untilLabel, untilPlayer, visit } from '../support/app';
+import { grantVip, newEmail, signIn } from '../support/accounts';
+import { appUnderTest, reload, setVisibility, tap, untilLabel, untilPlayer, visit } from '../support/app';
 import { correct, published, withdraw } from '../support/catalogue';
 import { MELODY_OVER_BASS } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
@@ -142,6 +142,28 @@ test('a change made offline outlasts a 401, and is sent at the next sign-in', as
   await synced(page);
   const elsewhere = await signIn(app.server, user.email);
   await expectSoon(() => itemsAt(elsewhere, '/favorites')).toHaveLength(1);
+});
+
+test('coming back to the app brings what changed meanwhile: a favourite, a membership and a download', async () => {
+  const { id } = await published(app.server, 'a.musicxml', plainScore({ title: 'Sketch', measures: 3 }));
+  const [page, user] = await openSignedIn(`/score/${id}`);
+  await tap(page, 'download');
+  await page.getByLabel(/^Downloaded/).waitFor();
+  async function whileAway(change) {
+    await setVisibility(page, 'hidden');
+    await change();
+    await setVisibility(page, 'visible');
+  }
+
+  await whileAway(() => user.call('PUT', `/favorites/${id}`));
+  await page.getByRole('checkbox', { name: 'Favourite', checked: true }).waitFor();
+  await whileAway(() => correct(app.server, id, { title: 'Study' }));
+  await page.getByRole('heading', { name: 'Study' }).waitFor();
+  await visit(page, '/me');
+  await page.getByTestId('upgrade').waitFor();
+  await whileAway(() => grantVip(app.server, user.email));
+  await page.getByTestId('member-badge').waitFor();
+  await withdraw(app.server, id);
 });
 
 test('two tabs keep and show what either does', async () => {

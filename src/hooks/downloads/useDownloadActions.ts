@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useSources } from '../../context/ApiProvider';
 import { useMembership } from '../../context/MembershipProvider';
 import { useOnline } from '../../context/StoreProvider';
+import { onForeground } from '../../lib/adapters/foreground';
 import type { ScoreSummary } from '../../lib/score/schema';
 
 export function useDownloadActions() {
@@ -30,7 +30,6 @@ export function useFreshDownloads(id?: string): void {
     if (!online) return;
     const refresh = () => void downloads.refresh(isVip, id);
     refresh();
-    const listener = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    return () => listener.remove();
+    return onForeground(refresh);
   }, [downloads, id, isVip, online]);
 }
