@@ -1,9 +1,9 @@
 import { DAY_MS, FREE_SESSIONS_PER_DAY } from '../../src/constants/membership';
-import { localDay } from '../../src/lib/membership/playAlong';
 import { timeIn, timeNow } from '../accounts/time';
 import { writeAsUser } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
+import { dayIn } from './timeZones';
 
 /** A date lasts 50 hours from its start in the first time zone to its end in the last. */
 const KEPT_MS = 3 * DAY_MS;
@@ -17,8 +17,8 @@ async function countToday(db: Database, userId: string, givenZone: string) {
     .orderBy('claimed_at', 'desc')
     .execute();
   const [last] = claims;
-  const zone = last && last.day === localDay(Date.now(), last.time_zone) ? last.time_zone : givenZone;
-  const day = localDay(Date.now(), zone);
+  const zone = last && last.day === dayIn(last.time_zone) ? last.time_zone : givenZone;
+  const day = dayIn(zone);
   const remaining = FREE_SESSIONS_PER_DAY - claims.filter((claim) => claim.day === day).length;
   return { claims, day, zone, remaining };
 }

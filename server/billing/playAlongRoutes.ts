@@ -1,22 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { localDay } from '../../src/lib/membership/playAlong';
 import { requireUser, usersOnly } from '../accounts/auth';
 import { parseFields } from '../fields';
 import type { ServerContext } from '../http/serverContext';
 import { isMember } from './membership';
 import { claimSession, sessionsLeft } from './playAlongClaims';
+import { isTimeZone } from './timeZones';
 
 const ZONE_RULE = 'must name a time zone, such as Europe/Vienna';
 const ID_RULE = 'must be 1 to 64 letters, digits or hyphens, such as a UUID';
-
-function isTimeZone(name: string) {
-  try {
-    return !!localDay(0, name);
-  } catch {
-    return false;
-  }
-}
 
 const daySchema = z.object({ timeZone: z.string(ZONE_RULE).refine(isTimeZone, ZONE_RULE) }, 'must be a JSON object');
 const claimSchema = daySchema.extend({ id: z.string(ID_RULE).regex(/^[\w-]{1,64}$/, ID_RULE) });

@@ -1,5 +1,9 @@
 import { HISTORY } from '../constants/strings/library';
 
+/** The date on this device's wall at that time, as YYYY-MM-DD. A formatter would take 20 ms to make. */
+export const localDay = (time: number) =>
+  new Date(time - new Date(time).getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+
 export const isSameDay = (a: string | Date, b: string | Date) =>
   new Date(a).toDateString() === new Date(b).toDateString();
 

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { CLAIM_WAIT_MS, FREE_SESSIONS_PER_DAY } from '../../constants/membership';
 import type { Account, KeyValueStorage } from '../account/account';
 import type { ApiClient, ApiResult } from '../api/client';
+import { localDay } from '../dates';
 import { Observable } from '../observable';
 import { membershipCalls } from './calls';
-import { localDay } from './playAlong';
 
 const KEY = 'playAlong.1';
 

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { PRODUCT_IDS } from '../../constants/membership';
 import type { ApiClient } from '../api/client';
 import { entitlementSchema, type StoreName } from './entitlement';
-import { remainingSchema } from './playAlong';
 import type { Receipt } from './storeFront';
 
 const storesSchema = z.object({ items: z.array(z.string()) });
+/** Null for a member, who has no limit. */
+const remainingSchema = z.object({ remaining: z.number().nullable() });
 
 const timeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
