@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ApiClient, ApiError } from '../api/client';
+import { Emitter } from '../emitter';
 import { entitlementSchema, type Entitlement } from '../membership/entitlement';
 import { Observable } from '../observable';
 import { accountCalls } from './calls';
@@ -37,7 +38,7 @@ export interface AccountState {
 export class Account extends Observable<AccountState> {
   protected state: AccountState = { isLoaded: false };
   private readonly calls;
-  private readonly deletionListeners = new Set<(userId: string) => void>();
+  private readonly events = new Emitter<{ deleted: string }>();
   private triedToDelete?: string;
   private saving = Promise.resolve();
 
@@ -88,14 +89,11 @@ export class Account extends Observable<AccountState> {
     const wasDone = 'error' in result && result.error === 'unauthorized' && this.triedToDelete === login.token;
     this.triedToDelete = login.token;
     if ('error' in result && !wasDone) return result;
-    for (const listener of this.deletionListeners) listener(login.user.id);
+    this.events.emit('deleted', login.user.id);
     await this.change({});
   };
 
-  readonly onDeleted = (listener: (userId: string) => void): (() => void) => {
-    this.deletionListeners.add(listener);
-    return () => void this.deletionListeners.delete(listener);
-  };
+  readonly onDeleted = (listener: (userId: string) => void): (() => void) => this.events.on('deleted', listener);
 
   readonly refresh = async (): Promise<void> => {
     const { login } = this.state;

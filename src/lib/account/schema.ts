@@ -28,4 +28,3 @@ export const profileSchema = userSchema.extend({ entitlement: entitlementSchema 
 export const signedInSchema = z.object({ token: z.string(), user: profileSchema });
 
 export type Delivery = z.infer<typeof deliverySchema>['delivery'];
-export type User = z.infer<typeof userSchema>;
