@@ -8,6 +8,7 @@ import {
   untilLabel,
   untilPage,
   untilSounds,
+  withClock,
 } from '../support/app';
 import { A_SECTION_REPEAT } from '../support/pieces';
 import { expectSoon, until } from '../support/wait';

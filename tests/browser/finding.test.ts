@@ -11,6 +11,7 @@ import {
   untilLabel,
   untilSounds,
   visit,
+  withClock,
 } from '../support/app';
 import { getJson, published, withdraw } from '../support/catalogue';
 import { plainScore } from '../support/plainScore';

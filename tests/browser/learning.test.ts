@@ -20,6 +20,7 @@ import {
   untilLabel,
   untilPlayer,
   visit,
+  withClock,
 } from '../support/app';
 import { startSignedIn } from '../support/signInScreen';
 import { expectSoon } from '../support/wait';

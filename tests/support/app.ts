@@ -61,7 +61,7 @@ export const untilIdle = (page) =>
 
 /** The Player is drawn in steps, and listens to keys only after the last. */
 export async function untilPlayer(page) {
-  for (const id of [/^measure-/, 'page-number', 'key-60']) {
+  for (const id of [/^measure-/, 'player-options', 'key-60']) {
     await page.getByTestId(id).first().waitFor({ state: 'attached' });
   }
   await untilIdle(page);
