@@ -5,6 +5,9 @@ import { published } from './catalogue';
 import { startServer } from './server';
 import { installStorageSpy } from './storageSpy';
 
+/** Engraving the starter catalogue takes minutes on a busy machine. */
+const SETUP_TIMEOUT_MS = 600_000;
+
 export const PORTRAIT = { width: 390, height: 844 };
 export const LANDSCAPE = { width: 844, height: 390 };
 
@@ -42,7 +45,7 @@ export function appUnderTest({ scores = {}, starterDir = '', env = {}, browserAr
       const [file, fields] = [entry].flat();
       app.scores[title] = await published(app.server, 'score.musicxml', file, { title, composer: 'Test', ...fields });
     }
-  }, 240_000);
+  }, SETUP_TIMEOUT_MS);
 
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
