@@ -60,10 +60,9 @@ test('a metronome sound is heard as it is chosen, and both settings follow the a
 
 test('a token that the server has ended leaves a guest, who is told', async () => {
   const ann = await signIn(app.server);
-  const page = await app.open('/me', { prepare: startSignedIn(ann) });
-  await page.getByTestId('account-email').waitFor();
-  await ann.call('POST', '/auth/signout');
-  await reload(page);
+  const page = await app.open('/me', {
+    prepare: (blank) => startSignedIn(ann)(blank).then(() => ann.call('POST', '/auth/signout')),
+  });
   await page.getByText('You were signed out').waitFor();
   await page.waitForFunction(() => !localStorage.getItem('account.1'));
 });
