@@ -87,8 +87,8 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = 4;
 export const TOUCH = 44;
 
-/** Text columns stop growing here on tablets. */
-export const COLUMN_WIDTH = 720;
+/** A screen's one column. It fills a usual phone on its side, and stops growing on tablets. */
+export const COLUMN = { width: '100%', maxWidth: 752, alignSelf: 'center' } as const;
 /** Screens this wide show larger covers. */
 export const TABLET_WIDTH = 700;
 export const SHORT_SCREEN = 500;

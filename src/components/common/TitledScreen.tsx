@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
 import { BackButton } from './BackButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ export function TitledScreen({ title, subtitle, children }: PropsWithChildren<{ 
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + 2 * SPACE.xxl, alignSelf: 'center' },
+  column: { flex: 1, ...COLUMN },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: SPACE.xs, paddingRight: SPACE.l },
   words: { flex: 1 },
 });

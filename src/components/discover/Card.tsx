@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE, TABLET_WIDTH } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Cover } from '../common/Cover';
 import { Text } from '../common/Text';
 import { VipBadge } from '../common/VipBadge';
 
 export function useCoverSize(): number {
-  const { width, height } = useWindowDimensions();
+  const isTablet = useIsTablet();
   if (useIsShortScreen()) return 84;
-  return Math.min(width, height) >= TABLET_WIDTH ? 168 : 140;
+  return isTablet ? 168 : 140;
 }
 
 interface Props {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DRILLS, type Drill } from '../../constants/learn';
 import { DRILL, DRILL_NAMES, LEARN } from '../../constants/strings/learn';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { accuracy } from '../../lib/learn/accuracy';
@@ -72,7 +72,7 @@ function DrillRow({ drill }: { drill: Drill }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.l, padding: SPACE.l },
-  upright: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  upright: COLUMN,
   sideways: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xl },
   grows: { flex: 1 },
   label: { paddingBottom: SPACE.s },

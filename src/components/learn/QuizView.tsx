@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import { DRILL, DRILL_NAMES } from '../../constants/strings/learn';
-import { BAR_TEXT_SCALE, COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { BAR_TEXT_SCALE, COLUMN, SPACE } from '../../constants/theme';
 import { useQuiz } from '../../hooks/learn/useQuiz';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { countRight, type Quiz } from '../../lib/learn/quiz';
@@ -78,7 +78,7 @@ export function QuizView({ quiz }: { quiz: Quiz }) {
 
 const styles = StyleSheet.create({
   question: { flex: 1, gap: SPACE.m, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.m },
-  upright: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  upright: COLUMN,
   sideways: { flexDirection: 'row', gap: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.s },
   side: { flex: 1, justifyContent: 'space-between' },
   progress: { gap: SPACE.s },

@@ -18,6 +18,8 @@ const LEDGER = { thickness: 16, overhang: 40 };
 const BRACE = { room: 130, widening: 2.6 };
 /** The line that each clef curls round. */
 const CLEF_PLACE = { treble: 2, bass: 6 };
+/** In points. A tablet has room for a staff too large to take in at a glance. */
+const WIDEST = 380;
 
 const yOf = (place: number) => ((TOP_LINE - place) * SPACE) / 2;
 
@@ -93,4 +95,4 @@ export const Staff = memo(function Staff({ drill, note, length = 11, testID }: P
   );
 });
 
-const styles = StyleSheet.create({ box: { flex: 1, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ box: { flex: 1, width: '100%', maxWidth: WIDEST, alignSelf: 'center' } });

@@ -2,7 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLLECTIONS } from '../../constants/strings/library';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
 import { useLibraryReady, useLibraryView } from '../../hooks/library/useLibraryView';
 import { BackButton } from '../common/BackButton';
 import { Message } from '../common/Message';
@@ -37,5 +37,5 @@ export function CollectionScreen({ route, navigation }: StackScreenProps<RootRou
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'space-between', padding: SPACE.xs },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...COLUMN },
 });

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIBRARY } from '../../constants/strings/library';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountProvider';
 import { useSync } from '../../context/LibraryProvider';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -53,7 +53,7 @@ export function LibraryScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...COLUMN },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ME } from '../../constants/strings/me';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
 import { Perforation } from '../common/Perforation';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
@@ -36,6 +36,6 @@ export function MeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', gap: SPACE.l, padding: SPACE.l },
+  content: { ...COLUMN, gap: SPACE.l, padding: SPACE.l },
   quizzes: { gap: SPACE.xs },
 });

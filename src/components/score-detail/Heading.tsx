@@ -2,7 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
-import { SPACE, TABLET_WIDTH } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { Cover } from '../common/Cover';
 import { Difficulty } from '../common/Difficulty';
@@ -11,7 +12,7 @@ import { VipBadge } from '../common/VipBadge';
 
 export function Heading({ score, children }: PropsWithChildren<{ score: ScoreSummary }>) {
   const { width, height } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= TABLET_WIDTH;
+  const isTablet = useIsTablet();
   const unnamed = [score.opus, score.key].filter((fact) => fact && !score.title.includes(fact)).join(' · ');
   return (
     <View style={styles.head}>

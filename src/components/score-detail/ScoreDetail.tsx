@@ -1,6 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { DETAIL } from '../../constants/strings/detail';
-import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { COLUMN, RADIUS, SPACE } from '../../constants/theme';
 import { useUpgradeSheet } from '../../context/MembershipProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useReadyToPlay } from '../../hooks/catalogue/useScore';
@@ -88,7 +88,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
 
 const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', padding: SPACE.xs },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.l },
+  column: { ...COLUMN, paddingHorizontal: SPACE.l },
   content: { gap: SPACE.l, paddingBottom: SPACE.l },
   actions: { flexDirection: 'row' },
   preview: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },

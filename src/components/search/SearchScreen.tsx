@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SEARCH } from '../../constants/strings/search';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
 import { useSearch } from '../../hooks/catalogue/useSearch';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScoreFilter } from '../../lib/api/catalogue';
@@ -51,7 +51,7 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + 2 * SPACE.xxl, alignSelf: 'center' },
+  column: { flex: 1, ...COLUMN },
   oneLine: { flexDirection: 'row', alignItems: 'center' },
   half: { flex: 1 },
   filters: { flex: 1.75, paddingTop: SPACE.s },
