@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { Snackbar } from 'react-native-paper';
 import { COMMON } from '../../constants/strings/common';
-import { INPUT } from '../../constants/strings/input';
 import { useInputStatus } from '../../hooks/input/useInputStatus';
+import { NoticeBar } from '../common/NoticeBar';
 
 /** Says, during practice, why the real piano is not heard. */
 export function InputFailure() {
@@ -11,15 +10,8 @@ export function InputFailure() {
   if (!failure && dismissed) setDismissed(false);
   if (!failure || dismissed) return null;
   return (
-    <Snackbar
-      visible
-      duration={Infinity}
-      onDismiss={() => undefined}
-      onIconPress={() => setDismissed(true)}
-      iconAccessibilityLabel={INPUT.dismiss}
-      action={{ label: COMMON.retry, onPress: retry }}
-    >
+    <NoticeBar stays onDismiss={() => setDismissed(true)} action={{ label: COMMON.retry, onPress: retry }}>
       {failure.message}
-    </Snackbar>
+    </NoticeBar>
   );
 }

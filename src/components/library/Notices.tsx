@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { COLLECTIONS, SYNC } from '../../constants/strings/library';
 import { useLibrary } from '../../context/LibraryProvider';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { Banner } from '../common/Banner';
+import { NoticeBar } from '../common/NoticeBar';
 
 const useDeviceFailure = () => useLibraryView(({ store }) => store.getState().failure);
 
@@ -35,9 +36,10 @@ export function SaveFailure() {
 function FailureBar() {
   const [visible, setVisible] = useState(true);
   const { title, hint } = SYNC.device.write;
+  if (!visible) return null;
   return (
     <Portal>
-      <Snackbar visible={visible} onDismiss={() => setVisible(false)}>{`${title}. ${hint}`}</Snackbar>
+      <NoticeBar onDismiss={() => setVisible(false)}>{`${title}. ${hint}`}</NoticeBar>
     </Portal>
   );
 }

@@ -1,12 +1,16 @@
-import { Snackbar } from 'react-native-paper';
 import { LIBRARY } from '../../constants/strings/library';
 import type { Removal } from '../../hooks/library/useRemoval';
+import { NoticeBar } from '../common/NoticeBar';
 
 export function UndoBar({ removal: { last, forget } }: { removal: Removal }) {
   if (!last) return null;
+  const undo = () => {
+    last.undo();
+    forget();
+  };
   return (
-    <Snackbar key={last.id} visible onDismiss={forget} action={{ label: LIBRARY.undo, onPress: last.undo }}>
+    <NoticeBar key={last.id} inSafeArea onDismiss={forget} action={{ label: LIBRARY.undo, onPress: undo }}>
       {LIBRARY.removed(last.title)}
-    </Snackbar>
+    </NoticeBar>
   );
 }

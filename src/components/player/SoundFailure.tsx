@@ -1,19 +1,13 @@
-import { Snackbar } from 'react-native-paper';
 import { COMMON } from '../../constants/strings/common';
 import { PLAYER } from '../../constants/strings/player';
 import type { PianoLoading } from '../../hooks/player/usePianoLoading';
+import { NoticeBar } from '../common/NoticeBar';
 
 export function SoundFailure({ failed, retry, dismiss }: PianoLoading) {
+  if (failed === undefined) return null;
   return (
-    <Snackbar
-      visible={failed !== undefined}
-      duration={Infinity}
-      onDismiss={() => undefined}
-      onIconPress={dismiss}
-      iconAccessibilityLabel={PLAYER.dismiss}
-      action={{ label: COMMON.retry, onPress: retry }}
-    >
+    <NoticeBar stays onDismiss={dismiss} action={{ label: COMMON.retry, onPress: retry }}>
       {PLAYER.soundFailed}
-    </Snackbar>
+    </NoticeBar>
   );
 }

@@ -7,6 +7,7 @@ export const COMMON = {
   retry: 'Retry',
   done: 'Done',
   cancel: 'Cancel',
+  dismiss: 'Dismiss',
   loading: 'Loading',
   vip: 'VIP',
   unavailable: 'No longer available',

@@ -14,7 +14,6 @@ export const INPUT = {
   soundsMidi: 'Play its sound here',
   soundsMidiHint: 'For a keyboard that makes no sound of its own',
   openSettings: 'Open Settings',
-  dismiss: 'Dismiss',
   failures: {
     microphone: {
       refused: 'The microphone is not allowed.',

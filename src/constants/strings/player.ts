@@ -16,7 +16,6 @@ export const PLAYER = {
   showControls: 'Show controls',
   preview: (measures: number) => `Preview: the first ${measures} measures`,
   loadingSound: (pct: number) => `Loading the piano, ${pct}%`,
-  dismiss: 'Dismiss',
   unavailable: 'Playback unavailable',
   unavailableHint: 'You can still read the score.',
   soundFailed: "The piano's sound didn't load.",
