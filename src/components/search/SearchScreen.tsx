@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, ...COLUMN },
   oneLine: { flexDirection: 'row', alignItems: 'center' },
   half: { flex: 1 },
-  filters: { flex: 1.75, paddingTop: SPACE.s },
+  filters: { flex: 1.6, paddingTop: SPACE.s },
   title: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l },
 });
