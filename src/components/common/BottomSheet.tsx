@@ -1,8 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON } from '../../constants/strings/common';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { COLUMN, RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useSheetTurn } from '../../hooks/useOpenSheets';
 import { Button } from './Button';
@@ -13,6 +13,8 @@ interface Props extends PropsWithChildren {
   onClose(): void;
   /** For a sheet that the user did not ask for: it holds back while any other is open. */
   waits?: boolean;
+  /** For content in two columns. */
+  wide?: boolean;
   closeLabel?: string;
   testID?: string;
   doneTestID?: string;
@@ -23,13 +25,15 @@ export function BottomSheet({
   title,
   onClose,
   waits = false,
+  wide = false,
   closeLabel = COMMON.done,
   testID,
   doneTestID,
   children,
 }: Props) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   if (!useSheetTurn(waits)) return null;
   return (
     <Modal
@@ -42,9 +46,12 @@ export function BottomSheet({
       onRequestClose={onClose}
     >
       <Pressable aria-hidden focusable={false} onPress={onClose} style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.room, { marginTop: top + SPACE.l }]}>
-        <View style={styles.sheet} testID={testID}>
-          <View style={styles.header}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.room, { marginTop: top + SPACE.l, marginRight: right, marginLeft: left }]}
+      >
+        <View style={[styles.sheet, wide && COLUMN]} testID={testID}>
+          <View style={[styles.header, isScrolled && styles.ruled]}>
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
@@ -52,6 +59,8 @@ export function BottomSheet({
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+            scrollEventThrottle={100}
             contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}
           >
             {children}
@@ -74,7 +83,16 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: RADIUS,
     backgroundColor: colours.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.l, paddingVertical: SPACE.s },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
+  },
+  ruled: { borderBottomColor: colours.rule },
   title: { flex: 1 },
   content: { gap: SPACE.l, paddingHorizontal: SPACE.l },
 }));

@@ -56,7 +56,6 @@ export function Offer({ chosen, onChoose, onSignIn }: Props) {
   const price = `${offer[plan]} ${UPGRADE.periods[plan]}`;
   return (
     <>
-      {storeName === 'test' && <Note icon="flask-outline" {...UPGRADE.testStore} />}
       <PlanPicker prices={offer} chosen={plan} onChoose={onChoose} />
       <PurchaseNotice />
       <View style={styles.order}>
