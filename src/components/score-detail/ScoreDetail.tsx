@@ -4,6 +4,7 @@ import { COLUMN, RADIUS, SPACE } from '../../constants/theme';
 import { useUpgradeSheet } from '../../context/MembershipProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useReadyToPlay } from '../../hooks/catalogue/useScore';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatDuration } from '../../lib/format';
 import { measureCount } from '../../lib/score/measureCount';
 import type { Score } from '../../lib/score/parse';
@@ -28,6 +29,8 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
   const upgrade = useUpgradeSheet();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
+  // Back stands beside the cover there, which leaves room for the music.
+  const short = useIsShortScreen() && sideways;
   const measures = measureCount(score.measures);
   const play = (
     <Button
@@ -42,11 +45,11 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
   useReadyToPlay(score);
 
   return (
-    <>
-      <View style={styles.bar}>
+    <View style={[styles.screen, short && styles.short]}>
+      <View style={[styles.bar, short && styles.barBeside]}>
         <BackButton />
       </View>
-      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
+      <ScrollView contentContainerStyle={[styles.column, styles.content, short && styles.contentBeside]}>
         <Heading score={score}>{sideways && play}</Heading>
         <View style={styles.actions}>
           <FavouriteButton score={score} />
@@ -81,13 +84,21 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
         <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
         <Credit score={score} />
       </ScrollView>
-      {!sideways && <View style={[styles.column, styles.footer]}>{play}</View>}
-    </>
+      {!sideways && (
+        <View style={styles.footer}>
+          <View style={styles.column}>{play}</View>
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1 },
+  short: { flexDirection: 'row' },
   bar: { flexDirection: 'row', padding: SPACE.xs },
+  barBeside: { alignSelf: 'flex-start' },
+  contentBeside: { paddingTop: SPACE.m, paddingLeft: SPACE.xs },
   column: { ...COLUMN, paddingHorizontal: SPACE.l },
   content: { gap: SPACE.l, paddingBottom: SPACE.l },
   actions: { flexDirection: 'row' },
@@ -103,5 +114,5 @@ const useStyles = themedStyles((colours) => ({
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.m },
   play: { minWidth: 160 },
-  footer: { paddingVertical: SPACE.m },
+  footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderTopColor: colours.rule },
 }));
