@@ -10,7 +10,7 @@ export type Group = Composer | ScoreSet;
 export const groupKey = (group: Group) => JSON.stringify([group.name, 'composer' in group && group.composer]);
 
 export const groupSubtitle = (group: Group) =>
-  ['composer' in group && group.composer, DISCOVER.pieces(group.count)].filter(Boolean).join(' · ');
+  ['composer' in group && group.composer, DISCOVER.pieces(group.count)].filter(Boolean).join('\u00a0· ');
 
 export function GroupLink({ group, ...props }: TappableProps & { group: Group }) {
   const navigation = useNavigation<RootNavigation>();

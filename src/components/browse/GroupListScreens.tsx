@@ -7,6 +7,7 @@ import { catalogueQueries } from '../../context/catalogueQueries';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useFailure } from '../../hooks/useFailure';
 import type { ApiFailure } from '../../lib/api/client';
+import { formatTitle } from '../../lib/format';
 import { Cover } from '../common/Cover';
 import { Icon } from '../common/Icon';
 import { FailureMessage, Message } from '../common/Message';
@@ -35,7 +36,7 @@ function GroupList({ data, error, isFetching, refetch }: Props) {
         <GroupLink group={item} style={styles.item}>
           <Cover url={item.coverUrl} size={48} />
           <View style={styles.words}>
-            <Text variant="strong">{item.name}</Text>
+            <Text variant="strong">{formatTitle(item.name)}</Text>
             <Text variant="small" tone="muted">
               {groupSubtitle(item)}
             </Text>

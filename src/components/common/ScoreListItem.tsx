@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
-import { formatDuration } from '../../lib/format';
+import { formatDuration, formatTitle } from '../../lib/format';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { Cover } from './Cover';
 import { Difficulty } from './Difficulty';
@@ -35,7 +35,7 @@ export const ScoreListItem = memo(function ScoreListItem({ score, note, unavaila
         </View>
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
-            {score.title}
+            {formatTitle(score.title)}
           </Text>
           <View style={styles.facts}>
             <Text variant="small" tone="muted" numberOfLines={1} style={!compact && styles.wholeLine}>

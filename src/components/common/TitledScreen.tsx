@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../constants/theme';
+import { formatTitle } from '../../lib/format';
 import { BackButton } from './BackButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ export function TitledScreen({ title, subtitle, children }: PropsWithChildren<{ 
           <BackButton />
           <View style={styles.words}>
             <Text variant="heading" role="heading" numberOfLines={2}>
-              {title}
+              {formatTitle(title)}
             </Text>
             {!!subtitle && <Text tone="muted">{subtitle}</Text>}
           </View>

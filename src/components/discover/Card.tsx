@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { formatTitle } from '../../lib/format';
 import { Cover } from '../common/Cover';
 import { Text } from '../common/Text';
 import { VipBadge } from '../common/VipBadge';
@@ -35,7 +36,7 @@ export function Card({ coverUrl, title, subtitle, isVip, children }: Props) {
       <View style={[styles.upright, short && styles.words]}>
         {children}
         <Text variant="strong" numberOfLines={short ? 2 : 3}>
-          {title}
+          {formatTitle(title)}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={short ? 1 : 2} style={styles.subtitle}>
           {subtitle}

@@ -4,6 +4,7 @@ import { COMMON } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
 import { SPACE } from '../../constants/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { formatTitle } from '../../lib/format';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { Cover } from '../common/Cover';
 import { Difficulty } from '../common/Difficulty';
@@ -25,7 +26,7 @@ export function Heading({ score, children }: PropsWithChildren<{ score: ScoreSum
           {score.isVip && <VipBadge />}
         </View>
         <Text variant={isTablet ? 'display' : 'heading'} role="heading">
-          {score.title}
+          {formatTitle(score.title)}
         </Text>
         <Text>{score.composer}</Text>
         {[score.arranger && DETAIL.arrangedBy(score.arranger), unnamed].map(

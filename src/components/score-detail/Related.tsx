@@ -4,6 +4,7 @@ import { PATH_SET } from '../../constants/learn';
 import { DETAIL } from '../../constants/strings/detail';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
+import { formatTitle } from '../../lib/format';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -20,7 +21,7 @@ function Link({ label, title, onPress }: { label?: string; title: string; onPres
             {label}
           </Text>
         )}
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong">{formatTitle(title)}</Text>
       </View>
       <Icon name="chevron-right" tone="muted" />
     </Tappable>
