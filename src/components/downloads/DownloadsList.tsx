@@ -4,6 +4,7 @@ import { DOWNLOADS } from '../../constants/strings/downloads';
 import { SPACE } from '../../constants/theme';
 import { useDownloadActions } from '../../hooks/downloads/useDownloadActions';
 import { useDownloads } from '../../hooks/downloads/useDownloads';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Transfer } from '../../lib/downloads/downloads';
 import { isWhole, type Download } from '../../lib/downloads/manifest';
 import { formatBytes } from '../../lib/format';
@@ -23,6 +24,7 @@ function noteOf(item: Download | Transfer): string {
 export function DownloadsList({ empty }: { empty: ReactElement }) {
   const { add, remove, isUndeleted } = useDownloadActions();
   const { ready, saved, transfers, withdrawn } = useDownloads((state) => state);
+  const short = useIsShortScreen();
   const downloads = [...saved.values()].sort((a, b) => b.savedAt.localeCompare(a.savedAt));
   const items = [...[...transfers.values()].filter(({ score }) => !saved.has(score.id)), ...downloads];
   const bytes = downloads.reduce((sum, download) => sum + download.bytes, 0);
@@ -42,7 +44,7 @@ export function DownloadsList({ empty }: { empty: ReactElement }) {
         const { score } = item;
         const isSaved = 'folder' in item;
         return (
-          <ScoreListItem score={score} note={noteOf(item)} unavailable={withdrawn.has(score.id)}>
+          <ScoreListItem score={score} note={noteOf(item)} unavailable={withdrawn.has(score.id)} compact={short}>
             {!isSaved && item.failure && (
               <IconButton icon="refresh" label={DOWNLOADS.retry(score.title)} onPress={() => add(score)} />
             )}
@@ -58,4 +60,6 @@ export function DownloadsList({ empty }: { empty: ReactElement }) {
   );
 }
 
-const styles = StyleSheet.create({ total: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s } });
+const styles = StyleSheet.create({
+  total: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: SPACE.s },
+});

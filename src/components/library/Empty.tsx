@@ -22,6 +22,7 @@ export function Empty({ list, children }: PropsWithChildren<{ list: keyof typeof
     <Message icon={ICONS[list]} {...LIBRARY.empty[list]}>
       {children}
       <Button
+        mode={children ? 'text' : 'outlined'}
         label={LIBRARY.discover}
         onPress={() => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })}
       />
