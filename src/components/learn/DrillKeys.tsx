@@ -6,7 +6,7 @@ import { useSettings } from '../../hooks/library/useSettings';
 import { useSafeSize } from '../../hooks/player/useSafeSize';
 import type { Clock } from '../../lib/audio/output';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
-import { layOutKeyboard, type Pane } from '../../lib/keyboard/panes';
+import { layOutKeyboard, withWideBlackKeys, type Pane } from '../../lib/keyboard/panes';
 import { shows } from '../../lib/keyboard/stretches';
 import { drillKeyboard, feedbackLights, MIDDLE_C } from '../../lib/learn/drillKeys';
 import type { QuizState } from '../../lib/learn/quiz';
@@ -31,7 +31,8 @@ export function DrillKeys({ drill, state: { feedback, notesInPlay }, ...props }:
   const view = useMemo(() => drillKeyboard(drill, notesInPlay, width), [drill, notesInPlay, width]);
   const layout = useMemo(() => {
     const keysHeight = clamp(height * (view.form === 'stacked' ? 0.3 : 0.26), 120, 250);
-    return layOutKeyboard(view, width, keysHeight, drill === 'keyFind' ? LANDMARK.height * view.stretches.length : 0);
+    const headroom = drill === 'keyFind' ? LANDMARK.height * view.stretches.length : 0;
+    return withWideBlackKeys(layOutKeyboard(view, width, keysHeight, headroom));
   }, [view, drill, width, height]);
   const lights = feedback ? feedbackLights(drill, feedback, view) : {};
   return <Keyboard {...props} layout={layout} lights={lights} labels={false} names={labelStyle} above={landmark} />;

@@ -53,6 +53,15 @@ export function layOutKeyboard(
   return { width, height, panes };
 }
 
+/** For keys that are all there to be touched, with none lit to say which: every black key is a finger wide. */
+export function withWideBlackKeys(layout: KeyboardLayout): KeyboardLayout {
+  const panes = layout.panes.map((pane) => ({
+    ...pane,
+    keys: pane.keys.map((key) => shapeOf(key, pane.keyWidth, { target: true })),
+  }));
+  return { ...layout, panes };
+}
+
 /** A key as it is drawn and touched under this light. */
 export function shapeOf(key: Key, keyWidth: number, light: Partial<KeyLight> | undefined): Key {
   return key.black && light?.target ? widened(key, KEY_WIDTH.least / keyWidth) : key;
