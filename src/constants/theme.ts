@@ -71,14 +71,17 @@ export const FONTS = {
   mono: 'IBMPlexMono-Medium',
 } as const;
 
+/** Zilla Slab's own figures are old-style, which turns "C4" and "CC0" into puzzles. */
+const LINING: { fontVariant: ['lining-nums'] } = { fontVariant: ['lining-nums'] };
+
 export const TYPE = {
-  display: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 36 },
-  heading: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 28 },
-  title: { fontFamily: FONTS.semiBold, fontSize: 19, lineHeight: 23 },
-  strong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 20 },
-  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
-  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 18 },
-  caption: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 14 },
+  display: { ...LINING, fontFamily: FONTS.bold, fontSize: 32, lineHeight: 36 },
+  heading: { ...LINING, fontFamily: FONTS.bold, fontSize: 24, lineHeight: 28 },
+  title: { ...LINING, fontFamily: FONTS.semiBold, fontSize: 19, lineHeight: 23 },
+  strong: { ...LINING, fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 20 },
+  body: { ...LINING, fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  small: { ...LINING, fontFamily: FONTS.regular, fontSize: 14, lineHeight: 18 },
+  caption: { ...LINING, fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 14 },
   number: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: FONTS.mono, fontSize: 12, lineHeight: 16, letterSpacing: 0.4, textTransform: 'uppercase' },
 } as const;

@@ -12,17 +12,11 @@ interface Props extends TextProps {
 export const TextScaleLimit = createContext<number | undefined>(undefined);
 
 const variants = StyleSheet.create(TYPE);
-// Zilla Slab's own figures are old-style, which turns "C4" and "CC0" into puzzles.
-const styles = StyleSheet.create({ text: { fontVariant: ['lining-nums'] } });
 
 export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props) {
   const { colours } = useTheme();
   const limit = useContext(TextScaleLimit);
   return (
-    <NativeText
-      maxFontSizeMultiplier={limit}
-      {...props}
-      style={[styles.text, variants[variant], { color: colours[tone] }, style]}
-    />
+    <NativeText maxFontSizeMultiplier={limit} {...props} style={[variants[variant], { color: colours[tone] }, style]} />
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FAILURES } from '../../constants/strings/common';
 import { PRINT } from '../../constants/strings/print';
-import { SPACE } from '../../constants/theme';
+import { FONTS, SPACE } from '../../constants/theme';
 import { usePdf, type PdfAction } from '../../hooks/print/usePdf';
 import { formatPageRange, parsePageRange, type RangeFault } from '../../lib/print/pageRange';
 import type { ScoreSummary } from '../../lib/score/schema';
@@ -62,6 +62,7 @@ export function PrintSheet({ score, pageCount, onClose }: Props) {
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         selectTextOnFocus
+        style={styles.range}
         error={'fault' in range ? faultWords(range.fault) : undefined}
       />
       {pages.length > 0 && (
@@ -79,6 +80,7 @@ export function PrintSheet({ score, pageCount, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  range: { fontFamily: FONTS.mono },
   count: { marginTop: -SPACE.m },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   action: { flexGrow: 1, justifyContent: 'center' },
