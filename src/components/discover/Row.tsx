@@ -4,6 +4,7 @@ import { COMMON } from '../../constants/strings/common';
 import { DISCOVER } from '../../constants/strings/discover';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Button } from '../common/Button';
 import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
@@ -22,10 +23,11 @@ interface Props<Item> {
 export function Row<Item>({ title, items, keyOf, loading, onSeeAll, children }: Props<Item>) {
   const styles = useStyles();
   const size = useCoverSize();
+  const short = useIsShortScreen();
 
   const empty =
     !items && loading ? (
-      <View role="progressbar" aria-label={COMMON.loading} style={styles.blanks}>
+      <View role="progressbar" aria-label={COMMON.loading} style={[styles.blanks, !short && styles.roomForWords]}>
         {[0, 1, 2, 3, 4].map((index) => (
           <View key={index} style={[styles.blank, { width: size, height: size }]} />
         ))}
@@ -82,7 +84,8 @@ const useStyles = themedStyles((colours) => ({
   title: { flexShrink: 1 },
   holes: { flex: 1 },
   cards: { gap: SPACE.m, paddingHorizontal: SPACE.l },
-  blanks: { flexDirection: 'row', gap: SPACE.m, paddingLeft: SPACE.l, paddingBottom: 72, overflow: 'hidden' },
+  blanks: { flexDirection: 'row', gap: SPACE.m, paddingLeft: SPACE.l, overflow: 'hidden' },
+  roomForWords: { paddingBottom: 72 },
   blank: { borderRadius: RADIUS, backgroundColor: colours.pressed },
   empty: { paddingHorizontal: SPACE.l },
 }));

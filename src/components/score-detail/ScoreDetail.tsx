@@ -29,7 +29,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
   const upgrade = useUpgradeSheet();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
-  // Back stands beside the cover there, which leaves room for the music.
+  // There Back stands beside the cover, and the figures beside the music, to bring that into view.
   const short = useIsShortScreen() && sideways;
   const measures = measureCount(score.measures);
   const play = (
@@ -67,15 +67,17 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
           </View>
         )}
 
-        <View style={styles.ticket}>
-          <View style={styles.figures}>
+        <View style={[styles.ticket, short && styles.short]}>
+          <View style={[styles.figures, short && styles.figuresBeside]}>
             <Fact large label={DETAIL.duration} value={formatDuration(score.durationSec)} />
             <Fact large label={DETAIL.pages} value={score.printPageCount ?? score.pageCount} />
             <Fact large label={DETAIL.metre} value={score.timeSignature} />
             {!score.isPreview && <Fact large label={DETAIL.measures} value={measures} />}
           </View>
-          <Perforation />
-          <Opening score={score} />
+          {!short && <Perforation />}
+          <View style={short && styles.openingBeside}>
+            <Opening score={score} />
+          </View>
         </View>
 
         <LearnButton score={score} />
@@ -113,6 +115,8 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.paper,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.m },
+  figuresBeside: { flex: 2, alignContent: 'flex-start', justifyContent: 'flex-start', columnGap: SPACE.xl },
+  openingBeside: { flex: 3 },
   play: { minWidth: 160 },
   footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderTopColor: colours.rule },
 }));
