@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl },
   buttons: { gap: SPACE.xs },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  card: { width: 104, height: 148, alignItems: 'center', padding: SPACE.s },
+  card: { width: '31%', maxWidth: 116, height: 148, alignItems: 'center', padding: SPACE.s },
 });

@@ -115,8 +115,8 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.paper,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.m },
-  figuresBeside: { flex: 2, alignContent: 'flex-start', justifyContent: 'flex-start', columnGap: SPACE.xl },
-  openingBeside: { flex: 3 },
+  figuresBeside: { flex: 1, alignContent: 'flex-start' },
+  openingBeside: { flex: 1 },
   play: { minWidth: 160 },
   footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderTopColor: colours.rule },
 }));
