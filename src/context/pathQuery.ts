@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_PATH_LENGTH, PATH_SET } from '../constants/learn';
 import { scoreSummarySchema, type ScoreSummary } from '../lib/score/schema';
 import { validItems } from '../lib/validItems';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A list that drops its unknown or damaged items and keeps the rest. */
 export const validItems = <Item extends z.ZodType>(item: Item) =>

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ApiClient, ApiError } from '../api/client';
 import { entitlementSchema, type Entitlement } from '../membership/entitlement';
 import { Observable } from '../observable';

@@ -1,5 +1,5 @@
 /** What is typed and answered at sign-in. The form and the server share these rules. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { CODE_DIGITS, MAX_EMAIL_LENGTH } from '../../constants/account';
 import { entitlementSchema } from '../membership/entitlement';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from 'zod';
 import { PLANS, TEST_STORE_PRICES } from '../../constants/membership';
 import type { Receipt, StoreEvent, StoreFront } from '../membership/storeFront';
 

@@ -1,5 +1,5 @@
 /** The catalogue's calls. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { IDS_AT_ONCE, PAGE_SIZE } from '../../constants/catalogue';
 import { FILE_TIMEOUT_MS } from '../../constants/downloads';
 import { parseScore, type Score } from '../score/parse';

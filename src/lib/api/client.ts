@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type Method } from 'axios';
-import { z } from 'zod';
+import * as z from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
 
 const REFUSALS = {

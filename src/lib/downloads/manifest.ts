@@ -1,5 +1,5 @@
 /** A download is a folder. Its manifest is written last, so a folder without one is no download. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { scoreSummarySchema, type Layout } from '../score/schema';
 
 export const MANIFEST_FILE = 'download.json';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { INPUT_SOURCES, KEYBOARD_SIZES } from '../../constants/input';
 
 /** What the user plays on. A damaged value falls back by itself. */

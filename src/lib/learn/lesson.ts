@@ -1,5 +1,5 @@
 /** "Learn this piece": its steps, and how a learner moves through them. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { LESSON_TEMPO, PASS_ACCURACY } from '../../constants/learn';
 import { lapOf, type Loop } from '../playback/passes';
 import type { Player } from '../playback/player';

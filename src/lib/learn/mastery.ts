@@ -1,5 +1,5 @@
 /** What a learner knows of a drill's notes, and which to ask next. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { NOTE_WEIGHTS, QUESTIONS, WAIT_SEC, WIDENING } from '../../constants/learn';
 import { isSameNote, midiOf, type Note } from './notes';
 

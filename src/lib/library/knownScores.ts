@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { DeviceStore } from '../device/deviceStore';
 import type { Edit } from '../device/rowStorage';
 import { derived, type Table } from '../device/table';

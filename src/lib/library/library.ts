@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEFAULT_SETTINGS } from '../../constants/library';
 import { DeviceStore } from '../device/deviceStore';
 import type { Edit, RowStorage } from '../device/rowStorage';

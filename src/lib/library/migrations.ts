@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Edit } from '../device/rowStorage';
 import { scoreSummarySchema } from '../score/summarySchema';
 import { validItems } from '../validItems';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_RECENT_SCORES } from '../../constants/catalogue';
 import type { DeviceStore } from '../device/deviceStore';
 import type { Edit } from '../device/rowStorage';

@@ -1,5 +1,5 @@
 /** What a user keeps, and how it travels. Shared by the app and the server. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { DRILLS, QUESTIONS, WAIT_SEC } from '../../constants/learn';
 import { LABEL_STYLES, MAX_NAME_LENGTH, SYNC_BATCH } from '../../constants/library';
 import { METRONOME_SOUNDS } from '../../constants/piano';

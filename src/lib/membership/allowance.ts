@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CLAIM_WAIT_MS, FREE_SESSIONS_PER_DAY } from '../../constants/membership';
 import type { Account, KeyValueStorage } from '../account/account';
 import type { ApiClient, ApiResult } from '../api/client';

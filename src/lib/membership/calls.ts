@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PRODUCT_IDS } from '../../constants/membership';
 import type { ApiClient } from '../api/client';
 import { entitlementSchema, type StoreName } from './entitlement';

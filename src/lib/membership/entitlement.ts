@@ -1,5 +1,5 @@
 /** Who is a VIP member. The server and the app share these rules. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { DAY_MS, OFFLINE_MEMBERSHIP_MS, PLANS, PRODUCT_IDS } from '../../constants/membership';
 
 export const storeNameSchema = z.enum(['apple', 'google', 'test']);

@@ -1,5 +1,5 @@
 /** The daily count of free play-along sessions. The server and the app share these rules. */
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The date on the wall at that time, as YYYY-MM-DD. */
 export function localDay(time: number, timeZone?: string): string {

@@ -1,5 +1,5 @@
 /** What the Player remembers on the device. A damaged value falls back by itself and leaves the others whole. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { NOTE_SIZES, USUAL_NOTE_SIZE } from '../../constants/reading';
 import { DEFAULT_SETTINGS as DEFAULTS } from '../playback/settings';
 import { ordinal } from '../score/schema';

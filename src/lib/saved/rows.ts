@@ -1,7 +1,7 @@
 /** Discover's rows, kept on the device for when it is offline. A cache: nothing here is the user's own. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getStoredState, persistReducer, type PersistedState, type Storage } from 'redux-persist';
-import { z } from 'zod';
+import * as z from 'zod';
 import { scoreSummarySchema, type Category, type ScoreSummary } from '../score/schema';
 import { validItems } from '../validItems';
 

@@ -1,5 +1,5 @@
 /** Where a score's music lies on the pages of one layout. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { ordinal } from './summarySchema';
 
 /** `phone` is cut for a narrow screen. `page` is the printed page, which tablets and the PDF share. */

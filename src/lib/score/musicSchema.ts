@@ -1,5 +1,5 @@
 /** A score's music, which is the same in every layout. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
 import { ordinal } from './summarySchema';
 

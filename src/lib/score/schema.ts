@@ -1,5 +1,5 @@
 /** The catalogue's wire format, shared by the server and the app. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { layoutSchema, measurePlaceSchema, notePlaceSchema } from './layoutSchema';
 import { trackSchema, writtenMeasureSchema, writtenNoteSchema } from './musicSchema';
 import { ordinal, scoreSummarySchema } from './summarySchema';

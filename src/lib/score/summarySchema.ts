@@ -1,5 +1,5 @@
 /** A score's details, as lists give them. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { CATEGORIES } from '../../constants/catalogue';
 
 export const ordinal = z.int().min(1);
