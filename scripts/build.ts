@@ -1,20 +1,18 @@
 /** Builds what is made from the sources, when they have changed: assets and the browser build. */
-import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { bundleWeb, publicSettings } from './webBundle';
 
 const ROOT = join(__dirname, '..');
 const WEB_SOURCES = [
   'index.ts',
   'App.tsx',
-  'app.json',
-  'babel.config.js',
-  'metro.config.js',
   'package-lock.json',
   'scripts/installable.ts',
   'scripts/serviceWorker.ts',
+  'scripts/webBundle.ts',
   'src',
   'public',
   'assets',
@@ -26,8 +24,13 @@ function filesIn(path: string): string[] {
 }
 
 /** The stamp is written last, so a build that was cut short is done again. */
-async function buildIfStale(output: string, sources: string[], build: (folder: string) => Promise<void> | void) {
-  const hash = createHash('sha256');
+async function buildIfStale(
+  output: string,
+  sources: string[],
+  build: (folder: string) => Promise<void> | void,
+  settings = '',
+) {
+  const hash = createHash('sha256').update(settings);
   const files = sources.flatMap((source) => filesIn(join(ROOT, source))).filter((file) => !/\.test\.tsx?$/.test(file));
   for (const file of files) hash.update(readFileSync(file));
   const wanted = hash.digest('hex');
@@ -48,6 +51,13 @@ function compress(folder: string): void {
     writeFileSync(`${file}.gz`, gzipSync(bytes));
     writeFileSync(`${file}.br`, brotliCompressSync(bytes));
   }
+}
+
+async function writeWebApp(folder: string): Promise<void> {
+  await bundleWeb(folder);
+  const { makeInstallable } = await import('./installable');
+  await makeInstallable(folder);
+  compress(folder);
 }
 
 /** What the app's source imports from `assets/`. */
@@ -72,10 +82,5 @@ export async function buildWeb(): Promise<void> {
     const { writeWebFonts } = await import('./webFonts');
     await writeWebFonts(folder);
   });
-  await buildIfStale('dist/web', WEB_SOURCES, async (folder) => {
-    execSync('expo export --platform web --output-dir dist/web', { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
-    const { makeInstallable } = await import('./installable');
-    await makeInstallable(folder);
-    compress(folder);
-  });
+  await buildIfStale('dist/web', WEB_SOURCES, writeWebApp, publicSettings());
 }

@@ -6,9 +6,9 @@ import { build } from 'esbuild';
 import sharp from 'sharp';
 
 const ICON_SIZES = [192, 512];
-const NEEDED_OFFLINE = /\.(js|html|woff2|png|ico|webmanifest)$|\/quick\d+\.[^/]*flac$/;
+const NEEDED_OFFLINE = /\.(js|html|woff2|png|webmanifest)$|\/quick\d+\.[^/]*flac$/;
 /** These carry their hash in their name. */
-const HASHED = /^(_expo|assets)\//;
+const HASHED = /^assets\//;
 
 export async function makeInstallable(folder: string): Promise<void> {
   for (const size of ICON_SIZES) {

@@ -1,4 +1,4 @@
-/** Cuts the fonts down to what the app uses, for a browser's first visit. metro.config.js puts them in place. */
+/** Cuts the fonts down to what the app uses, for a browser's first visit. webBundle.ts puts them in place. */
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import subsetFont from 'subset-font';
@@ -29,7 +29,7 @@ export async function writeWebFonts(folder: string): Promise<void> {
   mkdirSync(folder, { recursive: true });
   const source = appSource();
   async function write(font: string, codes: number[]) {
-    const options = { targetFormat: 'woff2', keepFeatures: TEXT_FEATURES } as const;
+    const options = { targetFormat: 'woff2', keepFeatures: TEXT_FEATURES, noHinting: true } as const;
     const subset = await subsetFont(readFileSync(font), String.fromCodePoint(...codes), options);
     writeFileSync(join(folder, `${basename(font, '.ttf')}.woff2`), subset);
   }

@@ -22,8 +22,8 @@ const request = (path, headers) => fetch(server.origin + path, { headers });
 beforeAll(async () => {
   const WEB_DIR = folderWith({
     'index.html': '<p>app</p>',
-    '_expo/app-1a.js': 'plain',
-    '_expo/app-1a.js.br': brotliCompressSync('packed'),
+    'assets/app-1a.js': 'plain',
+    'assets/app-1a.js.br': brotliCompressSync('packed'),
   });
   server = await startServer({ env: { WEB_DIR } });
   elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }), { set: 'Album', setPosition: 1 });
@@ -142,7 +142,7 @@ test('/me is the app for a browser, and a call for the app', async () => {
 });
 
 test('a hashed file comes from its compressed twin and is cached for good', async () => {
-  const reply = await request('/_expo/app-1a.js', { 'accept-encoding': 'br' });
+  const reply = await request('/assets/app-1a.js', { 'accept-encoding': 'br' });
   expect(await reply.text()).toBe('packed');
   expect(reply.headers.get('cache-control')).toContain('immutable');
 });
@@ -150,8 +150,8 @@ test('a hashed file comes from its compressed twin and is cached for good', asyn
 test.each([
   ['/scores/unknown', 404, /no score/],
   ['/nowhere', 404, /nothing/],
-  ['/_expo/', 404, /nothing/],
-  ['/_expo/gone.js', 404, /nothing/],
+  ['/assets/', 404, /nothing/],
+  ['/assets/gone.js', 404, /nothing/],
   ['/media/..%2Fcatalogue.sqlite', 404, /nothing/],
   ['/scores/%zz', 400, /not a valid url/],
 ])('%s gets a JSON error', (path, status, message) => expectRefusal(request(path), status, message));

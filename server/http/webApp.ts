@@ -7,7 +7,7 @@ import { CACHED_FOR_GOOD } from './answerCache';
 const SCREENS = Object.values(ADDRESSES).map((address) => `/${address}`);
 /** Addresses that are both a screen and a call. A browser's address bar asks for HTML, and the app never does. */
 const SHARED_WITH_API = new Set(['/me']);
-const HASHED_FOLDER = /^(_expo|assets)[/\\]/;
+const HASHED_FOLDER = /^assets[/\\]/;
 
 /** Serves the app's browser build. */
 export async function addWebApp(app: FastifyInstance, webDir: string) {

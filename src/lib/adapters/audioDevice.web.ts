@@ -1,17 +1,16 @@
-import { Asset } from 'expo-asset';
 import axios from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
 import { SAMPLE_RATE } from '../audio/samples';
 import type { AudioDevice } from './audioDevice.types';
-import { sampleFile } from './sampleFiles';
+import { sampleFile } from './sampleFiles.web';
 
 export function openAudioDevice(): AudioDevice {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' });
   return {
     graph: context,
     async decode(name) {
-      const { uri } = Asset.fromModule(sampleFile(name));
-      const { data } = await axios.get<ArrayBuffer>(uri, { responseType: 'arraybuffer', timeout: REQUEST_TIMEOUT_MS });
+      const options = { responseType: 'arraybuffer', timeout: REQUEST_TIMEOUT_MS } as const;
+      const { data } = await axios.get<ArrayBuffer>(sampleFile(name), options);
       return context.decodeAudioData(data);
     },
     wake: () => void context.resume(),
