@@ -1,7 +1,9 @@
 /** The cache of server data. Replies are kept by request, so a slow old one can never replace a newer one. */
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { Image } from 'expo-image';
+import { MEMBERS_MEDIA } from '../constants/addresses';
 import { getScore, listComposers, listScores, listSets, type ScoreFilter } from '../lib/api/catalogue';
-import type { ApiFailure, ApiResult } from '../lib/api/client';
+import type { ApiClient, ApiFailure, ApiResult } from '../lib/api/client';
 import type { Download } from '../lib/downloads/manifest';
 import { rowLoaded } from '../lib/saved/rows';
 import type { Score } from '../lib/score/parse';
@@ -20,6 +22,14 @@ const sourcesOf = (query: { extra: unknown }) => query.extra as Sources;
 
 const outcome = <T>(result: ApiResult<T>): { data: T } | { error: ApiFailure } =>
   'data' in result ? result : { error: result.error };
+
+/** Its first page loads while the screen renders, unless only a member may fetch it. */
+async function getScoreAndPage(api: ApiClient, id: string, layout: Layout, signal: AbortSignal) {
+  const result = await getScore(api, id, layout, signal);
+  const page = 'data' in result && result.data.pageImageUrls[0];
+  if (page && !page.startsWith(MEMBERS_MEDIA)) void Image.prefetch(api.url(page));
+  return result;
+}
 
 export const catalogueQueries = createApi({
   reducerPath: 'catalogue',
@@ -53,7 +63,7 @@ export const catalogueQueries = createApi({
       async queryFn({ id, layout, isMember, download }, query) {
         const { api, downloads } = sourcesOf(query);
         const saved = download && (await downloads.folders.open(download, layout, isMember).catch(() => undefined));
-        const result = saved ? { data: saved } : await getScore(api, id, layout, query.signal);
+        const result = saved ? { data: saved } : await getScoreAndPage(api, id, layout, query.signal);
         // Frozen at the top, the store need not walk its thousands of notes.
         if ('data' in result) Object.freeze(result.data);
         return outcome(result);

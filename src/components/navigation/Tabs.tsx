@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCOVER } from '../../constants/strings/discover';
@@ -15,7 +16,7 @@ import { LearnScreen } from '../learn/LearnScreen';
 import { LibraryScreen } from '../library/LibraryScreen';
 import { MeScreen } from '../me/MeScreen';
 import { SearchScreen } from '../search/SearchScreen';
-import type { TabRoutes } from './routes';
+import type { RootNavigation, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -27,10 +28,15 @@ function tab(title: string, icon: IconName) {
   return { title, tabBarIcon, tabBarAccessibilityLabel: title };
 }
 
-export function Tabs() {
+export function Tabs({ navigation }: { navigation: RootNavigation }) {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  // Under a screen that was opened by its address, the tabs would only take the line from it.
+  const [wasShown, setWasShown] = useState(navigation.isFocused);
+  useEffect(() => navigation.addListener('focus', () => setWasShown(true)), [navigation]);
+  if (!wasShown) return null;
+
   const isWide = width > height || width >= TABLET_WIDTH;
   return (
     <Tab.Navigator

@@ -5,8 +5,9 @@ import { useRememberSetup } from '../../hooks/player/useMemory';
 import { usePedal } from '../../hooks/player/usePageTurns';
 import { useAudioFocus } from '../../hooks/player/useAudioFocus';
 import { usePlayerClock } from '../../hooks/player/usePlayerClock';
-import { useReadyToPlay } from '../../hooks/catalogue/useScore';
-import type { Reader } from '../../lib/reading/reader';
+import { useReading } from '../../hooks/player/useReader';
+import { useReadyToPlay } from '../../hooks/player/useReadyToPlay';
+import { firstPageShown, type Reader } from '../../lib/reading/reader';
 import { PracticeRecorder } from '../library/PracticeRecorder';
 import { FreeLimits } from '../upgrade/FreeLimits';
 
@@ -15,7 +16,7 @@ export function PlayerEffects({ reader, isLesson }: { reader: Reader; isLesson: 
   const { score, piano } = useSession();
   const { metronomeSound } = useSettings();
   useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
-  useReadyToPlay(score);
+  useReadyToPlay(score, useReading(reader, firstPageShown));
   useRememberSetup(reader, isLesson);
   usePedal(reader);
   usePlayerClock();

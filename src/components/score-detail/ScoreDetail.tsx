@@ -3,7 +3,7 @@ import { DETAIL } from '../../constants/strings/detail';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useUpgradeSheet } from '../../context/MembershipProvider';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useReadyToPlay } from '../../hooks/catalogue/useScore';
+import { useReadyToPlay } from '../../hooks/player/useReadyToPlay';
 import { formatDuration } from '../../lib/format';
 import { measureCount } from '../../lib/score/measureCount';
 import type { Score } from '../../lib/score/parse';
@@ -39,7 +39,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
       testID="open-player"
     />
   );
-  useReadyToPlay(score);
+  useReadyToPlay(score, score.pageImageUrls[0]);
 
   return (
     <>

@@ -7,11 +7,20 @@ import { ImageLoads } from '../../lib/images/imageLoads';
 const loads = new ImageLoads();
 NetInfo.addEventListener(({ isConnected }) => isConnected && loads.retryFailed());
 
+function useLoad(path: string) {
+  const watch = useCallback((listener: () => void) => loads.watch(path, listener), [path]);
+  return useSyncExternalStore(watch, () => loads.get(path));
+}
+
+/** Whether a picture on show is still on its way. What can wait should leave a slow line to it. */
+export function useIsLoading(path = ''): boolean {
+  return useLoad(path).status === 'loading';
+}
+
 /** A picture's address and progress. Key the image by `attempt`, so that it is asked for again. */
 export function useImage(path: string) {
   const api = useApi();
-  const watch = useCallback((listener: () => void) => loads.watch(path, listener), [path]);
-  const { status, attempt, hangs } = useSyncExternalStore(watch, () => loads.get(path));
+  const { status, attempt, hangs } = useLoad(path);
 
   // In a browser, each new source with headers is fetched again.
   const source = useMemo(() => {

@@ -1,11 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
-import { useAudio } from '../../context/AudioProvider';
 import { catalogueQueries } from '../../context/catalogueQueries';
 import { useLibrary } from '../../context/LibraryProvider';
 import { useMembership } from '../../context/MembershipProvider';
-import { wholeTimeline } from '../../lib/playback/timeline';
-import type { Score } from '../../lib/score/parse';
 import { scoreSummarySchema, type Layout } from '../../lib/score/schema';
 import { useDownloads } from '../downloads/useDownloads';
 import { useFailure } from '../useFailure';
@@ -50,14 +47,4 @@ export function useScore(id: string, layout: Layout = 'phone', followsDownload =
     failure: useFailure(isFetching ? undefined : error),
     retry: () => void refetch(),
   };
-}
-
-/** Unfolds the piece, and decodes its samples. Pressing play retries and reports any that failed. */
-export function useReadyToPlay(score: Score): void {
-  const getAudio = useAudio();
-  useEffect(() => {
-    wholeTimeline(score);
-    const { piano } = getAudio();
-    piano.load(score.keys).catch(() => undefined);
-  }, [getAudio, score]);
 }

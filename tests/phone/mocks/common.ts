@@ -14,6 +14,9 @@ jest.mock('@react-native-vector-icons/material-design-icons', () => ({
   default: 'Icon',
   MaterialDesignIcons: 'Icon',
 }));
-jest.mock('expo-font', () => ({ useFonts: () => [true] }));
-jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
+jest.mock('expo-image', () => {
+  const Image = (props) => jest.requireActual('react').createElement('Image', props);
+  return { Image: Object.assign(Image, { prefetch: jest.fn() }) };
+});
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { useSession } from '../../../context/PlayerProvider';
+import { useIsLoading } from '../../../hooks/catalogue/useImage';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { View } from '../../../lib/reading/lookAhead';
+import { firstPageShown } from '../../../lib/reading/reader';
 import { staged } from '../../../lib/reading/staged';
 import type { Stand } from '../../../lib/reading/stand';
 import { Strip } from './Strip';
@@ -18,7 +20,8 @@ export const Strips = memo(function Strips({ stand, view, settled }: Props) {
   const { score } = useSession();
   const loop = usePlayerState((state) => state.loop);
   const order = loop ? [...score.playOrder, loop.to, loop.from] : score.playOrder;
-  const strips = settled ? staged(stand, view, order) : view.slots.map((slot) => ({ slot, side: 0 }));
+  const waits = useIsLoading(firstPageShown({ stand, view }));
+  const strips = settled && !waits ? staged(stand, view, order) : view.slots.map((slot) => ({ slot, side: 0 }));
   return strips.map(({ slot, side }) => (
     <Strip
       key={slot.passage.index}
