@@ -17,3 +17,5 @@ export type MetronomeSound = (typeof METRONOME_SOUNDS)[number];
 /** The notes that an ornament adds have this share of the written one's velocity. */
 export const ORNAMENT_TOUCH = 0.85;
 export const TOUCH_VELOCITY = 88;
+
+export const OPEN_AUDIO_AFTER_MS = 400;

@@ -1,6 +1,6 @@
-import { createContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
-import { RELEASE_MS } from '../constants/piano';
+import { OPEN_AUDIO_AFTER_MS, RELEASE_MS } from '../constants/piano';
 import { openAudioDevice } from '../lib/adapters/audioDevice';
 import type { AudioDevice } from '../lib/adapters/audioDevice.types';
 import { openMicrophone } from '../lib/adapters/microphone';
@@ -65,4 +65,13 @@ export function AudioProvider({ children }: PropsWithChildren) {
 /** The device opens on the first call, which keeps it out of the app's start. */
 export function useAudio(): () => Audio {
   return useRequired(AudioContext);
+}
+
+/** Opening the device blocks for a moment, so it is done once the first screen is up, before a score needs it. */
+export function useEarlyAudio(): void {
+  const getAudio = useAudio();
+  useEffect(() => {
+    const timer = setTimeout(getAudio, OPEN_AUDIO_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [getAudio]);
 }

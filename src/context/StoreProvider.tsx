@@ -17,6 +17,8 @@ function createStore(sources: Sources) {
       defaults({ thunk: { extraArgument: sources }, serializableCheck: false, immutableCheck: false }).concat(
         catalogueQueries.middleware,
       ),
+    // By default an answer would wait for the next frame before it is rendered.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   return { store, persistor: persistStore(store) };
 }

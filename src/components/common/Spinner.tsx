@@ -1,10 +1,12 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { SPACE } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeProvider';
 
+/** The platform's own, which turns without the help of the thread that is busy loading. */
 export function Spinner() {
-  return <ActivityIndicator aria-label={COMMON.loading} style={styles.spinner} />;
+  const { colours } = useTheme();
+  return <ActivityIndicator aria-label={COMMON.loading} color={colours.accent} size="large" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: SPACE.xl } });

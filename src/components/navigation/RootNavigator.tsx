@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { APP_NAME } from '../../constants/strings/common';
 import { DISCOVER } from '../../constants/strings/discover';
 import { PATH } from '../../constants/strings/learn';
+import { useEarlyAudio } from '../../context/AudioProvider';
 import { useTheme } from '../../context/ThemeProvider';
 import { useFreshDownloads } from '../../hooks/downloads/useDownloadActions';
 import { ComposersScreen, SetsScreen } from '../browse/GroupListScreens';
@@ -26,6 +27,7 @@ const documentTitle = {
 export function RootNavigator() {
   const { dark, colours } = useTheme();
   useFreshDownloads();
+  useEarlyAudio();
   const theme = useMemo(() => {
     const { accent, ground, surface, ink, rule } = colours;
     const colors = {

@@ -32,13 +32,16 @@ export function needsTwoRows(keys: readonly number[], width: number): boolean {
 }
 
 /** The cost of following these chords. It gives up on reaching `limit`. */
-function costOfFollowing(chords: readonly KeyChord[], room: Room, limit: number): number {
+function costOfFollowing(chords: readonly KeyChord[], room: Room, narrowest: Room, limit: number): number {
   let cost = 0;
   let tooWide = 0;
+  let unplayable = 0;
   for (let index = 0; index < chords.length && cost < limit;) {
     const { length } = longestRun(chords, index, false, room).chords;
-    if (length === 0) cost += COST.allTooWide / chords.length + (tooWide++ === 0 ? COST.anyTooWide : 0);
-    else if (index > 0) cost += COST.moves / chords.length;
+    if (length === 0) {
+      cost += COST.allTooWide / chords.length + (tooWide++ === 0 ? COST.anyTooWide : 0);
+      if (!fits(chords[index] as KeyChord, narrowest) && unplayable++ === 0) cost += COST.anyUnplayable;
+    } else if (index > 0) cost += COST.moves / chords.length;
     index += length || 1;
   }
   return cost;
@@ -57,10 +60,9 @@ export function arrange(chords: readonly KeyChord[], width: number, keyWidth?: n
       span: Math.min(WHITE_KEYS, stretchWidth(form, width) / each),
     });
     const narrowest = withKeys(KEY_WIDTH.least);
-    const formCost = COST.form[form] + (chords.every((chord) => fits(chord, narrowest)) ? 0 : COST.anyUnplayable);
     for (const each of keyWidth ? [keyWidth] : KEY_WIDTH.opening) {
-      const fixed = formCost + KEY_WIDTH.least / each;
-      const cost = fixed + costOfFollowing(chords, withKeys(each), least - fixed);
+      const fixed = COST.form[form] + KEY_WIDTH.least / each;
+      const cost = fixed + costOfFollowing(chords, withKeys(each), narrowest, least - fixed);
       if (cost < least) [best, least] = [withKeys(each), cost];
     }
   }

@@ -71,7 +71,8 @@ export function playedNotes(score: ScoreDocument, placements: readonly Placement
     const strike = (sound: TiedOver & Partial<NoteEvent>, atMs: number, awaited: boolean) => {
       const { midi, velocity, beat = 0, flat, finger } = sound;
       const hand = hands.get(sound.trackId) ?? 'right';
-      const note = { midi, velocity, hand, atMs, ...ends(sound, atMs), awaited, step, beat, flat, finger };
+      const { endMs, soundEndMs } = ends(sound, atMs);
+      const note = { midi, velocity, hand, atMs, endMs, soundEndMs, awaited, step, beat, flat, finger };
       notes.push(note);
       if (note.endMs >= (longestOnKey.get(midi)?.endMs ?? 0)) longestOnKey.set(midi, note);
     };

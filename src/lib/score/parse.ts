@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   measurePlaceSchema,
   performanceSchema,
@@ -30,7 +30,8 @@ const PLAIN_BAR = {
   repeatTimes: 2,
 } satisfies Partial<Measure>;
 
-const documentSchema = sheetSchema.extend(performanceSchema.shape);
+/** Compiled, as it checks thousands of notes while the user waits. */
+const documentSchema = z.compile(sheetSchema.extend(performanceSchema.shape));
 
 /** Only what it takes to draw the pages and find a measure on them. */
 const pagesSchema = sheetSchema.omit({ tracks: true }).extend({
