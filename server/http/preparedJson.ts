@@ -1,7 +1,7 @@
 /** Answers that are serialised, compressed and tagged once, and sent many times. */
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 
 export interface PreparedJson {
@@ -11,12 +11,15 @@ export interface PreparedJson {
 }
 
 const pack = promisify(gzip);
+/** A list takes less time to pack than to wait, on a busy server, for another thread's answer. */
+const PACKED_AT_ONCE_BYTES = 64 * 1024;
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 export async function prepareJson(json: string | Buffer): Promise<PreparedJson> {
   const plain = Buffer.from(json);
+  const packed = plain.length <= PACKED_AT_ONCE_BYTES ? gzipSync(plain) : await pack(plain);
   // A copy, as zlib's result keeps a far larger buffer alive.
-  return { plain, gzipped: Buffer.from(await pack(plain)), tag: hash('sha1', plain, 'base64url') };
+  return { plain, gzipped: Buffer.from(packed), tag: hash('sha1', plain, 'base64url') };
 }
 
 export const sizeOfJson = ({ plain, gzipped }: PreparedJson) => plain.length + gzipped.length;
