@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FAILURES } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
+import { SPACE } from '../../constants/theme';
 import { useScore } from '../../hooks/catalogue/useScore';
 import type { Score } from '../../lib/score/parse';
 import type { Layout } from '../../lib/score/schema';
@@ -47,4 +48,4 @@ export function ScoreLoader({ id, layout, followsDownload, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', padding: SPACE.xs } });
