@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
+import { COLUMN, SPACE } from '../../constants/theme';
+import { formatTitle } from '../../lib/format';
 import { BackButton } from './BackButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ export function TitledScreen({ title, subtitle, children }: PropsWithChildren<{ 
           <BackButton />
           <View style={styles.words}>
             <Text variant="heading" role="heading" numberOfLines={2}>
-              {title}
+              {formatTitle(title)}
             </Text>
             {!!subtitle && <Text tone="muted">{subtitle}</Text>}
           </View>
@@ -26,7 +27,7 @@ export function TitledScreen({ title, subtitle, children }: PropsWithChildren<{ 
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + 2 * SPACE.xxl, alignSelf: 'center' },
+  column: { flex: 1, ...COLUMN },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: SPACE.xs, paddingRight: SPACE.l },
   words: { flex: 1 },
 });

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE, TABLET_WIDTH } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { formatTitle } from '../../lib/format';
 import { Cover } from '../common/Cover';
 import { Text } from '../common/Text';
 import { VipBadge } from '../common/VipBadge';
 
 export function useCoverSize(): number {
-  const { width, height } = useWindowDimensions();
+  const isTablet = useIsTablet();
   if (useIsShortScreen()) return 84;
-  return Math.min(width, height) >= TABLET_WIDTH ? 168 : 140;
+  return isTablet ? 168 : 140;
 }
 
 interface Props {
@@ -34,7 +36,7 @@ export function Card({ coverUrl, title, subtitle, isVip, children }: Props) {
       <View style={[styles.upright, short && styles.words]}>
         {children}
         <Text variant="strong" numberOfLines={short ? 2 : 3}>
-          {title}
+          {formatTitle(title)}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={short ? 1 : 2} style={styles.subtitle}>
           {subtitle}

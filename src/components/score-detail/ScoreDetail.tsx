@@ -1,9 +1,10 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { DETAIL } from '../../constants/strings/detail';
-import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { COLUMN, RADIUS, SPACE } from '../../constants/theme';
 import { useUpgradeSheet } from '../../context/MembershipProvider';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useReadyToPlay } from '../../hooks/catalogue/useScore';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useReadyToPlay } from '../../hooks/player/useReadyToPlay';
 import { formatDuration } from '../../lib/format';
 import { measureCount } from '../../lib/score/measureCount';
 import type { Score } from '../../lib/score/parse';
@@ -28,6 +29,8 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
   const upgrade = useUpgradeSheet();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
+  // There Back stands beside the cover, and the figures beside the music, to bring that into view.
+  const short = useIsShortScreen() && sideways;
   const measures = measureCount(score.measures);
   const play = (
     <Button
@@ -39,14 +42,14 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
       testID="open-player"
     />
   );
-  useReadyToPlay(score);
+  useReadyToPlay(score, score.pageImageUrls[0]);
 
   return (
-    <>
-      <View style={styles.bar}>
+    <View style={[styles.screen, short && styles.short]}>
+      <View style={[styles.bar, short && styles.barBeside]}>
         <BackButton />
       </View>
-      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
+      <ScrollView contentContainerStyle={[styles.column, styles.content, short && styles.contentBeside]}>
         <Heading score={score}>{sideways && play}</Heading>
         <View style={styles.actions}>
           <FavouriteButton score={score} />
@@ -64,15 +67,17 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
           </View>
         )}
 
-        <View style={styles.ticket}>
-          <View style={styles.figures}>
+        <View style={[styles.ticket, short && styles.short]}>
+          <View style={[styles.figures, short && styles.figuresBeside]}>
             <Fact large label={DETAIL.duration} value={formatDuration(score.durationSec)} />
             <Fact large label={DETAIL.pages} value={score.printPageCount ?? score.pageCount} />
             <Fact large label={DETAIL.metre} value={score.timeSignature} />
             {!score.isPreview && <Fact large label={DETAIL.measures} value={measures} />}
           </View>
-          <Perforation />
-          <Opening score={score} />
+          {!short && <Perforation />}
+          <View style={short && styles.openingBeside}>
+            <Opening score={score} />
+          </View>
         </View>
 
         <LearnButton score={score} />
@@ -81,14 +86,22 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
         <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
         <Credit score={score} />
       </ScrollView>
-      {!sideways && <View style={[styles.column, styles.footer]}>{play}</View>}
-    </>
+      {!sideways && (
+        <View style={styles.footer}>
+          <View style={styles.column}>{play}</View>
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1 },
+  short: { flexDirection: 'row' },
   bar: { flexDirection: 'row', padding: SPACE.xs },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.l },
+  barBeside: { alignSelf: 'flex-start' },
+  contentBeside: { paddingTop: SPACE.m, paddingLeft: SPACE.xs },
+  column: { ...COLUMN, paddingHorizontal: SPACE.l },
   content: { gap: SPACE.l, paddingBottom: SPACE.l },
   actions: { flexDirection: 'row' },
   preview: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
@@ -102,6 +115,8 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.paper,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.m },
+  figuresBeside: { flex: 1, alignContent: 'flex-start' },
+  openingBeside: { flex: 1 },
   play: { minWidth: 160 },
-  footer: { paddingVertical: SPACE.m },
+  footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderTopColor: colours.rule },
 }));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ApiClient, ApiError } from '../api/client';
 import { Emitter } from '../emitter';
 import { entitlementSchema, type Entitlement } from '../membership/entitlement';
