@@ -1,6 +1,7 @@
 import { TOUCH } from '../../src/constants/theme';
 import { appUnderTest, LANDSCAPE, tap, untilSounds } from '../support/app';
 import { A_SECTION_REPEAT } from '../support/pieces';
+import { eventually } from '../support/wait';
 
 const app = appUnderTest({ env: { TEST_STORE: '1' }, scores: { repeat: A_SECTION_REPEAT } });
 
@@ -17,17 +18,15 @@ const sideways = (more = async () => undefined) => ({
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-/** Large enough for a thumb, and wholly on a sideways screen with no scrolling. */
+/** Large enough for a thumb, and wholly on a sideways screen with no scrolling, once it has grown into place. */
 async function expectInReach(control) {
-  // A notice grows into place.
-  await control.evaluate(async (node) => {
-    while (node.getBoundingClientRect().height < node.offsetHeight - 0.5) await new Promise(requestAnimationFrame);
+  await eventually(async () => {
+    const { x, y, width, height } = await control.boundingBox();
+    expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(TOUCH);
+    expect(x).toBeGreaterThanOrEqual(NOTCH.left);
+    expect(x + width).toBeLessThanOrEqual(LANDSCAPE.width - NOTCH.right);
+    expect(y + height).toBeLessThanOrEqual(LANDSCAPE.height - NOTCH.bottom);
   });
-  const { x, y, width, height } = await control.boundingBox();
-  expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(TOUCH);
-  expect(x).toBeGreaterThanOrEqual(NOTCH.left);
-  expect(x + width).toBeLessThanOrEqual(LANDSCAPE.width - NOTCH.right);
-  expect(y + height).toBeLessThanOrEqual(LANDSCAPE.height - NOTCH.bottom);
 }
 
 test('a first-time guest hears music after three taps, with no sheet in the way', async () => {
