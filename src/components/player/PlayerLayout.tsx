@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useLesson } from '../../hooks/learn/useLesson';
@@ -7,7 +7,6 @@ import { usePianoLoading } from '../../hooks/player/usePianoLoading';
 import { usePlayerLayout } from '../../hooks/player/usePlayerLayout';
 import { useReader } from '../../hooks/player/useReader';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { BAR_HEIGHT } from '../../lib/playerLayout';
 import type { Score } from '../../lib/score/parse';
 import { PlayerInput } from '../input/PlayerInput';
@@ -36,7 +35,7 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
   const loopPicker = useLoopPicker(reader);
   const sound = usePianoLoading();
   // The notation is painted first, and everything else a moment later.
-  const settled = useAfterFirstFrame();
+  const settled = useDeferredValue(true, false);
 
   const controls = <Controls loopPicker={loopPicker} />;
   const position =
