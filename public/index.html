@@ -7,7 +7,7 @@
     <meta name="theme-color" content="#f1e4c3" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1c1512" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="icon" href="/icon-192.png" />
+    <link rel="icon" href="/icon-32.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Piano Sheet Music</title>
     <style>

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
 
-const ICON_SIZES = [192, 512];
+const ICON_SIZES = [32, 192, 512];
 const NEEDED_OFFLINE = /\.(js|html|woff2|png|webmanifest)$|\/quick\d+\.[^/]*flac$/;
 /** These carry their hash in their name. */
 const HASHED = /^assets\//;

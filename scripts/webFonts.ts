@@ -15,8 +15,6 @@ const TEXT_RANGES = [
   [0x2212, 0x2212],
 ] as const;
 const TEXT_FEATURES = ['kern', 'liga', 'lnum', 'tnum'];
-/** Those that Paper's own components draw. */
-const PAPER_ICONS = ['check', 'close', 'magnify'];
 
 function appSource(): string {
   return readdirSync(join(ROOT, 'src'), { recursive: true, encoding: 'utf8' })
@@ -40,7 +38,7 @@ export async function writeWebFonts(folder: string): Promise<void> {
   }
 
   // An icon is kept if its name stands anywhere in quotes.
-  const quoted = new Set([...PAPER_ICONS, ...(source.match(/(?<=['"])[\w-]+(?=['"])/g) ?? [])]);
+  const quoted = new Set(source.match(/(?<=['"])[\w-]+(?=['"])/g));
   const all: Record<string, number> = JSON.parse(
     readFileSync(join(ICONS, 'glyphmaps/MaterialDesignIcons.json'), 'utf8'),
   );

@@ -4,7 +4,7 @@ import { CODE_DIGITS, CODE_MINUTES, CODE_TRIES } from '../../src/constants/accou
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { sha256, slowHash } from './secrets';
-import { timeIn, timeNow } from './time';
+import { timeIn, timeNow } from '../time';
 
 export const newCode = () => String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
 

@@ -8,8 +8,8 @@ import { APP_NAME } from '../../src/constants/strings/common';
 import type { Delivery } from '../../src/lib/account/schema';
 import { Refusal } from '../refusal';
 import { readEnvironment } from '../settings';
-import { withinDeadline } from './deadline';
-import { timeIn, timeNow } from './time';
+import { withinDeadline } from '../deadline';
+import { timeIn, timeNow } from '../time';
 
 export type SendCode = (email: string, code: string) => Promise<Delivery>;
 

@@ -5,7 +5,7 @@ import { count } from '../../src/constants/strings/common';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { sha256 } from './secrets';
-import { timeIn, timeNow } from './time';
+import { timeIn, timeNow } from '../time';
 
 /** A client's limits leave room for a classroom behind one address. */
 const LIMITS = {

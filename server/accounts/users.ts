@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { sha256 } from './secrets';
-import { timeNow } from './time';
+import { timeNow } from '../time';
 
 export interface SignedInUser {
   id: string;

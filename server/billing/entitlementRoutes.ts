@@ -4,7 +4,7 @@ import { PLANS, PRODUCT_IDS } from '../../src/constants/membership';
 import { emailSchema } from '../../src/lib/account/schema';
 import { entitlementSchema, planOf, storeNameSchema } from '../../src/lib/membership/entitlement';
 import { requireUser, usersOnly } from '../accounts/auth';
-import { timeNow } from '../accounts/time';
+import { timeNow } from '../time';
 import { userByEmail } from '../accounts/users';
 import { parseFields } from '../fields';
 import type { ServerContext } from '../http/serverContext';

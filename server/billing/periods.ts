@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../src/constants/membership';
 import type { Plan } from '../../src/lib/membership/entitlement';
-import { timeIn } from '../accounts/time';
+import { timeIn } from '../time';
 
 const DAYS = { monthly: 31, yearly: 366 };
 

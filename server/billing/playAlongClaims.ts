@@ -1,5 +1,5 @@
 import { DAY_MS, FREE_SESSIONS_PER_DAY } from '../../src/constants/membership';
-import { timeIn, timeNow } from '../accounts/time';
+import { timeIn, timeNow } from '../time';
 import { writeAsUser } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';

@@ -1,7 +1,7 @@
 /** The queries on the table of purchases. */
 import { DAY_MS } from '../../src/constants/membership';
 import { bestEntitlement, type Entitlement, type StoreName } from '../../src/lib/membership/entitlement';
-import { timeIn, timeNow } from '../accounts/time';
+import { timeIn, timeNow } from '../time';
 import { lockUser } from '../accounts/users';
 import type { Database } from '../storage/database';
 import type { Purchase, Stores } from './stores/store';

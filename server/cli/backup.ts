@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { program } from 'commander';
 import { sql } from 'kysely';
 import { count } from '../../src/constants/strings/common';
-import { timeNow } from '../accounts/time';
+import { timeNow } from '../time';
 import { fromCallersFolder, readSettings, SetupError } from '../settings';
 import { copyMedia, copyStorage } from '../storage/copy';
 import { connectStorage, type StorageSettings } from '../storage/storage';

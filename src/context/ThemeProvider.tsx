@@ -1,10 +1,15 @@
-import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useFonts } from 'expo-font';
+import { createContext, useContext, useMemo, type PropsWithChildren } from 'react';
 import { Platform, StatusBar, useColorScheme } from 'react-native';
 import { configureFonts, PaperProvider } from 'react-native-paper';
 // Paper's Babel plugin does not know these two, and would bundle every component for them.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
+import plexMono from '@expo-google-fonts/ibm-plex-mono/500Medium/IBMPlexMono_500Medium.ttf';
+import zillaRegular from '@expo-google-fonts/zilla-slab/400Regular/ZillaSlab_400Regular.ttf';
+import zillaSemiBold from '@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf';
+import zillaBold from '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf';
+import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { COLOURS, FONTS, RADIUS, type Colours } from '../constants/theme';
-import { fontsLoaded } from '../lib/adapters/fonts';
 
 export interface Theme {
   dark: boolean;
@@ -12,6 +17,14 @@ export interface Theme {
 }
 
 const THEMES = { light: { dark: false, colours: COLOURS.light }, dark: { dark: true, colours: COLOURS.dark } };
+
+const FONT_FILES = {
+  [FONTS.regular]: zillaRegular,
+  [FONTS.semiBold]: zillaSemiBold,
+  [FONTS.bold]: zillaBold,
+  [FONTS.mono]: plexMono,
+  MaterialDesignIcons: icons,
+};
 
 const ThemeContext = createContext<Theme>(THEMES.light);
 
@@ -45,9 +58,9 @@ function paperThemeOf({ dark, colours }: Theme) {
 export function ThemeProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A browser redraws text when its font arrives. A phone does not.
-  const [canDraw, setCanDraw] = useState(Platform.OS === 'web');
-  useEffect(() => void fontsLoaded.then(() => setCanDraw(true)), []);
+  const canDraw = Platform.OS === 'web' || fontsLoaded || fontError !== null;
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />

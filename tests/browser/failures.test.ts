@@ -10,10 +10,10 @@ import {
   untilSounds,
   withClock,
 } from '../support/app';
-import { A_SECTION_REPEAT } from '../support/pieces';
+import { A_SECTION_REPEAT, LONG_WITH_REPEAT } from '../support/pieces';
 import { expectSoon, until } from '../support/wait';
 
-const app = appUnderTest({ scores: { repeat: A_SECTION_REPEAT } });
+const app = appUnderTest({ scores: { repeat: A_SECTION_REPEAT, long: LONG_WITH_REPEAT } });
 
 const refuse = (url) => ({ prepare: (page) => page.route(url, (route) => route.abort()) });
 const retry = async (page) => {
@@ -70,6 +70,30 @@ test('samples that fail to load are reported, and Retry plays', async () => {
   await retry(page);
   await untilSounds(page, 2);
   await untilLabel(page, 'play-pause', 'Pause');
+});
+
+test('a slow line serves the page on show, then the piano, then the next page, and not the tabs', async () => {
+  const [shown, next] = app.scores.long.pageImageUrls;
+  const asked = [];
+  const [pageLetThrough, pianoLetThrough] = [Promise.withResolvers(), Promise.withResolvers()];
+  const page = await app.openPlayer('long', {
+    viewport: { width: 390, height: 700 },
+    async prepare(blank) {
+      blank.on('request', (request) => asked.push(request.url()));
+      await blank.route(`**${shown}`, (route) => pageLetThrough.promise.then(() => route.continue()));
+      await blank.route('**/*.flac', (route) => pianoLetThrough.promise.then(() => route.continue()));
+    },
+  });
+  const wasAsked = () => ['.flac', next, 'category='].map((part) => asked.some((url) => url.includes(part)));
+  expect(wasAsked()).toEqual([false, false, false]);
+
+  pageLetThrough.resolve();
+  await until(() => wasAsked()[0]);
+  await untilIdle(page);
+  expect(wasAsked()).toEqual([true, false, false]);
+
+  pianoLetThrough.resolve();
+  await expectSoon(wasAsked).toEqual([true, true, false]);
 });
 
 test('slow samples show their progress, and then the music starts by itself', async () => {

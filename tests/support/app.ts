@@ -30,6 +30,9 @@ export function appUnderTest({ scores = {}, starterDir = '', env = {}, browserAr
       await context.addInitScript(installStorageSpy);
       await prepare(page);
       await page.goto(origin + path);
+      // Text is drawn before its font comes, and would be measured in another.
+      await page.waitForFunction(() => document.fonts.size > 0);
+      await page.evaluate(() => document.fonts.ready);
       return page;
     },
     async openPlayer(title, options = {}) {

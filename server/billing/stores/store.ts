@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Entitlement, Plan, StoreName } from '../../../src/lib/membership/entitlement';
-import { OUTSIDE_TIMEOUT_MS } from '../../accounts/deadline';
+import { OUTSIDE_TIMEOUT_MS } from '../../deadline';
 import { Refusal } from '../../refusal';
 
 /** A purchase as its store describes it at this moment. */

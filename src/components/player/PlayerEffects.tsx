@@ -5,18 +5,15 @@ import { useRememberSetup } from '../../hooks/player/useMemory';
 import { usePedal } from '../../hooks/player/usePageTurns';
 import { useAudioFocus } from '../../hooks/player/useAudioFocus';
 import { usePlayerClock } from '../../hooks/player/usePlayerClock';
-import { useReading } from '../../hooks/player/useReader';
-import { useReadyToPlay } from '../../hooks/player/useReadyToPlay';
-import { firstPageShown, type Reader } from '../../lib/reading/reader';
+import type { Reader } from '../../lib/reading/reader';
 import { PracticeRecorder } from '../library/PracticeRecorder';
 import { FreeLimits } from '../upgrade/FreeLimits';
 
 /** Draws nothing, so that these hooks can watch the player without rendering the screen again. */
 export function PlayerEffects({ reader, isLesson }: { reader: Reader; isLesson: boolean }) {
-  const { score, piano } = useSession();
+  const { piano } = useSession();
   const { metronomeSound } = useSettings();
   useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
-  useReadyToPlay(score, useReading(reader, firstPageShown));
   useRememberSetup(reader, isLesson);
   usePedal(reader);
   usePlayerClock();

@@ -1,17 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAudio } from '../../context/AudioProvider';
 import { wholeTimeline } from '../../lib/playback/timeline';
 import type { Score } from '../../lib/score/parse';
 import { useIsLoading } from '../catalogue/useImage';
 
-/** After the page on show, unfolds the piece and decodes its samples. Pressing play retries and reports any that failed. */
-export function useReadyToPlay(score: Score, pagePath: string | undefined): void {
+/**
+ * Unfolds the piece and decodes its samples, after the page on show has come. True once both are out of the way.
+ * Pressing play retries and reports any sample that failed.
+ */
+export function useReadyToPlay(score: Score, pagePath: string | undefined, enabled = true): boolean {
   const getAudio = useAudio();
-  const waits = useIsLoading(pagePath);
+  const waits = useIsLoading(pagePath) || !enabled;
+  const [tried, setTried] = useState<Score>();
   useEffect(() => {
-    if (waits) return;
+    if (waits || tried === score) return;
     wholeTimeline(score);
-    const { piano } = getAudio();
-    piano.load(score.keys).catch(() => undefined);
-  }, [getAudio, score, waits]);
+    const done = () => setTried(score);
+    getAudio().piano.load(score.keys).then(done, done);
+  }, [getAudio, score, waits, tried]);
+  return tried === score && !waits;
 }

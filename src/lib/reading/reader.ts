@@ -129,8 +129,3 @@ export class Reader extends Observable<Reading> {
     return { stand, view, current, turnedTo: undefined, landing: jumps ? spotAt(stand, number).fragment : undefined };
   }
 }
-
-/** The address of the picture at the top of the stand. */
-export function firstPageShown({ stand, view }: Pick<Reading, 'stand' | 'view'>): string | undefined {
-  return stand.sheet.pageImageUrls[(view.slots[0]?.passage.page ?? 1) - 1];
-}

@@ -14,7 +14,7 @@ jest.mock('@react-native-vector-icons/material-design-icons', () => ({
   default: 'Icon',
   MaterialDesignIcons: 'Icon',
 }));
-jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-image', () => {
   const Image = (props) => jest.requireActual('react').createElement('Image', props);
   return { Image: Object.assign(Image, { prefetch: jest.fn() }) };

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
+import { useSession } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { useTurn } from '../../../hooks/player/usePageTurns';
 import { useReading } from '../../../hooks/player/useReader';
+import { useReadyToPlay } from '../../../hooks/player/useReadyToPlay';
 import { pinchedNoteSize } from '../../../lib/reading/format';
 import { fragmentsIn } from '../../../lib/reading/geometry';
 import type { Reader } from '../../../lib/reading/reader';
@@ -33,6 +35,9 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
   const turn = useTurn(reader);
   const stand = useReading(reader, (reading) => reading.stand);
   const view = useReading(reader, (reading) => reading.view);
+  const { score } = useSession();
+  const topPage = view.slots[0]?.passage.page ?? 1;
+  const isReady = useReadyToPlay(score, stand.sheet.pageImageUrls[topPage - 1], settled);
   const shown = useMemo(() => view.slots.flatMap((slot) => fragmentsIn(stand, slot)), [stand, view]);
 
   return (
@@ -41,7 +46,7 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
         <Highlight reader={reader} shown={shown} />
         <LoopMarks shown={shown} pickedFrom={loopPicker.picking?.from} />
         <WeakMarks shown={shown} />
-        <Strips stand={stand} view={view} settled={settled} />
+        <Strips stand={stand} view={view} drawsAhead={isReady} />
         <Dividers stand={stand} slots={view.slots} />
         {settled &&
           shown.map(({ fragment, box }) => {

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { REQUEST_TIMEOUT_MS } from '../../src/constants/catalogue';
+import { REQUEST_TIMEOUT_MS } from '../src/constants/catalogue';
 
 /** An outside service gets less time than the app gives us, so that the app hears why its call failed. */
 export const OUTSIDE_TIMEOUT_MS = REQUEST_TIMEOUT_MS * 0.7;
