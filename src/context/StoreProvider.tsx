@@ -18,7 +18,7 @@ function createStore(sources: Sources) {
         catalogueQueries.middleware,
       ),
     // By default an answer would wait for the next frame before it is rendered.
-    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
   return { store, persistor: persistStore(store) };
 }
