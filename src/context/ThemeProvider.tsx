@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { createContext, useContext, useMemo, type PropsWithChildren } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { Platform, StatusBar, useColorScheme } from 'react-native';
 import { configureFonts, PaperProvider } from 'react-native-paper';
 // Paper's Babel plugin does not know these two, and would bundle every component for them.
@@ -25,6 +25,8 @@ const FONT_FILES = {
   [FONTS.mono]: plexMono,
   MaterialDesignIcons: icons,
 };
+
+const CACHED_FONTS_MS = 100;
 
 const ThemeContext = createContext<Theme>(THEMES.light);
 
@@ -54,13 +56,23 @@ function paperThemeOf({ dark, colours }: Theme) {
   };
 }
 
+/** A browser redraws text when its font arrives, so it waits only as long as cached fonts take. A phone must wait. */
+function useCanDraw(): boolean {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [hasWaited, setHasWaited] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || fontsLoaded) return;
+    const timer = setTimeout(() => setHasWaited(true), CACHED_FONTS_MS);
+    return () => clearTimeout(timer);
+  }, [fontsLoaded]);
+  return fontsLoaded || fontError !== null || hasWaited;
+}
+
 /** Follows the system's light or dark setting. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  // A browser redraws text when its font arrives. A phone does not.
-  const canDraw = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+  const canDraw = useCanDraw();
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
