@@ -7,8 +7,9 @@ import { LEARN } from '../../constants/strings/learn';
 import { LIBRARY } from '../../constants/strings/library';
 import { ME } from '../../constants/strings/me';
 import { SEARCH } from '../../constants/strings/search';
-import { TABLET_WIDTH, TYPE } from '../../constants/theme';
+import { TYPE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { withErrorBoundary } from '../common/ErrorBoundary';
 import { Icon, type IconName } from '../common/Icon';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
@@ -31,13 +32,14 @@ function tab(title: string, icon: IconName) {
 export function Tabs({ navigation }: { navigation: RootNavigation }) {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
+  const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
   // Under a screen that was opened by its address, the tabs would only take the line from it.
   const [wasShown, setWasShown] = useState(navigation.isFocused);
   useEffect(() => navigation.addListener('focus', () => setWasShown(true)), [navigation]);
   if (!wasShown) return null;
 
-  const isWide = width > height || width >= TABLET_WIDTH;
+  const isWide = width > height || isTablet;
   return (
     <Tab.Navigator
       screenLayout={withErrorBoundary}
