@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { chordsOf } from '../../src/lib/playback/chords';
-import { wholeTimeline } from '../../src/lib/playback/timeline';
+import { chordsOf } from '../../src/lib/timeline/chords';
+import { wholeTimeline } from '../../src/lib/timeline/timeline';
 import {
   appUnderTest,
   isOnScreen,

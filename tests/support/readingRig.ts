@@ -1,5 +1,5 @@
 /** The real Reader on a stand of a given size, with the music moved by the test. */
-import { buildTimeline } from '../../src/lib/playback/timeline';
+import { buildTimeline } from '../../src/lib/timeline/timeline';
 import { playerLayout } from '../../src/lib/playerLayout';
 import { chooseFormat } from '../../src/lib/reading/format';
 import { boxOf, dividersOf, fragmentsIn } from '../../src/lib/reading/geometry';

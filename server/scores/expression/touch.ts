@@ -1,7 +1,7 @@
 /** How hard and how long each key is played: the tune over the rest, the beats' weight, and slurs. */
 import { louderBy } from '../../../src/lib/audio/loudness';
 import { clamp } from '../../../src/lib/numbers';
-import { ticksOf } from '../../../src/lib/playback/beats';
+import { ticksOf } from '../../../src/lib/timeline/beats';
 import type { Measure, NoteEvent } from '../../../src/lib/score/schema';
 import type { Strike } from '../musicxml/events';
 import type { Note } from '../musicxml/notes';

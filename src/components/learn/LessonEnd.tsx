@@ -5,7 +5,7 @@ import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../context/PlayerProvider';
 import type { Lesson } from '../../hooks/learn/useLesson';
-import { accuracyOf, inTimeOf } from '../../lib/playback/scorecard';
+import { accuracyOf, inTimeOf } from '../../lib/practice/scorecard';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';

@@ -4,7 +4,7 @@ import { LISTEN_DELAY_MS } from '../../constants/learn';
 import { useSession } from '../../context/PlayerProvider';
 import { afterTry, isOnStep, planLesson, progressKey, progressSchema, resume, setUpStep } from '../../lib/learn/lesson';
 import type { Progress, Verdict } from '../../lib/learn/lesson';
-import type { Result } from '../../lib/playback/scorecard';
+import type { Result } from '../../lib/practice/scorecard';
 import { useDeviceValue } from '../library/useDeviceValue';
 import { usePlayerEvent } from '../player/usePlayerEvent';
 import { usePlayerState } from '../player/usePlayerState';

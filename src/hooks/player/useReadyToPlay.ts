@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAudio } from '../../context/AudioProvider';
-import { wholeTimeline } from '../../lib/playback/timeline';
+import { wholeTimeline } from '../../lib/timeline/timeline';
 import type { Score } from '../../lib/score/parse';
 import { useIsLoading } from '../catalogue/useImage';
 

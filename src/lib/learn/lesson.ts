@@ -1,10 +1,10 @@
 /** "Learn this piece": its steps, and how a learner moves through them. */
 import * as z from 'zod';
 import { LESSON_TEMPO, PASS_ACCURACY } from '../../constants/learn';
-import { lapOf, type Loop } from '../playback/passes';
+import { lapOf, type Loop } from '../timeline/passes';
 import type { Player } from '../playback/player';
 import type { PlayerState } from '../playback/playerState';
-import { accuracyOf, type Result } from '../playback/scorecard';
+import { accuracyOf, type Result } from '../practice/scorecard';
 import type { Settings } from '../playback/settings';
 import type { Hand, ScoreDocument } from '../score/schema';
 import { cutSections } from './sections';

@@ -1,6 +1,6 @@
 /** Cuts a piece into sections to learn, where the music itself breathes. */
 import { SECTION } from '../../constants/learn';
-import type { Loop } from '../playback/passes';
+import type { Loop } from '../timeline/passes';
 import type { Measure } from '../score/schema';
 
 /** What makes a way of cutting worse. */

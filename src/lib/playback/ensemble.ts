@@ -1,15 +1,15 @@
 import { RAMP_STEP_PCT, RESTART_INTERVAL_MS } from '../../constants/playback';
 import type { AudioOutput } from '../audio/output';
 import type { ScoreDocument } from '../score/schema';
-import { entryCountIn, NO_COUNT_IN } from './beats';
-import { chordsOf, inRange, type Chord } from './chords';
+import { entryCountIn, NO_COUNT_IN } from '../timeline/beats';
+import { chordsOf, inRange, type Chord } from '../timeline/chords';
 import { Metronome } from './metronome';
-import type { Loop } from './passes';
-import { PlayAlong } from './playAlong';
-import { Route, type Place } from './route';
-import type { Verdict } from './scorecard';
+import type { Loop } from '../timeline/passes';
+import { PlayAlong } from '../practice/playAlong';
+import { Route, type Place } from '../timeline/route';
+import type { Verdict } from '../practice/scorecard';
 import { modeOf, type Settings } from './settings';
-import { inLap, plays, pulseOn, type Timeline } from './timeline';
+import { inLap, plays, pulseOn, type Timeline } from '../timeline/timeline';
 import { Transport } from './transport';
 
 /** Keeps transport, metronome and play-along together: in one place, and true to the settings. */

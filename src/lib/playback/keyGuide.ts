@@ -4,9 +4,9 @@ import type { KeyChord } from '../keyboard/stretches';
 import type { Upcoming } from '../keyboard/strip';
 import { firstIndex } from '../numbers';
 import type { Hand, ScoreDocument } from '../score/schema';
-import type { Chord } from './chords';
+import type { Chord } from '../timeline/chords';
 import type { PlayerState } from './playerState';
-import { inLap, type Hands } from './timeline';
+import { inLap, type Hands } from '../timeline/timeline';
 
 /** The chords of the chosen hands in written order, which no loop or setting changes. */
 export function writtenChords({ events, tracks }: ScoreDocument, hands: Hands): KeyChord[] {

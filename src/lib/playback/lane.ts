@@ -2,8 +2,8 @@
 import { LANE } from '../../constants/playback';
 import { clamp, firstIndex } from '../numbers';
 import type { ScoreDocument } from '../score/schema';
-import type { PlayedNote } from './playedNotes';
-import { inLap, notesAt, plays, type Hands, type Timeline } from './timeline';
+import type { PlayedNote } from '../timeline/playedNotes';
+import { inLap, notesAt, plays, type Hands, type Timeline } from '../timeline/timeline';
 
 /** The lane is drawn in sheets of this much music, so that a frame only has to move them. */
 const SHEET_MS = 2000;

@@ -1,8 +1,8 @@
 import { DEFAULT_METRONOME_VOLUME, ROUNDING_MS, SAME_TICK_MS, STALE_MS } from '../../constants/playback';
 import type { AudioOutput, Voice } from '../audio/output';
-import type { CountIn, Tick } from './beats';
-import { Cursor } from './cursor';
-import type { Timeline } from './timeline';
+import type { CountIn, Tick } from '../timeline/beats';
+import { Cursor } from '../timeline/cursor';
+import type { Timeline } from '../timeline/timeline';
 
 /** What the metronome follows. */
 export interface Conductor {

@@ -1,7 +1,7 @@
 /** What the Player shows at one moment of the music. */
 import type { Hand } from '../score/schema';
 import { beatAtMs } from '../score/tempo';
-import type { PlayedNote } from './playedNotes';
+import type { PlayedNote } from '../timeline/playedNotes';
 import {
   inLap,
   isBetweenLaps,
@@ -12,7 +12,7 @@ import {
   type Hands,
   type Step,
   type Timeline,
-} from './timeline';
+} from '../timeline/timeline';
 
 /** `next` keys are awaited, but it is too early to play them. */
 export type DueLight = Hand | `${Hand}Next`;

@@ -3,17 +3,17 @@ import { Emitter } from '../emitter';
 import type { NoteInput } from '../keyboard/noteInput';
 import { Observable } from '../observable';
 import type { ScoreDocument } from '../score/schema';
-import { Attempt } from './attempt';
+import { Attempt } from '../practice/attempt';
 import { Ensemble } from './ensemble';
-import type { Loop } from './passes';
+import type { Loop } from '../timeline/passes';
 import { readMusic, reconcile, writtenBpm, type PlayerState } from './playerState';
-import { atBeat, type Place } from './route';
-import type { Result } from './scorecard';
+import { atBeat, type Place } from '../timeline/route';
+import type { Result } from '../practice/scorecard';
 import { SessionLog, type PracticeSession, type SessionEvents } from './sessionLog';
 import { DEFAULT_SETTINGS, modeOf, withChanges, type Mode, type Settings, type Setup } from './settings';
 import { SoundLog } from './soundLog';
 import { StartGate, type StartRule } from './startGate';
-import type { Hands } from './timeline';
+import type { Hands } from '../timeline/timeline';
 import { TouchedKeys } from './touchedKeys';
 
 export interface PlayerEvents extends SessionEvents {

@@ -1,11 +1,11 @@
-import { pulseAt } from './beats';
-import type { Chord } from './chords';
+import { pulseAt } from '../timeline/beats';
+import type { Chord } from '../timeline/chords';
 import type { Ensemble } from './ensemble';
-import type { Loop } from './passes';
+import type { Loop } from '../timeline/passes';
 import { dueLights, pictureAt, type DueLight, type Picture } from './picture';
-import type { Result, Tally } from './scorecard';
+import type { Result, Tally } from '../practice/scorecard';
 import type { Settings } from './settings';
-import type { Step, Timeline } from './timeline';
+import type { Step, Timeline } from '../timeline/timeline';
 
 /** Where the music is, and how it is set to play. */
 interface MusicState extends Picture, Settings {

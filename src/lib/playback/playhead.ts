@@ -1,5 +1,5 @@
 import { toFreeMs, toStrictMs } from '../score/expression';
-import type { Timeline } from './timeline';
+import type { Timeline } from '../timeline/timeline';
 
 /** Between a position and the time that it takes to get there at 100% tempo. */
 export interface Bend {

@@ -1,7 +1,7 @@
 import type { Clock } from '../audio/output';
-import type { Tally } from './scorecard';
+import type { Tally } from '../practice/scorecard';
 import { modeOf, type Mode, type Settings } from './settings';
-import type { Hands } from './timeline';
+import type { Hands } from '../timeline/timeline';
 
 /** One unbroken stretch of practice, in one mode and with one choice of hands. */
 export interface PracticeSession extends Tally {

@@ -1,8 +1,8 @@
 import { DEFAULT_METRONOME_VOLUME, SOUND_DELAY_MS, TEMPO_PCT } from '../../constants/playback';
 import type { KeyRange } from '../keyboard/noteInput';
 import { clamp } from '../numbers';
-import type { Loop } from './passes';
-import type { Hands, Rendering } from './timeline';
+import type { Loop } from '../timeline/passes';
+import type { Hands, Rendering } from '../timeline/timeline';
 
 export type Mode = 'listen' | 'playAlong';
 

@@ -1,5 +1,5 @@
 import type { Mode } from './settings';
-import type { Hands } from './timeline';
+import type { Hands } from '../timeline/timeline';
 
 export interface StartRequest {
   mode: Mode;

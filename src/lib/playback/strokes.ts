@@ -1,6 +1,6 @@
 import { LOOKAHEAD_MS, ROUNDING_MS } from '../../constants/playback';
 import type { AudioOutput, Voice } from '../audio/output';
-import type { PlayedNote } from './playedNotes';
+import type { PlayedNote } from '../timeline/playedNotes';
 
 export interface Stroke {
   note: PlayedNote;

@@ -1,12 +1,12 @@
 import { LEAST_HELD_MS, LOOKAHEAD_MS, STALE_MS, START_DELAY_MS } from '../../constants/playback';
 import type { AudioOutput } from '../audio/output';
 import { clamp } from '../numbers';
-import { Cursor, type Entry } from './cursor';
-import type { PlayedNote } from './playedNotes';
+import { Cursor, type Entry } from '../timeline/cursor';
+import type { PlayedNote } from '../timeline/playedNotes';
 import { bendOf, Playhead } from './playhead';
-import type { Place } from './route';
+import type { Place } from '../timeline/route';
 import { Strokes } from './strokes';
-import { inLap, notesAt, stepAt, type Timeline } from './timeline';
+import { inLap, notesAt, stepAt, type Timeline } from '../timeline/timeline';
 
 /** Moves through a timeline on the audio clock and schedules its notes a little ahead. */
 export class Transport {

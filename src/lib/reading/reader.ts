@@ -1,8 +1,8 @@
 import { MEASURES_AHEAD } from '../../constants/reading';
 import { Observable } from '../observable';
-import { stepForMeasure } from '../playback/passes';
+import { stepForMeasure } from '../timeline/passes';
 import type { PlayerState } from '../playback/playerState';
-import { stepAfter } from '../playback/timeline';
+import { stepAfter } from '../timeline/timeline';
 import { playedTurn, writtenTurn, type Direction, type Visit } from './handTurns';
 import { lookAhead, slotOf, type Ahead, type View } from './lookAhead';
 import { screenWith } from './screens';

@@ -1,6 +1,6 @@
 import { rig } from '../../../tests/support/playerRig';
 import { A_SECTION_REPEAT } from '../../../tests/support/pieces';
-import { wholeTimeline } from '../playback/timeline';
+import { wholeTimeline } from '../timeline/timeline';
 import { writtenMeasureSchema } from './schema';
 import { parseScore } from './parse';
 

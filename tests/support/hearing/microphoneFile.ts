@@ -1,8 +1,8 @@
 import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { chordsOf } from '../../../src/lib/playback/chords';
-import type { Timeline } from '../../../src/lib/playback/timeline';
+import { chordsOf } from '../../../src/lib/timeline/chords';
+import type { Timeline } from '../../../src/lib/timeline/timeline';
 import { madeUpRecordings, sampledPiano } from './pianos';
 import { Random } from './random';
 import { throughRoom } from './room';

@@ -6,7 +6,7 @@ import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { keyOf, KEYS, noteName } from '../../../lib/keyboard/keys';
 import type { Pane } from '../../../lib/keyboard/panes';
 import { laneScale, notesOnSheet, sheetsInView } from '../../../lib/playback/lane';
-import type { Hands, Timeline } from '../../../lib/playback/timeline';
+import type { Hands, Timeline } from '../../../lib/timeline/timeline';
 import { Belt, type BeltHandle } from './Belt';
 
 interface SheetProps {

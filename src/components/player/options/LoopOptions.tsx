@@ -2,7 +2,7 @@ import { RAMP_STEP_PCT, TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
 import { useSession } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
-import type { Loop } from '../../../lib/playback/passes';
+import type { Loop } from '../../../lib/timeline/passes';
 import type { Ramp } from '../../../lib/playback/settings';
 import { nextMultiple } from '../../../lib/stepping';
 import { Button } from '../../common/Button';

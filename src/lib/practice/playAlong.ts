@@ -1,13 +1,13 @@
 import { CHORD_WINDOW_MS, EARLY_MS, LATE_MS, ON_TIME_MS, STOP_MS } from '../../constants/playback';
 import type { Clock } from '../audio/output';
-import { NO_COUNT_IN, oneBarCountIn } from './beats';
-import type { Chord } from './chords';
-import { Cursor, type Entry } from './cursor';
+import { NO_COUNT_IN, oneBarCountIn } from '../timeline/beats';
+import type { Chord } from '../timeline/chords';
+import { Cursor, type Entry } from '../timeline/cursor';
 import { Leeway } from './leeway';
-import type { Metronome } from './metronome';
+import type { Metronome } from '../playback/metronome';
 import type { Timing, Verdict } from './scorecard';
-import { notesAt, plays, pulseOn, stepAt, type Hands } from './timeline';
-import type { Transport } from './transport';
+import { notesAt, plays, pulseOn, stepAt, type Hands } from '../timeline/timeline';
+import type { Transport } from '../playback/transport';
 
 /** Holds the music at each chord until its keys are played, from where the transport stood when this was made. */
 export class PlayAlong {

@@ -3,7 +3,7 @@ import { clamp } from '../numbers';
 import type { ScoreDocument } from '../score/schema';
 import { msAtBeat } from '../score/tempo';
 import { lapOf, stepForMeasure, type LapStep, type Loop } from './passes';
-import { renderingOf, type Settings } from './settings';
+import { renderingOf, type Settings } from '../playback/settings';
 import { buildTimeline, inLap, stepAt, stepOf, wholeTimeline, withRest, type Timeline } from './timeline';
 
 export interface Place {

@@ -1,7 +1,7 @@
 import { DOUBLE_TAP_MS } from '../../constants/playback';
 import type { Clock } from '../audio/output';
-import type { Chord } from './chords';
-import type { Loop } from './passes';
+import type { Chord } from '../timeline/chords';
+import type { Loop } from '../timeline/passes';
 import { Scorecard, type Result } from './scorecard';
 
 /** The try that is under way in play-along, and what the last one left behind. */

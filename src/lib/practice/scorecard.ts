@@ -1,6 +1,6 @@
 import { WEAK_PASSAGES } from '../../constants/playback';
-import type { Chord } from './chords';
-import type { Loop } from './passes';
+import type { Chord } from '../timeline/chords';
+import type { Loop } from '../timeline/passes';
 
 export interface Tally {
   hits: number;

@@ -1,5 +1,5 @@
-import type { Chord } from './chords';
-import type { Cursor, Entry } from './cursor';
+import type { Chord } from '../timeline/chords';
+import type { Cursor, Entry } from '../timeline/cursor';
 
 /**
  * Knows the right keys that are not the awaited ones. A learner whose chord did not count, being too early or too
