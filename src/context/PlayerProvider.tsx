@@ -5,15 +5,15 @@ import type { Score } from '../lib/score/parse';
 import { useAudio, type Audio } from './AudioProvider';
 import { useRequired } from './required';
 
-export interface Session extends Audio {
+export interface OpenScore extends Audio {
   score: Score;
   player: Player;
 }
 
-const SessionContext = createContext<Session | undefined>(undefined);
+const OpenScoreContext = createContext<OpenScore | undefined>(undefined);
 
 /** A new document, as for another layout, gets a new player that stands where the last one did. */
-function openSession(audio: Audio, score: Score, setup?: Partial<Setup>): Session {
+function openScore(audio: Audio, score: Score, setup?: Partial<Setup>): OpenScore {
   const player = new Player(score, audio.piano, setup);
   // The first rule, because a browser lets the output start only during the tap.
   player.addStartRule(() => {
@@ -33,13 +33,13 @@ export function PlayerProvider({
   children,
 }: PropsWithChildren<{ score: Score; setup?: Partial<Setup> }>) {
   const audio = useAudio()();
-  const [session, setSession] = useState(() => openSession(audio, score, setup));
-  if (session.score !== score) setSession(openSession(audio, score, session.player.getSetup()));
-  // A layout effect, so that the session's end is told while the views' own effects still listen.
-  useLayoutEffect(() => () => session.player.pause(), [session]);
-  return <SessionContext value={session}>{children}</SessionContext>;
+  const [open, setOpen] = useState(() => openScore(audio, score, setup));
+  if (open.score !== score) setOpen(openScore(audio, score, open.player.getSetup()));
+  // A layout effect, so that the end of playing is told while the views' own effects still listen.
+  useLayoutEffect(() => () => open.player.pause(), [open]);
+  return <OpenScoreContext value={open}>{children}</OpenScoreContext>;
 }
 
-export function useSession(): Session {
-  return useRequired(SessionContext);
+export function useOpenScore(): OpenScore {
+  return useRequired(OpenScoreContext);
 }

@@ -1,10 +1,10 @@
-/** The real Reader on a stand of a given size, with the music moved by the test. */
+/** The real Reader in a viewport of a given size, with the music moved by the test. */
 import { buildTimeline } from '../../src/lib/timeline/timeline';
 import { playerLayout } from '../../src/lib/playerLayout';
 import { chooseFormat } from '../../src/lib/reading/format';
 import { boxOf, dividersOf, fragmentsIn } from '../../src/lib/reading/geometry';
 import { Reader } from '../../src/lib/reading/reader';
-import { setStand } from '../../src/lib/reading/stand';
+import { layOutViewport } from '../../src/lib/reading/viewport';
 
 /** Each less its safe areas. */
 export const SCREENS = {
@@ -26,11 +26,11 @@ export const ROOMS = {
 /** `documents` has one for each layout. */
 export function standFor(documents, screen, room = screen, noteSize = 100) {
   const format = chooseFormat(screen, noteSize);
-  return setStand(documents[format.layout], room, format);
+  return layOutViewport(documents[format.layout], room, format);
 }
 
-export function readingRig(stand, order = stand.sheet.playOrder, cyclic = false) {
-  const timeline = buildTimeline({ ...stand.sheet, events: [], tracks: [] }, order, 'plain', cyclic);
+export function readingRig(viewport, order = viewport.sheet.playOrder, cyclic = false) {
+  const timeline = buildTimeline({ ...viewport.sheet, events: [], tracks: [] }, order, 'plain', cyclic);
   const musicAt = (index, playing, beat = 0) => ({
     timeline,
     step: timeline.steps[index],
@@ -38,15 +38,15 @@ export function readingRig(stand, order = stand.sheet.playOrder, cyclic = false)
     beat,
     playing,
   });
-  const reader = new Reader(stand, musicAt(0, false));
-  const drawn = () => reader.getState().view.slots.flatMap((slot) => fragmentsIn(reader.getState().stand, slot));
+  const reader = new Reader(viewport, musicAt(0, false));
+  const drawn = () => reader.getState().view.slots.flatMap((slot) => fragmentsIn(reader.getState().viewport, slot));
   return {
     reader,
     timeline,
     drawn,
     /** The numbers of the measures on screen, from the top left. */
     shown: () => drawn().map(({ fragment }) => fragment.measure.number),
-    dividers: () => dividersOf(reader.getState().stand, reader.getState().view.slots),
+    dividers: () => dividersOf(reader.getState().viewport, reader.getState().view.slots),
     playAt: (index, beat = 0) => reader.follow(musicAt(index, true, beat)),
     stopAt: (index) => reader.follow(musicAt(index, false)),
   };
@@ -61,8 +61,8 @@ const overlap = (a, b) =>
  * Plays the order through, and lists each time that the screen breaks a promise. What comes next is the next measure
  * or, within a measure that is broken over systems, its next part.
  */
-export function lookAheadFaults(stand, order = stand.sheet.playOrder, cyclic = false) {
-  const { reader, timeline, drawn, playAt } = readingRig(stand, order, cyclic);
+export function lookAheadFaults(viewport, order = viewport.sheet.playOrder, cyclic = false) {
+  const { reader, timeline, drawn, playAt } = readingRig(viewport, order, cyclic);
   const lap = timeline.steps.flatMap(({ measure, index }) =>
     [0, ...(measure.continuations ?? []).map(({ beat }) => beat)].map((beat) => ({ measure, index, beat })),
   );
@@ -80,8 +80,8 @@ export function lookAheadFaults(stand, order = stand.sheet.playOrder, cyclic = f
     promised = next && boxAt(next);
     if (next && !promised) fault('what comes next is not on screen');
 
-    const boxes = reader.getState().view.slots.map((slot) => boxOf(stand, slot));
-    const { width, height } = stand.size;
+    const boxes = reader.getState().view.slots.map((slot) => boxOf(viewport, slot));
+    const { width, height } = viewport.size;
     const isInside = ({ x, y, w, h }) => w > 0 && h > 0 && Math.min(x, y, width - x - w, height - y - h) > -SLACK;
     if (!boxes.every(isInside)) fault('music is cut off');
     if (boxes.some((box, index) => boxes.slice(0, index).some((other) => overlap(box, other)))) fault('music overlaps');

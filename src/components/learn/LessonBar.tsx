@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { LESSON } from '../../constants/strings/learn';
 import { SPACE, TOUCH } from '../../constants/theme';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { Lesson } from '../../hooks/learn/useLesson';
 import { themedStyles } from '../../hooks/themedStyles';
 import { usePlayerState } from '../../hooks/player/usePlayerState';
@@ -13,7 +13,7 @@ import { LessonEnd } from './LessonEnd';
 /** Stands where the Player's position bar does, and says what to do now. */
 export function LessonBar({ lesson }: { lesson: Lesson }) {
   const styles = useStyles();
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const playing = usePlayerState((state) => state.playing);
   const { step, number, progress, verdict, strayed, move } = lesson;
   const labelOf = (measure: number) => score.measures[measure - 1]?.label ?? '';

@@ -3,7 +3,7 @@ import { TEMPO_PCT } from '../../constants/playback';
 import { LESSON } from '../../constants/strings/learn';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { Lesson } from '../../hooks/learn/useLesson';
 import { accuracyOf, inTimeOf } from '../../lib/practice/scorecard';
 import { BottomSheet } from '../common/BottomSheet';
@@ -14,7 +14,7 @@ import { Text } from '../common/Text';
 import { NextPieceButton } from './NextPieceButton';
 
 export function LessonEnd({ lesson: { result, end } }: { lesson: Lesson }) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   function playOn() {
     end();
     player.setTempo(TEMPO_PCT.original);

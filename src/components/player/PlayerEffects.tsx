@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { useSettings } from '../../hooks/library/useSettings';
 import { useRememberSetup } from '../../hooks/player/useMemory';
 import { usePedal } from '../../hooks/player/usePageTurns';
@@ -11,7 +11,7 @@ import { FreeLimits } from '../upgrade/FreeLimits';
 
 /** Draws nothing, so that these hooks can watch the player without rendering the screen again. */
 export function PlayerEffects({ reader, isLesson }: { reader: Reader; isLesson: boolean }) {
-  const { piano } = useSession();
+  const { piano } = useOpenScore();
   const { metronomeSound } = useSettings();
   useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
   useRememberSetup(reader, isLesson);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { usePlayerState } from '../../hooks/player/usePlayerState';
 import type { Loop } from '../../lib/timeline/passes';
 import { accuracyOf, inTimeOf } from '../../lib/practice/scorecard';
@@ -14,7 +14,7 @@ import { NextPieceButton } from '../learn/NextPieceButton';
 
 /** How a play-along went, once it reaches the end. It waits for any other sheet to close. */
 export function Summary() {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const summary = usePlayerState((state) => state.summary);
   if (!summary) return null;
 

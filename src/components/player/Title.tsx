@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../constants/strings/player';
 import { BAR_TEXT_SCALE, SPACE, TYPE } from '../../constants/theme';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { useStatus } from '../../hooks/player/useStatus';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -20,7 +20,7 @@ interface Props {
 
 /** The title over the composer or the status, which takes both lines if it needs them. A tap gives a full screen. */
 export function Title({ soundProgress, onFullScreen }: Props) {
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const status = useStatus(soundProgress);
   const [wraps, setWraps] = useState(false);
   const [isCramped, setIsCramped] = useState(false);

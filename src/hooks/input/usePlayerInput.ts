@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { rangeOf, shiftToHold } from '../../lib/input/midi';
 import { usePlayerState } from '../player/usePlayerState';
 import { useInputChoice } from './useInputChoice';
@@ -8,7 +8,7 @@ import { useInstrument } from './useInstrument';
 
 /** Plays the chosen real piano into the open player. The microphone is on for play-along alone. */
 export function usePlayerInput(): void {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const [{ source, soundsMidi }] = useInputChoice();
   const { size } = useInputStatus();
   const [octaves, setOctaves] = useState(0);

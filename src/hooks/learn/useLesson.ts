@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { LISTEN_DELAY_MS } from '../../constants/learn';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { afterTry, isOnStep, planLesson, progressKey, progressSchema, resume, setUpStep } from '../../lib/learn/lesson';
 import type { Progress, Verdict } from '../../lib/learn/lesson';
 import type { Result } from '../../lib/practice/scorecard';
@@ -20,7 +20,7 @@ interface Turn {
 
 /** Leads the open player through its score's lesson, if `wanted`. It must stay mounted for the whole visit. */
 export function useLesson(wanted: boolean) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const steps = useMemo(() => (wanted && score.playable ? planLesson(score) : []), [wanted, score]);
   const [saved, save] = useDeviceValue(progressKey(score), progressSchema);
   const [turn, setTurn] = useState<Turn | undefined>(() =>

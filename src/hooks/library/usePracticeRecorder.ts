@@ -2,14 +2,14 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { CHECKPOINT_MS, READ_AFTER_MS } from '../../constants/library';
 import { useLibrary } from '../../context/LibraryProvider';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { recordSession } from '../../lib/library/recorder';
 import { usePlayerEvent } from '../player/usePlayerEvent';
 
 /** Saves each session as it goes, so that a kill loses only its last moments. It stays with the account that began it. */
 export function usePracticeRecorder(): void {
   const library = useLibrary();
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const save = useRef<ReturnType<typeof recordSession>>(undefined);
 
   usePlayerEvent('sessionStart', () => (save.current = recordSession(library, score)));
@@ -29,7 +29,7 @@ export function usePracticeRecorder(): void {
 /** A piece that is kept open for a while has been read. */
 export function useReadingRecorder(): void {
   const library = useLibrary();
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const read = useEffectEvent(() => library.addRecent(score));
   useEffect(() => {
     const timer = setTimeout(() => read(), READ_AFTER_MS);

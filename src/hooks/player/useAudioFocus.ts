@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { usePlayerState } from './usePlayerState';
 
 /** The Player's dealings with the system: the screen, calls, the background, and leaving. */
 export function useAudioFocus(): void {
-  const { player, device, score } = useSession();
+  const { player, device, score } = useOpenScore();
   const playing = usePlayerState((state) => state.playing);
   const listening = usePlayerState((state) => state.playing && !state.playAlong);
   const [inBackground, setInBackground] = useState(false);

@@ -1,12 +1,12 @@
 import { LANE } from '../../constants/playback';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { useInputChoice } from '../input/useInputChoice';
 import { usePlayerState } from './usePlayerState';
 import { useDisplay } from './useDisplay';
 
 /** What shows below the score. Beside a real piano the keys are only a guide, and leave the room to the score. */
 export function useKeyboardParts(hasLesson = false) {
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const [display] = useDisplay();
   const [{ source }] = useInputChoice();
   const guide = source !== 'screen';

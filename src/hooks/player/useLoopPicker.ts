@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { Reader } from '../../lib/reading/reader';
 import type { Fragment } from '../../lib/reading/systems';
 
@@ -14,7 +14,7 @@ export interface LoopPicker {
 
 /** While a loop is being picked, the music leaves the page to the user. */
 export function useLoopPicker(reader: Reader): LoopPicker {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const [picking, setPicking] = useState<LoopPicker['picking']>();
 
   function pick(next: LoopPicker['picking']) {

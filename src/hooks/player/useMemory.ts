@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { Setup } from '../../lib/playback/settings';
 import { habitsSchema, pieceSchema } from '../../lib/reading/memory';
 import { turnedAwayTo, type Reader } from '../../lib/reading/reader';
@@ -25,7 +25,7 @@ export function useRememberedSetup(score: Score, isLesson: boolean): Partial<Set
 
 /** Saves at each change of a setting or of the page, and on leaving. While music plays, not at each measure. */
 export function useRememberSetup(reader: Reader, isLesson: boolean): void {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const { habits, saveHabits, piece, savePiece } = useMemory(score);
   const view = useReading(reader, (reading) => reading.view);
   const settings = usePlayerState((state) =>

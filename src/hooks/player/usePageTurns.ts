@@ -1,5 +1,5 @@
 import { useLibrary } from '../../context/LibraryProvider';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { Direction } from '../../lib/reading/handTurns';
 import type { Reader } from '../../lib/reading/reader';
 import { useIsSheetOpen } from '../useOpenSheets';
@@ -20,7 +20,7 @@ const TURNS: Record<string, Direction> = {
 export function useTurn(reader: Reader): (by: Direction) => void {
   const [{ turnsAsPlayed }] = useDisplay();
   const library = useLibrary();
-  const { score } = useSession();
+  const { score } = useOpenScore();
   return (by) => {
     if (turnsAsPlayed) reader.turnAsPlayed(by);
     else reader.turn(by);

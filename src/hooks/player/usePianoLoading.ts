@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { useStartRule } from './useStartRule';
 
 export interface PianoLoading {
@@ -13,7 +13,7 @@ export interface PianoLoading {
 
 /** Holds Play until the piece's samples are in. A user who only reads is told nothing about them. */
 export function usePianoLoading(): PianoLoading {
-  const { player, piano, score } = useSession();
+  const { player, piano, score } = useOpenScore();
   const [progress, setProgress] = useState<number>();
   const [failed, setFailed] = useState<PianoLoading['failed']>();
 

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { PUMP_INTERVAL_MS } from '../../constants/playback';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { usePlayerState } from './usePlayerState';
 
 /** Drives the player: on every frame for the picture, and on a timer for the sound, as frames stop when unseen. */
 export function usePlayerClock(): void {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const playing = usePlayerState((state) => state.playing);
 
   useEffect(() => {

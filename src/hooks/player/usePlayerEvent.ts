@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { PlayerEvents } from '../../lib/playback/player';
 
 /** `handler` need not be memoised. It also hears the end of the session that leaving the Player cuts off. */
@@ -7,7 +7,7 @@ export function usePlayerEvent<Name extends keyof PlayerEvents>(
   name: Name,
   handler: (event: PlayerEvents[Name]) => void,
 ): void {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const handle = useEffectEvent(handler);
   useEffect(() => player.on(name, (event) => handle(event)), [player, name]);
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { needsTwoRows } from '../../lib/keyboard/arrangement';
 import { playerLayout } from '../../lib/playerLayout';
 import { chooseFormat } from '../../lib/reading/format';
-import { systemHeight } from '../../lib/reading/stand';
+import { systemHeight } from '../../lib/reading/viewport';
 import type { Score } from '../../lib/score/parse';
 import { useDisplay } from './useDisplay';
 import { useKeyboardParts } from './useKeyboardParts';

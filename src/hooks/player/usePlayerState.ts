@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { PlayerState } from '../../lib/playback/playerState';
 
 /** Renders again only when the selected value changes, so `select` must not build a new object. */
 export function usePlayerState<T>(select: (state: PlayerState) => T): T {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   return useSyncExternalStore(player.subscribe, () => select(player.getState()));
 }

@@ -1,16 +1,16 @@
 import { useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { Format, Size } from '../../lib/reading/format';
 import { Reader, type Reading } from '../../lib/reading/reader';
-import { setStand } from '../../lib/reading/stand';
+import { layOutViewport } from '../../lib/reading/viewport';
 import type { ScoreDocument } from '../../lib/score/schema';
 
 /** One reader for as long as the score is open, through every change of size and layout. */
 export function useReader(sheet: ScoreDocument, size: Size, format: Format): Reader {
-  const { player } = useSession();
-  const stand = useMemo(() => setStand(sheet, size, format), [sheet, size, format]);
-  const [reader] = useState(() => new Reader(stand, player.getState()));
-  useLayoutEffect(() => reader.setStand(stand), [reader, stand]);
+  const { player } = useOpenScore();
+  const viewport = useMemo(() => layOutViewport(sheet, size, format), [sheet, size, format]);
+  const [reader] = useState(() => new Reader(viewport, player.getState()));
+  useLayoutEffect(() => reader.layOutViewport(viewport), [reader, viewport]);
   useEffect(() => player.subscribe(() => reader.follow(player.getState())), [player, reader]);
   return reader;
 }

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import type { StartRule } from '../../lib/playback/startGate';
 
 /** While mounted, `rule` has a say in every start of the music. It need not be memoised. */
 export function useStartRule(rule: StartRule): void {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const ask = useEffectEvent(rule);
   useEffect(() => player.addStartRule((request) => ask(request)), [player]);
 }

@@ -1,13 +1,13 @@
 import { MEMBERSHIP } from '../../constants/strings/membership';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { PLAYER } from '../../constants/strings/player';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { useSessionsLeft } from '../upgrade/usePlayAlongLimit';
 import { usePlayerState } from './usePlayerState';
 
 /** What the player is doing, when there is something to say. */
 export function useStatus(soundProgress: number | undefined): string | undefined {
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const sessionsLeft = useSessionsLeft();
   return usePlayerState(({ countingIn, playAlong, loop, hands, handRests }) => {
     const labelOf = (number: number) => score.measures[number - 1]?.label ?? '';

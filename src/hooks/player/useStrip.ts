@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { Strip } from '../../lib/keyboard/strip';
 import { upcomingChords, writtenChords } from '../../lib/playback/keyGuide';
 import { usePlayerState } from './usePlayerState';
 
 /** The keys in view, kept following the music, and the way to zoom them. A zoom outlasts a change of width. */
 export function useStrip(width: number) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const hands = usePlayerState((state) => state.hands);
   const [keyWidth, setKeyWidth] = useState<number>();
   const strip = useMemo(() => {

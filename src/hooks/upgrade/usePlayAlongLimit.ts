@@ -2,12 +2,12 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useAccount } from '../../context/AccountProvider';
 import { useBilling, useMembership, useUpgradeSheet } from '../../context/MembershipProvider';
-import { useSession } from '../../context/PlayerProvider';
+import { useOpenScore } from '../../context/PlayerProvider';
 import { useOnline } from '../../context/StoreProvider';
 import { useStartRule } from '../player/useStartRule';
 
 /** A session is one visit to one piece. Navigation gives each visit a key that ends in 21 random characters. */
-const useSessionId = () => `${useRoute().key.slice(-21)}-${useSession().score.id}`;
+const useSessionId = () => `${useRoute().key.slice(-21)}-${useOpenScore().score.id}`;
 
 /** Undefined where there is nothing to count: for a member, and once this visit has its session. */
 export function useSessionsLeft(): number | undefined {

@@ -1,42 +1,42 @@
 /** Where slots are drawn on screen. */
 import type { Box } from '../score/schema';
 import { columnAt, endOf, type Slot } from './screens';
-import type { Stand } from './stand';
+import type { Viewport } from './viewport';
 
 /** Measures in a line may be drawn this much narrower than they are tall without looking it. */
 const LEAST_STRETCH = 0.8;
 
-/** In points from the stand's top left corner. */
-export function boxOf(stand: Stand, { passage, start, length }: Slot): Box {
-  if (stand.isOneLine) {
-    const h = passage.height * Math.min(1, length / passage.width / LEAST_STRETCH);
-    return { x: start, y: (stand.size.height - h) / 2, w: length, h };
+/** In points from the viewport's top left corner. */
+export function boxOf(viewport: Viewport, { tile, start, length }: Slot): Box {
+  if (viewport.isOneLine) {
+    const h = tile.height * Math.min(1, length / tile.width / LEAST_STRETCH);
+    return { x: start, y: (viewport.size.height - h) / 2, w: length, h };
   }
-  const column = columnAt(stand, start);
-  const columnWidth = stand.size.width / stand.columns;
-  const x = column * columnWidth + (columnWidth - stand.systemWidth) / 2;
-  return { x, y: start - column * stand.room, w: (passage.width * length) / passage.height, h: length };
+  const column = columnAt(viewport, start);
+  const columnWidth = viewport.size.width / viewport.columns;
+  const x = column * columnWidth + (columnWidth - viewport.systemWidth) / 2;
+  return { x, y: start - column * viewport.room, w: (tile.width * length) / tile.height, h: length };
 }
 
 /** Lines, of no thickness, between neighbours on screen that are not neighbours in the score. */
-export function dividersOf(stand: Stand, slots: readonly Slot[]): Box[] {
-  const { width, height } = stand.size;
-  const w = width / stand.columns;
+export function dividersOf(viewport: Viewport, slots: readonly Slot[]): Box[] {
+  const { width, height } = viewport.size;
+  const w = width / viewport.columns;
   return slots.flatMap((slot, index) => {
     const before = slots[index - 1];
-    if (!before || before.passage.index + 1 === slot.passage.index) return [];
+    if (!before || before.tile.index + 1 === slot.tile.index) return [];
     const between = (endOf(before) + slot.start) / 2;
-    const column = columnAt(stand, slot.start);
-    if (stand.isOneLine) return { x: between, y: 0, w: 0, h: height };
-    if (column > columnAt(stand, before.start)) return { x: column * w, y: 0, w: 0, h: height };
-    return { x: column * w, y: between - column * stand.room, w, h: 0 };
+    const column = columnAt(viewport, slot.start);
+    if (viewport.isOneLine) return { x: between, y: 0, w: 0, h: height };
+    if (column > columnAt(viewport, before.start)) return { x: column * w, y: 0, w: 0, h: height };
+    return { x: column * w, y: between - column * viewport.room, w, h: 0 };
   });
 }
 
 /** A slot's fragments with their places on screen. `xOf` takes a share of the page's width to points. */
-export function fragmentsIn(stand: Stand, slot: Slot) {
-  const { box, fragments } = slot.passage;
-  const drawn = boxOf(stand, slot);
+export function fragmentsIn(viewport: Viewport, slot: Slot) {
+  const { box, fragments } = slot.tile;
+  const drawn = boxOf(viewport, slot);
   const scale = drawn.w / box.w;
   const xOf = (share: number) => drawn.x + (share - box.x) * scale;
   return fragments.map((fragment) => ({
@@ -49,11 +49,11 @@ export function fragmentsIn(stand: Stand, slot: Slot) {
 export type DrawnFragment = ReturnType<typeof fragmentsIn>[number];
 
 /** The stretches of the screen that one page fills. */
-export function pageAreas(stand: Stand, slots: readonly Slot[]): { page: number; box: Box }[] {
+export function pageAreas(viewport: Viewport, slots: readonly Slot[]): { page: number; box: Box }[] {
   const areas: { page: number; box: Box }[] = [];
   for (const slot of slots) {
-    const { page } = slot.passage;
-    const box = boxOf(stand, slot);
+    const { page } = slot.tile;
+    const box = boxOf(viewport, slot);
     const last = areas.at(-1);
     if (last?.page !== page) areas.push({ page, box });
     else {

@@ -1,6 +1,6 @@
 /** Plans the turns while music plays: what comes next replaces what has been played, and nothing being read moves. */
 import { columnAt, endOf, fillScreen, HAIR, screenWith, type Slot } from './screens';
-import type { Passage, Stand } from './stand';
+import type { Tile, Viewport } from './viewport';
 
 export interface View {
   /** In the track's order. */
@@ -9,31 +9,31 @@ export interface View {
   incoming?: Slot[];
 }
 
-/** The passages about to be read, in order, from the one being read. The first `due` reach through the next measure. */
+/** The tiles about to be read, in order, from the one being read. The first `due` reach through the next measure. */
 export interface Ahead {
-  passages: Passage[];
+  tiles: Tile[];
   due: number;
 }
 
 /** The rest of a broken measure is shown early only if it need not shrink further than this. */
 const LEAST_EARLY_SCALE = 0.75;
 
-export const slotOf = (slots: readonly Slot[] | undefined, passage: Passage) =>
-  slots?.find((slot) => slot.passage === passage);
+export const slotOf = (slots: readonly Slot[] | undefined, tile: Tile) =>
+  slots?.find((slot) => slot.tile === tile);
 
-const slotsOf = ({ slots }: View, passages: Passage[]) => passages.flatMap((passage) => slotOf(slots, passage) ?? []);
+const slotsOf = ({ slots }: View, tiles: Tile[]) => tiles.flatMap((tile) => slotOf(slots, tile) ?? []);
 const inOrder = (slots: Slot[]) => [...new Set(slots)].sort((a, b) => a.start - b.start);
 
 /** Whether showing `slot` would cover one of `others`, or show its music twice. */
 function clashes(slot: Slot, others: readonly Slot[]): boolean {
   const covers = (other: Slot) => slot.start < endOf(other) - HAIR && other.start < endOf(slot) - HAIR;
-  return others.some((other) => other !== slot && (other.passage === slot.passage || covers(other)));
+  return others.some((other) => other !== slot && (other.tile === slot.tile || covers(other)));
 }
 
 /** Shows `slot`, with its neighbours in `incoming` as far as the column's ends or the music that is `needed`. */
-function reveal(stand: Stand, view: View, incoming: Slot[], slot: Slot, needed: Slot[]): View {
+function reveal(viewport: Viewport, view: View, incoming: Slot[], slot: Slot, needed: Slot[]): View {
   const isFree = (other?: Slot) =>
-    !!other && columnAt(stand, other.start) === columnAt(stand, slot.start) && !clashes(other, needed);
+    !!other && columnAt(viewport, other.start) === columnAt(viewport, slot.start) && !clashes(other, needed);
   let first = incoming.indexOf(slot);
   let last = first;
   while (isFree(incoming[first - 1])) first--;
@@ -43,9 +43,9 @@ function reveal(stand: Stand, view: View, incoming: Slot[], slot: Slot, needed: 
 }
 
 /** Once reading has reached the incoming screen, the rest of it takes the old one's place. */
-function finishTurn(view: View, passages: Passage[]): View {
+function finishTurn(view: View, tiles: Tile[]): View {
   const { slots, incoming } = view;
-  const needed = slotsOf(view, passages);
+  const needed = slotsOf(view, tiles);
   if (!incoming?.[0] || !needed[0] || !incoming.includes(needed[0])) return view;
   const { start } = incoming[0];
   const shown = [...needed, ...incoming.filter((slot) => !clashes(slot, needed))];
@@ -54,8 +54,8 @@ function finishTurn(view: View, passages: Passage[]): View {
 }
 
 /** The free stretches of the track, in the order that the eye meets them after `previous`. */
-function gapsAround(stand: Stand, kept: Slot[], previous: Slot) {
-  const columnEnds = Array.from({ length: stand.columns }, (_, column) => (column + 1) * stand.room);
+function gapsAround(viewport: Viewport, kept: Slot[], previous: Slot) {
+  const columnEnds = Array.from({ length: viewport.columns }, (_, column) => (column + 1) * viewport.room);
   const walls = [...kept, ...columnEnds.map((start) => ({ start, length: 0 }))];
   walls.sort((a, b) => a.start - b.start || a.length - b.length);
   const gaps = walls.map((wall, index) => {
@@ -69,40 +69,40 @@ function gapsAround(stand: Stand, kept: Slot[], previous: Slot) {
   ];
 }
 
-/** A screen that has `passage` clear of `kept`, whose last slot is read just before it. */
-function screenFor(stand: Stand, view: View, passage: Passage, kept: Slot[], leastScale: number): Slot[] | undefined {
+/** A screen that has `tile` clear of `kept`, whose last slot is read just before it. */
+function screenFor(viewport: Viewport, view: View, tile: Tile, kept: Slot[], leastScale: number): Slot[] | undefined {
   const previous = kept.at(-1) as Slot;
-  const written = screenWith(stand, passage);
+  const written = screenWith(viewport, tile);
   // Music that reads straight on must not turn up in the middle of a fresh screen.
   const isEasyToFind =
-    written[0]?.passage === passage || written.includes(previous) || previous.passage.index + 1 !== passage.index;
+    written[0]?.tile === tile || written.includes(previous) || previous.tile.index + 1 !== tile.index;
   const ready = [view.incoming, isEasyToFind ? written : undefined].find((screen) => {
-    const slot = slotOf(screen, passage);
+    const slot = slotOf(screen, tile);
     return slot && !clashes(slot, kept);
   });
   if (ready) return ready;
 
-  const gaps = gapsAround(stand, kept, previous);
+  const gaps = gapsAround(viewport, kept, previous);
   const gap =
-    gaps.find(({ length }) => length >= passage.length - HAIR) ??
+    gaps.find(({ length }) => length >= tile.length - HAIR) ??
     gaps.reduce((widest, other) => (other.length > widest.length ? other : widest));
-  if (gap.length < passage.length * leastScale - HAIR) return undefined;
-  const filled = fillScreen(stand, passage.index, gap.start);
+  if (gap.length < tile.length * leastScale - HAIR) return undefined;
+  const filled = fillScreen(viewport, tile.index, gap.start);
   if (filled[0] && endOf(filled[0]) <= gap.start + gap.length + HAIR) return filled;
-  const first = { passage, start: gap.start, length: Math.min(gap.length, passage.length) };
-  return [first, ...fillScreen(stand, passage.index + 1, endOf(first))];
+  const first = { tile, start: gap.start, length: Math.min(gap.length, tile.length) };
+  return [first, ...fillScreen(viewport, tile.index + 1, endOf(first))];
 }
 
-/** `view` must show the first passage of `ahead`. It is returned as it is if nothing need change. */
-export function lookAhead(stand: Stand, view: View, { passages, due }: Ahead): View {
-  let next = finishTurn(view, passages);
-  for (const [index, passage] of passages.entries()) {
-    if (slotOf(next.slots, passage)) continue;
+/** `view` must show the first tile of `ahead`. It is returned as it is if nothing need change. */
+export function lookAhead(viewport: Viewport, view: View, { tiles, due }: Ahead): View {
+  let next = finishTurn(view, tiles);
+  for (const [index, tile] of tiles.entries()) {
+    if (slotOf(next.slots, tile)) continue;
     const leastScale = index >= due ? 1 : index > 1 ? LEAST_EARLY_SCALE : 0;
-    const incoming = screenFor(stand, next, passage, slotsOf(next, passages.slice(0, index)), leastScale);
-    const slot = slotOf(incoming, passage);
+    const incoming = screenFor(viewport, next, tile, slotsOf(next, tiles.slice(0, index)), leastScale);
+    const slot = slotOf(incoming, tile);
     if (!incoming || !slot) break;
-    next = reveal(stand, next, incoming, slot, slotsOf(next, passages));
+    next = reveal(viewport, next, incoming, slot, slotsOf(next, tiles));
   }
   return next;
 }

@@ -4,7 +4,7 @@ import { note, read } from '../../../tests/support/musicxml';
 import { lookAheadFaults, readingRig } from '../../../tests/support/readingRig';
 import { turnedAwayTo } from './reader';
 import { screensOf } from './screens';
-import { setStand } from './stand';
+import { layOutViewport } from './viewport';
 
 const [bar] = read(at120([note('C4')])).measures;
 const span = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
@@ -28,10 +28,10 @@ function sheetOf(systems, playOrder = undefined) {
   return { measures, playOrder: playOrder ?? span(1, measures.length), pageSize: { width: 100, height: 100 } };
 }
 
-/** 24 measures, two to a system. On a stand 400 wide a system is 100 high. */
+/** 24 measures, two to a system. In a viewport 400 wide a system is 100 high. */
 const even = (playOrder = undefined) => sheetOf(Array(12).fill({ h: 0.25, widths: [1, 1] }), playOrder);
 const standOf = (sheet, height, columns = 1, scale = 1) =>
-  setStand(sheet, { width: 400 * columns, height }, { layout: 'page', columns, scale });
+  layOutViewport(sheet, { width: 400 * columns, height }, { layout: 'page', columns, scale });
 const THREE_SYSTEMS = 310;
 const rigOf = (playOrder = undefined, height = THREE_SYSTEMS) => readingRig(standOf(even(playOrder), height));
 
@@ -147,7 +147,7 @@ describe('by hand', () => {
     reader.turn(1);
     reader.turn(1);
     for (const height of [120, 450, THREE_SYSTEMS]) {
-      reader.setStand(standOf(even(), height));
+      reader.layOutViewport(standOf(even(), height));
       expect(shown()).toContain(13);
       expect(turnedAwayTo(reader.getState()).fragment.measure.number).toBe(13);
     }
@@ -161,7 +161,7 @@ describe('by hand', () => {
   });
 });
 
-describe('on any stand', () => {
+describe('in any viewport', () => {
   const system = fc.record({
     h: fc.integer({ min: 8, max: 25 }).map((pct) => pct / 100),
     widths: fc.array(fc.constantFrom(1, 2, 5, -3), { minLength: 1, maxLength: 5 }),
@@ -178,28 +178,28 @@ describe('on any stand', () => {
   test('whatever the jumps, what comes next is on screen and nothing being read moves', () => {
     const runs = fc.array(fc.tuple(fc.nat(), fc.integer({ min: 0, max: 12 })), { minLength: 1, maxLength: 8 });
     fc.assert(
-      fc.property(stands, runs, fc.boolean(), (stand, jumps, cyclic) => {
-        const count = stand.sheet.measures.length;
+      fc.property(stands, runs, fc.boolean(), (viewport, jumps, cyclic) => {
+        const count = viewport.sheet.measures.length;
         const order = jumps.flatMap(([at, length]) =>
           span(1 + (at % count), Math.min(count, 1 + (at % count) + length)),
         );
-        expect(lookAheadFaults(stand, order, cyclic)).toEqual([]);
+        expect(lookAheadFaults(viewport, order, cyclic)).toEqual([]);
       }),
       { seed: 15, numRuns: 300 },
     );
   });
 
-  test('turning by hand shows every passage once, forwards and backwards', () => {
+  test('turning by hand shows every tile once, forwards and backwards', () => {
     fc.assert(
-      fc.property(stands, (stand) => {
-        const { reader } = readingRig(stand);
+      fc.property(stands, (viewport) => {
+        const { reader } = readingRig(viewport);
         const read = (by) =>
-          screensOf(stand).map(() => {
+          screensOf(viewport).map(() => {
             const { slots } = reader.getState().view;
             reader.turn(by);
-            return slots.map(({ passage }) => passage.index);
+            return slots.map(({ tile }) => tile.index);
           });
-        const all = span(0, stand.passages.length - 1);
+        const all = span(0, viewport.tiles.length - 1);
         expect(read(1).flat()).toEqual(all);
         expect(read(-1).reverse().flat()).toEqual(all);
       }),

@@ -11,7 +11,7 @@ export interface Fragment {
 }
 
 /** Fragments that stand side by side, and the part of their page that shows them. */
-export interface Cutting {
+export interface SystemSlice {
   page: number;
   box: Box;
   fragments: Fragment[];
@@ -28,12 +28,12 @@ function fragmentsOf(measure: Measure): Fragment[] {
 }
 
 /** In written order, all as wide as the widest, without the page's margins. */
-export function systemsOf(measures: readonly Measure[]): Cutting[] {
+export function systemsOf(measures: readonly Measure[]): SystemSlice[] {
   const fragments = measures.flatMap(fragmentsOf);
   const x = Math.max(0, fragments.reduce((left, { box }) => Math.min(left, box.x), 1) - MARGIN.left);
   const w = Math.min(1, fragments.reduce((right, { box }) => Math.max(right, rightOf(box)), 0) + MARGIN.right) - x;
 
-  const systems: Cutting[] = [];
+  const systems: SystemSlice[] = [];
   for (const fragment of fragments) {
     const { page, box } = fragment;
     const last = systems.at(-1);
@@ -44,8 +44,8 @@ export function systemsOf(measures: readonly Measure[]): Cutting[] {
 }
 
 /** Cuts a system into runs no wider than `widest`, a share of the page, and of one fragment at least. */
-export function cutSystem(system: Cutting, widest: number): Cutting[] {
-  const runs: Cutting[] = [];
+export function cutSystem(system: SystemSlice, widest: number): SystemSlice[] {
+  const runs: SystemSlice[] = [];
   for (const fragment of system.fragments) {
     const isLast = fragment === system.fragments.at(-1);
     const right = Math.min(rightOf(system.box), rightOf(fragment.box) + (isLast ? MARGIN.right : 0));

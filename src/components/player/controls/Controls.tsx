@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { SPACE } from '../../../constants/theme';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
@@ -12,7 +12,7 @@ import { TempoStepper } from './TempoStepper';
 import { Toggle } from './Toggle';
 
 export function Controls({ loopPicker }: { loopPicker: LoopPicker }) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const metronome = usePlayerState((state) => state.metronome);
   const playAlong = usePlayerState((state) => state.playAlong);
   const looping = usePlayerState((state) => state.loop !== undefined);

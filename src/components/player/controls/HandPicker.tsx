@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Tappable } from '../../common/Tappable';
@@ -12,7 +12,7 @@ const CHOICES = { left: ['left'], both: ['left', 'right'], right: ['right'] } as
 /** Also the legend: each choice is underlined in its keys' colours. */
 export function HandPicker() {
   const styles = useStyles();
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const chosen = usePlayerState((state) => state.hands);
   return (
     <View role="radiogroup" aria-label={PLAYER.hands} style={styles.picker}>

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
@@ -12,7 +12,7 @@ export function PlayButton() {
   const { colours } = useTheme();
   const playing = usePlayerState((state) => state.playing);
   const loading = usePlayerState((state) => state.starting);
-  const { player } = useSession();
+  const { player } = useOpenScore();
   return (
     <Tappable
       aria-label={playing || loading ? PLAYER.pause : PLAYER.play}

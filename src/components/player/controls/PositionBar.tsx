@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { SPACE } from '../../../constants/theme';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { useTurn } from '../../../hooks/player/usePageTurns';
 import { useReading } from '../../../hooks/player/useReader';
@@ -21,7 +21,7 @@ function Counter({ reader }: { reader: Reader }) {
   const turn = useTurn(reader);
   const [goesTo, setGoesTo] = useState(false);
   const { measure, page } = useReading(reader, (reading) => (turnedAwayTo(reading) ?? reading.current).fragment);
-  const pageCount = useReading(reader, (reading) => reading.stand.sheet.pageImageUrls.length);
+  const pageCount = useReading(reader, (reading) => reading.viewport.sheet.pageImageUrls.length);
   const folio = { min: 1, max: pageCount, now: page, text: PLAYER.page(page, pageCount) };
   return (
     <>
@@ -43,7 +43,7 @@ function Counter({ reader }: { reader: Reader }) {
 }
 
 function Position({ reader }: { reader: Reader }) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const progress = usePlayerState((state) => state.progress);
   const label = usePlayerState((state) => state.step.measure.label);
   function restart() {

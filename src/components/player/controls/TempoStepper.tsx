@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { nextMultiple } from '../../../lib/stepping';
 import { IconButton } from '../../common/IconButton';
@@ -9,7 +9,7 @@ import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
 
 export function TempoStepper() {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const pct = usePlayerState((state) => state.tempoPct);
   const bpm = usePlayerState((state) => state.bpm);
   const change = (by: 1 | -1) => player.setTempo(nextMultiple(player.getState().tempoPct, TEMPO_PCT.step, by));

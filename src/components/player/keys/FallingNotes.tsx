@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { keyOf, KEYS, noteName } from '../../../lib/keyboard/keys';
@@ -48,7 +48,7 @@ const Sheet = memo(function Sheet({ timeline, hands, index, pane, scale }: Sheet
 /** The notes to come, falling onto a pane's keys. A frame moves one view, and renders no note again. */
 export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane }) {
   const styles = useStyles();
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const timeline = usePlayerState((state) => state.timeline);
   const hands = usePlayerState((state) => state.hands);
   const playing = usePlayerState((state) => state.playing);

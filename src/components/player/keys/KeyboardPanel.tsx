@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ZOOM_FACTOR } from '../../../constants/keyboard';
 import { KEYBOARD } from '../../../constants/strings/keyboard';
 import { SPACE, TOUCH } from '../../../constants/theme';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { useStrip } from '../../../hooks/player/useStrip';
 import { IconButton } from '../../common/IconButton';
 import { KeyboardMap } from '../../keyboard/KeyboardMap';
@@ -12,7 +12,7 @@ import { PlayerKeys, type KeysOptions } from './PlayerKeys';
 
 /** The keys, under a bar with the choice of hands, `children`, the map of the keyboard and its zoom. */
 export function KeyboardPanel({ children, ...options }: PropsWithChildren<KeysOptions>) {
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const { strip, zoom } = useStrip(options.width);
   return (
     <>

@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { useSettings } from '../../../hooks/library/useSettings';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { layOutKeyboard } from '../../../lib/keyboard/panes';
@@ -19,7 +19,7 @@ export interface KeysOptions {
 
 /** The keyboard, lit by the open score's player and played into it. */
 export function PlayerKeys({ strip, width, keysHeight, laneHeight, guide }: KeysOptions & { strip: Strip }) {
-  const { player, device, score } = useSession();
+  const { player, device, score } = useOpenScore();
   const { labelStyle } = useSettings();
   const followed = useSyncExternalStore(strip.subscribe, () => (guide ? undefined : strip.getState()));
   const layout = useMemo(

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS, SPACE } from '../../../constants/theme';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { findMeasure, markedPlaces, type Place } from '../../../lib/reading/places';
 import { turnedAwayTo, type Reader } from '../../../lib/reading/reader';
@@ -34,7 +34,7 @@ function PlaceRow({ place: { kind, text, measure }, onPress }: { place: Place; o
 
 /** Goes to a measure by its printed number, or to a movement, section or rehearsal mark. */
 export function GoTo({ reader, onDone }: { reader: Reader; onDone(): void }) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const [text, setText] = useState('');
   const [isUnknown, setIsUnknown] = useState(false);
   const places = markedPlaces(score.measures);

@@ -1,6 +1,6 @@
 import { RAMP_STEP_PCT, TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { Loop } from '../../../lib/timeline/passes';
 import type { Ramp } from '../../../lib/playback/settings';
@@ -12,7 +12,7 @@ import { OptionGroup, StepperRow, SwitchRow } from './OptionRows';
 const USUAL_RAMP_START_PCT = 60;
 
 function LoopEnds({ loop }: { loop: Loop }) {
-  const { player, score } = useSession();
+  const { player, score } = useOpenScore();
   const end = (name: keyof Loop, label: string, min: number, max: number) => (
     <StepperRow
       {...{ label, min, max }}
@@ -32,7 +32,7 @@ function LoopEnds({ loop }: { loop: Loop }) {
 }
 
 function RampEnds({ ramp }: { ramp: Ramp }) {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const end = (name: keyof Ramp, label: string, min: number, max: number) => (
     <StepperRow
       {...{ label, min, max }}
@@ -51,7 +51,7 @@ function RampEnds({ ramp }: { ramp: Ramp }) {
 }
 
 export function LoopOptions() {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const loop = usePlayerState((state) => state.loop);
   const loopRest = usePlayerState((state) => state.loopRest);
   const ramp = usePlayerState((state) => state.ramp);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { INPUT } from '../../../constants/strings/input';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import type { Reader } from '../../../lib/reading/reader';
 import { BottomSheet } from '../../common/BottomSheet';
 import { TextScaleLimit } from '../../common/Text';
@@ -21,7 +21,7 @@ interface Props {
 
 /** Practice options, and Go to within the same sheet: iOS cannot present one sheet while it dismisses another. */
 export function OptionsSheet({ reader, opensOnGoTo = false, onClose }: Props) {
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const [goesTo, setGoesTo] = useState(opensOnGoTo);
   return (
     <TextScaleLimit value={undefined}>

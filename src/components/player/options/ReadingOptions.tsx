@@ -1,6 +1,6 @@
 import { NOTE_SIZES } from '../../../constants/reading';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import { useKeyboardParts } from '../../../hooks/player/useKeyboardParts';
 import { Icon } from '../../common/Icon';
@@ -8,7 +8,7 @@ import { Tappable } from '../../common/Tappable';
 import { OptionGroup, OptionRow, StepperRow, SwitchRow } from './OptionRows';
 
 export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
-  const { score } = useSession();
+  const { score } = useOpenScore();
   const [{ noteSize, keyboard, turnsAsPlayed }, change] = useDisplay();
   const parts = useKeyboardParts();
   const sizeIndex = NOTE_SIZES.indexOf(noteSize);

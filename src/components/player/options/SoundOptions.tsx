@@ -1,6 +1,6 @@
 import { SOUND_DELAY_MS } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { modeOf } from '../../../lib/playback/settings';
 import { OptionGroup, SliderRow, SwitchRow } from './OptionRows';
@@ -27,7 +27,7 @@ function Volume({ volume, onChange, ...words }: VolumeProps) {
 }
 
 export function SoundOptions() {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const mode = usePlayerState(modeOf);
   const hasBothHands = usePlayerState((state) => state.hands === 'both');
   const metronomeVolume = usePlayerState((state) => state.metronomeVolume);

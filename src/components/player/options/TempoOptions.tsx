@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TEMPO_PCT } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { clamp } from '../../../lib/numbers';
 import { writtenBpm } from '../../../lib/playback/playerState';
@@ -19,7 +19,7 @@ interface TempoRowProps {
 
 /** Shows and sets the tempo in one unit. A typed figure counts at once if it is in range, and is held to it after. */
 function TempoRow({ label, original, step, testID }: TempoRowProps) {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const [draft, setDraft] = useState<string>();
   const inUnit = (pct: number) => Math.round((original * pct) / TEMPO_PCT.original);
   const value = inUnit(usePlayerState((state) => state.tempoPct));
@@ -58,7 +58,7 @@ function TempoRow({ label, original, step, testID }: TempoRowProps) {
 }
 
 export function TempoOptions() {
-  const { player } = useSession();
+  const { player } = useOpenScore();
   const originalBpm = usePlayerState((state) => writtenBpm(state.step));
   const countIn = usePlayerState((state) => state.countIn);
   return (

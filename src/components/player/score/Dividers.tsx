@@ -2,15 +2,15 @@ import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { dividersOf } from '../../../lib/reading/geometry';
 import type { Slot } from '../../../lib/reading/screens';
-import type { Stand } from '../../../lib/reading/stand';
+import type { Viewport } from '../../../lib/reading/viewport';
 import { boxStyle } from './boxStyle';
 
 const THICKNESS = 4;
 
 /** Sets the music that a turn has brought in apart from the music before it. */
-export function Dividers({ stand, slots }: { stand: Stand; slots: Slot[] }) {
+export function Dividers({ viewport, slots }: { viewport: Viewport; slots: Slot[] }) {
   const styles = useStyles();
-  return dividersOf(stand, slots).map(({ x, y, w, h }, index) => {
+  return dividersOf(viewport, slots).map(({ x, y, w, h }, index) => {
     const box = w > 0 ? { x, y: y - THICKNESS / 2, w, h: THICKNESS } : { x: x - THICKNESS / 2, y, w: THICKNESS, h };
     return <View key={index} style={[styles.divider, boxStyle(box)]} testID="turn-divider" />;
   });

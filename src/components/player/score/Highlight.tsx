@@ -21,7 +21,7 @@ interface Props {
 /** Marks the notes last struck. Only this renders for each note. */
 function Cursor({ reader, drawn: { fragment, box, xOf } }: Pick<Props, 'reader'> & { drawn: DrawnFragment }) {
   const styles = useStyles();
-  const { events, layout } = useReading(reader, (reading) => reading.stand.sheet);
+  const { events, layout } = useReading(reader, (reading) => reading.viewport.sheet);
   const notes = useMemo(
     () => events.filter(({ measure, kind }) => measure === fragment.measure.number && kind === 'note'),
     [events, fragment],

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { pageAreas } from '../../../lib/reading/geometry';
 import type { Slot } from '../../../lib/reading/screens';
-import type { Stand } from '../../../lib/reading/stand';
+import type { Viewport } from '../../../lib/reading/viewport';
 import { PageStatus } from '../../common/PageStatus';
 import { boxStyle } from './boxStyle';
 
 /** One spinner or Retry over all that shows of a page, while it is slow or has failed. */
-export function PageStatuses({ stand, slots }: { stand: Stand; slots: Slot[] }) {
-  return pageAreas(stand, slots).map(({ page, box }, index) => (
+export function PageStatuses({ viewport, slots }: { viewport: Viewport; slots: Slot[] }) {
+  return pageAreas(viewport, slots).map(({ page, box }, index) => (
     <View key={`${page}:${index}`} style={[styles.area, boxStyle(box)]}>
-      <PageStatus path={stand.sheet.pageImageUrls[page - 1]} />
+      <PageStatus path={viewport.sheet.pageImageUrls[page - 1]} />
     </View>
   ));
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
-import { useSession } from '../../../context/PlayerProvider';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { useTurn } from '../../../hooks/player/usePageTurns';
@@ -16,7 +16,7 @@ import { Highlight } from './Highlight';
 import { LoopMarks } from './LoopMarks';
 import { PageStatuses } from './PageStatuses';
 import { ScoreGestures } from './ScoreGestures';
-import { Strips } from './Strips';
+import { Tiles } from './Tiles';
 import { TapZones } from './TapZones';
 import { WeakMarks } from './WeakMarks';
 
@@ -29,16 +29,16 @@ interface Props {
   onShowControls(): void;
 }
 
-/** What is on the stand: marks behind the ink, and touch targets over it. */
+/** What is in the viewport: marks behind the ink, and touch targets over it. */
 export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowControls }: Props) {
   const [{ noteSize }, changeDisplay] = useDisplay();
   const turn = useTurn(reader);
-  const stand = useReading(reader, (reading) => reading.stand);
+  const viewport = useReading(reader, (reading) => reading.viewport);
   const view = useReading(reader, (reading) => reading.view);
-  const { score } = useSession();
-  const topPage = view.slots[0]?.passage.page ?? 1;
-  const isReady = useReadyToPlay(score, stand.sheet.pageImageUrls[topPage - 1], settled);
-  const shown = useMemo(() => view.slots.flatMap((slot) => fragmentsIn(stand, slot)), [stand, view]);
+  const { score } = useOpenScore();
+  const topPage = view.slots[0]?.tile.page ?? 1;
+  const isReady = useReadyToPlay(score, viewport.sheet.pageImageUrls[topPage - 1], settled);
+  const shown = useMemo(() => view.slots.flatMap((slot) => fragmentsIn(viewport, slot)), [viewport, view]);
 
   return (
     <ScoreGestures onTurn={turn} onPinch={(factor) => changeDisplay({ noteSize: pinchedNoteSize(noteSize, factor) })}>
@@ -46,8 +46,8 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
         <Highlight reader={reader} shown={shown} />
         <LoopMarks shown={shown} pickedFrom={loopPicker.picking?.from} />
         <WeakMarks shown={shown} />
-        <Strips stand={stand} view={view} drawsAhead={isReady} />
-        <Dividers stand={stand} slots={view.slots} />
+        <Tiles viewport={viewport} view={view} drawsAhead={isReady} />
+        <Dividers viewport={viewport} slots={view.slots} />
         {settled &&
           shown.map(({ fragment, box }) => {
             const { number, label } = fragment.measure;
@@ -64,7 +64,7 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
             );
           })}
         {isFullScreen && <TapZones onTurn={turn} onShowControls={onShowControls} />}
-        <PageStatuses stand={stand} slots={view.slots} />
+        <PageStatuses viewport={viewport} slots={view.slots} />
       </View>
     </ScoreGestures>
   );

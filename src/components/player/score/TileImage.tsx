@@ -3,21 +3,21 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { boxOf } from '../../../lib/reading/geometry';
 import type { Staged } from '../../../lib/reading/staged';
-import type { Stand } from '../../../lib/reading/stand';
+import type { Viewport } from '../../../lib/reading/viewport';
 import { PageImage } from '../../common/PageImage';
 import { boxStyle } from './boxStyle';
 
 interface Props extends Staged {
-  stand: Stand;
-  /** One strip speaks for its page. */
+  viewport: Viewport;
+  /** One tile speaks for its page. */
   namesPage: boolean;
 }
 
-/** One passage, cut from its page. Every strip lays the picture out at one size, so that a phone decodes it once. */
-export const Strip = memo(function Strip({ stand, slot, side, namesPage }: Props) {
-  const { pageSize, pageImageUrls } = stand.sheet;
-  const { page, box } = slot.passage;
-  const drawn = boxOf(stand, slot);
+/** One tile, cut from its page. Every tile lays the picture out at one size, so that a phone decodes it once. */
+export const TileImage = memo(function TileImage({ viewport, slot, side, namesPage }: Props) {
+  const { pageSize, pageImageUrls } = viewport.sheet;
+  const { page, box } = slot.tile;
+  const drawn = boxOf(viewport, slot);
   const [width, height] = [pageSize.width / PixelRatio.get(), pageSize.height / PixelRatio.get()];
   const transform = [
     { scaleX: drawn.w / box.w / width },
@@ -28,7 +28,7 @@ export const Strip = memo(function Strip({ stand, slot, side, namesPage }: Props
   return (
     <View
       aria-hidden={!namesPage}
-      style={[styles.window, boxStyle({ ...drawn, x: drawn.x + side * stand.size.width })]}
+      style={[styles.window, boxStyle({ ...drawn, x: drawn.x + side * viewport.size.width })]}
     >
       <View style={[styles.page, { width, height, transform }]}>
         <PageImage

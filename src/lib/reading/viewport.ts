@@ -1,22 +1,22 @@
 /**
- * The music stand: a score cut into passages to suit the room on screen. Passages are systems stacked in columns or,
+ * The score view: a score cut into tiles to suit the room on screen. Tiles are systems stacked in columns or,
  * where two systems do not fit, measures along one line. Either way they take places on a single track, and none is
  * longer than half of it, so the next one can always be shown beside the one being read.
  */
 import { firstIndex } from '../numbers';
 import type { Layout, ScoreDocument } from '../score/schema';
 import type { Format, Size } from './format';
-import { cutSystem, systemsOf, type Cutting, type Fragment } from './systems';
+import { cutSystem, systemsOf, type SystemSlice, type Fragment } from './systems';
 
-export interface Passage extends Cutting, Size {
+export interface Tile extends SystemSlice, Size {
   index: number;
   /** Its extent along the track, in points. */
   length: number;
-  /** Set on the first passage of a page or system that should stay together: their lengths, added up. */
+  /** Set on the first tile of a page or system that should stay together: their lengths, added up. */
   groupLength?: number;
 }
 
-export interface Stand {
+export interface Viewport {
   sheet: ScoreDocument;
   size: Size;
   /** Whether the track runs from left to right, and not down the columns. */
@@ -26,12 +26,12 @@ export interface Stand {
   room: number;
   /** The width that a column's systems fill. */
   systemWidth: number;
-  passages: Passage[];
+  tiles: Tile[];
 }
 
-/** A passage, and which of its fragments. */
+/** A tile, and which of its fragments. */
 export interface Spot {
-  passage: Passage;
+  tile: Tile;
   fragment: Fragment;
 }
 
@@ -44,41 +44,41 @@ const LEAST_STACKED_SCALE: Record<Layout, number> = { page: 0.9, phone: 0.7 };
 
 export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
-function byPage(systems: readonly Cutting[]): Cutting[][] {
-  const pages: Cutting[][] = [];
+function byPage(systems: readonly SystemSlice[]): SystemSlice[][] {
+  const pages: SystemSlice[][] = [];
   for (const system of systems) (pages[system.page] ??= []).push(system);
   return pages.filter(Boolean);
 }
 
-/** `groups` stay together on screen. `page` is the size at which a page is drawn, unless a cutting is too large. */
-function passagesOf(groups: Cutting[][], page: Size, most: Size, lengthOf: (size: Size) => number): Passage[] {
+/** `groups` stay together on screen. `page` is the size at which a page is drawn, unless a slice is too large. */
+function tilesOf(groups: SystemSlice[][], page: Size, most: Size, lengthOf: (size: Size) => number): Tile[] {
   let index = 0;
   return groups.flatMap((group) => {
-    const passages = group.map((cutting): Passage => {
-      const [width, height] = [cutting.box.w * page.width, cutting.box.h * page.height];
+    const tiles = group.map((slice): Tile => {
+      const [width, height] = [slice.box.w * page.width, slice.box.h * page.height];
       const shrink = Math.min(1, most.width / width, most.height / height);
       const size = { width: width * shrink, height: height * shrink };
-      return { ...cutting, ...size, index: index++, length: lengthOf(size) };
+      return { ...slice, ...size, index: index++, length: lengthOf(size) };
     });
-    if (passages[0]) passages[0].groupLength = sum(passages.map(({ length }) => length));
-    return passages;
+    if (tiles[0]) tiles[0].groupLength = sum(tiles.map(({ length }) => length));
+    return tiles;
   });
 }
 
 /** A page's size in points when its systems have the format's width. */
-function pageSizeIn({ pageSize }: ScoreDocument, systems: Cutting[], width: number, { columns, scale }: Format): Size {
+function pageSizeIn({ pageSize }: ScoreDocument, systems: SystemSlice[], width: number, { columns, scale }: Format): Size {
   const drawn = ((width / columns) * scale) / (systems[0]?.box.w ?? 1);
   return { width: drawn, height: (drawn * pageSize.height) / pageSize.width };
 }
 
-/** The height in points that most of a score's systems keep within, on a stand of this width. */
+/** The height in points that most of a score's systems keep within, in a viewport of this width. */
 export function systemHeight(sheet: ScoreDocument, width: number, format: Format): number {
   const systems = systemsOf(sheet.measures);
   const heights = systems.map(({ box }) => box.h).sort((a, b) => a - b);
   return (heights[Math.floor(heights.length * 0.75)] ?? 0) * pageSizeIn(sheet, systems, width, format).height;
 }
 
-export function setStand(sheet: ScoreDocument, size: Size, format: Format): Stand {
+export function layOutViewport(sheet: ScoreDocument, size: Size, format: Format): Viewport {
   const { layout, columns, scale } = format;
   const systems = systemsOf(sheet.measures);
   const columnWidth = size.width / columns;
@@ -88,8 +88,8 @@ export function setStand(sheet: ScoreDocument, size: Size, format: Format): Stan
   if (columns === 1 && systemHeight(sheet, size.width, format) * LEAST_STACKED_SCALE[layout] > tallest) {
     const measures = systems.map((system) => cutSystem(system, 0));
     const most = { width: Infinity, height: size.height };
-    const passages = passagesOf(measures, page, most, ({ width }) => Math.min(width, size.width / 2));
-    return { sheet, size, isOneLine: true, columns, room: size.width, systemWidth: size.width, passages };
+    const tiles = tilesOf(measures, page, most, ({ width }) => Math.min(width, size.width / 2));
+    return { sheet, size, isOneLine: true, columns, room: size.width, systemWidth: size.width, tiles };
   }
 
   const pages = byPage(systems);
@@ -100,25 +100,25 @@ export function setStand(sheet: ScoreDocument, size: Size, format: Format): Stan
   const lines = scale > 1 ? systems.flatMap((system) => cutSystem(system, columnWidth / page.width)) : systems;
   const most = { width: columnWidth, height: tallest };
   const shrunk = { width: page.width * shrink, height: page.height * shrink };
-  const passages = passagesOf(showsPages ? pages : [lines], shrunk, most, ({ height }) => height);
+  const tiles = tilesOf(showsPages ? pages : [lines], shrunk, most, ({ height }) => height);
   const systemWidth = columnWidth * Math.min(1, scale * shrink);
-  return { sheet, size, isOneLine: false, columns, room: size.height, systemWidth, passages };
+  return { sheet, size, isOneLine: false, columns, room: size.height, systemWidth, tiles };
 }
 
 /** Where the music is `beat` quarter notes into a measure. */
-export function spotAt({ passages }: Stand, number: number, beat = 0): Spot {
+export function spotAt({ tiles }: Viewport, number: number, beat = 0): Spot {
   const isLater = (fragment?: Fragment) =>
     !!fragment &&
     (fragment.measure.number > number || (fragment.measure.number === number && fragment.beat > Math.max(0, beat)));
   const lastReached = <T>(items: readonly T[], later: (item: T) => boolean) =>
     items[Math.max(0, firstIndex(items, later) - 1)] as T;
-  const passage = lastReached(passages, ({ fragments }) => isLater(fragments[0]));
-  return { passage, fragment: lastReached(passage.fragments, isLater) };
+  const tile = lastReached(tiles, ({ fragments }) => isLater(fragments[0]));
+  return { tile, fragment: lastReached(tile.fragments, isLater) };
 }
 
 /** A measure's spots in order, from the one at `beat` on. */
-export function spotsOf(stand: Stand, number: number, beat = 0): Spot[] {
-  const first = spotAt(stand, number, beat);
+export function spotsOf(viewport: Viewport, number: number, beat = 0): Spot[] {
+  const first = spotAt(viewport, number, beat);
   const later = first.fragment.measure.continuations?.filter((part) => part.beat > first.fragment.beat) ?? [];
-  return [first, ...later.map((part) => spotAt(stand, number, part.beat))];
+  return [first, ...later.map((part) => spotAt(viewport, number, part.beat))];
 }

@@ -1,0 +1,29 @@
+import { memo } from 'react';
+import { useOpenScore } from '../../../context/PlayerProvider';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
+import type { View } from '../../../lib/reading/lookAhead';
+import { staged } from '../../../lib/reading/staged';
+import type { Viewport } from '../../../lib/reading/viewport';
+import { TileImage } from './TileImage';
+
+interface Props {
+  viewport: Viewport;
+  view: View;
+  /** False while something else needs the line more than the next pages do. */
+  drawsAhead: boolean;
+}
+
+/** The notation. What may show next is already drawn off screen, so a turn only moves it. */
+export const Tiles = memo(function Tiles({ viewport, view, drawsAhead }: Props) {
+  const { score } = useOpenScore();
+  const loop = usePlayerState((state) => state.loop);
+  const order = loop ? [...score.playOrder, loop.to, loop.from] : score.playOrder;
+  const tiles = drawsAhead ? staged(viewport, view, order) : view.slots.map((slot) => ({ slot, side: 0 }));
+  return tiles.map(({ slot, side }) => (
+    <TileImage
+      key={slot.tile.index}
+      {...{ viewport, slot, side }}
+      namesPage={slot === view.slots.find(({ tile }) => tile.page === slot.tile.page)}
+    />
+  ));
+});
