@@ -7,16 +7,20 @@ import { UpgradeSheet } from './src/components/upgrade/UpgradeSheet';
 import { AccountProvider } from './src/context/AccountProvider';
 import { ApiProvider } from './src/context/ApiProvider';
 import { AudioProvider } from './src/context/AudioProvider';
+import { CacheProvider } from './src/context/CacheProvider';
+import { ConnectivityProvider } from './src/context/ConnectivityProvider';
+import { DownloadsProvider } from './src/context/DownloadsProvider';
 import { LibraryProvider } from './src/context/LibraryProvider';
 import { MembershipProvider } from './src/context/MembershipProvider';
-import { StoreProvider } from './src/context/StoreProvider';
 import { ThemeProvider } from './src/context/ThemeProvider';
 
 /** Outermost first: each may use those before it. */
 const PROVIDERS = [
+  ConnectivityProvider,
   ApiProvider,
-  StoreProvider,
   AccountProvider,
+  DownloadsProvider,
+  CacheProvider,
   MembershipProvider,
   LibraryProvider,
   AudioProvider,

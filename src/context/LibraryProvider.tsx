@@ -10,7 +10,7 @@ import { Sync } from '../lib/library/sync';
 import { useAccount } from './AccountProvider';
 import { useApi } from './ApiProvider';
 import { useRequired } from './required';
-import { useOnline } from './StoreProvider';
+import { useOnline } from './ConnectivityProvider';
 
 const LibraryContext = createContext<{ library: Library; sync: Sync } | undefined>(undefined);
 

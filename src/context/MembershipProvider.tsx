@@ -16,7 +16,7 @@ import { Purchases } from '../lib/membership/purchases';
 import { useAccountModel } from './AccountProvider';
 import { useApi } from './ApiProvider';
 import { useRequired } from './required';
-import { useOnline } from './StoreProvider';
+import { useOnline } from './ConnectivityProvider';
 
 export interface Membership {
   isVip: boolean;

@@ -8,7 +8,7 @@ import type { Download } from '../lib/downloads/manifest';
 import { rowLoaded } from '../lib/saved/rows';
 import type { Score } from '../lib/score/parse';
 import type { Category, Composer, Layout, ScoreList, ScoreSet } from '../lib/score/schema';
-import type { Sources } from './ApiProvider';
+import type { Sources } from './DownloadsProvider';
 
 interface ScoreQuery {
   id: string;

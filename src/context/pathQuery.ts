@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { MAX_PATH_LENGTH, PATH_SET } from '../constants/learn';
 import { scoreSummarySchema, type ScoreSummary } from '../lib/score/schema';
 import { validItems } from '../lib/validItems';
-import type { Sources } from './ApiProvider';
+import type { Sources } from './DownloadsProvider';
 import { catalogueQueries } from './catalogueQueries';
 
 const CACHE_KEY = 'cache:path';

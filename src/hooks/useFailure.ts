@@ -1,5 +1,5 @@
 import type { SerializedError } from '@reduxjs/toolkit';
-import { useOnline } from '../context/StoreProvider';
+import { useOnline } from '../context/ConnectivityProvider';
 import type { ApiFailure } from '../lib/api/client';
 
 export type Failure = ApiFailure | 'offline';

@@ -5,7 +5,7 @@ import { SYNC } from '../../constants/strings/library';
 import { SPACE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountProvider';
 import { useSync } from '../../context/LibraryProvider';
-import { useOnline } from '../../context/StoreProvider';
+import { useOnline } from '../../context/ConnectivityProvider';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { Icon, type IconName } from '../common/Icon';
 import { Tappable } from '../common/Tappable';

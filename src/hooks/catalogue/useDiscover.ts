@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { DISCOVER_ROWS } from '../../constants/catalogue';
 import { catalogueQueries } from '../../context/catalogueQueries';
 import { useSync } from '../../context/LibraryProvider';
-import { useSavedRows } from '../../context/StoreProvider';
+import { useSavedRows } from '../../context/CacheProvider';
 import { useRecent } from '../library/useLibraryView';
 import { useListFailure } from '../useFailure';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useSources } from '../../context/ApiProvider';
+import { useSources } from '../../context/DownloadsProvider';
 import { useMembership } from '../../context/MembershipProvider';
-import { useOnline } from '../../context/StoreProvider';
+import { useOnline } from '../../context/ConnectivityProvider';
 import { onForeground } from '../../lib/adapters/foreground';
 import type { ScoreSummary } from '../../lib/score/schema';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { useSources } from '../../context/ApiProvider';
+import { useSources } from '../../context/DownloadsProvider';
 import type { DownloadsState } from '../../lib/downloads/downloads';
 
 /** One value of the downloads' state. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSources, type Sources } from '../../context/ApiProvider';
+import { useSources, type Sources } from '../../context/DownloadsProvider';
 import { printPdf, savePdf } from '../../lib/adapters/pdfOutput';
 import { fileRequest, pdfPath } from '../../lib/api/catalogue';
 import type { ApiFailure, ApiResult } from '../../lib/api/client';

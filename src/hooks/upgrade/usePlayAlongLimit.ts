@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useAccount } from '../../context/AccountProvider';
 import { useBilling, useMembership, useUpgradeSheet } from '../../context/MembershipProvider';
 import { useOpenScore } from '../../context/PlayerProvider';
-import { useOnline } from '../../context/StoreProvider';
+import { useOnline } from '../../context/ConnectivityProvider';
 import { useStartRule } from '../player/useStartRule';
 
 /** A session is one visit to one piece. Navigation gives each visit a key that ends in 21 random characters. */

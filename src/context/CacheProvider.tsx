@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { configureStore } from '@reduxjs/toolkit';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Provider, useSelector } from 'react-redux';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import { savedRowsReducer, type SavedRows } from '../lib/saved/rows';
-import { useSources, type Sources } from './ApiProvider';
 import { catalogueQueries } from './catalogueQueries';
+import { useOnline } from './ConnectivityProvider';
+import { useSources, type Sources } from './DownloadsProvider';
 
 function createStore(sources: Sources) {
   const store = configureStore({
@@ -23,17 +23,15 @@ function createStore(sources: Sources) {
   return { store, persistor: persistStore(store) };
 }
 
-export function StoreProvider({ children }: PropsWithChildren) {
+export function CacheProvider({ children }: PropsWithChildren) {
   const sources = useSources();
+  const online = useOnline();
   const [{ store, persistor }] = useState(() => createStore(sources));
 
   useEffect(() => {
     const { onOnline, onOffline } = catalogueQueries.internalActions;
-    return NetInfo.addEventListener(({ isConnected }) => {
-      const online = isConnected !== false;
-      if (online !== store.getState().catalogue.config.online) store.dispatch(online ? onOnline() : onOffline());
-    });
-  }, [store]);
+    if (online !== store.getState().catalogue.config.online) store.dispatch(online ? onOnline() : onOffline());
+  }, [store, online]);
 
   return (
     <Provider store={store}>
@@ -46,8 +44,4 @@ type State = ReturnType<ReturnType<typeof createStore>['store']['getState']>;
 
 export function useSavedRows(): SavedRows['rows'] {
   return useSelector((state: State) => state.saved.rows);
-}
-
-export function useOnline(): boolean {
-  return useSelector((state: State) => state.catalogue.config.online);
 }
