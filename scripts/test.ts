@@ -12,6 +12,7 @@ async function main(jestArgs: string[]): Promise<void> {
   const everything = jestArgs.length === 0;
   if (everything) {
     await buildAssets();
+    check('prettier', '--check', '--log-level=warn', '.');
     check('eslint', '--max-warnings=0', '.');
     check('tsc', '--noEmit');
   }

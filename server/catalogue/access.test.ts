@@ -1,5 +1,13 @@
 import { signIn, signInMember } from '../../tests/support/accounts';
-import { correct, expectImages, expectRefusal, getJson, listedTitles, published, scratchFolders } from '../../tests/support/catalogue';
+import {
+  correct,
+  expectImages,
+  expectRefusal,
+  getJson,
+  listedTitles,
+  published,
+  scratchFolders,
+} from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { RELEASED_ID, releasedFolder } from '../../tests/support/releasedData';
 import { startServer } from '../../tests/support/server';
@@ -61,14 +69,17 @@ describe('a VIP score', () => {
     expect(counts[0]).toBeGreaterThan(counts[2]);
   });
 
-  test("is not the only kind whose PDF is for members", async () => {
+  test('is not the only kind whose PDF is for members', async () => {
     await expectRefusal(ask(`/scores/${free.id}/pdf`, outsiders[2]), 403, /PDFs are for VIP members/);
     const reply = await ask(`/scores/${free.id}/pdf`, member);
     expect([reply.headers.get('content-type'), (await reply.text()).slice(0, 5)]).toEqual(['application/pdf', '%PDF-']);
   });
 
   test('that was free no longer answers at any address that it had', async () => {
-    const pagesOf = async () => (await Promise.all(LAYOUTS.map((layout) => documentFor({}, free.id, layout)))).flatMap((document) => document.pageImageUrls);
+    const pagesOf = async () =>
+      (await Promise.all(LAYOUTS.map((layout) => documentFor({}, free.id, layout)))).flatMap(
+        (document) => document.pageImageUrls,
+      );
     const replaced = await pagesOf();
     await correct(server, free.id, { title: 'Open no more' });
     const addresses = [...replaced, ...(await pagesOf())];
@@ -91,7 +102,9 @@ test('a picture that two scores of 0.1.0 share is public only while one of them 
   );
   server = await startServer({ dataDir: releasedFolder(folderWith, twin.join('')) });
   try {
-    const [shared] = await server.query("select name from score_media where score_id = 'twin' and is_sample = 0 and name like '%.webp' order by rowid");
+    const [shared] = await server.query(
+      "select name from score_media where score_id = 'twin' and is_sample = 0 and name like '%.webp' order by rowid",
+    );
     await correct(server, RELEASED_ID, { vip: true });
     expect((await ask(`/media/${shared.name}`)).status).toBe(200);
     await correct(server, 'twin', { vip: true });

@@ -17,7 +17,8 @@ export const pictureUrl = (score: ScoreSummary, part: Part, name: string) =>
 export async function admit(request: FastifyRequest, reply: FastifyReply, score: ScoreSummary, part: Part) {
   if (isForAnyone(score, part)) return void reply.header('cache-control', 'no-cache');
   if (!(await isMember(request))) {
-    const message = part === 'pdf' ? 'PDFs are for VIP members.' : 'This score is for VIP members. Anyone may read its preview.';
+    const message =
+      part === 'pdf' ? 'PDFs are for VIP members.' : 'This score is for VIP members. Anyone may read its preview.';
     throw new Refusal('vip_required', message, 403);
   }
   reply.header('cache-control', 'private, no-cache');

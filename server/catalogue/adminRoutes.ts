@@ -26,7 +26,11 @@ export async function adminRoutes(app: FastifyInstance, options: ServerContext &
   app.get('/admin/scores', async (_request, reply) => {
     const refs = new Map((await allRefs(db)).map(({ id, ref }) => [id, ref]));
     const rows = await allScores(db);
-    const items = rows.map((row) => ({ ...toSummary(row), ref: refs.get(row.id), withdrawnAt: row.withdrawn_at ?? undefined }));
+    const items = rows.map((row) => ({
+      ...toSummary(row),
+      ref: refs.get(row.id),
+      withdrawnAt: row.withdrawn_at ?? undefined,
+    }));
     return reply.header('cache-control', 'no-store').send({ items });
   });
 
@@ -36,7 +40,9 @@ export async function adminRoutes(app: FastifyInstance, options: ServerContext &
     return reply.status(201).header('location', `/scores/${receipt.id}`).send(receipt);
   });
 
-  app.put<ById>('/admin/scores/:id', async (request) => publisher.correct(request.params.id, await readCorrection(request)));
+  app.put<ById>('/admin/scores/:id', async (request) =>
+    publisher.correct(request.params.id, await readCorrection(request)),
+  );
 
   app.delete<ById>('/admin/scores/:id', async ({ params: { id }, query }, reply) => {
     const { purge } = parseFields(withdrawalSchema, query, 'bad_parameter');

@@ -31,7 +31,9 @@ export function addListRoutes(app: FastifyInstance, catalogue: Catalogue) {
 
   function list(path: string, answer: (query: unknown) => object) {
     app.get(path, { compress: false }, async ({ url, query }, reply) => {
-      const json = await answers(`${catalogue.version()} ${url}`, async () => prepareJson(JSON.stringify(answer(query))));
+      const json = await answers(`${catalogue.version()} ${url}`, async () =>
+        prepareJson(JSON.stringify(answer(query))),
+      );
       return sendJson(reply.header('cache-control', 'no-cache'), json as PreparedJson);
     });
   }

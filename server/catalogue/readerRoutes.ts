@@ -51,7 +51,9 @@ export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db
     await admit(request, reply, score, 'pdf');
     const name = (await readScore(db, score.id))?.edition.pdf;
     if (!name) throw notEngravedYet();
-    reply.type('application/pdf').header('content-disposition', contentDisposition(`${score.title.replace(/[/\\]/g, '-')}.pdf`));
+    reply
+      .type('application/pdf')
+      .header('content-disposition', contentDisposition(`${score.title.replace(/[/\\]/g, '-')}.pdf`));
     return sendTagged(reply, name, await readStored(media, name));
   });
 
@@ -81,7 +83,10 @@ export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db
   });
 
   get('/vip-media/:name', async (request, reply) => {
-    const { bytes, uses: [use] } = await findPicture(request.params.name);
+    const {
+      bytes,
+      uses: [use],
+    } = await findPicture(request.params.name);
     if (!use) throw noSuchAddress();
     await admit(request, reply, use.score, use.part);
     return sendTagged(reply.type('image/webp'), request.params.name, bytes);

@@ -4,7 +4,8 @@ import { text } from 'node:stream/consumers';
 import { brotliCompressSync } from 'node:zlib';
 import { performanceSchema, scoreListSchema, sheetSchema } from '../../src/lib/score/schema';
 import {
-  expectImages, expectRefusal,
+  expectImages,
+  expectRefusal,
   getJson,
   listedTitles,
   published,
@@ -26,8 +27,18 @@ beforeAll(async () => {
     'assets/app-1a.js.br': brotliCompressSync('packed'),
   });
   server = await startServer({ env: { WEB_DIR } });
-  elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }), { set: 'Album', setPosition: 1 });
-  const study = { category: 'etude', difficulty: 1, composer: 'Beethoven', set: 'Album', setPosition: 2, tags: 'scales' };
+  elise = await published(server, 'a.xml', plainScore({ title: 'Für Elise', composer: 'Beethoven' }), {
+    set: 'Album',
+    setPosition: 1,
+  });
+  const study = {
+    category: 'etude',
+    difficulty: 1,
+    composer: 'Beethoven',
+    set: 'Album',
+    setPosition: 2,
+    tags: 'scales',
+  };
   await published(server, 'b.xml', plainScore({ title: 'Study' }), study);
   air = await published(server, 'c.xml', plainScore({ title: 'Air', measures: 1 }));
 });
@@ -71,14 +82,27 @@ describe('the list', () => {
 
   test('has composers and sets', async () => {
     const coverUrl = expect.stringMatching(/^\/media\//);
-    expect((await getJson(server, '/composers')).items).toEqual([{ name: 'Beethoven', count: 2, coverUrl }, { name: 'Unknown', count: 1, coverUrl }]);
-    expect((await getJson(server, '/sets')).items).toEqual([{ name: 'Album', composer: 'Beethoven', count: 2, coverUrl }]);
+    expect((await getJson(server, '/composers')).items).toEqual([
+      { name: 'Beethoven', count: 2, coverUrl },
+      { name: 'Unknown', count: 1, coverUrl },
+    ]);
+    expect((await getJson(server, '/sets')).items).toEqual([
+      { name: 'Album', composer: 'Beethoven', count: 2, coverUrl },
+    ]);
     expect(await getJson(server, '/sets?composer=Unknown')).toEqual({ items: [] });
   });
 
-  test.each(['vip=maybe', 'page=0', 'page=1e3', 'size=101', 'difficulty=2.5', 'category=jazz', 'q=a&q=b', `q=${'a'.repeat(61)}`])(
-    'refuses %s by name',
-    (query) => expectRefusal(request(`/scores?${query}`), 400, new RegExp(`^${query.split('=')[0]} must`)),
+  test.each([
+    'vip=maybe',
+    'page=0',
+    'page=1e3',
+    'size=101',
+    'difficulty=2.5',
+    'category=jazz',
+    'q=a&q=b',
+    `q=${'a'.repeat(61)}`,
+  ])('refuses %s by name', (query) =>
+    expectRefusal(request(`/scores?${query}`), 400, new RegExp(`^${query.split('=')[0]} must`)),
   );
 });
 
@@ -129,10 +153,13 @@ test('images are cached for good, and nothing else in the store is served', asyn
   }
 });
 
-test.each(['/', '/search', '/score/abc', '/play/abc?x=1', '/learn', '/library'])('%s is the app, uncached', async (path) => {
-  const reply = await request(path);
-  expect([await reply.text(), reply.headers.get('cache-control')]).toEqual(['<p>app</p>', 'no-cache']);
-});
+test.each(['/', '/search', '/score/abc', '/play/abc?x=1', '/learn', '/library'])(
+  '%s is the app, uncached',
+  async (path) => {
+    const reply = await request(path);
+    expect([await reply.text(), reply.headers.get('cache-control')]).toEqual(['<p>app</p>', 'no-cache']);
+  },
+);
 
 test('/me is the app for a browser, and a call for the app', async () => {
   const reply = await request('/me', { accept: 'text/html,*/*' });

@@ -26,7 +26,8 @@ function repeat(what: string, pauseMs: number, task: () => Promise<void>, hasFai
 }
 
 /** Picks up what other servers change. */
-export const followDatabase = (catalogue: Catalogue) => repeat('Reading the catalogue', FOLLOW_MS, () => catalogue.catchUp());
+export const followDatabase = (catalogue: Catalogue) =>
+  repeat('Reading the catalogue', FOLLOW_MS, () => catalogue.catchUp());
 
 async function refreshEditions(db: Database, publisher: Publisher) {
   const ids = await idsEngravedBefore(db, ENGRAVER_VERSION);

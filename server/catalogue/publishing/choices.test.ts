@@ -9,7 +9,9 @@ const PRECEDENCE = {
 };
 
 const after = (steps, start = {}) =>
-  steps.reduce(({ choices }, [who, difficulty]) => choose(choices, { difficulty }, PRECEDENCE[who]), { choices: start });
+  steps.reduce(({ choices }, [who, difficulty]) => choose(choices, { difficulty }, PRECEDENCE[who]), {
+    choices: start,
+  });
 
 test.each([
   ['manifest 1, manifest 2, manifest 1', 1, false],

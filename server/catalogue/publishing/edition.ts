@@ -24,15 +24,21 @@ type Sheets = Record<'whole' | 'preview', Uint8Array>;
 
 function collectFiles(id: string) {
   const files = new Map<string, Uint8Array>();
-  const keeper = (extension: string, purpose = '') => (bytes: Uint8Array) => {
-    const name = mediaName(id + purpose, bytes, extension);
-    files.set(name, bytes);
-    return name;
-  };
+  const keeper =
+    (extension: string, purpose = '') =>
+    (bytes: Uint8Array) => {
+      const name = mediaName(id + purpose, bytes, extension);
+      files.set(name, bytes);
+      return name;
+    };
   return { files, keeper, keepPage: keeper('webp'), keepSample: keeper('webp', '/sample') };
 }
 
-async function print(sheets: Sheets, heading: Heading, { keeper, keepPage, keepSample }: ReturnType<typeof collectFiles>) {
+async function print(
+  sheets: Sheets,
+  heading: Heading,
+  { keeper, keepPage, keepSample }: ReturnType<typeof collectFiles>,
+) {
   const whole = await drawSheets(sheets.whole, heading);
   const isShort = Buffer.compare(sheets.whole, sheets.preview) === 0;
   const preview = isShort ? whole : await drawSheets(sheets.preview, heading);
@@ -88,7 +94,12 @@ export async function makeEdition(input: { id: string; upload: Upload; details: 
 }
 
 /** Puts a changed heading on the printed pages and the PDF, and engraves nothing. */
-export async function reprint(input: { id: string; edition: Edition; sheets: Sheets; heading: Heading }): Promise<MadeEdition> {
+export async function reprint(input: {
+  id: string;
+  edition: Edition;
+  sheets: Sheets;
+  heading: Heading;
+}): Promise<MadeEdition> {
   const { id, edition, sheets, heading } = input;
   const collected = collectFiles(id);
   const { pages, pdf } = await print(sheets, heading, collected);

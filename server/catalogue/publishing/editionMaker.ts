@@ -27,7 +27,11 @@ export class EditionMaker {
   }
 
   /** Has no products when the edition can stay as it is. */
-  async revise(score: ScoreRecord, details: Details, upload?: Upload): Promise<{ edition: Edition; products?: Products }> {
+  async revise(
+    score: ScoreRecord,
+    details: Details,
+    upload?: Upload,
+  ): Promise<{ edition: Edition; products?: Products }> {
     const { id, choices, edition } = score;
     if (upload && (isOutdated(edition) || mediaName(id, upload.bytes, 'original') !== edition.original)) {
       return this.make(id, upload, details);

@@ -17,7 +17,9 @@ test('a score with one note in twenty changed is the same music', () => {
 
 test('different pieces are not', () => {
   const pieces = starters.filter(({ name }) => /^(etude|hanon|prelude|minuet|ode|jingle|silent)/.test(name));
-  const alike = pieces.flatMap((a, at) => pieces.slice(0, at).flatMap((b) => (isSameMusic(a.xml, b.xml) ? `${a.name} ${b.name}` : [])));
+  const alike = pieces.flatMap((a, at) =>
+    pieces.slice(0, at).flatMap((b) => (isSameMusic(a.xml, b.xml) ? `${a.name} ${b.name}` : [])),
+  );
   expect(pieces.length).toBeGreaterThan(10);
   expect(alike).toEqual([]);
 });

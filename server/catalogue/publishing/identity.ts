@@ -29,7 +29,10 @@ const LEAST_SHARED = 0.6;
  */
 export function isSameMusic(first: string, second: string): boolean {
   const scores = [first, second].map((xml) =>
-    Array.from(xml.matchAll(/<step>\s*([A-G])\s*<\/step>.{0,200}?<octave>\s*(\d)/gs), ([, step, octave]) => `${step}${octave}`),
+    Array.from(
+      xml.matchAll(/<step>\s*([A-G])\s*<\/step>.{0,200}?<octave>\s*(\d)/gs),
+      ([, step, octave]) => `${step}${octave}`,
+    ),
   );
   const length = clamp(Math.floor(Math.min(...scores.map((notes) => notes.length)) / 5), 1, PHRASE_NOTES);
   const [a = new Set(), b = new Set()] = scores.map(

@@ -155,7 +155,10 @@ export class Publisher {
     const { edition, products } = await this.editions.make(id, upload, chosenDetails(choices));
     if (offer.strict) refuseFindings(edition);
     const score = { id, publishedAt: new Date().toISOString(), choices, edition };
-    return (await this.store.save({ score, products, keys })) && receiptFor(score, { created: true, withdrawn: false, ...outcome });
+    return (
+      (await this.store.save({ score, products, keys })) &&
+      receiptFor(score, { created: true, withdrawn: false, ...outcome })
+    );
   }
 
   private async update(known: StoredScore, offer: Offer): Promise<Receipt | false> {

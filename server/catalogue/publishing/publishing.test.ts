@@ -102,7 +102,10 @@ describe('a correction', () => {
   test('of the file keeps the id and the details, and the old file does not come back', async () => {
     const [wrong, right] = [4, 5].map((measures) => plainScore({ title: 'Corrected', measures }));
     const before = await published(server, 'a.xml', wrong, { source: 'Urtext' });
-    expect(await (await correct(server, before.id, { file: right })).json()).toMatchObject({ id: before.id, created: false });
+    expect(await (await correct(server, before.id, { file: right })).json()).toMatchObject({
+      id: before.id,
+      created: false,
+    });
 
     const rerun = await published(server, 'a.xml', wrong);
     expect(rerun).toMatchObject({ ...unchanged(before), source: 'Urtext', kept: ['file'] });
@@ -148,7 +151,9 @@ test('an import knows its score by its own name, and gives way to the editor', a
   const better = plainScore({ title: 'Imported', measures: 2 });
   const again = await published(server, 'b.xml', better, { ...sent, difficulty: 4, category: 'etude' });
   expect(again).toMatchObject({ id, difficulty: 1, category: 'etude', kept: ['difficulty'], playOrder: [1, 2] });
-  expect(await published(server, 'b.xml', better, { ...sent, category: 'etude' })).toMatchObject({ revision: again.revision });
+  expect(await published(server, 'b.xml', better, { ...sent, category: 'etude' })).toMatchObject({
+    revision: again.revision,
+  });
 
   await withdraw(server, id);
   const target = { address: server.origin, token: server.token };
@@ -167,7 +172,8 @@ test('a withdrawn score is kept whole and stays out until it is restored', async
   const rerun = await server.publish('a.xml', file);
   expect([rerun.status, (await rerun.json()).withdrawn]).toEqual([200, true]);
   expect(await listedTitles(server, 'q=withdrawn')).toEqual([]);
-  for (const path of ['', '/preview', '/pdf']) await expectRefusal(fetch(`${server.origin}/scores/${score.id}${path}`), 404, /no score/);
+  for (const path of ['', '/preview', '/pdf'])
+    await expectRefusal(fetch(`${server.origin}/scores/${score.id}${path}`), 404, /no score/);
   await expectRefusal(fetch(server.origin + score.pageImageUrls[0]), 404, /nothing/);
   await expectRefusal(withdraw(server, score.id), 404, /no score/);
 
@@ -176,7 +182,10 @@ test('a withdrawn score is kept whole and stays out until it is restored', async
   await expectImages(server, score);
 
   await withdraw(server, score.id);
-  expect(await published(server, 'a.xml', file, { overwrite: 'true' })).toMatchObject({ withdrawn: false, title: 'Withdrawn' });
+  expect(await published(server, 'a.xml', file, { overwrite: 'true' })).toMatchObject({
+    withdrawn: false,
+    title: 'Withdrawn',
+  });
 });
 
 test('purging erases a score with all its media, but not the pages of its twin', async () => {

@@ -20,11 +20,15 @@ export const receiptSchema = z.object({
 
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export function receiptFor(score: ScoreRecord, outcome: Pick<Receipt, 'created' | 'withdrawn' | 'kept' | 'replaced'>): Receipt {
+export function receiptFor(
+  score: ScoreRecord,
+  outcome: Pick<Receipt, 'created' | 'withdrawn' | 'kept' | 'replaced'>,
+): Receipt {
   const { id, title, composer } = summaryOf(score);
   const { found, findings } = score.edition;
   const warnings = [...score.edition.warnings];
-  if (!score.choices.title?.value && !found.title) warnings.push(`The file gives no title, so it is listed as "${title}".`);
+  if (!score.choices.title?.value && !found.title)
+    warnings.push(`The file gives no title, so it is listed as "${title}".`);
   if (composer === UNKNOWN_COMPOSER) warnings.push(`No composer is named, so it is listed as "${UNKNOWN_COMPOSER}".`);
   return { id, title, composer, ...outcome, warnings, findings };
 }

@@ -62,7 +62,11 @@ async function readForm(request: FastifyRequest) {
 export async function readSubmission(request: FastifyRequest): Promise<Submission> {
   const form = await readForm(request);
   const schema = form.ref ? submissionSchema.partial({ file: true }) : submissionSchema;
-  const { file, origin, ref, onlyIfNew, unlessEdited, overwrite, strict, ...details } = parseFields(schema, form, 'bad_field');
+  const { file, origin, ref, onlyIfNew, unlessEdited, overwrite, strict, ...details } = parseFields(
+    schema,
+    form,
+    'bad_field',
+  );
   return { upload: file, details, origin, ref, onlyIfNew, unlessEdited, overwrite, strict };
 }
 

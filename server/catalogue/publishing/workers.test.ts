@@ -14,12 +14,20 @@ async function outputWith(limits) {
       .run('makeEdition', { id: 'a', details: {}, upload: { bytes: Buffer.from(process.argv[1]), fileName: 'a.xml' } })
       .catch((error) => console.log('failed with', error.status ?? 'no refusal', error.message))
       .finally(() => process.exit());`;
-  const { stdout, stderr } = await promisify(execFile)(process.execPath, ['--import', 'tsx', '-e', script, plainScore()]);
+  const { stdout, stderr } = await promisify(execFile)(process.execPath, [
+    '--import',
+    'tsx',
+    '-e',
+    script,
+    plainScore(),
+  ]);
   return stderr + stdout;
 }
 
 test('a job that runs past the time limit is refused', async () => {
-  expect(await outputWith({ runningMs: 50, bytes: 2 ** 30 })).toBe('failed with 422 Engraving took longer than the limit of 0.05 s.\n');
+  expect(await outputWith({ runningMs: 50, bytes: 2 ** 30 })).toBe(
+    'failed with 422 Engraving took longer than the limit of 0.05 s.\n',
+  );
 });
 
 test('a worker that passes the memory cap is ended, and the file is not blamed', async () => {

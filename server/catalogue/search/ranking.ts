@@ -23,7 +23,9 @@ const spaced = (words: string[]) => ` ${words.join(' ')} `;
 
 export function describe({ score, keywords }: Searchable) {
   const { title, composer, opus, key, set, arranger, tags = [], difficulty, popularity = 0, id } = score;
-  const fields = [title, composer, opus, key, set, arranger, keywords, ...tags].map((text) => (text ? analyse(text) : NO_WORDS));
+  const fields = [title, composer, opus, key, set, arranger, keywords, ...tags].map((text) =>
+    text ? analyse(text) : NO_WORDS,
+  );
   const phrases = fields.slice(0, 5).map(({ words }) => (words.length > 0 ? spaced(withoutSmallWords(words)) : ''));
   const titleWords = fields[0]?.words ?? [];
   const sortTitle = spaced(titleWords).replace(/\d+/g, (digits) => digits.padStart(6, '0'));

@@ -160,9 +160,17 @@ describe('among real names', () => {
   });
 
   test('lists lead with the best known, and a set keeps its own order', () => {
-    expect(titles(index, { composer: bach }).slice(0, 3)).toEqual(['Prelude in C minor', 'Minuet in G', 'Sinfonia No. 8']);
+    expect(titles(index, { composer: bach }).slice(0, 3)).toEqual([
+      'Prelude in C minor',
+      'Minuet in G',
+      'Sinfonia No. 8',
+    ]);
     expect(titles(index, preludes)).toEqual(['Prelude No. 7', 'Prelude No. 15 "Raindrop"', 'Prelude No. 17']);
-    expect(composersAmong(index.all({})).slice(0, 3)).toMatchObject([{ name: beethoven, count: 3 }, { name: chopin }, { name: bach }]);
+    expect(composersAmong(index.all({})).slice(0, 3)).toMatchObject([
+      { name: beethoven, count: 3 },
+      { name: chopin },
+      { name: bach },
+    ]);
   });
 
   test("the beginner's path is not listed as a set of each of its composers", () => {
@@ -171,7 +179,10 @@ describe('among real names', () => {
 
   test("two composers' sets of one name stay apart", () => {
     const sets = setsAmong([chopin, bach, bach].map((composer) => score('Any', composer, { set: 'Preludes' })));
-    expect(sets).toMatchObject([{ composer: bach, count: 2 }, { composer: chopin, count: 1 }]);
+    expect(sets).toMatchObject([
+      { composer: bach, count: 2 },
+      { composer: chopin, count: 1 },
+    ]);
   });
 });
 

@@ -83,7 +83,8 @@ export class Vocabulary {
     if (typos === 0) return;
     for (const swapped of withSwaps(word)) yield [this.holders.get(swapped) ?? [], Fit.typo];
     const near = [...this.tree.fuzzyGet(word, typos)].filter(([term]) => couldBeMeant(word, term));
-    for (const [, [slots, distance]] of near.sort(([, [, a]], [, [, b]]) => a - b)) yield [slots, distance > 1 ? Fit.farTypo : Fit.typo];
+    for (const [, [slots, distance]] of near.sort(([, [, a]], [, [, b]]) => a - b))
+      yield [slots, distance > 1 ? Fit.farTypo : Fit.typo];
 
     if (!lenient || word.length < 5) return;
     const unfinished = nearPrefix(word);

@@ -55,7 +55,8 @@ const KEY_WORDS = new Set(['major', 'minor', 'flat', 'sharp']);
 
 /** Leaves them in where there is nothing else. "A" is small only where it does not name a key. */
 export function withoutSmallWords(words: string[]): string[] {
-  const isArticle = (at: number) => words[at] === 'a' && at < words.length - 1 && words[at - 1] !== 'in' && !KEY_WORDS.has(words[at + 1] ?? '');
+  const isArticle = (at: number) =>
+    words[at] === 'a' && at < words.length - 1 && words[at - 1] !== 'in' && !KEY_WORDS.has(words[at + 1] ?? '');
   const others = words.filter((word, at) => !SMALL_WORDS.has(word) && !isArticle(at));
   return others.length > 0 ? others : words;
 }

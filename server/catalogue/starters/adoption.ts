@@ -11,12 +11,24 @@ import type { ScoreStore } from '../store/scoreStore';
 import { hasReached, noteStarter, starterRef } from './records';
 
 const RECORD = 'released-0.1.0.json';
-const RELEASED_FIELDS = ['title', 'composer', 'arranger', 'category', 'difficulty', 'licence', 'source', 'bpm'] as const;
+const RELEASED_FIELDS = [
+  'title',
+  'composer',
+  'arranger',
+  'category',
+  'difficulty',
+  'licence',
+  'source',
+  'bpm',
+] as const;
 
 type Released = { file: string; id: string } & Partial<Record<(typeof RELEASED_FIELDS)[number], unknown>>;
 
 function withAuthors(choices: Choices, released: Released): Choices {
-  const adopted: Choices = { ...choices, file: choices.file && { ...choices.file, byEditor: choices.file.value !== released.id } };
+  const adopted: Choices = {
+    ...choices,
+    file: choices.file && { ...choices.file, byEditor: choices.file.value !== released.id },
+  };
   for (const field of RELEASED_FIELDS) {
     const [value, original] = [choices[field]?.value ?? null, released[field] ?? null];
     adopted[field] = { value, byEditor: value !== original, earlier: value === original ? [] : [original] };

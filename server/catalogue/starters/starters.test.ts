@@ -1,6 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { correct, getJson, listedTitles, published, purge, scratchFolders, withdraw } from '../../../tests/support/catalogue';
+import {
+  correct,
+  getJson,
+  listedTitles,
+  published,
+  purge,
+  scratchFolders,
+  withdraw,
+} from '../../../tests/support/catalogue';
 import { plainScore } from '../../../tests/support/plainScore';
 import { RELEASED_ID, releasedFolder } from '../../../tests/support/releasedData';
 import { launchServer, startServer } from '../../../tests/support/server';
@@ -13,7 +21,8 @@ afterEach(() => server.stop());
 
 const entry = (file, more) => ({ file: `${file}.xml`, category: 'etude', difficulty: 1, licence: 'CC0', ...more });
 const fileOf = (title, measures = 1) => plainScore({ title, measures });
-const byTitle = async () => Object.fromEntries((await getJson(server, '/scores')).items.map((score) => [score.title, score]));
+const byTitle = async () =>
+  Object.fromEntries((await getJson(server, '/scores')).items.map((score) => [score.title, score]));
 
 test("a later start brings new starters and corrections, and leaves the editor's work alone", async () => {
   const names = ['edited', 'withdrawn', 'purged'];
@@ -36,18 +45,27 @@ test("a later start brings new starters and corrections, and leaves the editor's
   writeFileSync(join(starterDir, 'catalogue.json'), JSON.stringify(manifest));
   for (const name of [...names, 'new']) writeFileSync(join(starterDir, `${name}.xml`), fileOf(name, 2));
   server = await startServer(options);
-  await until(async () => (await server.query('select * from starters')).length === 4 && /bad.xml/.test(server.output()));
+  await until(
+    async () => (await server.query('select * from starters')).length === 4 && /bad.xml/.test(server.output()),
+  );
   await until(async () => (await byTitle()).edited.popularity);
   await expectSoon(() => listedTitles(server)).toEqual(['new', 'edited']);
-  await expectSoon(async () => (await byTitle()).edited).toMatchObject({ id: edited.id, difficulty: 4, durationSec: 4 });
+  await expectSoon(async () => (await byTitle()).edited).toMatchObject({
+    id: edited.id,
+    difficulty: 4,
+    durationSec: 4,
+  });
 });
 
-test("a folder of 0.1.0 gains starters and details, but not what was withdrawn or what the editor changed", async () => {
+test('a folder of 0.1.0 gains starters and details, but not what was withdrawn or what the editor changed', async () => {
   const dataDir = releasedFolder(folderWith, "insert into milestones values ('starters-begun'), ('starters-done')");
   const shipped = { title: 'Étude in C', composer: 'Anonymous', difficulty: 2, licence: 'CC0 1.0', bpm: 90 };
   const now = { title: 'Étude in C major', difficulty: 3, opus: 'Op. 1' };
   const starterDir = folderWith({
-    'released-0.1.0.json': JSON.stringify([entry('etude', { id: RELEASED_ID, ...shipped }), entry('withdrawn', { id: 'erased' })]),
+    'released-0.1.0.json': JSON.stringify([
+      entry('etude', { id: RELEASED_ID, ...shipped }),
+      entry('withdrawn', { id: 'erased' }),
+    ]),
     'catalogue.json': JSON.stringify([entry('etude', { ...shipped, ...now }), entry('withdrawn'), entry('new')]),
     'etude.xml': fileOf('corrected', 3),
     'withdrawn.xml': fileOf('withdrawn'),

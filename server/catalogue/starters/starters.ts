@@ -27,7 +27,10 @@ async function readStarter(folder: string, { path, details }: ScoreFile) {
     throw new SetupError(`STARTER_DIR: ${error.message}`);
   });
   const ref = starterRef(relative(folder, path).replaceAll(sep, '/'));
-  const hash = createHash('sha256').update(bytes).update(JSON.stringify(details ?? {})).digest('hex');
+  const hash = createHash('sha256')
+    .update(bytes)
+    .update(JSON.stringify(details ?? {}))
+    .digest('hex');
   return { ref, hash, details, upload: { bytes, fileName: basename(path) } };
 }
 
@@ -43,7 +46,12 @@ export async function publishStarters(db: Database, publisher: Publisher, folder
   if (files.length === 0) return;
   const starters = await pLimit(1).map(files, (file) => readStarter(folder, file));
   await reach(db, 'starters-begun');
-  await adoptStarters(db, publisher.store, folder, starters.map(({ ref }) => ref));
+  await adoptStarters(
+    db,
+    publisher.store,
+    folder,
+    starters.map(({ ref }) => ref),
+  );
 
   const given = await givenStarters(db);
   async function publish({ ref, hash, details, upload }: Starter) {

@@ -42,7 +42,10 @@ export async function claimMedia(db: Database, id: string, samplesByName: Map<st
     .values([...samplesByName].map(([name, is]) => ({ score_id: id, name, is_sample: Number(is), retired_at: null })))
     .onConflict((conflict) => conflict.columns(['score_id', 'name']).doUpdateSet({ retired_at: null }))
     .execute();
-  await db.deleteFrom('loose_media').where('name', 'in', [...samplesByName.keys()]).execute();
+  await db
+    .deleteFrom('loose_media')
+    .where('name', 'in', [...samplesByName.keys()])
+    .execute();
 }
 
 export async function releaseMedia(db: Database, ...which: ['score_id', '=', string] | ['retired_at', '<', string]) {

@@ -51,7 +51,11 @@ export class ScoreStore {
     return this.evenOnAFullDisk(async (db) => {
       const columns = { withdrawn_at: isWithdrawn ? new Date().toISOString() : null };
       const revision = await noteChange(db, id);
-      await db.updateTable('scores').set({ ...columns, revision }).where('id', '=', id).execute();
+      await db
+        .updateTable('scores')
+        .set({ ...columns, revision })
+        .where('id', '=', id)
+        .execute();
     });
   }
 
@@ -102,7 +106,9 @@ async function writeKeys(db: Database, id: string, keys: ScoreKey[]) {
       .insertInto('score_keys')
       .values({ ...key, score_id: id })
       .onConflict((conflict) =>
-        key.kind === 'origin' ? conflict.columns(['kind', 'value']).doUpdateSet({ score_id: id }) : conflict.doNothing(),
+        key.kind === 'origin'
+          ? conflict.columns(['kind', 'value']).doUpdateSet({ score_id: id })
+          : conflict.doNothing(),
       )
       .execute();
   }
@@ -110,7 +116,11 @@ async function writeKeys(db: Database, id: string, keys: ScoreKey[]) {
 
 async function writeScore(db: Database, { score, products, keys }: Change) {
   const { id, choices, edition } = score;
-  const row = { ...toRow(summaryOf(score)), keywords: edition.found.keywords ?? null, revision: await noteChange(db, id) };
+  const row = {
+    ...toRow(summaryOf(score)),
+    keywords: edition.found.keywords ?? null,
+    revision: await noteChange(db, id),
+  };
   await db
     .insertInto('scores')
     .values(row)

@@ -18,8 +18,7 @@ export interface Ahead {
 /** The rest of a broken measure is shown early only if it need not shrink further than this. */
 const LEAST_EARLY_SCALE = 0.75;
 
-export const slotOf = (slots: readonly Slot[] | undefined, tile: Tile) =>
-  slots?.find((slot) => slot.tile === tile);
+export const slotOf = (slots: readonly Slot[] | undefined, tile: Tile) => slots?.find((slot) => slot.tile === tile);
 
 const slotsOf = ({ slots }: View, tiles: Tile[]) => tiles.flatMap((tile) => slotOf(slots, tile) ?? []);
 const inOrder = (slots: Slot[]) => [...new Set(slots)].sort((a, b) => a.start - b.start);

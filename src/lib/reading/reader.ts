@@ -126,6 +126,12 @@ export class Reader extends Observable<Reading> {
     const view = playing ? lookAhead(viewport, shown, aheadOf(viewport, this.music)) : shown;
     const { number } = stepAfter(timeline, step).measure;
     const jumps = playing && ![0, 1].includes(number - step.measure.number);
-    return { viewport, view, current, turnedTo: undefined, landing: jumps ? spotAt(viewport, number).fragment : undefined };
+    return {
+      viewport,
+      view,
+      current,
+      turnedTo: undefined,
+      landing: jumps ? spotAt(viewport, number).fragment : undefined,
+    };
   }
 }

@@ -66,7 +66,12 @@ function tilesOf(groups: SystemSlice[][], page: Size, most: Size, lengthOf: (siz
 }
 
 /** A page's size in points when its systems have the format's width. */
-function pageSizeIn({ pageSize }: ScoreDocument, systems: SystemSlice[], width: number, { columns, scale }: Format): Size {
+function pageSizeIn(
+  { pageSize }: ScoreDocument,
+  systems: SystemSlice[],
+  width: number,
+  { columns, scale }: Format,
+): Size {
   const drawn = ((width / columns) * scale) / (systems[0]?.box.w ?? 1);
   return { width: drawn, height: (drawn * pageSize.height) / pageSize.width };
 }
