@@ -11,9 +11,13 @@ const permissionsIn = (manifest) =>
     }),
   );
 
-test('iOS can explain why it asks for the microphone and the local network', () => {
+test('iOS can explain why it asks for the microphone, Bluetooth and the local network', () => {
   const plist = read('ios/PianoSheetMusic/Info.plist');
-  for (const key of ['NSMicrophoneUsageDescription', 'NSLocalNetworkUsageDescription']) {
+  for (const key of [
+    'NSMicrophoneUsageDescription',
+    'NSBluetoothAlwaysUsageDescription',
+    'NSLocalNetworkUsageDescription',
+  ]) {
     expect(plist).toMatch(new RegExp(`<key>${key}</key>\\s*<string>The app .+</string>`));
   }
 });
@@ -30,8 +34,13 @@ test("Android asks only for what the app uses, whatever its libraries' manifests
   expect(blocked.map((name) => `android.permission.${name}`)).toEqual(expo.android.blockedPermissions);
   expect(new Set(all.map(({ name }) => name).filter((name) => !blocked.includes(name)))).toEqual(
     new Set([
+      'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
