@@ -1,0 +1,200 @@
+/** Keeps a pianist's place in a score. Times are on the caller's clock, and positions are those of the timeline. */
+import type { KeyRange } from '../keyboard/noteInput';
+import { firstIndex } from '../numbers';
+import type { Loop } from '../timeline/passes';
+import { inLap, stepOf, type Hands, type Timeline } from '../timeline/timeline';
+import { ChordGraph, type ScoreChord } from './chordGraph';
+import { KeyObservation, MIDI_RATES, type KeyRates } from './keyObservation';
+import type { Hypothesis, Observation } from './observation';
+import { Search } from './search';
+
+export type Certainty = 'sure' | 'doubt' | 'lost';
+
+export interface Position {
+  /** Of the chord last played, or of the place to start from. In a loop, it lies within one lap. */
+  positionMs: number;
+  step: number;
+  /** Written measure, and quarter notes into it. */
+  measure: number;
+  beat: number;
+  /** Of the next chord for the hands in use, if the pianist keeps to the played order. Past the lap at a loop's end. */
+  nextMs: number | undefined;
+  /** When the chord was played. Undefined until the pianist has played at this place. */
+  playedAtMs: number | undefined;
+  /** 1 is the written tempo. */
+  tempo: number;
+  hands: Hands;
+  certainty: Certainty;
+}
+
+export interface FollowerOptions {
+  /** With both, the follower also notices when one hand plays alone. */
+  hands?: Hands;
+  /** The keys that the instrument has. Notes beyond them are not expected. */
+  range?: KeyRange;
+  /** For an input that loses or invents more notes than a keyboard does. */
+  rates?: KeyRates;
+}
+
+const SURE = 0.9;
+/** How much likelier another place must be than the one held, before the position goes there. */
+const ODDS_TO_MOVE = 10;
+/** The follower is lost once nothing has fitted for this many onsets and this long. */
+const LOST = { onsets: 8, ms: 1500 };
+/** The silence after the last chord that ends a try, and the longer one where a repeat may still follow. */
+const END_MS = { last: 1000, beforeRepeat: 4000 };
+
+export class Follower {
+  readonly graph: ChordGraph;
+  private readonly search: Search | undefined;
+  private readonly rates: KeyRates;
+  private readonly lastStruckMs = new Map<number, number>();
+  private held: Position;
+  private heldChord: ScoreChord | undefined;
+  private lastOnsetMs = -Infinity;
+  private unplaced = { onsets: 0, sinceMs: 0 };
+
+  /** Starts at the timeline's beginning. For a loop or a passage, give its timeline. */
+  constructor(
+    readonly timeline: Timeline,
+    { hands = 'both', range, rates = MIDI_RATES }: FollowerOptions = {},
+  ) {
+    this.rates = rates;
+    this.graph = new ChordGraph(timeline, range);
+    this.search = this.graph.chords.length > 0 ? new Search(this.graph, hands) : undefined;
+    const { number: measure } = stepOf(timeline, 0).measure;
+    const unplayed = { nextMs: undefined, playedAtMs: undefined, tempo: 1, hands, certainty: 'sure' } as const;
+    this.held = { positionMs: 0, step: 0, measure, beat: 0, ...unplayed };
+    this.moveTo(0);
+  }
+
+  get position(): Position {
+    return this.held;
+  }
+
+  /** A key has gone down, or with some probability was heard to. */
+  play(midi: number, atMs: number, probability = 1): Position {
+    const lastStruckMs = this.lastStruckMs.get(midi) ?? -Infinity;
+    if (probability >= 0.5) this.lastStruckMs.set(midi, atMs);
+    return this.observe(new KeyObservation(this.graph.chords, this.rates, midi, atMs, probability, lastStruckMs));
+  }
+
+  /** An onset of any kind of input. */
+  observe(observation: Observation): Position {
+    const { search } = this;
+    if (!search) return this.held;
+    search.observe(observation);
+    this.lastOnsetMs = observation.atMs;
+
+    const { beam, astray } = search;
+    const [best] = beam;
+    const here = beam.find(({ chord }) => this.isNearHeld(chord));
+    const elsewhere = this.held.certainty === 'lost' ? astray * 100 : Math.max(astray, here?.weight ?? 0);
+    const chosen = best && best.weight > ODDS_TO_MOVE * elsewhere ? best : here;
+    if (chosen && chosen.weight > (this.held.certainty === 'lost' ? elsewhere : astray / 100)) this.hold(chosen);
+
+    if (astray < 0.5) this.unplaced.onsets = 0;
+    else if (this.unplaced.onsets++ === 0) this.unplaced.sinceMs = observation.atMs;
+    return (this.held = { ...this.held, certainty: this.certaintyAt(observation.atMs, search) });
+  }
+
+  /** The pianist will start at this position, as after a tap on a measure. */
+  moveTo(positionMs: number): void {
+    const { chords } = this.graph;
+    const from = Math.min(chords.length - 1, this.graph.indexAt(inLap(this.timeline, positionMs)));
+    let first = from;
+    while (chords[first]?.masks[this.held.hands] === 0 && chords[first + 1]) first++;
+    this.search?.pointTo({ first, last: first }, 0);
+    this.waitAt(chords[from], 'sure');
+  }
+
+  /** The pianist has turned by hand to the page with these written measures. */
+  turnTo({ from, to }: Loop): void {
+    const { graph, held, timeline } = this;
+    const isShown = (measure: number | undefined) => measure !== undefined && measure >= from && measure <= to;
+    if (isShown(held.measure) && held.certainty === 'sure') return;
+
+    const shown = timeline.steps.filter(({ measure }) => isShown(measure.number)).map(({ index }) => index);
+    const starts = shown.filter((step, at) => shown[at - 1] !== step - 1);
+    // Of the page's passes, the one that the pianist is on or comes to next, else the last.
+    const upcoming = shown.find((step) => step >= held.step) ?? Infinity;
+    const firstStep = starts.filter((step) => step <= upcoming).at(-1);
+    if (firstStep === undefined) return;
+    let lastStep = firstStep;
+    while (isShown(timeline.steps[lastStep + 1]?.measure.number)) lastStep++;
+
+    const first = firstIndex(graph.chords, ({ step }) => step >= firstStep);
+    const last = firstIndex(graph.chords, ({ step }) => step > lastStep) - 1;
+    if (last < first) return;
+    // A pianist who was being followed may only have turned early, or looked ahead.
+    const wasFollowed = held.certainty === 'sure' && held.playedAtMs !== undefined;
+    this.search?.pointTo({ first, last }, wasFollowed ? 0.5 : 0);
+    if (wasFollowed) this.held = { ...held, certainty: 'doubt' };
+    else this.waitAt(graph.chords[first], 'doubt');
+  }
+
+  /** The keys of the chord at the position and of the few that may come next. */
+  expectedKeys(): number[] {
+    const { heldChord, held, graph } = this;
+    if (!heldChord) return [];
+    return [
+      ...new Set(
+        [heldChord, ...graph.edgesFrom(heldChord, held.hands).map(({ to }) => to)].flatMap(({ keys }) => keys),
+      ),
+    ];
+  }
+
+  /** Whether the pianist has played to the end and stopped. A loop has no end. */
+  hasFinished(nowMs: number): boolean {
+    const { heldChord, held, timeline, graph } = this;
+    if (timeline.cyclic || !heldChord || held.playedAtMs === undefined || held.certainty === 'lost') return false;
+    const silentMs = nowMs - this.lastOnsetMs;
+    if (held.nextMs === undefined) return silentMs >= END_MS.last;
+    let last = graph.chords.length - 1;
+    while (graph.chords[last]?.masks[held.hands] === 0) last--;
+    const isLastWritten = graph.chords[last]?.measure === held.measure && graph.chords[last]?.beat === held.beat;
+    return isLastWritten && silentMs >= END_MS.beforeRepeat + (held.nextMs - held.positionMs) / held.tempo;
+  }
+
+  /** The best account of each onset so far, with hindsight. Onsets that fitted nowhere have none. */
+  path(): Hypothesis[] {
+    const path: Hypothesis[] = [];
+    for (let at = this.search?.best; at; at = at.previous) path.push(at);
+    return path.reverse();
+  }
+
+  /** Within a measure of the position, or just along the graph from it. */
+  private isNearHeld(chord: ScoreChord): boolean {
+    const { heldChord, held } = this;
+    if (!heldChord || Math.abs(chord.step - held.step) <= 1) return true;
+    return this.graph.edgesFrom(heldChord, held.hands).some(({ to }) => to === chord);
+  }
+
+  private hold({ chord, hands, pace, enteredMs }: Hypothesis): void {
+    const { atMs: positionMs, step, measure, beat } = chord;
+    const next = this.graph.edgesFrom(chord, hands).find(({ to, prior }) => prior === 1 && to.masks[hands] !== 0);
+    const nextMs = next && positionMs + next.gapMs;
+    const played = { playedAtMs: enteredMs, tempo: 1 / pace.ratio, hands, certainty: 'doubt' } as const;
+    this.heldChord = chord;
+    this.held = { positionMs, step, measure, beat, nextMs, ...played };
+  }
+
+  private waitAt(chord: ScoreChord | undefined, certainty: Certainty): void {
+    if (!chord) return;
+    const { atMs, step, measure, beat } = (this.heldChord = chord);
+    this.unplaced.onsets = 0;
+    this.held = { ...this.held, positionMs: atMs, step, measure, beat, nextMs: atMs, playedAtMs: undefined, certainty };
+  }
+
+  private certaintyAt(nowMs: number, { beam }: Search): Certainty {
+    const { held, unplaced } = this;
+    if (held.certainty === 'lost' || (unplaced.onsets >= LOST.onsets && nowMs - unplaced.sinceMs >= LOST.ms))
+      return 'lost';
+    // Another pass through the same measures is the same place on the page.
+    let agreed = 0;
+    for (const { chord, weight } of beam) {
+      if (Math.abs(chord.measure - held.measure) <= 1 || Math.abs(chord.step - held.step) <= 1) agreed += weight;
+    }
+    return agreed >= SURE ? 'sure' : 'doubt';
+  }
+}

@@ -1,0 +1,108 @@
+/** The observation model for single keys. */
+import type { Hands } from '../timeline/timeline';
+import { countBits, type ScoreChord } from './chordGraph';
+import type { Hypothesis, Observation } from './observation';
+
+/** How often an input gives each kind of note, as shares of all its notes. */
+export interface KeyRates {
+  /** A neighbour in a written note's place. */
+  slip: number;
+  /** Any other note that is not in the score. */
+  wrong: number;
+  /** A key of the chord, once more. */
+  restruck: number;
+  /** With one hand in use, a note written for the other. Pianists share the staves out in their own way. */
+  otherHand: number;
+  /** That 0, 1, 2 and so on written notes in a row are left out. The last stands for any more. */
+  omitted: readonly number[];
+  /** A further factor for each whole chord among them. */
+  chordOmitted: number;
+}
+
+export const MIDI_RATES: KeyRates = {
+  slip: 0.02,
+  wrong: 0.01,
+  restruck: 0.004,
+  otherHand: 0.03,
+  omitted: [1, 0.06, 0.015, 0.006, 0.003, 0.0015, 0.0008, 0.0004, 0.0002, 0.0001],
+  chordOmitted: 0.5,
+};
+
+/** A key of unrelated music is one of about this many. */
+const LIKELY_KEYS = 20;
+/** Where an ornament is written, the shares of its own notes and of those beside them. */
+const ORNAMENT = 0.6;
+const BESIDE_ORNAMENT = 0.03;
+const LATE = { chords: 6, ms: 500, share: 0.5 };
+
+function hasNeighbour(keys: readonly number[], mask: number, key: number): boolean {
+  for (let at = 0; at < keys.length; at++) {
+    const distance = (keys[at] as number) - key;
+    if (distance <= 2 && distance >= -2 && mask & (1 << at)) return true;
+  }
+  return false;
+}
+
+export class KeyObservation implements Observation {
+  readonly keys: readonly number[];
+
+  /** `lastStruckMs` is when this key was struck before. */
+  constructor(
+    private readonly chords: readonly ScoreChord[],
+    private readonly rates: KeyRates,
+    private readonly key: number,
+    readonly atMs: number,
+    readonly probability: number,
+    private readonly lastStruckMs: number,
+  ) {
+    this.keys = [key];
+  }
+
+  begins(chord: ScoreChord, hands: Hands): number {
+    return this.among(chord, chord.masks[hands], chord.masks.both);
+  }
+
+  continues(hypothesis: Hypothesis): number {
+    const { chord, hands, heard } = hypothesis;
+    const own = this.among(chord, chord.masks[hands] & ~heard, chord.masks.both & ~heard);
+    return own > 1 ? own : Math.max(own, this.late(hypothesis));
+  }
+
+  adds({ chord }: Hypothesis): number {
+    const { key } = this;
+    const { optional } = chord;
+    let share = chord.keys.includes(key) ? this.rates.restruck : 0;
+    if (optional.includes(key)) share += ORNAMENT / Math.max(2, optional.length);
+    else if (hasNeighbour(optional, -1, key)) share += BESIDE_ORNAMENT;
+    return this.rates.wrong + share * LIKELY_KEYS;
+  }
+
+  omits(notes: number, chords: number): number {
+    const { omitted, chordOmitted } = this.rates;
+    return (omitted[Math.min(notes, omitted.length - 1)] ?? 1) * chordOmitted ** chords;
+  }
+
+  /** The ratio for being one of the `due` keys of a chord, one of its other `open` keys, or a slip. */
+  private among({ keys }: ScoreChord, due: number, open: number): number {
+    const at = keys.indexOf(this.key);
+    const bit = at < 0 ? 0 : 1 << at;
+    if (bit & due) return LIKELY_KEYS / countBits(due);
+    if (bit & open) return LIKELY_KEYS * this.rates.otherHand;
+    return hasNeighbour(keys, due, this.key) ? (LIKELY_KEYS * this.rates.slip) / 4 / countBits(due) : 0;
+  }
+
+  /** A note of a chord that the other hand has already left. It makes up for having been counted as left out. */
+  private late({ chord, hands, enteredMs, pace }: Hypothesis): number {
+    for (let back = 1; back <= LATE.chords; back++) {
+      const earlier = this.chords[chord.index - back];
+      if (!earlier) break;
+      const agoMs = (chord.atMs - earlier.atMs) * pace.ratio;
+      if (back > 1 && agoMs > LATE.ms) break;
+      const at = earlier.keys.indexOf(this.key);
+      if (at < 0) continue;
+      if (this.lastStruckMs > enteredMs - 1.5 * agoMs - 50) break;
+      return (LIKELY_KEYS * LATE.share * (earlier.masks[hands] & (1 << at) ? 1 : this.rates.otherHand)) / back;
+    }
+    return 0;
+  }
+}

@@ -1,0 +1,58 @@
+/** When the next onset is due. Densities are per millisecond of the pianist's clock. */
+import { clamp } from '../numbers';
+
+/** A running estimate of the tempo. */
+export interface Pace {
+  /** The pianist's milliseconds to one of the score's. */
+  ratio: number;
+  /** How much recent playing it rests on. */
+  basisMs: number;
+}
+
+export const UNKNOWN_PACE: Pace = { ratio: 1, basisMs: 0 };
+
+/** Added to both sides before gaps are compared, as fingers are no more exact in short gaps than in long ones. */
+const JITTER_MS = 60;
+/** Of the logarithm of a gap over the expected gap. */
+const SPREAD = 0.22;
+const SPREAD_AT_FIRST = 0.6;
+/** The tempo forgets what is about this old. */
+const MEMORY_MS = 1500;
+/** One gap counts as at most this many times longer or shorter than expected. */
+const MOST_CHANGE = 2;
+const RATIOS = { least: 0.1, most: 12 };
+const CHORD_SPREAD_MS = 30;
+const STOP = { fromMs: 400, fullMs: 1200, share: 0.01 };
+
+/** For a gap of which nothing is known: even on a logarithmic scale. */
+export const anyGap = (ms: number) => 0.22 / (ms + JITTER_MS);
+
+/** For the gap between two notes of one chord, which may be rolled or fumbled. */
+export const chordGap = (ms: number) => (1.9 * CHORD_SPREAD_MS ** 2) / (ms + CHORD_SPREAD_MS) ** 3 + 0.05 * anyGap(ms);
+
+/** For the gap between two onsets of any piano music. */
+export const musicGap = (ms: number) => 0.45 * chordGap(ms) + 0.55 * anyGap(ms);
+
+/** For the silence of a pianist who stops, weighted by how often they do. */
+export const stopGap = (ms: number) =>
+  STOP.share * anyGap(ms) * clamp((ms - STOP.fromMs) / (STOP.fullMs - STOP.fromMs), 0, 1);
+
+/** For the time from one chord to another that is written `gapMs` later: Student's t with 3 degrees of freedom. */
+export function writtenGap(ms: number, gapMs: number, { ratio, basisMs }: Pace): number {
+  const spread = SPREAD + (SPREAD_AT_FIRST * 100) / (100 + basisMs);
+  const error = Math.log((ms + JITTER_MS) / (gapMs * ratio + JITTER_MS)) / spread;
+  const tail = 1 + (error * error) / 3;
+  return 0.3676 / (spread * tail * tail * (ms + JITTER_MS));
+}
+
+/** The estimate once a written `gapMs` has taken `ms`. */
+export function paceAfter({ ratio, basisMs }: Pace, ms: number, gapMs: number): Pace {
+  const expectedMs = gapMs * ratio;
+  const change = basisMs < MEMORY_MS / 3 ? 2 * MOST_CHANGE : MOST_CHANGE;
+  const takenMs = Math.min(Math.max(ms, expectedMs / change - JITTER_MS), expectedMs * change + JITTER_MS);
+  const countedMs = Math.min(takenMs, MEMORY_MS / 2);
+  const keptMs = (basisMs * MEMORY_MS) / (MEMORY_MS + countedMs) + JITTER_MS;
+  const share = takenMs > 0 ? countedMs / takenMs : 1;
+  const next = (keptMs + countedMs) / (keptMs / ratio + gapMs * share);
+  return { ratio: Math.min(RATIOS.most, Math.max(RATIOS.least, next)), basisMs: keptMs - JITTER_MS + countedMs };
+}
