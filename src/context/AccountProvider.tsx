@@ -19,9 +19,9 @@ export const useAccountModel = (): Account => useRequired(AccountContext);
 
 /** A guest has no `user` and no `token`. */
 export function useAccount() {
-  const { subscribe, getState, signOut, deleteAccount, onDeleted } = useAccountModel();
+  const { subscribe, getState, signOut, signOutEverywhere, deleteAccount, onDeleted } = useAccountModel();
   const user = useSyncExternalStore(subscribe, () => getState().login?.user);
   const token = useSyncExternalStore(subscribe, () => getState().login?.token);
-  const wasSignedOut = useSyncExternalStore(subscribe, () => getState().wasSignedOut);
-  return { user, token, wasSignedOut, signOut, deleteAccount, onDeleted };
+  const formerUserId = useSyncExternalStore(subscribe, () => getState().login?.formerUserId);
+  return { user, token, formerUserId, signOut, signOutEverywhere, deleteAccount, onDeleted };
 }

@@ -37,17 +37,21 @@ const ShownSheetContext = createContext<{ reason?: UpgradeReason } | null | unde
 /** Checks the entitlement at launch, on coming back online or to the app, and when the cached one runs out. */
 function useCheckedMembership(purchases: Purchases): Membership {
   const { subscribe, getState, refresh } = useAccountModel();
+  const { clock } = useApi();
   const online = useOnline();
   const login = useSyncExternalStore(subscribe, () => getState().login);
   const isVip = useSyncExternalStore(
     subscribe,
-    () => !!login && holdsOnDevice(login.entitlement, login.checkedAt, Date.now()),
+    () => !!login && holdsOnDevice(login.entitlement, login.checkedAt, clock.now()),
   );
   const [checks, check] = useReducer((count: number) => count + 1, 0);
 
+  // Also true when the device's clock has just been changed, which only the server can tell.
+  const isUnconfirmed = !isVip && !!login && login.entitlement.status !== 'expired';
+
   useEffect(() => {
     if (online) void refresh();
-  }, [online, checks, refresh]);
+  }, [online, checks, isUnconfirmed, refresh]);
 
   useEffect(() => {
     if (online) void purchases.retryUnfinished();
@@ -57,9 +61,9 @@ function useCheckedMembership(purchases: Purchases): Membership {
 
   useEffect(() => {
     if (!login || !isVip) return;
-    const timer = setTimeout(check, cachedUntil(login.entitlement, login.checkedAt) - Date.now());
+    const timer = setTimeout(check, cachedUntil(login.entitlement, login.checkedAt) - clock.now());
     return () => clearTimeout(timer);
-  }, [login, isVip, checks]);
+  }, [login, isVip, checks, clock]);
 
   return useMemo(() => ({ isVip, entitlement: login?.entitlement, refresh }), [isVip, login, refresh]);
 }

@@ -4,12 +4,13 @@ import { ACCOUNT } from '../../constants/strings/account';
 import { ME } from '../../constants/strings/me';
 import { SPACE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountProvider';
+import { useAccountState } from '../../hooks/me/useAccountState';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { SignInSheet } from './SignInSheet';
 
 function Guest() {
-  const { wasSignedOut } = useAccount();
+  const wasSignedOut = useAccountState((state) => state.endedBy === 'refusal');
   const [signsIn, setSignsIn] = useState(false);
   return (
     <View style={styles.guest}>

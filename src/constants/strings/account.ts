@@ -18,6 +18,7 @@ export const ACCOUNT = {
   replaced: 'The earlier code no longer works.',
   newCode: 'New code',
   changeAddress: 'Change address',
+  deleted: 'This account was deleted, so its library and downloads were erased from this device.',
   noAnswer: "Can't reach the server. Check your connection, then try again.",
 };
 

@@ -22,9 +22,14 @@ export const codeSchema = z
   .transform((text) => compact(text).replaceAll('-', ''))
   .refine((text) => text.length === CODE_DIGITS && /^\d+$/.test(text), CODE_RULE);
 
-export const deliverySchema = z.object({ delivery: z.enum(['email', 'outbox']) });
+export const deliverySchema = z.object({ delivery: z.enum(['email', 'outbox']), isLong: z.boolean().optional() });
 export const userSchema = z.object({ id: z.string(), email: z.string() });
 export const profileSchema = userSchema.extend({ entitlement: entitlementSchema });
-export const signedInSchema = z.object({ token: z.string(), user: profileSchema });
+export const signedInSchema = z.object({
+  token: z.string(),
+  user: profileSchema,
+  /** Those of the request's `knownUserIds` whose accounts were deleted. */
+  deletedUserIds: z.array(z.string()).default([]),
+});
 
 export type Delivery = z.infer<typeof deliverySchema>['delivery'];

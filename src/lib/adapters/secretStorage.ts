@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { KeyValueStorage } from '../account/account';
+import type { KeyValueStorage } from '../account/savedAccount';
 
 // Readable while music plays on a locked phone, and left out of backups.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

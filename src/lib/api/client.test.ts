@@ -2,10 +2,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApiClient, isTemporary } from './client';
 
-/** Answers /STATUS with that status and the token that it was sent, and /hang never. */
+/** Answers /STATUS with that status, the token that it was sent and the query as headers, and /hang never. */
 const server = createServer((request, reply) => {
   if (request.url === '/hang') return;
-  reply.writeHead(Number(request.url.slice(1)), { 'content-type': 'application/json' });
+  const { pathname, searchParams } = new URL(request.url, 'http://127.0.0.1');
+  reply.writeHead(Number(pathname.slice(1)), {
+    'content-type': 'application/json',
+    ...Object.fromEntries(searchParams),
+  });
   reply.end(JSON.stringify({ error: { code: 'code', message: request.headers.authorization ?? 'none' } }));
 });
 let api;
@@ -42,4 +46,15 @@ test("a call's own token replaces the current one, and a 401 names the token ref
   await call('/401', { token: 'earlier' });
   await call('/401', { token: null });
   expect(refused).toEqual(['earlier']);
+});
+
+test('the clock follows the date of an answer that no cache can have kept', async () => {
+  const serverTime = Date.parse('2020-01-01T00:00:00Z');
+  const date = new Date(serverTime).toUTCString();
+  await call('/200', { params: { date, 'cache-control': 'max-age=60' } });
+  expect(api.clock.offset).toBe(0);
+  await call('/200', { params: { date, 'cache-control': 'no-store' } });
+  expect(api.clock.now() - serverTime).toBeLessThan(60_000);
+  await call('/200', { params: { 'cache-control': 'no-store' } });
+  expect(api.clock.offset).toBe(0);
 });

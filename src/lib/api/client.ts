@@ -1,6 +1,7 @@
-import axios, { isAxiosError, type Method } from 'axios';
+import axios, { isAxiosError, type AxiosResponse, type Method } from 'axios';
 import * as z from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
+import { ServerClock } from './serverClock';
 
 const REFUSALS = {
   401: 'unauthorized',
@@ -44,10 +45,11 @@ export interface ApiRequest<T> {
 }
 
 export interface ApiClient {
+  clock: ServerClock;
   request<T>(request: ApiRequest<T>): Promise<ApiResult<T>>;
   setToken(token: string | undefined): void;
-  /** The listener gets the token that the server refused. Returns a way to stop listening. */
-  onUnauthorized(listener: (token: string) => void): () => void;
+  /** The listener gets the token that the server refused, and the error's code. Returns a way to stop listening. */
+  onUnauthorized(listener: (token: string, code?: string) => void): () => void;
   /** For a picture that only a member may fetch. */
   authHeaders(): Record<string, string>;
   /** The full address of a path on the server. An address that is already full stays as it is. */
@@ -76,18 +78,30 @@ export function createApiClient(serverUrl: string): ApiClient {
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
-  const listeners = new Set<(token: string) => void>();
+  const listeners = new Set<(token: string, code?: string) => void>();
+  const clock = new ServerClock();
   let currentToken: string | undefined;
 
+  function setClock({ headers }: AxiosResponse) {
+    const time = Date.parse(String(headers.date));
+    // Any other answer may come from a cache, with the date on which it was stored.
+    if (time && String(headers['cache-control']).includes('no-store')) clock.set(time);
+  }
+
   return {
+    clock,
     async request({ path, body, parse, token = currentToken, ...options }) {
       // Without a body, axios would call a POST a form.
       const headers = { ...bearer(token), ...(body === undefined && { 'content-type': false }) };
       try {
-        return { data: parse((await http.request({ url: path, data: body, headers, ...options })).data) };
+        const response = await http.request({ url: path, data: body, headers, ...options });
+        setClock(response);
+        return { data: parse(response.data) };
       } catch (thrown) {
         const result = errorOf(thrown);
-        if (token && result.error === 'unauthorized') for (const listener of listeners) listener(token);
+        if (token && result.error === 'unauthorized') {
+          for (const listener of listeners) listener(token, result.detail?.code);
+        }
         return result;
       }
     },

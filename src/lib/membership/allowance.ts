@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { CLAIM_WAIT_MS, FREE_SESSIONS_PER_DAY } from '../../constants/membership';
-import type { Account, KeyValueStorage } from '../account/account';
+import type { Account } from '../account/account';
+import type { KeyValueStorage } from '../account/savedAccount';
 import type { ApiClient, ApiResult } from '../api/client';
 import { localDay } from '../dates';
 import { Observable } from '../observable';

@@ -1,0 +1,20 @@
+import { Portal } from 'react-native-paper';
+import { ACCOUNT } from '../../constants/strings/account';
+import { useAccountModel } from '../../context/AccountProvider';
+import { useAccountState } from '../../hooks/me/useAccountState';
+import { usePendingSignOuts } from '../../hooks/me/usePendingSignOuts';
+import { NoticeBar } from '../common/NoticeBar';
+
+/** Mounted once. It has a deleted account's data erased, and says why on whichever screen is open. */
+export function AccountNotice() {
+  const { dismissDeletion } = useAccountModel();
+  usePendingSignOuts();
+  if (!useAccountState((state) => state.wasDeletedElsewhere)) return null;
+  return (
+    <Portal>
+      <NoticeBar stays onDismiss={dismissDeletion}>
+        {ACCOUNT.deleted}
+      </NoticeBar>
+    </Portal>
+  );
+}
