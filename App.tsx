@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SaveFailure } from './src/components/library/Notices';
+import { AccountNotice } from './src/components/me/AccountNotice';
 import { RootNavigator } from './src/components/navigation/RootNavigator';
 import { UpgradeSheet } from './src/components/upgrade/UpgradeSheet';
 import { AccountProvider } from './src/context/AccountProvider';
@@ -38,6 +39,7 @@ export function App() {
           <>
             <RootNavigator />
             <UpgradeSheet />
+            <AccountNotice />
             <SaveFailure />
           </>,
         )}
