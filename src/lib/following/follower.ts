@@ -10,6 +10,14 @@ import { Search } from './search';
 
 export type Certainty = 'sure' | 'doubt' | 'lost';
 
+/** A key that went down. */
+export interface Strike {
+  midi: number;
+  atMs: number;
+  /** Below 1 where the input is unsure that it was played. */
+  probability?: number;
+}
+
 export interface Position {
   /** Of the chord last played, or of the place to start from. In a loop, it lies within one lap. */
   positionMs: number;
@@ -46,12 +54,14 @@ const END_MS = { last: 1000, beforeRepeat: 4000 };
 
 export class Follower {
   readonly graph: ChordGraph;
+  readonly hands: Hands;
+  /** One for each onset so far, with its likeliest key. */
+  readonly strikes: Strike[] = [];
   private readonly search: Search | undefined;
   private readonly rates: KeyRates;
   private readonly lastStruckMs = new Map<number, number>();
   private held: Position;
   private heldChord: ScoreChord | undefined;
-  private lastOnsetMs = -Infinity;
   private unplaced = { onsets: 0, sinceMs: 0 };
 
   /** Starts at the timeline's beginning. For a loop or a passage, give its timeline. */
@@ -59,6 +69,7 @@ export class Follower {
     readonly timeline: Timeline,
     { hands = 'both', range, rates = MIDI_RATES }: FollowerOptions = {},
   ) {
+    this.hands = hands;
     this.rates = rates;
     this.graph = new ChordGraph(timeline, range);
     this.search = this.graph.chords.length > 0 ? new Search(this.graph, hands) : undefined;
@@ -82,9 +93,10 @@ export class Follower {
   /** An onset of any kind of input. */
   observe(observation: Observation): Position {
     const { search } = this;
+    const { keys, atMs, probability } = observation;
+    this.strikes.push({ midi: keys[0] ?? 0, atMs, probability });
     if (!search) return this.held;
     search.observe(observation);
-    this.lastOnsetMs = observation.atMs;
 
     const { beam, astray } = search;
     const [best] = beam;
@@ -94,8 +106,8 @@ export class Follower {
     if (chosen && chosen.weight > (this.held.certainty === 'lost' ? elsewhere : astray / 100)) this.hold(chosen);
 
     if (astray < 0.5) this.unplaced.onsets = 0;
-    else if (this.unplaced.onsets++ === 0) this.unplaced.sinceMs = observation.atMs;
-    return (this.held = { ...this.held, certainty: this.certaintyAt(observation.atMs, search) });
+    else if (this.unplaced.onsets++ === 0) this.unplaced.sinceMs = atMs;
+    return (this.held = { ...this.held, certainty: this.certaintyAt(atMs, search) });
   }
 
   /** The pianist will start at this position, as after a tap on a measure. */
@@ -148,7 +160,7 @@ export class Follower {
   hasFinished(nowMs: number): boolean {
     const { heldChord, held, timeline, graph } = this;
     if (timeline.cyclic || !heldChord || held.playedAtMs === undefined || held.certainty === 'lost') return false;
-    const silentMs = nowMs - this.lastOnsetMs;
+    const silentMs = nowMs - (this.strikes.at(-1)?.atMs ?? nowMs);
     if (held.nextMs === undefined) return silentMs >= END_MS.last;
     let last = graph.chords.length - 1;
     while (graph.chords[last]?.masks[held.hands] === 0) last--;
