@@ -1,47 +1,60 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configureStore } from '@reduxjs/toolkit';
-import { useEffect, useState, type PropsWithChildren } from 'react';
-import { Provider, useSelector } from 'react-redux';
-import { persistStore } from 'redux-persist';
-import { PersistGate } from 'redux-persist/integration/react';
-import { savedRowsReducer, type SavedRows } from '../lib/saved/rows';
+import { createContext, useEffect, useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { Provider } from 'react-redux';
+import { onForeground } from '../lib/adapters/foreground';
+import { openRowStorage } from '../lib/adapters/rowStorage';
+import type { ApiClient } from '../lib/api/client';
+import { Cache } from '../lib/cache/cache';
+import { ScoreLookUp } from '../lib/cache/scoreLookUp';
+import { useAccount } from './AccountProvider';
+import { useApi } from './ApiProvider';
 import { catalogueQueries } from './catalogueQueries';
 import { useOnline } from './ConnectivityProvider';
-import { useSources, type Sources } from './DownloadsProvider';
+import { useRequired } from './required';
 
-function createStore(sources: Sources) {
-  const store = configureStore({
-    reducer: { saved: savedRowsReducer(AsyncStorage), [catalogueQueries.reducerPath]: catalogueQueries.reducer },
-    // The development checks would walk every note of a score on each action.
-    middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: sources }, serializableCheck: false, immutableCheck: false }).concat(
-        catalogueQueries.middleware,
-      ),
-    // By default an answer would wait for the next frame before it is rendered.
-    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
+const CacheContext = createContext<Cache | undefined>(undefined);
+const LookUpContext = createContext<ScoreLookUp | undefined>(undefined);
+
+const openCache = (api: ApiClient) =>
+  new Cache(openRowStorage('cache'), AsyncStorage, {
+    reducers: { [catalogueQueries.reducerPath]: catalogueQueries.reducer },
+    middleware: [catalogueQueries.middleware],
+    extraArgument: api,
   });
-  return { store, persistor: persistStore(store) };
-}
 
+/** Its children do not wait for the device to be read. */
 export function CacheProvider({ children }: PropsWithChildren) {
-  const sources = useSources();
+  const api = useApi();
   const online = useOnline();
-  const [{ store, persistor }] = useState(() => createStore(sources));
+  const { user, onDeleted } = useAccount();
+  const userId = user?.id;
+  const [cache] = useState(() => openCache(api));
+  const lookUp = useMemo(() => new ScoreLookUp(cache, api, userId), [cache, api, userId]);
 
+  const wasOnline = useRef(true);
   useEffect(() => {
     const { onOnline, onOffline } = catalogueQueries.internalActions;
-    if (online !== store.getState().catalogue.config.online) store.dispatch(online ? onOnline() : onOffline());
-  }, [store, online]);
+    if (online !== wasOnline.current) cache.store.dispatch(online ? onOnline() : onOffline());
+    wasOnline.current = online;
+  }, [cache, online]);
+
+  useEffect(() => lookUp.start(), [lookUp]);
+  useEffect(() => {
+    if (!online) return;
+    void lookUp.refresh();
+    return onForeground(() => void lookUp.refresh());
+  }, [lookUp, online]);
+
+  useEffect(() => onDeleted((deletedId) => cache.erase(deletedId)), [onDeleted, cache]);
 
   return (
-    <Provider store={store}>
-      <PersistGate persistor={persistor}>{children}</PersistGate>
+    <Provider store={cache.store}>
+      <CacheContext value={cache}>
+        <LookUpContext value={lookUp}>{children}</LookUpContext>
+      </CacheContext>
     </Provider>
   );
 }
 
-type State = ReturnType<ReturnType<typeof createStore>['store']['getState']>;
-
-export function useSavedRows(): SavedRows['rows'] {
-  return useSelector((state: State) => state.saved.rows);
-}
+export const useCache = (): Cache => useRequired(CacheContext);
+export const useScoreLookUp = (): ScoreLookUp => useRequired(LookUpContext);

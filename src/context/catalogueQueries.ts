@@ -1,14 +1,24 @@
-/** The cache of server data. Replies are kept by request, so a slow old one can never replace a newer one. */
+/** The catalogue's queries. Replies are kept by request, so a slow old one can never replace a newer one. */
+import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { Image } from 'expo-image';
 import { MEMBERS_MEDIA } from '../constants/addresses';
-import { getScore, listComposers, listScores, listSets, type ScoreFilter } from '../lib/api/catalogue';
+import { files } from '../lib/adapters/files';
+import { getScore, listComposers, listPath, listScores, listSets, type ScoreFilter } from '../lib/api/catalogue';
 import type { ApiClient, ApiFailure, ApiResult } from '../lib/api/client';
+import { cacheActions, PATH_LIST, rowList } from '../lib/cache/state';
+import { DownloadFolders } from '../lib/downloads/downloadFolders';
 import type { Download } from '../lib/downloads/manifest';
-import { rowLoaded } from '../lib/saved/rows';
 import type { Score } from '../lib/score/parse';
-import type { Category, Composer, Layout, ScoreList, ScoreSet } from '../lib/score/schema';
-import type { Sources } from './DownloadsProvider';
+import {
+  scoreSummarySchema,
+  type Category,
+  type Composer,
+  type Layout,
+  type ScoreList,
+  type ScoreSet,
+  type ScoreSummary,
+} from '../lib/score/schema';
 
 interface ScoreQuery {
   id: string;
@@ -17,11 +27,19 @@ interface ScoreQuery {
   download: Download | undefined;
 }
 
-/** The store hands every query the sources. */
-const sourcesOf = (query: { extra: unknown }) => query.extra as Sources;
+const folders = new DownloadFolders(files);
+
+const apiOf = (query: { extra: unknown }) => query.extra as ApiClient;
 
 const outcome = <T>(result: ApiResult<T>): { data: T } | { error: ApiFailure } =>
   'data' in result ? result : { error: result.error };
+
+/** A list that must show offline is read from the cache, so its query only says how the fetch went. */
+function cacheList(dispatch: Dispatch, name: string, summaries: ScoreSummary[]) {
+  dispatch(cacheActions.received(summaries));
+  dispatch(cacheActions.listSet({ name, ids: summaries.map(({ id }) => id) }));
+  return { data: null };
+}
 
 /** Its first page loads while the screen renders, unless only a member may fetch it. */
 async function getScoreAndPage(api: ApiClient, id: string, layout: Layout, signal: AbortSignal) {
@@ -38,11 +56,18 @@ export const catalogueQueries = createApi({
   // What is not on show is asked for again, so it is never stale and memory stays bounded.
   keepUnusedDataFor: 0,
   endpoints: (build) => ({
-    row: build.query<ScoreList, Category>({
+    row: build.query<null, Category>({
       async queryFn(category, query) {
-        const result = await listScores(sourcesOf(query).api, { category }, 1, query.signal);
-        if ('data' in result) query.dispatch(rowLoaded({ category, scores: result.data.items }));
-        return outcome(result);
+        const result = await listScores(apiOf(query), { category }, 1, query.signal);
+        return 'data' in result
+          ? cacheList(query.dispatch, rowList(category), result.data.items)
+          : { error: result.error };
+      },
+    }),
+    path: build.query<null, undefined>({
+      async queryFn(_, query) {
+        const result = await listPath(apiOf(query), query.signal);
+        return 'data' in result ? cacheList(query.dispatch, PATH_LIST, result.data) : { error: result.error };
       },
     }),
     search: build.infiniteQuery<ScoreList, ScoreFilter, number>({
@@ -51,22 +76,26 @@ export const catalogueQueries = createApi({
         getNextPageParam: ({ page, size, total }) => (page * size < total ? page + 1 : undefined),
       },
       queryFn: ({ queryArg, pageParam }, query) =>
-        listScores(sourcesOf(query).api, queryArg, pageParam, query.signal).then(outcome),
+        listScores(apiOf(query), queryArg, pageParam, query.signal).then(outcome),
     }),
     composers: build.query<Composer[], undefined>({
-      queryFn: (_, query) => listComposers(sourcesOf(query).api, query.signal).then(outcome),
+      queryFn: (_, query) => listComposers(apiOf(query), query.signal).then(outcome),
     }),
     sets: build.query<ScoreSet[], { composer?: string }>({
-      queryFn: ({ composer }, query) => listSets(sourcesOf(query).api, composer, query.signal).then(outcome),
+      queryFn: ({ composer }, query) => listSets(apiOf(query), composer, query.signal).then(outcome),
     }),
     score: build.query<Score, ScoreQuery>({
       async queryFn({ id, layout, isMember, download }, query) {
-        const { api, downloads } = sourcesOf(query);
-        const saved = download && (await downloads.folders.open(download, layout, isMember).catch(() => undefined));
-        const result = saved ? { data: saved } : await getScoreAndPage(api, id, layout, query.signal);
+        const saved = download && (await folders.open(download, layout, isMember).catch(() => undefined));
+        const result = saved ? { data: saved } : await getScoreAndPage(apiOf(query), id, layout, query.signal);
+        if ('error' in result) {
+          if (result.error === 'notFound') query.dispatch(cacheActions.notFound(id));
+          return { error: result.error };
+        }
+        const summary = scoreSummarySchema.parse(result.data);
+        query.dispatch(saved ? cacheActions.found([{ id, summary }]) : cacheActions.received([summary]));
         // Frozen at the top, the store need not walk its thousands of notes.
-        if ('data' in result) Object.freeze(result.data);
-        return outcome(result);
+        return { data: Object.freeze(result.data) };
       },
       structuralSharing: false,
     }),

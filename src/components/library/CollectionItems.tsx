@@ -4,7 +4,7 @@ import { COMMON } from '../../constants/strings/common';
 import { COLLECTIONS, LIBRARY } from '../../constants/strings/library';
 import { SPACE } from '../../constants/theme';
 import { useLibrary } from '../../context/LibraryProvider';
-import { useLibraryView } from '../../hooks/library/useLibraryView';
+import { useSummaries } from '../../hooks/catalogue/useSummaries';
 import { useRemoval } from '../../hooks/library/useRemoval';
 import { formatDuration } from '../../lib/format';
 import type { Collection } from '../../lib/library/collections';
@@ -21,8 +21,7 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
   const library = useLibrary();
   const removal = useRemoval('item');
   const [reordering, setReordering] = useState(false);
-  const known = useLibraryView(({ scores }) => scores.available());
-  const scores = items.flatMap(({ scoreId }) => known.get(scoreId) ?? []);
+  const scores = useSummaries(items.map(({ scoreId }) => scoreId));
   const seconds = scores.reduce((sum, score) => sum + score.durationSec, 0);
 
   const heading = (

@@ -5,6 +5,7 @@ import { COMMON } from '../../constants/strings/common';
 import { COLLECTIONS, LIBRARY } from '../../constants/strings/library';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useLibrary } from '../../context/LibraryProvider';
+import { useCachedScore } from '../../hooks/catalogue/useSummaries';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { useNameDraft } from '../../hooks/library/useNameDraft';
 import { themedStyles } from '../../hooks/themedStyles';
@@ -58,7 +59,7 @@ export function Collections() {
 function CollectionRow({ collection: { id, name, items } }: { collection: Collection }) {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
-  const coverUrl = useLibraryView(({ scores }) => items[0] && scores.get(items[0].scoreId)?.summary?.coverUrl);
+  const coverUrl = useCachedScore(items[0]?.scoreId)?.summary?.coverUrl;
   return (
     <ListRow
       aria-label={`${name}, ${LIBRARY.pieces(items.length)}`}

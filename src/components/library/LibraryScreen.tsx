@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIBRARY } from '../../constants/strings/library';
 import { COLUMN, SPACE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountProvider';
+import { useScoreLookUp } from '../../context/CacheProvider';
 import { useSync } from '../../context/LibraryProvider';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Screen } from '../common/Screen';
@@ -23,10 +24,12 @@ const LISTS = { favourites: Favourites, collections: Collections, history: Histo
 
 export function LibraryScreen() {
   const sync = useSync();
+  const lookUp = useScoreLookUp();
   const { user } = useAccount();
   const short = useIsShortScreen();
   const [segment, setSegment] = useState<Segment>('favourites');
   useFocusEffect(useCallback(() => void sync.now(), [sync]));
+  useFocusEffect(useCallback(() => void lookUp.refresh(), [lookUp]));
   const List = LISTS[segment];
   const bar = <SegmentBar chosen={segment} onChoose={setSegment} />;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { LIBRARY } from '../../constants/strings/library';
 import { SPACE } from '../../constants/theme';
-import { useLibraryView } from '../../hooks/library/useLibraryView';
+import { useCachedScore, useCacheReady } from '../../hooks/catalogue/useSummaries';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { ScoreListItem } from '../common/ScoreListItem';
@@ -20,22 +20,24 @@ interface Props {
 export function SavedScore({ scoreId, note, children }: Props) {
   const styles = useStyles();
   const short = useIsShortScreen();
-  const { summary, unavailable } = useLibraryView(({ scores }) => scores.get(scoreId)) ?? {};
+  const isRead = useCacheReady();
+  const { summary, withdrawn } = useCachedScore(scoreId) ?? {};
   if (summary) {
     return (
-      <ScoreListItem score={summary} note={note} unavailable={unavailable} compact={short}>
+      <ScoreListItem score={summary} note={note} unavailable={withdrawn} compact={short}>
         {children(summary.title)}
       </ScoreListItem>
     );
   }
 
-  const title = unavailable ? LIBRARY.erasedScore : LIBRARY.unknownScore;
+  if (!isRead) return null;
+  const title = withdrawn ? LIBRARY.erasedScore : LIBRARY.unknownScore;
   return (
     <View style={styles.row}>
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
-        <Text variant="small" tone={unavailable ? 'danger' : 'muted'}>
-          {[unavailable ? COMMON.unavailable : LIBRARY.unknownScoreHint, note].filter(Boolean).join(' · ')}
+        <Text variant="small" tone={withdrawn ? 'danger' : 'muted'}>
+          {[withdrawn ? COMMON.unavailable : LIBRARY.unknownScoreHint, note].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {children(title)}

@@ -7,6 +7,7 @@ import { PATH } from '../../constants/strings/learn';
 import { useEarlyAudio } from '../../context/AudioProvider';
 import { useTheme } from '../../context/ThemeProvider';
 import { useFreshDownloads } from '../../hooks/downloads/useDownloadActions';
+import { useLibraryScores } from '../../hooks/library/useLibraryScores';
 import { ComposersScreen, SetsScreen } from '../browse/GroupListScreens';
 import { ComposerScreen, SetScreen } from '../browse/GroupScreens';
 import { withErrorBoundary } from '../common/ErrorBoundary';
@@ -26,6 +27,7 @@ const documentTitle = {
 
 export function RootNavigator() {
   const { dark, colours } = useTheme();
+  useLibraryScores();
   useFreshDownloads();
   useEarlyAudio();
   const theme = useMemo(() => {

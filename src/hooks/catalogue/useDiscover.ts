@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { DISCOVER_ROWS } from '../../constants/catalogue';
+import { useScoreLookUp } from '../../context/CacheProvider';
 import { catalogueQueries } from '../../context/catalogueQueries';
 import { useSync } from '../../context/LibraryProvider';
-import { useSavedRows } from '../../context/CacheProvider';
-import { useRecent } from '../library/useLibraryView';
+import { rowList } from '../../lib/cache/state';
+import { useRecentScores } from '../library/useLibraryScores';
 import { useListFailure } from '../useFailure';
+import { useCachedList, useCacheReady } from './useSummaries';
 
 const { useRowQuery, useComposersQuery, useSetsQuery } = catalogueQueries;
 
@@ -13,8 +15,15 @@ export function useDiscover() {
   const queries = [useRowQuery('etude'), useRowQuery('classical'), useRowQuery('popular'), useRowQuery('famous')];
   const composers = useComposersQuery(undefined);
   const sets = useSetsQuery({});
-  const rows = useSavedRows();
-  const recent = useRecent();
+  const rows = {
+    etude: useCachedList(rowList('etude')),
+    classical: useCachedList(rowList('classical')),
+    popular: useCachedList(rowList('popular')),
+    famous: useCachedList(rowList('famous')),
+  };
+  const isRead = useCacheReady();
+  const recent = useRecentScores();
+  const lookUp = useScoreLookUp();
   const sync = useSync();
   const failure = useListFailure(queries.find((query) => query.isError)?.error);
   const [refreshing, setRefreshing] = useState(false);
@@ -22,6 +31,7 @@ export function useDiscover() {
   async function refresh() {
     setRefreshing(true);
     void sync.now();
+    void lookUp.refresh();
     await Promise.all([...queries, composers, sets].map((query) => query.refetch()));
     setRefreshing(false);
   }
@@ -31,8 +41,8 @@ export function useDiscover() {
     rows: DISCOVER_ROWS.map((category) => ({ category, scores: rows[category] })),
     composers: composers.data,
     sets: sets.data,
-    loading: queries.some((query) => query.isFetching),
-    failure,
+    loading: !isRead || queries.some((query) => query.isFetching),
+    failure: isRead ? failure : undefined,
     refreshing,
     refresh,
   };

@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { catalogueQueries } from '../../context/catalogueQueries';
-import { useLibrary } from '../../context/LibraryProvider';
 import { useMembership } from '../../context/MembershipProvider';
-import { scoreSummarySchema, type Layout } from '../../lib/score/schema';
+import type { Layout } from '../../lib/score/schema';
 import { useDownloads } from '../downloads/useDownloads';
 import { useFailure } from '../useFailure';
 
@@ -28,14 +27,6 @@ export function useScore(id: string, layout: Layout = 'phone', followsDownload =
     copy ? { ...copy, layout, isMember } : skipToken,
     { refetchOnReconnect: false },
   );
-
-  // Lists that name the score take its latest details. A download's may be older.
-  const { scores } = useLibrary();
-  const fromServer = copy?.download ? undefined : currentData;
-  useEffect(() => {
-    if (fromServer) scores.refresh([scoreSummarySchema.parse(fromServer)]);
-    if (error === 'notFound') scores.withdraw(id);
-  }, [scores, id, fromServer, error]);
 
   const isRefused = isMember && currentData?.isPreview;
   useEffect(() => {

@@ -2,6 +2,8 @@
 import * as z from 'zod';
 import { IDS_AT_ONCE, PAGE_SIZE } from '../../constants/catalogue';
 import { FILE_TIMEOUT_MS } from '../../constants/downloads';
+import { MAX_PATH_LENGTH, PATH_SET } from '../../constants/learn';
+import { lookUpReplySchema } from '../library/schema';
 import { parseScore, type Score } from '../score/parse';
 import {
   composerSchema,
@@ -57,6 +59,17 @@ export function listComposers(api: ApiClient, signal?: AbortSignal) {
 
 export function listSets(api: ApiClient, composer: string | undefined, signal?: AbortSignal) {
   return api.request({ path: '/sets', params: { composer }, parse: itemsOf(scoreSetSchema).parse, signal });
+}
+
+/** The beginner's path, in order. */
+export function listPath(api: ApiClient, signal?: AbortSignal) {
+  const params = { set: PATH_SET, size: MAX_PATH_LENGTH };
+  return api.request({ path: '/scores', params, parse: itemsOf(scoreSummarySchema).parse, signal });
+}
+
+/** Today's summaries of these scores, withdrawn ones too. An erased one is left out. */
+export function lookUpScores(api: Pick<ApiClient, 'request'>, ids: string[]) {
+  return api.request({ method: 'POST', path: '/score-lookup', body: { ids }, parse: lookUpReplySchema.parse });
 }
 
 /** Today's details of these scores. A withdrawn one is left out. */

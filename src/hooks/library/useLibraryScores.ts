@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useAccount } from '../../context/AccountProvider';
+import { useCache } from '../../context/CacheProvider';
+import { useLibrary } from '../../context/LibraryProvider';
+import { userList } from '../../lib/cache/state';
+import { useSummaries } from '../catalogue/useSummaries';
+import { useLibraryView } from './useLibraryView';
+
+/** Has the cache keep, and look up, the summary of each score that the Library names. */
+export function useLibraryScores(): void {
+  const cache = useCache();
+  const library = useLibrary();
+  const list = userList('library', useAccount().user?.id);
+  useEffect(() => {
+    const update = () => library.store.getState().loaded && cache.setList(list, library.scores.all());
+    update();
+    return library.store.subscribe(update);
+  }, [cache, library, list]);
+}
+
+/** Recently played, without the pieces that have been withdrawn. */
+export const useRecentScores = () => useSummaries(useLibraryView(({ recent }) => recent.list()).map(({ id }) => id));

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import type { Edit, RowStorage } from '../device/rowStorage';
+import { Retry } from '../retry';
+import { cachedScoreSchema, DISCOVER_LISTS, emptyCache, scoreIn, type CacheState } from './state';
+
+const SCHEMAS = { scores: cachedScoreSchema, lists: z.array(z.string()), values: z.string() };
+/** What another tab deleted comes as an empty list or value. A summary stays in memory, as this tab may show it. */
+const DELETED = { scores: undefined, lists: [], values: '' };
+/** Stands for a row that is on the device in an unknown state, so that the next write replaces or deletes it. */
+const UNKNOWN = Symbol();
+
+/** Only the summaries that a list names are saved, which bounds the cache's size. */
+function rowsOf(state: CacheState): Map<string, unknown> {
+  const rows = new Map<string, unknown>();
+  for (const [key, value] of Object.entries(state.values)) if (value) rows.set(`values/${key}`, value);
+  for (const [name, ids] of Object.entries(state.lists)) {
+    // An empty row is saved, as it differs from one that has never loaded.
+    if (ids.length > 0 || DISCOVER_LISTS.includes(name)) rows.set(`lists/${name}`, ids);
+    for (const id of ids) if (scoreIn(state, id)) rows.set(`scores/${id}`, state.scores[id]);
+  }
+  return rows;
+}
+
+/**
+ * The cache on the device, a row for each summary, list and value. As one entry it would outgrow Android's limit, be
+ * written whole for each change, and lose what another tab had saved.
+ */
+export class SavedCache {
+  /** The value of each row on the device. State is immutable, so comparing references finds what changed. */
+  private readonly saved = new Map<string, unknown>();
+  private readonly retry = new Retry(() => void this.write(this.latest));
+  private latest = emptyCache();
+  private writing = Promise.resolve(true);
+
+  constructor(private readonly storage: RowStorage) {}
+
+  /** Hands over Discover's part first, so that it is drawn before a large Library's summaries are parsed. */
+  async read(onDiscover: (part: CacheState) => void): Promise<CacheState> {
+    const rows = new Map(await this.storage.read());
+    const take = (keys: string[]) =>
+      this.parse(keys.flatMap((key) => (rows.has(key) ? [[key, rows.get(key) ?? null]] : [])));
+    const { lists } = take(DISCOVER_LISTS.map((name) => `lists/${name}`));
+    const { scores } = take(Object.values(lists).flatMap((ids) => ids.map((id) => `scores/${id}`)));
+    onDiscover({ lists, scores, values: {} });
+    await new Promise((resolve) => setTimeout(resolve));
+    return take([...rows.keys()].filter((key) => !this.saved.has(key)));
+  }
+
+  watch(onOtherTabSaved: (part: CacheState) => void): void {
+    this.storage.watch((edits) => onOtherTabSaved(this.parse(edits)));
+  }
+
+  /** Resolves to whether all of this state is on the device. If not, it is tried again. */
+  write(state: CacheState): Promise<boolean> {
+    this.latest = state;
+    return (this.writing = this.writing.then(() => this.writeChanges()));
+  }
+
+  private async writeChanges(): Promise<boolean> {
+    const rows = rowsOf(this.latest);
+    const keys = [...new Set([...rows.keys(), ...this.saved.keys()])].filter(
+      (key) => rows.get(key) !== this.saved.get(key),
+    );
+    if (keys.length === 0) return true;
+    for (const key of keys) {
+      if (rows.has(key)) this.saved.set(key, rows.get(key));
+      else this.saved.delete(key);
+    }
+    try {
+      await this.storage.write(keys.map((key) => [key, rows.has(key) ? JSON.stringify(rows.get(key)) : null]));
+      this.retry.reset();
+      return true;
+    } catch {
+      for (const key of keys) this.saved.set(key, UNKNOWN);
+      this.retry.later();
+      return false;
+    }
+  }
+
+  private parse(edits: readonly Edit[]): CacheState {
+    const part = emptyCache();
+    for (const [key, text] of edits) {
+      const section = key.slice(0, key.indexOf('/')) as keyof CacheState;
+      try {
+        const value = text === null ? DELETED[section] : SCHEMAS[section].parse(JSON.parse(text));
+        if (value !== undefined) Object.assign(part[section], { [key.slice(section.length + 1)]: value });
+        if (text === null) this.saved.delete(key);
+        else this.saved.set(key, value);
+      } catch {
+        this.saved.set(key, UNKNOWN);
+      }
+    }
+    return part;
+  }
+}

@@ -1,0 +1,85 @@
+/** What the device keeps of the server's data. Each summary is kept once, by id, and lists hold ids. */
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { DISCOVER_ROWS } from '../../constants/catalogue';
+import { scoreSummarySchema, type Category, type ScoreSummary } from '../score/summarySchema';
+
+export const cachedScoreSchema = z.object({
+  /** Missing if the score was erased before this device saw it. */
+  summary: scoreSummarySchema.optional(),
+  withdrawn: z.boolean().optional(),
+  /** The catalogue's version when it was last looked up. */
+  version: z.string().optional(),
+});
+
+export type CachedScore = z.infer<typeof cachedScoreSchema>;
+export type FoundScore = CachedScore & { id: string };
+
+export interface CacheState {
+  scores: Record<string, CachedScore>;
+  lists: Record<string, string[]>;
+  values: Record<string, string>;
+}
+
+export const emptyCache = (): CacheState => ({ scores: {}, lists: {}, values: {} });
+
+export const PATH_LIST = 'path';
+export const rowList = (category: Category) => `row/${category}`;
+export const DISCOVER_LISTS = DISCOVER_ROWS.map(rowList);
+
+/** The scores that an account's Library names, its downloads, and the downloads that it waits for. */
+export const USER_LISTS = ['library', 'downloads', 'queue'] as const;
+export const userList = (list: (typeof USER_LISTS)[number], userId: string | undefined) =>
+  `${list}/${userId ?? 'guest'}`;
+
+/** An id may come from the address bar, and be "constructor". */
+export const scoreIn = ({ scores }: CacheState, id: string) => (Object.hasOwn(scores, id) ? scores[id] : undefined);
+
+const slice = createSlice({
+  name: 'cache',
+  initialState: emptyCache,
+  reducers: {
+    /** Summaries of published scores that have just come from the server. */
+    received(state, { payload }: PayloadAction<ScoreSummary[]>) {
+      for (const summary of payload) {
+        const known = scoreIn(state, summary.id);
+        const isKnown = summary.revision && summary.revision === known?.summary?.revision && !known.withdrawn;
+        if (!isKnown) state.scores[summary.id] = { summary };
+      }
+    },
+    /** Summaries from elsewhere on the device, which may be old and so replace none. */
+    found(state, { payload }: PayloadAction<FoundScore[]>) {
+      for (const { id, summary, withdrawn } of payload) {
+        const known = scoreIn(state, id);
+        if (!known || (summary && !known.summary)) state.scores[id] = { withdrawn, ...known, summary };
+      }
+    },
+    /** A score that the server has erased keeps its last summary. */
+    lookedUp(state, { payload }: PayloadAction<FoundScore[]>) {
+      for (const { id, summary = scoreIn(state, id)?.summary, ...rest } of payload) {
+        state.scores[id] = { summary, ...rest };
+      }
+    },
+    notFound(state, { payload: id }: PayloadAction<string>) {
+      const known = scoreIn(state, id);
+      if (known && !known.withdrawn) state.scores[id] = { summary: known.summary, withdrawn: true };
+    },
+    listSet(state, { payload: { name, ids } }: PayloadAction<{ name: string; ids: string[] }>) {
+      if (original(state)?.lists[name]?.join() !== ids.join()) state.lists[name] = ids;
+    },
+    valueSet(state, { payload: { key, value } }: PayloadAction<{ key: string; value: string }>) {
+      state.values[key] = value;
+    },
+    /** What has changed in memory since the launch is newer than what the device held. */
+    restored: (state, { payload }: PayloadAction<CacheState>) => merged(payload, original(state) ?? state),
+    otherTabSaved: (state, { payload }: PayloadAction<CacheState>) => merged(original(state) ?? state, payload),
+  },
+});
+
+export const merged = (older: CacheState, newer: CacheState): CacheState => ({
+  scores: { ...older.scores, ...newer.scores },
+  lists: { ...older.lists, ...newer.lists },
+  values: { ...older.values, ...newer.values },
+});
+
+export const { actions: cacheActions, reducer: cacheReducer } = slice;
