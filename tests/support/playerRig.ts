@@ -89,6 +89,10 @@ export function rig(file, setup = {}) {
     hold: (midi) => touch(midi, true),
     litKeys,
     playLitKeysToTheEnd,
+    playPassage(measures, settings) {
+      player.setPassage(measures, settings);
+      player.play();
+    },
     runToEnd: () => runUntil(() => !state().playing),
     highlighted: () => highlighted.map((step) => step.measure.number),
     pitches: () => output.notes().map((note) => note.midi),

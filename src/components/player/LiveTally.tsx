@@ -6,10 +6,10 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 export function LiveTally() {
-  const playAlong = usePlayerState((state) => state.playAlong);
+  const takesNotes = usePlayerState((state) => state.takesNotes);
   const hits = usePlayerState((state) => (state.summary ?? state).hits);
   const misses = usePlayerState((state) => (state.summary ?? state).misses);
-  if (!playAlong) return null;
+  if (!takesNotes) return null;
 
   const missTone = misses > 0 ? 'danger' : 'muted';
   return (

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SPACE } from '../../constants/theme';
 import { useOpenScore } from '../../context/PlayerProvider';
+import { useMeasureNames } from '../../hooks/player/useMeasureNames';
 import { usePlayerState } from '../../hooks/player/usePlayerState';
-import type { Loop } from '../../lib/timeline/passes';
 import { accuracyOf, inTimeOf } from '../../lib/practice/scorecard';
+import { joinRuns, type Loop } from '../../lib/timeline/passes';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
@@ -16,11 +17,10 @@ import { NextPieceButton } from '../learn/NextPieceButton';
 export function Summary() {
   const { player, score } = useOpenScore();
   const summary = usePlayerState((state) => state.summary);
+  const named = useMeasureNames();
   if (!summary) return null;
 
   const { hits, misses, timing, whole, played, weakPassages } = summary;
-  const labelOf = (number: number) => score.measures[number - 1]?.label ?? '';
-  const named = (runs: Loop[]) => PLAY_ALONG.measures(runs.map(({ from, to }) => [labelOf(from), labelOf(to)]));
   const flawless = whole && hits > 0 && misses === 0 && timing.stop === 0;
   function loop(passage: Loop) {
     player.setLoop(passage);
@@ -53,9 +53,9 @@ export function Summary() {
           </Text>
           {weakPassages.map((passage) => (
             <Button
-              key={passage.from}
+              key={passage.step}
               icon="repeat"
-              label={PLAY_ALONG.loop(named([passage]))}
+              label={PLAY_ALONG.loop(named(joinRuns(passage.measures)))}
               onPress={() => loop(passage)}
             />
           ))}

@@ -3,6 +3,7 @@ import { count } from './common';
 export const PLAY_ALONG = {
   countIn: 'Counting in',
   playLitKeys: 'Play the lit keys',
+  playTogether: 'Play them together',
   handRests: (hands: 'left' | 'right' | 'both', looping: boolean) =>
     `${hands === 'both' ? 'Both hands rest' : `The ${hands} hand rests`} in this ${looping ? 'loop' : 'piece'}`,
   hits: 'Hits',

@@ -29,7 +29,7 @@ export const PLAYER = {
   metronomeVolume: 'Metronome volume',
   playAlong: 'Play along',
   loop: 'Loop',
-  looping: (from: string, to: string) => (from === to ? `Looping measure ${from}` : `Looping measures ${from}–${to}`),
+  looping: (measures: string) => `Looping ${measures}`,
   pickLoopStart: 'Tap the first measure to loop',
   pickLoopEnd: 'Now tap the last measure',
   cancel: 'Cancel',
@@ -70,8 +70,8 @@ export const PLAYER = {
   loopRest: 'Rest between laps',
   loopRestHint: 'One bar, to get your hands back',
   ramp: 'Speed ramp',
-  rampHint: (pct: number, playAlong: boolean) =>
-    `${pct}% faster after each ${playAlong ? 'clean lap' : 'lap'} of a loop`,
+  rampHint: (pct: number, mustBeClean: boolean) =>
+    `${pct}% faster after each ${mustBeClean ? 'clean lap' : 'lap'} of a loop`,
   rampFrom: 'Start at',
   rampTo: 'Up to',
   sound: 'Sound',

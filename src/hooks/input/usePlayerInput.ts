@@ -12,10 +12,10 @@ export function usePlayerInput(): void {
   const [{ source, soundsMidi }] = useInputChoice();
   const { size } = useInputStatus();
   const [octaves, setOctaves] = useState(0);
-  const playAlong = usePlayerState((state) => state.playAlong);
+  const takesNotes = usePlayerState((state) => state.takesNotes);
 
   useInstrument({
-    active: playAlong || source === 'midi',
+    active: takesNotes || source === 'midi',
     output: player.output,
     awaited: () => player.getState().awaitedKeys,
     soundDelayMs: () => player.getState().soundDelayMs,

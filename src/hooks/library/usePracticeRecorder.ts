@@ -12,11 +12,11 @@ export function usePracticeRecorder(): void {
   const { player, score } = useOpenScore();
   const save = useRef<ReturnType<typeof recordSession>>(undefined);
 
-  usePlayerEvent('sessionStart', () => (save.current = recordSession(library, score)));
-  usePlayerEvent('sessionEnd', (session) => save.current?.(session, true));
+  usePlayerEvent('start', () => (save.current = recordSession(library, score)));
+  usePlayerEvent('stop', (session) => save.current?.(session, true));
 
   useEffect(() => {
-    const checkpoint = () => player.session && save.current?.(player.session, false);
+    const checkpoint = () => player.stats && save.current?.(player.stats, false);
     const timer = setInterval(checkpoint, CHECKPOINT_MS);
     const leaving = AppState.addEventListener('change', checkpoint);
     return () => {

@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { usePlayerState } from './usePlayerState';
 
-/** The Player's dealings with the system: the screen, calls, the background, and leaving. */
+/** Keeps the screen awake, and pauses for a call, in the background and on leaving. */
 export function useAudioFocus(): void {
   const { player, device, score } = useOpenScore();
   const playing = usePlayerState((state) => state.playing);
-  const listening = usePlayerState((state) => state.playing && !state.playAlong);
+  const listening = usePlayerState((state) => state.playing && !state.takesNotes);
   const [inBackground, setInBackground] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -23,7 +23,7 @@ export function useAudioFocus(): void {
     };
   }, [device, player]);
 
-  // Only listening goes on out of sight. An open output would keep the phone awake for nothing.
+  // Only listening goes on in the background. An open output would keep the phone awake for nothing.
   useEffect(() => {
     if (!inBackground || listening) return;
     player.pause();

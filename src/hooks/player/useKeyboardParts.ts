@@ -10,7 +10,7 @@ export function useKeyboardParts(hasLesson = false) {
   const [display] = useDisplay();
   const [{ source }] = useInputChoice();
   const guide = source !== 'screen';
-  const isPlayedOn = (usePlayerState((state) => state.playAlong) || hasLesson) && !guide;
+  const isPlayedOn = (usePlayerState((state) => state.waitsForKeys) || hasLesson) && !guide;
   const fallingNotes = display.fallingNotes ?? (!guide && score.difficulty <= LANE.upToDifficulty);
   return { keyboard: display.keyboard || isPlayedOn, isPlayedOn, guide, fallingNotes: score.playable && fallingNotes };
 }

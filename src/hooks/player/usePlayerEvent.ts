@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useOpenScore } from '../../context/PlayerProvider';
 import type { PlayerEvents } from '../../lib/playback/player';
 
-/** `handler` need not be memoised. It also hears the end of the session that leaving the Player cuts off. */
+/** `handler` need not be memoised. It also gets the `stop` that leaving the Player causes. */
 export function usePlayerEvent<Name extends keyof PlayerEvents>(
   name: Name,
   handler: (event: PlayerEvents[Name]) => void,

@@ -4,6 +4,7 @@ import { useAccount } from '../../context/AccountProvider';
 import { useBilling, useMembership, useUpgradeSheet } from '../../context/MembershipProvider';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { useOnline } from '../../context/ConnectivityProvider';
+import { traitsOf } from '../../lib/playback/modes';
 import { useStartRule } from '../player/useStartRule';
 
 /** A session is one visit to one piece. Navigation gives each visit a key that ends in 21 random characters. */
@@ -33,7 +34,7 @@ export function usePlayAlongLimit(): void {
   }, [allowance, isVip, token, online]);
 
   useStartRule(({ mode }) => {
-    if (mode !== 'playAlong' || isVip || allowance.has(id)) return true;
+    if (!traitsOf(mode).takesNotes || isVip || allowance.has(id)) return true;
     return allowance.claim(id).then((granted) => {
       if (!granted) open('playAlong');
       return granted;

@@ -116,7 +116,9 @@ test('any chords on any screen are in view, on stretches that never overlap, whe
 test.each([false, true])(
   "with play-along %s, the user's own scrolling stands until the due chord changes",
   (playAlong) => {
-    const { player, score, state, run, hold } = rig(starter('ode-to-joy'), { playAlong });
+    const { player, score, state, run, hold } = rig(starter('ode-to-joy'), {
+      mode: playAlong ? 'playAlong' : 'listen',
+    });
     const strip = new Strip(writtenChords(score, 'both'), 390);
     player.subscribe(() => strip.follow(upcomingChords(state(), player.positionMs)));
     const inView = (midi) => shows(strip.getState().stretches, midi);

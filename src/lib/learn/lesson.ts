@@ -42,7 +42,7 @@ function settingsFor({ task }: LessonStep) {
   const hands = task === 'right' || task === 'left' ? task : 'both';
   return {
     hands,
-    playAlong: task !== 'listen',
+    mode: task === 'listen' ? 'listen' : 'playAlong',
     tempoPct: LESSON_TEMPO[task],
     ramp: undefined,
   } satisfies Partial<Settings>;
@@ -59,10 +59,10 @@ export function setUpStep(player: Player, step: LessonStep): void {
 }
 
 /** The tempo is the learner's to change. Other hands, another mode or a loop are practice of their own. */
-export function isOnStep(step: LessonStep, { passage, loop, hands, playAlong }: PlayerState): boolean {
+export function isOnStep(step: LessonStep, { passage, loop, hands, mode }: PlayerState): boolean {
   const wanted = settingsFor(step);
   const inPlace = !loop && passage?.from === step.measures?.from && passage?.to === step.measures?.to;
-  return inPlace && hands === wanted.hands && playAlong === wanted.playAlong;
+  return inPlace && hands === wanted.hands && mode === wanted.mode;
 }
 
 export const progressSchema = z.object({ step: z.int().min(0), of: z.int().min(1), learnt: z.boolean() });

@@ -1,5 +1,5 @@
 import { MIN_SESSION_MS } from '../../constants/library';
-import type { PracticeSession } from '../playback/sessionLog';
+import type { PlayStats } from '../playback/playStats';
 import type { ScoreSummary } from '../score/summarySchema';
 import type { Library } from './library';
 
@@ -8,7 +8,7 @@ export function recordSession(library: Library, score: ScoreSummary) {
   const id = library.world.newId();
   const startedAt = new Date(library.world.now()).toISOString();
   library.addRecent(score);
-  return ({ mode, hands, tempoPct, durationMs, hits, misses }: PracticeSession, over: boolean) => {
+  return ({ mode, hands, tempoPct, durationMs, hits, misses }: PlayStats, over: boolean) => {
     if (durationMs < MIN_SESSION_MS && hits + misses === 0) return;
     const figures = { tempoPct, durationSec: Math.round(durationMs / 1000), notesHit: hits, notesMissed: misses };
     library.saveSession(id, score, { mode, track: hands, startedAt, ...figures }, over);

@@ -16,14 +16,14 @@ const PIECE = at120([
 ]);
 
 function playing(file, setup = {}) {
-  const session = rig(file, { expression: true, ...setup });
-  session.player.play();
+  const rigged = rig(file, { expression: true, ...setup });
+  rigged.player.play();
   const startsOf = (midi) =>
-    session
+    rigged
       .sounds()
       .filter(([other]) => other === midi)
       .map(([, atMs]) => atMs);
-  return { ...session, startsOf, gap: (from, to) => startsOf(to)[0] - startsOf(from)[0] };
+  return { ...rigged, startsOf, gap: (from, to) => startsOf(to)[0] - startsOf(from)[0] };
 }
 
 test('expression is on by default', () => {
@@ -52,7 +52,7 @@ test.each([{ metronome: true }, { expression: false }])('with %j time is strict'
 });
 
 test('play-along awaits a rolled chord as one, and a fermata takes no extra time', () => {
-  const { state } = playing(PIECE, { playAlong: true });
+  const { state } = playing(PIECE, { mode: 'playAlong' });
   expect(
     state()
       .chords.slice(0, 4)

@@ -2,10 +2,10 @@ import { C3, E4, F4, G3, G4, MELODY_OVER_BASS } from '../../../tests/support/pie
 import { rig } from '../../../tests/support/playerRig';
 
 function along(setup = {}) {
-  const session = rig(MELODY_OVER_BASS, { playAlong: true, ...setup });
+  const rigged = rig(MELODY_OVER_BASS, { mode: 'playAlong', ...setup });
   const send = (midi, source, extra = {}) =>
-    session.player.input({ midi, down: true, atMs: session.output.now(), source, ...extra });
-  return { ...session, send };
+    rigged.player.input({ midi, down: true, atMs: rigged.output.now(), source, ...extra });
+  return { ...rigged, send };
 }
 
 test.each([

@@ -36,12 +36,12 @@ export function upcomingChords({ chords, dueNotes, timeline }: PlayerState, posi
 }
 
 export function keyLights(
-  state: Pick<PlayerState, 'due' | 'dueNotes' | 'takenKeys' | 'wrongKeys' | 'playAlong'>,
+  state: Pick<PlayerState, 'due' | 'dueNotes' | 'takenKeys' | 'wrongKeys' | 'waitsForKeys'>,
 ): KeyLights {
   const lights: Record<number, KeyLight> = {};
   for (const { midi, hand, flat, finger } of state.dueNotes) {
     const tone = state.takenKeys.includes(midi) ? 'correct' : (state.due[midi] ?? hand);
-    lights[midi] = { tone, flat, finger, target: state.playAlong };
+    lights[midi] = { tone, flat, finger, target: state.waitsForKeys };
   }
   for (const midi of state.wrongKeys) lights[midi] ??= { tone: 'wrong' };
   return lights;

@@ -46,7 +46,7 @@ test('a lane half as high looks as far ahead', () => {
 test.each([false, true])("with play-along %s a lit key has the score's finger and spelling", (playAlong) => {
   const notations = '<technical><fingering>4</fingering></technical>';
   const { state } = rig(at120([bothHands(note('Bb4', 1, { notations }) + notes('C4 D4 E4'), left('C4'))]), {
-    playAlong,
+    mode: playAlong ? 'playAlong' : 'listen',
   });
   expect(keyLights(state())).toEqual({
     70: { tone: 'right', flat: true, finger: 4, target: playAlong },

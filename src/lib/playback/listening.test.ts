@@ -18,11 +18,11 @@ import {
 import { rig } from '../../../tests/support/playerRig';
 
 function listenTo(file, prepare = () => undefined) {
-  const session = rig(file);
-  prepare(session.player);
-  session.player.play();
-  session.runToEnd();
-  return session;
+  const rigged = rig(file);
+  prepare(rigged.player);
+  rigged.player.play();
+  rigged.runToEnd();
+  return rigged;
 }
 
 describe('order', () => {

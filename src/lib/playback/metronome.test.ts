@@ -3,12 +3,12 @@ import { A_SECTION_REPEAT, at120, C3 } from '../../../tests/support/pieces';
 import { rig } from '../../../tests/support/playerRig';
 
 function withMetronome(file) {
-  const session = rig(file);
-  session.player.setMetronome(true);
+  const rigged = rig(file);
+  rigged.player.setMetronome(true);
   return {
-    ...session,
+    ...rigged,
     accents: () =>
-      session.output
+      rigged.output
         .ticks()
         .map((tick) => (tick.accent ? '>' : '.'))
         .join(''),
@@ -86,12 +86,12 @@ test('switched on mid-measure it joins the beat at its volume, and switched off 
 
 describe('the count-in of a play-along', () => {
   function countIn(file) {
-    const session = withMetronome(file);
-    session.player.setHands('right');
-    session.player.setPlayAlong(true);
-    session.player.play();
-    session.runUntil(() => session.state().waiting);
-    return session;
+    const rigged = withMetronome(file);
+    rigged.player.setHands('right');
+    rigged.player.setMode('playAlong');
+    rigged.player.play();
+    rigged.runUntil(() => rigged.state().waiting);
+    return rigged;
   }
 
   test('is one bar, and the tick on the awaited note is the last before the hold', () => {

@@ -5,7 +5,6 @@ import type { PlayedNote } from '../timeline/playedNotes';
 import {
   inLap,
   isBetweenLaps,
-  notesAt,
   plays,
   stepAfter,
   stepAt,
@@ -24,8 +23,6 @@ export interface Picture {
   cursorBeat: number | undefined;
   /** The beat of the latest notes of either hand in this measure, or the one that the music was moved to since. */
   beat: number;
-  /** The notes whose keys are lit: those sounding, or in play-along those awaited. */
-  dueNotes: readonly PlayedNote[];
 }
 
 /** `fromMs` is where the music was last moved to. The rest between two laps shows the measure that comes next. */
@@ -43,8 +40,7 @@ export function pictureAt(timeline: Timeline, positionMs: number, fromMs: number
     beat = Math.max(beat, note.beat);
     if (plays(hands, note)) cursor = note;
   }
-  const dueNotes = notesAt(timeline, positionMs).filter((note) => plays(hands, note));
-  return { step, nextStep: stepAfter(timeline, step), cursorBeat: cursor?.beat, beat, dueNotes };
+  return { step, nextStep: stepAfter(timeline, step), cursorBeat: cursor?.beat, beat };
 }
 
 export function dueLights(notes: readonly PlayedNote[], open: boolean): Readonly<Record<number, DueLight>> {

@@ -32,7 +32,7 @@ const action = fc.oneof(
   call('setLoop', fc.option(fc.record({ from: measure, to: measure }), { nil: undefined })),
   call('setTempo', fc.integer({ min: 40, max: 200 })),
   call('setHands', fc.constantFrom('both', 'right', 'left')),
-  call('setPlayAlong', fc.boolean()),
+  call('setMode', fc.constantFrom('listen', 'playAlong')),
   call('setMetronome', fc.boolean()),
   call('set', fc.record({ expression: fc.boolean() })),
   call('set', fc.record({ countIn: fc.boolean(), loopRest: fc.boolean() })),

@@ -2,23 +2,25 @@ import type { AudioOutput } from '../audio/output';
 import { Emitter } from '../emitter';
 import type { NoteInput } from '../keyboard/noteInput';
 import { Observable } from '../observable';
-import type { ScoreDocument } from '../score/schema';
 import { Attempt } from '../practice/attempt';
-import { Ensemble } from './ensemble';
+import type { Result, Verdict } from '../practice/scorecard';
+import { WeakMeasures } from '../practice/weakMeasures';
+import type { ScoreDocument } from '../score/schema';
 import type { Loop } from '../timeline/passes';
-import { readMusic, reconcile, writtenBpm, type PlayerState } from './playerState';
 import { atBeat, type Place } from '../timeline/route';
-import type { Result } from '../practice/scorecard';
-import { SessionLog, type PracticeSession, type SessionEvents } from './sessionLog';
-import { DEFAULT_SETTINGS, modeOf, withChanges, type Mode, type Settings, type Setup } from './settings';
+import type { Hands } from '../timeline/timeline';
+import { traitsOf, type ModeName } from './modes';
+import { readMusic, reconcile, writtenBpm, type PlayerState } from './playerState';
+import { StatsCounter, type PlayStats, type StatsEvents } from './playStats';
+import { Sequencer } from './sequencer';
+import { DEFAULT_SETTINGS, withChanges, type Settings, type Setup } from './settings';
 import { SoundLog } from './soundLog';
 import { StartGate, type StartRule } from './startGate';
-import type { Hands } from '../timeline/timeline';
 import { TouchedKeys } from './touchedKeys';
 
-export interface PlayerEvents extends SessionEvents {
-  /** The music has reached the end of the piece or the passage. Play-along has a result. */
-  end: { mode: Mode; result?: Result };
+export interface PlayerEvents extends StatsEvents {
+  /** The music has reached the end of the piece or the passage. A mode that takes notes has a result. */
+  end: { mode: ModeName; result?: Result };
 }
 
 /** The Player's controls and its note input. It owns no timer: the caller runs `update` often while it plays. */
@@ -29,40 +31,47 @@ export class Player extends Observable<PlayerState> {
   readonly output: SoundLog;
 
   protected state: PlayerState;
-  private readonly ensemble: Ensemble;
+  private readonly sequencer: Sequencer;
   private readonly keys: TouchedKeys;
-  private readonly sessions: SessionLog;
+  private readonly counter: StatsCounter;
+  private readonly weak: WeakMeasures;
   private readonly gate = new StartGate();
   private attempt: Attempt;
   private playing = false;
   /** Keys struck before the start rules have answered. */
   private earlyKeys: number[] = [];
 
-  constructor(score: ScoreDocument, output: AudioOutput, { progress = 0, loop, ...settings }: Partial<Setup> = {}) {
+  constructor(
+    private readonly score: ScoreDocument,
+    output: AudioOutput,
+    { progress = 0, loop, weakHands = {}, ...settings }: Partial<Setup> = {},
+  ) {
     super();
     this.output = new SoundLog(output);
     this.keys = new TouchedKeys(this.output);
-    this.sessions = new SessionLog(output, this.events);
+    this.counter = new StatsCounter(output, this.events);
     this.attempt = new Attempt(output);
-    this.ensemble = new Ensemble(score, this.output, withChanges(DEFAULT_SETTINGS, settings), (lap) =>
-      this.attempt.mend(lap),
+    this.weak = new WeakMeasures(weakHands);
+    this.sequencer = new Sequencer(score, this.output, withChanges(DEFAULT_SETTINGS, settings), (verdict) =>
+      this.record(verdict),
     );
-    this.ensemble.moveTo(this.ensemble.route.restore(progress, loop));
+    this.sequencer.moveTo(this.sequencer.route.restore(progress, loop));
     this.state = this.read();
   }
 
-  /** The position being heard, on `state.timeline`. It changes too often to be part of the state. */
+  /** The position on show, on `state.timeline`. It changes too often to be part of the state. */
   get positionMs(): number {
-    return this.ensemble.transport.positionMs;
+    return this.sequencer.mode.positionMs;
   }
 
-  /** The practice session that is running, so far. */
-  get session(): PracticeSession | undefined {
-    return this.sessions.read(this.ensemble.settings);
+  /** The figures since the music last started, while it plays. */
+  get stats(): PlayStats | undefined {
+    return this.counter.read(this.sequencer.settings);
   }
 
   getSetup(): Setup {
-    return { ...this.ensemble.settings, progress: this.state.progress, loop: this.state.loop };
+    const { progress, loop, weakHands } = this.state;
+    return { ...this.sequencer.settings, progress, loop, weakHands };
   }
 
   /** Rules are asked at every start, in the order of adding. Returns the way to remove this one. */
@@ -73,15 +82,15 @@ export class Player extends Observable<PlayerState> {
   /** The one way to start. */
   play(): void {
     if (this.playing || this.gate.asking) return;
-    const { settings } = this.ensemble;
+    const { settings } = this.sequencer;
     this.attempt.begin();
-    this.gate.ask({ mode: modeOf(settings), hands: settings.hands }, (allowed) => {
+    this.gate.ask({ mode: settings.mode, hands: settings.hands }, (allowed) => {
       const keys = this.earlyKeys.splice(0);
       if (allowed) {
         this.playing = true;
-        this.ensemble.start(keys[0]);
-        this.sessions.start(this.ensemble.settings);
-        for (const midi of keys) if (this.playing) this.judge(midi, this.output.now());
+        this.sequencer.start(this.attempt.paused, keys[0]);
+        this.counter.start(this.sequencer.settings);
+        for (const midi of keys) if (this.playing) this.sequencer.mode.press(midi, this.output.now());
       }
       this.update();
     });
@@ -98,51 +107,50 @@ export class Player extends Observable<PlayerState> {
   /** Back to the start of the loop, the passage or the piece, with a clean tally. */
   restart(): void {
     this.attempt.reset();
-    this.moveTo({ timeline: this.ensemble.transport.timeline, positionMs: 0 });
+    this.moveTo({ timeline: this.sequencer.transport.timeline, positionMs: 0 });
   }
 
   seekMeasure(number: number, beat = 0): void {
-    this.moveTo(atBeat(this.ensemble.route.toMeasure(this.ensemble.transport, number), beat));
+    this.moveTo(atBeat(this.sequencer.route.toMeasure(this.sequencer.transport, number), beat));
   }
 
   seekStep(index: number): void {
-    this.moveTo(this.ensemble.route.toStep(this.ensemble.transport, index));
+    this.moveTo(this.sequencer.route.toStep(this.sequencer.transport, index));
   }
 
   /** With no loop, the music goes on in the whole piece, also from a passage. */
   setLoop(loop: Loop | undefined): void {
-    const { route, place } = this.ensemble;
-    if (loop) return this.moveTo(route.enter(place, loop, true));
-    if (route.loop ?? route.passage) this.ensemble.carryOn(route.leave(place));
+    const { route, place } = this.sequencer;
+    if (loop) {
+      const start = route.enter(place, loop, true);
+      this.attempt.paused = false;
+      this.sequencer.moveTo(start);
+      this.restartRamp();
+    } else if (this.sequencer.isSection) this.sequencer.carryOn(route.leave(place));
     this.update();
   }
 
-  /** Sets a new try up that plays these measures once, from `play` or the first key. `end` brings its result. */
+  /** Prepares a try that plays these measures once, started by `play` or a key. `end` brings its result. */
   setPassage(measures: Loop, settings: Partial<Settings>): void {
     this.stop();
     this.attempt.summary = undefined;
     this.set(settings);
-    this.ensemble.moveTo(this.ensemble.route.enter(this.ensemble.place, measures, false));
+    this.sequencer.moveTo(this.sequencer.route.enter(this.sequencer.place, measures, false));
     this.restart();
   }
 
-  playPassage(measures: Loop, settings: Partial<Settings>): void {
-    this.attempt.begin();
-    this.setPassage(measures, settings);
-    this.play();
-  }
-
-  /** A change of mode starts the music afresh, so that the rules are asked. */
+  /** A change of mode stops and restarts the music, so that the start rules are asked again. */
   set(changes: Partial<Settings>): void {
-    const old = this.ensemble.settings;
+    const old = this.sequencer.settings;
     const settings = withChanges(old, changes);
-    const restarts = settings.playAlong !== old.playAlong && (this.playing || this.gate.asking);
+    const restarts = settings.mode !== old.mode && (this.playing || this.gate.asking);
     if (restarts) this.stop();
-    if (settings.playAlong !== old.playAlong) this.attempt = new Attempt(this.output);
-    const changesSession = this.playing && settings.hands !== old.hands;
-    if (changesSession) this.sessions.end(old);
-    this.ensemble.apply(settings);
-    if (changesSession) this.sessions.start(settings);
+    if (settings.mode !== old.mode) this.attempt = new Attempt(this.output);
+    const changesHands = this.playing && settings.hands !== old.hands;
+    if (changesHands) this.counter.stop(old);
+    this.sequencer.apply(settings);
+    if (settings.hands !== old.hands && traitsOf(settings.mode).takesNotes) this.restartRamp();
+    if (changesHands) this.counter.start(this.sequencer.settings);
     if (restarts) this.play();
     else this.update();
   }
@@ -150,7 +158,7 @@ export class Player extends Observable<PlayerState> {
   readonly setTempo = (tempoPct: number) => this.set({ tempoPct });
   readonly setBpm = (bpm: number) => this.setTempo((100 * bpm) / writtenBpm(this.state.step));
   readonly setHands = (hands: Hands) => this.set({ hands });
-  readonly setPlayAlong = (playAlong: boolean) => this.set({ playAlong });
+  readonly setMode = (mode: ModeName) => this.set({ mode });
   readonly setMetronome = (metronome: boolean) => this.set({ metronome });
   readonly setMetronomeVolume = (metronomeVolume: number) => this.set({ metronomeVolume });
 
@@ -162,13 +170,13 @@ export class Player extends Observable<PlayerState> {
   /** The one way in for notes, from any source. `atMs` is on the clock of `output`. */
   input(note: NoteInput): void {
     const { midi, down, source } = note;
-    const { playAlong, settings } = this.ensemble;
+    const { mode, settings } = this.sequencer;
     if (down) this.keys.press(note, source === 'screen' || (source === 'midi' && settings.soundsMidi));
     else this.keys.lift(midi);
 
-    if (down && playAlong && this.attempt.takesKeys) {
-      if (this.playing) this.judge(midi, Math.min(note.atMs, this.output.now()));
-      else if (this.gate.asking || !this.attempt.paused || playAlong.awaited?.item.keys.has(midi)) {
+    if (down && this.attempt.takesKeys) {
+      if (this.playing) mode.press(midi, Math.min(note.atMs, this.output.now()));
+      else if (this.gate.asking || mode.startsOn(midi, this.attempt.paused)) {
         this.earlyKeys.push(midi);
         this.play();
       }
@@ -178,22 +186,33 @@ export class Player extends Observable<PlayerState> {
 
   /** Schedules the sound that has come due, then tells the views what changed. */
   update(): void {
-    if (this.ensemble.transport.ended) return this.finish();
-    if (this.playing) this.ensemble.pump();
+    if (this.sequencer.mode.ended) return this.finish();
+    if (this.playing) this.sequencer.mode.pump();
     this.publish(reconcile(this.state, this.read()));
   }
 
-  private judge(midi: number, atMs: number): void {
-    const verdict = this.ensemble.press(midi, atMs);
-    if (!verdict) return;
-    this.attempt.scorecard.add(verdict);
-    this.sessions.count(verdict);
-    if (verdict.misses > 0) this.keys.flash(midi);
+  private record(verdict: Verdict): void {
+    const { route, chords, settings } = this.sequencer;
+    const { scorecard } = this.attempt;
+    const { chord, wrongKey } = verdict;
+    scorecard.add(verdict);
+    this.counter.count(verdict);
+    if (wrongKey !== undefined) this.keys.flash(wrongKey);
+    if (!chord) return;
+    const faults = this.weak.add(verdict, chord, chords, settings.hands);
+    if (faults > 0) scorecard.setWeak({ step: route.wholeIndex(chord.step), measure: chord.measure, faults });
+    else if (!this.weak.hands[chord.measure]) scorecard.setMended(chord.measure);
+  }
+
+  /** A speed ramp begins again with each new loop, and with each hand that has to play it. */
+  private restartRamp(): void {
+    const { route, settings } = this.sequencer;
+    if (route.loop && settings.ramp) this.sequencer.apply({ ...settings, tempoPct: settings.ramp.fromPct });
   }
 
   private moveTo(place: Place): void {
     this.attempt.paused = false;
-    this.ensemble.moveTo(place);
+    this.sequencer.moveTo(place);
     this.update();
   }
 
@@ -202,22 +221,24 @@ export class Player extends Observable<PlayerState> {
     this.earlyKeys = [];
     if (!this.playing) return;
     this.playing = false;
-    this.ensemble.moveTo(this.ensemble.place);
-    this.sessions.end(this.ensemble.settings);
+    this.sequencer.moveTo(this.sequencer.place);
+    this.counter.stop(this.sequencer.settings);
   }
 
   private finish(): void {
-    const { playAlong, chords, settings } = this.ensemble;
-    const result = playAlong && this.attempt.finish(chords);
+    const { chords, settings } = this.sequencer;
+    const { takesNotes } = traitsOf(settings.mode);
     this.stop();
+    const result = takesNotes ? this.attempt.scorecard.result(chords, this.score.playOrder) : undefined;
+    this.attempt.summary = result;
     this.restart();
-    this.events.emit('end', { mode: modeOf(settings), result });
+    this.events.emit('end', { mode: settings.mode, result });
   }
 
   private read(): PlayerState {
     const { attempt, playing, keys } = this;
     return {
-      ...readMusic(this.ensemble, attempt.takesKeys || !playing),
+      ...readMusic(this.sequencer, attempt.takesKeys || !playing),
       playing,
       starting: this.gate.asking,
       hits: attempt.scorecard.total.hits,
@@ -225,7 +246,8 @@ export class Player extends Observable<PlayerState> {
       keysDown: keys.down,
       wrongKeys: playing ? keys.flashing : [],
       summary: attempt.summary,
-      weakMeasures: attempt.weakMeasures,
+      weakMeasures: this.weak.numbers,
+      weakHands: this.weak.hands,
     };
   }
 }

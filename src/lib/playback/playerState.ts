@@ -1,14 +1,17 @@
+import type { Cue } from '../practice/mode';
+import type { Result, Tally } from '../practice/scorecard';
+import type { WeakHands } from '../practice/weakMeasures';
 import { pulseAt } from '../timeline/beats';
 import type { Chord } from '../timeline/chords';
-import type { Ensemble } from './ensemble';
 import type { Loop } from '../timeline/passes';
-import { dueLights, pictureAt, type DueLight, type Picture } from './picture';
-import type { Result, Tally } from '../practice/scorecard';
-import type { Settings } from './settings';
 import type { Step, Timeline } from '../timeline/timeline';
+import { traitsOf, type ModeTraits } from './modes';
+import { dueLights, pictureAt, type DueLight, type Picture } from './picture';
+import type { Sequencer } from './sequencer';
+import type { Settings } from './settings';
 
 /** Where the music is, and how it is set to play. */
-interface MusicState extends Picture, Settings {
+interface MusicState extends Picture, Settings, ModeTraits, Omit<Cue, 'isOpen'> {
   timeline: Timeline;
   /** What the chosen hands have to play on that timeline. */
   chords: readonly Chord[];
@@ -24,11 +27,7 @@ interface MusicState extends Picture, Settings {
   /** The measures that are played once in place of the whole piece. */
   passage: Loop | undefined;
   countingIn: boolean;
-  waiting: boolean;
   due: Readonly<Record<number, DueLight>>;
-  /** Play-along: the keys of the chord that comes next, and those of them that have been played. */
-  awaitedKeys: readonly number[];
-  takenKeys: readonly number[];
 }
 
 /** Everything that the Player's views read. */
@@ -38,24 +37,26 @@ export interface PlayerState extends MusicState, Tally {
   starting: boolean;
   keysDown: readonly number[];
   wrongKeys: readonly number[];
-  /** Set when a play-along reaches the end. */
+  /** Set when a mode that takes notes reaches the end. */
   summary: Result | undefined;
-  /** From the last finished try, less those that a clean lap has mended since. */
+  /** The measures whose latest playing went badly, and with which hands. */
   weakMeasures: readonly number[];
+  weakHands: WeakHands;
 }
 
 /** Beats a minute at 100% tempo. */
 export const writtenBpm = ({ measure }: Step) => 60_000 / pulseAt(measure, 0).beatMs;
 
-export function readMusic(ensemble: Ensemble, takesKeys: boolean): MusicState {
-  const { transport, playAlong, route, settings, chords, moves } = ensemble;
-  const { timeline, positionMs, countingIn } = transport;
-  const picture = pictureAt(timeline, positionMs, transport.fromMs, settings.hands);
-  const awaited = [...(playAlong?.awaited?.item.keys.values() ?? [])];
-  const dueNotes = playAlong ? awaited : picture.dueNotes;
+export function readMusic(sequencer: Sequencer, takesKeys: boolean): MusicState {
+  const { transport, mode, route, settings, chords, moves } = sequencer;
+  const { timeline, countingIn } = transport;
+  const picture = pictureAt(timeline, mode.positionMs, transport.fromMs, settings.hands);
+  const { isOpen, ...cue } = mode.cue;
   return {
     ...settings,
+    ...traitsOf(settings.mode),
     ...picture,
+    ...cue,
     timeline,
     chords,
     handRests: chords.length === 0 && timeline.notes.length > 0,
@@ -65,11 +66,7 @@ export function readMusic(ensemble: Ensemble, takesKeys: boolean): MusicState {
     loop: route.loop,
     passage: route.passage,
     countingIn,
-    waiting: playAlong?.holding ?? false,
-    dueNotes,
-    due: dueLights(dueNotes, playAlong ? playAlong.open && takesKeys : !countingIn),
-    awaitedKeys: awaited.map((note) => note.midi),
-    takenKeys: playAlong?.takenKeys ?? [],
+    due: dueLights(cue.dueNotes, isOpen && takesKeys),
   };
 }
 

@@ -17,10 +17,10 @@ import { rig } from '../../../tests/support/playerRig';
 const TIED = at120([note('C4', 4, { tie: 'start' }), note('C4', 4, { tie: 'stop' }), note('D4')]);
 
 function playedFor(ms, file, setup = {}) {
-  const session = rig(file, setup);
-  session.player.play();
-  session.run(ms);
-  return session;
+  const rigged = rig(file, setup);
+  rigged.player.play();
+  rigged.run(ms);
+  return rigged;
 }
 
 test('resuming in a held note sounds every lit key for the rest of its length', () => {

@@ -1,10 +1,11 @@
 import { DEFAULT_METRONOME_VOLUME, SOUND_DELAY_MS, TEMPO_PCT } from '../../constants/playback';
 import type { KeyRange } from '../keyboard/noteInput';
 import { clamp } from '../numbers';
+import type { WeakHands } from '../practice/weakMeasures';
 import type { Loop } from '../timeline/passes';
-import type { Hands, Rendering } from '../timeline/timeline';
-
-export type Mode = 'listen' | 'playAlong';
+import type { RouteOptions } from '../timeline/route';
+import type { Hands } from '../timeline/timeline';
+import { traitsOf, type ModeName } from './modes';
 
 /** A loop starts at `fromPct` and gets faster lap by lap, up to `toPct`. */
 export interface Ramp {
@@ -16,7 +17,7 @@ export interface Settings {
   /** A fraction when the tempo was set in beats a minute. */
   tempoPct: number;
   hands: Hands;
-  playAlong: boolean;
+  mode: ModeName;
   metronome: boolean;
   metronomeVolume: number;
   /** Counts in when listening too, and without the metronome. */
@@ -25,7 +26,7 @@ export interface Settings {
   loopRest: boolean;
   ramp: Ramp | undefined;
   /** From 0 to 1, for the hand that is not chosen. */
-  otherHandVolume: Record<Mode, number>;
+  otherHandVolume: Record<ModeName, number>;
   /** How long sound takes to reach the ear. The picture and the marking wait as long. */
   soundDelayMs: number;
   expression: boolean;
@@ -40,12 +41,13 @@ export interface Setup extends Settings {
   /** The step of the whole piece. */
   progress: number;
   loop: Loop | undefined;
+  weakHands: WeakHands;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   tempoPct: TEMPO_PCT.original,
   hands: 'both',
-  playAlong: false,
+  mode: 'listen',
   metronome: false,
   metronomeVolume: DEFAULT_METRONOME_VOLUME,
   countIn: false,
@@ -66,8 +68,8 @@ export function withChanges(old: Settings, changes: Partial<Settings>): Settings
   const { ramp, otherHandVolume } = changes;
   if (ramp) next.ramp = { fromPct: validTempo(ramp.fromPct), toPct: validTempo(Math.max(ramp.fromPct, ramp.toPct)) };
   if (otherHandVolume) {
-    const { listen, playAlong } = otherHandVolume;
-    next.otherHandVolume = { listen: clamp(listen, 0, 1), playAlong: clamp(playAlong, 0, 1) };
+    const volumes = Object.entries(otherHandVolume).map(([mode, volume]) => [mode, clamp(volume, 0, 1)]);
+    next.otherHandVolume = { ...old.otherHandVolume, ...Object.fromEntries(volumes) };
   }
   const rampStart = ramp?.fromPct === old.ramp?.fromPct ? undefined : ramp?.fromPct;
   return {
@@ -78,9 +80,7 @@ export function withChanges(old: Settings, changes: Partial<Settings>): Settings
   };
 }
 
-export const modeOf = ({ playAlong }: Pick<Settings, 'playAlong'>): Mode => (playAlong ? 'playAlong' : 'listen');
-
-export function renderingOf({ expression, metronome, playAlong }: Settings): Rendering {
-  if (!expression) return 'plain';
-  return metronome || playAlong ? 'strict' : 'free';
+export function routeOptionsOf({ expression, metronome, mode, loopRest }: Settings): RouteOptions {
+  const isStrict = metronome || traitsOf(mode).takesNotes;
+  return { rendering: expression ? (isStrict ? 'strict' : 'free') : 'plain', loopRest };
 }

@@ -1,15 +1,15 @@
-import type { Mode } from './settings';
 import type { Hands } from '../timeline/timeline';
+import type { ModeName } from './modes';
 
 export interface StartRequest {
-  mode: Mode;
+  mode: ModeName;
   hands: Hands;
 }
 
 /** Says whether the music may start, now or later. A rejection refuses too. The rule shows its own reason. */
 export type StartRule = (request: StartRequest) => boolean | Promise<boolean>;
 
-/** Asks the rules in turn. While they answer at once, so does the gate. */
+/** Asks the rules in turn. It answers synchronously unless a rule returns a promise. */
 export class StartGate {
   private readonly rules = new Set<StartRule>();
   private pending?: StartRequest;

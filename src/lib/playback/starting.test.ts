@@ -2,9 +2,9 @@ import { A_SECTION_REPEAT, C3, C4, D4, E4, F4, G4, MELODY_OVER_BASS, TWO_ENDINGS
 import { rig } from '../../../tests/support/playerRig';
 
 function withRule(answer, setup = {}) {
-  const session = rig(MELODY_OVER_BASS, { hands: 'right', ...setup });
+  const rigged = rig(MELODY_OVER_BASS, { hands: 'right', ...setup });
   const rule = jest.fn(answer);
-  return { ...session, rule, removeRule: session.player.addStartRule(rule) };
+  return { ...rigged, rule, removeRule: rigged.player.addStartRule(rule) };
 }
 
 function later() {
@@ -14,33 +14,32 @@ function later() {
 }
 
 function recorded(file, setup) {
-  const session = rig(file, setup);
+  const rigged = rig(file, setup);
   const events = [];
-  for (const name of ['sessionStart', 'sessionEnd', 'end'])
-    session.player.on(name, (event) => events.push([name, event]));
-  return { ...session, events };
+  for (const name of ['start', 'stop', 'end']) rigged.player.on(name, (event) => events.push([name, event]));
+  return { ...rigged, events };
 }
 
 describe('a start rule', () => {
   test.each([
-    ['Play', { playAlong: true }, ({ player }) => player.play()],
-    ['the first key', { playAlong: true }, ({ tap }) => tap(E4)],
-    ['a passage', {}, ({ player }) => player.playPassage({ from: 1, to: 1 }, { playAlong: true })],
+    ['Play', { mode: 'playAlong' }, ({ player }) => player.play()],
+    ['the first key', { mode: 'playAlong' }, ({ tap }) => tap(E4)],
+    ['a passage', {}, ({ playPassage }) => playPassage({ from: 1, to: 1 }, { mode: 'playAlong' })],
     [
       'switching play-along on while listening',
       {},
       ({ player }) => {
         player.play();
-        player.setPlayAlong(true);
+        player.setMode('playAlong');
       },
     ],
   ])('can refuse %s', (_, setup, start) => {
-    const session = withRule(({ mode }) => mode === 'listen', setup);
-    start(session);
-    session.run(1000);
-    expect(session.rule).toHaveBeenLastCalledWith({ mode: 'playAlong', hands: 'right' });
-    expect(session.state()).toMatchObject({ playing: false, starting: false, hits: 0, misses: 0 });
-    expect(session.output.live()).toEqual([]);
+    const rigged = withRule(({ mode }) => mode === 'listen', setup);
+    start(rigged);
+    rigged.run(1000);
+    expect(rigged.rule).toHaveBeenLastCalledWith({ mode: 'playAlong', hands: 'right' });
+    expect(rigged.state()).toMatchObject({ playing: false, starting: false, hits: 0, misses: 0 });
+    expect(rigged.output.live()).toEqual([]);
   });
 
   test('is not asked at a seek or a loop, nor once it is removed', () => {
@@ -57,7 +56,7 @@ describe('a start rule', () => {
 
   test('may answer later. It is asked once, the next rule waits, and keys played meanwhile count', async () => {
     const answer = later();
-    const { player, tap, run, state, rule } = withRule(() => answer.promise, { playAlong: true, hands: 'both' });
+    const { player, tap, run, state, rule } = withRule(() => answer.promise, { mode: 'playAlong', hands: 'both' });
     const second = jest.fn(() => true);
     player.addStartRule(second);
     tap(E4, C3);
@@ -97,7 +96,7 @@ describe('a start rule', () => {
     const answer = later();
     const { player, state } = withRule(({ mode }) => mode === 'listen' && answer.promise);
     player.play();
-    player.setPlayAlong(true);
+    player.setMode('playAlong');
     answer.resolve(true);
     await answer.settled();
     expect(state().playing).toBe(false);
@@ -105,13 +104,17 @@ describe('a start rule', () => {
 });
 
 describe('events', () => {
-  test('a session lasts through seeks, and each has its own length and tally', () => {
-    const { player, run, tap, events } = recorded(A_SECTION_REPEAT, { playAlong: true, hands: 'right', tempoPct: 60 });
+  test('the figures last through seeks, and each start has its own length and tally', () => {
+    const { player, run, tap, events } = recorded(A_SECTION_REPEAT, {
+      mode: 'playAlong',
+      hands: 'right',
+      tempoPct: 60,
+    });
     tap(C4, G4);
     run(1000);
     player.seekMeasure(3);
     run(500);
-    expect(player.session).toMatchObject({ durationMs: 1500, hits: 1 });
+    expect(player.stats).toMatchObject({ durationMs: 1500, hits: 1 });
     player.pause();
     run(9000);
     tap(E4);
@@ -119,22 +122,22 @@ describe('events', () => {
     player.setHands('left');
     const right = { mode: 'playAlong', hands: 'right', tempoPct: 60, durationMs: 0, hits: 0, misses: 0 };
     expect(events).toEqual([
-      ['sessionStart', right],
-      ['sessionEnd', { ...right, durationMs: 1500, hits: 1, misses: 1 }],
-      ['sessionStart', right],
-      ['sessionEnd', { ...right, durationMs: 200, hits: 1 }],
-      ['sessionStart', { ...right, hands: 'left' }],
+      ['start', right],
+      ['stop', { ...right, durationMs: 1500, hits: 1, misses: 1 }],
+      ['start', right],
+      ['stop', { ...right, durationMs: 200, hits: 1 }],
+      ['start', { ...right, hands: 'left' }],
     ]);
   });
 
-  test('reaching the end closes the session first, and pausing when stopped tells nothing', () => {
+  test('reaching the end tells of the stop first, and pausing when stopped tells nothing', () => {
     const { player, runToEnd, events } = recorded(MELODY_OVER_BASS);
     player.play();
     runToEnd();
     player.pause();
     expect(events.map(([name, { mode }]) => [name, mode])).toEqual([
-      ['sessionStart', 'listen'],
-      ['sessionEnd', 'listen'],
+      ['start', 'listen'],
+      ['stop', 'listen'],
       ['end', 'listen'],
     ]);
   });
@@ -142,8 +145,8 @@ describe('events', () => {
 
 describe('a passage', () => {
   test('is played once with its hands, tempo and mode, and ends with a result', () => {
-    const { player, playLitKeysToTheEnd, events, pitches } = recorded(A_SECTION_REPEAT);
-    player.playPassage({ from: 3, to: 4 }, { playAlong: true, hands: 'right', tempoPct: 50 });
+    const { playPassage, playLitKeysToTheEnd, events, pitches } = recorded(A_SECTION_REPEAT);
+    playPassage({ from: 3, to: 4 }, { mode: 'playAlong', hands: 'right', tempoPct: 50 });
     expect([playLitKeysToTheEnd(), pitches()]).toEqual([
       [[E4], [F4]],
       [C3, C3],
@@ -152,8 +155,8 @@ describe('a passage', () => {
   });
 
   test('that is only set up waits for its first key, also after a summary', () => {
-    const { player, playLitKeysToTheEnd, tap, state } = rig(TWO_ENDINGS, { playAlong: true });
-    player.playPassage({ from: 1, to: 1 }, {});
+    const { player, playPassage, playLitKeysToTheEnd, tap, state } = rig(TWO_ENDINGS, { mode: 'playAlong' });
+    playPassage({ from: 1, to: 1 }, {});
     playLitKeysToTheEnd();
     player.setPassage({ from: 4, to: 5 }, {});
     expect(state()).toMatchObject({ playing: false, summary: undefined, passage: { from: 4, to: 5 } });
@@ -162,12 +165,12 @@ describe('a passage', () => {
   });
 
   test('can be followed by another from the end event, and no seek leaves it', () => {
-    const { player, runToEnd, sounds } = rig(TWO_ENDINGS);
+    const { player, playPassage, runToEnd, sounds } = rig(TWO_ENDINGS);
     const stop = player.on('end', () => {
       stop();
-      player.playPassage({ from: 4, to: 4 }, { tempoPct: 200 });
+      playPassage({ from: 4, to: 4 }, { tempoPct: 200 });
     });
-    player.playPassage({ from: 1, to: 2 }, {});
+    playPassage({ from: 1, to: 2 }, {});
     player.seekMeasure(5);
     runToEnd();
     expect(sounds().map(([midi, , length]) => [midi, length])).toEqual([

@@ -5,7 +5,7 @@ const SCORES = ['gymnopedie-no-1', 'minuet-in-g', 'etude-3-hide-and-seek', 'prel
 const MEASURES = 5;
 
 /** How the learner takes one chord. */
-const habit = fc.record({
+const manner = fc.record({
   /** From its written time, counted from the learner's own last chord. */
   offsetMs: fc.oneof(fc.constant(0), fc.integer({ min: -2500, max: 0 }), fc.integer({ min: 0, max: 3000 })),
   /** Between its keys. */
@@ -25,16 +25,16 @@ const setup = fc.record({
 });
 
 test('a learner who is late, early, pausing, rolling and retrying never gets a miss and is never stuck', () => {
-  const habits = fc.array(habit, { minLength: 5, maxLength: 20 });
+  const manners = fc.array(manner, { minLength: 5, maxLength: 20 });
   fc.assert(
     fc.property(
       fc.nat(SCORES.length - 1),
       fc.integer({ min: 1, max: 9 }),
       setup,
-      habits,
+      manners,
       (piece, from, settings, ways) => {
-        const { player, state, run, runUntil, tap, litKeys } = rig(SCORES[piece]);
-        player.playPassage({ from, to: from + MEASURES - 1 }, { ...settings, playAlong: true });
+        const { player, playPassage, state, run, runUntil, tap, litKeys } = rig(SCORES[piece]);
+        playPassage({ from, to: from + MEASURES - 1 }, { ...settings, mode: 'playAlong' });
         const { chords } = state();
         const awaitedIndex = () => {
           const index = chords.findIndex(({ keys }) => [...keys.values()].includes(state().dueNotes[0]));

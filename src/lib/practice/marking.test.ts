@@ -16,7 +16,7 @@ import { DOUBLE_TAP_MS, START_DELAY_MS } from '../../constants/playback';
 
 const WRONG = 22;
 const [A2, A4, F_SHARP_5] = [45, 69, 78];
-const along = (file, setup = {}) => rig(file, { playAlong: true, ...setup });
+const along = (file, setup = {}) => rig(file, { mode: 'playAlong', ...setup });
 
 describe('a right key is no miss', () => {
   test.each([100, 600, 1200])('after a pause %d ms into a note, the shown key and the next are two hits', (intoMs) => {
@@ -114,10 +114,10 @@ describe('pale keys', () => {
 
 describe('a new try', () => {
   function finished(setup = {}) {
-    const session = along(MELODY_OVER_BASS, setup);
-    session.player.play();
-    session.playLitKeysToTheEnd();
-    return session;
+    const rigged = along(MELODY_OVER_BASS, setup);
+    rigged.player.play();
+    rigged.playLitKeysToTheEnd();
+    return rigged;
   }
 
   test.each([
@@ -178,8 +178,8 @@ describe('the result', () => {
 
   /** Plays every note. `offsets` and `wrongAt` go by the note's index; an offset is in ms from its time. */
   function play({ offsets = {}, wrongAt = [] }) {
-    const session = along(SCALES);
-    const { player, run, tap, state } = session;
+    const rigged = along(SCALES);
+    const { player, run, tap, state } = rigged;
     player.play();
     run(START_DELAY_MS + 4000);
     for (let index = 0; index < 40; index++) {
@@ -188,8 +188,8 @@ describe('the result', () => {
       if (wrongAt.includes(index)) tap(WRONG);
       tap(...state().awaitedKeys);
     }
-    session.runToEnd();
-    return session;
+    rigged.runToEnd();
+    return rigged;
   }
 
   test('of a steady run is all in time, however long the learner took to begin', () => {

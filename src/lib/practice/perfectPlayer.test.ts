@@ -34,7 +34,7 @@ test.each(files.flatMap((name) => ['both', 'right', 'left'].map((hands) => [name
     let holds = 0;
     player.subscribe(() => (holds += Number(state().waiting)));
     player.setHands(hands);
-    player.setPlayAlong(true);
+    player.setMode('playAlong');
     player.play();
 
     for (const [atMs, keys] of strokes) {

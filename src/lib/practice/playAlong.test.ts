@@ -21,13 +21,13 @@ import { START_DELAY_MS, WRONG_FLASH_MS } from '../../constants/playback';
 
 /** Returns at the moment that the first note is due, or the count-in begins. */
 function playAlong(file, hands = 'right', { metronome = false } = {}) {
-  const session = rig(file);
-  session.player.setHands(hands);
-  session.player.setMetronome(metronome);
-  session.player.setPlayAlong(true);
-  session.player.play();
-  session.run(START_DELAY_MS);
-  return session;
+  const rigged = rig(file);
+  rigged.player.setHands(hands);
+  rigged.player.setMetronome(metronome);
+  rigged.player.setMode('playAlong');
+  rigged.player.play();
+  rigged.run(START_DELAY_MS);
+  return rigged;
 }
 
 describe('what is awaited', () => {
@@ -105,7 +105,7 @@ describe('what is awaited', () => {
 
   test('any key starts a play-along that was just switched on, and only an awaited key resumes a paused one', () => {
     const { player, tap, state } = rig(MELODY_OVER_BASS);
-    player.setPlayAlong(true);
+    player.setMode('playAlong');
     tap(D4);
     expect(state()).toMatchObject({ playing: true, misses: 1 });
     player.pause();
@@ -206,15 +206,15 @@ describe('holding', () => {
 
   /** After the count-in, plays E4 on time and F4 `lateMs` after it is due. */
   function playLate(lateMs) {
-    const session = playAlong(MELODY_OVER_BASS, 'right', { metronome: true });
-    session.run(2000);
-    session.tap(E4);
-    session.run(500 + lateMs);
-    session.tap(F4);
+    const rigged = playAlong(MELODY_OVER_BASS, 'right', { metronome: true });
+    rigged.run(2000);
+    rigged.tap(E4);
+    rigged.run(500 + lateMs);
+    rigged.tap(F4);
     return {
-      ...session,
+      ...rigged,
       ticksAfterCountIn: () =>
-        session
+        rigged
           .tickTimes()
           .slice(4)
           .map((ms) => ms - 2000),

@@ -1,161 +1,129 @@
-import { CHORD_WINDOW_MS, EARLY_MS, LATE_MS, ON_TIME_MS, STOP_MS } from '../../constants/playback';
-import type { Clock } from '../audio/output';
-import { NO_COUNT_IN, oneBarCountIn } from '../timeline/beats';
-import type { Chord } from '../timeline/chords';
-import { Cursor, type Entry } from '../timeline/cursor';
-import { Leeway } from './leeway';
-import type { Metronome } from '../playback/metronome';
-import type { Timing, Verdict } from './scorecard';
-import { notesAt, plays, pulseOn, stepAt, type Hands } from '../timeline/timeline';
-import type { Transport } from '../playback/transport';
+import { clamp } from '../numbers';
+import { inRange, type Chord } from '../timeline/chords';
+import type { Entry } from '../timeline/cursor';
+import type { PlayedNote } from '../timeline/playedNotes';
+import { ChordGate, type Judgement } from './chordGate';
+import type { Cue, Mode, ModeContext } from './mode';
+import { Opening } from './opening';
 
-/** Holds the music at each chord until its keys are played, from where the transport stood when this was made. */
-export class PlayAlong {
-  private readonly cursor: Cursor<Chord>;
-  private readonly leeway: Leeway;
-  private lastPlayed?: Entry<Chord> & { clockMs: number; countsIn: boolean };
-  /** When each key of the awaited chord was last struck while it was open. */
-  private readonly struckAt = new Map<number, number>();
+/** The user plays the chosen hands, and the music waits for each of their chords. */
+export class PlayAlong implements Mode {
+  private gate: ChordGate;
+  /** Set after a pause in a loop or a passage, for as long as the keys could be its opening. */
+  private opening?: Opening;
+  /** For each lap under way, the chords played, and whether it has had a wrong key or a stop. */
+  private readonly laps = new Map<number, { chords: number; hasFault: boolean }>();
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly transport: Transport,
-    private readonly metronome: Metronome,
-    chords: readonly Chord[],
-    private readonly hands: Hands,
-  ) {
-    const { timeline, positionMs } = transport;
-    this.cursor = new Cursor(timeline, chords, positionMs);
-    this.leeway = new Leeway(new Cursor(timeline, chords, positionMs));
-    this.awaitNext();
+  constructor(private readonly context: ModeContext) {
+    this.gate = new ChordGate(context);
   }
 
-  get awaited(): Entry<Chord> | undefined {
-    return this.cursor.peek();
+  get positionMs(): number {
+    return this.context.transport.positionMs;
   }
 
-  /** Whether playing the awaited chord now would count. */
-  get open(): boolean {
-    const { awaited, transport } = this;
-    if (!awaited) return false;
-    if (!transport.running) return this.comesNext(awaited);
-    if (transport.countingIn && (this.lastPlayed ? this.comesNext(awaited) : awaited.atMs === transport.positionMs)) {
-      return true;
-    }
-    return transport.msUntil(awaited.atMs) <= EARLY_MS || this.followsInStep(awaited);
+  /** A chord that was played a little early must not be awaited again. */
+  get resumeMs(): number {
+    return this.gate.reachedMs;
   }
 
-  /** The keys of the awaited chord that have been played, and recently enough to count. */
-  get takenKeys(): number[] {
-    return this.takenAt(this.clock.now());
+  get ended(): boolean {
+    return this.context.transport.ended;
   }
 
-  /** The transport's position, or just past a chord that was played ahead of it. */
-  get reachedMs(): number {
-    return Math.max(this.transport.positionMs, this.lastPlayed ? this.lastPlayed.atMs + 1 : 0);
+  get cue(): Cue {
+    const { awaited, open, holding, takenKeys, isSpread } = this.gate;
+    const dueNotes = [...(awaited?.item.keys.values() ?? [])];
+    const awaitedKeys = dueNotes.map((note) => note.midi);
+    return { dueNotes, isOpen: open, waiting: holding, awaitedKeys, takenKeys, isChordSpread: isSpread };
   }
 
-  get holding(): boolean {
-    return this.heldMs > LATE_MS;
+  /** Notes that the user's instrument lacks play by themselves. */
+  sounds(note: PlayedNote): boolean {
+    return !inRange(this.context.settings.keyRange, note);
   }
 
-  /** Damps the other hand once a hold has lasted a beat. */
+  reset(): void {
+    this.gate = new ChordGate(this.context);
+    this.opening = undefined;
+  }
+
+  /** Any key starts a try. A paused one needs an awaited key, or the first key of its loop or passage. */
+  startsOn(midi: number, isPaused: boolean): boolean {
+    const { chords, isSection } = this.context;
+    return !isPaused || this.gate.awaits(midi) || (isSection && new Opening(chords).fits(midi));
+  }
+
+  /** Starts at the awaited chord if `firstKey` is one of its keys and may be played. */
+  start(isPaused: boolean, firstKey?: number): void {
+    const { context, gate } = this;
+    if (firstKey !== undefined && gate.awaited && gate.open && gate.awaits(firstKey)) this.moveTo(gate.awaited.atMs);
+    if (isPaused && context.isSection) this.opening = new Opening(context.chords);
+    context.run(this.countsIn);
+  }
+
   pump(): void {
-    if (this.heldForABeat) this.transport.silence();
+    const { context } = this;
+    if (!context.keepRunning(this.countsIn)) return;
+    // The lap ends at the seam and no sooner, as its last note can still be spoilt.
+    context.endLap(this.positionMs, (lap) => this.closeLap(lap));
+    context.schedule();
+    this.gate.pump();
   }
 
-  /** Gives no verdict on a key that is neither wrong nor the last of its chord. */
-  press(midi: number, atMs: number): Verdict | undefined {
-    const { awaited, leeway, transport } = this;
-    if (!awaited?.item.keys.has(midi)) {
-      const measure = awaited?.item.measure ?? stepAt(transport.timeline, transport.positionMs).measure.number;
-      if (!this.isAllowed(midi)) return { hits: 0, misses: 1, measure };
-      leeway.struck(midi, true);
-      return undefined;
+  press(midi: number, atMs: number): void {
+    const { context, gate } = this;
+    const opening = (this.opening = this.opening?.fits(midi) ? this.opening : undefined);
+    // While the keys fit both the opening and the music at the pause, the music goes on from the pause.
+    if (opening && (opening.isUntouched ? !gate.awaits(midi) : gate.isWrong(midi))) {
+      return this.restartLap(opening, midi, atMs);
     }
 
-    const { keys, measure } = awaited.item;
-    leeway.struck(midi, this.open && !this.struckAt.has(midi));
-    if (this.open) this.struckAt.set(midi, atMs);
-    if (this.takenAt(atMs).length < keys.size) return undefined;
-
-    const timing = this.timing();
-    leeway.finished(awaited);
-    this.goOnFrom(awaited);
-    return { hits: keys.size, misses: 0, measure, timing };
+    if (!context.transport.running) context.run(false);
+    const judgement = gate.press(midi, atMs);
+    opening?.press(midi, judgement?.hits ?? 0);
+    if (judgement) this.report(judgement);
   }
 
-  private get heldMs(): number {
-    const { awaited, transport } = this;
-    return awaited && transport.running ? -transport.msUntil(awaited.atMs) : 0;
+  private get countsIn(): boolean {
+    const { countIn, metronome } = this.context.settings;
+    return countIn || metronome;
   }
 
-  private get beatMs(): number {
-    const { timeline, positionMs, rate } = this.transport;
-    return pulseOn(timeline, positionMs).beatMs / rate;
+  private moveTo(positionMs: number): void {
+    this.context.moveTo({ timeline: this.context.transport.timeline, positionMs });
   }
 
-  private get heldForABeat(): boolean {
-    return this.holding && this.heldMs >= this.beatMs;
+  /** The keys since the pause were the opening, so they count towards a new lap. None is a hit twice. */
+  private restartLap({ played, next, struck, hits: earned }: Opening, midi: number, atMs: number): void {
+    this.moveTo(0);
+    let keys = 0;
+    for (const item of played) {
+      keys += item.keys.size;
+      const hits = clamp(keys - earned, 0, item.keys.size);
+      this.report({ chord: { item, atMs: item.atMs }, hits, misses: 0, timing: 'onTime' });
+    }
+    this.moveTo((next as Chord).atMs);
+    for (const key of [...struck, midi]) this.press(key, atMs);
   }
 
-  private takenAt(clockMs: number): number[] {
-    return [...this.struckAt].filter(([, struckMs]) => clockMs - struckMs <= CHORD_WINDOW_MS).map(([midi]) => midi);
+  private report({ chord, ...judgement }: Judgement): void {
+    const lap = this.lapOf(chord);
+    const count = this.laps.get(lap) ?? { chords: 0, hasFault: false };
+    if (judgement.timing) count.chords++;
+    count.hasFault ||= judgement.misses > 0 || judgement.timing === 'stop';
+    this.laps.set(lap, count);
+    this.context.report({ ...judgement, chord: chord?.item, lap });
   }
 
-  /** Whether the hand has less than a bar's rest before this chord, so that going there skips nothing of note. */
-  private comesNext({ atMs }: Entry<Chord>): boolean {
-    const { timeline, positionMs } = this.transport;
-    const { beatMs, perBar } = pulseOn(timeline, positionMs);
-    const isOwn = notesAt(timeline, Math.max(positionMs, atMs - beatMs * perBar)).some((note) =>
-      plays(this.hands, note),
-    );
-    return atMs - positionMs < beatMs * perBar || isOwn;
+  private lapOf(chord: Entry<Chord> | undefined): number {
+    return this.context.lapAt(chord?.atMs ?? this.positionMs);
   }
 
-  /** A player who rushes gets ever further ahead, so early is also judged from their own last chord. */
-  private followsInStep(awaited: Entry<Chord>): boolean {
-    const { lastPlayed, transport } = this;
-    if (!lastPlayed) return false;
-    const gapMs = (awaited.atMs - lastPlayed.atMs) / transport.rate;
-    const allowanceMs = Math.max(EARLY_MS, Math.min(gapMs / 2, this.beatMs));
-    return this.clock.now() - lastPlayed.clockMs >= gapMs - allowanceMs;
-  }
-
-  /** A chord is timed by its first key. The learner is free to choose when to come in. */
-  private timing(): Timing {
-    const { lastPlayed } = this;
-    if (!lastPlayed) return 'onTime';
-    if (this.heldForABeat && this.heldMs >= STOP_MS) return 'stop';
-    const lateMs = this.heldMs - (this.clock.now() - Math.min(...this.struckAt.values()));
-    if (lateMs > ON_TIME_MS) return 'late';
-    // Nobody has to sit out the count-in that follows a stop.
-    return lateMs < -ON_TIME_MS && !lastPlayed.countsIn ? 'early' : 'onTime';
-  }
-
-  private goOnFrom(chord: Entry<Chord>): void {
-    const { transport, metronome, holding, heldForABeat } = this;
-    // The music jumps to a player who is well ahead of it, or who cuts a count-in short.
-    const catchesUp = this.heldMs < -EARLY_MS;
-    this.cursor.advance();
-    this.awaitNext();
-
-    const countsIn = heldForABeat && metronome.enabled && this.awaited !== undefined;
-    this.lastPlayed = { ...chord, clockMs: this.clock.now(), countsIn };
-    const countIn = countsIn ? oneBarCountIn(pulseOn(transport.timeline, chord.atMs), chord.atMs) : NO_COUNT_IN;
-    if (holding || catchesUp) transport.resume(chord.atMs, countIn.lengthMs);
-    if (countsIn || catchesUp) metronome.start(chord.atMs, countIn);
-  }
-
-  private awaitNext(): void {
-    this.struckAt.clear();
-    this.transport.holdAtMs = this.awaited?.atMs ?? Infinity;
-  }
-
-  /** A right key out of turn, an optional note nearby, or one of this hand's notes that is still sounding. */
-  private isAllowed(midi: number): boolean {
-    if (this.leeway.allows(midi) || this.lastPlayed?.item.optional.has(midi)) return true;
-    const sounding = notesAt(this.transport.timeline, this.reachedMs);
-    return sounding.some((note) => note.midi === midi && plays(this.hands, note));
+  /** Says whether the lap was clean. One in which the chosen hand rests is not. */
+  private closeLap(lap: number): boolean {
+    const count = this.laps.get(lap);
+    for (const number of this.laps.keys()) if (number <= lap) this.laps.delete(number);
+    return count !== undefined && !count.hasFault && count.chords === this.context.chords.length;
   }
 }

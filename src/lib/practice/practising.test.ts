@@ -4,9 +4,9 @@ import { rig } from '../../../tests/support/playerRig';
 import { START_DELAY_MS } from '../../constants/playback';
 
 function playing(file, setup) {
-  const session = rig(file, setup);
-  session.player.play();
-  return session;
+  const rigged = rig(file, setup);
+  rigged.player.play();
+  return rigged;
 }
 
 describe('beats a minute', () => {
@@ -97,7 +97,7 @@ describe('a speed ramp', () => {
   });
 
   test('adds it in play-along only after a lap with no wrong key and no stop', () => {
-    const { run, runUntil, tap, litKeys, state } = playing(at120([notes('C4 D4', 2)]), { ...RAMP, playAlong: true });
+    const { run, runUntil, tap, litKeys, state } = playing(at120([notes('C4 D4', 2)]), { ...RAMP, mode: 'playAlong' });
     const tempos = [() => undefined, () => tap(G4), () => run(2000), () => undefined].map((mishap) => {
       tap(...litKeys());
       runUntil(() => state().waiting);
@@ -114,12 +114,12 @@ describe("the other hand's volume", () => {
   const volumes = ({ output }) => Object.fromEntries(output.notes().map(({ midi, volume }) => [midi, volume]));
 
   test('is its own for listening and for play-along', () => {
-    const session = playing(MELODY_OVER_BASS, { hands: 'right', otherHandVolume: { listen: 0.3, playAlong: 0.6 } });
-    expect(volumes(session)).toEqual({ [E4]: 1, [C3]: 0.3 });
-    session.player.seekMeasure(2);
-    session.player.setPlayAlong(true);
-    session.playLitKeysToTheEnd();
-    expect(volumes(session)[G3]).toBe(0.6);
+    const rigged = playing(MELODY_OVER_BASS, { hands: 'right', otherHandVolume: { listen: 0.3, playAlong: 0.6 } });
+    expect(volumes(rigged)).toEqual({ [E4]: 1, [C3]: 0.3 });
+    rigged.player.seekMeasure(2);
+    rigged.player.setMode('playAlong');
+    rigged.playLitKeysToTheEnd();
+    expect(volumes(rigged)[G3]).toBe(0.6);
   });
 
   test('at 0 schedules nothing, and raised from there joins in mid-note', () => {
@@ -141,7 +141,7 @@ describe('a sound delay', () => {
   });
 
   test('lets a learner who plays with what they hear keep the metronome steady and lose no accompaniment', () => {
-    const setup = { soundDelayMs: 300, playAlong: true, metronome: true, hands: 'right' };
+    const setup = { soundDelayMs: 300, mode: 'playAlong', metronome: true, hands: 'right' };
     const { run, tap, state, tickTimes, pitches } = playing(MELODY_OVER_BASS, setup);
     run(START_DELAY_MS + 2000 + 300);
     for (let count = 0; count < 8; count++) {

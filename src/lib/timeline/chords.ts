@@ -5,6 +5,8 @@ import { plays, stepOf, type Hands, type Timeline } from './timeline';
 /** The keys that play-along awaits together. A pitch that two voices share is one key. */
 export interface Chord {
   atMs: number;
+  /** The timeline's step, and the number of its measure. */
+  step: number;
   measure: number;
   keys: Map<number, PlayedNote>;
   /** Keys that may be played around this chord without a miss: graces, ornaments, hidden and tied-over notes. */
@@ -23,7 +25,7 @@ export function chordsOf(timeline: Timeline, hands: Hands, range?: KeyRange): Ch
   for (const note of notes.filter(isAwaited)) {
     if (chords.at(-1)?.atMs !== note.atMs) {
       const measure = stepOf(timeline, note.step).measure.number;
-      chords.push({ atMs: note.atMs, measure, keys: new Map(), optional: new Set() });
+      chords.push({ atMs: note.atMs, step: note.step, measure, keys: new Map(), optional: new Set() });
     }
     chords.at(-1)?.keys.set(note.midi, note);
   }

@@ -5,6 +5,19 @@ import type { Measure } from '../score/schema';
 export interface Loop {
   from: number;
   to: number;
+  /** The step of the played order to start from, which tells one pass or ending from another. */
+  step?: number;
+}
+
+/** Joins ascending numbers into runs: neighbours, or whatever `joins` allows. */
+export function joinRuns(numbers: readonly number[], joins = (run: Loop, next: number) => next === run.to + 1): Loop[] {
+  const runs: Loop[] = [];
+  for (const number of numbers) {
+    const run = runs.at(-1);
+    if (run && joins(run, number)) run.to = number;
+    else runs.push({ from: number, to: number });
+  }
+  return runs;
 }
 
 /** For each step, how many times the order has turned back before it. */
@@ -52,6 +65,14 @@ function firstLap(order: readonly number[], { from, to }: Loop): LapStep[] {
   return stretch.slice(Math.max(0, start)).filter(({ number }) => number >= from && number <= to);
 }
 
+/** The played order from the loop's own step, if that leads forwards from its first measure to its last. */
+function lapFromStep(order: readonly number[], { from, to, step }: Loop): LapStep[] | undefined {
+  if (step === undefined || order[step] !== from) return undefined;
+  const lap = order.slice(step, order.indexOf(to, step) + 1).map((number, index) => ({ number, step: step + index }));
+  const ascends = lap.every(({ number }, index) => number > (lap[index - 1]?.number ?? 0));
+  return lap.length > 0 && ascends ? lap : undefined;
+}
+
 /** One lap of a loop that is set at `currentStep`. It lies on that pass, if the pass plays the same measures. */
 export function lapOf(
   measures: readonly Measure[],
@@ -59,6 +80,8 @@ export function lapOf(
   currentStep: number,
   loop: Loop,
 ): LapStep[] {
+  const exact = lapFromStep(order, loop);
+  if (exact) return exact;
   const stepFor = (number: number) => stepForMeasure(measures, order, currentStep, number);
   const lap = firstLap(order, loop);
   if (lap.length === 0) {

@@ -3,15 +3,21 @@ import { clamp } from '../numbers';
 import type { ScoreDocument } from '../score/schema';
 import { msAtBeat } from '../score/tempo';
 import { lapOf, stepForMeasure, type LapStep, type Loop } from './passes';
-import { renderingOf, type Settings } from '../playback/settings';
-import { buildTimeline, inLap, stepAt, stepOf, wholeTimeline, withRest, type Timeline } from './timeline';
+import { buildTimeline, inLap, stepAt, stepOf, wholeTimeline, withRest } from './timeline';
+import type { Rendering, Timeline } from './timeline';
 
 export interface Place {
   timeline: Timeline;
   positionMs: number;
 }
 
-/** Some measures that are played round and round, or just once. */
+export interface RouteOptions {
+  rendering: Rendering;
+  /** A bar's rest between the laps of a loop. */
+  loopRest: boolean;
+}
+
+/** A loop, which is cyclic, or a passage, which is played once. */
 interface Section {
   range: Loop;
   cyclic: boolean;
@@ -24,11 +30,11 @@ export class Route {
 
   constructor(
     private readonly score: ScoreDocument,
-    private settings: Settings,
+    private options: RouteOptions,
   ) {}
 
   get whole(): Timeline {
-    return wholeTimeline(this.score, renderingOf(this.settings));
+    return wholeTimeline(this.score, this.options.rendering);
   }
 
   get loop(): Loop | undefined {
@@ -44,11 +50,11 @@ export class Route {
     return this.section?.lap[index]?.step ?? index;
   }
 
-  /** The same place as these settings play it, if that is on another timeline. */
-  follow(from: Place, settings: Settings): Place | undefined {
-    const old = this.settings;
-    this.settings = settings;
-    if (renderingOf(old) === renderingOf(settings) && (old.loopRest === settings.loopRest || !this.loop)) return;
+  /** Takes new options. If they change the timeline, returns the same place on the new one. */
+  setOptions(from: Place, options: RouteOptions): Place | undefined {
+    const old = this.options;
+    this.options = options;
+    if (old.rendering === options.rendering && (old.loopRest === options.loopRest || !this.loop)) return;
     const timeline = this.build();
     const positionMs = inLap(from.timeline, from.positionMs);
     return { timeline, positionMs: timeline.cyclic && positionMs >= timeline.durationMs ? 0 : positionMs };
@@ -79,7 +85,8 @@ export class Route {
   enter({ timeline, positionMs }: Place, ends: Loop, cyclic: boolean): Place {
     const { measures, playOrder } = this.score;
     const inScore = (number: number) => clamp(number, 1, measures.length);
-    const range = { from: inScore(Math.min(ends.from, ends.to)), to: inScore(Math.max(ends.from, ends.to)) };
+    const { from, to, step } = ends;
+    const range = { from: inScore(Math.min(from, to)), to: inScore(Math.max(from, to)), step };
     const lap = lapOf(measures, playOrder, this.wholeIndex(stepAt(timeline, positionMs).index), range);
     this.section = { range, cyclic, lap };
     return { timeline: this.build(), positionMs: 0 };
@@ -107,11 +114,11 @@ export class Route {
   }
 
   private build(): Timeline {
-    const { score, section, settings } = this;
+    const { score, section, options } = this;
     if (!section) return this.whole;
     const order = section.lap.map((step) => step.number);
-    const timeline = buildTimeline(score, order, renderingOf(settings), section.cyclic);
-    return timeline.cyclic && settings.loopRest ? withRest(timeline) : timeline;
+    const timeline = buildTimeline(score, order, options.rendering, section.cyclic);
+    return timeline.cyclic && options.loopRest ? withRest(timeline) : timeline;
   }
 }
 

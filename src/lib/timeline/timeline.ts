@@ -87,6 +87,11 @@ export function wholeTimeline(score: ScoreDocument, rendering: Rendering = 'free
   return (built[rendering] ??= buildTimeline(score, score.playOrder, rendering));
 }
 
+/** The numbers of the measures that it plays, each once and ascending. */
+export function measuresOn({ steps }: Timeline): number[] {
+  return [...new Set(steps.map((step) => step.measure.number))].sort((a, b) => a - b);
+}
+
 /** A position with the finished laps of a loop taken off. */
 export function inLap(timeline: Timeline, positionMs: number): number {
   return timeline.cyclic ? modulo(positionMs, timeline.durationMs) : positionMs;

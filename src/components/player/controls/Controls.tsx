@@ -14,7 +14,7 @@ import { Toggle } from './Toggle';
 export function Controls({ loopPicker }: { loopPicker: LoopPicker }) {
   const { player, score } = useOpenScore();
   const metronome = usePlayerState((state) => state.metronome);
-  const playAlong = usePlayerState((state) => state.playAlong);
+  const takesNotes = usePlayerState((state) => state.takesNotes);
   const looping = usePlayerState((state) => state.loop !== undefined);
 
   if (!score.playable) {
@@ -53,8 +53,8 @@ export function Controls({ loopPicker }: { loopPicker: LoopPicker }) {
       <Toggle
         icon="gesture-tap"
         label={PLAYER.playAlong}
-        on={playAlong}
-        onPress={() => player.setPlayAlong(!playAlong)}
+        on={takesNotes}
+        onPress={() => player.setMode(takesNotes ? 'listen' : 'playAlong')}
         testID="play-along"
       >
         <SessionsLeftBadge />

@@ -31,7 +31,7 @@ export function PlayerKeys({ strip, width, keysHeight, laneHeight, guide }: Keys
     dueNotes: usePlayerState((state) => state.dueNotes),
     takenKeys: usePlayerState((state) => state.takenKeys),
     wrongKeys: usePlayerState((state) => state.wrongKeys),
-    playAlong: usePlayerState((state) => state.playAlong),
+    waitsForKeys: usePlayerState((state) => state.waitsForKeys),
   });
   const down = usePlayerState((state) => state.keysDown);
   return (

@@ -13,7 +13,7 @@ const USUAL_RAMP_START_PCT = 60;
 
 function LoopEnds({ loop }: { loop: Loop }) {
   const { player, score } = useOpenScore();
-  const end = (name: keyof Loop, label: string, min: number, max: number) => (
+  const end = (name: 'from' | 'to', label: string, min: number, max: number) => (
     <StepperRow
       {...{ label, min, max }}
       value={loop[name]}
@@ -55,7 +55,7 @@ export function LoopOptions() {
   const loop = usePlayerState((state) => state.loop);
   const loopRest = usePlayerState((state) => state.loopRest);
   const ramp = usePlayerState((state) => state.ramp);
-  const playAlong = usePlayerState((state) => state.playAlong);
+  const takesNotes = usePlayerState((state) => state.takesNotes);
 
   function toggleLoop() {
     const { number } = player.getState().step.measure;
@@ -80,7 +80,7 @@ export function LoopOptions() {
       />
       <SwitchRow
         label={PLAYER.ramp}
-        hint={PLAYER.rampHint(RAMP_STEP_PCT, playAlong)}
+        hint={PLAYER.rampHint(RAMP_STEP_PCT, takesNotes)}
         on={ramp !== undefined}
         onChange={switchRamp}
         testID="speed-ramp"

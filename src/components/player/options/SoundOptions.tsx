@@ -2,7 +2,6 @@ import { SOUND_DELAY_MS } from '../../../constants/playback';
 import { PLAYER } from '../../../constants/strings/player';
 import { useOpenScore } from '../../../context/PlayerProvider';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
-import { modeOf } from '../../../lib/playback/settings';
 import { OptionGroup, SliderRow, SwitchRow } from './OptionRows';
 
 interface VolumeProps {
@@ -28,7 +27,7 @@ function Volume({ volume, onChange, ...words }: VolumeProps) {
 
 export function SoundOptions() {
   const { player } = useOpenScore();
-  const mode = usePlayerState(modeOf);
+  const mode = usePlayerState((state) => state.mode);
   const hasBothHands = usePlayerState((state) => state.hands === 'both');
   const metronomeVolume = usePlayerState((state) => state.metronomeVolume);
   const otherHand = usePlayerState((state) => state.otherHandVolume);

@@ -13,12 +13,12 @@ import type { Reader } from '../../../lib/reading/reader';
 import { boxStyle } from './boxStyle';
 import { Dividers } from './Dividers';
 import { Highlight } from './Highlight';
-import { LoopMarks } from './LoopMarks';
+import { LoopTint } from './LoopTint';
 import { PageStatuses } from './PageStatuses';
 import { ScoreGestures } from './ScoreGestures';
 import { Tiles } from './Tiles';
 import { TapZones } from './TapZones';
-import { WeakMarks } from './WeakMarks';
+import { WeakMeasures } from './WeakMeasures';
 
 interface Props {
   reader: Reader;
@@ -29,7 +29,7 @@ interface Props {
   onShowControls(): void;
 }
 
-/** What is in the viewport: marks behind the ink, and touch targets over it. */
+/** What is in the viewport: highlights behind the ink, and touch targets over it. */
 export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowControls }: Props) {
   const [{ noteSize }, changeDisplay] = useDisplay();
   const turn = useTurn(reader);
@@ -44,8 +44,8 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
     <ScoreGestures onTurn={turn} onPinch={(factor) => changeDisplay({ noteSize: pinchedNoteSize(noteSize, factor) })}>
       <View style={styles.paper} testID="score-page">
         <Highlight reader={reader} shown={shown} />
-        <LoopMarks shown={shown} pickedFrom={loopPicker.picking?.from} />
-        <WeakMarks shown={shown} />
+        <LoopTint shown={shown} pickedFrom={loopPicker.picking?.from} />
+        <WeakMeasures shown={shown} />
         <Tiles viewport={viewport} view={view} drawsAhead={isReady} />
         <Dividers viewport={viewport} slots={view.slots} />
         {settled &&

@@ -4,8 +4,8 @@ import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { DrawnFragment } from '../../../lib/reading/geometry';
 import { boxStyle } from './boxStyle';
 
-/** Underlines the measures that went badly in the last play-along. */
-export function WeakMarks({ shown }: { shown: DrawnFragment[] }) {
+/** Underlines the measures whose latest playing went badly. */
+export function WeakMeasures({ shown }: { shown: DrawnFragment[] }) {
   const styles = useStyles();
   const weak = usePlayerState((state) => state.weakMeasures);
   return shown

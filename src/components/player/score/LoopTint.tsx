@@ -2,14 +2,16 @@ import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import type { DrawnFragment } from '../../../lib/reading/geometry';
+import { measuresOn } from '../../../lib/timeline/timeline';
 import { Text } from '../../common/Text';
 import { boxStyle } from './boxStyle';
 
-/** Tints the looped measures, with a flag A at the first and B at the last. A lesson's passage has no flags. */
-export function LoopMarks({ shown, pickedFrom }: { shown: DrawnFragment[]; pickedFrom: number | undefined }) {
+/** Tints the measures that a loop plays, with a flag A at the first and B at the last. A lesson's passage has no flags. */
+export function LoopTint({ shown, pickedFrom }: { shown: DrawnFragment[]; pickedFrom: number | undefined }) {
   const styles = useStyles();
   const loop = usePlayerState((state) => state.loop ?? state.passage);
   const hasFlags = usePlayerState((state) => state.passage === undefined);
+  const timeline = usePlayerState((state) => state.timeline);
   const from = loop?.from ?? pickedFrom;
   if (from === undefined) return null;
 
@@ -18,8 +20,9 @@ export function LoopMarks({ shown, pickedFrom }: { shown: DrawnFragment[]; picke
       {letter}
     </Text>
   );
+  const tinted = loop ? measuresOn(timeline) : [from];
   return shown
-    .filter(({ fragment: { measure } }) => measure.number >= from && measure.number <= (loop?.to ?? from))
+    .filter(({ fragment }) => tinted.includes(fragment.measure.number))
     .map(({ fragment, box }) => {
       const { number, continuations } = fragment.measure;
       const isFirst = number === from && fragment.beat === 0;

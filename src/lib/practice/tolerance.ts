@@ -2,14 +2,14 @@ import type { Chord } from '../timeline/chords';
 import type { Cursor, Entry } from '../timeline/cursor';
 
 /**
- * Knows the right keys that are not the awaited ones. A learner whose chord did not count, being too early or too
- * slow, may play it again or go straight on, and has played no wrong key either way.
+ * The keys that are neither awaited nor wrong. When a chord was too early or too slow to count, the learner may
+ * play it again or go straight on, and neither is a miss.
  */
-export class Leeway {
+export class Tolerance {
   /** The chords from the awaited one up to the one that the learner has got to, whether they counted or not. */
   private reached: Entry<Chord>[] = [];
   private readonly triedKeys = new Set<number>();
-  /** The last finished chord, if it took more than one go: the rest of that go may still come. */
+  /** The last finished chord, if it took more than one attempt: more of its keys may still come. */
   private retried?: Chord;
   private retrying = false;
 
@@ -23,9 +23,9 @@ export class Leeway {
     return inReach || (this.retried?.keys.has(midi) ?? false);
   }
 
-  /** `isFirstGo` is false for an awaited key that came too early, or had come before. */
-  struck(midi: number, isFirstGo: boolean): void {
-    if (!isFirstGo || this.retried?.keys.has(midi)) this.retrying = true;
+  /** `isFirstAttempt` is false for an awaited key that came too early, or had come before. */
+  struck(midi: number, isFirstAttempt: boolean): void {
+    if (!isFirstAttempt || this.retried?.keys.has(midi)) this.retrying = true;
     const keys = this.ahead.peek()?.item.keys;
     if (!keys?.has(midi) || this.triedKeys.add(midi).size < keys.size) return;
     this.ahead.advance();

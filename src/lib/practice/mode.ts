@@ -1,0 +1,84 @@
+/** What a mode is, and what it may use of playback. */
+import type { Clock } from '../audio/output';
+import type { KeyRange } from '../keyboard/noteInput';
+import type { CountIn } from '../timeline/beats';
+import type { Chord } from '../timeline/chords';
+import type { PlayedNote } from '../timeline/playedNotes';
+import type { Place } from '../timeline/route';
+import type { Hands } from '../timeline/timeline';
+import type { Verdict } from './scorecard';
+
+/** A way to go through the music. It owns where the music is and what a note means. */
+export interface Mode {
+  /** The position on show. */
+  readonly positionMs: number;
+  /** Where the music would go on from after a pause. */
+  readonly resumeMs: number;
+  readonly ended: boolean;
+  readonly cue: Cue;
+  /** Whether the app sounds this note of the chosen hands. */
+  sounds(note: PlayedNote): boolean;
+  /** The transport has been stopped and moved, perhaps to other chords. */
+  reset(): void;
+  /** Whether this key starts stopped music. */
+  startsOn(midi: number, isPaused: boolean): boolean;
+  start(isPaused: boolean, firstKey?: number): void;
+  /** Called often while the music plays. */
+  pump(): void;
+  /** A key went down while the music plays. */
+  press(midi: number, atMs: number): void;
+}
+
+/** What the keys show. */
+export interface Cue {
+  /** The notes whose keys are lit. */
+  dueNotes: readonly PlayedNote[];
+  /** False while it is too early for them. */
+  isOpen: boolean;
+  /** The music is being held for the user. */
+  waiting: boolean;
+  /** The keys of the awaited chord, and those of them that have been played. */
+  awaitedKeys: readonly number[];
+  takenKeys: readonly number[];
+  /** Every key of the awaited chord has been played, but too far apart to count. */
+  isChordSpread: boolean;
+}
+
+/** The transport, as far as a mode steers it. */
+export interface TransportControl extends Place {
+  holdAtMs: number;
+  readonly running: boolean;
+  readonly countingIn: boolean;
+  readonly ended: boolean;
+  readonly horizonMs: number;
+  readonly rate: number;
+  msUntil(positionMs: number): number;
+  resume(positionMs: number, leadMs: number): void;
+  silence(): void;
+}
+
+/** The sequencer, as a mode sees it. */
+export interface ModeContext {
+  readonly clock: Clock;
+  readonly transport: TransportControl;
+  readonly metronome: { start(fromMs: number, countIn: CountIn): void };
+  readonly settings: { hands: Hands; metronome: boolean; countIn: boolean; keyRange: KeyRange | undefined };
+  /** What the chosen hands have to play on the transport's timeline. */
+  readonly chords: readonly Chord[];
+  /** A loop or a passage is set. */
+  readonly isSection: boolean;
+  /** Numbers each time through the music: every lap of a loop, and every move back, has a higher number. */
+  lapAt(positionMs: number): number;
+  /** Stops the music there. */
+  moveTo(place: Place): void;
+  /** Runs the transport and the metronome from where they stand. */
+  run(countsIn: boolean): void;
+  /** Runs them again after a move, and says whether they are running. */
+  keepRunning(countsIn: boolean): boolean;
+  /** Closes a lap that ends by this position. A speed ramp climbs if it passes. */
+  endLap(reachedMs: number, passes: (lap: number) => boolean): void;
+  /** Schedules the notes and ticks that have come due. */
+  schedule(): void;
+  /** A mode may judge a key at once or later, up to the `reset` that follows a stop. */
+  report(verdict: Verdict): void;
+}
