@@ -9,7 +9,7 @@ import { useDeviceValue } from '../library/useDeviceValue';
 export function useDrill(drill: Drill) {
   const library = useLibrary();
   const [saved, save, ready] = useDeviceValue(`drill:${drill}`, drillMemorySchema);
-  const memory = saved ?? drillMemorySchema.parse(undefined);
+  const memory = saved ?? drillMemorySchema.parse({});
   const [quiz, setQuiz] = useState<Quiz>();
 
   /** A run stays with the account that began it. */

@@ -24,6 +24,13 @@ export const drillMemorySchema = z
 
 export type DrillMemory = z.infer<typeof drillMemorySchema>;
 
+/** The later settings, every note that either has reached, and each note's better streak. */
+export function mergeDrillMemory(earlier: DrillMemory, later: DrillMemory): DrillMemory {
+  const length = Math.max(earlier.streaks.length, later.streaks.length);
+  const best = (at: number) => Math.max(earlier.streaks[at] ?? -1, later.streaks[at] ?? -1);
+  return { ...later, streaks: Array.from({ length }, (_, at) => best(at)) };
+}
+
 export function afterAnswer(streaks: Streaks, index: number, right: boolean, noteCount: number): Streaks {
   const next = streaks.map((streak, at) => (at !== index ? streak : right ? Math.min(BEST_STREAK, streak + 1) : -1));
   const mastered = next.every((streak) => streak >= WIDENING.streak);

@@ -61,6 +61,25 @@ export class Library {
     });
   }
 
+  newId(): string {
+    return this.world.newId();
+  }
+
+  now(): number {
+    return this.world.now();
+  }
+
+  get<K extends Kind>(kind: K, id: string): Value<K> | undefined {
+    return this.replicas[kind].get(id);
+  }
+
+  /** Returns a way to put the record back as it was. */
+  remove(kind: Kind, id: string): () => void {
+    const value = this.get(kind, id);
+    this.set(kind, id, null);
+    return () => value && this.set(kind, id, value);
+  }
+
   /** How many changes the server has yet to confirm. */
   waiting(): number {
     return Object.values(this.replicas).reduce((sum, { tables: [, changes] }) => sum + changes.rows.size, 0);
