@@ -1,4 +1,4 @@
-/** Shares the screen out in the Player. Known heights let the page be drawn on the first frame, with no measuring. */
+/** Divides the screen between the Player's parts. Known heights let the page be drawn on the first frame. */
 import { GUIDE_HEIGHT } from '../constants/keyboard';
 import { TOUCH } from '../constants/theme';
 import { clamp } from './numbers';
@@ -11,6 +11,8 @@ export interface Parts {
   /** Low keys, which only show what to play. */
   guide?: boolean;
   twoRowsOfKeys?: boolean;
+  /** A zoom has split one row of keys into two, which each keep its height. */
+  addedRow?: boolean;
   fallingNotes?: boolean;
   /** Falling notes leave the score this much, as far as they can. */
   systemHeight?: number;
@@ -22,10 +24,14 @@ const HEIGHTS = {
   twoRows: { keys: [0.2, 120, 190], lane: [0.165, 64, 150] },
   sideways: { keys: [0.23, 76, 170], lane: [0.15, 32, 110] },
 } as const;
+/** Over a guide, the falling notes get the room that full keys would take. */
+const GUIDE_LANE = [0.26, 32, 240] as const;
 
-export function playerLayout(screen: Size, { keyboard, guide, twoRowsOfKeys, fallingNotes, systemHeight = 0 }: Parts) {
+export function playerLayout(screen: Size, parts: Parts) {
+  const { keyboard, guide, twoRowsOfKeys, addedRow, fallingNotes, systemHeight = 0 } = parts;
   const sideways = isSideways(screen);
   const { keys, lane } = HEIGHTS[sideways ? 'sideways' : twoRowsOfKeys ? 'twoRows' : 'oneRow'];
+  const laneLimits = addedRow ? HEIGHTS.twoRows.lane : guide && !sideways ? GUIDE_LANE : lane;
   const heightOf = ([share, least, most]: readonly [number, number, number], room = Infinity) =>
     Math.round(clamp(Math.min(screen.height * share, room), least, most));
   /** Otherwise the position shares the bar with the choice of hands. */
@@ -33,9 +39,9 @@ export function playerLayout(screen: Size, { keyboard, guide, twoRowsOfKeys, fal
 
   const { header, position, controls, keyboardTools } = BAR_HEIGHT;
   const barsHeight = header + keyboardTools + (sideways ? 0 : controls) + (hasPositionBar ? position : 0);
-  const keysHeight = !keyboard ? 0 : guide ? GUIDE_HEIGHT : heightOf(keys);
+  const keysHeight = !keyboard ? 0 : guide ? GUIDE_HEIGHT : heightOf(keys) * (addedRow ? 2 : 1);
   const room = screen.height - barsHeight - keysHeight;
-  const laneHeight = keyboard && fallingNotes ? heightOf(lane, room - systemHeight) : 0;
+  const laneHeight = keyboard && fallingNotes ? heightOf(laneLimits, room - systemHeight) : 0;
   const score = { width: screen.width, height: Math.max(1, room - laneHeight) };
   return { sideways, hasPositionBar, keysHeight, laneHeight, score };
 }

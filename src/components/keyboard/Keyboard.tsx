@@ -8,14 +8,16 @@ import type { Clock } from '../../lib/audio/output';
 import type { NameStyle } from '../../lib/keyboard/keys';
 import type { KeyLights } from '../../lib/keyboard/lights';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
-import type { KeyboardLayout, Pane } from '../../lib/keyboard/panes';
+import { mayMove, type KeyboardLayout, type Pane } from '../../lib/keyboard/panes';
 import { KeyBed } from './KeyBed';
 import { KeyWindow } from './KeyWindow';
 import { PianoKey } from './PianoKey';
 
 interface Props {
-  /** From `layOutKeyboard`. A new one waits until every finger has lifted. */
+  /** From `layOutKeyboard`. A new one waits for the fingers to lift, except those on `held` keys. */
   layout: KeyboardLayout;
+  /** Keys that are written to be held while the lit ones are played. */
+  held?: readonly number[];
   lights: KeyLights;
   /** Keys that are held down on some other instrument. */
   down?: readonly number[];
@@ -36,9 +38,10 @@ export function Keyboard({ layout: wanted, lights, down = [], names = 'letter', 
   const styles = useStyles();
   const fingers = useFingers(props.clock, props.onNote);
   const [layout, setLayout] = useState(wanted);
-  if (layout !== wanted && (fingers.keys.length === 0 || layout.width !== wanted.width)) setLayout(wanted);
+  const isResized = layout.width !== wanted.width || layout.height !== wanted.height;
+  if (layout !== wanted && (isResized || mayMove(fingers.keys, props.held))) setLayout(wanted);
 
-  // One function for good, so that only the keys that change render again.
+  // A stable callback, so that only the keys that change render again.
   const latest = useRef(fingers);
   useEffect(() => void (latest.current = fingers));
   const tap = useCallback((midi: number) => latest.current.tap(midi), []);

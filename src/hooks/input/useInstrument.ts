@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { HEARD_KEY_MS } from '../../constants/input';
 import { useAudio } from '../../context/AudioProvider';
-import type { NoteTarget } from '../../lib/input/microphone';
+import type { NoteTarget } from '../../lib/input/noteTarget';
 import { MidiKeys } from '../../lib/input/midi';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
 import { useInputChoice } from './useInputChoice';

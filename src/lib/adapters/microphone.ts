@@ -2,7 +2,7 @@ import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import { CHUNK_MS } from '../../constants/input';
 import { SAMPLE_RATE } from '../audio/samples';
 import type { Open } from '../input/instrument';
-import type { Chunk } from '../input/microphone';
+import type { Chunk } from '../input/noteTarget';
 import { holdSession, releaseSession } from './audioSession';
 
 /** Android opens the input for voice recognition, and iOS without voice processing: neither cancels echo. */

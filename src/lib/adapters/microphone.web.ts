@@ -1,6 +1,6 @@
 import { CHUNK_MS } from '../../constants/input';
 import type { Open } from '../input/instrument';
-import type { Chunk } from '../input/microphone';
+import type { Chunk } from '../input/noteTarget';
 import { failureOf } from './browserFailure';
 
 /** These are made for speech, and would eat a held note. */

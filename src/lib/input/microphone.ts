@@ -1,24 +1,9 @@
 import { METER } from '../../constants/input';
-import type { NoteInput } from '../keyboard/noteInput';
 import { clamp } from '../numbers';
-import type { SoundLog } from '../playback/soundLog';
 import { Instrument, type Opened, type Opener } from './instrument';
+import type { Chunk, NoteTarget } from './noteTarget';
 
-/** A piece of mono sound from the microphone. */
-export interface Chunk {
-  samples: Float32Array;
-  sampleRate: number;
-}
-
-/** The practice that an instrument plays into. */
-export interface NoteTarget {
-  /** The clock, and the sounds that the app itself makes. */
-  output: SoundLog;
-  awaited(): readonly number[];
-  /** How late the app's sound leaves the speaker, as over Bluetooth. */
-  soundDelayMs?(): number;
-  onNote(note: NoteInput): void;
-}
+export type { Chunk, NoteTarget };
 
 /** The microphone. Its detector loads as it opens, which keeps that out of the app's start. */
 export class Microphone extends Instrument<Chunk> {

@@ -53,7 +53,12 @@ export function layOutKeyboard(
   return { width, height, panes };
 }
 
-/** For keys that are all there to be touched, with none lit to say which: every black key is a finger wide. */
+/** Keys do not move under a finger, unless it has to stay down while the next chord is played. */
+export function mayMove(touched: readonly number[], held: readonly number[] = []): boolean {
+  return touched.every((midi) => held.includes(midi));
+}
+
+/** Makes every black key a finger wide, for drills, where no light says which will be touched. */
 export function withWideBlackKeys(layout: KeyboardLayout): KeyboardLayout {
   const panes = layout.panes.map((pane) => ({
     ...pane,

@@ -9,8 +9,15 @@ export interface Stretch {
   span: number;
 }
 
-/** Keys that are struck together, by MIDI number, and the hand that plays each. */
-export type KeyChord = ReadonlyMap<number, { hand: Side }>;
+/** The hand that plays a key, and from when to when it is written to be down. */
+export interface ChordKey {
+  hand: Side;
+  atMs: number;
+  endMs: number;
+}
+
+/** Keys that are struck together, by MIDI number. */
+export type KeyChord = ReadonlyMap<number, ChordKey>;
 
 /** One stretch or two, and the span of each. */
 export interface Room {
@@ -91,8 +98,8 @@ function around(keys: readonly number[], span: number): Stretch {
   return { left: clamp(left, 0, WHITE_KEYS - span), span };
 }
 
-/** How badly a border just below `firstHigh` serves the hands: by cutting a hand's chord, or by swapping sides. */
-function awkwardness(chords: readonly KeyChord[], firstHigh: number): number {
+/** The cost of a border just below `firstHigh`: 3 for each hand's chord that it cuts, 1 for each on the wrong side. */
+function splitCost(chords: readonly KeyChord[], firstHigh: number): number {
   let faults = 0;
   for (const chord of chords) {
     for (const side of ['left', 'right']) {
@@ -107,7 +114,7 @@ function awkwardness(chords: readonly KeyChord[], firstHigh: number): number {
 /** The stretches that show a run, the lower one first. The run must come from `longestRun`, and not be empty. */
 export function stretchesFor({ chords, keys }: Run, { count, span }: Room): Stretch[] {
   if (count === 1) return [around(keys, span)];
-  const rated = splitsOf(keys, span).map((split) => ({ split, faults: awkwardness(chords, keys[split] ?? Infinity) }));
+  const rated = splitsOf(keys, span).map((split) => ({ split, faults: splitCost(chords, keys[split] ?? Infinity) }));
   const { split } = rated.reduce((best, other) => (other.faults < best.faults ? other : best));
   const { lowest, highest } = borders(keys, split, span);
   const lowEnd = split > 0 ? around(keys.slice(0, split), span).left + span : undefined;

@@ -11,7 +11,9 @@ import { layOutKeyboard } from './panes';
 import { shows } from './stretches';
 import { Strip, wholeRange } from './strip';
 
-const chordOf = (...keys) => new Map(keys.map((midi) => [midi, { hand: midi < 60 ? 'left' : 'right' }]));
+const chordOf = (...keys) =>
+  new Map(keys.map((midi) => [midi, { hand: midi < 60 ? 'left' : 'right', atMs: 0, endMs: 0 }]));
+const zoomTo = (keyWidth) => keyWidth && { keyWidth, mayAddRow: true };
 const keyWidthOf = (strip, width) => layOutKeyboard(strip.getState(), width, 120).panes[0].keyWidth;
 
 /** Follows every chord, and notes the moves, the chords out of view and the narrowest key. */
@@ -28,7 +30,7 @@ function follow(strip, chords, width) {
 
 function playThrough(score, hands, width, keyWidth = undefined) {
   const chords = chordsOf(wholeTimeline(score, 'plain'), hands).map((chord) => chord.keys);
-  const seen = follow(new Strip(writtenChords(score, hands), width, keyWidth), chords, width);
+  const seen = follow(new Strip(writtenChords(score, hands), width, zoomTo(keyWidth)), chords, width);
   return { ...seen, share: seen.moves / Math.max(1, chords.length) };
 }
 
@@ -77,12 +79,12 @@ test('only a range that overflows one row of a narrow screen asks for the height
 });
 
 test('zooming out stops at the least width', () => {
-  expect(new Strip([chordOf(60)], 390, 26).zoomed(1 / ZOOM_FACTOR)).toBe(KEY_WIDTH.least);
+  expect(new Strip([chordOf(60)], 390, zoomTo(26)).zoomed(1 / ZOOM_FACTOR)).toBe(KEY_WIDTH.least);
 });
 
 test('a chord too wide for the chosen zoom narrows the keys, which then come back', () => {
   const chords = [chordOf(60), chordOf(36, 48, 72, 84), ...Array.from({ length: 9 }, () => chordOf(60))];
-  const strip = new Strip(chords, 390, 72);
+  const strip = new Strip(chords, 390, zoomTo(72));
   expect(follow(strip, chords, 390)).toMatchObject({ hidden: 0, narrowest: 390 / 8 });
   expect(keyWidthOf(strip, 390)).toBeCloseTo(72);
 });
@@ -100,7 +102,7 @@ test('any chords on any screen are in view, on stretches that never overlap, whe
       zoom,
       drags,
       (chords, width, keyWidth, centres) => {
-        const strip = new Strip(chords, width, keyWidth);
+        const strip = new Strip(chords, width, zoomTo(keyWidth));
         strip.subscribe(() => {
           const edges = strip.getState().stretches.flatMap(({ left, span }) => [left, left + span]);
           expect([0, ...edges, WHITE_KEYS].every((edge, at, all) => at === 0 || edge >= all[at - 1] - 1e-6)).toBe(true);

@@ -1,7 +1,8 @@
 import { KEY_WIDTH } from '../../constants/keyboard';
 import { clamp } from '../numbers';
 import { Observable } from '../observable';
-import { arrange, stretchWidth, type Arrangement, type Form } from './arrangement';
+import { arrange, stretchWidth, type Arrangement, type Form, type Zoom } from './arrangement';
+import { heldKeys, untilLifted } from './heldKeys';
 import { WHITE_KEYS } from './keys';
 import { centreOf, fits, longestRun, shows, stretchesFor, stretchOf, type KeyChord, type Stretch } from './stretches';
 
@@ -20,7 +21,7 @@ export interface Upcoming {
 
 /** Keys that had to narrow for a wide chord stay so while another comes within this many. */
 const NARROW_FOR_CHORDS = 8;
-const MIDDLE_C: KeyChord = new Map([[60, { hand: 'right' }]]);
+const MIDDLE_C: KeyChord = new Map([[60, { hand: 'right', atMs: 0, endMs: 0 }]]);
 
 /** All these keys at once, however narrow that makes them, and two octaves at least. */
 export function wholeRange(keys: readonly number[]): KeyboardView {
@@ -32,25 +33,25 @@ export function wholeRange(keys: readonly number[]): KeyboardView {
   };
 }
 
-/** Keeps the due chord in view. When it has to move, it goes where it can stay for longest. */
+/** Keeps the due chord in view. It moves between held notes if it can, and goes where it can stay for longest. */
 export class Strip extends Observable<KeyboardView> {
   protected state: KeyboardView;
   private readonly arrangement: Arrangement;
   private due?: KeyChord;
 
-  /** `chords` are all that will be asked for. `width` and the user's own `keyWidth` are in points. */
+  /** `chords` are all that will be asked for. `width` is in points. */
   constructor(
     chords: readonly KeyChord[],
     private readonly width: number,
-    keyWidth?: number,
+    zoom?: Zoom,
   ) {
     super();
     const known = chords.length > 0 ? chords : [MIDDLE_C];
-    this.arrangement = arrange(known, width, keyWidth);
+    this.arrangement = arrange(known, width, zoom);
     this.state = this.viewFor({ chords: known, index: 0, cyclic: false });
   }
 
-  /** The key width, in points, that a zoom from here leads to. Above 1 the keys grow. */
+  /** The key width, in points, after a zoom by this factor. Above 1 the keys grow. */
   zoomed(factor: number): number {
     const { form, span } = this.arrangement;
     return clamp((factor * stretchWidth(form, this.width)) / span, KEY_WIDTH.least, KEY_WIDTH.largest);
@@ -63,20 +64,26 @@ export class Strip extends Observable<KeyboardView> {
     if (!due || due === this.due) return;
     this.due = due;
     const { stretches } = this.state;
-    const inView = [...due.keys()].every((midi) => shows(stretches, midi));
+    const isShown = (chord: KeyChord) => [...chord.keys()].every((midi) => shows(stretches, midi));
+    const isHolding = Boolean(heldKeys(chords)[index]?.length);
+    const ahead = isHolding ? [due] : untilLifted(chords, index);
+    // Chords that no view can show together with the due one are no reason to move.
+    const inView =
+      isShown(due) && (ahead.every(isShown) || longestRun(ahead, 0, false, this.arrangement).chords.every(isShown));
     const widens =
+      !isHolding &&
       stretches[0]?.span !== this.arrangement.span &&
       chords.slice(index, index + NARROW_FOR_CHORDS).every((chord) => fits(chord, this.arrangement));
     if (!inView || widens) this.publish(this.viewFor(upcoming));
   }
 
-  /** Brings the nearest stretch there. */
+  /** Centres the nearest stretch on this white key. */
   centreOn(centre: number): void {
     const distances = this.state.stretches.map((stretch) => Math.abs(centreOf(stretch) - centre));
     this.move(distances.indexOf(Math.min(...distances)), centre);
   }
 
-  /** Centres one stretch there. It pushes the other out of its way. */
+  /** Centres one stretch on this white key, and pushes the other aside if they would overlap. */
   move(index: number, centre: number): void {
     const { form, stretches } = this.state;
     const span = stretches[index]?.span ?? 0;

@@ -1,21 +1,22 @@
 /** What the keyboard needs to know of the music. */
 import type { KeyLight, KeyLights } from '../keyboard/lights';
-import type { KeyChord } from '../keyboard/stretches';
+import type { ChordKey, KeyChord } from '../keyboard/stretches';
 import type { Upcoming } from '../keyboard/strip';
 import { firstIndex } from '../numbers';
-import type { Hand, ScoreDocument } from '../score/schema';
+import type { ScoreDocument } from '../score/schema';
 import type { Chord } from '../timeline/chords';
 import type { PlayerState } from './playerState';
 import { inLap, type Hands } from '../timeline/timeline';
 
 /** The chords of the chosen hands in written order, which no loop or setting changes. */
 export function writtenChords({ events, tracks }: ScoreDocument, hands: Hands): KeyChord[] {
-  const handOf = new Map(tracks.map(({ id, hand }) => [id, { hand }]));
-  const chords = new Map<number, Map<number, { hand: Hand }>>();
-  for (const { trackId, startMs, midi, kind, hidden } of events) {
-    const track = handOf.get(trackId);
-    if (!track || kind !== 'note' || hidden || (hands !== 'both' && hands !== track.hand)) continue;
-    chords.set(startMs, (chords.get(startMs) ?? new Map<number, { hand: Hand }>()).set(midi, track));
+  const handOf = new Map(tracks.map(({ id, hand }) => [id, hand]));
+  const chords = new Map<number, Map<number, ChordKey>>();
+  for (const { trackId, startMs, durMs, midi, kind, hidden } of events) {
+    const hand = handOf.get(trackId);
+    if (!hand || kind !== 'note' || hidden || (hands !== 'both' && hands !== hand)) continue;
+    const key = { hand, atMs: startMs, endMs: startMs + durMs };
+    chords.set(startMs, (chords.get(startMs) ?? new Map<number, ChordKey>()).set(midi, key));
   }
   return [...chords].sort(([a], [b]) => a - b).map(([, keys]) => keys);
 }

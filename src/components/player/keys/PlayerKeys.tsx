@@ -2,9 +2,10 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useOpenScore } from '../../../context/PlayerProvider';
 import { useSettings } from '../../../hooks/library/useSettings';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
+import { heldKeys } from '../../../lib/keyboard/heldKeys';
 import { layOutKeyboard } from '../../../lib/keyboard/panes';
 import { wholeRange, type Strip } from '../../../lib/keyboard/strip';
-import { keyLights } from '../../../lib/playback/keyGuide';
+import { keyLights, upcomingChords } from '../../../lib/playback/keyGuide';
 import { Keyboard } from '../../keyboard/Keyboard';
 import { FallingNotes } from './FallingNotes';
 
@@ -34,9 +35,14 @@ export function PlayerKeys({ strip, width, keysHeight, laneHeight, guide }: Keys
     waitsForKeys: usePlayerState((state) => state.waitsForKeys),
   });
   const down = usePlayerState((state) => state.keysDown);
+  const held = usePlayerState((state) => {
+    const { chords, index } = upcomingChords(state, player.positionMs);
+    return heldKeys(chords)[index];
+  });
   return (
     <Keyboard
       layout={layout}
+      held={held}
       lights={lights}
       down={down}
       names={labelStyle}
