@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
-import { needsTwoRows } from '../../lib/keyboard/arrangement';
+import { arrange, needsTwoRows } from '../../lib/keyboard/arrangement';
+import { writtenChords } from '../../lib/playback/keyGuide';
 import { playerLayout } from '../../lib/playerLayout';
 import { chooseFormat } from '../../lib/reading/format';
 import { systemHeight } from '../../lib/reading/viewport';
 import type { Score } from '../../lib/score/parse';
+import { useKeyZoom } from '../keyboard/useKeyZoom';
 import { useDisplay } from './useDisplay';
 import { useKeyboardParts } from './useKeyboardParts';
+import { usePlayerState } from './usePlayerState';
 import { useSafeSize } from './useSafeSize';
 
 /** Which of the Player's parts show for this sheet, and how large each is. */
@@ -13,11 +16,24 @@ export function usePlayerLayout(sheet: Score, hasLesson: boolean) {
   const { width, height } = useSafeSize();
   const [{ noteSize }] = useDisplay();
   const { keyboard, guide, fallingNotes } = useKeyboardParts(hasLesson);
+  const [zoom] = useKeyZoom(width);
+  const hands = usePlayerState((state) => (zoom ? state.hands : undefined));
+  const addedRow = useMemo(
+    () => !guide && hands && zoom?.mayAddRow && arrange(writtenChords(sheet, hands), width, zoom).form === 'stacked',
+    [guide, hands, zoom, sheet, width],
+  );
   return useMemo(() => {
     const screen = { width, height };
     const format = chooseFormat(screen, noteSize, sheet.layout);
     const twoRowsOfKeys = !guide && needsTwoRows(sheet.keys, width);
-    const parts = { keyboard, guide, fallingNotes, twoRowsOfKeys, systemHeight: systemHeight(sheet, width, format) };
+    const parts = {
+      keyboard,
+      guide,
+      fallingNotes,
+      twoRowsOfKeys,
+      addedRow,
+      systemHeight: systemHeight(sheet, width, format),
+    };
     return { screen, format, keyboard, guide, ...playerLayout(screen, parts) };
-  }, [sheet, width, height, noteSize, keyboard, guide, fallingNotes]);
+  }, [sheet, width, height, noteSize, keyboard, guide, fallingNotes, addedRow]);
 }
