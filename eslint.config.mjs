@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -26,6 +27,27 @@ const forbid = (files, patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+/** Every other folder of server/ is a subject, so a new one is held to the rules without being listed. */
+const PLUMBING = ['storage', 'http'];
+const COMMANDS = ['importer', 'cli'];
+const SUBJECTS = readdirSync(`${import.meta.dirname}/server`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && ![...PLUMBING, ...COMMANDS, 'scores'].includes(entry.name))
+  .map(({ name }) => name);
+
+const serverParts = (names, message, start = '(\\.\\./)+(server/)?') => ({
+  regex: `^${start}(${names.join('|')})(/|$)`,
+  message,
+});
+const ABOVE_SUBJECTS = ['main', 'app', ...COMMANDS];
+const NO_SUBJECT = 'Only main.ts and app.ts join the subjects. Take what you need as an interface from contracts.ts.';
+const noSubject = (start) => serverParts([...SUBJECTS, ...ABOVE_SUBJECTS], NO_SUBJECT, start);
+const noHttpOrDatabase = {
+  regex: `^(@?fastify|kysely|pg$|better-sqlite3|node:http)|^(\\.\\./)+(${PLUMBING.join('|')}|contracts)(/|$)`,
+  message: 'scores/ takes a file in and gives pages and music out, with no HTTP and no database.',
+};
+const inServer = (files, ...patterns) =>
+  forbid([`server/${files}`], [folders(LAYERS.slice(0, 3)), native, ...patterns]);
+
 export default defineConfig(
   globalIgnores(['dist', 'data', '.toolchain', '.import-cache', '.expo', 'ios', 'android']),
   js.configs.recommended,
@@ -37,5 +59,16 @@ export default defineConfig(
   ...['components', 'hooks', 'context'].map((layer) => forbid([`src/${layer}/**`], [above(layer)])),
   ...['lib', 'constants'].map((layer) => forbid([`src/${layer}/**`], [above(layer), react, native])),
   forbid(ADAPTERS, [above('lib'), react]),
-  forbid(['server/**'], [folders(LAYERS.slice(0, 3)), native]),
+  inServer('*.ts', noSubject('\\./')),
+  inServer('{main,app}.ts'),
+  inServer('cli/**'),
+  inServer('importer/**', serverParts(['main', 'app', 'cli'], 'The commands use the importer, not the reverse.')),
+  inServer('scores/**', noSubject(), noHttpOrDatabase),
+  ...PLUMBING.map((folder) => inServer(`${folder}/**`, noSubject())),
+  ...SUBJECTS.map((subject) =>
+    inServer(
+      `${subject}/**`,
+      serverParts([...SUBJECTS.filter((other) => other !== subject), ...ABOVE_SUBJECTS], NO_SUBJECT),
+    ),
+  ),
 );

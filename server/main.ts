@@ -1,13 +1,13 @@
 /** Starts the catalogue server. */
 import type { AddressInfo } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
+import { buildApp, SUBJECTS } from './app';
 import { Catalogue } from './catalogue/catalogue';
 import { Publisher } from './catalogue/publishing/publisher';
 import { MAX_WORKERS, WorkerPool } from './catalogue/publishing/workerPool';
 import { publishStarters, starterStage } from './catalogue/starters/starters';
 import { BACKGROUND_JOBS, followDatabase, keepEditionsFresh } from './catalogue/upkeep';
 import { keepNewToken, readKeptToken } from './http/adminToken';
-import { buildApp } from './http/app';
 import { originOf, readSettings, SetupError } from './settings';
 import { openStorage } from './storage/storage';
 
@@ -20,7 +20,7 @@ const report = (error: unknown) => console.error(error instanceof SetupError ? e
 async function main() {
   const settings = readSettings();
   const { port, host, dataDir, starterDir } = settings;
-  const storage = await openStorage(settings);
+  const storage = await openStorage(settings, SUBJECTS);
   const { db, exclusively } = storage;
   const adminToken =
     settings.adminToken ?? (await exclusively(async () => readKeptToken(dataDir) ?? keepNewToken(dataDir)));

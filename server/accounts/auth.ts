@@ -1,35 +1,33 @@
-/** Who is calling. */
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
+import type { Auth, SignedInUser } from '../contracts';
 import { bearerToken } from '../http/adminGuard';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
-import { userByToken, type SignedInUser } from './users';
+import { userByToken } from './users';
 
-declare module 'fastify' {
-  interface FastifyInstance {
-    db: Database;
+/** A request's token is looked up only when its user is asked for, and once. */
+export function tokenAuth(db: Database): Auth {
+  const users = new WeakMap<FastifyRequest, SignedInUser | undefined>();
+
+  async function userOf(request: FastifyRequest) {
+    const token = bearerToken(request);
+    if (token && !users.has(request)) users.set(request, await userByToken(db, token));
+    return users.get(request);
   }
-}
 
-const users = new WeakMap<FastifyRequest, SignedInUser | undefined>();
+  function requireUser(request: FastifyRequest) {
+    const user = users.get(request);
+    if (!user) throw new Refusal('unauthorized', 'Sign in, and send the token as "Authorization: Bearer TOKEN".', 401);
+    return user;
+  }
 
-/** Undefined for a guest, and for a token that has ended. A token is looked up only when asked for, and once. */
-export async function userOf(request: FastifyRequest): Promise<SignedInUser | undefined> {
-  const token = bearerToken(request);
-  if (token && !users.has(request)) users.set(request, await userByToken(request.server.db, token));
-  return users.get(request);
-}
-
-/** For routes behind `usersOnly`. */
-export function requireUser(request: FastifyRequest): SignedInUser {
-  const user = users.get(request);
-  if (!user) throw new Refusal('unauthorized', 'Sign in, and send the token as "Authorization: Bearer TOKEN".', 401);
-  return user;
-}
-
-/** The `onRequest` hook of a user's own routes: refuses a guest before the body is read, and keeps caches out. */
-export async function usersOnly(request: FastifyRequest, reply: FastifyReply) {
-  reply.header('cache-control', 'no-store');
-  if (!(await userOf(request))) reply.header('www-authenticate', 'Bearer');
-  requireUser(request);
+  return {
+    userOf,
+    requireUser,
+    async usersOnly(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (!(await userOf(request))) reply.header('www-authenticate', 'Bearer');
+      requireUser(request);
+    },
+  };
 }

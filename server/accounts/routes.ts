@@ -1,25 +1,30 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { codeSchema, emailSchema } from '../../src/lib/account/schema';
+import type { Membership, ServerContext, SignedInUser, UserSettings } from '../contracts';
 import { parseFields } from '../fields';
 import { bearerToken } from '../http/adminGuard';
-import type { ServerContext } from '../http/serverContext';
-import { changeSettings, settingsOf } from '../library/settings';
-import { requireUser, usersOnly } from './auth';
 import { newCode, redeemCode, storeCode } from './codes';
 import { codeSender } from './mail';
 import { clientOf, countRequest } from './requestLimits';
-import { deleteUser, signIn, signOut, type SignedInUser } from './users';
+import { deleteUser, signIn, signOut } from './users';
 
 const codeRequestSchema = z.object({ email: emailSchema }, 'must be a JSON object');
 const signInSchema = codeRequestSchema.extend({ code: codeSchema });
 
-export async function accountRoutes(app: FastifyInstance, { db, dataDir }: ServerContext) {
+interface AccountContext extends ServerContext {
+  membership: Membership;
+  settings: UserSettings;
+}
+
+export async function accountRoutes(app: FastifyInstance, context: AccountContext) {
+  const { db, dataDir, membership, settings } = context;
+  const { requireUser, usersOnly } = context.auth;
   const sendCode = codeSender(dataDir);
   const describe = async (user: SignedInUser) => ({
     ...user,
-    ...(await settingsOf(db, user.id)),
-    entitlement: await app.memberships.entitlementOf(user.id),
+    ...(await settings.of(user.id)),
+    entitlement: await membership.entitlementOf(user.id),
   });
 
   // This never looks at the users, so neither its answer nor its speed tells whether an account exists.
@@ -52,7 +57,7 @@ export async function accountRoutes(app: FastifyInstance, { db, dataDir }: Serve
 
   app.patch('/me', { onRequest: usersOnly }, async (request) => {
     const user = requireUser(request);
-    await changeSettings(db, user.id, request);
+    await settings.change(user.id, request);
     return describe(user);
   });
 

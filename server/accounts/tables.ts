@@ -1,15 +1,18 @@
 import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
+import type { SubjectData } from '../storage/subjectData';
 
-/** Times are ISO 8601 in UTC, which sorts as text. Whatever refers to `users.id` cascades on delete. */
-export interface AccountTables {
-  users: { id: string; email: string; created_at: string };
-  tokens: { token_hash: string; user_id: string; created_at: string };
-  sign_in_codes: { email_hash: string; salt: string; code_hash: string; tries: number; expires_at: string };
-  request_counts: { key_hash: string; count: number; resets_at: string };
+declare module '../storage/database' {
+  /** Times are ISO 8601 in UTC, which sorts as text. Whatever refers to `users.id` cascades on delete. */
+  interface Tables {
+    users: { id: string; email: string; created_at: string };
+    tokens: { token_hash: string; user_id: string; created_at: string };
+    sign_in_codes: { email_hash: string; salt: string; code_hash: string; tries: number; expires_at: string };
+    request_counts: { key_hash: string; count: number; resets_at: string };
+  }
 }
 
-export const accountsMigration: Migration = {
+const accountsMigration: Migration = {
   async up(db: Kysely<unknown>) {
     await db.schema
       .createTable('users')
@@ -41,3 +44,5 @@ export const accountsMigration: Migration = {
     await db.schema.createIndex('request_counts_by_reset').on('request_counts').column('resets_at').execute();
   },
 };
+
+export const accountData: SubjectData = { migrations: { '003-accounts': accountsMigration } };

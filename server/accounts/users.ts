@@ -1,14 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { SignedInUser, Users } from '../contracts';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { sha256 } from './secrets';
 import { timeNow } from '../time';
-
-export interface SignedInUser {
-  id: string;
-  email: string;
-  createdAt: string;
-}
 
 const COLUMNS = ['id', 'email', 'created_at as createdAt'] as const;
 
@@ -37,9 +32,6 @@ export const userByToken = (db: Database, token: string): Promise<SignedInUser |
     .where('id', '=', db.selectFrom('tokens').select('user_id').where('token_hash', '=', sha256(token)))
     .executeTakeFirst();
 
-export const userByEmail = (db: Database, email: string): Promise<SignedInUser | undefined> =>
-  db.selectFrom('users').select(COLUMNS).where('email', '=', email).executeTakeFirst();
-
 export const signOut = (db: Database, token: string) =>
   db.deleteFrom('tokens').where('token_hash', '=', sha256(token)).execute();
 
@@ -50,11 +42,8 @@ export const deleteUser = (db: Database, { id, email }: SignedInUser) =>
     await trx.deleteFrom('sign_in_codes').where('email_hash', '=', sha256(email)).execute();
   });
 
-/**
- * Makes others that change this user's data, or delete the account, wait for the end of the transaction. Resolves to
- * the id, if the account still exists.
- */
-export async function lockUser(trx: Database, id: string): Promise<string | undefined> {
+/** Makes others that change this user's data, or delete the account, wait for the end of the transaction. */
+async function lockUser(trx: Database, id: string): Promise<string | undefined> {
   const { numUpdatedRows } = await trx
     .updateTable('users')
     .set((row) => ({ created_at: row.ref('created_at') }))
@@ -63,12 +52,16 @@ export async function lockUser(trx: Database, id: string): Promise<string | unde
   return numUpdatedRows > 0 ? id : undefined;
 }
 
-/** For a request whose account was deleted after its token had been accepted. */
-export const accountGone = () => new Refusal('unauthorized', 'This account has been deleted.', 401);
+const accountGone = () => new Refusal('unauthorized', 'This account has been deleted.', 401);
 
-/** A transaction that changes the caller's own data, with no other such under way in any process. */
-export const writeAsUser = <Result>(db: Database, id: string, write: (trx: Database) => Promise<Result>) =>
-  db.transaction().execute(async (trx) => {
-    if (!(await lockUser(trx, id))) throw accountGone();
-    return write(trx);
-  });
+export const usersIn = (db: Database): Users => ({
+  idByEmail: async (email) =>
+    (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id,
+  writeAs: (id, write) =>
+    db.transaction().execute(async (trx) => {
+      if (!(await lockUser(trx, id))) throw accountGone();
+      return write(trx);
+    }),
+  lock: lockUser,
+  accountGone,
+});

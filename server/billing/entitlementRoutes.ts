@@ -3,15 +3,13 @@ import { z } from 'zod';
 import { PLANS, PRODUCT_IDS } from '../../src/constants/membership';
 import { emailSchema } from '../../src/lib/account/schema';
 import { entitlementSchema, planOf, storeNameSchema } from '../../src/lib/membership/entitlement';
-import { requireUser, usersOnly } from '../accounts/auth';
 import { timeNow } from '../time';
-import { userByEmail } from '../accounts/users';
 import { parseFields } from '../fields';
-import type { ServerContext } from '../http/serverContext';
 import { Refusal } from '../refusal';
+import type { BillingContext } from './membership';
 import { endOfPlan } from './periods';
 import { deleteGift, savePurchase } from './purchases';
-import { notOurProduct, type Stores } from './stores/store';
+import { notOurProduct } from './stores/store';
 
 const MAX_RECEIPT_LENGTH = 20_000;
 const RECEIPT_RULE = `must be text of 1 to ${MAX_RECEIPT_LENGTH} characters`;
@@ -43,36 +41,45 @@ const giftSchema = z
     error: 'cannot go with lifetime, which never expires',
   });
 
-export async function entitlementRoutes(app: FastifyInstance, options: ServerContext & { stores: Stores }) {
-  const { db, requireAdmin, stores } = options;
+export async function entitlementRoutes(app: FastifyInstance, context: BillingContext) {
+  const { db, users, requireAdmin, membership } = context;
+  const { requireUser, usersOnly } = context.auth;
 
   app.get('/stores', (_request, reply) =>
-    reply.header('cache-control', 'no-cache').send({ items: storeNameSchema.options.filter((name) => stores[name]) }),
+    reply
+      .header('cache-control', 'no-cache')
+      .send({ items: storeNameSchema.options.filter((name) => membership.stores[name]) }),
   );
 
   app.post('/entitlements/verify', { onRequest: usersOnly }, async (request) => {
     const { store, productId, receipt } = parseFields(receiptSchema, request.body, 'bad_field');
     const plan = planOf(productId);
     if (!plan) throw notOurProduct();
-    return app.memberships.verify(requireUser(request).id, store, plan, receipt);
+    return membership.verify(requireUser(request).id, store, plan, receipt);
   });
 
   for (const store of ['apple', 'google'] as const) {
     app.post(`/stores/${store}/notifications`, async (request, reply) => {
-      await app.memberships.notified(store, request);
+      await membership.notified(store, request);
       return reply.status(200).send();
     });
   }
 
   app.put('/admin/entitlements', { onRequest: requireAdmin }, async (request) => {
     const { email, plan, expiresAt } = parseFields(giftSchema, request.body, 'bad_field');
-    const user = await userByEmail(db, email);
-    if (!user) throw new Refusal('user_not_found', `${email} has no account. They must sign in once first.`, 404);
-    if (plan === 'none') await deleteGift(db, user.id);
+    const userId = await users.idByEmail(email);
+    if (!userId) throw new Refusal('user_not_found', `${email} has no account. They must sign in once first.`, 404);
+    if (plan === 'none') await deleteGift(db, userId);
     else {
       const purchase = { plan, status: 'active', expiresAt: expiresAt ?? endOfPlan(plan), renews: false } as const;
-      await savePurchase(db, { source: 'gift', reference: user.id, purchase, askedAt: timeNow(), claimantId: user.id });
+      await savePurchase(context, {
+        source: 'gift',
+        reference: userId,
+        purchase,
+        askedAt: timeNow(),
+        claimantId: userId,
+      });
     }
-    return app.memberships.entitlementOf(user.id);
+    return membership.entitlementOf(userId);
   });
 }

@@ -1,46 +1,42 @@
 import { inspect } from 'node:util';
 import type { FastifyRequest } from 'fastify';
 import { isActive, type Entitlement, type Plan, type StoreName } from '../../src/lib/membership/entitlement';
-import { userOf } from '../accounts/auth';
+import type { Membership, ServerContext } from '../contracts';
 import { withinDeadline } from '../deadline';
 import { timeNow } from '../time';
-import { accountGone } from '../accounts/users';
 import { Refusal } from '../refusal';
-import type { Database } from '../storage/database';
 import { savePurchase, storedEntitlement, takeDue } from './purchases';
 import type { Store, Stores } from './stores/store';
 
-declare module 'fastify' {
-  interface FastifyInstance {
-    memberships: Memberships;
-  }
-}
-
-export async function isMember(request: FastifyRequest): Promise<boolean> {
-  const user = await userOf(request);
-  return !!user && isActive(await request.server.memberships.entitlementOf(user.id), Date.now());
+export interface BillingContext extends ServerContext {
+  membership: Memberships;
 }
 
 /** Keeps each user's entitlement in step with the stores. */
-export class Memberships {
+export class Memberships implements Membership {
   constructor(
-    private readonly db: Database,
-    private readonly stores: Stores,
+    private readonly context: ServerContext,
+    readonly stores: Stores,
   ) {}
+
+  async isMember(request: FastifyRequest): Promise<boolean> {
+    const user = await this.context.auth.userOf(request);
+    return !!user && isActive(await this.entitlementOf(user.id), Date.now());
+  }
 
   /** Asks the stores again where that is due. While one is down, its last word stands. */
   async entitlementOf(userId: string): Promise<Entitlement> {
-    const { entitlement, isDue } = await storedEntitlement(this.db, userId, this.stores);
+    const { entitlement, isDue } = await storedEntitlement(this.context.db, userId, this.stores);
     if (!isDue) return entitlement;
-    const due = await takeDue(this.db, userId);
+    const due = await takeDue(this.context.db, userId);
     await Promise.allSettled(due.map(({ source, reference }) => this.update(source, reference)));
-    return (await storedEntitlement(this.db, userId, this.stores)).entitlement;
+    return (await storedEntitlement(this.context.db, userId, this.stores)).entitlement;
   }
 
   async verify(userId: string, source: StoreName, plan: Plan, receipt: string): Promise<Entitlement> {
     const reference = await this.ask(source, (store) => store.readReceipt(receipt, plan));
     const { ownerId, purchase } = await this.update(source, reference, userId);
-    if (!ownerId) throw accountGone();
+    if (!ownerId) throw this.context.users.accountGone();
     if (ownerId !== userId) throw new Refusal('purchase_in_use', 'This purchase belongs to another account.', 409);
     if (purchase.status === 'pending') throw new Refusal('purchase_pending', 'The store has not been paid yet.', 402);
     return this.entitlementOf(userId);
@@ -58,7 +54,10 @@ export class Memberships {
   private async update(source: StoreName, reference: string, claimantId?: string) {
     const askedAt = timeNow();
     const purchase = await this.ask(source, (store) => store.lookUp(reference));
-    return { purchase, ownerId: await savePurchase(this.db, { source, reference, purchase, askedAt, claimantId }) };
+    return {
+      purchase,
+      ownerId: await savePurchase(this.context, { source, reference, purchase, askedAt, claimantId }),
+    };
   }
 
   private async ask<Result>(source: StoreName, question: (store: Store) => Promise<Result>): Promise<Result> {

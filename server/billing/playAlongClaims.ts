@@ -1,6 +1,6 @@
 import { DAY_MS, FREE_SESSIONS_PER_DAY } from '../../src/constants/membership';
 import { timeIn, timeNow } from '../time';
-import { writeAsUser } from '../accounts/users';
+import type { Users } from '../contracts';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { dayIn } from './timeZones';
@@ -27,8 +27,8 @@ export const sessionsLeft = async (db: Database, userId: string, timeZone: strin
   (await countToday(db, userId, timeZone)).remaining;
 
 /** Uses one of the day's sessions, and resolves to how many are left. */
-export const claimSession = (db: Database, userId: string, id: string, timeZone: string) =>
-  writeAsUser(db, userId, async (trx) => {
+export const claimSession = (users: Users, userId: string, id: string, timeZone: string) =>
+  users.writeAs(userId, async (trx) => {
     await trx
       .deleteFrom('play_along_claims')
       .where('user_id', '=', userId)

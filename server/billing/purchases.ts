@@ -2,12 +2,11 @@
 import { DAY_MS } from '../../src/constants/membership';
 import { bestEntitlement, type Entitlement, type StoreName } from '../../src/lib/membership/entitlement';
 import { timeIn, timeNow } from '../time';
-import { lockUser } from '../accounts/users';
-import type { Database } from '../storage/database';
+import type { ServerContext, Users } from '../contracts';
+import type { Database, Tables } from '../storage/database';
 import type { Purchase, Stores } from './stores/store';
-import type { BillingTables } from './tables';
 
-type Row = BillingTables['purchases'];
+type Row = Tables['purchases'];
 
 const END_OF_TIME = '9999-12-31T00:00:00.000Z';
 const RETRY_MS = 5 * 60_000;
@@ -22,11 +21,9 @@ function nextAsking(source: Row['source'], { status, expiresAt }: Purchase): str
   return expiresAt > timeNow() ? expiresAt : timeIn(RETRY_MS);
 }
 
-/** A purchase is its buyer's while that account exists. After that, the first to show it keeps it. */
-async function ownerOf(db: Database, source: Row['source'], references: string[], buyerId = '') {
-  const buyer = await db.selectFrom('users').select('id').where('id', '=', buyerId).executeTakeFirst();
+async function holderOf(db: Database, source: Row['source'], references: string[]) {
   const holder = db.selectFrom('purchases').select('user_id').where('source', '=', source);
-  return buyer?.id ?? (await holder.where('reference', 'in', references).executeTakeFirst())?.user_id;
+  return (await holder.where('reference', 'in', references).executeTakeFirst())?.user_id;
 }
 
 /** A subscription that was replaced is over, whatever its store says of it later. */
@@ -51,12 +48,14 @@ interface Answer {
  * Stores what a store said, unless it has since said something newer. Resolves to the purchase's owner. It has none
  * only if there is no claimant, or the claimant's account has been deleted.
  */
-export const savePurchase = (db: Database, answer: Answer) => db.transaction().execute((trx) => save(trx, answer));
+export const savePurchase = ({ db, users }: ServerContext, answer: Answer) =>
+  db.transaction().execute((trx) => save(trx, users, answer));
 
-async function save(db: Database, { source, reference, purchase, askedAt, claimantId }: Answer) {
+async function save(db: Database, users: Users, { source, reference, purchase, askedAt, claimantId }: Answer) {
   const { plan, status, expiresAt, renews, buyerId, replaces } = purchase;
-  const lock = (id?: string) => (id === undefined ? undefined : lockUser(db, id));
-  const owner = await lock(await ownerOf(db, source, [reference, replaces ?? reference], buyerId));
+  const lock = (id?: string) => (id === undefined ? undefined : users.lock(db, id));
+  // A purchase is its buyer's while that account exists. After that, the first to show it keeps it.
+  const owner = (await lock(buyerId)) ?? (await lock(await holderOf(db, source, [reference, replaces ?? reference])));
   const userId = owner ?? (await lock(claimantId));
   if (!userId || status === 'pending') return userId;
 
@@ -74,7 +73,7 @@ async function save(db: Database, { source, reference, purchase, askedAt, claima
     )
     .execute();
   if (replaces) await retire(db, source, replaces);
-  return ownerOf(db, source, [reference]);
+  return holderOf(db, source, [reference]);
 }
 
 /** Takes the user's purchases that are due for asking about, and puts off the next try so that only one caller asks. */

@@ -1,26 +1,29 @@
 import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
 import type { Entitlement, Plan, StoreName } from '../../src/lib/membership/entitlement';
+import type { SubjectData } from '../storage/subjectData';
 
-export interface BillingTables {
-  /** What each store last said of a purchase, and the editor's gifts. */
-  purchases: {
-    source: StoreName | 'gift';
-    /** What the store knows the purchase by, through all its renewals. A gift's is its user's id. */
-    reference: string;
-    user_id: string;
-    plan: Plan;
-    status: Entitlement['status'];
-    expires_at: string | null;
-    renews: number;
-    asked_at: string;
-    /** Null when the purchase is over for good, or has no store to ask. */
-    ask_again_at: string | null;
-  };
-  play_along_claims: { user_id: string; id: string; day: string; time_zone: string; claimed_at: string };
+declare module '../storage/database' {
+  interface Tables {
+    /** What each store last said of a purchase, and the editor's gifts. */
+    purchases: {
+      source: StoreName | 'gift';
+      /** What the store knows the purchase by, through all its renewals. A gift's is its user's id. */
+      reference: string;
+      user_id: string;
+      plan: Plan;
+      status: Entitlement['status'];
+      expires_at: string | null;
+      renews: number;
+      asked_at: string;
+      /** Null when the purchase is over for good, or has no store to ask. */
+      ask_again_at: string | null;
+    };
+    play_along_claims: { user_id: string; id: string; day: string; time_zone: string; claimed_at: string };
+  }
 }
 
-export const billingMigration: Migration = {
+const billingMigration: Migration = {
   async up(db: Kysely<unknown>) {
     await db.schema
       .createTable('purchases')
@@ -47,3 +50,5 @@ export const billingMigration: Migration = {
       .execute();
   },
 };
+
+export const billingData: SubjectData = { migrations: { '005-billing': billingMigration } };

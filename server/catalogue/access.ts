@@ -1,7 +1,7 @@
 /** The one place that decides who may read what of a published score. */
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import type { ScoreSummary } from '../../src/lib/score/schema';
-import { isMember } from '../billing/membership';
+import type { Membership } from '../contracts';
 import { Refusal } from '../refusal';
 
 /** A `sample` is the cover or the preview. The `music` is the whole score's documents and pages. */
@@ -14,9 +14,9 @@ export const pictureUrl = (score: ScoreSummary, part: Part, name: string) =>
   `${isForAnyone(score, part) ? '/media' : '/vip-media'}/${name}`;
 
 /** Refuses a caller who may not read the part, and keeps what is for members out of shared caches. */
-export async function admit(request: FastifyRequest, reply: FastifyReply, score: ScoreSummary, part: Part) {
+export async function admit(membership: Membership, reply: FastifyReply, score: ScoreSummary, part: Part) {
   if (isForAnyone(score, part)) return void reply.header('cache-control', 'no-cache');
-  if (!(await isMember(request))) {
+  if (!(await membership.isMember(reply.request))) {
     const message =
       part === 'pdf' ? 'PDFs are for VIP members.' : 'This score is for VIP members. Anyone may read its preview.';
     throw new Refusal('vip_required', message, 403);

@@ -3,8 +3,7 @@ import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { flag, parseFields } from '../fields';
-import type { ServerContext } from '../http/serverContext';
-import type { Publisher } from './publishing/publisher';
+import type { CatalogueContext } from './catalogueContext';
 import { readCorrection, readSubmission } from './publishing/upload';
 import { allRefs, allScores } from './store/scoreQueries';
 import { toSummary } from './store/scoreRows';
@@ -15,8 +14,7 @@ interface ById {
 
 const withdrawalSchema = z.object({ purge: flag.optional() });
 
-export async function adminRoutes(app: FastifyInstance, options: ServerContext & { publisher: Publisher }) {
-  const { db, publisher, requireAdmin } = options;
+export async function adminRoutes(app: FastifyInstance, { db, publisher, requireAdmin }: CatalogueContext) {
   // Any other body is left unread, so that the routes give their own answers to it.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));

@@ -1,22 +1,16 @@
 import pLimit from 'p-limit';
 import type { ScoreSummary } from '../../src/lib/score/schema';
-import { Refusal } from '../refusal';
+import type { Listing, ScoreLookup } from '../contracts';
+import { noSuchScore } from '../http/errors';
 import type { Database } from '../storage/database';
 import { ScoreIndex } from './search/scoreIndex';
 import { allScores, changesSince, latestRevision } from './store/scoreQueries';
 import { toSummary, type ScoreRow } from './store/scoreRows';
 
-export const noSuchScore = () => new Refusal('score_not_found', 'There is no score with this id.', 404);
-
-export interface Listing {
-  summary: ScoreSummary;
-  withdrawn: boolean;
-}
-
 const searchable = (row: ScoreRow) => ({ score: toSummary(row), keywords: row.keywords ?? undefined });
 
 /** This process's copy of every score's summary. It only follows the database, which decides what exists. */
-export class Catalogue {
+export class Catalogue implements ScoreLookup {
   /** The published scores. */
   readonly index: ScoreIndex;
   private readonly withdrawn = new Map<string, ScoreSummary>();
@@ -38,12 +32,10 @@ export class Catalogue {
     for (const row of rows) if (row.withdrawn_at) this.withdrawn.set(row.id, toSummary(row));
   }
 
-  /** Changes whenever any score does, and is the same on every server that has caught up. */
   version(): string {
     return String(this.revision);
   }
 
-  /** Leaves out the ids that no score has. */
   lookUp(ids: string[]): Listing[] {
     return ids.flatMap((id) => {
       const summary = this.index.get(id) ?? this.withdrawn.get(id);
@@ -59,7 +51,7 @@ export class Catalogue {
     return score;
   }
 
-  /** Resolves once every change committed before the call shows here. Those who call during one query share the next. */
+  /** Callers who arrive during one query share the next. */
   catchUp(): Promise<void> {
     return (this.waiting ??= this.queue(async () => {
       this.waiting = undefined;

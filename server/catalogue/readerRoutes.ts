@@ -9,9 +9,8 @@ import { noSuchAddress } from '../http/errors';
 import { sendJson, sendTagged, sizeOfJson } from '../http/preparedJson';
 import { Refusal } from '../refusal';
 import { readStored } from '../storage/mediaStore';
-import type { Storage } from '../storage/storage';
 import { admit, isForAnyone, type Part } from './access';
-import type { Catalogue } from './catalogue';
+import type { CatalogueContext } from './catalogueContext';
 import { loadDocument, partOf, type PreparedDocument } from './documents';
 import { ownersOf, readScore } from './store/scoreQueries';
 
@@ -29,7 +28,7 @@ const querySchema = z.object({ layout: z.enum(LAYOUTS, `must be ${LAYOUTS.join('
 
 const notEngravedYet = () => new Refusal('edition_pending', 'This score is being engraved again. Try later.', 503);
 
-export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db, media }: Storage) {
+export function addReaderRoutes(app: FastifyInstance, { db, media, catalogue, membership }: CatalogueContext) {
   const documents = answerCache<PreparedDocument>(48, ({ json }) => sizeOfJson(json));
   const pictures = answerCache<Picture>(32, ({ bytes }) => bytes.length);
   const get = (path: string, handler: (request: Request, reply: FastifyReply) => Promise<unknown>) =>
@@ -40,7 +39,7 @@ export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db
     const { id, revision } = await catalogue.published(request.params.id);
     const document = await documents(`${id} ${revision} ${view}`, () => loadDocument(db, id, view));
     if (!document) throw notEngravedYet();
-    await admit(request, reply, document.score, partOf(view));
+    await admit(membership, reply, document.score, partOf(view));
     return sendJson(reply, document.json);
   };
   get('/scores/:id', sendDocument('whole'));
@@ -48,7 +47,7 @@ export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db
 
   get('/scores/:id/pdf', async (request, reply) => {
     const score = await catalogue.published(request.params.id);
-    await admit(request, reply, score, 'pdf');
+    await admit(membership, reply, score, 'pdf');
     const name = (await readScore(db, score.id))?.edition.pdf;
     if (!name) throw notEngravedYet();
     reply
@@ -88,7 +87,7 @@ export function addReaderRoutes(app: FastifyInstance, catalogue: Catalogue, { db
       uses: [use],
     } = await findPicture(request.params.name);
     if (!use) throw noSuchAddress();
-    await admit(request, reply, use.score, use.part);
+    await admit(membership, reply, use.score, use.part);
     return sendTagged(reply.type('image/webp'), request.params.name, bytes);
   });
 }

@@ -4,10 +4,12 @@ import { dirname, join } from 'node:path';
 import { program } from 'commander';
 import { sql } from 'kysely';
 import { count } from '../../src/constants/strings/common';
+import { SUBJECTS } from '../app';
 import { timeNow } from '../time';
 import { fromCallersFolder, readSettings, SetupError } from '../settings';
 import { copyMedia, copyStorage } from '../storage/copy';
 import { connectStorage, type StorageSettings } from '../storage/storage';
+import { migrationsOf } from '../storage/subjectData';
 
 const HELP = `
 The backup is a whole DATA_DIR. To restore it, stop the server, and start it with DATA_DIR set to a copy of the backup.
@@ -22,8 +24,10 @@ async function copyInto(dataDir: string, settings: StorageSettings) {
   // SQLite copies one moment of itself, whichever release wrote it, and holds up no writer.
   if (!settings.databaseUrl) await sql`vacuum into ${databaseIn(dataDir)}`.execute(from.db);
   const to = connectStorage({ dataDir });
-  if (settings.databaseUrl) await to.migrate();
-  const copied = await (settings.databaseUrl ? copyStorage(from, to) : copyMedia(to.db, from.media, to.media));
+  if (settings.databaseUrl) await to.migrate(migrationsOf(SUBJECTS));
+  const copied = await (settings.databaseUrl
+    ? copyStorage(from, to, SUBJECTS)
+    : copyMedia(to.db, from.media, to.media, SUBJECTS));
   await Promise.all([from.db.destroy(), to.db.destroy()]);
   return copied;
 }

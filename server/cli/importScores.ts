@@ -10,7 +10,7 @@ import { requirePrograms } from '../importer/programs';
 import { Rejection } from '../importer/rejection';
 import { GITHUB, openRepositories } from '../importer/repositories';
 import { fromCallersFolder, SetupError } from '../settings';
-import { findTarget, listScores } from './adminClient';
+import { findTarget, listScores, sendScore } from './adminClient';
 import { startProgress } from './progress';
 
 type Options = Partial<Record<'only' | 'from' | 'server' | 'cache' | 'editions', string>>;
@@ -43,6 +43,7 @@ async function importScores({ only = '', from, server, ...folders }: Options) {
 
   const read = from ? openRepositories(fromCallersFolder(from)) : openRepositories(join(cache, 'git'), GITHUB);
   const interpret = createInterpreter(read, cache);
+  const publish = sendScore.bind(null, target);
   const progress = startProgress(chosen.length);
   const counts = { published: 0, refreshed: 0 };
   const rejects = new Map<Edition, Rejection>();
@@ -51,7 +52,7 @@ async function importScores({ only = '', from, server, ...folders }: Options) {
   await pLimit(availableParallelism()).map(chosen, async (edition) => {
     if (halt) return;
     try {
-      const { created } = await importEdition(edition, interpret, target, cache);
+      const { created } = await importEdition(edition, interpret, publish, cache);
       const outcome = created ? 'published' : 'refreshed';
       counts[outcome]++;
       progress.report(outcome, nameOf(edition), []);

@@ -6,6 +6,7 @@ import { Refusal } from '../refusal';
 const bodyOf = ({ code, message }: Refusal) => ({ error: { code, message } });
 
 export const noSuchAddress = () => new Refusal('not_found', 'There is nothing at this address.', 404);
+export const noSuchScore = () => new Refusal('score_not_found', 'There is no score with this id.', 404);
 
 /** For errors that Fastify and Node raise: 415 gets the code "unsupported_media_type", and so on. */
 const refusalFor = (status: number, message: string) =>

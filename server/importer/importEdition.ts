@@ -1,7 +1,7 @@
 /** Takes one piece through LilyPond, the converter and the gate, to the server. */
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { sendScore, type Target } from '../cli/adminClient';
+import type { Receipt } from '../catalogue/publishing/receipt';
 import { Refusal } from '../refusal';
 import { PROJECT_ROOT } from '../settings';
 import { convert, type Choices } from './conversion/convert';
@@ -34,12 +34,14 @@ export function checkedMusicXml(
   }
 }
 
-export async function importEdition(edition: Edition, interpret: Interpret, target: Target, cache: string) {
+type Publish = (path: string, fields: Record<string, unknown>) => Promise<Receipt>;
+
+export async function importEdition(edition: Edition, interpret: Interpret, publish: Publish, cache: string) {
   const path = musicXmlPath(edition, cache);
   await mkdir(dirname(path), { recursive: true });
   await writeFile(path, checkedMusicXml(await interpret(edition), edition));
   // The server makes the geometry check as it engraves, so that nothing is engraved twice.
-  return sendScore(target, path, formOf(edition)).catch((error: Error) => {
+  return publish(path, formOf(edition)).catch((error: Error) => {
     if (!(error instanceof Refusal)) throw error;
     throw new Rejection(error.code === 'bad_geometry' ? 'geometry' : 'refused by the server', error.message);
   });

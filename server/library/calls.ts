@@ -3,11 +3,14 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Claim } from '../../src/lib/library/merge';
 import { idSchema, timeSchema } from '../../src/lib/library/schema';
-import { requireUser } from '../accounts/auth';
-import { noSuchScore } from '../catalogue/catalogue';
+import type { ScoreLookup, ServerContext } from '../contracts';
 import { parseFields } from '../fields';
-import type { ServerContext } from '../http/serverContext';
+import { noSuchScore } from '../http/errors';
 import { Records } from './records';
+
+export interface LibraryContext extends ServerContext {
+  catalogue: ScoreLookup;
+}
 
 export const bodyOf = <Schema extends z.ZodType>(request: FastifyRequest, schema: Schema) =>
   parseFields(schema, request.body ?? {}, 'bad_field');
@@ -25,10 +28,11 @@ export function claimOf(request: FastifyRequest): Claim {
   return changedAt ? claimAt(changedAt) : { madeAt: Date.now(), base: Infinity };
 }
 
-export const recordsOf = ({ db }: ServerContext, request: FastifyRequest) => new Records(db, requireUser(request).id);
+export const recordsOf = (context: LibraryContext, request: FastifyRequest) =>
+  new Records(context, context.auth.requireUser(request).id);
 
 /** A withdrawn score still counts: it stays in its lists, and may come back. */
-export async function requireScore({ catalogue }: ServerContext, id: string): Promise<void> {
+export async function requireScore({ catalogue }: LibraryContext, id: string): Promise<void> {
   // Another process may have published it a moment ago.
   if (!catalogue.lookUp([id])[0]) await catalogue.catchUp();
   if (!catalogue.lookUp([id])[0]) throw noSuchScore();

@@ -5,9 +5,8 @@ import { joinCollections, type Collection } from '../../src/lib/library/collecti
 import { nameFault } from '../../src/lib/library/names';
 import { moveItem, positionAfter } from '../../src/lib/library/order';
 import { itemId, nameSchema } from '../../src/lib/library/schema';
-import type { ServerContext } from '../http/serverContext';
 import { Refusal } from '../refusal';
-import { bodyOf, claimOf, isId, recordsOf, requireScore } from './calls';
+import { bodyOf, claimOf, isId, recordsOf, requireScore, type LibraryContext } from './calls';
 import type { LockedRecords, Records, Write } from './records';
 
 type OfCollection = { Params: { id: string } };
@@ -41,7 +40,7 @@ async function saveNamed(records: LockedRecords, request: FastifyRequest, id: st
   return shown(await collectionOf(records, id));
 }
 
-export function addCollectionRoutes(app: FastifyInstance, context: ServerContext) {
+export function addCollectionRoutes(app: FastifyInstance, context: LibraryContext) {
   const edit = <Result>(
     request: FastifyRequest<OfCollection>,
     change: (records: LockedRecords, collection: Collection) => Promise<Result>,

@@ -4,9 +4,8 @@ import { SYNC_BATCH } from '../../src/constants/library';
 import { newestFirst } from '../../src/lib/library/collections';
 import type { Claim } from '../../src/lib/library/merge';
 import { idSchema, timeSchema, type Value } from '../../src/lib/library/schema';
-import type { ServerContext } from '../http/serverContext';
 import { Refusal } from '../refusal';
-import { bodyOf, claimAt, claimOf, isId, recordsOf, requireScore } from './calls';
+import { bodyOf, claimAt, claimOf, isId, recordsOf, requireScore, type LibraryContext } from './calls';
 import type { Records, Write } from './records';
 
 type OfScore = { Params: { scoreId: string } };
@@ -36,7 +35,7 @@ function add(records: Records, claims: [scoreId: string, claim: Claim][]) {
   });
 }
 
-export function addFavouriteRoutes(app: FastifyInstance, context: ServerContext) {
+export function addFavouriteRoutes(app: FastifyInstance, context: LibraryContext) {
   app.get('/favorites', (request) => listOf(recordsOf(context, request)));
 
   app.post('/favorites', async (request) => {

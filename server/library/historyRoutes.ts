@@ -2,9 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { newestFirst } from '../../src/lib/library/collections';
 import { idSchema, VALUES } from '../../src/lib/library/schema';
-import { requireUser } from '../accounts/auth';
-import type { ServerContext } from '../http/serverContext';
-import { bodyOf, recordsOf, requireScore } from './calls';
+import { bodyOf, recordsOf, requireScore, type LibraryContext } from './calls';
 import type { Records, Write } from './records';
 
 const identifiedSchema = z.object({ id: idSchema });
@@ -22,10 +20,10 @@ const LOGS = [
   },
 ] as const;
 
-export function addHistoryRoutes(app: FastifyInstance, context: ServerContext) {
+export function addHistoryRoutes(app: FastifyInstance, context: LibraryContext) {
   for (const { path, kind, list } of LOGS) {
     app.get(path, async (request) => {
-      const userId = requireUser(request).id;
+      const userId = context.auth.requireUser(request).id;
       return { items: (await list(recordsOf(context, request))).map((entry) => ({ ...entry, userId })) };
     });
 
@@ -38,7 +36,9 @@ export function addHistoryRoutes(app: FastifyInstance, context: ServerContext) {
         if (!held) await locked.write([{ kind, id, value, madeAt: Date.now() } as Write]);
         return held;
       });
-      return reply.status(earlier ? 200 : 201).send({ id, ...(earlier ?? value), userId: requireUser(request).id });
+      return reply
+        .status(earlier ? 200 : 201)
+        .send({ id, ...(earlier ?? value), userId: context.auth.requireUser(request).id });
     });
   }
 }

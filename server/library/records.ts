@@ -2,12 +2,14 @@ import { MAX_RECORDS, SYNC_PAGE } from '../../src/constants/library';
 import { judge, type Claim, type Lineage } from '../../src/lib/library/merge';
 import { freeName, nameKey } from '../../src/lib/library/names';
 import type { Entry, Kind, LibraryRecord, Value, Version } from '../../src/lib/library/schema';
-import { writeAsUser } from '../accounts/users';
+import type { ServerContext } from '../contracts';
 import { Refusal } from '../refusal';
 import type { Database, Tables } from '../storage/database';
 
 /** `madeAt` is by the server's clock. */
 export type Write = Version & Claim;
+
+export type RecordStorage = Pick<ServerContext, 'db' | 'users'>;
 
 type Held = LibraryRecord & { lineage: Lineage };
 type Row = Tables['library_records'];
@@ -19,10 +21,14 @@ const toRecord = ({ kind, id, value, revision }: Omit<Row, 'user_id' | 'lineage'
 
 /** One user's records. Every query here is scoped to that user. */
 export class Records {
+  protected readonly db: Database;
+
   constructor(
-    protected readonly db: Database,
+    private readonly storage: RecordStorage,
     protected readonly userId: string,
-  ) {}
+  ) {
+    this.db = storage.db;
+  }
 
   /** Those that have not been removed, or the ones of them with these ids. */
   async list<K extends Kind>(kind: K, ...ids: string[]): Promise<Entry<K>[]> {
@@ -47,13 +53,13 @@ export class Records {
 
   /** Runs with no other write to this user's records under way, so revisions are committed in their order. */
   edit<Result>(change: (records: LockedRecords) => Promise<Result>): Promise<Result> {
-    return writeAsUser(this.db, this.userId, async (db) => {
+    return this.storage.users.writeAs(this.userId, async (db) => {
       const totals = await db
         .selectFrom('libraries')
         .select(['revision', 'records'])
         .where('user_id', '=', this.userId)
         .executeTakeFirst();
-      return change(new LockedRecords(db, this.userId, totals ?? { revision: 0, records: 0 }));
+      return change(new LockedRecords({ ...this.storage, db }, this.userId, totals ?? { revision: 0, records: 0 }));
     });
   }
 
@@ -64,11 +70,11 @@ export class Records {
 
 export class LockedRecords extends Records {
   constructor(
-    db: Database,
+    storage: RecordStorage,
     userId: string,
     private readonly totals: { revision: number; records: number },
   ) {
-    super(db, userId);
+    super(storage, userId);
   }
 
   /** Takes at most `SYNC_BATCH` writes, and gives the record that now stands for each, whether it won or not. */

@@ -7,10 +7,13 @@ import { syncRequestSchema } from '../../src/lib/library/schema';
 import { Sync } from '../../src/lib/library/sync';
 import { summaryOf, testDevice } from '../../tests/support/devices';
 import { SESSION } from '../../tests/support/practiceSession';
+import { accountData } from '../accounts/tables';
+import { usersIn } from '../accounts/users';
 import { migrateToLatest } from '../storage/database';
 import { sqliteEngine } from '../storage/sqlite';
 import { Records } from './records';
 import { sync } from './sync';
+import { libraryData } from './tables';
 
 // These are ES modules, which Jest cannot load by itself.
 jest.mock('kysely', () => jest.requireActual('../scores/nodeRequire').nodeRequire('kysely'));
@@ -24,7 +27,7 @@ const [A, B] = SCORES;
 let db;
 beforeAll(async () => {
   ({ db } = sqliteEngine(':memory:'));
-  await migrateToLatest(db);
+  await migrateToLatest(db, { ...accountData.migrations, ...libraryData.migrations });
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'performance'], now: Date.parse('2027-03-01') });
 });
 afterAll(() => db.destroy());
@@ -40,7 +43,7 @@ async function newUser() {
 
 async function phone(userId, clockErrorMs = 0) {
   const device = Object.assign(testDevice(), { clockErrorMs });
-  const deliver = (body) => sync(new Records(db, userId), syncRequestSchema.parse(body));
+  const deliver = (body) => sync(new Records({ db, users: usersIn(db) }, userId), syncRequestSchema.parse(body));
   const delayed = [];
   const self = {
     device,

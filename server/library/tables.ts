@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
 import type { Kind } from '../../src/lib/library/schema';
+import type { SubjectData } from '../storage/subjectData';
 
 declare module '../storage/database' {
   interface Tables {
@@ -18,7 +19,7 @@ declare module '../storage/database' {
   }
 }
 
-export const libraryMigration: Migration = {
+const libraryMigration: Migration = {
   async up(db: Kysely<unknown>) {
     await db.schema
       .createTable('libraries')
@@ -43,3 +44,5 @@ export const libraryMigration: Migration = {
       .execute();
   },
 };
+
+export const libraryData: SubjectData = { migrations: { '004-library': libraryMigration } };

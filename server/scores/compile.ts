@@ -1,5 +1,6 @@
 /** From an uploaded MusicXML file to everything that the catalogue stores about its music. */
-import type { Layout, MeasurePlace, ScoreDocument } from '../../src/lib/score/schema';
+import type { Layout, MeasurePlace } from '../../src/lib/score/schema';
+import type { Content, Music } from './content';
 import { drawCover } from './engraving/cover';
 import { engrave, type Engraving } from './engraving/engrave';
 import { FORMATS, pixelSize } from './engraving/formats';
@@ -13,11 +14,6 @@ import { previewLength, previewOf } from './preview';
 import { packSheets } from './print';
 
 export type { Finding };
-
-type Music = Pick<Reading, 'tracks' | 'measures' | 'playOrder' | 'events'>;
-
-/** A score's document in one layout, without its details and the addresses of its pages. */
-export type Content = Pick<ScoreDocument, 'layout' | 'isPreview' | 'pageSize' | keyof Music>;
 
 export interface Engraved {
   /** Pages are WebP: black ink on a transparent ground. */

@@ -1,6 +1,6 @@
 /** The opening of a score, which anyone may see and hear. */
 import type { Measure, NoteEvent } from '../../src/lib/score/schema';
-import type { Content } from './compile';
+import type { Content } from './content';
 
 const PREVIEW_MEASURES = 8;
 

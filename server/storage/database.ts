@@ -1,14 +1,13 @@
 import type { Kysely } from 'kysely';
-import { Migrator } from 'kysely/migration';
-import type { AccountTables } from '../accounts/tables';
-import type { BillingTables } from '../billing/tables';
-import type { CatalogueTables } from '../catalogue/store/tables';
+import { Migrator, type Migration } from 'kysely/migration';
 import { SetupError } from '../settings';
-import { migrations } from './migrations';
 
-export interface Tables extends CatalogueTables, AccountTables, BillingTables {}
+/** Each subject adds its tables with `declare module`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Tables {}
 
 export type Database = Kysely<Tables>;
+export type Migrations = Record<string, Migration>;
 
 /** A database, with what SQLite and PostgreSQL each do in a way of their own. */
 export interface Engine {
@@ -17,10 +16,10 @@ export interface Engine {
   exclusively<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
   /** Runs queries that all see the database as it was at one moment. */
   snapshot<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
-  migrate(): Promise<void>;
+  migrate(migrations: Migrations): Promise<void>;
 }
 
-export async function migrateToLatest(db: Database) {
+export async function migrateToLatest(db: Database, migrations: Migrations) {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new SetupError('The database was written by a newer release. Use that release, or another database.');

@@ -29,6 +29,6 @@ export function postgresEngine(connectionString: string): Engine {
         }),
       ),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
-    migrate: () => migrateToLatest(db),
+    migrate: (migrations) => migrateToLatest(db, migrations),
   };
 }

@@ -26,9 +26,9 @@ export function sqliteEngine(file: string): Engine {
     exclusively: (work) => queue(work, db),
     snapshot: (work) => db.transaction().execute(work),
     // Kysely opens no transaction for SQLite's migrations, so a kill could leave half of one.
-    async migrate() {
+    async migrate(migrations) {
       sqlite.exec('BEGIN');
-      await migrateToLatest(db);
+      await migrateToLatest(db, migrations);
       sqlite.exec('COMMIT');
     },
   };

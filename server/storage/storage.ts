@@ -8,6 +8,7 @@ import { folderMediaStore, type MediaStore } from './mediaStore';
 import { objectStore } from './objectStore';
 import { postgresEngine } from './postgres';
 import { sqliteEngine } from './sqlite';
+import { migrationsOf, type SubjectData } from './subjectData';
 
 export type StorageSettings = Pick<Settings, 'dataDir' | 'databaseUrl' | 'bucket'>;
 
@@ -36,11 +37,11 @@ async function blaming<Result>(setting: string, step: () => Promise<Result>): Pr
 }
 
 /** Makes the storage ready for a server: claimed, up to date and known to answer. */
-export async function openStorage(settings: StorageSettings): Promise<Storage> {
+export async function openStorage(settings: StorageSettings, subjects: SubjectData[]): Promise<Storage> {
   const { dataDir, databaseUrl, bucket } = settings;
   async function upgraded() {
     const storage = connectStorage(settings);
-    await storage.migrate().catch(async (error) => {
+    await storage.migrate(migrationsOf(subjects)).catch(async (error) => {
       await storage.db.destroy();
       throw error;
     });

@@ -9,7 +9,7 @@ import {
 } from '@apple/app-store-server-library';
 import { z } from 'zod';
 import { planOf } from '../../../src/lib/membership/entitlement';
-import type { AppleSettings } from './openStores';
+import type { AppleSettings } from './settings';
 import { badNotification, badReceipt, fetchFromStore, kindOf, notOurProduct, type Purchase, type Store } from './store';
 
 /** App Review buys in the sandbox. The library's other two environments would accept any signature. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PRODUCT_IDS } from '../../../src/constants/membership';
 import { planOf } from '../../../src/lib/membership/entitlement';
 import { bearerToken } from '../../http/adminGuard';
-import type { GoogleSettings } from './openStores';
+import type { GoogleSettings } from './settings';
 import { badNotification, badReceipt, fetchFromStore, kindOf, notOurProduct, type Purchase, type Store } from './store';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { noSuchScore } from '../../http/errors';
 import { Refusal } from '../../refusal';
 import type { Database } from '../../storage/database';
 import type { Storage } from '../../storage/storage';
-import { noSuchScore, type Catalogue } from '../catalogue';
+import type { Catalogue } from '../catalogue';
 import { idByKey, readScore, type ScoreKey, type StoredScore } from '../store/scoreQueries';
 import type { Edition } from '../store/scoreRecord';
 import { ScoreStore } from '../store/scoreStore';

@@ -10,7 +10,7 @@ import { DEFAULT_DETAILS, FIELDS, REQUIRED_FIELDS } from '../publishing/details'
 import type { Publisher } from '../publishing/publisher';
 import { findScoreFiles, type ScoreFile } from '../publishing/scoreFiles';
 import { idByKey, latestRevision } from '../store/scoreQueries';
-import { adoptStarters } from './adoption';
+import { adoptStarters } from '../migrations/adoptStarters';
 import { givenStarters, hasReached, noteStarter, reach, starterRef } from './records';
 
 /** `filling` until a first start has gone through them all. A catalogue that an editor began gets none. */

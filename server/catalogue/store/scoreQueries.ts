@@ -1,9 +1,9 @@
 /** Reads scores from the database. */
-import type { Database } from '../../storage/database';
+import type { Database, Tables } from '../../storage/database';
 import type { ScoreRecord } from './scoreRecord';
-import type { CatalogueTables, View } from './tables';
+import type { View } from './tables';
 
-export type ScoreKey = Omit<CatalogueTables['score_keys'], 'score_id'>;
+export type ScoreKey = Omit<Tables['score_keys'], 'score_id'>;
 
 export interface StoredScore extends ScoreRecord {
   revision: number;

@@ -1,7 +1,7 @@
 import type { ScoreSummary } from '../../../src/lib/score/schema';
-import type { CatalogueTables } from './tables';
+import type { Tables } from '../../storage/database';
 
-export type ScoreRow = CatalogueTables['scores'];
+export type ScoreRow = Tables['scores'];
 
 /** The columns that a summary fills. */
 export const toRow = (score: ScoreSummary) => ({

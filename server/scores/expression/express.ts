@@ -1,29 +1,12 @@
 /** Adds a pianist's time and touch to a score's measures and events. Their strict times and velocities stay. */
 import type { Rubato } from '../../../src/lib/score/schema';
-import type { Clock } from '../musicxml/clock';
-import type { Direction } from '../musicxml/directions';
-import type { Strike } from '../musicxml/events';
-import type { WrittenMeasure } from '../musicxml/measures';
-import type { Note } from '../musicxml/notes';
-import type { Slur } from '../musicxml/slurs';
 import { curveOf, cutCurve, joinCurves } from './curve';
 import { closingEase, gradualChanges } from './gradual';
+import type { Music } from './music';
 import { readPauses } from './pauses';
 import { rollChords } from './rolls';
 import { addRuns } from './runs';
 import { addTouch } from './touch';
-
-export interface Music {
-  clock: Clock;
-  directions: Direction[];
-  /** Those that are played. */
-  notes: Note[];
-  slurs: Slur[];
-  /** By start. */
-  strikes: Strike[];
-  measures: WrittenMeasure[];
-  playOrder: number[];
-}
 
 /** Sets each measure's rubato, and returns it for the whole score in written order. */
 function addRubato(music: Music): Rubato {

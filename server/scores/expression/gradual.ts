@@ -7,7 +7,7 @@ import { lastAtOrBefore } from '../musicxml/lists';
 import { SAME_MOMENT } from '../musicxml/placement';
 import { readTempoWords } from '../musicxml/tempoWords';
 import type { Pace, Span } from './curve';
-import type { Music } from './express';
+import type { Music } from './music';
 
 /** A change leads to a tempo mark or a section's end this many measures away, or twice as far if it is "poco a poco". */
 const REACH_BARS = 4;

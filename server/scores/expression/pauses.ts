@@ -4,7 +4,7 @@ import type { TimedBar } from '../musicxml/clock';
 import { notationsOf } from '../musicxml/notes';
 import { child, select } from '../musicxml/xml';
 import type { Pause, Span } from './curve';
-import type { Music } from './express';
+import type { Music } from './music';
 import { slowsWithin } from './gradual';
 
 /** A fermata doubles a short note. It adds less to a long one, and never more than this share of the shortest. */

@@ -6,7 +6,7 @@ import type { Note } from '../musicxml/notes';
 import { MAX_STROKES, QUICK_MS } from '../musicxml/ornaments';
 import { select } from '../musicxml/xml';
 import { freeLength, strictAfter } from './curve';
-import type { Music } from './express';
+import type { Music } from './music';
 
 const GLISSANDO = { stepMs: 50, mostOfNote: 0.8 };
 

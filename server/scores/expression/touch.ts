@@ -8,7 +8,7 @@ import type { Note } from '../musicxml/notes';
 import type { Slur } from '../musicxml/slurs';
 import { select } from '../musicxml/xml';
 import { contrastByBar } from './balance';
-import type { Music } from './express';
+import type { Music } from './music';
 import { findMelody } from './melody';
 import { LIFT_MS, readBreaths } from './pauses';
 

@@ -1,7 +1,6 @@
 /** What Verovio draws as one measure: a whole one, or the part of a broken one that lies on one system. */
 import type { Bar } from '../../musicxml/bars';
 import { SAME_MOMENT } from '../../musicxml/placement';
-import type { Line } from './lineBreaks';
 
 export interface Piece {
   id: string;
@@ -14,7 +13,7 @@ export interface Piece {
   opensLine: boolean;
 }
 
-export function piecesOf(bars: Bar[], lines: Pick<Line, 'measure' | 'beat'>[]): Piece[] {
+export function piecesOf(bars: Bar[], lines: { measure: number; beat: number }[]): Piece[] {
   const starts = Map.groupBy(lines, ({ measure }) => measure);
   let line = -1;
   return bars.flatMap((bar) => {

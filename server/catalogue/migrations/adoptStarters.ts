@@ -8,7 +8,7 @@ import type { Database } from '../../storage/database';
 import type { Choices } from '../publishing/choices';
 import { readScore } from '../store/scoreQueries';
 import type { ScoreStore } from '../store/scoreStore';
-import { hasReached, noteStarter, starterRef } from './records';
+import { hasReached, noteStarter, starterRef } from '../starters/records';
 
 const RECORD = 'released-0.1.0.json';
 const RELEASED_FIELDS = [

@@ -1,14 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { lookUpRequestSchema, syncRequestSchema, type LookUpReply, type SyncReply } from '../../src/lib/library/schema';
-import { usersOnly } from '../accounts/auth';
-import type { ServerContext } from '../http/serverContext';
-import { bodyOf, recordsOf } from './calls';
+import { bodyOf, recordsOf, type LibraryContext } from './calls';
 import { addCollectionRoutes } from './collectionRoutes';
 import { addFavouriteRoutes } from './favouriteRoutes';
 import { addHistoryRoutes } from './historyRoutes';
 import { sync } from './sync';
 
-export async function libraryRoutes(app: FastifyInstance, context: ServerContext) {
+export async function libraryPlugin(app: FastifyInstance, context: LibraryContext) {
   // Open to guests, whose lists are on their devices only.
   app.post('/score-lookup', async (request): Promise<LookUpReply> => {
     const { ids } = bodyOf(request, lookUpRequestSchema);
@@ -17,7 +15,7 @@ export async function libraryRoutes(app: FastifyInstance, context: ServerContext
   });
 
   await app.register(async (own) => {
-    own.addHook('onRequest', usersOnly);
+    own.addHook('onRequest', context.auth.usersOnly);
     own.post('/sync', async (request): Promise<SyncReply> => ({
       ...(await sync(recordsOf(context, request), bodyOf(request, syncRequestSchema))),
       catalogue: context.catalogue.version(),
