@@ -24,7 +24,7 @@ export const ROOMS = {
 };
 
 /** `documents` has one for each layout. */
-export function standFor(documents, screen, room = screen, noteSize = 100) {
+export function viewportFor(documents, screen, room = screen, noteSize = 100) {
   const format = chooseFormat(screen, noteSize);
   return layOutViewport(documents[format.layout], room, format);
 }

@@ -12,7 +12,7 @@ export interface LoopPicker {
   tapMeasure(fragment: Fragment): void;
 }
 
-/** While a loop is being picked, the music leaves the page to the user. */
+/** While a loop is being picked, playback does not turn the page. */
 export function useLoopPicker(reader: Reader): LoopPicker {
   const { player } = useOpenScore();
   const [picking, setPicking] = useState<LoopPicker['picking']>();

@@ -16,7 +16,7 @@ const TURNS: Record<string, Direction> = {
   PageUp: -1,
 };
 
-/** Turning by hand, in the order that the user has asked for. A piece whose pages are turned has been read. */
+/** Turns a page by hand, in written or played order as the user has set. It adds the piece to Recently played. */
 export function useTurn(reader: Reader): (by: Direction) => void {
   const [{ turnsAsPlayed }] = useDisplay();
   const library = useLibrary();

@@ -3,7 +3,7 @@ import { PUMP_INTERVAL_MS } from '../../constants/playback';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { usePlayerState } from './usePlayerState';
 
-/** Drives the player: on every frame for the picture, and on a timer for the sound, as frames stop when unseen. */
+/** Drives the player: on every frame for the picture, and on a timer for the sound, as frames stop in the background. */
 export function usePlayerClock(): void {
   const { player } = useOpenScore();
   const playing = usePlayerState((state) => state.playing);

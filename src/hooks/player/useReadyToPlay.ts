@@ -5,7 +5,7 @@ import type { Score } from '../../lib/score/parse';
 import { useIsLoading } from '../catalogue/useImage';
 
 /**
- * Unfolds the piece and decodes its samples, after the page on show has come. True once both are out of the way.
+ * Unfolds the piece and decodes its samples, after the page on show has loaded. True once both are done.
  * Pressing play retries and reports any sample that failed.
  */
 export function useReadyToPlay(score: Score, pagePath: string | undefined, enabled = true): boolean {

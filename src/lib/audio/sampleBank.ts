@@ -3,7 +3,7 @@ import type { Sound } from './webAudio';
 
 export type Decode = (name: string) => Promise<Sound>;
 
-/** Few enough to leave a slow connection to the score's pages. */
+/** Few downloads at once, so that the score's pages still load on a slow connection. */
 const BACKGROUND_LOADS = 2;
 
 const recordingsFor = (layer: Layer, keys: readonly number[]) => [
@@ -33,7 +33,7 @@ export class SampleBank {
         onProgress?.(done / needed.length);
       }),
     );
-    // The other keys may be touched, which takes the medium layer.
+    // The user may touch any other key, which sounds from the medium layer.
     const layers = (['medium', 'soft', 'loud'] as const).flatMap((layer) => recordingsFor(layer, keys));
     this.queue = [...layers, ...RECORDINGS.medium];
     this.workers = Array.from({ length: BACKGROUND_LOADS }, async (_, index) => {

@@ -7,7 +7,7 @@ import { SampleVoice, type Stroke } from './sampleVoice';
 import { makeTick } from './ticks';
 import type { Graph, Sound } from './webAudio';
 
-/** Phones have no compressor node, so these leave room for the loudest chords. */
+/** Phones have no compressor node, so these gains leave headroom for the loudest chords. */
 const PIANO_GAIN = 0.78;
 const TICK_GAIN = { accent: 0.42, plain: 0.27 };
 /** Keys share a panner with their neighbours, as natively each one costs a sine and a cosine a sample. */
@@ -73,7 +73,7 @@ export class Sampler extends SampleBank implements AudioOutput {
     for (const voice of this.voices) voice.cut(this.now());
   }
 
-  /** A string struck again stops its old sound, and the oldest voice gives way when all are in use. */
+  /** A string struck again stops its old sound, and the oldest voice is stolen when all are in use. */
   private makeRoom(midi: number, atMs: number): void {
     for (const voice of this.voices) if (voice.midi === midi && voice.startMs <= atMs) voice.release(atMs);
     const sounding = this.voices.filter((voice) => voice.midi && voice.endMs > Math.max(atMs, voice.startMs));

@@ -6,7 +6,7 @@ import { clamp } from '../numbers';
 export type Layer = 'soft' | 'medium' | 'loud' | 'quick';
 
 export interface Recording {
-  /** Of its file. */
+  /** The name of its file. */
   name: string;
   layer: Layer;
   key: number;
@@ -28,7 +28,7 @@ function recordingsOf(layer: Layer, interval: number): Recording[] {
   });
 }
 
-/** Each from the top key down. */
+/** Each layer's recordings, from the top key down. */
 export const RECORDINGS: Record<Layer, Recording[]> = {
   quick: recordingsOf('quick', 2 * SAMPLE_INTERVAL),
   soft: recordingsOf('soft', SAMPLE_INTERVAL),

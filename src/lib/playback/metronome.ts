@@ -5,7 +5,7 @@ import { Cursor } from '../timeline/cursor';
 import type { Timeline } from '../timeline/timeline';
 
 /** What the metronome follows. */
-export interface Conductor {
+export interface TickSource {
   readonly timeline: Timeline;
   readonly horizonMs: number;
   clockAt(positionMs: number): number;
@@ -23,7 +23,7 @@ export class Metronome {
 
   constructor(
     private readonly output: AudioOutput,
-    private readonly conductor: Conductor,
+    private readonly source: TickSource,
   ) {}
 
   get enabled(): boolean {
@@ -36,7 +36,7 @@ export class Metronome {
   }
 
   start(fromMs: number, countIn: CountIn): void {
-    const { timeline } = this.conductor;
+    const { timeline } = this.source;
     this.cancelPending();
     this.cursor = new Cursor(timeline, timeline.ticks, fromMs - ROUNDING_MS, countIn.ticks);
   }
@@ -49,12 +49,12 @@ export class Metronome {
   /** The tick on a held note still sounds, as it is the one that the player is aiming at. */
   pump(): void {
     const now = this.output.now();
-    const { horizonMs } = this.conductor;
+    const { horizonMs } = this.source;
     this.pending = this.pending.filter((tick) => tick.clockMs > now - SAME_TICK_MS);
     this.cursor?.take(
       (atMs) => atMs <= horizonMs + ROUNDING_MS,
       ({ item, atMs }) => {
-        const dueMs = this.conductor.clockAt(atMs);
+        const dueMs = this.source.clockAt(atMs);
         const sounds = this.on || (this.alwaysCountsIn && item.counts);
         if (!sounds || dueMs < now - STALE_MS) return;
         const clockMs = Math.max(now, dueMs);

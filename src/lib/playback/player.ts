@@ -10,7 +10,7 @@ import type { Loop } from '../timeline/passes';
 import { atBeat, type Place } from '../timeline/route';
 import type { Hands } from '../timeline/timeline';
 import { traitsOf, type ModeName } from './modes';
-import { readMusic, reconcile, writtenBpm, type PlayerState } from './playerState';
+import { readMusic, reconcile, type PlayerState } from './playerState';
 import { StatsCounter, type PlayStats, type StatsEvents } from './playStats';
 import { Sequencer } from './sequencer';
 import { DEFAULT_SETTINGS, withChanges, type Settings, type Setup } from './settings';
@@ -34,7 +34,7 @@ export class Player extends Observable<PlayerState> {
   private readonly sequencer: Sequencer;
   private readonly keys: TouchedKeys;
   private readonly counter: StatsCounter;
-  private readonly weak: WeakMeasures;
+  private weak: WeakMeasures;
   private readonly gate = new StartGate();
   private attempt: Attempt;
   private playing = false;
@@ -156,11 +156,15 @@ export class Player extends Observable<PlayerState> {
   }
 
   readonly setTempo = (tempoPct: number) => this.set({ tempoPct });
-  readonly setBpm = (bpm: number) => this.setTempo((100 * bpm) / writtenBpm(this.state.step));
   readonly setHands = (hands: Hands) => this.set({ hands });
   readonly setMode = (mode: ModeName) => this.set({ mode });
   readonly setMetronome = (metronome: boolean) => this.set({ metronome });
   readonly setMetronomeVolume = (metronomeVolume: number) => this.set({ metronomeVolume });
+
+  clearWeakMeasures(): void {
+    this.weak = new WeakMeasures({});
+    this.update();
+  }
 
   dismissSummary(): void {
     this.attempt.summary = undefined;

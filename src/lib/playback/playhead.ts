@@ -1,7 +1,7 @@
 import { toFreeMs, toStrictMs } from '../score/expression';
 import type { Timeline } from '../timeline/timeline';
 
-/** Between a position and the time that it takes to get there at 100% tempo. */
+/** Converts between a position in strict time and the time that rubato takes to reach it at 100% tempo. */
 export interface Bend {
   toFree(positionMs: number): number;
   toStrict(freeMs: number): number;
@@ -24,16 +24,16 @@ export function bendOf({ rubato, cyclic, durationMs }: Timeline, fromMs: number)
   };
 }
 
-interface Leg {
+interface Segment {
   clockMs: number;
   freeMs: number;
   rate: number;
 }
 
-/** Converts between the audio clock and a position in the music. Each tempo change starts a new straight leg. */
+/** Converts between the audio clock and a position in the music. Each tempo change starts a new linear segment. */
 export class Playhead {
-  private legs: Leg[] = [];
-  private latest: Leg = { clockMs: 0, freeMs: 0, rate: 1 };
+  private segments: Segment[] = [];
+  private latest: Segment = { clockMs: 0, freeMs: 0, rate: 1 };
   private bend = UNBENT;
 
   get rate(): number {
@@ -42,20 +42,20 @@ export class Playhead {
 
   /** When the latest speed sets in. */
   get rateSinceMs(): number {
-    return this.legs.length > 0 ? this.latest.clockMs : -Infinity;
+    return this.segments.length > 0 ? this.latest.clockMs : -Infinity;
   }
 
   anchor(clockMs: number, positionMs: number, bend: Bend): void {
-    this.legs = [];
+    this.segments = [];
     this.bend = bend;
     this.latest = { clockMs, freeMs: bend.toFree(positionMs), rate: this.rate };
   }
 
-  /** Changes speed from `clockMs` on, and forgets the legs that ended before `oldestMs`. */
+  /** Changes speed from `clockMs` on, and forgets the segments that ended before `oldestMs`. */
   changeRate(rate: number, clockMs: number, oldestMs: number): void {
     const next = { clockMs, freeMs: this.freeAt(clockMs), rate };
-    const legs = [...this.legs, this.latest];
-    this.legs = legs.filter((_, index) => (legs[index + 1] ?? next).clockMs >= oldestMs);
+    const segments = [...this.segments, this.latest];
+    this.segments = segments.filter((_, index) => (segments[index + 1] ?? next).clockMs >= oldestMs);
     this.latest = next;
   }
 
@@ -65,17 +65,17 @@ export class Playhead {
 
   clockAt(positionMs: number): number {
     const freeMs = this.bend.toFree(positionMs);
-    const leg = this.legWhere((other) => other.freeMs <= freeMs);
-    return leg.clockMs + (freeMs - leg.freeMs) / leg.rate;
+    const segment = this.segmentWhere((other) => other.freeMs <= freeMs);
+    return segment.clockMs + (freeMs - segment.freeMs) / segment.rate;
   }
 
   private freeAt(clockMs: number): number {
-    const leg = this.legWhere((other) => other.clockMs <= clockMs);
-    return leg.freeMs + (clockMs - leg.clockMs) * leg.rate;
+    const segment = this.segmentWhere((other) => other.clockMs <= clockMs);
+    return segment.freeMs + (clockMs - segment.clockMs) * segment.rate;
   }
 
-  private legWhere(begun: (leg: Leg) => boolean): Leg {
+  private segmentWhere(begun: (segment: Segment) => boolean): Segment {
     if (begun(this.latest)) return this.latest;
-    return this.legs.filter(begun).at(-1) ?? this.legs[0] ?? this.latest;
+    return this.segments.filter(begun).at(-1) ?? this.segments[0] ?? this.latest;
   }
 }

@@ -21,7 +21,7 @@ function isSameStroke(old: Stroke, { note, startMs }: Stroke): boolean {
   return old.carriedOver === true && sameEnd && old.endMs > startMs + ROUNDING_MS;
 }
 
-/** The notes that are sounding or scheduled. Their ends stay open to change until they come within reach. */
+/** The notes that are sounding or scheduled. A note's end can change until it is within the look-ahead. */
 export class Strokes {
   private live: LiveStroke[] = [];
 
@@ -60,7 +60,7 @@ export class Strokes {
     this.live = this.live.filter((stroke) => !chosen(stroke));
   }
 
-  /** Schedules the ends that have come within reach. */
+  /** Schedules the ends that are within the look-ahead. */
   pump(): void {
     const now = this.output.now();
     for (const stroke of this.live) {

@@ -22,7 +22,7 @@ export class Transport {
   /** Absent while stopped. */
   private cursor?: Cursor<PlayedNote>;
   private hasCountIn = false;
-  /** The music was taken up here, and the notes held across this position are still to be struck. */
+  /** Set when playback starts mid-note; cleared once the notes held across this position are struck. */
   private joinedAtMs?: number;
   private volumeOf: (note: PlayedNote) => number = () => 1;
 
@@ -141,7 +141,7 @@ export class Transport {
     this.strokes.release(() => true);
   }
 
-  /** Schedules the starts and ends that have come within reach. */
+  /** Schedules the starts and ends that are within the look-ahead. */
   pump(): void {
     const { horizonMs, holdAtMs } = this;
     this.strikeWhile((atMs) => atMs <= horizonMs && atMs < holdAtMs);

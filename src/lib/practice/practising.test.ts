@@ -13,7 +13,7 @@ describe('beats a minute', () => {
   test('follow the percentage, and can be set exactly', () => {
     const { player, state, runToEnd, tickTimes } = rig(at120([note('C4')]), { metronome: true, tempoPct: 50 });
     expect(state().bpm).toBe(60);
-    player.setBpm(100);
+    player.setTempo((100 * 100) / 120);
     player.play();
     runToEnd();
     expect([state().bpm, tickTimes()]).toEqual([100, [0, 600, 1200, 1800]]);
@@ -24,7 +24,7 @@ describe('beats a minute', () => {
       score([metronome('quarter', 60, '<beat-unit-dot/>') + note('C4', 3)], { metre: time(6, 8) }),
     );
     expect(state().bpm).toBe(60);
-    player.setBpm(500);
+    player.setTempo((100 * 500) / 60);
     expect(state()).toMatchObject({ bpm: 120, tempoPct: 200 });
   });
 });

@@ -39,7 +39,7 @@ function usualChoice(screen: Size): Choice {
   return { layout: isTablet || sideways ? 'page' : 'phone', columns: isTablet && sideways ? 2 : 1 };
 }
 
-/** `only` names the layout at hand, for when the best one cannot be had. */
+/** `only` forces a layout, for when the best one is not loaded. */
 export function chooseFormat(screen: Size, noteSize: number, only?: Layout): Format {
   const usual = usualChoice(screen);
   const wanted = (sizeOf(usual) * noteSize) / USUAL_NOTE_SIZE;

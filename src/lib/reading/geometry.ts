@@ -3,7 +3,7 @@ import type { Box } from '../score/schema';
 import { columnAt, endOf, type Slot } from './screens';
 import type { Viewport } from './viewport';
 
-/** Measures in a line may be drawn this much narrower than they are tall without looking it. */
+/** Measures in a line may be drawn this much narrower than they are tall before it shows. */
 const LEAST_STRETCH = 0.8;
 
 /** In points from the viewport's top left corner. */

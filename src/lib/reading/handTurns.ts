@@ -23,7 +23,7 @@ export interface Visit extends Spot {
   step: number;
 }
 
-/** Where the music, read in `order` from `from`, next leaves the slots, or where it last came onto the screen before. */
+/** Follows the played order: forwards to the first spot that is off screen, or back to the start of the screen before. */
 export function playedTurn(
   viewport: Viewport,
   slots: readonly Slot[],

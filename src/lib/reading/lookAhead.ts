@@ -9,7 +9,7 @@ export interface View {
   incoming?: Slot[];
 }
 
-/** The tiles about to be read, in order, from the one being read. The first `due` reach through the next measure. */
+/** The tiles about to be read, in order, from the one being read. The first `due` of them cover this measure and the next. */
 export interface Ahead {
   tiles: Tile[];
   due: number;

@@ -16,13 +16,13 @@ export interface Reading {
   view: View;
   /** Where the music is. */
   current: Spot;
-  /** Where the reader has turned to by hand since the music last had the page. */
+  /** Set by a manual page turn; cleared when playback moves the page. */
   turnedTo: Visit | undefined;
   /** Where a repeat or a jump is about to land. */
   landing: Fragment | undefined;
 }
 
-/** Where the reader has turned to, if the music's own place does not show there. */
+/** The place of a manual page turn, if it took the playing position off screen. */
 export function turnedAwayTo({ view, current, turnedTo }: Reading): Visit | undefined {
   return slotOf(view.slots, current.tile) ? undefined : turnedTo;
 }
@@ -39,7 +39,7 @@ function aheadOf(viewport: Viewport, { timeline, step, beat }: Music): Ahead {
   return { tiles: [...tiles], due };
 }
 
-/** Decides what is in the viewport: the music being played and what comes next, or what the reader has turned to. */
+/** Decides what is in the viewport: the music being played and what comes next, or a page turned to by hand. */
 export class Reader extends Observable<Reading> {
   protected state: Reading;
   private isHeld = false;
@@ -52,7 +52,7 @@ export class Reader extends Observable<Reading> {
     this.state = this.following(viewport, { slots: [] });
   }
 
-  /** The music takes the page when it starts, is moved, or reaches another screen. A pause leaves the page alone. */
+  /** Playback moves the page when it starts, seeks or reaches another screen. A pause does not. */
   follow(music: Music): void {
     const { music: last, state } = this;
     const { viewport, view } = state;
@@ -68,12 +68,12 @@ export class Reader extends Observable<Reading> {
     this.publish(this.isHeld || staysAway ? { ...state, current, landing: undefined } : this.following(viewport, view));
   }
 
-  /** Goes back to the music, wherever the reader has turned to. */
+  /** Shows the playing position again after manual turns. */
   showMusic(): void {
     this.publish(this.following(this.state.viewport, this.state.view));
   }
 
-  /** While held, only the reader turns the page. */
+  /** While held, playback does not turn the page. */
   hold(isHeld: boolean): void {
     const isReleased = this.isHeld && !isHeld;
     this.isHeld = isHeld;

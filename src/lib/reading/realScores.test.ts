@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { engravedScore } from '../../../tests/support/engravedScore';
-import { lookAheadFaults, ROOMS, SCREENS, standFor } from '../../../tests/support/readingRig';
+import { lookAheadFaults, ROOMS, SCREENS, viewportFor } from '../../../tests/support/readingRig';
 
 /** Set SCORES_DIR to try every score of a folder, in place of a few starters. */
 const { SCORES_DIR } = process.env;
@@ -16,7 +16,7 @@ test.each(files)(
     const documents = await engravedScore(readFileSync(join(folder, name)));
     const faults = Object.entries(SCREENS).flatMap(([size, screen]) =>
       Object.entries(ROOMS).flatMap(([mode, roomOn]) =>
-        lookAheadFaults(standFor(documents, screen, roomOn(screen))).map((fault) => `${size} ${mode}, ${fault}`),
+        lookAheadFaults(viewportFor(documents, screen, roomOn(screen))).map((fault) => `${size} ${mode}, ${fault}`),
       ),
     );
     expect(faults).toEqual([]);

@@ -9,11 +9,11 @@ export interface Slot {
   length: number;
 }
 
-/** Lengths that differ by less are the same. */
+/** Tolerance for comparing lengths. */
 export const HAIR = 0.01;
 /** Between systems, as a share of their height. */
 const WIDEST_GAP = 0.4;
-/** Measures in a line may be drawn this much wider than they are tall without looking it. */
+/** Measures in a line may be drawn this much wider than they are tall before it shows. */
 const MOST_STRETCH = 1.12;
 
 export const endOf = ({ start, length }: Slot) => start + length;

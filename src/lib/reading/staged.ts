@@ -11,7 +11,7 @@ export interface Staged {
 
 /**
  * Each tile that shows or may show next, once and in written order: the screens on either side, and those that
- * the measures in `order` jump to from here. Drawn ahead of time, they make no turn blank.
+ * the measures in `order` jump to from here. They are drawn ahead, so that no turn shows a blank.
  */
 export function staged(viewport: Viewport, view: View, order: readonly number[]): Staged[] {
   const [before = [], after = []] = ([-1, 1] as const).map((by) => writtenTurn(viewport, view, by));

@@ -12,7 +12,7 @@ export interface Tile extends SystemSlice, Size {
   index: number;
   /** Its extent along the track, in points. */
   length: number;
-  /** Set on the first tile of a page or system that should stay together: their lengths, added up. */
+  /** On the first tile of a page or system that should stay together, the length of the whole group. */
   groupLength?: number;
 }
 

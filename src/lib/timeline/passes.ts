@@ -28,7 +28,7 @@ function passesOf(order: readonly number[]): number[] {
 
 /**
  * The step at which to play measure `target`, coming from `currentStep`: on the same pass when both lie in one
- * repeat, else the first time that it is played. A measure that is never played gives way to the next that is.
+ * repeat, else the first time that it is played. For a measure that is never played, the next one that is.
  */
 export function stepForMeasure(
   measures: readonly Measure[],
@@ -73,7 +73,7 @@ function lapFromStep(order: readonly number[], { from, to, step }: Loop): LapSte
   return lap.length > 0 && ascends ? lap : undefined;
 }
 
-/** One lap of a loop that is set at `currentStep`. It lies on that pass, if the pass plays the same measures. */
+/** One lap of a loop that is set at `currentStep`, on the same pass of a repeat if that plays the same measures. */
 export function lapOf(
   measures: readonly Measure[],
   order: readonly number[],

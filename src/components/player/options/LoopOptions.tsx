@@ -56,6 +56,7 @@ export function LoopOptions() {
   const loopRest = usePlayerState((state) => state.loopRest);
   const ramp = usePlayerState((state) => state.ramp);
   const takesNotes = usePlayerState((state) => state.takesNotes);
+  const hasWeakMeasures = usePlayerState((state) => state.weakMeasures.length > 0);
 
   function toggleLoop() {
     const { number } = player.getState().step.measure;
@@ -86,6 +87,9 @@ export function LoopOptions() {
         testID="speed-ramp"
       />
       {ramp && <RampEnds ramp={ramp} />}
+      {hasWeakMeasures && (
+        <Button label={PLAYER.clearWeak} onPress={() => player.clearWeakMeasures()} testID="clear-weak" />
+      )}
     </OptionGroup>
   );
 }

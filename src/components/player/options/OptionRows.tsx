@@ -8,7 +8,7 @@ import { Perforation } from '../../common/Perforation';
 import { Slider, type SliderProps } from '../../common/Slider';
 import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
-import { SwitchMark } from './SwitchMark';
+import { SwitchKnob } from './SwitchKnob';
 
 interface Words {
   label: string;
@@ -55,7 +55,7 @@ export function SwitchRow({ on, onChange, testID, ...words }: SwitchProps) {
   return (
     <Tappable role="switch" aria-label={words.label} aria-checked={on} onPress={() => onChange(!on)} testID={testID}>
       <OptionRow {...words}>
-        <SwitchMark on={on} />
+        <SwitchKnob on={on} />
       </OptionRow>
     </Tappable>
   );

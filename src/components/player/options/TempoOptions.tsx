@@ -17,7 +17,7 @@ interface TempoRowProps {
   testID: string;
 }
 
-/** Shows and sets the tempo in one unit. A typed figure counts at once if it is in range, and is held to it after. */
+/** Shows and sets the tempo in one unit. A typed figure applies at once if it is in range, and is clamped when typing ends. */
 function TempoRow({ label, original, step, testID }: TempoRowProps) {
   const { player } = useOpenScore();
   const [draft, setDraft] = useState<string>();

@@ -7,7 +7,7 @@ import { boxStyle } from './boxStyle';
 
 const THICKNESS = 4;
 
-/** Sets the music that a turn has brought in apart from the music before it. */
+/** Draws a line between the music that a turn has brought in and the music before it. */
 export function Dividers({ viewport, slots }: { viewport: Viewport; slots: Slot[] }) {
   const styles = useStyles();
   return dividersOf(viewport, slots).map(({ x, y, w, h }, index) => {

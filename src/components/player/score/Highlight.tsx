@@ -18,7 +18,7 @@ interface Props {
   shown: DrawnFragment[];
 }
 
-/** Marks the notes last struck. Only this renders for each note. */
+/** Highlights the notes last struck. Only this renders for each note. */
 function Cursor({ reader, drawn: { fragment, box, xOf } }: Pick<Props, 'reader'> & { drawn: DrawnFragment }) {
   const styles = useStyles();
   const { events, layout } = useReading(reader, (reading) => reading.viewport.sheet);

@@ -9,7 +9,7 @@ import { boxStyle } from './boxStyle';
 
 interface Props extends Staged {
   viewport: Viewport;
-  /** One tile speaks for its page. */
+  /** Only one tile of a page is labelled for screen readers. */
   namesPage: boolean;
 }
 

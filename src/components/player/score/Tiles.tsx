@@ -9,7 +9,7 @@ import { TileImage } from './TileImage';
 interface Props {
   viewport: Viewport;
   view: View;
-  /** False while something else needs the line more than the next pages do. */
+  /** False until the page on show and the samples have loaded, so that the next pages do not slow them. */
   drawsAhead: boolean;
 }
 

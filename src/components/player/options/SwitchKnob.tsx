@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { themedStyles } from '../../../hooks/themedStyles';
 
 /** A switch's look, as a punched slot. The row around it takes the touch and carries the name. */
-export function SwitchMark({ on }: { on: boolean }) {
+export function SwitchKnob({ on }: { on: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.slot, on && styles.slotOn]}>
