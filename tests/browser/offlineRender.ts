@@ -21,9 +21,15 @@ function decode(name) {
 
 async function openPiano(seconds, keys) {
   const context = new OfflineAudioContext(2, seconds * SAMPLE_RATE, SAMPLE_RATE);
-  const piano = new Sampler(context, decode);
+  const asked = [];
+  const piano = new Sampler(context, (name) => asked[asked.push(decode(name)) - 1]);
   await piano.load(keys);
-  await piano.settled();
+  // The layers load in the background, each recording after the one before.
+  for (let count; count !== asked.length;) {
+    count = asked.length;
+    await Promise.all(asked);
+    await new Promise((done) => setTimeout(done));
+  }
   return { context, piano };
 }
 

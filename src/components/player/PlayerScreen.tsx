@@ -1,7 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useState } from 'react';
 import { BAR_TEXT_SCALE } from '../../constants/theme';
-import { useAccount } from '../../context/AccountProvider';
+import { useLibrary } from '../../context/LibraryProvider';
 import { PlayerProvider } from '../../context/PlayerProvider';
 import { useLibraryReady } from '../../hooks/library/useLibraryView';
 import { useDisplay } from '../../hooks/player/useDisplay';
@@ -18,7 +18,15 @@ import { PlayerLayout } from './PlayerLayout';
 const musicKey = ({ id, isPreview, measures, events, playOrder }: Score) =>
   [id, isPreview, measures.length, events.length, playOrder.length].join();
 
-/** The first document is played to the end. Later ones, in other layouts, are only looked at. */
+/** Changes at sign-out. Signing in keeps the same library, so the Player stays as it is. */
+function useOwnerKey(): number {
+  const library = useLibrary();
+  const [owner, setOwner] = useState({ library, key: 0 });
+  if (owner.library !== library) setOwner({ library, key: owner.key + 1 });
+  return owner.key;
+}
+
+/** The player keeps the first document. Later ones, in other layouts, are only drawn. */
 function OpenScore({ sheet, isLesson }: { sheet: Score; isLesson: boolean }) {
   const [score] = useState(sheet);
   return (
@@ -35,13 +43,11 @@ export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) 
   const { layout } = chooseFormat(useSafeSize(), noteSize);
   const isMemoryRead = useLibraryReady();
   const isLesson = route.params.lesson === true;
-  const { user } = useAccount();
+  const owner = useOwnerKey();
   return (
     <ScoreLoader id={route.params.id} layout={layout}>
       {(sheet) =>
-        isMemoryRead && (
-          <OpenScore key={`${user?.id}:${isLesson}:${musicKey(sheet)}`} sheet={sheet} isLesson={isLesson} />
-        )
+        isMemoryRead && <OpenScore key={`${owner}:${isLesson}:${musicKey(sheet)}`} sheet={sheet} isLesson={isLesson} />
       }
     </ScoreLoader>
   );

@@ -2,17 +2,18 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { LISTEN_DELAY_MS } from '../../constants/learn';
 import { useOpenScore } from '../../context/PlayerProvider';
-import { afterTry, isOnStep, planLesson, progressKey, progressSchema, resume, setUpStep } from '../../lib/learn/lesson';
+import { afterPreview, afterTry, isOnStep, planLesson, resume, setUpStep, toSave } from '../../lib/learn/lesson';
 import type { Progress, Verdict } from '../../lib/learn/lesson';
+import { pieceId } from '../../lib/library/ids';
 import type { Result } from '../../lib/practice/scorecard';
-import { useDeviceValue } from '../library/useDeviceValue';
+import { useRecord } from '../library/useRecord';
 import { usePlayerEvent } from '../player/usePlayerEvent';
 import { usePlayerState } from '../player/usePlayerState';
 
 export type Lesson = NonNullable<ReturnType<typeof useLesson>>;
 
-/** A new object sets the player up afresh, even for the same step. */
-interface Turn {
+/** The lesson's place and its last verdict. A new object sets the player up again, even for the same step. */
+interface LessonState {
   progress: Progress;
   verdict?: Verdict;
   result?: Result;
@@ -22,21 +23,25 @@ interface Turn {
 export function useLesson(wanted: boolean) {
   const { player, score } = useOpenScore();
   const steps = useMemo(() => (wanted && score.playable ? planLesson(score) : []), [wanted, score]);
-  const [saved, save] = useDeviceValue(progressKey(score), progressSchema);
-  const [turn, setTurn] = useState<Turn | undefined>(() =>
-    steps[0] ? { progress: resume(saved, steps.length) } : undefined,
-  );
-  const step = turn?.verdict === 'learnt' ? steps.at(-1) : turn && steps[turn.progress.step];
-  const strayed = usePlayerState((state) => step !== undefined && !isOnStep(step, state));
+  const [saved, save] = useRecord('lesson', pieceId(score));
+  const [ofPreview] = useRecord('lesson', pieceId({ id: score.id, isPreview: true }));
+  // Read once: a sync or a sign-in may change the records, and must not move an open lesson.
+  const [state, setState] = useState<LessonState | undefined>(() => {
+    if (steps.length === 0) return undefined;
+    const carriesOver = !score.isPreview && ofPreview && !saved?.step && !saved?.learnt;
+    return { progress: carriesOver ? afterPreview(score, steps, ofPreview) : resume(saved, steps.length) };
+  });
+  const step = state?.verdict === 'learnt' ? steps.at(-1) : state && steps[state.progress.step];
+  const strayed = usePlayerState((music) => step !== undefined && !isOnStep(step, music));
 
-  function take(next: Turn) {
-    save(next.progress);
-    setTurn(next);
+  function take(next: LessonState) {
+    save((current) => toSave(current, state?.progress ?? next.progress, next.progress));
+    setState(next);
   }
 
   const setUp = useEffectEvent(() => {
     // Another try keeps the tempo that the learner chose.
-    if (!step || (turn?.result && turn.verdict !== 'passed')) return undefined;
+    if (!step || (state?.result && state.verdict !== 'passed')) return undefined;
     setUpStep(player, step);
     if (step.task !== 'listen') return undefined;
     const { moves } = player.getState();
@@ -44,24 +49,24 @@ export function useLesson(wanted: boolean) {
     const timer = setTimeout(() => untouched() && player.play(), LISTEN_DELAY_MS);
     return () => clearTimeout(timer);
   });
-  useEffect(() => setUp(), [turn]);
+  useEffect(() => setUp(), [state]);
 
   usePlayerEvent('end', ({ result }) => {
-    if (!turn || !step || turn.verdict === 'learnt' || !isOnStep(step, player.getState())) return;
+    if (!state || !step || state.verdict === 'learnt' || !isOnStep(step, player.getState())) return;
     player.dismissSummary();
-    take({ ...afterTry(turn.progress, result), result });
+    take({ ...afterTry(state.progress, result), result });
   });
 
-  if (!turn || !step) return undefined;
-  const { progress } = turn;
+  if (!state || !step) return undefined;
+  const { progress } = state;
   return {
-    ...turn,
+    ...state,
     step,
     strayed,
     number: steps.indexOf(step) + 1,
     /** By 0, it returns to the present step. */
     move: (by: -1 | 0 | 1) => take({ progress: { ...progress, step: progress.step + by } }),
     /** Leaves the Player as it is outside a lesson. */
-    end: () => setTurn(undefined),
+    end: () => setState(undefined),
   };
 }

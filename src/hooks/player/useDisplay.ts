@@ -1,8 +1,7 @@
-import { displaySchema, type Display } from '../../lib/reading/memory';
-import { useDeviceValue } from '../library/useDeviceValue';
+import type { Display } from '../../lib/reading/memory';
+import { useRecord } from '../library/useRecord';
 
 export function useDisplay(): [Display, (changes: Partial<Display>) => void] {
-  const [saved, save] = useDeviceValue('player-display', displaySchema);
-  const display = saved ?? displaySchema.parse({});
-  return [display, (changes) => save({ ...display, ...changes })];
+  const [display, save] = useRecord('display');
+  return [display, (changes) => save((current) => ({ ...current, ...changes }))];
 }

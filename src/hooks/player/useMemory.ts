@@ -1,45 +1,57 @@
-import { useEffect, useEffectEvent } from 'react';
+/** The Player reads its records once, as it opens. A sync or a sign-in may change them later, and moves nothing. */
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useOpenScore } from '../../context/PlayerProvider';
+import { pieceId } from '../../lib/library/ids';
 import type { Setup } from '../../lib/playback/settings';
-import { habitsSchema, pieceSchema } from '../../lib/reading/memory';
+import { changedFields, pieceSchema, playerSettingsSchema } from '../../lib/reading/memory';
 import { turnedAwayTo, type Reader } from '../../lib/reading/reader';
 import type { Score } from '../../lib/score/parse';
-import { useDeviceValue } from '../library/useDeviceValue';
+import { useRecord } from '../library/useRecord';
 import { usePlayerState } from './usePlayerState';
 import { useReading } from './useReader';
 
-const REMEMBERED = [...Object.keys(habitsSchema.unwrap().shape), ...Object.keys(pieceSchema.unwrap().shape)];
+const REMEMBERED = [playerSettingsSchema, pieceSchema].flatMap((schema) => Object.keys(schema.unwrap().shape));
 
-/** A preview has a memory of its own, so that it does not wipe the place in the whole piece. */
-function useMemory({ id, isPreview }: Score) {
-  const [habits, saveHabits] = useDeviceValue('player-habits', habitsSchema);
-  const [piece, savePiece] = useDeviceValue(`${isPreview ? 'preview' : 'piece'}:${id}`, pieceSchema);
-  return { habits, saveHabits, piece, savePiece };
-}
-
-/** A lesson sets its own hands and tempo, so it neither takes nor changes what the piece remembers. */
+/**
+ * A piece that has only been previewed opens as its preview was left. A lesson sets its own hands and tempo, so it
+ * neither takes nor changes what the piece remembers.
+ */
 export function useRememberedSetup(score: Score, isLesson: boolean): Partial<Setup> {
-  const { habits, piece } = useMemory(score);
-  return { ...habits, ...(!isLesson && piece) };
+  const [settings] = useRecord('playerSettings');
+  const [piece] = useRecord('piece', pieceId(score));
+  const [preview] = useRecord('piece', pieceId({ id: score.id, isPreview: true }));
+  const [setup] = useState(() => ({ ...settings, ...(!isLesson && (piece ?? preview)) }));
+  return setup;
 }
 
-/** Saves at each change of a setting or of the page, and on leaving. While music plays, not at each measure. */
+/**
+ * Saves at each change of a setting or of the page, and on leaving; while music plays, not at each measure.
+ * Without a change it saves nothing, as that would overwrite what another device has synced.
+ */
 export function useRememberSetup(reader: Reader, isLesson: boolean): void {
   const { player, score } = useOpenScore();
-  const { habits, saveHabits, piece, savePiece } = useMemory(score);
+  const [, saveSettings] = useRecord('playerSettings');
+  const [, savePiece] = useRecord('piece', pieceId(score));
   const view = useReading(reader, (reading) => reading.view);
-  const settings = usePlayerState((state) =>
+  const watched = usePlayerState((state) =>
     JSON.stringify(REMEMBERED.map((name) => (name === 'progress' && state.playing ? -1 : Reflect.get(state, name)))),
   );
 
-  const save = useEffectEvent(() => {
+  function read() {
     const setup = player.getSetup();
     const pageRead = setup.loop ? undefined : turnedAwayTo(reader.getState());
-    const newHabits = habitsSchema.parse(setup);
-    const newPiece = pieceSchema.parse({ ...setup, progress: pageRead?.step ?? setup.progress });
-    if (JSON.stringify(newHabits) !== JSON.stringify(habits)) saveHabits(newHabits);
-    if (!isLesson && JSON.stringify(newPiece) !== JSON.stringify(piece)) savePiece(newPiece);
+    const piece = pieceSchema.parse({ ...setup, progress: pageRead?.step ?? setup.progress });
+    return { settings: playerSettingsSchema.parse(setup), piece };
+  }
+  const last = useRef(useState(read)[0]);
+
+  const save = useEffectEvent(() => {
+    const { settings, piece } = read();
+    const changes = changedFields(last.current.settings, settings);
+    if (changes) saveSettings((current) => ({ ...current, ...changes }));
+    if (!isLesson && changedFields(last.current.piece, piece)) savePiece(piece);
+    last.current = { settings, piece };
   });
-  useEffect(() => save(), [settings, view]);
+  useEffect(() => save(), [watched, view]);
   useEffect(() => () => save(), []);
 }

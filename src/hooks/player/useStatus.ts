@@ -13,14 +13,16 @@ export function useStatus(soundProgress: number | undefined): string | undefined
   const { score } = useOpenScore();
   const sessionsLeft = useSessionsLeft();
   const named = useMeasureNames();
-  return usePlayerState(({ countingIn, isChordSpread, waitsForKeys, timeline, loop, hands, handRests }) => {
+  return usePlayerState((state) => {
+    const { countingIn, isChordSpread, takesNotes, waitsForKeys, timeline, loop, passage, hands, handRests } = state;
     if (soundProgress !== undefined) return PLAYER.loadingSound(Math.round(soundProgress * 100));
     if (isChordSpread) return PLAY_ALONG.playTogether;
     if (countingIn) return PLAY_ALONG.countIn;
     if (handRests && score.playable) return PLAY_ALONG.handRests(hands, loop !== undefined);
     if (loop) return PLAYER.looping(named(joinRuns(measuresOn(timeline))));
-    if (waitsForKeys)
-      return sessionsLeft === undefined ? PLAY_ALONG.playLitKeys : MEMBERSHIP.sessionsLeft(sessionsLeft);
+    // A lesson's passage says what is left before its first step with keys uses a session.
+    if (sessionsLeft !== undefined && (takesNotes || passage)) return MEMBERSHIP.sessionsLeft(sessionsLeft);
+    if (waitsForKeys) return PLAY_ALONG.playLitKeys;
     return score.isPreview ? PLAYER.preview(score.measures.length) : undefined;
   });
 }

@@ -46,11 +46,6 @@ export class SampleBank {
     return keys.every((midi) => this.has('quick', midi) || this.has('medium', midi));
   }
 
-  /** Resolves when nothing more is loading in the background. */
-  async settled(): Promise<void> {
-    await Promise.all(this.workers);
-  }
-
   /** A key whose own recording is not ready borrows the medium one, or else the nearest that there is. */
   find(layer: Layer, midi: number): [Recording, Sound] | undefined {
     for (const recording of [recordingFor(layer, midi), recordingFor('medium', midi)]) {

@@ -6,12 +6,15 @@ const decodeAny = async (name) => ({ name, duration: 5 });
 /** As on a connection so slow that the layers never arrive. */
 const decodeQuick = (name) => (name.startsWith('quick') ? decodeAny(name) : new Promise(() => undefined));
 
+/** The decoders here answer at once, so all is done by the next task. */
+const backgroundLoads = () => new Promise((done) => setTimeout(done));
+
 async function samplerWith(keys, decodeSound = decodeAny) {
   const graph = fakeGraph();
   const decode = jest.fn(decodeSound);
   const sampler = new Sampler(graph, decode);
   await sampler.load(keys);
-  if (decodeSound === decodeAny) await sampler.settled();
+  if (decodeSound === decodeAny) await backgroundLoads();
   return { graph, decode, sampler };
 }
 const played = (graph) => graph.sources.map(({ buffer, playbackRate }) => [buffer.name, playbackRate.value]);
@@ -28,7 +31,7 @@ test('play waits only for the quick recordings, and two others load at a time', 
 test("each recording is decoded once, and soft and loud ones only for the piece's keys", async () => {
   const { decode, sampler } = await samplerWith([60, 61]);
   await sampler.load([60]);
-  await sampler.settled();
+  await backgroundLoads();
   const names = decode.mock.calls.flat();
   expect(names.filter((name) => !name.startsWith('medium'))).toEqual(['quick60', 'soft60', 'loud60']);
   expect(names).toHaveLength(33);
@@ -52,7 +55,7 @@ test('a layer that fails to load leaves the music playing, and is tried again wi
   decode.mockImplementation((name) => (name === 'loud60' ? Promise.reject(new Error('offline')) : decodeAny(name)));
   for (let attempt = 0; attempt < 2; attempt++) {
     await sampler.load([60]);
-    await sampler.settled();
+    await backgroundLoads();
     sampler.note(60, 115, 0);
     decode.mockImplementation(decodeAny);
   }

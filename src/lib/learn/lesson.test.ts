@@ -1,10 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { previewOf } from '../../../server/scores/preview';
 import { note, notes, read, REPEAT_END, REPEAT_START } from '../../../tests/support/musicxml';
 import { at120, bothHands, firstEnding, left, secondEnding } from '../../../tests/support/pieces';
 import { rig } from '../../../tests/support/playerRig';
 import { SECTION } from '../../constants/learn';
-import { afterTry, isOnStep, planLesson, resume, setUpStep } from './lesson';
+import { afterPreview, afterTry, isOnStep, planLesson, resume, setUpStep, toSave } from './lesson';
 import { cutSections } from './sections';
 
 const RUN = notes('C4 D4 E4 F4');
@@ -68,6 +69,33 @@ test('a lesson is taken up where it was left, or about there if the score has ch
   expect([resume(undefined, 9).step, resume(saved, 9), resume(saved, 5).step]).toEqual([0, saved, 4]);
 });
 
+test('an open lesson saves its own moves, and leaves alone a place that is further on', () => {
+  const at = (step, learnt = false) => ({ step, of: 20, learnt });
+  expect(toSave(undefined, at(0), at(1))).toEqual(at(1));
+  expect(toSave(at(8), at(8), at(7))).toEqual(at(7));
+  expect(toSave(at(12), at(3), at(4))).toEqual(at(12));
+  expect(toSave(at(0, true), at(3), at(4))).toEqual(at(4, true));
+  expect(toSave(at(19), at(19), at(0, true))).toEqual(at(0, true));
+});
+
+test("the steps done in a preview's lesson count in the whole piece's, however its sections are cut", () => {
+  const startAfter = (phraseEnds, saved) => {
+    const written = read(at120(Array(16).fill(bothHands(RUN))));
+    const measures = written.measures.map((measure) => ({ ...measure, phraseEnd: phraseEnds[measure.number] }));
+    const steps = planLesson({ ...written, measures });
+    const { task, measures: range } = steps[afterPreview({ ...written, measures }, steps, { of: 9, ...saved }).step];
+    return `${task} ${range.from}-${range.to}`;
+  };
+  expect([0, 3, 7, 8].map((step) => startAfter({}, { step }))).toEqual([
+    'listen 1-4',
+    'together 1-4',
+    'together 5-8',
+    'listen 9-12',
+  ]);
+  expect(startAfter({}, { step: 0, learnt: true })).toBe('listen 9-12');
+  expect(startAfter({ 4: 3, 9: 3 }, { step: 7 })).toBe('together 5-9');
+});
+
 describe('every starter, or every score in SCORES_DIR', () => {
   const folder = process.env.SCORES_DIR ?? join(__dirname, '../../../catalogue');
   const files = readdirSync(folder).filter((name) => /\.(musicxml|mxl|xml)$/.test(name));
@@ -86,5 +114,12 @@ describe('every starter, or every score in SCORES_DIR', () => {
       return !isOnStep(step, state()) || (step.task !== 'listen' && Object.keys(state().due).length === 0);
     });
     expect(idle).toEqual([]);
+
+    // After the preview's sections, the lesson goes on with one that reaches beyond them.
+    const steps = planLesson(score);
+    const preview = previewOf(score);
+    const of = planLesson(preview).length;
+    const { measures } = steps[afterPreview(score, steps, { step: of - 1, of, learnt: false }).step];
+    expect(measures?.to ?? Infinity).toBeGreaterThan(preview.measures.length);
   });
 });

@@ -6,6 +6,7 @@ import type { Player } from '../playback/player';
 import type { PlayerState } from '../playback/playerState';
 import { accuracyOf, type Result } from '../practice/scorecard';
 import type { Settings } from '../playback/settings';
+import { openingOrder, previewLength } from '../score/previewLength';
 import type { Hand, ScoreDocument } from '../score/schema';
 import { cutSections } from './sections';
 
@@ -76,6 +77,34 @@ export const progressKey = ({ id, isPreview }: { id: string; isPreview?: boolean
 export function resume(saved: Progress | undefined, of: number): Progress {
   const step = saved ? Math.min(of - 1, Math.floor((saved.step * of) / saved.of)) : 0;
   return { step, of, learnt: saved?.learnt ?? false };
+}
+
+/**
+ * Where the whole piece's lesson begins after its preview's. The two may cut their sections differently, so a step is
+ * done if the preview's steps covered at least half of its measures in the same task.
+ */
+export function afterPreview(score: ScoreDocument, steps: readonly LessonStep[], saved: Progress): Progress {
+  const count = previewLength(score.measures);
+  const measures = score.measures.slice(0, count);
+  const preview = planLesson({ ...score, measures, playOrder: openingOrder(score.playOrder, count) });
+  const done = preview.slice(0, saved.learnt ? undefined : resume(saved, preview.length).step);
+  const isDone = ({ task, measures: range }: LessonStep) => {
+    if (!range) return false;
+    const overlaps = done.map(({ task: other, measures: part }) =>
+      part && other === task ? Math.max(0, Math.min(part.to, range.to) - Math.max(part.from, range.from) + 1) : 0,
+    );
+    return 2 * overlaps.reduce((sum, overlap) => sum + overlap, 0) > range.to - range.from;
+  };
+  return { step: steps.findIndex((step) => !isDone(step)), of: steps.length, learnt: false };
+}
+
+/**
+ * What to save when an open lesson moves from `from` to `to`. Another device, or an account just signed in to, may be
+ * further on than either, and keeps its place.
+ */
+export function toSave(saved: Progress | undefined, from: Progress, to: Progress): Progress {
+  const isFurther = saved && resume(saved, to.of).step > Math.max(from.step, to.step);
+  return { ...(isFurther ? saved : to), learnt: to.learnt || saved?.learnt === true };
 }
 
 export type Verdict = 'heard' | 'passed' | 'again' | 'incomplete' | 'learnt';

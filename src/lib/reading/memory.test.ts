@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '../playback/settings';
-import { displaySchema, habitsSchema, pieceSchema } from './memory';
+import { displaySchema, playerSettingsSchema, pieceSchema } from './memory';
 
 test.each([undefined, null, 'damaged', {}])('%j is remembered as the defaults', (saved) => {
   expect({ ...DEFAULT_SETTINGS, progress: 0 }).toMatchObject({
-    ...habitsSchema.parse(saved),
+    ...playerSettingsSchema.parse(saved),
     ...pieceSchema.parse(saved),
   });
   expect(displaySchema.parse(saved)).toMatchObject({ noteSize: 100, keyboard: true, turnsAsPlayed: false });

@@ -1,4 +1,4 @@
-/** What the Player remembers on the device. A damaged value falls back by itself and leaves the others whole. */
+/** What the Player remembers. A damaged field falls back to its default and leaves the others whole. */
 import * as z from 'zod';
 import { NOTE_SIZES, USUAL_NOTE_SIZE } from '../../constants/reading';
 import { DEFAULT_SETTINGS as DEFAULTS } from '../playback/settings';
@@ -19,7 +19,7 @@ export const displaySchema = orEmpty(
 );
 
 /** The player's settings that hold for every piece. */
-export const habitsSchema = orEmpty(
+export const playerSettingsSchema = orEmpty(
   z.object({
     metronomeVolume: z.number().catch(DEFAULTS.metronomeVolume),
     countIn: z.boolean().catch(DEFAULTS.countIn),
@@ -36,10 +36,22 @@ export const pieceSchema = orEmpty(
     tempoPct: z.number().catch(DEFAULTS.tempoPct),
     hands: z.enum(['left', 'both', 'right']).catch(DEFAULTS.hands),
     metronome: z.boolean().catch(DEFAULTS.metronome),
-    loop: z.object({ from: ordinal, to: ordinal }).optional().catch(undefined),
+    loop: z
+      .object({ from: ordinal, to: ordinal, step: z.int().min(0).optional() })
+      .optional()
+      .catch(undefined),
     loopRest: z.boolean().catch(DEFAULTS.loopRest),
     ramp: z.object({ fromPct: z.number(), toPct: z.number() }).optional().catch(undefined),
   }),
 );
 
 export type Display = z.infer<typeof displaySchema>;
+
+/** The fields of `after` that differ from those of `before`, if any do. A field that has gone is undefined. */
+export function changedFields<T extends object>(before: T, after: T): Partial<T> | undefined {
+  const names = Object.keys({ ...before, ...after }) as (keyof T)[];
+  const changed = names.filter((name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]));
+  return changed.length > 0
+    ? (Object.fromEntries(changed.map((name) => [name, after[name]])) as Partial<T>)
+    : undefined;
+}

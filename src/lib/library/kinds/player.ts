@@ -1,5 +1,5 @@
 import { progressSchema } from '../../learn/lesson';
-import { displaySchema, habitsSchema, pieceSchema } from '../../reading/memory';
+import { displaySchema, playerSettingsSchema, pieceSchema } from '../../reading/memory';
 import { kind } from './kind';
 
 export const PLAYER_KINDS = {
@@ -14,5 +14,9 @@ export const PLAYER_KINDS = {
   piece: kind(pieceSchema),
   // These suit one screen and one loudspeaker, so they stay on their device.
   display: kind(displaySchema, { deviceOnly: true, isSetting: true, initial: displaySchema.parse({}) }),
-  playerSettings: kind(habitsSchema, { deviceOnly: true, isSetting: true, initial: habitsSchema.parse({}) }),
+  playerSettings: kind(playerSettingsSchema, {
+    deviceOnly: true,
+    isSetting: true,
+    initial: playerSettingsSchema.parse({}),
+  }),
 };
