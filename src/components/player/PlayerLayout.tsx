@@ -68,6 +68,7 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
       )}
       <View style={[styles.paper, scoreSize]}>
         <ScoreView {...{ reader, loopPicker, settled, isFullScreen }} onShowControls={() => setIsFullScreen(false)} />
+        {settled && <PlayerInput />}
       </View>
       {settled && (
         <>
@@ -87,7 +88,6 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
             )}
           </View>
           <Summary />
-          <PlayerInput />
           <SoundFailure {...sound} />
           <PlayerEffects reader={reader} isLesson={isLesson} />
         </>
