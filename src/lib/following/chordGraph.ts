@@ -3,7 +3,7 @@ import type { KeyRange } from '../keyboard/noteInput';
 import { firstIndex } from '../numbers';
 import { inRange } from '../timeline/chords';
 import type { PlayedNote } from '../timeline/playedNotes';
-import { stepOf, type Hands, type Timeline } from '../timeline/timeline';
+import { plays, stepOf, type Hands, type Timeline } from '../timeline/timeline';
 
 /** The written notes of both hands that start together. */
 export interface ScoreChord {
@@ -18,8 +18,15 @@ export interface ScoreChord {
   keys: number[];
   /** The keys that each choice of hands plays: bit `i` stands for `keys[i]`. */
   masks: Record<Hands, number>;
-  /** Keys of the graces, ornaments and other optional notes from here to the next chord. */
-  optional: number[];
+  /** For each choice of hands, the optional notes from their last chord, which may be this one, to their next. */
+  optional: Record<Hands, OptionalNotes>;
+}
+
+/** Graces, ornaments, hidden notes and notes beyond the keyboard. */
+export interface OptionalNotes {
+  keys: number[];
+  /** Where the last of them starts. */
+  lastMs: number;
 }
 
 /** A way forward from a chord. */
@@ -34,6 +41,9 @@ export interface Edge {
   prior: number;
 }
 
+export const HANDS = ['both', 'right', 'left'] as const;
+
+const NONE: OptionalNotes = { keys: [], lastMs: 0 };
 /** A mask holds this many. No two hands play more. */
 const MAX_KEYS = 30;
 const SKIPPED_CHORDS = 3;
@@ -63,7 +73,17 @@ function readChords({ notes, steps }: Timeline, range: KeyRange | undefined): Sc
     if (chord?.atMs !== atMs) {
       const measure = steps[step]?.measure.number ?? 1;
       const masks = { both: 0, right: 0, left: 0 };
-      chord = { index: chords.length, atMs, step, measure, beat, notes: [], keys: [], masks, optional: [] };
+      chord = {
+        index: chords.length,
+        atMs,
+        step,
+        measure,
+        beat,
+        notes: [],
+        keys: [],
+        masks,
+        optional: { both: NONE, right: NONE, left: NONE },
+      };
       chords.push(chord);
     }
     let at = chord.keys.indexOf(midi);
@@ -76,15 +96,33 @@ function readChords({ notes, steps }: Timeline, range: KeyRange | undefined): Sc
     chord.masks[hand] |= 1 << at;
   }
 
+  for (const hands of HANDS)
+    addOptional(
+      chords,
+      optional.filter((note) => plays(hands, note)),
+      hands,
+    );
+  return chords;
+}
+
+function addOptional(chords: readonly ScoreChord[], notes: readonly PlayedNote[], hands: Hands): void {
+  const own = chords.filter(({ masks }) => masks[hands] !== 0);
+  const add = (chord: ScoreChord | undefined, { midi, atMs }: PlayedNote, isOver: boolean) => {
+    if (!chord) return;
+    if (chord.optional[hands] === NONE) chord.optional[hands] = { keys: [], lastMs: chord.atMs };
+    const optional = chord.optional[hands];
+    if (!optional.keys.includes(midi)) optional.keys.push(midi);
+    if (isOver) optional.lastMs = atMs;
+  };
   // An optional note may come before the beat or on it, so it also belongs to the chord that it leads to.
   let next = 0;
-  for (const { atMs, midi } of optional) {
-    while ((chords[next]?.atMs ?? Infinity) <= atMs) next++;
-    for (const near of [chords[next - 1], chords[next]]) {
-      if (near && !near.optional.includes(midi)) near.optional.push(midi);
-    }
+  for (const note of notes) {
+    while ((own[next]?.atMs ?? Infinity) <= note.atMs) next++;
+    add(own[next - 1], note, true);
+    add(own[next], note, false);
   }
-  return chords;
+  let last = NONE;
+  for (const { masks, optional } of chords) last = optional[hands] = masks[hands] === 0 ? last : optional[hands];
 }
 
 export class ChordGraph {
@@ -119,7 +157,11 @@ export class ChordGraph {
     return this.stepsOfMeasure.get(measure) ?? [];
   }
 
-  /** The first edge that these hands play is the one that the played order takes. */
+  /** The edge to the next chord that these hands play in the played order. */
+  nextFrom(chord: ScoreChord, hands: Hands): Edge | undefined {
+    return this.edgesFrom(chord, hands).find(({ to, prior }) => prior === 1 && to.masks[hands] !== 0);
+  }
+
   edgesFrom(chord: ScoreChord, hands: Hands): readonly Edge[] {
     let edges = this.edges[hands].get(chord);
     if (!edges) {

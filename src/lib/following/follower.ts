@@ -1,8 +1,9 @@
 /** Keeps a pianist's place in a score. Times are on the caller's clock, and positions are those of the timeline. */
 import type { KeyRange } from '../keyboard/noteInput';
 import { firstIndex } from '../numbers';
+import { beatAtMs } from '../score/tempo';
 import type { Loop } from '../timeline/passes';
-import { inLap, stepOf, type Hands, type Timeline } from '../timeline/timeline';
+import { inLap, stepAt, stepOf, type Hands, type Timeline } from '../timeline/timeline';
 import { ChordGraph, type ScoreChord } from './chordGraph';
 import { KeyObservation, MIDI_RATES, type KeyRates } from './keyObservation';
 import type { Hypothesis, Observation } from './observation';
@@ -46,9 +47,11 @@ export interface FollowerOptions {
 
 const SURE = 0.9;
 /** How much likelier another place must be than the one held, before the position goes there. */
-const ODDS_TO_MOVE = 10;
+const ODDS_TO_MOVE = { usual: 10, unusual: 300 };
 /** The follower is lost once nothing has fitted for this many onsets and this long. */
 const LOST = { onsets: 8, ms: 1500 };
+/** An ornament shorter than this leaves the position at its chord. */
+const ADORNED_MS = 300;
 /** The silence after the last chord that ends a try, and the longer one where a repeat may still follow. */
 const END_MS = { last: 1000, beforeRepeat: 4000 };
 
@@ -102,8 +105,9 @@ export class Follower {
     const [best] = beam;
     const here = beam.find(({ chord }) => this.isNearHeld(chord));
     const elsewhere = this.held.certainty === 'lost' ? astray * 100 : Math.max(astray, here?.weight ?? 0);
-    const chosen = best && best.weight > ODDS_TO_MOVE * elsewhere ? best : here;
-    if (chosen && chosen.weight > (this.held.certainty === 'lost' ? elsewhere : astray / 100)) this.hold(chosen);
+    const chosen =
+      best && best.weight > ODDS_TO_MOVE[best.probation > 0 ? 'unusual' : 'usual'] * elsewhere ? best : here;
+    if (chosen && chosen.weight > (this.held.certainty === 'lost' ? elsewhere : astray / 100)) this.hold(chosen, atMs);
 
     if (astray < 0.5) this.unplaced.onsets = 0;
     else if (this.unplaced.onsets++ === 0) this.unplaced.sinceMs = atMs;
@@ -182,13 +186,27 @@ export class Follower {
     return this.graph.edgesFrom(heldChord, held.hands).some(({ to }) => to === chord);
   }
 
-  private hold({ chord, hands, pace, enteredMs }: Hypothesis): void {
-    const { atMs: positionMs, step, measure, beat } = chord;
-    const next = this.graph.edgesFrom(chord, hands).find(({ to, prior }) => prior === 1 && to.masks[hands] !== 0);
-    const nextMs = next && positionMs + next.gapMs;
-    const played = { playedAtMs: enteredMs, tempo: 1 / pace.ratio, hands, certainty: 'doubt' } as const;
+  private hold({ chord, hands, pace, enteredMs, move }: Hypothesis, nowMs: number): void {
+    const next = this.graph.nextFrom(chord, hands);
+    const nextMs = next && chord.atMs + next.gapMs;
+    // A long trill or a cadenza carries the position on between two chords.
+    const reachedMs =
+      move === 'adorns' ? Math.min(chord.atMs + (nowMs - enteredMs) / pace.ratio, chord.optional[hands].lastMs) : 0;
+    const place = reachedMs > chord.atMs + ADORNED_MS ? this.placeAt(reachedMs) : chord;
+    const { atMs: positionMs, step, measure, beat } = place;
+    const played = {
+      playedAtMs: place === chord ? enteredMs : nowMs,
+      tempo: 1 / pace.ratio,
+      hands,
+      certainty: 'doubt',
+    } as const;
     this.heldChord = chord;
     this.held = { positionMs, step, measure, beat, nextMs, ...played };
+  }
+
+  private placeAt(atMs: number) {
+    const { index, measure, startMs } = stepAt(this.timeline, atMs);
+    return { atMs, step: index, measure: measure.number, beat: beatAtMs(measure.tempos, atMs - startMs).beat };
   }
 
   private waitAt(chord: ScoreChord | undefined, certainty: Certainty): void {

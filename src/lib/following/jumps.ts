@@ -16,7 +16,7 @@ const MEASURES_AHEAD = 2;
 /** How many of the places that have a key, or a pair of keys, are tried. */
 const NEAREST = 16;
 /** The shares of all jumps. */
-const SHARES = { measureStart: 0.45, nearby: 0.25, beginning: 0.05, anywhere: 0.25 };
+const SHARES = { measureStart: 0.45, nearby: 0.35, beginning: 0.01, anywhere: 0.25 };
 /** How much likelier a place is for also explaining the onset before. */
 const PAIR_GAIN = 10;
 
@@ -46,7 +46,8 @@ export class Jumps {
     const last = Math.min(timeline.steps.length - 1, from.step + MEASURES_AHEAD);
     for (let step = Math.max(0, from.step - MEASURES_BACK); step <= last; step++) {
       const chord = chords[this.graph.indexAt(stepOf(timeline, step).startMs)];
-      const share = step > from.step ? 0.03 : 0.2 * 0.8 ** (from.step - step);
+      const back = from.step - step;
+      const share = back < 0 ? 0.03 : 0.2 * 0.95 ** back * 0.5 ** Math.max(0, back - 3);
       if (chord?.step === step) offer(chord, SHARES.measureStart * share);
     }
     for (const key of keys) {

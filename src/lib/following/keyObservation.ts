@@ -11,6 +11,8 @@ export interface KeyRates {
   wrong: number;
   /** A key of the chord, once more. */
   restruck: number;
+  /** A key beside one that was played. */
+  brushed: number;
   /** With one hand in use, a note written for the other. Pianists share the staves out in their own way. */
   otherHand: number;
   /** That 0, 1, 2 and so on written notes in a row are left out. The last stands for any more. */
@@ -21,18 +23,23 @@ export interface KeyRates {
 
 export const MIDI_RATES: KeyRates = {
   slip: 0.02,
-  wrong: 0.01,
-  restruck: 0.004,
-  otherHand: 0.03,
+  wrong: 0.02,
+  restruck: 0.01,
+  brushed: 0.005,
+  otherHand: 0.1,
   omitted: [1, 0.06, 0.015, 0.006, 0.003, 0.0015, 0.0008, 0.0004, 0.0002, 0.0001],
   chordOmitted: 0.5,
 };
 
 /** A key of unrelated music is one of about this many. */
-const LIKELY_KEYS = 20;
+const LIKELY_KEYS = 16;
 /** Where an ornament is written, the shares of its own notes and of those beside them. */
-const ORNAMENT = 0.6;
+const ORNAMENT = 0.9;
 const BESIDE_ORNAMENT = 0.03;
+/** How much likelier a wrong note is straight after others. */
+const FUMBLING = 0.25;
+/** Within its written time, a trill that has begun is as predictable as any written notes. */
+const TRILL = { ms: 300, stretch: 1.3, gain: 2 };
 const LATE = { chords: 6, ms: 500, share: 0.5 };
 
 function hasNeighbour(keys: readonly number[], mask: number, key: number): boolean {
@@ -68,13 +75,20 @@ export class KeyObservation implements Observation {
     return own > 1 ? own : Math.max(own, this.late(hypothesis));
   }
 
-  adds({ chord }: Hypothesis): number {
-    const { key } = this;
-    const { optional } = chord;
-    let share = chord.keys.includes(key) ? this.rates.restruck : 0;
-    if (optional.includes(key)) share += ORNAMENT / Math.max(2, optional.length);
-    else if (hasNeighbour(optional, -1, key)) share += BESIDE_ORNAMENT;
-    return this.rates.wrong + share * LIKELY_KEYS;
+  adorns({ chord, hands, enteredMs, pace }: Hypothesis): number {
+    const { keys, lastMs } = chord.optional[hands];
+    if (keys.length === 0) return 0;
+    if (!keys.includes(this.key)) return hasNeighbour(keys, -1, this.key) ? LIKELY_KEYS * BESIDE_ORNAMENT : 0;
+    const isTrilling = this.atMs - this.lastStruckMs < TRILL.ms;
+    const isDue = this.atMs - enteredMs < (lastMs - chord.atMs) * pace.ratio * TRILL.stretch;
+    return LIKELY_KEYS * ORNAMENT * (isTrilling && isDue ? TRILL.gain : 1 / Math.max(2, keys.length));
+  }
+
+  adds({ chord, heard, fumbling }: Hypothesis): number {
+    const { key, rates } = this;
+    const isBeside = hasNeighbour(chord.keys, heard, key);
+    const share = chord.keys.includes(key) ? rates.restruck : isBeside ? rates.brushed : 0;
+    return rates.wrong + FUMBLING * fumbling + share * LIKELY_KEYS;
   }
 
   omits(notes: number, chords: number): number {

@@ -71,7 +71,7 @@ function anchorsOf(path: readonly Hypothesis[], strikes: readonly Strike[]): Tim
       anchors.push({ chord, atMs, wasPlayed: true });
       times = [];
     }
-    if (move === 'adds' || !chord.keys.includes(midi)) continue;
+    if (move === 'adds' || move === 'adorns' || !chord.keys.includes(midi)) continue;
     times.push(atMs);
     (anchors.at(-1) as TimedChord).atMs = times[(times.length - 1) >> 1] as number;
   }

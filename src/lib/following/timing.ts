@@ -14,28 +14,51 @@ export const UNKNOWN_PACE: Pace = { ratio: 1, basisMs: 0 };
 /** Added to both sides before gaps are compared, as fingers are no more exact in short gaps than in long ones. */
 const JITTER_MS = 60;
 /** Of the logarithm of a gap over the expected gap. */
-const SPREAD = 0.22;
+const SPREAD = 0.32;
 const SPREAD_AT_FIRST = 0.6;
 /** The tempo forgets what is about this old. */
 const MEMORY_MS = 1500;
 /** One gap counts as at most this many times longer or shorter than expected. */
 const MOST_CHANGE = 2;
+const SURPRISE = 2.5;
+const LONGEST_COUNTED_MS = 500;
 const RATIOS = { least: 0.1, most: 12 };
 const CHORD_SPREAD_MS = 30;
-const STOP = { fromMs: 400, fullMs: 1200, share: 0.01 };
+const ORNAMENT_GAP_MS = 90;
+const SLOW_ORNAMENTS = 0.05;
+const STOP = { fromMs: 500, fullMs: 1500, share: 0.005, whenWritten: 0.03 };
 
 /** For a gap of which nothing is known: even on a logarithmic scale. */
-export const anyGap = (ms: number) => 0.22 / (ms + JITTER_MS);
+const anyGap = (ms: number) => 0.22 / (ms + JITTER_MS);
 
 /** For the gap between two notes of one chord, which may be rolled or fumbled. */
-export const chordGap = (ms: number) => (1.9 * CHORD_SPREAD_MS ** 2) / (ms + CHORD_SPREAD_MS) ** 3 + 0.05 * anyGap(ms);
+const chordGap = (ms: number) => (1.9 * CHORD_SPREAD_MS ** 2) / (ms + CHORD_SPREAD_MS) ** 3 + 0.05 * anyGap(ms);
 
-/** For the gap between two onsets of any piano music. */
-export const musicGap = (ms: number) => 0.45 * chordGap(ms) + 0.55 * anyGap(ms);
+/** For the gap between two notes of an ornament, with those of the other hand among them. */
+const ornamentGap = (ms: number) =>
+  0.5 / ORNAMENT_GAP_MS / (1 + (ms / (1.5 * ORNAMENT_GAP_MS)) ** 4) + SLOW_ORNAMENTS * anyGap(ms);
 
-/** For the silence of a pianist who stops, weighted by how often they do. */
-export const stopGap = (ms: number) =>
-  STOP.share * anyGap(ms) * clamp((ms - STOP.fromMs) / (STOP.fullMs - STOP.fromMs), 0, 1);
+/** For the silence of a pianist who stops, weighted by how often they do. The score asks for `dueMs` of it. */
+function stopGap(ms: number, dueMs: number): number {
+  const long = clamp((ms - STOP.fromMs) / (STOP.fullMs - STOP.fromMs), 0, 1);
+  const unwritten = clamp((ms / (dueMs + JITTER_MS) - 1.5) / 1.5, STOP.whenWritten, 1);
+  return STOP.share * anyGap(ms) * long * long * unwritten;
+}
+
+/** How well each cause explains the gap since the last onset, against `usual`, its density in any piano music. */
+export function gapOdds(ms: number, dueMs: number) {
+  const [chord, any] = [chordGap(ms), anyGap(ms)];
+  const usual = 0.45 * chord + 0.55 * any;
+  return {
+    usual,
+    chord: chord / usual,
+    any: any / usual,
+    ornament: ornamentGap(ms) / usual,
+    stop: stopGap(ms, dueMs) / usual,
+  };
+}
+
+export type GapOdds = ReturnType<typeof gapOdds>;
 
 /** For the time from one chord to another that is written `gapMs` later: Student's t with 3 degrees of freedom. */
 export function writtenGap(ms: number, gapMs: number, { ratio, basisMs }: Pace): number {
@@ -50,8 +73,10 @@ export function paceAfter({ ratio, basisMs }: Pace, ms: number, gapMs: number): 
   const expectedMs = gapMs * ratio;
   const change = basisMs < MEMORY_MS / 3 ? 2 * MOST_CHANGE : MOST_CHANGE;
   const takenMs = Math.min(Math.max(ms, expectedMs / change - JITTER_MS), expectedMs * change + JITTER_MS);
-  const countedMs = Math.min(takenMs, MEMORY_MS / 2);
-  const keptMs = (basisMs * MEMORY_MS) / (MEMORY_MS + countedMs) + JITTER_MS;
+  const countedMs = Math.min(takenMs, LONGEST_COUNTED_MS);
+  // A surprising gap may be the start of a new tempo, so the past counts for less.
+  const surprise = Math.log((takenMs + JITTER_MS) / (expectedMs + JITTER_MS)) ** 2;
+  const keptMs = (basisMs * MEMORY_MS) / (MEMORY_MS + countedMs) / (1 + SURPRISE * surprise) + JITTER_MS;
   const share = takenMs > 0 ? countedMs / takenMs : 1;
   const next = (keptMs + countedMs) / (keptMs / ratio + gapMs * share);
   return { ratio: Math.min(RATIOS.most, Math.max(RATIOS.least, next)), basisMs: keptMs - JITTER_MS + countedMs };

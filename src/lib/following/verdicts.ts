@@ -58,7 +58,8 @@ function fromOrnament(chords: readonly TimedChord[], near: number, { midi, atMs 
   while (first > 0 && (chords[first] as TimedChord).atMs > atMs - ORNAMENT_MS) first--;
   let distance = Infinity;
   for (let at = first; at <= near || (chords[at]?.atMs ?? Infinity) < atMs + ORNAMENT_MS; at++) {
-    for (const key of (chords[at] as TimedChord).chord.optional) distance = Math.min(distance, Math.abs(key - midi));
+    for (const key of (chords[at] as TimedChord).chord.optional.both.keys)
+      distance = Math.min(distance, Math.abs(key - midi));
   }
   return distance;
 }
