@@ -6,11 +6,14 @@ import { COLUMN, RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useSheetTurn } from '../../hooks/useOpenSheets';
 import { Button } from './Button';
+import { guardedPress } from './guardedPress';
 import { Text } from './Text';
+
+export type ClosedBy = 'button' | 'back' | 'outside';
 
 interface Props extends PropsWithChildren {
   title: string;
-  onClose(): void;
+  onClose(by: ClosedBy): void;
   /** For a sheet that the user did not ask for: it holds back while any other is open. */
   waits?: boolean;
   /** For content in two columns. */
@@ -43,9 +46,14 @@ export function BottomSheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => onClose('back')}
     >
-      <Pressable aria-hidden focusable={false} onPress={onClose} style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={guardedPress(() => onClose('outside'))}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.room, { marginTop: top + SPACE.l, marginRight: right, marginLeft: left }]}
@@ -55,7 +63,7 @@ export function BottomSheet({
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
-            <Button mode="text" label={closeLabel} onPress={onClose} testID={doneTestID} />
+            <Button mode="text" label={closeLabel} onPress={() => onClose('button')} testID={doneTestID} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"

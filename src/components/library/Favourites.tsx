@@ -22,7 +22,12 @@ export function Favourites() {
           renderItem={({ item }) => (
             <SavedScore scoreId={item.scoreId}>
               {(title) => (
-                <IconButton icon="heart" label={FAVOURITES.remove(title)} onPress={() => removal.remove(item, title)} />
+                <IconButton
+                  once
+                  icon="heart"
+                  label={FAVOURITES.remove(title)}
+                  onPress={() => removal.remove(item, title)}
+                />
               )}
             </SavedScore>
           )}

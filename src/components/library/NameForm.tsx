@@ -28,7 +28,13 @@ export function NameForm({ draft, label, action, main }: Props) {
         returnKeyType="done"
         autoFocus={main}
       />
-      <Button testID="collection-save" mode={main ? 'contained' : 'outlined'} label={action} onPress={draft.submit} />
+      <Button
+        once
+        testID="collection-save"
+        mode={main ? 'contained' : 'outlined'}
+        label={action}
+        onPress={draft.submit}
+      />
     </View>
   );
 }
