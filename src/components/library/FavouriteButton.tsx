@@ -6,7 +6,7 @@ import { ActionButton } from '../common/ActionButton';
 
 export function FavouriteButton({ score }: { score: ScoreSummary }) {
   const library = useLibrary();
-  const on = useLibraryView(({ replicas }) => replicas.favourite.get(score.id) !== undefined);
+  const on = useLibraryView(() => library.get('favourite', score.id) !== undefined);
   return (
     <ActionButton
       testID="favourite"

@@ -1,54 +1,60 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HISTORY } from '../../constants/strings/library';
+import { HISTORY } from '../../constants/strings/history';
 import { SPACE } from '../../constants/theme';
+import { useApi } from '../../context/ApiProvider';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { formatDay, isSameDay } from '../../lib/dates';
-import { formatDuration } from '../../lib/format';
-import type { Entry } from '../../lib/library/schema';
+import { formatDay, formatTimeOfDay, isSameDay } from '../../lib/dates';
+import { joinSittings, type HistoryEntry } from '../../lib/history/sittings';
+import { accuracyOf } from '../../lib/practice/scorecard';
 import { Text } from '../common/Text';
 import { Empty } from './Empty';
 import { ListLabel, LongList } from './LongList';
 import { SavedScore } from './SavedScore';
 
 export function History() {
-  // Beneath the Player, the list must not be sorted again each time that the session in progress is saved.
+  // Beneath the Player, the list must not be sorted again each time that the stretch in progress is saved.
   const focused = useIsFocused();
-  const fresh = useLibraryView(({ sessions }) => (focused ? sessions() : undefined));
-  const [sessions, setSessions] = useState(fresh ?? []);
-  if (fresh && fresh !== sessions) setSessions(fresh);
-  if (sessions.length === 0) return <Empty list="history" />;
+  const fresh = useLibraryView((library) => (focused ? library.sessions() : undefined));
+  const [stretches, setStretches] = useState(fresh ?? []);
+  if (fresh && fresh !== stretches) setStretches(fresh);
+  const entries = useMemo(() => joinSittings(stretches), [stretches]);
+  if (entries.length === 0) return <Empty list="history" />;
   return (
     <LongList
       testID="history"
-      data={sessions}
+      data={entries}
       renderItem={({ item, index }) => {
-        const later = sessions[index - 1];
-        return <Session session={item} beginsDay={!later || !isSameDay(later.startedAt, item.startedAt)} />;
+        const later = entries[index - 1];
+        return <HistoryRow entry={item} beginsDay={!later || !isSameDay(later.startedAt, item.startedAt)} />;
       }}
     />
   );
 }
 
-const Session = memo(function Session({ session, beginsDay }: { session: Entry<'session'>; beginsDay: boolean }) {
-  const { mode, track, tempoPct, durationSec, notesHit, notesMissed } = session;
-  const setUp = [HISTORY.modes[mode], HISTORY.hands[track], `${tempoPct}%`].join(' · ');
-  const gap = useIsShortScreen() ? ' · ' : '\n';
-  const note = mode === 'playAlong' ? setUp + gap + HISTORY.tally(notesHit, notesMissed) : setUp;
+const HistoryRow = memo(function HistoryRow({ entry, beginsDay }: { entry: HistoryEntry; beginsDay: boolean }) {
+  const { clock } = useApi();
+  const { mode, track, slowestPct, fastestPct, startedAt, notesHit: hits, notesMissed: misses } = entry;
+  const lines = [[HISTORY.modes[mode], HISTORY.hands[track], HISTORY.tempo(slowestPct, fastestPct)]];
+  if (hits + misses > 0) lines.push([HISTORY.accuracy(accuracyOf({ hits, misses })), HISTORY.tally(hits, misses)]);
+  const note = lines.map((line) => line.join(' · ')).join(useIsShortScreen() ? ' · ' : '\n');
   return (
     <View testID="session">
-      {beginsDay && <ListLabel>{formatDay(session.startedAt)}</ListLabel>}
-      <SavedScore scoreId={session.scoreId} note={note}>
+      {beginsDay && <ListLabel>{formatDay(startedAt, new Date(clock.now()))}</ListLabel>}
+      <SavedScore scoreId={entry.scoreId} note={note}>
         {() => (
-          <Text variant="number" tone="muted" style={styles.length}>
-            {formatDuration(durationSec)}
-          </Text>
+          <View style={styles.times}>
+            <Text variant="number">{formatTimeOfDay(startedAt)}</Text>
+            <Text variant="number" tone="muted">
+              {HISTORY.length(entry.durationSec)}
+            </Text>
+          </View>
         )}
       </SavedScore>
     </View>
   );
 });
 
-const styles = StyleSheet.create({ length: { paddingLeft: SPACE.s } });
+const styles = StyleSheet.create({ times: { alignItems: 'flex-end', gap: 2, paddingLeft: SPACE.s } });

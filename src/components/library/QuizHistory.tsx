@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { DRILL_NAMES } from '../../constants/strings/learn';
 import { QUIZ_HISTORY } from '../../constants/strings/library';
 import { SPACE } from '../../constants/theme';
+import { useApi } from '../../context/ApiProvider';
 import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { themedStyles } from '../../hooks/themedStyles';
 import { formatDay } from '../../lib/dates';
@@ -16,6 +17,7 @@ const MORE = 20;
 /** The latest results of the drills. It does not scroll by itself. */
 export function QuizHistory() {
   const styles = useStyles();
+  const { clock } = useApi();
   const results = useLibraryView(({ quizResults }) => quizResults());
   const [shown, setShown] = useState(AT_FIRST);
   if (results.length === 0) return <Text tone="muted">{QUIZ_HISTORY.none}</Text>;
@@ -26,7 +28,7 @@ export function QuizHistory() {
           <View style={styles.words}>
             <Text variant="strong">{DRILL_NAMES[result.drill]}</Text>
             <Text variant="small" tone="muted">
-              {`${formatDay(result.finishedAt)} · ${QUIZ_HISTORY.score(result.correct, result.questions)}`}
+              {`${formatDay(result.finishedAt, new Date(clock.now()))} · ${QUIZ_HISTORY.score(result.correct, result.questions)}`}
             </Text>
           </View>
           <Text variant="title">{accuracy(result)}%</Text>

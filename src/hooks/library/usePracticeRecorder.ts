@@ -3,17 +3,17 @@ import { AppState } from 'react-native';
 import { CHECKPOINT_MS, READ_AFTER_MS } from '../../constants/library';
 import { useLibrary } from '../../context/LibraryProvider';
 import { useOpenScore } from '../../context/PlayerProvider';
-import { recordSession } from '../../lib/library/recorder';
+import { recordStretch } from '../../lib/history/recorder';
 import { usePlayerEvent } from '../player/usePlayerEvent';
 
-/** Saves each session as it goes, so that a kill loses only its last moments. It stays with the account that began it. */
+/** Saves each stretch of playing as it goes, so that a kill loses only its last moments. */
 export function usePracticeRecorder(): void {
   const library = useLibrary();
   const { player, score } = useOpenScore();
-  const save = useRef<ReturnType<typeof recordSession>>(undefined);
+  const save = useRef<ReturnType<typeof recordStretch>>(undefined);
 
-  usePlayerEvent('start', () => (save.current = recordSession(library, score)));
-  usePlayerEvent('stop', (session) => save.current?.(session, true));
+  usePlayerEvent('start', () => (save.current = recordStretch(library, score)));
+  usePlayerEvent('stop', (stats) => save.current?.(stats, true));
 
   useEffect(() => {
     const checkpoint = () => player.stats && save.current?.(player.stats, false);

@@ -1,12 +1,12 @@
 import { MIN_SESSION_MS } from '../../constants/library';
 import type { PlayStats } from '../playback/playStats';
 import type { ScoreSummary } from '../score/summarySchema';
-import type { Library } from './library';
+import type { Library } from '../library/library';
 
-/** Starts a line of History. Each call of what it returns saves the session so far in that same line. */
-export function recordSession(library: Library, score: ScoreSummary) {
-  const id = library.world.newId();
-  const startedAt = new Date(library.world.now()).toISOString();
+/** Starts a stretch of playing. Each call of what it returns saves the figures so far in that same record. */
+export function recordStretch(library: Library, score: ScoreSummary) {
+  const id = library.newId();
+  const startedAt = new Date(library.now()).toISOString();
   library.addRecent(score);
   return ({ mode, hands, tempoPct, durationMs, hits, misses }: PlayStats, over: boolean) => {
     if (durationMs < MIN_SESSION_MS && hits + misses === 0) return;
