@@ -7,9 +7,10 @@ import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { useNameDraft } from '../../hooks/library/useNameDraft';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { Collection } from '../../lib/library/collections';
+import { nameKey } from '../../lib/library/names';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { ActionButton } from '../common/ActionButton';
-import { BottomSheet } from '../common/BottomSheet';
+import { BottomSheet, type ClosedBy } from '../common/BottomSheet';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
@@ -20,19 +21,28 @@ export function AddToCollectionButton({ score }: { score: ScoreSummary }) {
   const library = useLibrary();
   const collections = useLibraryView(({ collections }) => collections());
   const [open, setOpen] = useState(false);
-  const draft = useNameDraft((name) => library.setInCollection(library.createCollection(name), score, true));
+  const draft = useNameDraft(addTo, { mayBeTaken: true });
   const holds = ({ items }: Collection) => items.some(({ scoreId }) => scoreId === score.id);
+  const named = (name: string) => collections.find((collection) => nameKey(collection.name) === nameKey(name));
   const held = collections.some(holds);
 
-  function close() {
-    // Whoever types a name and taps Done means to make that collection.
-    if (!library.nameFault(draft.text)) draft.submit();
+  function addTo(name: string) {
+    const found = named(name);
+    if (!found || !holds(found)) library.setInCollection(found?.id ?? library.createCollection(name), score, true);
+  }
+
+  function close(by: ClosedBy) {
+    // Whoever types a name and taps Done means the piece to go there. A name that is too long shows its error first.
+    if (by === 'button' && draft.fault === 'tooLong') return;
+    if (by === 'button') draft.submit();
+    if (by !== 'outside') draft.forget();
     setOpen(false);
   }
 
   return (
     <>
       <ActionButton
+        once
         testID="add-to-collection"
         icon={held ? 'playlist-check' : 'playlist-plus'}
         label={COLLECTIONS.button}
@@ -67,7 +77,11 @@ export function AddToCollectionButton({ score }: { score: ScoreSummary }) {
               })}
             </View>
           )}
-          <NameForm draft={draft} label={COLLECTIONS.newName} action={COLLECTIONS.createButton} />
+          <NameForm
+            draft={draft}
+            label={COLLECTIONS.newName}
+            action={named(draft.text) ? COLLECTIONS.add : COLLECTIONS.createButton}
+          />
         </BottomSheet>
       )}
     </>

@@ -5,7 +5,7 @@ import { COLLECTIONS } from '../../constants/strings/library';
 import { useLibrary } from '../../context/LibraryProvider';
 import { useNameDraft } from '../../hooks/library/useNameDraft';
 import type { Collection } from '../../lib/library/collections';
-import { BottomSheet } from '../common/BottomSheet';
+import { BottomSheet, type ClosedBy } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -15,29 +15,37 @@ export function CollectionActions({ collection, onDeleted }: { collection: Colle
   const library = useLibrary();
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
   const close = () => setSheet(undefined);
-  const draft = useNameDraft((name) => {
-    library.renameCollection(collection.id, name);
+  const draft = useNameDraft(
+    (name) => {
+      library.renameCollection(collection.id, name);
+      close();
+    },
+    { renaming: collection },
+  );
+
+  function cancelRenaming(by: ClosedBy) {
+    if (by !== 'outside') draft.forget();
     close();
-  }, collection);
+  }
 
   function remove() {
     onDeleted();
-    library.set('collection', collection.id, null);
+    library.remove('collection', collection.id);
   }
 
   return (
     <View style={styles.actions}>
-      <IconButton icon="pencil-outline" label={COLLECTIONS.renameTitle} onPress={() => setSheet('rename')} />
-      <IconButton icon="delete-outline" label={COLLECTIONS.delete} onPress={() => setSheet('delete')} />
+      <IconButton once icon="pencil-outline" label={COLLECTIONS.renameTitle} onPress={() => setSheet('rename')} />
+      <IconButton once icon="delete-outline" label={COLLECTIONS.delete} onPress={() => setSheet('delete')} />
       {sheet === 'rename' && (
-        <BottomSheet title={COLLECTIONS.renameTitle} closeLabel={COMMON.cancel} onClose={close}>
+        <BottomSheet title={COLLECTIONS.renameTitle} closeLabel={COMMON.cancel} onClose={cancelRenaming}>
           <NameForm main draft={draft} label={COLLECTIONS.name} action={COLLECTIONS.save} />
         </BottomSheet>
       )}
       {sheet === 'delete' && (
         <BottomSheet title={COLLECTIONS.delete} closeLabel={COMMON.cancel} onClose={close}>
           <Text>{COLLECTIONS.deleteHint(collection.name)}</Text>
-          <Button mode="contained" label={COLLECTIONS.deleteButton} onPress={remove} testID="collection-delete" />
+          <Button once mode="contained" label={COLLECTIONS.deleteButton} onPress={remove} testID="collection-delete" />
         </BottomSheet>
       )}
     </View>

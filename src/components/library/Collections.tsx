@@ -10,7 +10,7 @@ import { useLibraryView } from '../../hooks/library/useLibraryView';
 import { useNameDraft } from '../../hooks/library/useNameDraft';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { Collection } from '../../lib/library/collections';
-import { BottomSheet } from '../common/BottomSheet';
+import { BottomSheet, type ClosedBy } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Cover } from '../common/Cover';
 import { Icon } from '../common/Icon';
@@ -32,7 +32,12 @@ export function Collections() {
     library.createCollection(name);
     setNaming(false);
   });
-  const create = { testID: 'new-collection', icon: 'plus', label: COLLECTIONS.create } as const;
+  const create = { once: true, testID: 'new-collection', icon: 'plus', label: COLLECTIONS.create } as const;
+
+  function cancel(by: ClosedBy) {
+    if (by !== 'outside') draft.forget();
+    setNaming(false);
+  }
 
   return (
     <>
@@ -48,7 +53,7 @@ export function Collections() {
         />
       )}
       {naming && (
-        <BottomSheet title={COLLECTIONS.create} closeLabel={COMMON.cancel} onClose={() => setNaming(false)}>
+        <BottomSheet title={COLLECTIONS.create} closeLabel={COMMON.cancel} onClose={cancel}>
           <NameForm main draft={draft} label={COLLECTIONS.name} action={COLLECTIONS.createButton} />
         </BottomSheet>
       )}

@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { useLibrary } from '../../context/LibraryProvider';
-import type { NameFault } from '../../lib/library/names';
+import { nameFault, type NameFault } from '../../lib/library/names';
 
 export type NameDraft = ReturnType<typeof useNameDraft>;
 
-/** A name being typed, for a new collection or the given one. Held above its sheet, it outlasts a stray tap outside. */
-export function useNameDraft(save: (name: string) => void, renaming?: { id: string; name: string }) {
+interface Options {
+  renaming?: { id: string; name: string };
+  /** The name may be that of a collection that exists. */
+  mayBeTaken?: boolean;
+}
+
+/** A collection's name while it is typed. Held above its sheet, it outlasts a stray tap outside. */
+export function useNameDraft(save: (name: string) => void, { renaming, mayBeTaken }: Options = {}) {
   const library = useLibrary();
   const [typed, setTyped] = useState<string>();
   const [fault, setFault] = useState<NameFault>();
@@ -13,15 +19,15 @@ export function useNameDraft(save: (name: string) => void, renaming?: { id: stri
 
   function type(next: string | undefined) {
     setTyped(next);
-    setFault(next && library.nameFault(next) === 'tooLong' ? 'tooLong' : undefined);
+    setFault(next && nameFault(next) === 'tooLong' ? 'tooLong' : undefined);
   }
 
   function submit() {
-    const found = library.nameFault(text, renaming?.id);
+    const found = mayBeTaken ? nameFault(text) : library.nameFault(text, renaming?.id);
     if (found) return setFault(found);
     type(undefined);
     save(text);
   }
 
-  return { text, fault, type, submit };
+  return { text, fault, type, submit, forget: () => type(undefined) };
 }
