@@ -5,7 +5,6 @@ export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
 
 export const MAX_QUERY_LENGTH = 60;
 export const PAGE_SIZE = 20;
-export const IDS_AT_ONCE = 100;
 export const SEARCH_DEBOUNCE_MS = 300;
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const IMAGE_RETRY_MS = { first: 5_000, longest: 60_000 };

@@ -1,33 +1,41 @@
 import { DOWNLOADS } from '../../constants/strings/downloads';
+import { useMembership } from '../../context/MembershipProvider';
+import { useSummaries } from '../../hooks/catalogue/useSummaries';
 import { useDownloadActions } from '../../hooks/downloads/useDownloadActions';
-import { useDownloads } from '../../hooks/downloads/useDownloads';
-import type { ScoreSummary } from '../../lib/score/schema';
+import { useDownloads, useTransfers } from '../../hooks/downloads/useDownloads';
+import { opensAsPreview } from '../../lib/downloads/manifest';
 import { Button } from '../common/Button';
 
-export function DownloadAllButton({ scores }: { scores: ScoreSummary[] }) {
+/** Says "All downloaded" only if every one of the pieces will open whole with no network. */
+export function DownloadAllButton({ ids }: { ids: string[] }) {
   const { add } = useDownloadActions();
-  const { saved, transfers } = useDownloads((state) => state);
-  if (scores.length === 0) return null;
+  const { isVip } = useMembership();
+  const saved = useDownloads((state) => state.saved);
+  const transfers = useTransfers((all) => all);
+  const missing = useSummaries(ids).filter(({ id }) => !saved.has(id));
+  const held = ids.flatMap((id) => saved.get(id) ?? []);
+  if (held.length + missing.length === 0) return null;
 
-  const missing = scores.filter(({ id }) => !saved.has(id));
   const started = missing.flatMap(({ id }) => transfers.get(id) ?? []);
   const failed = started.filter(({ failure }) => failure).length;
   const isBusy = started.length > failed;
+  const previews = held.filter((download) => opensAsPreview(download, isVip)).length;
+  const whole = held.length - previews;
 
   function label() {
-    if (missing.length === 0) return DOWNLOADS.allDone;
-    if (isBusy) return DOWNLOADS.allProgress(scores.length - missing.length + 1, scores.length);
-    return failed > 0 ? DOWNLOADS.allFailed(failed) : DOWNLOADS.all;
+    if (isBusy) return DOWNLOADS.allProgress(held.length + 1, held.length + missing.length);
+    if (missing.length > 0) return failed > 0 ? DOWNLOADS.allFailed(failed) : DOWNLOADS.all;
+    return whole === ids.length ? DOWNLOADS.allDone : DOWNLOADS.someDone(whole, ids.length, previews);
   }
 
   return (
     <Button
       testID="download-all"
-      icon={missing.length === 0 ? 'check' : 'tray-arrow-down'}
+      icon={missing.length > 0 ? 'tray-arrow-down' : whole === ids.length ? 'check' : 'information-outline'}
       label={label()}
       loading={isBusy}
       disabled={missing.length === 0}
-      onPress={() => missing.forEach(add)}
+      onPress={() => missing.forEach(({ id }) => add(id))}
     />
   );
 }

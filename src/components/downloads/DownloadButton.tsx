@@ -1,35 +1,34 @@
 import { useState } from 'react';
 import { DOWNLOADS } from '../../constants/strings/downloads';
 import { useDownloadActions } from '../../hooks/downloads/useDownloadActions';
-import { useDownloads } from '../../hooks/downloads/useDownloads';
+import { useDownloads, useTransfers } from '../../hooks/downloads/useDownloads';
 import { formatBytes } from '../../lib/format';
-import type { ScoreSummary } from '../../lib/score/schema';
 import { ActionButton } from '../common/ActionButton';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { DownloadSheet } from './DownloadSheet';
 
 /** Starts a download, shows its progress and stops it, and then offers to delete it. */
-export function DownloadButton({ score }: { score: ScoreSummary }) {
-  const { add, remove, isUndeleted } = useDownloadActions();
-  const download = useDownloads((state) => state.saved.get(score.id));
-  const transfer = useDownloads((state) => state.transfers.get(score.id));
-  const [openFor, setOpenFor] = useState<string>();
+export function DownloadButton({ score: { id } }: { score: { id: string } }) {
+  const { add, remove } = useDownloadActions();
+  const download = useDownloads((state) => state.saved.get(id));
+  const transfer = useTransfers((all) => all.get(id));
+  const [isOpen, setOpen] = useState(false);
+  if (isOpen && !download) setOpen(false);
 
   if (transfer && !transfer.failure) {
     return (
       <ActionButton
+        once
         testID="download"
         icon="progress-download"
         label={DOWNLOADS.progress(transfer.progress)}
         aria-label={DOWNLOADS.downloading(transfer.progress)}
-        onPress={() => remove(score.id)}
+        onPress={() => remove(id)}
       />
     );
   }
   if (!download) {
     return (
-      <ActionButton testID="download" icon="tray-arrow-down" label={DOWNLOADS.download} onPress={() => add(score)} />
+      <ActionButton once testID="download" icon="tray-arrow-down" label={DOWNLOADS.download} onPress={() => add(id)} />
     );
   }
 
@@ -37,20 +36,15 @@ export function DownloadButton({ score }: { score: ScoreSummary }) {
   return (
     <>
       <ActionButton
+        once
         testID="download"
         active
         icon="check-circle"
         label={size}
         aria-label={`${DOWNLOADS.downloaded}, ${size}`}
-        onPress={() => setOpenFor(download.folder)}
+        onPress={() => setOpen(true)}
       />
-      {openFor === download.folder && (
-        <BottomSheet title={DOWNLOADS.downloaded} onClose={() => setOpenFor(undefined)}>
-          <Text>{DOWNLOADS.onDevice(size)}</Text>
-          {isUndeleted && <Text tone="danger">{DOWNLOADS.notDeleted}</Text>}
-          <Button icon="delete-outline" label={DOWNLOADS.removeShort} onPress={() => remove(score.id)} />
-        </BottomSheet>
-      )}
+      {isOpen && <DownloadSheet download={download} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -21,8 +21,8 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
   const library = useLibrary();
   const removal = useRemoval('item');
   const [reordering, setReordering] = useState(false);
-  const scores = useSummaries(items.map(({ scoreId }) => scoreId));
-  const seconds = scores.reduce((sum, score) => sum + score.durationSec, 0);
+  const ids = items.map(({ scoreId }) => scoreId);
+  const seconds = useSummaries(ids).reduce((sum, score) => sum + score.durationSec, 0);
 
   const heading = (
     <View style={styles.head}>
@@ -36,9 +36,10 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
         <>
           <Text tone="muted">{`${LIBRARY.pieces(items.length)} · ${formatDuration(seconds)}`}</Text>
           <View style={styles.buttons}>
-            <DownloadAllButton scores={scores} />
+            <DownloadAllButton ids={ids} />
             {items.length > 1 && (
               <Button
+                once
                 mode="text"
                 icon={reordering ? 'check' : 'swap-vertical'}
                 label={reordering ? COMMON.done : COLLECTIONS.reorder}
@@ -65,12 +66,14 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
               reordering && items.length > 1 ? (
                 <>
                   <IconButton
+                    once
                     icon="arrow-up"
                     label={COLLECTIONS.up(title)}
                     disabled={index === 0}
                     onPress={() => library.moveInCollection(id, item.scoreId, index - 1)}
                   />
                   <IconButton
+                    once
                     icon="arrow-down"
                     label={COLLECTIONS.down(title)}
                     disabled={index === items.length - 1}
@@ -79,6 +82,7 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
                 </>
               ) : (
                 <IconButton
+                  once
                   icon="close"
                   label={COLLECTIONS.remove(title)}
                   onPress={() => removal.remove(item, title)}

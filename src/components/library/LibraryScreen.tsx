@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIBRARY } from '../../constants/strings/library';
 import { COLUMN, SPACE } from '../../constants/theme';
-import { useAccount } from '../../context/AccountProvider';
 import { useScoreLookUp } from '../../context/CacheProvider';
 import { useSync } from '../../context/LibraryProvider';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -25,7 +24,6 @@ const LISTS = { favourites: Favourites, collections: Collections, history: Histo
 export function LibraryScreen() {
   const sync = useSync();
   const lookUp = useScoreLookUp();
-  const { user } = useAccount();
   const short = useIsShortScreen();
   const [segment, setSegment] = useState<Segment>('favourites');
   useFocusEffect(useCallback(() => void sync.now(), [sync]));
@@ -48,8 +46,7 @@ export function LibraryScreen() {
         </View>
         {!short && bar}
         <Notices />
-        {/* A half-typed name or an Undo must not pass to the next account. */}
-        <List key={user?.id} />
+        <List />
       </View>
     </Screen>
   );

@@ -6,7 +6,6 @@ import { DISCOVER } from '../../constants/strings/discover';
 import { PATH } from '../../constants/strings/learn';
 import { useEarlyAudio } from '../../context/AudioProvider';
 import { useTheme } from '../../context/ThemeProvider';
-import { useFreshDownloads } from '../../hooks/downloads/useDownloadActions';
 import { useLibraryScores } from '../../hooks/library/useLibraryScores';
 import { ComposersScreen, SetsScreen } from '../browse/GroupListScreens';
 import { ComposerScreen, SetScreen } from '../browse/GroupScreens';
@@ -28,7 +27,6 @@ const documentTitle = {
 export function RootNavigator() {
   const { dark, colours } = useTheme();
   useLibraryScores();
-  useFreshDownloads();
   useEarlyAudio();
   const theme = useMemo(() => {
     const { accent, ground, surface, ink, rule } = colours;

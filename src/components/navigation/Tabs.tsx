@@ -10,6 +10,7 @@ import { SEARCH } from '../../constants/strings/search';
 import { TYPE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useUserKey } from '../../hooks/useUserKey';
 import { withErrorBoundary } from '../common/ErrorBoundary';
 import { Icon, type IconName } from '../common/Icon';
 import { DiscoverScreen } from '../discover/DiscoverScreen';
@@ -33,6 +34,7 @@ export function Tabs({ navigation }: { navigation: RootNavigation }) {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
   const isTablet = useIsTablet();
+  const userKey = useUserKey();
   const { bottom } = useSafeAreaInsets();
   // Under a screen that was opened by its address, the tabs would only take the line from it.
   const [wasShown, setWasShown] = useState(navigation.isFocused);
@@ -51,10 +53,13 @@ export function Tabs({ navigation }: { navigation: RootNavigation }) {
         tabBarInactiveTintColor: colours.muted,
       }}
     >
-      <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(DISCOVER.title, 'piano')} />
-      <Tab.Screen name="Search" component={SearchScreen} options={tab(SEARCH.title, 'magnify')} />
-      <Tab.Screen name="Learn" component={LearnScreen} options={tab(LEARN.title, 'school-outline')} />
-      <Tab.Screen name="Library" component={LibraryScreen} options={tab(LIBRARY.title, 'bookshelf')} />
+      {/* A search, a scrolled list or an Undo must not pass to the next user. */}
+      <Tab.Group navigationKey={userKey}>
+        <Tab.Screen name="Discover" component={DiscoverScreen} options={tab(DISCOVER.title, 'piano')} />
+        <Tab.Screen name="Search" component={SearchScreen} options={tab(SEARCH.title, 'magnify')} />
+        <Tab.Screen name="Learn" component={LearnScreen} options={tab(LEARN.title, 'school-outline')} />
+        <Tab.Screen name="Library" component={LibraryScreen} options={tab(LIBRARY.title, 'bookshelf')} />
+      </Tab.Group>
       <Tab.Screen name="Me" component={MeScreen} options={tab(ME.title, 'account-outline')} />
     </Tab.Navigator>
   );

@@ -11,6 +11,12 @@ export const DOWNLOADS = {
   remove: (title: string) => `Delete the download of ${title}`,
   removeShort: 'Delete download',
   onDevice: (size: string) => `This score takes ${size} on this device, and opens with no network.`,
+  previewOnDevice: (size: string) => `This score takes ${size} on this device. Only its preview opens without VIP.`,
+  irreplaceable: {
+    withdrawn: 'It has left the catalogue. Once deleted, it cannot be downloaded again.',
+    vip: 'This is the whole score. Once deleted, only its preview can be downloaded without VIP.',
+  },
+  deleted: (title: string | undefined) => (title ? `Deleted the download of ${title}` : 'Deleted the download'),
   previewOnly: 'Preview only',
   failed: "The download didn't finish",
   notDeleted: "The download couldn't be deleted. Try again.",
@@ -19,5 +25,7 @@ export const DOWNLOADS = {
   all: 'Download all',
   allProgress: (done: number, total: number) => `Downloading ${done} of ${total}`,
   allDone: 'All downloaded',
+  someDone: (whole: number, total: number, previews: number) =>
+    previews > 0 ? `${whole} of ${total} downloaded, ${count(previews, 'preview')}` : `${whole} of ${total} downloaded`,
   allFailed: (failed: number) => `Retry ${count(failed, 'download')}`,
 };

@@ -1,35 +1,36 @@
 import { useEffect, useState } from 'react';
-import { useSources } from '../../context/DownloadsProvider';
+import { useCache, useScoreLookUp } from '../../context/CacheProvider';
+import { useDownloadsModel } from '../../context/DownloadsProvider';
 import { useMembership } from '../../context/MembershipProvider';
-import { useOnline } from '../../context/ConnectivityProvider';
-import { onForeground } from '../../lib/adapters/foreground';
-import type { ScoreSummary } from '../../lib/score/schema';
+import { isWholeVip, type Download } from '../../lib/downloads/manifest';
 
 export function useDownloadActions() {
-  const { downloads } = useSources();
+  const downloads = useDownloadsModel();
+  const cache = useCache();
   const { isVip } = useMembership();
-  const [isUndeleted, setUndeleted] = useState(false);
+  const [removalFailed, setRemovalFailed] = useState(false);
   return {
-    add: (score: ScoreSummary) => void downloads.add(score, isVip),
+    add: (id: string) => void downloads.add(id),
     remove: (id: string) =>
       void downloads.remove(id).then(
-        () => setUndeleted(false),
-        () => setUndeleted(true),
+        () => setRemovalFailed(false),
+        () => setRemovalFailed(true),
       ),
-    /** The last deletion failed. */
-    isUndeleted,
-  };
+    removalFailed,
+    /** Why the server would not give this user the same download again. */
+    whyIrreplaceable(download: Download) {
+      const { summary, withdrawn } = cache.score(download.id) ?? {};
+      if (withdrawn) return 'withdrawn';
+      return !isVip && isWholeVip({ ...download, isVip: summary?.isVip ?? download.isVip }) ? 'vip' : undefined;
+    },
+  } as const;
 }
 
-/** Checks the downloads, or one score's, against the catalogue: at once, on return, and when the membership changes. */
-export function useFreshDownloads(id?: string): void {
-  const { downloads } = useSources();
-  const { isVip } = useMembership();
-  const online = useOnline();
+/** A downloaded score opens from the device, so its screen asks whether the catalogue has changed it. */
+export function useFreshDownload(id: string): void {
+  const downloads = useDownloadsModel();
+  const lookUp = useScoreLookUp();
   useEffect(() => {
-    if (!online) return;
-    const refresh = () => void downloads.refresh(isVip, id);
-    refresh();
-    return onForeground(refresh);
-  }, [downloads, id, isVip, online]);
+    if (downloads.getState().saved.has(id)) void lookUp.refresh();
+  }, [downloads, lookUp, id]);
 }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { useSources, type Sources } from '../../context/DownloadsProvider';
+import { useApi } from '../../context/ApiProvider';
+import { useDownloadsModel } from '../../context/DownloadsProvider';
 import { printPdf, savePdf } from '../../lib/adapters/pdfOutput';
 import { fileRequest, pdfPath } from '../../lib/api/catalogue';
-import type { ApiFailure, ApiResult } from '../../lib/api/client';
+import type { ApiClient, ApiFailure, ApiResult } from '../../lib/api/client';
+import type { Downloads } from '../../lib/downloads/downloads';
 import { pdfFileName } from '../../lib/print/fileName';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { useFailure } from '../useFailure';
@@ -10,7 +12,7 @@ import { useFailure } from '../useFailure';
 const OUTPUTS = { save: savePdf, print: printPdf };
 export type PdfAction = keyof typeof OUTPUTS;
 
-async function wholePdf({ api, downloads }: Sources, id: string): Promise<ApiResult<Uint8Array>> {
+async function wholePdf(api: ApiClient, downloads: Downloads, id: string): Promise<ApiResult<Uint8Array>> {
   const download = downloads.getState().saved.get(id);
   const data = download?.hasPdf && (await downloads.folders.readPdf(download).catch(() => undefined));
   return data ? { data } : api.request(fileRequest(pdfPath(id)));
@@ -18,14 +20,15 @@ async function wholePdf({ api, downloads }: Sources, id: string): Promise<ApiRes
 
 /** Cuts pages out of a score's PDF, and saves or prints them. */
 export function usePdf({ id, title }: ScoreSummary) {
-  const sources = useSources();
+  const api = useApi();
+  const downloads = useDownloadsModel();
   const [busy, setBusy] = useState<PdfAction>();
   const [error, setError] = useState<ApiFailure | 'device'>();
   const failure = useFailure(error === 'device' ? undefined : error);
 
   async function send(action: PdfAction, pages: number[]): Promise<ApiFailure | undefined> {
     // The PDF library is large, so the browser fetches it only now.
-    const [whole, { cutPages }] = await Promise.all([wholePdf(sources, id), import('../../lib/print/cutPages')]);
+    const [whole, { cutPages }] = await Promise.all([wholePdf(api, downloads, id), import('../../lib/print/cutPages')]);
     if ('error' in whole) return whole.error;
     await OUTPUTS[action](await cutPages(whole.data, pages), pdfFileName(title));
     return undefined;

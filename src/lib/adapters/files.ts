@@ -17,6 +17,11 @@ export function writeFile(path: string, content: Uint8Array | string): Promise<v
     : fs.writeFile(path, fromByteArray(content), 'base64');
 }
 
+/** On Android the library rejects a path that does not exist. */
+async function unlink(path: string): Promise<void> {
+  if (await fs.exists(path)) await fs.unlink(path);
+}
+
 export const files: FileStore = {
   folders: async () => ((await fs.exists(root())) ? fs.ls(root()) : []),
   exists: (path) => fs.exists(inRoot(path)),
@@ -28,5 +33,6 @@ export const files: FileStore = {
   readBytes: async (path) => toByteArray(await fs.readFile(inRoot(path), 'base64')),
   readText: (path) => fs.readFile(inRoot(path), 'utf8'),
   address: async (path) => fileUrl(inRoot(path)),
-  remove: (folder) => fs.unlink(inRoot(folder)),
+  remove: (folder) => unlink(inRoot(folder)),
+  removeFile: (path) => unlink(inRoot(path)),
 };

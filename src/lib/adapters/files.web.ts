@@ -32,6 +32,7 @@ export const files: FileStore = {
     addresses.set(path, address);
     return address;
   },
+  removeFile: async (path) => (await database()).delete('files', path),
   async remove(folder) {
     await (await database()).delete('files', IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`));
   },

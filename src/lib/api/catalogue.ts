@@ -1,6 +1,6 @@
 /** The catalogue's calls. */
 import * as z from 'zod';
-import { IDS_AT_ONCE, PAGE_SIZE } from '../../constants/catalogue';
+import { PAGE_SIZE } from '../../constants/catalogue';
 import { FILE_TIMEOUT_MS } from '../../constants/downloads';
 import { MAX_PATH_LENGTH, PATH_SET } from '../../constants/learn';
 import { lookUpReplySchema } from '../library/schema';
@@ -13,7 +13,6 @@ import {
   type Category,
   type Layout,
   type ScoreList,
-  type ScoreSummary,
 } from '../score/schema';
 import { validItems } from '../validItems';
 import type { ApiClient, ApiRequest, ApiResult } from './client';
@@ -70,18 +69,6 @@ export function listPath(api: ApiClient, signal?: AbortSignal) {
 /** Today's summaries of these scores, withdrawn ones too. An erased one is left out. */
 export function lookUpScores(api: Pick<ApiClient, 'request'>, ids: string[]) {
   return api.request({ method: 'POST', path: '/score-lookup', body: { ids }, parse: lookUpReplySchema.parse });
-}
-
-/** Today's details of these scores. A withdrawn one is left out. */
-export async function summariesOf(api: ApiClient, ids: string[]): Promise<ApiResult<ScoreSummary[]>> {
-  const data: ScoreSummary[] = [];
-  for (let from = 0; from < ids.length; from += IDS_AT_ONCE) {
-    const params = { ids: ids.slice(from, from + IDS_AT_ONCE).join(','), size: IDS_AT_ONCE };
-    const result = await api.request({ path: '/scores', params, parse: listSchema.parse });
-    if ('error' in result) return result;
-    data.push(...result.data.items);
-  }
-  return { data };
 }
 
 /** The whole score, or its preview when it is not for this reader. */

@@ -1,20 +1,24 @@
 /** Writes and reads downloads' folders. */
 import { ABANDONED_AFTER_MS } from '../../constants/downloads';
 import { parseScore, type Score } from '../score/parse';
-import type { Layout } from '../score/schema';
+import { scoreSummarySchema, type Layout, type ScoreSummary } from '../score/schema';
+import { currentCopies, type Copy } from './copies';
 import type { FetchedScore } from './fetchScore';
 import type { FileStore } from './fileStore';
 import {
   COVER_FILE,
   documentFile,
-  editionName,
+  folderPrefix,
   isWhole,
   madeAtMs,
   MANIFEST_FILE,
   manifestSchema,
-  newFolder,
+  opensAsPreview,
+  OWNER_FILE,
   pageFile,
   PDF_FILE,
+  sourceSchema,
+  variantName,
   type Download,
   type Manifest,
 } from './manifest';
@@ -22,26 +26,32 @@ import {
 export class DownloadFolders {
   constructor(private readonly files: FileStore) {}
 
-  /** The newest download of each score. Older copies, and what a kill left half written, are deleted. */
-  async list(): Promise<Download[]> {
-    const folders = (await this.files.folders()).sort((a, b) => madeAtMs(b) - madeAtMs(a));
-    const found = await Promise.all(folders.map((folder) => this.read(folder)));
-    const newest = new Map<string, Download>();
-    for (const download of found) {
-      if (download && !newest.has(download.score.id)) newest.set(download.score.id, download);
-      else if (download) await this.discard(download.folder);
-    }
-    return [...newest.values()];
+  /** Each user's current copy of each score. Other copies, and what a kill left half written, are deleted. */
+  async list(): Promise<Copy[]> {
+    const read = await Promise.all((await this.files.folders()).map((folder) => this.read(folder)));
+    const copies = read.filter((copy) => copy !== undefined);
+    const owners = [...new Set(copies.map(({ owner }) => owner))];
+    const current = new Set(owners.flatMap((owner) => [...currentCopies(copies, owner).values()]));
+    for (const { download } of copies) if (!current.has(download)) await this.discard(download.folder);
+    return copies.filter(({ download }) => current.has(download));
+  }
+
+  /** The folders that a user has now, another tab's included: all, or those of one score. */
+  async ownedBy(owner: string | undefined, scoreId?: string): Promise<string[]> {
+    const prefix = scoreId === undefined ? '' : folderPrefix(scoreId);
+    const folders = (await this.files.folders()).filter((folder) => folder.startsWith(prefix));
+    const owners = await Promise.all(folders.map((folder) => this.readIfThere(folder, OWNER_FILE)));
+    return folders.filter((_, at) => owners[at] === owner);
   }
 
   /** All or nothing. */
-  async save({ score, editions, files }: FetchedScore): Promise<Download> {
-    const now = new Date();
-    const folder = newFolder(score.id, now);
+  async save({ score, variants, files }: FetchedScore, owner: string | undefined, now: number): Promise<Download> {
+    const folder = folderPrefix(score.id) + Date.now();
     const bytes = [...files.values()].reduce((sum, content) => sum + content.length, 0);
-    const hasPdf = files.has(PDF_FILE);
-    const manifest: Manifest = { version: 1, score, savedAt: now.toISOString(), bytes, editions, hasPdf };
+    const contents = { savedAt: new Date(now).toISOString(), bytes, variants, hasPdf: files.has(PDF_FILE) };
+    const manifest: Manifest = { version: 2, ...sourceSchema.parse(score), ...contents };
     try {
+      if (owner) await this.setOwner(folder, owner);
       for (const [name, content] of files) await this.files.write(`${folder}/${name}`, content);
       await this.files.write(`${folder}/${MANIFEST_FILE}`, JSON.stringify(manifest));
       return await this.describe(folder, manifest);
@@ -51,21 +61,41 @@ export class DownloadFolders {
     }
   }
 
+  setOwner(folder: string, owner: string): Promise<void> {
+    return this.files.write(`${folder}/${OWNER_FILE}`, owner);
+  }
+
   /** The score with its pages on the device. A VIP score is a preview for anyone but a member. */
   async open(download: Download, layout: Layout, isMember: boolean): Promise<Score> {
-    const { folder, editions, score: summary } = download;
-    const isPreview = summary.isVip && !(isMember && isWhole(download));
-    const asked = editionName(layout, isPreview);
-    const edition = editions.includes(asked) ? asked : editionName('phone', isPreview);
-    const score = parseScore(JSON.parse(await this.files.readText(`${folder}/${documentFile(edition)}`)));
+    const { folder, variants } = download;
+    const isPreview = opensAsPreview(download, isMember);
+    const asked = variantName(layout, isPreview);
+    const variant = variants.includes(asked) ? asked : variantName('phone', isPreview);
+    const score = parseScore(await this.readDocument(folder, variant));
     const addresses = score.pageImageUrls.map((_, index) =>
-      this.files.address(`${folder}/${pageFile(edition, index)}`),
+      this.files.address(`${folder}/${pageFile(variant, index)}`),
     );
     return { ...score, pageImageUrls: await Promise.all(addresses) };
   }
 
+  /** For when the cache lacks it. */
+  async readSummary(download: Download): Promise<ScoreSummary> {
+    return scoreSummarySchema.parse(await this.readDocument(download.folder, variantName('phone', !isWhole(download))));
+  }
+
   readPdf({ folder }: Download): Promise<Uint8Array> {
     return this.files.readBytes(`${folder}/${PDF_FILE}`);
+  }
+
+  /** Deletes only the manifest, which needs no room on the disk and can be undone by `restore`. */
+  unlist({ folder }: Download): Promise<void> {
+    return this.files.removeFile(`${folder}/${MANIFEST_FILE}`);
+  }
+
+  /** Rejects if another tab's launch has deleted the files meanwhile. */
+  async restore(download: Download): Promise<void> {
+    await this.readSummary(download);
+    await this.files.write(`${download.folder}/${MANIFEST_FILE}`, JSON.stringify(manifestSchema.parse(download)));
   }
 
   remove(folder: string): Promise<void> {
@@ -77,17 +107,27 @@ export class DownloadFolders {
     return this.remove(folder).catch(() => undefined);
   }
 
-  private async read(folder: string): Promise<Download | undefined> {
-    const path = `${folder}/${MANIFEST_FILE}`;
+  private async read(folder: string): Promise<Copy | undefined> {
     try {
-      // iOS makes a file empty before it fills it.
-      const text = (await this.files.exists(path)) && (await this.files.readText(path));
-      if (text) return await this.describe(folder, manifestSchema.parse(JSON.parse(text)));
+      const [text, owner] = await Promise.all(
+        [MANIFEST_FILE, OWNER_FILE].map((name) => this.readIfThere(folder, name)),
+      );
+      if (text) return { download: await this.describe(folder, manifestSchema.parse(JSON.parse(text))), owner };
       if (Date.now() - madeAtMs(folder) > ABANDONED_AFTER_MS) await this.remove(folder);
     } catch {
       // A read that fails today may work tomorrow, so the folder stays.
     }
     return undefined;
+  }
+
+  /** An empty file counts as missing, since iOS makes a file empty before it fills it. */
+  private async readIfThere(folder: string, name: string): Promise<string | undefined> {
+    const path = `${folder}/${name}`;
+    return ((await this.files.exists(path)) && (await this.files.readText(path))) || undefined;
+  }
+
+  private async readDocument(folder: string, variant: string): Promise<unknown> {
+    return JSON.parse(await this.files.readText(`${folder}/${documentFile(variant)}`));
   }
 
   private async describe(folder: string, manifest: Manifest): Promise<Download> {

@@ -5,7 +5,7 @@ import { documentRequest, fileRequest, pdfPath } from '../api/catalogue';
 import type { ApiClient, ApiFailure, ApiResult } from '../api/client';
 import { parseScore } from '../score/parse';
 import { scoreSummarySchema, type Layout, type ScoreSummary } from '../score/schema';
-import { COVER_FILE, documentFile, editionName, pageFile, PDF_FILE } from './manifest';
+import { COVER_FILE, documentFile, variantName, pageFile, PDF_FILE } from './manifest';
 
 export class DownloadError extends Error {
   constructor(readonly failure: ApiFailure) {
@@ -15,7 +15,7 @@ export class DownloadError extends Error {
 
 export interface FetchedScore {
   score: ScoreSummary;
-  editions: string[];
+  variants: string[];
   files: Map<string, Uint8Array | string>;
 }
 
@@ -35,7 +35,7 @@ async function fetchDocuments(api: ApiClient, id: string, signal: AbortSignal) {
   const get = (layout: Layout, isPreview: boolean) =>
     api.request({
       ...documentRequest(id, layout, isPreview),
-      parse: (json) => ({ edition: editionName(layout, isPreview), json, score: parseScore(json) }),
+      parse: (json) => ({ variant: variantName(layout, isPreview), json, score: parseScore(json) }),
       signal,
     });
   const whole = await get('phone', false);
@@ -53,13 +53,13 @@ export async function fetchScore(api: ApiClient, id: string, options: Options): 
   const { isMember, signal, onProgress } = options;
   const { first, all } = await fetchDocuments(api, id, signal);
   const files: FetchedScore['files'] = new Map(
-    all.map(({ edition, json }) => [documentFile(edition), JSON.stringify(json)]),
+    all.map(({ variant, json }) => [documentFile(variant), JSON.stringify(json)]),
   );
 
   const wanted = [
     { name: COVER_FILE, path: first.score.coverUrl },
-    ...all.flatMap(({ edition, score }) =>
-      score.pageImageUrls.map((path, index) => ({ name: pageFile(edition, index), path })),
+    ...all.flatMap(({ variant, score }) =>
+      score.pageImageUrls.map((path, index) => ({ name: pageFile(variant, index), path })),
     ),
     ...(isMember && first.score.printPageCount ? [{ name: PDF_FILE, path: pdfPath(id) }] : []),
   ];
@@ -76,5 +76,5 @@ export async function fetchScore(api: ApiClient, id: string, options: Options): 
   } finally {
     limit.clearQueue();
   }
-  return { score: scoreSummarySchema.parse(first.score), editions: all.map(({ edition }) => edition), files };
+  return { score: scoreSummarySchema.parse(first.score), variants: all.map(({ variant }) => variant), files };
 }

@@ -7,5 +7,7 @@ export interface FileStore {
   readText(path: string): Promise<string>;
   /** An address that an image can show. */
   address(path: string): Promise<string>;
+  /** These two succeed also if there is nothing to delete. */
   remove(folder: string): Promise<void>;
+  removeFile(path: string): Promise<void>;
 }
