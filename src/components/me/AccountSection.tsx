@@ -5,18 +5,21 @@ import { ME } from '../../constants/strings/me';
 import { SPACE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountProvider';
 import { useAccountState } from '../../hooks/me/useAccountState';
+import { useSignOut } from '../../hooks/me/useSignOut';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { SignInSheet } from './SignInSheet';
+import { SignOutSheet } from './SignOutSheets';
 
 function Guest() {
-  const wasSignedOut = useAccountState((state) => state.endedBy === 'refusal');
+  const { title, hint } = ME.guest[useAccountState((state) => state.endedBy) ?? 'choice'];
+  const awaitedAt = useAccountState((state) => state.sentCode?.address);
   const [signsIn, setSignsIn] = useState(false);
   return (
     <View style={styles.guest}>
-      <Text variant="title">{wasSignedOut ? ME.signedOut : ME.guest}</Text>
+      <Text variant="title">{title}</Text>
       <Text tone="muted" style={styles.hint}>
-        {wasSignedOut ? ME.signedOutHint : ME.guestHint}
+        {awaitedAt ? ME.codeWaiting(awaitedAt) : hint}
       </Text>
       <Button mode="contained" label={ACCOUNT.signIn} onPress={() => setSignsIn(true)} testID="sign-in" />
       {signsIn && <SignInSheet onClose={() => setSignsIn(false)} />}
@@ -24,9 +27,8 @@ function Guest() {
   );
 }
 
-export function AccountSection() {
-  const { user, signOut } = useAccount();
-  if (!user) return <Guest />;
+function SignedIn({ email }: { email: string }) {
+  const { step, start, cancel } = useSignOut();
   return (
     <View style={styles.user}>
       <View accessible style={styles.address}>
@@ -34,12 +36,24 @@ export function AccountSection() {
           {ME.signedInAs}
         </Text>
         <Text variant="strong" testID="account-email">
-          {user.email}
+          {email}
         </Text>
       </View>
-      <Button label={ACCOUNT.signOut} onPress={signOut} testID="sign-out" />
+      <Button
+        label={ACCOUNT.signOut}
+        loading={step === 'sending'}
+        disabled={step === 'sending'}
+        onPress={start}
+        testID="sign-out"
+      />
+      {step === 'asking' && <SignOutSheet onClose={cancel} />}
     </View>
   );
+}
+
+export function AccountSection() {
+  const { user } = useAccount();
+  return user ? <SignedIn email={user.email} /> : <Guest />;
 }
 
 const styles = StyleSheet.create({

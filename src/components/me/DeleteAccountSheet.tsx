@@ -1,45 +1,33 @@
-import { useState } from 'react';
 import { DELETE_ACCOUNT } from '../../constants/strings/account';
-import { COMMON } from '../../constants/strings/common';
 import { useAccount } from '../../context/AccountProvider';
-import { messageOf } from '../../hooks/me/useSignIn';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
+import { useMembership } from '../../context/MembershipProvider';
 import { Text } from '../common/Text';
 import { ManageSubscription } from '../upgrade/ManageSubscription';
 import { Note } from '../upgrade/Note';
+import { ConfirmSheet } from './ConfirmSheet';
 
 export function DeleteAccountSheet({ email, onClose }: { email: string; onClose(): void }) {
   const { deleteAccount } = useAccount();
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string>();
-
-  async function confirm() {
-    setBusy(true);
-    const failure = await deleteAccount();
-    setBusy(false);
-    setError(failure && messageOf(failure));
-  }
-
+  const { entitlement } = useMembership();
+  const isMember = entitlement !== undefined && entitlement.status !== 'expired';
   return (
-    <BottomSheet title={DELETE_ACCOUNT.title} closeLabel={COMMON.cancel} onClose={onClose}>
+    <ConfirmSheet
+      words={DELETE_ACCOUNT}
+      icon="delete-outline"
+      onConfirm={deleteAccount}
+      onClose={onClose}
+      confirmTestID="confirm-delete"
+    >
       <Text>{DELETE_ACCOUNT.what(email)}</Text>
+      {isMember && (
+        <Note
+          icon="alert-outline"
+          title={DELETE_ACCOUNT.membershipTitle}
+          hint={entitlement.source === 'gift' ? DELETE_ACCOUNT.gift : DELETE_ACCOUNT.purchase}
+        />
+      )}
       <Note icon="alert-outline" title={DELETE_ACCOUNT.subscriptionTitle} hint={DELETE_ACCOUNT.subscription} />
       <ManageSubscription />
-      {error && (
-        <Text tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
-      <Button
-        label={DELETE_ACCOUNT.confirm}
-        icon="delete-outline"
-        loading={busy}
-        disabled={busy}
-        onPress={confirm}
-        testID="confirm-delete"
-      />
-      <Button mode="contained" label={DELETE_ACCOUNT.keep} onPress={onClose} />
-    </BottomSheet>
+    </ConfirmSheet>
   );
 }

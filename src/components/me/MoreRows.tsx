@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DELETE_ACCOUNT } from '../../constants/strings/account';
+import { DELETE_ACCOUNT, SIGN_OUT_EVERYWHERE } from '../../constants/strings/account';
 import { CREDITS } from '../../constants/strings/credits';
 import { SPACE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountProvider';
@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { Tappable, type TappableProps } from '../common/Tappable';
 import { Text } from '../common/Text';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SignOutEverywhereSheet } from './SignOutSheets';
 
 interface RowProps extends TappableProps {
   icon: IconName;
@@ -28,18 +29,26 @@ function Row({ icon, label, tone = 'ink', ...props }: RowProps) {
   );
 }
 
-function DeleteRow({ email }: { email: string }) {
-  const [isOpen, setIsOpen] = useState(false);
+function AccountRows({ email }: { email: string }) {
+  const [sheet, setSheet] = useState<'signOut' | 'delete'>();
+  const close = () => setSheet(undefined);
   return (
     <>
+      <Row
+        icon="logout"
+        label={SIGN_OUT_EVERYWHERE.title}
+        onPress={() => setSheet('signOut')}
+        testID="sign-out-everywhere"
+      />
       <Row
         icon="delete-outline"
         tone="danger"
         label={DELETE_ACCOUNT.title}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setSheet('delete')}
         testID="delete-account"
       />
-      {isOpen && <DeleteAccountSheet email={email} onClose={() => setIsOpen(false)} />}
+      {sheet === 'signOut' && <SignOutEverywhereSheet onClose={close} />}
+      {sheet === 'delete' && <DeleteAccountSheet email={email} onClose={close} />}
     </>
   );
 }
@@ -50,7 +59,7 @@ export function MoreRows() {
   return (
     <View>
       <Row icon="information-outline" label={CREDITS.title} onPress={() => setShowsCredits(true)} />
-      {user && <DeleteRow email={user.email} />}
+      {user && <AccountRows email={user.email} />}
       {showsCredits && <CreditsSheet onClose={() => setShowsCredits(false)} />}
     </View>
   );

@@ -8,7 +8,7 @@ import { TextField } from '../common/TextField';
 
 /** The content of a sheet. Its owner takes it away once there is a user. */
 export function SignInForm() {
-  const { email, setEmail, code, setCode, sent, error, busy, sendCode, signIn, changeAddress } = useSignIn();
+  const { email, setEmail, code, setCode, sent, digits, error, busy, sendCode, signIn, changeAddress } = useSignIn();
 
   if (!sent) {
     return (
@@ -37,11 +37,11 @@ export function SignInForm() {
   return (
     <View key="code" style={styles.form}>
       <Text aria-live="polite">
-        {ACCOUNT.delivered[sent.delivery](sent.address)}
-        {sent.replacesAnother && ` ${ACCOUNT.replaced}`}
+        {(sent.isLong ? ACCOUNT.longCode : ACCOUNT.delivered[sent.delivery])(sent.address)}
+        {sent.replacesAnother && !sent.isLong && ` ${ACCOUNT.replaced}`}
       </Text>
       <TextField
-        label={ACCOUNT.code}
+        label={ACCOUNT.code(digits)}
         value={code}
         onChangeText={setCode}
         onSubmitEditing={signIn}

@@ -1,9 +1,14 @@
+const GUEST = 'Playing as a guest';
+
 export const ME = {
   title: 'Me',
-  guest: 'Playing as a guest',
-  guestHint: 'Your library is on this device only. Sign in to keep it on all of them.',
-  signedOut: 'You were signed out',
-  signedOutHint: 'Sign in again to reach your library.',
+  /** By what ended the last sign-in. */
+  guest: {
+    choice: { title: GUEST, hint: 'Your library is on this device only. Sign in to keep it on all of them.' },
+    refusal: { title: 'You were signed out', hint: 'Sign in again to reach your library.' },
+    deletion: { title: GUEST, hint: 'Your account was deleted, and its library erased from this device.' },
+  },
+  codeWaiting: (address: string) => `Sign in with the code that you asked for at ${address}.`,
   signedInAs: 'Signed in as',
   metronomeSound: 'Metronome sound',
   metronomeSounds: { click: 'Click', wood: 'Wood', beep: 'Beep' },

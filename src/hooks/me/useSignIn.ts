@@ -1,8 +1,10 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
+import { CODE_DIGITS, LONG_CODE_DIGITS } from '../../constants/account';
 import { ACCOUNT } from '../../constants/strings/account';
 import { useAccountModel } from '../../context/AccountProvider';
 import { codeSchema, emailSchema } from '../../lib/account/schema';
 import type { ApiError } from '../../lib/api/client';
+import { useAccountState } from './useAccountState';
 
 /** The server's own words name the cause, and how long to wait. */
 export const messageOf = ({ detail }: ApiError) => detail?.message ?? ACCOUNT.noAnswer;
@@ -10,7 +12,8 @@ export const messageOf = ({ detail }: ApiError) => detail?.message ?? ACCOUNT.no
 /** The two steps of signing in. `sent` is set once the first is done. */
 export function useSignIn() {
   const account = useAccountModel();
-  const sent = useSyncExternalStore(account.subscribe, () => account.getState().sentCode);
+  const sent = useAccountState((state) => state.sentCode);
+  const digits = sent?.isLong ? LONG_CODE_DIGITS : CODE_DIGITS;
   const [email, setEmail] = useState(sent?.address ?? '');
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
@@ -27,15 +30,15 @@ export function useSignIn() {
 
   function sendCode() {
     const address = emailSchema.safeParse(email).data;
-    if (!address) return setError(ACCOUNT.badEmail);
+    if (!address) return setError(/\s/.test(email.trim()) ? ACCOUNT.spaceInEmail : ACCOUNT.badEmail);
     setCode('');
     void attempt(() => account.sendCode(address));
   }
 
   function signIn() {
-    const digits = codeSchema.safeParse(code).data;
-    if (!sent || !digits) return setError(ACCOUNT.badCode);
-    void attempt(() => account.signIn(sent.address, digits));
+    const entered = codeSchema.safeParse(code).data;
+    if (!sent || !entered) return setError(ACCOUNT.badCode(digits));
+    void attempt(() => account.signIn(sent.address, entered));
   }
 
   function changeAddress() {
@@ -43,5 +46,5 @@ export function useSignIn() {
     setError(undefined);
   }
 
-  return { email, setEmail, code, setCode, sent, error, busy, sendCode, signIn, changeAddress };
+  return { email, setEmail, code, setCode, sent, digits, error, busy, sendCode, signIn, changeAddress };
 }

@@ -1,0 +1,50 @@
+import { useState, type PropsWithChildren } from 'react';
+import { COMMON } from '../../constants/strings/common';
+import { messageOf } from '../../hooks/me/useSignIn';
+import type { ApiError } from '../../lib/api/client';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import type { IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+
+interface Props extends PropsWithChildren {
+  words: { title: string; confirm: string; keep: string };
+  icon: IconName;
+  /** Resolves to the failure, if there is one. On success the user is gone, and the sheet with them. */
+  onConfirm(): Promise<ApiError | undefined> | Promise<void>;
+  onClose(): void;
+  confirmTestID: string;
+}
+
+/** Asks before a step that ends the sign-in. Staying is the main button. */
+export function ConfirmSheet({ words, icon, onConfirm, onClose, confirmTestID, children }: Props) {
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+
+  async function confirm() {
+    setBusy(true);
+    const failure = await onConfirm();
+    setBusy(false);
+    setError(failure ? messageOf(failure) : undefined);
+  }
+
+  return (
+    <BottomSheet title={words.title} closeLabel={COMMON.cancel} onClose={onClose}>
+      {children}
+      {error && (
+        <Text tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      <Button
+        label={words.confirm}
+        icon={icon}
+        loading={busy}
+        disabled={busy}
+        onPress={confirm}
+        testID={confirmTestID}
+      />
+      <Button mode="contained" label={words.keep} onPress={onClose} />
+    </BottomSheet>
+  );
+}
