@@ -7,6 +7,9 @@ export const PRODUCT_IDS = { monthly: 'vip_monthly', yearly: 'vip_yearly', lifet
 
 export const FREE_SESSIONS_PER_DAY = 3;
 
+/** Earlier days' sessions are kept too, for a clock that is set back to them. */
+export const KEPT_SESSIONS = 30;
+
 /** How long the last entitlement that the server gave holds without it. */
 export const OFFLINE_MEMBERSHIP_MS = 7 * DAY_MS;
 

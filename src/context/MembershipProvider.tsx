@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createContext,
   useEffect,
@@ -15,6 +14,7 @@ import { cachedUntil, holdsOnDevice, type Entitlement } from '../lib/membership/
 import { Purchases } from '../lib/membership/purchases';
 import { useAccountModel } from './AccountProvider';
 import { useApi } from './ApiProvider';
+import { useCache } from './CacheProvider';
 import { useRequired } from './required';
 import { useOnline } from './ConnectivityProvider';
 
@@ -26,16 +26,21 @@ export interface Membership {
   refresh(): Promise<void>;
 }
 
+interface Billing {
+  purchases: Purchases;
+  allowance: Allowance;
+}
+
 /** What the user reached for, which the sheet names first. */
 export type UpgradeReason = 'score' | 'playAlong' | 'print';
 
 const MembershipContext = createContext<Membership | undefined>(undefined);
-const BillingContext = createContext<{ purchases: Purchases; allowance: Allowance } | undefined>(undefined);
+const BillingContext = createContext<Billing | undefined>(undefined);
 const SheetContext = createContext<{ open(reason?: UpgradeReason): void; close(): void } | undefined>(undefined);
 const ShownSheetContext = createContext<{ reason?: UpgradeReason } | null | undefined>(undefined);
 
 /** Checks the entitlement at launch, on coming back online or to the app, and when the cached one runs out. */
-function useCheckedMembership(purchases: Purchases): Membership {
+function useCheckedMembership({ purchases, allowance }: Billing): Membership {
   const { subscribe, getState, refresh } = useAccountModel();
   const { clock } = useApi();
   const online = useOnline();
@@ -57,6 +62,10 @@ function useCheckedMembership(purchases: Purchases): Membership {
     if (online) void purchases.retryUnfinished();
   }, [online, checks, login?.token, purchases]);
 
+  useEffect(() => {
+    if (!isVip) void allowance.refresh();
+  }, [online, checks, login?.token, isVip, allowance]);
+
   useEffect(() => onForeground(check), []);
 
   useEffect(() => {
@@ -71,12 +80,14 @@ function useCheckedMembership(purchases: Purchases): Membership {
 export function MembershipProvider({ children }: PropsWithChildren) {
   const api = useApi();
   const account = useAccountModel();
+  const { values } = useCache();
   const [billing] = useState(() => ({
     purchases: new Purchases(api, account, openStoreFront()),
-    allowance: new Allowance(api, account, AsyncStorage),
+    allowance: new Allowance(api, account, values),
   }));
   useEffect(() => billing.purchases.start(), [billing]);
-  const membership = useCheckedMembership(billing.purchases);
+  useEffect(() => billing.allowance.start(), [billing]);
+  const membership = useCheckedMembership(billing);
   const [shown, setShown] = useState<{ reason?: UpgradeReason } | null>(null);
   const sheet = useMemo(
     () => ({ open: (reason?: UpgradeReason) => setShown({ reason }), close: () => setShown(null) }),

@@ -7,6 +7,7 @@ import type { ScoreSummary } from '../../lib/score/schema';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import type { RootNavigation } from '../navigation/routes';
+import { LessonSessionsLeft } from '../upgrade/LessonSessionsLeft';
 
 /** In the Player, leads on to the next lesson of the beginner's path. For any other score it draws nothing. */
 export function NextPieceButton({ score, mode }: { score: ScoreSummary; mode?: 'contained' }) {
@@ -25,6 +26,7 @@ export function NextPieceButton({ score, mode }: { score: ScoreSummary; mode?: '
       <Text variant="small" tone="muted" style={styles.words}>
         {[next.title, next.note].filter(Boolean).join('. ')}
       </Text>
+      <LessonSessionsLeft scoreId={next.id} />
     </View>
   );
 }

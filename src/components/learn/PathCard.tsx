@@ -10,6 +10,7 @@ import { Cover } from '../common/Cover';
 import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';
 import type { RootNavigation } from '../navigation/routes';
+import { LessonSessionsLeft } from '../upgrade/LessonSessionsLeft';
 import { Paper } from './Paper';
 import { Slots } from './Slots';
 
@@ -60,6 +61,7 @@ export function PathCard({ style }: { style?: StyleProp<ViewStyle> }) {
             onPress={() => navigation.navigate('Player', { id: next.score.id, lesson: true })}
             testID="path-start"
           />
+          <LessonSessionsLeft scoreId={next.score.id} />
         </>
       ) : (
         <Text variant="title">{PATH.finished}</Text>

@@ -19,6 +19,7 @@ import { LearnButton } from '../learn/LearnButton';
 import { AddToCollectionButton } from '../library/AddToCollectionButton';
 import { FavouriteButton } from '../library/FavouriteButton';
 import { PrintButtons } from '../print/PrintButtons';
+import { LessonSessionsLeft } from '../upgrade/LessonSessionsLeft';
 import { Credit } from './Credit';
 import { Heading } from './Heading';
 import { Opening } from './Opening';
@@ -80,7 +81,12 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
           </View>
         </View>
 
-        <LearnButton score={score} />
+        {score.playable && (
+          <View style={styles.lesson}>
+            <LearnButton score={score} />
+            <LessonSessionsLeft scoreId={score.id} />
+          </View>
+        )}
         {!!score.note && <Text>{score.note}</Text>}
         <Related score={score} />
         <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
@@ -106,6 +112,7 @@ const useStyles = themedStyles((colours) => ({
   actions: { flexDirection: 'row' },
   preview: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   previewWords: { flex: 1 },
+  lesson: { gap: SPACE.s },
   ticket: {
     gap: SPACE.m,
     padding: SPACE.m,

@@ -7,7 +7,7 @@ type Store = keyof typeof STORES;
 export const MEMBERSHIP = {
   title: 'Membership',
   free: 'Free',
-  freeHint: `Free scores, and ${FREE_SESSIONS_PER_DAY} play-along sessions a day.`,
+  freeHint: `Free scores, and ${FREE_SESSIONS_PER_DAY} play-along sessions a day, one for each piece.`,
   plans: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
   forGood: 'Never expires',
   renews: (date: string) => `Renews on ${date}`,
@@ -20,13 +20,17 @@ export const MEMBERSHIP = {
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   sessionsLeft: (left: number) => `${left === 0 ? 'No sessions' : count(left, 'session')} left today`,
+  beforeLesson: (left: number) =>
+    left === 0
+      ? 'No free sessions left today. You can still listen.'
+      : `${count(left, 'free session')} left today. One covers this piece all day.`,
 };
 
 export const UPGRADE = {
   title: 'VIP membership',
   reasons: {
     score: 'Hear the rest of this piece with VIP.',
-    playAlong: `Today's ${FREE_SESSIONS_PER_DAY} free play-along sessions are used. There are more tomorrow, and listening is always free.`,
+    playAlong: `Today's ${FREE_SESSIONS_PER_DAY} free play-along sessions are used. Their pieces stay open until midnight, and listening is always free.`,
     print: 'Saving and printing come with VIP.',
   },
   benefits: {

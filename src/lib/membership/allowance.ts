@@ -1,24 +1,21 @@
-import * as z from 'zod';
-import { CLAIM_WAIT_MS, FREE_SESSIONS_PER_DAY } from '../../constants/membership';
+import { CLAIM_WAIT_MS, DAY_MS, FREE_SESSIONS_PER_DAY, KEPT_SESSIONS } from '../../constants/membership';
 import type { Account } from '../account/account';
 import type { KeyValueStorage } from '../account/savedAccount';
 import type { ApiClient, ApiResult } from '../api/client';
-import { localDay } from '../dates';
+import { clamp } from '../numbers';
 import { Observable } from '../observable';
-import { membershipCalls } from './calls';
+import { membershipCalls, type SessionCount } from './calls';
+import { dayAt, GUEST, sessionsSchema, uniqueSessions, type Session } from './sessions';
 
 const KEY = 'playAlong.1';
 
-/** `unsentFor` names the user whose server has yet to hear of the session. */
-const sessionsSchema = z.array(z.object({ id: z.string(), day: z.string(), unsentFor: z.string().optional() }));
-
 interface AllowanceState {
-  sessions: z.infer<typeof sessionsSchema>;
-  /** What the server last said, while it can be reached. */
-  server?: { userId: string; day: string; remaining: number };
+  sessions: Session[];
+  /** The server's last answer, while it can be reached. */
+  server?: { userId: string; day: string; remaining: number; scoreIds: string[] };
 }
 
-const today = () => localDay(Date.now());
+const isRefusal = (result: ApiResult<unknown>) => 'error' in result && result.error === 'forbidden';
 
 /** The day's free play-along sessions. The device counts them, and so does the server when someone is signed in. */
 export class Allowance extends Observable<AllowanceState> {
@@ -26,7 +23,7 @@ export class Allowance extends Observable<AllowanceState> {
   private readonly calls;
 
   constructor(
-    api: ApiClient,
+    private readonly api: ApiClient,
     private readonly account: Account,
     private readonly storage: KeyValueStorage,
   ) {
@@ -34,54 +31,94 @@ export class Allowance extends Observable<AllowanceState> {
     this.calls = membershipCalls(api);
   }
 
-  /** A session counts once, even when it runs past midnight. */
-  has(id: string): boolean {
-    return this.state.sessions.some((session) => session.id === id);
+  /** Tells the views at each midnight. Returns a way to stop. */
+  start(): () => void {
+    let timer: ReturnType<typeof setTimeout>;
+    const waitForMidnight = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => this.publish({ ...this.state }), this.today().endsAt - this.now());
+    };
+    const unsubscribe = this.subscribe(waitForMidnight);
+    waitForMidnight();
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
   }
 
-  remaining(): number {
-    const { server } = this.state;
-    const applies = server?.day === today() && server.userId === this.account.getState().login?.user.id;
-    return Math.min(this.leftOnDevice(), applies ? server.remaining : Infinity);
+  /** Whether the piece has today's session on this device. */
+  has(scoreId: string): boolean {
+    return this.todays().some((session) => session.scoreId === scoreId);
   }
 
-  /** Reads the device's count, sends the sessions played offline, and asks for the server's count. */
+  /** Undefined for a piece that has today's session, here or on another device. */
+  remainingFor(scoreId: string): number | undefined {
+    const server = this.serverCount();
+    if (this.has(scoreId) || server?.scoreIds.includes(scoreId)) return undefined;
+    return Math.min(this.leftOnDevice(), server?.remaining ?? Infinity);
+  }
+
+  /** Reads the device's count, sends the sessions played offline or as a guest, and asks for the server's count. */
   async refresh(): Promise<void> {
     await this.load();
     const { login } = this.account.getState();
     if (!login) return;
-    for (const { id } of this.todays().filter(({ unsentFor }) => unsentFor === login.user.id)) {
-      if ('data' in (await this.calls.claimSession(login.token, id))) await this.count(id);
+    for (const session of this.todays()) {
+      if (session.unsentFor !== login.user.id && session.unsentFor !== GUEST) continue;
+      const result = await this.calls.claimSession(login.token, session.scoreId);
+      if ('data' in result || isRefusal(result)) await this.save({ ...session, unsentFor: undefined });
     }
-    this.hear(login.user.id, await this.calls.sessionsLeft(login.token));
+    this.setServerCount(login.user.id, await this.calls.sessionsLeft(login.token));
   }
 
-  /** Uses a session, and resolves to whether there was one. */
-  async claim(id: string): Promise<boolean> {
+  /** Gives the piece today's session, and resolves to whether there was one. */
+  async claim(scoreId: string): Promise<boolean> {
     await this.load();
-    if (this.has(id)) return true;
-    if (this.leftOnDevice() === 0) return false;
+    if (this.has(scoreId)) return true;
+    if (this.leftOnDevice() === 0 && this.remainingFor(scoreId) === 0) return false;
     const { login } = this.account.getState();
-    const result = login && (await this.claimOnServer(login.token, id));
-    if (result) this.hear(login.user.id, result);
-    if (result && 'error' in result && result.error === 'forbidden') return false;
-    await this.count(id, result && 'error' in result ? login.user.id : undefined);
+    let unsentFor: string | undefined = GUEST;
+    if (login) {
+      const result = await this.claimOnServer(login.token, scoreId);
+      this.setServerCount(login.user.id, result);
+      if (isRefusal(result)) return false;
+      unsentFor = 'error' in result ? login.user.id : undefined;
+    }
+    await this.save({ ...this.today(), scoreId, unsentFor });
     return true;
   }
 
-  private claimOnServer(token: string, id: string) {
-    const impatience = new AbortController();
-    const timer = setTimeout(() => impatience.abort(), CLAIM_WAIT_MS);
-    return this.calls.claimSession(token, id, impatience.signal).finally(() => clearTimeout(timer));
+  private claimOnServer(token: string, scoreId: string) {
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), CLAIM_WAIT_MS);
+    return this.calls.claimSession(token, scoreId, timeout.signal).finally(() => clearTimeout(timer));
   }
 
-  private hear(userId: string, result: ApiResult<{ remaining: number | null }>): void {
-    const remaining = 'data' in result ? result.data.remaining : result.error === 'forbidden' ? 0 : null;
-    this.publish({ ...this.state, server: remaining === null ? undefined : { userId, day: today(), remaining } });
+  private setServerCount(userId: string, result: ApiResult<SessionCount>): void {
+    const refused = isRefusal(result) ? { remaining: 0, scoreIds: this.serverCount()?.scoreIds } : undefined;
+    const { remaining = null, scoreIds = [] } = ('data' in result ? result.data : refused) ?? {};
+    const server = remaining === null ? undefined : { userId, day: this.today().day, remaining, scoreIds };
+    this.publish({ ...this.state, server });
+  }
+
+  private serverCount() {
+    const { server } = this.state;
+    const applies = server?.day === this.today().day && server.userId === this.account.getState().login?.user.id;
+    return applies ? server : undefined;
+  }
+
+  /** Midnight is the one that the user's own clock shows, unless that is more than a day off the server's. */
+  private now(): number {
+    const serverTime = this.api.clock.now();
+    return clamp(Date.now(), serverTime - DAY_MS, serverTime + DAY_MS);
+  }
+
+  private today() {
+    return dayAt(this.now(), this.state.sessions);
   }
 
   private todays() {
-    const day = today();
+    const { day } = this.today();
     return this.state.sessions.filter((session) => session.day === day);
   }
 
@@ -89,20 +126,18 @@ export class Allowance extends Observable<AllowanceState> {
     return Math.max(0, FREE_SESSIONS_PER_DAY - this.todays().length);
   }
 
-  /** Read anew each time, as another browser tab may have played. */
+  /** Read again each time, as another browser tab may have played. */
   private async load(): Promise<void> {
     const stored = await this.storage
       .getItem(KEY)
       .then((text) => sessionsSchema.parse(JSON.parse(text ?? '')))
       .catch(() => []);
-    const sessions = [...this.state.sessions, ...stored.filter(({ id }) => !this.has(id))];
-    this.publish({ ...this.state, sessions });
+    this.publish({ ...this.state, sessions: uniqueSessions([...this.state.sessions, ...stored]) });
   }
 
-  private async count(id: string, unsentFor?: string): Promise<void> {
-    const others = this.state.sessions.filter((session) => session.id !== id);
-    this.publish({ ...this.state, sessions: [...others, { id, day: today(), unsentFor }] });
-    // A full disk must not stop the music. The count then lasts until the app is closed.
-    await this.storage.setItem(KEY, JSON.stringify(this.todays())).catch(() => undefined);
+  private async save(session: Session): Promise<void> {
+    const sessions = uniqueSessions([...this.state.sessions, session]).slice(-KEPT_SESSIONS);
+    this.publish({ ...this.state, sessions });
+    await this.storage.setItem(KEY, JSON.stringify(sessions));
   }
 }

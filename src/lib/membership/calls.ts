@@ -5,8 +5,10 @@ import { entitlementSchema, type StoreName } from './entitlement';
 import type { Receipt } from './storeFront';
 
 const storesSchema = z.object({ items: z.array(z.string()) });
-/** Null for a member, who has no limit. */
-const remainingSchema = z.object({ remaining: z.number().nullable() });
+/** `remaining` is null for a member, who has no limit. `scoreIds` are the pieces that have today's session. */
+const countSchema = z.object({ remaining: z.number().nullable(), scoreIds: z.array(z.string()).optional() });
+
+export type SessionCount = z.infer<typeof countSchema>;
 
 const timeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -17,9 +19,9 @@ export const membershipCalls = ({ request }: ApiClient) => ({
     return request({ method: 'POST', path: '/entitlements/verify', body, token, parse: entitlementSchema.parse });
   },
   sessionsLeft: (token: string) =>
-    request({ path: '/playalong', params: { timeZone: timeZone() }, token, parse: remainingSchema.parse }),
-  claimSession(token: string, id: string, signal?: AbortSignal) {
-    const body = { id, timeZone: timeZone() };
-    return request({ method: 'POST', path: '/playalong/claim', body, token, signal, parse: remainingSchema.parse });
+    request({ path: '/playalong', params: { timeZone: timeZone() }, token, parse: countSchema.parse }),
+  claimSession(token: string, scoreId: string, signal?: AbortSignal) {
+    const body = { scoreId, timeZone: timeZone() };
+    return request({ method: 'POST', path: '/playalong/claim', body, token, signal, parse: countSchema.parse });
   },
 });
