@@ -16,7 +16,7 @@ import {
 } from '../support/app';
 import { note, notes, score, tempo } from '../support/musicxml';
 import { at120 } from '../support/pieces';
-import { fillSignIn, startSignedIn } from '../support/signInScreen';
+import { fillSignIn, signInOnPage, startSignedIn } from '../support/signInScreen';
 import { expectSoon } from '../support/wait';
 
 const SCALE = 'C4 D4 E4 F4 G4 A4 B4 C5 D5 E5'.split(' ');
@@ -26,6 +26,9 @@ const app = appUnderTest({
   scores: {
     vip: [score(SCALE.map((pitch, index) => (index === 0 ? tempo(480) : '') + note(pitch))), { vip: 'true' }],
     short: at120([notes('C4 D4', 2)]),
+    second: at120([notes('C4 E4', 2)]),
+    third: at120([notes('C4 F4', 2)]),
+    fourth: at120([notes('C4 G4', 2)]),
   },
 });
 
@@ -33,22 +36,9 @@ const sheet = (page) => page.getByTestId('upgrade-sheet');
 const untilLeft = (page, words) => untilLabel(page, 'sessions-left', `${words} left today`);
 const openDetail = (title, options) => app.open(`/score/${app.scores[title].id}`, options);
 
-async function visitAndPlayAlong(page) {
-  await page.getByRole('button', { name: 'Play', exact: true }).click();
-  await untilPlayer(page);
-  await tap(page, 'play-along', 'play-pause');
-}
-
-async function leavePlayer(page) {
-  await page.goBack();
-  await page.getByTestId('play-pause').waitFor({ state: 'detached' });
-}
-
-async function useSession(page) {
-  await visitAndPlayAlong(page);
-  await untilLabel(page, 'play-pause', 'Pause');
-  await leavePlayer(page);
-}
+const openPiece = (page, title) => visit(page, `/play/${app.scores[title].id}`).then(() => untilPlayer(page));
+const playAlong = (page, title) => openPiece(page, title).then(() => tap(page, 'play-along', 'play-pause'));
+const useSession = (page, title) => playAlong(page, title).then(() => untilLabel(page, 'play-pause', 'Pause'));
 
 test('acceptance check 10: a free user hears eight measures of a VIP score, and the Upgrade sheet opens', async () => {
   const page = await app.openPlayer('vip');
@@ -117,24 +107,21 @@ test('without the server, a membership holds for seven days, and comes back with
   await page.getByTestId('member-badge').waitFor();
 });
 
-test('a guest has three visits of play-along a day, however often each is paused or played again', async () => {
-  const page = await openDetail('short');
-  await page.getByRole('button', { name: 'Play', exact: true }).click();
-  await untilPlayer(page);
+test('a guest has three pieces of play-along a day, however often each is played again or opened', async () => {
+  const page = await app.openPlayer('short');
   await untilLeft(page, '3 sessions');
   await tap(page, 'play-along', 'play-pause');
   await untilLabel(page, 'play-pause', 'Pause');
-  await tap(page, 'play-pause', 'play-pause', 'key-60');
+  await tap(page, 'play-pause');
+  await untilLabel(page, 'play-pause', 'Play');
+  await tap(page, 'play-pause', 'key-60');
   await untilLabel(page, 'key-62', 'D4, right hand');
   await tap(page, 'key-62');
   await page.getByRole('button', { name: 'Play again' }).click();
   await untilLabel(page, 'play-pause', 'Pause');
-  await leavePlayer(page);
-  await useSession(page);
-  await useSession(page);
+  for (const title of ['short', 'second', 'third', 'short']) await useSession(page, title);
 
-  await reload(page);
-  await visitAndPlayAlong(page);
+  await playAlong(page, 'fourth');
   await sheet(page).getByText("Today's 3 free play-along sessions are used").waitFor();
   await tap(page, 'upgrade-done');
   await expectSoon(() => labelOf(page, 'play-pause')).toBe('Play');
@@ -144,6 +131,40 @@ test('a guest has three visits of play-along a day, however often each is paused
   await page.clock.install({ time: Date.now() + DAY_MS });
   await reload(page);
   await untilLeft(page, '3 sessions');
+  await useSession(page, 'second');
+  await page.clock.setSystemTime(Date.now());
+  await openPiece(page, 'fourth');
+  await untilLeft(page, 'No sessions');
+});
+
+test('an open Player gets new sessions at midnight, and another time zone does not bring that sooner', async () => {
+  // Half an hour before the day ends in UTC, it is already tomorrow in Tokyo.
+  const time = new Date().setUTCHours(23, 30);
+  const page = await app.open('/me', { prepare: (blank) => blank.clock.install({ time }) });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'UTC' });
+  for (const title of ['short', 'second', 'third']) await useSession(page, title);
+  await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
+  await openPiece(page, 'fourth');
+  await untilLeft(page, 'No sessions');
+  await page.clock.fastForward('30:00');
+  await untilLeft(page, '3 sessions');
+});
+
+test("a lesson shows what is left, and a guest's piece stays one session after sign-in and on a second device", async () => {
+  const ann = await signIn(app.server);
+  const page = await openDetail('short');
+  await expectSoon(() => textOf(page, 'lesson-sessions-left')).toMatch(/^3 free sessions left today/);
+  await useSession(page, 'short');
+  await visit(page, '/me');
+  await signInOnPage(page, app.server, ann.email);
+  const count = async () => (await ann.call('GET', '/playalong?timeZone=UTC')).body;
+  await expectSoon(count).toEqual({ remaining: 2, scoreIds: [app.scores.short.id] });
+
+  const tablet = await openDetail('second', { prepare: startSignedIn(ann) });
+  await expectSoon(() => textOf(tablet, 'lesson-sessions-left')).toMatch(/^2 free sessions left today/);
+  for (const id of ['a', 'b']) await ann.call('POST', '/playalong/claim', { id, timeZone: 'UTC' });
+  await useSession(tablet, 'short');
 });
 
 test("the server's count holds on a second device, until the user buys", async () => {

@@ -24,7 +24,7 @@ export const newClient = (server: TestServer) =>
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
-export const codeIn = (mail: string) => /^(\d{6})\r?$/m.exec(mail)?.[1] ?? '';
+export const codeIn = (mail: string) => /^(\d{6}|\d{4} \d{4} \d{4})\r?$/m.exec(mail)?.[1] ?? '';
 
 /** The code in the latest mail to an address. */
 export function outboxCode(server: TestServer, email: string) {
@@ -35,7 +35,10 @@ export function outboxCode(server: TestServer, email: string) {
   return codeIn(mails.findLast((mail) => mail.includes(`To: ${email}`)) ?? '');
 }
 
-/** An address gets five codes in a quarter of an hour. */
+/** Asks for an address's code that many times, each from another client. */
+export const askAsStrangers = (server: TestServer, email: string, count: number) =>
+  Promise.all(Array.from({ length: count }, () => newClient(server)('POST', '/auth/code', { email })));
+
 export async function signIn(server: TestServer, email = newEmail()) {
   const guest = newClient(server);
   await guest('POST', '/auth/code', { email });
