@@ -34,14 +34,14 @@ interface AppOptions extends Settings {
 
 export async function buildApp(options: AppOptions) {
   const { adminToken, dataDir, storage, catalogue, publisher, ready } = options;
-  const { db, media } = storage;
+  const { db, media, reserve } = storage;
   const auth = tokenAuth(db);
   const users = usersIn(db);
   const context: ServerContext = { db, dataDir, auth, users, requireAdmin: adminGuard(adminToken, ready) };
   const membership = new Memberships(context, await openStores());
 
   const app = await createServer(options);
-  await app.register(accountRoutes, { ...context, membership, settings: userSettings(context) });
+  await app.register(accountRoutes, { ...context, membership, reserve, settings: userSettings(context) });
   await app.register(billingPlugin, { ...context, membership });
   await app.register(libraryPlugin, { ...context, catalogue });
   await app.register(cataloguePlugin, { ...context, membership, media, catalogue, publisher });

@@ -3,7 +3,8 @@ import type { Auth, SignedInUser } from '../contracts';
 import { bearerToken } from '../http/adminGuard';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
-import { userByToken } from './users';
+import { isTokenOfDeletedAccount, userByToken } from './tokens';
+import { accountGone } from './users';
 
 /** A request's token is looked up only when its user is asked for, and once. */
 export function tokenAuth(db: Database): Auth {
@@ -26,7 +27,10 @@ export function tokenAuth(db: Database): Auth {
     requireUser,
     async usersOnly(request, reply) {
       reply.header('cache-control', 'no-store');
-      if (!(await userOf(request))) reply.header('www-authenticate', 'Bearer');
+      if (await userOf(request)) return;
+      reply.header('www-authenticate', 'Bearer');
+      const token = bearerToken(request);
+      if (token && (await isTokenOfDeletedAccount(db, token))) throw accountGone();
       requireUser(request);
     },
   };

@@ -24,7 +24,9 @@ const enter = (server, email, code) => newClient(server)('POST', '/auth/signin',
 
 test('they share the limit on codes', async () => {
   const email = newEmail();
-  expect(await atOnce(7, (server) => ask(server, email))).toEqual([200, 200, 200, 200, 200, 429, 429]);
+  expect(await atOnce(7, (server) => caller(server)('POST', '/auth/code', { email }))).toEqual([
+    200, 200, 200, 200, 200, 429, 429,
+  ]);
 });
 
 test('a code works once, and allows five tries, between them', async () => {

@@ -9,8 +9,9 @@ import { timeIn, timeNow } from '../time';
 
 /** A client's limits leave room for a classroom behind one address. */
 const LIMITS = {
-  codesForAddress: { max: 5, minutes: 15 },
-  dailyCodesForAddress: { max: 20, minutes: 24 * 60 },
+  codesForAddressAndClient: { max: 5, minutes: 15 },
+  dailyCodesForAddressAndClient: { max: 20, minutes: 24 * 60 },
+  dailyCodesForAddress: { max: 30, minutes: 24 * 60 },
   codesForClient: { max: 50, minutes: 15 },
   triesForClient: { max: 150, minutes: 15 },
 };
@@ -26,8 +27,8 @@ export function clientOf({ ip, headers, socket }: FastifyRequest): string {
   return normalizeIP(ip);
 }
 
-/** Counts a request, and refuses it when it is over the limit. */
-export async function countRequest(db: Database, reply: FastifyReply, limit: keyof typeof LIMITS, subject: string) {
+/** Counts a request. If it is over the limit, resolves to the seconds until that resets. */
+export async function countRequest(db: Database, limit: keyof typeof LIMITS, subject: string) {
   const { max, minutes } = LIMITS[limit];
   await db.deleteFrom('request_counts').where('resets_at', '<=', timeNow()).execute();
   const counted = await db
@@ -38,10 +39,14 @@ export async function countRequest(db: Database, reply: FastifyReply, limit: key
     )
     .returning(['count', 'resets_at'])
     .executeTakeFirstOrThrow();
-  if (counted.count <= max) return;
+  return counted.count > max ? Math.max(1, Math.ceil((Date.parse(counted.resets_at) - Date.now()) / 1000)) : undefined;
+}
 
-  const seconds = Math.max(1, Math.ceil((Date.parse(counted.resets_at) - Date.now()) / 1000));
-  const wait = seconds > 3600 ? count(Math.ceil(seconds / 3600), 'hour') : count(Math.ceil(seconds / 60), 'minute');
+/** Counts a request, and refuses it when it is over the limit. */
+export async function enforceLimit(db: Database, reply: FastifyReply, limit: keyof typeof LIMITS, subject: string) {
+  const seconds = await countRequest(db, limit, subject);
+  if (!seconds) return;
+  const wait = count(Math.ceil(seconds / 60), 'minute');
   reply.header('retry-after', seconds);
   throw new Refusal('too_many_requests', `Too many tries. Try again in ${wait}.`, 429);
 }

@@ -1,6 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { caller, newClient, newEmail, outboxCode, signIn } from '../../tests/support/accounts';
+import {
+  askAsStrangers,
+  caller,
+  grantVip,
+  newClient,
+  newEmail,
+  outboxCode,
+  signIn,
+} from '../../tests/support/accounts';
 import { scratchFolders } from '../../tests/support/catalogue';
 import { preload, serverClock } from '../../tests/support/preload';
 import { startServer } from '../../tests/support/server';
@@ -42,11 +50,11 @@ test('the first sign-in makes the account, with the code from the outbox and the
   expect([me.body, me.headers.get('cache-control')]).toEqual([user, 'no-store']);
 });
 
-test('case, spaces and pasted marks in the address or the code do not matter', async () => {
+test('case, outer spaces and pasted marks in the address or the code do not matter', async () => {
   const { user } = await signIn(server, email);
   await ask(`\u00a0${email.toUpperCase()}\u200b `);
   const code = outboxCode(server, email);
-  const reply = await enter(` ${code.slice(0, 3)} ${code.slice(3)}\n`, email.replace('@', ' ＠'));
+  const reply = await enter(` ${code.slice(0, 3)} ${code.slice(3)}\n`, email.replace('@', '＠'));
   expect(reply.body.user.id).toBe(user.id);
 });
 
@@ -54,6 +62,12 @@ test.each([
   '',
   'ann',
   'ann@example',
+  'ann lee@example.com',
+  'ann\u00a0lee@example.com',
+  'ann@ example.com',
+  'ann@-example.com',
+  'änn@example.com',
+  `ann@${'ü'.repeat(60)}.example`,
   'a@example.com,b@example.com',
   'a@example.com\r\nBcc: b@example.com',
   `${'a'.repeat(250)}@example.com`,
@@ -102,16 +116,77 @@ test('no answer tells whether an account exists', async () => {
   expect(await answers((await signIn(server)).email)).toEqual(await answers(email));
 });
 
-test('an address gets five codes in 15 minutes and twenty in a day, from whichever clients', async () => {
+test('a client gets five codes for an address in 15 minutes and twenty in a day, which costs the owner none', async () => {
+  const stranger = newClient(server);
   for (let round = 0; round < 4; round++) {
-    const replies = await times(6, () => ask(email, newClient(server)));
+    const replies = await times(6, () => ask(email, stranger));
     expect(statuses(replies)).toEqual([200, 200, 200, 200, 200, 429]);
     expect(Number(replies.find(({ status }) => status === 429).headers.get('retry-after'))).toBeGreaterThan(800);
     clock.advance(15 * MINUTE);
   }
-  expect((await ask()).body.error.message).toBe('Too many tries. Try again in 23 hours.');
+  expect((await ask(email, stranger)).body.isLong).toBe(true);
+  expect((await ask()).body).toEqual({ delivery: 'outbox' });
+  expect((await enter(outboxCode(server, email))).status).toBe(200);
   clock.advance(23 * 60 * MINUTE);
-  expect((await ask()).status).toBe(200);
+  expect((await ask(email, stranger)).body).toEqual({ delivery: 'outbox' });
+});
+
+test("strangers can neither replace the owner's code nor use up its tries", async () => {
+  const code = await newCode();
+  const guess = (client) => client('POST', '/auth/signin', { email, code: wrong(code) });
+  const guesses = await times(8, () => guess(newClient(server)));
+  expect(guesses.filter(({ body }) => body.error.code === 'wrong_code')).toHaveLength(4);
+  expect((await newClient(server)('POST', '/auth/signin', { email, code })).status).toBe(401);
+  await askAsStrangers(server, email, 3);
+  expect((await enter(code)).status).toBe(200);
+});
+
+test('a code can be entered from another network than the one that asked for it', async () => {
+  await ask();
+  await ask(email, newClient(server));
+  expect((await enter(outboxCode(server, email))).status).toBe(200);
+});
+
+test('past thirty codes in a day, an address gets one long code an hour, which outlasts wrong tries', async () => {
+  const outbox = join(server.dataDir, 'outbox');
+  const mails = () => readdirSync(outbox).filter((name) => readFileSync(join(outbox, name), 'utf8').includes(email));
+  await askAsStrangers(server, email, 30);
+  clock.advance(MINUTE);
+  await askAsStrangers(server, email, 5);
+  expect([(await ask()).body, mails().length]).toEqual([{ delivery: 'outbox', isLong: true }, 31]);
+  const code = outboxCode(server, email);
+  await times(8, () => enter('0000 0000 0000'));
+  clock.advance(59 * MINUTE);
+  expect(statuses(await times(2, () => enter(code)))).toEqual([200, 401]);
+
+  const next = await newCode();
+  clock.advance(60 * MINUTE);
+  expect((await enter(next)).body.error.code).toBe('code_expired');
+});
+
+test('an apostrophe and an international domain are one account however they are typed', async () => {
+  const stored = "o'neill@xn--bcher-kva.example";
+  const users = [];
+  for (const typed of [
+    stored,
+    'O’Neill@BÜCHER.example',
+    'o‘neill@bu\u0308cher。example',
+    'oʼneill@ｂüｃｈｅｒ．example',
+  ]) {
+    await ask(typed);
+    users.push((await enter(outboxCode(server, stored), typed)).body.user);
+  }
+  expect(users).toEqual(Array(4).fill({ ...users[0], email: "o'neill@bücher.example" }));
+  expect((await grantVip(server, 'O’Neill@Bücher.example')).body.userId).toBe(users[0].id);
+});
+
+test.each([
+  ['ann@ΟΔΟΣ.example', 'ann@xn--pxavbq.example'],
+  ['ann@straße.example', 'ann@xn--strae-oqa.example'],
+  ['ann@例え.テスト', 'ann@xn--r8jz45g.xn--zckzah'],
+])('the code for %s goes to %s', async (typed, mailed) => {
+  await ask(typed);
+  expect((await enter(outboxCode(server, mailed), mailed)).status).toBe(200);
 });
 
 test('a client is limited by the address that the proxy saw, and by its whole IPv6 subnet', async () => {

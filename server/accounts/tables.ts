@@ -1,13 +1,26 @@
 import type { Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
 import type { SubjectData } from '../storage/subjectData';
+import { signOutsMigration } from './signOutsMigration';
 
 declare module '../storage/database' {
   /** Times are ISO 8601 in UTC, which sorts as text. Whatever refers to `users.id` cascades on delete. */
   interface Tables {
     users: { id: string; email: string; created_at: string };
-    tokens: { token_hash: string; user_id: string; created_at: string };
-    sign_in_codes: { email_hash: string; salt: string; code_hash: string; tries: number; expires_at: string };
+    tokens: { token_hash: string; user_id: string; created_at: string; used_at: string };
+    /** These two outlast their user, so that devices and a restored backup can learn of the end. */
+    ended_tokens: { token_hash: string; user_hash: string; ended_at: string };
+    deleted_accounts: { user_hash: string; deleted_at: string };
+    sign_in_codes: {
+      email_hash: string;
+      client_hash: string;
+      salt: string;
+      code_hash: string;
+      /** Those of the client that asked for the code, and those of all others together. */
+      tries: number;
+      others_tries: number;
+      expires_at: string;
+    };
     request_counts: { key_hash: string; count: number; resets_at: string };
   }
 }
@@ -45,4 +58,6 @@ const accountsMigration: Migration = {
   },
 };
 
-export const accountData: SubjectData = { migrations: { '003-accounts': accountsMigration } };
+export const accountData: SubjectData = {
+  migrations: { '003-accounts': accountsMigration, '006-sign-outs': signOutsMigration },
+};

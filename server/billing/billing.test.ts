@@ -57,6 +57,7 @@ describe('the play-along limit', () => {
 
   test('the day ends at local midnight, and naming another time zone does not end it sooner', async () => {
     clock.advanceTo('2040-06-01T21:50:00Z');
+    ann = await signIn(server);
     await useUp('Europe/Vienna');
     expect((await claim('Asia/Tokyo')).status).toBe(403);
     clock.advanceTo('2040-06-01T22:00:01Z');
@@ -64,6 +65,21 @@ describe('the play-along limit', () => {
     clock.advanceTo('2040-06-02T22:00:01Z');
     expect(await remaining('America/Denver')).toBe(0);
     expect(await remaining('Europe/Vienna')).toBe(3);
+  });
+
+  test('a piece counts once a day, also when none is left, and again the next day', async () => {
+    const play = async (scoreId) => {
+      const { body } = await ann.call('POST', '/playalong/claim', { scoreId, timeZone: 'Europe/Vienna' });
+      return body.remaining ?? body.error.code;
+    };
+    clock.advanceTo('2040-06-10T21:50:00Z');
+    ann = await signIn(server);
+    const answers = [];
+    for (const scoreId of 'aabcda') answers.push(await play(scoreId));
+    expect(answers).toEqual([2, 2, 1, 0, 'play_along_limit', 0]);
+    expect((await ann.call('GET', '/playalong?timeZone=Asia/Tokyo')).body.scoreIds.sort()).toEqual(['a', 'b', 'c']);
+    clock.advanceTo('2040-06-10T22:00:01Z');
+    expect(await play('a')).toBe(2);
   });
 
   test('a member has no limit', async () => {
@@ -74,6 +90,7 @@ describe('the play-along limit', () => {
   test.each([
     [{ id: 'a', timeZone: 'Mars/Olympus' }, /timeZone must name a time zone/],
     [{ timeZone: 'UTC' }, /id must be/],
+    [{ scoreId: 'a b', timeZone: 'UTC' }, /scoreId must be/],
     [[], /must be a JSON object/],
   ])('%j is refused and uses nothing', async (body, message) => {
     expect(await ann.call('POST', '/playalong/claim', body)).toMatchObject({

@@ -19,29 +19,35 @@ async function countToday(db: Database, userId: string, givenZone: string) {
   const [last] = claims;
   const zone = last && last.day === dayIn(last.time_zone) ? last.time_zone : givenZone;
   const day = dayIn(zone);
-  const remaining = FREE_SESSIONS_PER_DAY - claims.filter((claim) => claim.day === day).length;
-  return { claims, day, zone, remaining };
+  const todays = claims.filter((claim) => claim.day === day);
+  const scoreIds = todays.flatMap(({ id }) => id.split(' ')[1] ?? []);
+  const remaining = FREE_SESSIONS_PER_DAY - todays.length;
+  return { claims, day, zone, count: { remaining, ...(scoreIds.length > 0 && { scoreIds }) } };
 }
 
 export const sessionsLeft = async (db: Database, userId: string, timeZone: string) =>
-  (await countToday(db, userId, timeZone)).remaining;
+  (await countToday(db, userId, timeZone)).count;
 
-/** Uses one of the day's sessions, and resolves to how many are left. */
-export const claimSession = (users: Users, userId: string, id: string, timeZone: string) =>
+/** A piece is counted once a day, and an `id` of the caller's own once. */
+type Claim = { timeZone: string } & ({ scoreId: string } | { id: string });
+
+/** Uses one of the day's sessions, and resolves to the day's count. */
+export const claimSession = (users: Users, userId: string, claim: Claim) =>
   users.writeAs(userId, async (trx) => {
     await trx
       .deleteFrom('play_along_claims')
       .where('user_id', '=', userId)
       .where('claimed_at', '<', timeIn(-KEPT_MS))
       .execute();
-    const { claims, day, zone, remaining } = await countToday(trx, userId, timeZone);
-    if (claims.some((claim) => claim.id === id)) return remaining;
-    if (remaining <= 0) {
+    const { claims, day, zone, count } = await countToday(trx, userId, claim.timeZone);
+    const id = 'scoreId' in claim ? `${day} ${claim.scoreId}` : claim.id;
+    if (claims.some((earlier) => earlier.id === id)) return count;
+    if (count.remaining <= 0) {
       throw new Refusal('play_along_limit', `Today's ${FREE_SESSIONS_PER_DAY} free play-along sessions are used.`, 403);
     }
     await trx
       .insertInto('play_along_claims')
       .values({ user_id: userId, id, day, time_zone: zone, claimed_at: timeNow() })
       .execute();
-    return remaining - 1;
+    return sessionsLeft(trx, userId, zone);
   });

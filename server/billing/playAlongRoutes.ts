@@ -9,7 +9,13 @@ const ZONE_RULE = 'must name a time zone, such as Europe/Vienna';
 const ID_RULE = 'must be 1 to 64 letters, digits or hyphens, such as a UUID';
 
 const daySchema = z.object({ timeZone: z.string(ZONE_RULE).refine(isTimeZone, ZONE_RULE) }, 'must be a JSON object');
-const claimSchema = daySchema.extend({ id: z.string(ID_RULE).regex(/^[\w-]{1,64}$/, ID_RULE) });
+const idSchema = z.string(ID_RULE).regex(/^[\w-]{1,64}$/, ID_RULE);
+const scoreClaimSchema = daySchema.extend({ scoreId: idSchema });
+const idClaimSchema = daySchema.extend({ id: idSchema });
+
+const namesScore = (body: unknown) => typeof body === 'object' && body !== null && 'scoreId' in body;
+
+const NO_LIMIT = { remaining: null };
 
 export async function playAlongRoutes(app: FastifyInstance, { db, auth, users, membership }: BillingContext) {
   const { requireUser, usersOnly } = auth;
@@ -17,19 +23,14 @@ export async function playAlongRoutes(app: FastifyInstance, { db, auth, users, m
 
   app.get('/playalong', async (request) => {
     const { timeZone } = parseFields(daySchema, request.query, 'bad_parameter');
-    return {
-      remaining: (await membership.isMember(request))
-        ? null
-        : await sessionsLeft(db, requireUser(request).id, timeZone),
-    };
+    return (await membership.isMember(request)) ? NO_LIMIT : sessionsLeft(db, requireUser(request).id, timeZone);
   });
 
   app.post('/playalong/claim', async (request) => {
-    const { id, timeZone } = parseFields(claimSchema, request.body, 'bad_field');
-    return {
-      remaining: (await membership.isMember(request))
-        ? null
-        : await claimSession(users, requireUser(request).id, id, timeZone),
-    };
+    const { body } = request;
+    const claim = namesScore(body)
+      ? parseFields(scoreClaimSchema, body, 'bad_field')
+      : parseFields(idClaimSchema, body, 'bad_field');
+    return (await membership.isMember(request)) ? NO_LIMIT : claimSession(users, requireUser(request).id, claim);
   });
 }

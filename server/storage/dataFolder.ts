@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFileSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SetupError } from '../settings';
@@ -31,13 +31,13 @@ export class DiskReserve {
     this.file = join(dataDir, 'reserve');
   }
 
-  /** Does nothing while there is no room. The bytes are random, so that no file system packs them away. */
+  /** Takes back as much as there is room for. The bytes are random, so that no file system packs them away. */
   fill() {
-    if (existsSync(this.file)) return;
+    const missing = RESERVE_BYTES - (statSync(this.file, { throwIfNoEntry: false })?.size ?? 0);
     try {
-      writeFileSync(this.file, randomBytes(RESERVE_BYTES));
+      if (missing > 0) appendFileSync(this.file, randomBytes(missing));
     } catch {
-      rmSync(this.file, { force: true });
+      // The disk is full, and what was written stays in reserve.
     }
   }
 

@@ -43,6 +43,7 @@ function SignedIn({ email }: { email: string }) {
         label={ACCOUNT.signOut}
         loading={step === 'sending'}
         disabled={step === 'sending'}
+        once
         onPress={start}
         testID="sign-out"
       />

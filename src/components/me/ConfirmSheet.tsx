@@ -41,6 +41,7 @@ export function ConfirmSheet({ words, icon, onConfirm, onClose, confirmTestID, c
         icon={icon}
         loading={busy}
         disabled={busy}
+        once
         onPress={confirm}
         testID={confirmTestID}
       />

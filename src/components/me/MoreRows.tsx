@@ -38,6 +38,7 @@ function AccountRows({ email }: { email: string }) {
         icon="logout"
         label={SIGN_OUT_EVERYWHERE.title}
         onPress={() => setSheet('signOut')}
+        once
         testID="sign-out-everywhere"
       />
       <Row
@@ -45,6 +46,7 @@ function AccountRows({ email }: { email: string }) {
         tone="danger"
         label={DELETE_ACCOUNT.title}
         onPress={() => setSheet('delete')}
+        once
         testID="delete-account"
       />
       {sheet === 'signOut' && <SignOutEverywhereSheet onClose={close} />}
