@@ -41,7 +41,7 @@ export const WRONG_FLASH_MS = 500;
 /** The summary calls a chord early or late beyond this, and calls a hold of a beat a stop once it is this long. */
 export const ON_TIME_MS = 180;
 export const STOP_MS = 600;
-/** Two taps within this time are a double tap, whose second half must not undo the first or strike a key. */
+/** Two taps within this time are a double tap. */
 export const DOUBLE_TAP_MS = 400;
 /** How long the app remembers its own sounds after they end. */
 export const SOUND_LOG_MS = 3000;

@@ -11,6 +11,7 @@ import { BAR_HEIGHT } from '../../lib/playerLayout';
 import type { Score } from '../../lib/score/parse';
 import { PlayerInput } from '../input/PlayerInput';
 import { LessonBar } from '../learn/LessonBar';
+import { ChordHint } from './ChordHint';
 import { Controls } from './controls/Controls';
 import { HandPicker } from './controls/HandPicker';
 import { PositionBar } from './controls/PositionBar';
@@ -68,6 +69,7 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
       )}
       <View style={[styles.paper, scoreSize]}>
         <ScoreView {...{ reader, loopPicker, settled, isFullScreen }} onShowControls={() => setIsFullScreen(false)} />
+        <ChordHint />
         {settled && <PlayerInput />}
       </View>
       {settled && (

@@ -70,7 +70,7 @@ export const PLAYER = {
   loopRest: 'Rest between laps',
   loopRestHint: 'One bar, to get your hands back',
   ramp: 'Speed ramp',
-  clearWeak: 'Clear the red underlines',
+  clearWeak: 'Clear weak measures',
   rampHint: (pct: number, mustBeClean: boolean) =>
     `${pct}% faster after each ${mustBeClean ? 'clean lap' : 'lap'} of a loop`,
   rampFrom: 'Start at',

@@ -9,6 +9,7 @@ import type { Result } from '../../lib/practice/scorecard';
 import { useRecord } from '../library/useRecord';
 import { usePlayerEvent } from '../player/usePlayerEvent';
 import { usePlayerState } from '../player/usePlayerState';
+import { useIsSheetOpen } from '../useOpenSheets';
 
 export type Lesson = NonNullable<ReturnType<typeof useLesson>>;
 
@@ -39,14 +40,17 @@ export function useLesson(wanted: boolean) {
     setState(next);
   }
 
+  const isSheetOpen = useIsSheetOpen();
+  const startListening = useEffectEvent((moves: number) => {
+    if (player.getState().moves === moves && AppState.currentState === 'active' && !isSheetOpen) player.play();
+  });
   const setUp = useEffectEvent(() => {
     // Another try keeps the tempo that the learner chose.
     if (!step || (state?.result && state.verdict !== 'passed')) return undefined;
     setUpStep(player, step);
     if (step.task !== 'listen') return undefined;
     const { moves } = player.getState();
-    const untouched = () => player.getState().moves === moves && AppState.currentState === 'active';
-    const timer = setTimeout(() => untouched() && player.play(), LISTEN_DELAY_MS);
+    const timer = setTimeout(() => startListening(moves), LISTEN_DELAY_MS);
     return () => clearTimeout(timer);
   });
   useEffect(() => setUp(), [state]);

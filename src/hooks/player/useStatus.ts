@@ -14,9 +14,8 @@ export function useStatus(soundProgress: number | undefined): string | undefined
   const sessionsLeft = useSessionsLeft();
   const named = useMeasureNames();
   return usePlayerState((state) => {
-    const { countingIn, isChordSpread, takesNotes, waitsForKeys, timeline, loop, passage, hands, handRests } = state;
+    const { countingIn, takesNotes, waitsForKeys, timeline, loop, passage, hands, handRests } = state;
     if (soundProgress !== undefined) return PLAYER.loadingSound(Math.round(soundProgress * 100));
-    if (isChordSpread) return PLAY_ALONG.playTogether;
     if (countingIn) return PLAY_ALONG.countIn;
     if (handRests && score.playable) return PLAY_ALONG.handRests(hands, loop !== undefined);
     if (loop) return PLAYER.looping(named(joinRuns(measuresOn(timeline))));

@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
+import { useOpenScore } from '../../../context/PlayerProvider';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
-import { usePlayPause } from '../../../hooks/player/usePlayPause';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 
@@ -12,12 +12,13 @@ export function PlayButton() {
   const { colours } = useTheme();
   const playing = usePlayerState((state) => state.playing);
   const loading = usePlayerState((state) => state.starting);
-  const playOrPause = usePlayPause();
+  const { player } = useOpenScore();
   return (
     <Tappable
+      once
       aria-label={playing || loading ? PLAYER.pause : PLAYER.play}
       aria-busy={loading}
-      onPress={playOrPause}
+      onPress={() => (playing || loading ? player.pause() : player.play())}
       style={styles.button}
       testID="play-pause"
     >

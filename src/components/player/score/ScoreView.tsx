@@ -10,6 +10,7 @@ import { useReadyToPlay } from '../../../hooks/player/useReadyToPlay';
 import { pinchedNoteSize } from '../../../lib/reading/format';
 import { fragmentsIn } from '../../../lib/reading/geometry';
 import type { Reader } from '../../../lib/reading/reader';
+import { guardedPress } from '../../common/guardedPress';
 import { boxStyle } from './boxStyle';
 import { Dividers } from './Dividers';
 import { Highlight } from './Highlight';
@@ -44,8 +45,8 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
     <ScoreGestures onTurn={turn} onPinch={(factor) => changeDisplay({ noteSize: pinchedNoteSize(noteSize, factor) })}>
       <View style={styles.paper} testID="score-page">
         <Highlight reader={reader} shown={shown} />
-        <LoopTint shown={shown} pickedFrom={loopPicker.picking?.from} />
         <WeakMeasures shown={shown} />
+        <LoopTint shown={shown} pickedFrom={loopPicker.picking?.from} />
         <Tiles viewport={viewport} view={view} drawsAhead={isReady} />
         <Dividers viewport={viewport} slots={view.slots} />
         {settled &&
@@ -57,7 +58,7 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
                 key={id}
                 role="button"
                 aria-label={fragment.beat === 0 ? PLAYER.goToMeasure(label) : PLAYER.goIntoMeasure(label)}
-                onPress={() => loopPicker.tapMeasure(fragment)}
+                onPress={guardedPress(() => loopPicker.tapMeasure(fragment))}
                 style={boxStyle(box)}
                 testID={id}
               />
