@@ -160,6 +160,14 @@ test('deleting the account erases it from a tab that is playing and from another
   await expectSoon(() => tracesOf(tablet, onTablet)).toEqual([]);
 });
 
+test('a double tap on Delete account deletes nothing', async () => {
+  const ann = await signIn(app.server);
+  const page = await openSignedIn('/me', ann);
+  await page.getByTestId('delete-account').dblclick({ delay: 100 });
+  await page.getByRole('button', { name: 'Delete my account', disabled: false }).waitFor();
+  expect(await statusOf(ann)).toBe(200);
+});
+
 test('only a member is warned of losing a membership', async () => {
   const ann = await signIn(app.server);
   const page = await openSignedIn('/me', ann);

@@ -1,11 +1,15 @@
 import { useState, type PropsWithChildren } from 'react';
 import { COMMON } from '../../constants/strings/common';
 import { messageOf } from '../../hooks/me/useSignIn';
+import { useDebounced } from '../../hooks/useDebounced';
 import type { ApiError } from '../../lib/api/client';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { Text } from '../common/Text';
+
+/** The confirming button may open under the finger, and the second half of a double tap must not press it. */
+const ARMED_AFTER_MS = 500;
 
 interface Props extends PropsWithChildren {
   words: { title: string; confirm: string; keep: string };
@@ -19,6 +23,7 @@ interface Props extends PropsWithChildren {
 /** Asks before a step that ends the sign-in. Staying is the main button. */
 export function ConfirmSheet({ words, icon, onConfirm, onClose, confirmTestID, children }: Props) {
   const [busy, setBusy] = useState(false);
+  const isArmed = useDebounced(true, ARMED_AFTER_MS, false);
   const [error, setError] = useState<string>();
 
   async function confirm() {
@@ -40,8 +45,7 @@ export function ConfirmSheet({ words, icon, onConfirm, onClose, confirmTestID, c
         label={words.confirm}
         icon={icon}
         loading={busy}
-        disabled={busy}
-        once
+        disabled={busy || !isArmed}
         onPress={confirm}
         testID={confirmTestID}
       />

@@ -48,13 +48,13 @@ test("a call's own token replaces the current one, and a 401 names the token ref
   expect(refused).toEqual(['earlier']);
 });
 
-test('the clock follows the date of an answer that no cache can have kept', async () => {
+test('the clock follows the date of the answers that are meant to set it', async () => {
   const serverTime = Date.parse('2020-01-01T00:00:00Z');
   const date = new Date(serverTime).toUTCString();
-  await call('/200', { params: { date, 'cache-control': 'max-age=60' } });
+  await call('/200', { params: { date } });
   expect(api.clock.offset).toBe(0);
-  await call('/200', { params: { date, 'cache-control': 'no-store' } });
+  await call('/200', { params: { date }, setsClock: true });
   expect(api.clock.now() - serverTime).toBeLessThan(60_000);
-  await call('/200', { params: { 'cache-control': 'no-store' } });
+  await call('/200', { setsClock: true });
   expect(api.clock.offset).toBe(0);
 });

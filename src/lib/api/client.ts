@@ -1,4 +1,4 @@
-import axios, { isAxiosError, type AxiosResponse, type Method } from 'axios';
+import axios, { isAxiosError, type Method } from 'axios';
 import * as z from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
 import { ServerClock } from './serverClock';
@@ -42,6 +42,8 @@ export interface ApiRequest<T> {
   /** For a file: `parse` then gets an ArrayBuffer. */
   responseType?: 'arraybuffer';
   timeout?: number;
+  /** Takes the server's time from the answer. Not for one that a cache may keep, with its old date. */
+  setsClock?: boolean;
 }
 
 export interface ApiClient {
@@ -82,20 +84,15 @@ export function createApiClient(serverUrl: string): ApiClient {
   const clock = new ServerClock();
   let currentToken: string | undefined;
 
-  function setClock({ headers }: AxiosResponse) {
-    const time = Date.parse(String(headers.date));
-    // Any other answer may come from a cache, with the date on which it was stored.
-    if (time && String(headers['cache-control']).includes('no-store')) clock.set(time);
-  }
-
   return {
     clock,
-    async request({ path, body, parse, token = currentToken, ...options }) {
+    async request({ path, body, parse, token = currentToken, setsClock, ...options }) {
       // Without a body, axios would call a POST a form.
       const headers = { ...bearer(token), ...(body === undefined && { 'content-type': false }) };
       try {
         const response = await http.request({ url: path, data: body, headers, ...options });
-        setClock(response);
+        const date = Date.parse(String(response.headers.date));
+        if (setsClock && date) clock.set(date);
         return { data: parse(response.data) };
       } catch (thrown) {
         const result = errorOf(thrown);
