@@ -2,11 +2,11 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Claim } from '../../src/lib/library/merge';
-import { idSchema, timeSchema } from '../../src/lib/library/schema';
+import { idSchema, timeSchema } from '../../src/lib/library/fields';
 import type { ScoreLookup, ServerContext } from '../contracts';
 import { parseFields } from '../fields';
 import { noSuchScore } from '../http/errors';
-import { Records } from './records';
+import { UserRecords } from './lockedRecords';
 
 export interface LibraryContext extends ServerContext {
   catalogue: ScoreLookup;
@@ -29,7 +29,7 @@ export function claimOf(request: FastifyRequest): Claim {
 }
 
 export const recordsOf = (context: LibraryContext, request: FastifyRequest) =>
-  new Records(context, context.auth.requireUser(request).id);
+  new UserRecords(context, context.auth.requireUser(request).id);
 
 /** A withdrawn score still counts: it stays in its lists, and may come back. */
 export async function requireScore({ catalogue }: LibraryContext, id: string): Promise<void> {

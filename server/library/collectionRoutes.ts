@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { joinCollections, type Collection } from '../../src/lib/library/collections';
+import { nameSchema } from '../../src/lib/library/fields';
+import { itemId } from '../../src/lib/library/ids';
+import type { Write } from '../../src/lib/library/merge';
 import { nameFault } from '../../src/lib/library/names';
 import { moveItem, positionAfter } from '../../src/lib/library/order';
-import { itemId, nameSchema } from '../../src/lib/library/schema';
 import { Refusal } from '../refusal';
 import { bodyOf, claimOf, isId, recordsOf, requireScore, type LibraryContext } from './calls';
-import type { LockedRecords, Records, Write } from './records';
+import type { LockedRecords } from './lockedRecords';
+import type { Records } from './records';
 
 type OfCollection = { Params: { id: string } };
 type OfItem = { Params: { id: string; scoreId: string } };
@@ -84,11 +87,12 @@ export function addCollectionRoutes(app: FastifyInstance, context: LibraryContex
       const item = held ?? { collectionId, scoreId, position: positionAfter(items) };
       const all = held ? items : [...items, item];
       const moved = position === undefined ? [] : moveItem(all, scoreId, Math.min(position, all.length - 1));
-      const writes = (moved.length > 0 ? moved : [item]).map(({ scoreId, position }): Write => {
+      const writes = (moved.length > 0 ? moved : [item]).map((each): Write => {
         return {
           kind: 'item',
-          id: itemId(collectionId, scoreId),
-          value: { collectionId, scoreId, position },
+          id: itemId(collectionId, each.scoreId),
+          value: { collectionId, scoreId: each.scoreId, position: each.position },
+          onlyIf: each.scoreId === scoreId ? undefined : 'present',
           ...claim,
         };
       });

@@ -2,11 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { SYNC_BATCH } from '../../src/constants/library';
 import { newestFirst } from '../../src/lib/library/collections';
-import type { Claim } from '../../src/lib/library/merge';
-import { idSchema, timeSchema, type Value } from '../../src/lib/library/schema';
+import { idSchema, timeSchema } from '../../src/lib/library/fields';
+import type { Value } from '../../src/lib/library/kinds';
+import type { Claim, Write } from '../../src/lib/library/merge';
 import { Refusal } from '../refusal';
 import { bodyOf, claimAt, claimOf, isId, recordsOf, requireScore, type LibraryContext } from './calls';
-import type { Records, Write } from './records';
+import type { UserRecords } from './lockedRecords';
+import type { Records } from './records';
 
 type OfScore = { Params: { scoreId: string } };
 
@@ -21,7 +23,7 @@ const listOf = async (records: Records) => ({
 });
 
 /** A score that is a favourite already keeps its place in the list. */
-function add(records: Records, claims: [scoreId: string, claim: Claim][]) {
+function add(records: UserRecords, claims: [scoreId: string, claim: Claim][]) {
   return records.edit(async (locked) => {
     for (let from = 0; from < claims.length; from += SYNC_BATCH) {
       const batch = claims.slice(from, from + SYNC_BATCH);

@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { newestFirst } from '../../src/lib/library/collections';
-import { idSchema, VALUES } from '../../src/lib/library/schema';
+import { idSchema } from '../../src/lib/library/fields';
+import { KINDS } from '../../src/lib/library/kinds';
 import { bodyOf, recordsOf, requireScore, type LibraryContext } from './calls';
-import type { Records, Write } from './records';
+import { pastDates } from './changes';
+import type { Records } from './records';
 
 const identifiedSchema = z.object({ id: idSchema });
 
@@ -29,11 +31,12 @@ export function addHistoryRoutes(app: FastifyInstance, context: LibraryContext) 
 
     app.post(path, async (request, reply) => {
       const { id } = bodyOf(request, identifiedSchema);
-      const value = bodyOf(request, VALUES[kind]);
+      const given = bodyOf(request, KINDS[kind].schema);
+      const value = { ...given, ...pastDates(kind, given, Date.now()) };
       if ('scoreId' in value) await requireScore(context, value.scoreId);
       const earlier = await recordsOf(context, request).edit(async (locked) => {
         const [held] = await locked.list(kind, id);
-        if (!held) await locked.write([{ kind, id, value, madeAt: Date.now() } as Write]);
+        if (!held) await locked.write([{ kind, id, value, madeAt: Date.now() }]);
         return held;
       });
       return reply

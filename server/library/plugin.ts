@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { lookUpRequestSchema, syncRequestSchema, type LookUpReply, type SyncReply } from '../../src/lib/library/schema';
+import { lookUpRequestSchema, syncRequestSchema, type LookUpReply } from '../../src/lib/library/schema';
 import { bodyOf, recordsOf, type LibraryContext } from './calls';
 import { addCollectionRoutes } from './collectionRoutes';
 import { addFavouriteRoutes } from './favouriteRoutes';
@@ -16,8 +16,9 @@ export async function libraryPlugin(app: FastifyInstance, context: LibraryContex
 
   await app.register(async (own) => {
     own.addHook('onRequest', context.auth.usersOnly);
-    own.post('/sync', async (request): Promise<SyncReply> => ({
+    own.post('/sync', async (request) => ({
       ...(await sync(recordsOf(context, request), bodyOf(request, syncRequestSchema))),
+      // For 0.2.0, which looks its scores up again when this changes.
       catalogue: context.catalogue.version(),
     }));
     addFavouriteRoutes(own, context);

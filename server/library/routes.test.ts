@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_RECORD_BYTES, MAX_RECORDS } from '../../src/constants/library';
 import { caller, signIn } from '../../tests/support/accounts';
 import { published, restore, withdraw } from '../../tests/support/catalogue';
 import { SESSION } from '../../tests/support/practiceSession';
@@ -118,11 +119,72 @@ test('sync and the plain calls see the same data, and a sync with nothing new ca
     records: [],
     cursor: body.cursor,
     more: false,
+    refused: [],
     catalogue: expect.any(String),
   });
-  for (const changes of [[{ ...change, value: { metronomeSound: 'gong' } }], Array(501).fill(change)]) {
-    expect(await statusOf(ann.call('POST', '/sync', { ...quiet(), changes }))).toBe(400);
-  }
+  expect(await statusOf(ann.call('POST', '/sync', { ...quiet(), changes: Array(501).fill(change) }))).toBe(400);
+});
+
+test('a sync takes every good change, and gives the reason for each of the others', async () => {
+  const ann = await signIn(server);
+  const change = (kind, id, value) => ({ kind, id, value, chain: 'c', step: 1, base: 0, madeAt: 5 });
+  const stroke = { points: [[1, 2]], note: "it's \0 <b>🎹" };
+  const changes = [
+    change('setting', 'metronomeSound', { metronomeSound: 'gong' }),
+    change('annotation', 'x', stroke),
+    null,
+    change('annotation', 'large', { text: 'x'.repeat(MAX_RECORD_BYTES) }),
+    change('annotation', 'deep', { list: JSON.parse(`${'['.repeat(100)}${']'.repeat(100)}`) }),
+    change('no/kind', 'x', {}),
+    change('annotation', 'text', 'words'),
+    change('favourite', a, { scoreId: a, addedAt: '2027-01-01T01:00:00+01:00', colour: 'red' }),
+  ];
+  const { status, body } = await ann.call('POST', '/sync', { since: 0, sentAt: 5, changes });
+  expect([status, ...body.records.map(({ value }) => value)]).toEqual([
+    200,
+    stroke,
+    { scoreId: a, addedAt: '2027-01-01T00:00:00.000Z', colour: 'red' },
+  ]);
+  expect(body.refused[0]).toMatchObject({ kind: 'setting', id: 'metronomeSound', code: 'bad_field' });
+  expect(body.refused.map(({ index, reason }) => [index, reason])).toEqual([
+    [0, 'metronomeSound must be one of click, wood, beep.'],
+    [2, expect.stringMatching(/expected object/)],
+    [3, 'A record can hold 64 kB at most.'],
+    [4, 'A record can be nested 16 deep at most.'],
+    [5, 'kind must be a name of 1 to 32 letters and digits.'],
+    [6, 'value must be an object or null.'],
+  ]);
+});
+
+test('a full account refuses what needs room, and a removal makes room', async () => {
+  const ann = await signIn(server);
+  await ann.call('PUT', `/favorites/${a}`);
+  await server.query(`UPDATE libraries SET records = ${MAX_RECORDS} WHERE user_id = '${ann.user.id}'`);
+  expect((await ann.call('PUT', `/favorites/${b}`)).body.error.code).toBe('library_full');
+  await ann.call('DELETE', `/favorites/${a}`);
+  expect(await statusOf(ann.call('PUT', `/favorites/${b}`))).toBe(204);
+});
+
+test('a checkpoint is known until the database loses it, and only to its own account', async () => {
+  const [ann, bob] = [await signIn(server), await signIn(server)];
+  const syncOf = async (user, { cursor, checkpoint }) =>
+    (await user.call('POST', '/sync', { ...quiet(cursor), checkpoint })).body;
+  const first = await syncOf(ann, { cursor: 0, checkpoint: '' });
+  await ann.call('PUT', `/favorites/${a}`);
+  const second = await syncOf(ann, first);
+  expect(second.records).toMatchObject([{ id: a, changedAt: expect.any(Number) }]);
+  expect(await syncOf(ann, second)).toEqual({ ...second, records: [] });
+  expect((await syncOf(bob, second)).restart).toBe(true);
+  await server.query(`DELETE FROM library_devices WHERE user_id = '${ann.user.id}'`);
+  expect((await syncOf(ann, second)).restart).toBe(true);
+});
+
+test('no history entry is stored in the future', async () => {
+  const ann = await signIn(server);
+  const finishedAt = new Date(Date.now() + 40 * 86_400_000).toISOString();
+  await ann.call('POST', '/quiz-results', { id: 'q', ...QUIZ, finishedAt });
+  const [result] = (await ann.call('GET', '/quiz-results')).body.items;
+  expect(Date.parse(result.finishedAt)).toBeLessThanOrEqual(Date.now());
 });
 
 test("nobody sees or changes another's records, even by their ids, and deleting the account erases them", async () => {

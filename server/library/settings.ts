@@ -1,12 +1,13 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/library';
-import { settingsSchema } from '../../src/lib/library/schema';
+import { settingsSchema } from '../../src/lib/library/kinds';
+import type { Write } from '../../src/lib/library/merge';
 import type { UserSettings } from '../contracts';
 import { bodyOf, claimOf } from './calls';
-import { Records, type RecordStorage, type Write } from './records';
+import { UserRecords, type RecordStorage } from './lockedRecords';
 
 export const userSettings = (storage: RecordStorage): UserSettings => ({
   async of(userId) {
-    const chosen = await new Records(storage, userId).list('setting');
+    const chosen = await new UserRecords(storage, userId).list('setting');
     return settingsSchema.parse(Object.assign({}, DEFAULT_SETTINGS, ...chosen));
   },
 
@@ -18,6 +19,6 @@ export const userSettings = (storage: RecordStorage): UserSettings => ({
       value: { [id]: setting },
       ...claim,
     }));
-    await new Records(storage, userId).edit((records) => records.write(writes));
+    await new UserRecords(storage, userId).edit((records) => records.write(writes));
   },
 });

@@ -1,102 +1,16 @@
-/** The app's own library and sync, against the server's rules on a real database, with the clock in hand. */
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
-import { SYNC_BATCH, SYNC_PAGE } from '../../src/constants/library';
-import { nameKey } from '../../src/lib/library/names';
-import { syncRequestSchema } from '../../src/lib/library/schema';
-import { Sync } from '../../src/lib/library/sync';
-import { summaryOf, testDevice } from '../../tests/support/devices';
+import { MAX_RECORDS, SYNC_BATCH, SYNC_BYTES, SYNC_PAGE } from '../../src/constants/library';
+import { summaryOf } from '../../tests/support/devices';
 import { SESSION } from '../../tests/support/practiceSession';
-import { accountData } from '../accounts/tables';
-import { usersIn } from '../accounts/users';
-import { migrateToLatest } from '../storage/database';
-import { sqliteEngine } from '../storage/sqlite';
-import { Records } from './records';
-import { sync } from './sync';
-import { libraryData } from './tables';
+import { everything, favourites, newAccount, phone, settle, twoPhones, YEAR } from '../../tests/support/syncRig';
 
-// These are ES modules, which Jest cannot load by itself.
-jest.mock('kysely', () => jest.requireActual('../scores/nodeRequire').nodeRequire('kysely'));
-jest.mock('kysely/migration', () => jest.requireActual('../scores/nodeRequire').nodeRequire('kysely/migration'));
-jest.mock('p-limit', () => jest.requireActual('../scores/nodeRequire').nodeRequire('p-limit'));
-
-const YEAR = 365 * 86_400_000;
-const SCORES = ['a', 'b', 'c'].map((id) => summaryOf(id));
-const [A, B] = SCORES;
-
-let db;
-beforeAll(async () => {
-  ({ db } = sqliteEngine(':memory:'));
-  await migrateToLatest(db, { ...accountData.migrations, ...libraryData.migrations });
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'performance'], now: Date.parse('2027-03-01') });
-});
-afterAll(() => db.destroy());
-
-const tick = () => jest.setSystemTime(Date.now() + 1000);
-const overWire = (value) => JSON.parse(JSON.stringify(value));
-
-async function newUser() {
-  const id = randomUUID();
-  await db.insertInto('users').values({ id, email: id, created_at: '' }).execute();
-  return id;
-}
-
-async function phone(userId, clockErrorMs = 0) {
-  const device = Object.assign(testDevice(), { clockErrorMs });
-  const deliver = (body) => sync(new Records({ db, users: usersIn(db) }, userId), syncRequestSchema.parse(body));
-  const delayed = [];
-  const self = {
-    device,
-    library: await device.open(userId),
-    /** `cut` loses the request, `lost` the answer, and `slow` holds the request back until `deliverLate`. */
-    async sync(network = 'fine') {
-      tick();
-      async function request({ path, body, parse }) {
-        if (path !== '/sync') return { data: parse({ version: '1', items: [] }) };
-        if (network === 'slow') delayed.push(overWire(body));
-        if (network === 'cut' || network === 'slow') return { error: 'unreachable' };
-        const answer = await deliver(overWire(body));
-        return network === 'lost' ? { error: 'timeout' } : { data: parse(overWire({ ...answer, catalogue: '1' })) };
-      }
-      const round = new Sync(self.library, { request }, 'token');
-      round.start();
-      await round.now();
-      round.stop();
-    },
-    deliverLate: () => Promise.all(delayed.splice(0).map(deliver)),
-    async restart() {
-      await self.library.store.settle();
-      self.library = await device.open(userId);
-    },
-    do(change) {
-      tick();
-      return change(self.library);
-    },
-  };
-  return self;
-}
-
-async function twoPhones(clockErrors = [0, 0]) {
-  const userId = await newUser();
-  return [await phone(userId, clockErrors[0]), await phone(userId, clockErrors[1]), userId];
-}
-
-async function settle(...phones) {
-  for (const each of [...phones, ...phones]) await each.sync();
-}
-
-const favourites = ({ library }) => library.favourites().map(({ scoreId }) => scoreId);
-const everything = ({ library }) =>
-  overWire([
-    library.favourites(),
-    library.collections(),
-    library.sessions(),
-    library.quizResults(),
-    library.settings(),
-  ]);
+const [A, B, C] = ['a', 'b', 'c'].map((id) => summaryOf(id));
+const DAY = 86_400_000;
+const lesson = (step, learnt = false) => ({ step, of: 20, learnt });
+const order = ({ library }) => library.collections()[0].items.map(({ scoreId }) => scoreId);
 
 test.each([YEAR, -YEAR])('a clock that is %d ms wrong neither wins nor loses for ever', async (error) => {
-  const [wrong, right] = await twoPhones([error, 0]);
+  const [wrong, right] = await twoPhones({ clockErrorMs: error });
   wrong.do((library) => library.setFavourite(A, true));
   right.do((library) => library.setFavourite(A, false));
   right.do((library) => library.setFavourite(B, false));
@@ -161,19 +75,19 @@ test('two collections may swap names offline', async () => {
 });
 
 test('more than a batch goes up, more than a page comes down, and a damaged row is fetched again', async () => {
-  const [one, other, userId] = await twoPhones();
+  const [one, other, account] = await twoPhones();
   const amount = SYNC_PAGE + SYNC_BATCH / 10;
   const edits = Array.from({ length: amount }, (_, at) =>
-    one.library.replicas.session.change(`s${at}`, { ...SESSION, scoreId: 'a' }, Date.now(), randomUUID),
+    one.library.store.replica('session').change(`s${at}`, { ...SESSION, scoreId: 'a' }, Date.now(), randomUUID),
   );
   one.library.store.write(edits.flat());
   await settle(one, other);
   expect([one.library.waiting(), other.library.sessions().length]).toEqual([0, amount]);
 
   await other.library.store.settle();
-  const rows = other.device.rows(`user-${userId}`);
+  const rows = other.device.rows(`user-${account.id}`);
   rows.set(
-    [...rows.keys()].find((key) => key.startsWith('session/')),
+    [...rows.keys()].find((key) => key.startsWith('record/session/')),
     '{"kind":',
   );
   await other.restart();
@@ -182,115 +96,279 @@ test('more than a batch goes up, more than a page comes down, and a damaged row 
   expect(other.library.sessions()).toHaveLength(amount);
 });
 
-describe('two devices making random changes', () => {
-  const pick = fc.nat(5);
-  const name = fc.constantFrom('Recital', 'recital ', 'Scales', 'Recital (2)');
-  const step = (kind, fields = {}) => fc.record({ kind: fc.constant(kind), on: fc.nat(1), pick, ...fields });
-  const ordinary = [
-    step('favourite', { yes: fc.boolean() }),
-    step('create', { name }),
-    step('rename', { name }),
-    step('delete'),
-    step('item', { yes: fc.boolean(), score: pick }),
-    step('item', { yes: fc.constant(true), score: pick }),
-    step('move', { score: pick }),
-    step('session'),
-    step('quiz'),
-    step('setting', { sound: fc.constantFrom('click', 'wood', 'beep') }),
-    step('sync', { network: fc.constant('fine') }),
-    step('sync', { network: fc.constantFrom('cut', 'lost', 'lost') }),
-    step('restart'),
-  ];
-  const clockError = fc.constantFrom(0, 4000, -YEAR, YEAR);
-  const nth = (list, index) => list[index % list.length];
+test('large records go up and come down in requests of a bounded size', async () => {
+  const [one, other] = await twoPhones();
+  for (let at = 0; at < 50; at++) one.saveRaw('annotation', `m${at}`, { path: 'x'.repeat(60_000) });
+  await settle(one, other);
+  expect(Object.keys(everything(other))).toHaveLength(50);
+  expect(Math.max(...one.requests.map((body) => JSON.stringify(body).length))).toBeLessThan(SYNC_BYTES + 1000);
+  expect(other.requests.length).toBeGreaterThan(2);
+});
 
-  /** Plays the steps, and notes in true order what the user last asked of each thing. */
-  async function play(steps, clockErrors) {
-    const [one, other, userId] = await twoPhones(clockErrors);
-    const last = {
-      favourites: new Map(),
-      names: new Map(),
-      items: new Map(),
-      sessions: new Map(),
-      quizzes: 0,
-      sound: 'click',
-    };
-    for (const { kind, on, pick, yes, name, score, sound, network, error } of steps) {
-      const phone = [one, other][on];
-      const { library } = phone;
-      const collection = nth(library.collections(), pick);
-      tick();
-      if (kind === 'sync') await phone.sync(network);
-      else if (kind === 'restart') await phone.restart();
-      else if (kind === 'late') await phone.deliverLate();
-      else if (kind === 'clock') phone.device.clockErrorMs = error;
-      else if (kind === 'favourite') {
-        library.setFavourite(nth(SCORES, pick), yes);
-        last.favourites.set(nth(SCORES, pick).id, yes);
-      } else if (kind === 'session') {
-        const id = `${on}-${pick}`;
-        last.sessions.set(id, (last.sessions.get(id) ?? 0) + 1);
-        library.saveSession(id, A, { ...SESSION, durationSec: last.sessions.get(id) }, false);
-      } else if (kind === 'quiz') {
-        library.saveQuizResult({ drill: 'bass', questions: 10, correct: pick, waitSec: 0 });
-        last.quizzes++;
-      } else if (kind === 'setting') library.setSetting('metronomeSound', (last.sound = sound));
-      else if (kind === 'create' && !library.nameFault(name))
-        last.names.set(library.createCollection(name), name.trim());
-      else if (!collection) continue;
-      else if (kind === 'rename' && !library.nameFault(name, collection.id)) {
-        library.renameCollection(collection.id, name);
-        last.names.set(collection.id, name.trim());
-      } else if (kind === 'delete') {
-        library.set('collection', collection.id, null);
-        last.names.delete(collection.id);
-      } else if (kind === 'item') {
-        library.setInCollection(collection.id, nth(SCORES, score), yes);
-        last.items.set(`${collection.id}.${nth(SCORES, score).id}`, yes);
-      } else if (kind === 'move') {
-        library.moveInCollection(collection.id, nth(SCORES, score).id, pick % 3);
-        const moved = library.replicas.item.queue().filter(({ madeAt }) => madeAt === library.world.now());
-        for (const { id } of moved) last.items.set(id, true);
-      }
-    }
-    for (const each of [one, other]) await each.deliverLate();
+describe('what follows the account', () => {
+  test('lessons, drills, places and Recently played do, and what suits one device does not', async () => {
+    const [one, other] = await twoPhones();
+    one.do((library) => {
+      library.set('lesson', 'a', lesson(8));
+      library.set('drill', 'bass', { questions: 30, waitSec: 1, streaks: [3, 3, 1, 0, 0] });
+      library.set('piece', 'a', { progress: 12, tempoPct: 70, hands: 'left' });
+      library.addRecent(A);
+      library.update('display', 'default', (display) => ({ ...display, keyboard: false }));
+    });
+    other.do((library) => library.addRecent(B));
     await settle(one, other);
-    const fresh = await phone(userId);
-    await fresh.sync();
-    await one.restart();
+    const { library } = other;
+    expect([library.get('lesson', 'a'), library.get('piece', 'a'), library.get('drill', 'bass')]).toMatchObject([
+      lesson(8),
+      { progress: 12, tempoPct: 70, hands: 'left' },
+      { questions: 30, streaks: [3, 3, 1, 0, 0] },
+    ]);
+    expect([library.recentIds(), library.get('display', 'default').keyboard]).toEqual([['b', 'a'], true]);
+  });
 
-    expect([everything(one), everything(other)]).toEqual([everything(fresh), everything(fresh)]);
-    expect([one.library.waiting(), other.library.waiting()]).toEqual([0, 0]);
-    const { library } = fresh;
-    const keys = library.collections().map(({ name }) => nameKey(name));
-    expect(new Set(keys).size).toBe(keys.length);
-    expect(new Map(library.sessions().map(({ id, durationSec }) => [id, durationSec]))).toEqual(last.sessions);
-    expect(library.quizResults()).toHaveLength(last.quizzes);
-    return { library, last };
+  test('a later change made unawares takes no progress away, but going back on purpose does', async () => {
+    const [one, other] = await twoPhones();
+    one.do((library) => library.set('lesson', 'a', lesson(8, true)));
+    await one.sync();
+    other.do((library) => library.set('lesson', 'a', lesson(1)));
+    await other.sync('lost');
+    other.do((library) => library.set('lesson', 'a', lesson(2)));
+    await settle(other, one);
+    expect([one, other].map(({ library }) => library.get('lesson', 'a'))).toEqual([lesson(8, true), lesson(8, true)]);
+
+    other.do((library) => library.set('lesson', 'a', lesson(7, true)));
+    await settle(other, one);
+    expect(one.library.get('lesson', 'a')).toEqual(lesson(7, true));
+  });
+
+  test("a guest's setting counts only where the account has none, also on a device that has never seen the account", async () => {
+    const [member, guest] = await twoPhones({}, { isGuest: true });
+    member.do((library) => library.setSetting('metronomeSound', 'wood'));
+    member.do((library) => library.set('drill', 'bass', { questions: 30, waitSec: 1, streaks: [3, 0, 0, 0, 0] }));
+    await member.sync();
+    guest.do((library) => library.setSetting('metronomeSound', 'beep'));
+    guest.do((library) => library.setSetting('labelStyle', 'solfege'));
+    guest.do((library) => library.set('drill', 'bass', { questions: 10, waitSec: 2, streaks: [1, 2, 0, 0, 0] }));
+    await guest.signIn();
+    await settle(guest, member);
+    for (const { library } of [guest, member]) {
+      expect(library.settings()).toEqual({ metronomeSound: 'wood', labelStyle: 'solfege' });
+      expect(library.get('drill', 'bass')).toEqual({ questions: 30, waitSec: 1, streaks: [3, 2, 0, 0, 0] });
+    }
+  });
+
+  test("history from a clock that is 40 days ahead is dated by the server's time", async () => {
+    const [ahead, other] = await twoPhones({ clockErrorMs: 40 * DAY });
+    const startedAt = Date.now() - 95_000;
+    ahead.do((library) =>
+      library.saveSession('s', A, { ...SESSION, startedAt: new Date(startedAt + 40 * DAY).toJSON() }, true),
+    );
+    await settle(ahead, other);
+    for (const { library } of [ahead, other]) expect(Date.parse(library.sessions()[0].startedAt)).toBe(startedAt);
+  });
+});
+
+describe.each([
+  ['this release', false],
+  ['0.2.0', true],
+])('a move on %s', (_, isOld) => {
+  /** B and C are added apart, so they tie on position, and moving A between them rewrites all three. */
+  async function tied() {
+    const [mover, remover] = await twoPhones({ isOld });
+    const id = mover.do((library) => library.createCollection('Recital'));
+    mover.do((library) => library.setInCollection(id, A, true));
+    await settle(mover, remover);
+    mover.do((library) => library.setInCollection(id, B, true));
+    remover.do((library) => library.setInCollection(id, C, true));
+    await settle(mover, remover);
+    return [mover, remover, id];
   }
 
-  const stepsOf = (kinds) => fc.array(fc.oneof(...kinds), { minLength: 20, maxLength: 60 });
-  const kept = (wishes) => new Set([...wishes].flatMap(([id, yes]) => (yes ? [id] : [])));
+  test.each(['removal', 'move'])(
+    'brings back nothing that was removed earlier, if the %s arrives first',
+    async (first) => {
+      for (const [removed, left] of [
+        [A, ['b', 'c']],
+        [C, ['b', 'a']],
+      ]) {
+        const [mover, remover, id] = await tied();
+        remover.do((library) => library.setInCollection(id, removed, false));
+        mover.do((library) => library.moveInCollection(id, 'a', 1));
+        await (first === 'move' ? settle(mover, remover) : settle(remover, mover));
+        expect([order(mover), order(remover)]).toEqual([left, left]);
+      }
+    },
+  );
 
-  test('with cuts, lost answers, restarts and wrong clocks, converge on the latest change to everything', () =>
-    fc.assert(
-      fc.asyncProperty(stepsOf(ordinary), fc.tuple(clockError, clockError), async (steps, clockErrors) => {
-        const { library, last } = await play(steps, clockErrors);
-        expect(new Set(library.favourites().map(({ id }) => id))).toEqual(kept(last.favourites));
-        expect(new Set(library.replicas.item.list().map(({ id }) => id))).toEqual(kept(last.items));
-        expect(new Map(library.collections().map((each) => [each.id, each.renamedFrom ?? each.name]))).toEqual(
-          last.names,
-        );
-        expect(library.settings().metronomeSound).toBe(last.sound);
-      }),
-      { seed: 10, numRuns: 120 },
-    ));
+  test('is not mistaken for adding the item again', async () => {
+    const [mover, remover, id] = await tied();
+    remover.do((library) => library.setInCollection(id, A, false));
+    await settle(remover, mover);
+    mover.do((library) => library.setInCollection(id, A, true));
+    mover.do((library) => library.moveInCollection(id, 'a', 0));
+    await settle(mover, remover);
+    expect(order(remover)).toEqual(['a', 'b', 'c']);
+  });
+});
 
-  test('with clocks that jump and requests that arrive late as well, still converge and lose no history', () => {
-    const unruly = [step('clock', { error: clockError }), step('sync', { network: fc.constant('slow') }), step('late')];
-    return fc.assert(
-      fc.asyncProperty(stepsOf([...ordinary, ...unruly]), async (steps) => void (await play(steps, [0, 0]))),
-      { seed: 11, numRuns: 80 },
-    );
+describe('other releases', () => {
+  const STROKE = { scoreId: 'a', points: [1, 2] };
+
+  test("a later release's fields outlast a change, an undo and a merge here, and a change on 0.2.0", async () => {
+    const [later, present, account] = await twoPhones();
+    const old = await phone(account, { isOld: true });
+    later.saveRaw('collection', 'x', { name: 'Recital', createdAt: SESSION.startedAt, colour: 'red' });
+    later.saveRaw('piece', 'a', { hands: 'feet', ramp: { fromPct: 50, toPct: 90, byPct: 2 } });
+    await settle(later, present);
+    expect(present.stored('piece', 'a')).toEqual(later.stored('piece', 'a'));
+    later.saveRaw('lesson', 'a', { ...lesson(2), stars: 3 });
+
+    present.do((library) => library.renameCollection('x', 'Concert'));
+    present.do((library) => library.remove('collection', 'x')());
+    present.do((library) => library.update('piece', 'a', (piece) => ({ ...piece, ramp: { fromPct: 60, toPct: 90 } })));
+    present.do((library) => library.set('lesson', 'a', lesson(5)));
+    await settle(present, later, old);
+    old.do((library) => library.renameCollection('x', 'Exam'));
+    await settle(old, later);
+    expect(everything(later)).toMatchObject({
+      'collection/x': { name: 'Exam', colour: 'red' },
+      'piece/a': { ramp: { fromPct: 60, byPct: 2 } },
+      'lesson/a': { step: 5, stars: 3 },
+    });
+  });
+
+  test('kinds and values that are not understood are kept over a restart, and sent back after a restore', async () => {
+    const [later, present, account] = await twoPhones();
+    const restore = await account.backUp();
+    later.saveRaw('annotation', 'm', STROKE);
+    await settle(later, present);
+    await present.restart();
+    await restore();
+    const fresh = await phone(account);
+    await settle(present, fresh);
+    expect(everything(fresh)).toEqual({ 'annotation/m': STROKE });
+  });
+
+  test('a device that comes from 0.2.0 fetches everything once more, and sends none of it', async () => {
+    const [old, other] = await twoPhones({ isOld: true });
+    other.saveRaw('annotation', 'm', STROKE);
+    other.saveRaw('favourite', 'a', { scoreId: 'a', addedAt: SESSION.startedAt, colour: 'red' });
+    await settle(other, old);
+    expect(everything(old)).not.toEqual(everything(other));
+
+    Object.assign(old, { isOld: false, requests: [] });
+    await settle(old);
+    await old.restart();
+    await old.sync();
+    expect(everything(old)).toEqual(everything(other));
+    expect(old.requests.filter(({ since }) => since === 0)).toHaveLength(1);
+    expect(old.requests.flatMap(({ changes }) => changes)).toEqual([]);
+  });
+});
+
+describe('refusals', () => {
+  const refusals = ({ syncer }) => syncer.getState().refused.map(({ change, code }) => `${change.id} ${code}`);
+
+  test('a bad change stays on its device with its reason, holds up nothing, and can be discarded', async () => {
+    const [one, other] = await twoPhones();
+    one.saveRaw('favourite', 'bad', { scoreId: 'bad' });
+    one.do((library) => library.setFavourite(A, true));
+    other.do((library) => library.setFavourite(B, true));
+    await settle(other, one);
+    expect([favourites(one), favourites(other), refusals(one)]).toEqual([['b', 'a'], ['b', 'a'], ['bad bad_field']]);
+    expect(one.syncer.getState().refused[0].reason).toMatch(/^addedAt must be a time/);
+    expect(one.requests.flatMap(({ changes }) => changes).filter(({ id }) => id === 'bad')).toHaveLength(1);
+    one.syncer.discardRefused();
+    expect([refusals(one), one.library.waiting()]).toEqual([[], 0]);
+  });
+
+  test('a full account still fetches and edits, and a removal on any device lets a waiting change in', async () => {
+    const [one, other, account] = await twoPhones();
+    other.do((library) => library.setFavourite(A, true));
+    other.do((library) => library.saveSession('s', A, SESSION, true));
+    await other.sync();
+    await account.leaveRoom(0);
+    for (const score of [B, C]) one.do((library) => library.setFavourite(score, true));
+    await one.sync();
+    expect([favourites(one), refusals(one)]).toEqual([
+      ['c', 'b', 'a'],
+      ['b library_full', 'c library_full'],
+    ]);
+
+    other.do((library) => library.setFavourite(A, false));
+    await other.sync();
+    await one.sync();
+    expect(refusals(one)).toEqual(['c library_full']);
+    one.do((library) => library.makeRoom(1));
+    await one.sync();
+    await other.sync();
+    expect([favourites(other), refusals(one), one.library.waiting()]).toEqual([['c', 'b'], [], 0]);
+  });
+
+  test('removals are bounded too: the oldest are forgotten', async () => {
+    const [one, , account] = await twoPhones();
+    one.do((library) => library.setFavourite(A, true));
+    one.do((library) => library.setFavourite(B, false));
+    await one.sync();
+    await account.setTotals({ removed: MAX_RECORDS });
+    one.do((library) => library.setFavourite(C, false));
+    await one.sync();
+    expect((await account.rows('library_records')).map(({ id }) => id)).toEqual(['a', 'c']);
+  });
+
+  test('a server that refuses a whole request, as 0.2.0 does for a new kind, is still sent all the rest', async () => {
+    const [one, other] = await twoPhones();
+    one.rejects = ({ changes }) =>
+      changes.some(({ kind }) => kind === 'lesson') && { code: 'bad_field', message: 'No.' };
+    one.do((library) => library.setFavourite(A, true));
+    one.do((library) => library.set('lesson', 'x', lesson(1)));
+    for (const score of [B, C]) one.do((library) => library.setFavourite(score, true));
+    await settle(one, other);
+    expect([favourites(other), refusals(one)]).toEqual([['c', 'b', 'a'], ['x bad_field']]);
+    one.rejects = () => undefined;
+    await one.syncer.tryAgain();
+    expect([refusals(one), one.library.waiting()]).toEqual([[], 0]);
+  });
+});
+
+describe('after a restore', () => {
+  test('a device sends what was lost, also once another has pushed the revision past its cursor', async () => {
+    const [one, other, account] = await twoPhones();
+    one.do((library) => library.setFavourite(A, true));
+    one.do((library) => library.set('lesson', 'a', lesson(2)));
+    await settle(one, other);
+    const restore = await account.backUp();
+    one.do((library) => library.setFavourite(A, false));
+    one.do((library) => library.setFavourite(B, true));
+    one.do((library) => library.set('lesson', 'a', lesson(12)));
+    await one.sync();
+    await restore();
+
+    other.do((library) => library.setFavourite(C, true));
+    other.do((library) => library.set('lesson', 'a', lesson(3)));
+    await other.sync();
+    const shown = new Set();
+    one.library.subscribe(() => shown.add(favourites(one).join()));
+    await settle(one, other);
+    expect([favourites(other), other.library.get('lesson', 'a').step]).toEqual([['c', 'b'], 12]);
+    expect(everything(one)).toEqual(everything(other));
+    expect([...shown]).toEqual(['b', 'c,b']);
+  });
+
+  test('an account that was made after the backup gets its library back under its new id', async () => {
+    const [one, , lost] = await twoPhones();
+    one.do((library) => library.setInCollection(library.createCollection('Recital'), A, true));
+    await one.sync();
+    one.do((library) => library.setFavourite(B, true));
+    one.do((library) => library.update('display', 'default', (display) => ({ ...display, keyboard: false })));
+    const before = everything(one);
+
+    const again = await newAccount();
+    await one.signIn(again, lost.id);
+    const fresh = await phone(again);
+    await settle(one, fresh);
+    expect(everything(one)).toEqual(before);
+    expect(everything(fresh)).toEqual({ ...before, 'display/default': undefined });
+    expect(one.device.rows(`user-${lost.id}`).size).toBe(0);
   });
 });

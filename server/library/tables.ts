@@ -1,16 +1,17 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Migration } from 'kysely/migration';
-import type { Kind } from '../../src/lib/library/schema';
 import type { SubjectData } from '../storage/subjectData';
 
 declare module '../storage/database' {
   interface Tables {
-    /** One row for each user who has written. */
-    libraries: { user_id: string; revision: number; records: number };
+    /** One row for each user who has written. `records` and `bytes` count what is there, `removed` the rest. */
+    libraries: { user_id: string; revision: number; records: number; removed: number; bytes: number };
+    /** `checkpoints` is a JSON list of revisions. */
+    library_devices: { user_id: string; id: string; checkpoints: string; used_at: number };
     /** `value` and `lineage` are JSON. A removed record stays with no value, so that the removal can win and travel. */
     library_records: {
       user_id: string;
-      kind: Kind;
+      kind: string;
       id: string;
       value: string | null;
       lineage: string;
@@ -45,4 +46,31 @@ const libraryMigration: Migration = {
   },
 };
 
-export const libraryData: SubjectData = { migrations: { '004-library': libraryMigration } };
+/** Until this, `records` counted removed records too. */
+const checkpointsMigration: Migration = {
+  async up(db: Kysely<unknown>) {
+    for (const name of ['removed', 'bytes']) {
+      await db.schema
+        .alterTable('libraries')
+        .addColumn(name, 'integer', (column) => column.notNull().defaultTo(0))
+        .execute();
+    }
+    await sql`
+      update libraries set (records, removed, bytes) = (
+        select count(value), count(*) - count(value), coalesce(sum(length(value)), 0)
+        from library_records where library_records.user_id = libraries.user_id
+      )`.execute(db);
+    await db.schema
+      .createTable('library_devices')
+      .addColumn('user_id', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+      .addColumn('id', 'text', (column) => column.notNull())
+      .addColumn('checkpoints', 'text', (column) => column.notNull())
+      .addColumn('used_at', 'bigint', (column) => column.notNull())
+      .addPrimaryKeyConstraint('library_devices_key', ['user_id', 'id'])
+      .execute();
+  },
+};
+
+export const libraryData: SubjectData = {
+  migrations: { '004-library': libraryMigration, '007-library-checkpoints': checkpointsMigration },
+};

@@ -1,39 +1,44 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { onForeground } from '../lib/adapters/foreground';
 import { newId } from '../lib/adapters/newId';
+import { olderStorage } from '../lib/adapters/olderStorage';
+import { askToPersist } from '../lib/adapters/persistence';
 import { openRowStorage } from '../lib/adapters/rowStorage';
+import type { ApiClient } from '../lib/api/client';
+import type { Cache } from '../lib/cache/cache';
 import { Libraries } from '../lib/library/libraries';
 import type { Library } from '../lib/library/library';
-import { VERSION_1_KEY } from '../lib/library/migrations';
 import { Sync } from '../lib/library/sync';
 import { useAccount } from './AccountProvider';
 import { useApi } from './ApiProvider';
-import { useRequired } from './required';
+import { useCache } from './CacheProvider';
 import { useOnline } from './ConnectivityProvider';
+import { useRequired } from './required';
 
-const LibraryContext = createContext<{ library: Library; sync: Sync } | undefined>(undefined);
+const LibraryContext = createContext<Library | undefined>(undefined);
+const SyncContext = createContext<Sync | undefined>(undefined);
 
-const openLibraries = () =>
+const openLibraries = (api: ApiClient, cache: Cache) =>
   new Libraries({
+    ...olderStorage,
     openStorage: openRowStorage,
-    readVersion1: () => AsyncStorage.getItem(VERSION_1_KEY),
-    now: Date.now,
+    keepSummaries: (userId, found) => cache.keep(userId, found),
+    askToPersist,
+    clock: Date.now,
+    now: api.clock.now,
     newId,
   });
 
 /** The library of whoever is signed in, or the guest's. Its children do not wait for it to be read. */
 export function LibraryProvider({ children }: PropsWithChildren) {
   const api = useApi();
+  const cache = useCache();
   const online = useOnline();
-  const { user, token, onDeleted } = useAccount();
+  const { user, token, formerUserId, onDeleted } = useAccount();
   const userId = user?.id;
-  const [libraries] = useState(openLibraries);
-  const value = useMemo(() => {
-    const library = libraries.of(userId);
-    return { library, sync: new Sync(library, api, token) };
-  }, [libraries, api, userId, token]);
-  const { sync } = value;
+  const [libraries] = useState(() => openLibraries(api, cache));
+  const library = useMemo(() => libraries.of(userId), [libraries, userId]);
+  const sync = useMemo(() => new Sync(libraries.storeOf(userId), api, token), [libraries, api, userId, token]);
 
   useEffect(() => {
     sync.start();
@@ -43,20 +48,17 @@ export function LibraryProvider({ children }: PropsWithChildren) {
   useEffect(() => onForeground(() => void sync.now()), [sync]);
 
   useEffect(() => {
-    void libraries.prepare(userId).then(() => sync.now());
-  }, [libraries, userId, sync, online]);
+    void libraries.prepare(userId, formerUserId).then(() => sync.now());
+  }, [libraries, userId, formerUserId, sync, online]);
 
-  useEffect(
-    () =>
-      onDeleted((deletedId) => {
-        if (deletedId === userId) sync.stop();
-        void libraries.of(deletedId).store.erase();
-      }),
-    [onDeleted, libraries, userId, sync],
+  useEffect(() => onDeleted((deletedId) => libraries.erase(deletedId)), [onDeleted, libraries]);
+
+  return (
+    <LibraryContext value={library}>
+      <SyncContext value={sync}>{children}</SyncContext>
+    </LibraryContext>
   );
-
-  return <LibraryContext value={value}>{children}</LibraryContext>;
 }
 
-export const useLibrary = (): Library => useRequired(LibraryContext).library;
-export const useSync = (): Sync => useRequired(LibraryContext).sync;
+export const useLibrary = (): Library => useRequired(LibraryContext);
+export const useSync = (): Sync => useRequired(SyncContext);

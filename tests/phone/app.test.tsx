@@ -7,7 +7,7 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 import { AudioContext, AudioManager, events, PlaybackNotificationManager } from 'react-native-audio-api';
 import savedBy010 from '../fixtures/saved-state-0.1.0.json';
 import { published, withdraw } from '../support/catalogue';
-import { openPlayer, phoneUnderTest, press } from '../support/phoneApp';
+import { clearStorage, openPlayer, phoneUnderTest, press } from '../support/phoneApp';
 import { A_SECTION_REPEAT, MELODY_OVER_BASS } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
 
@@ -18,7 +18,7 @@ beforeAll(() => published(phone.server, 'repeat.musicxml', A_SECTION_REPEAT, { t
 beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
-  return AsyncStorage.clear();
+  return clearStorage();
 });
 
 const button = () => screen.getByTestId('play-pause');

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SQLite from 'expo-sqlite';
 import { openRowStorage } from '../../src/lib/adapters/rowStorage';
 import { published } from '../support/catalogue';
 import { phoneUnderTest, press, tap, type } from '../support/phoneApp';
@@ -37,24 +37,43 @@ test('a drill draws its staff and judges a key', async () => {
   await screen.findByText(/^It is [C-G]\. You played B$/);
 });
 
-describe('rows in AsyncStorage', () => {
-  test('50,000 sessions keep every entry far below what Android can read', async () => {
-    const rows = Array.from({ length: 50_000 }, (_, at) => [`session/${1799131941385 + at}`, 'x'.repeat(300)]);
-    await openRowStorage('large').write(rows);
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('library:large:'));
-    const sizes = (await AsyncStorage.multiGet(keys)).map(([, entry]) => entry.length);
-    expect(Math.max(...sizes)).toBeLessThan(1_000_000);
-    expect(await openRowStorage('large').read()).toHaveLength(rows.length);
+describe('rows in SQLite', () => {
+  const rowsOf = async (storage) => Object.fromEntries(await storage.read());
+
+  function fillDisk(space) {
+    const database = SQLite.databases.get(`library-${space}.db`);
+    database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
+  }
+
+  test('50,000 rows go in one write, and any text comes back as it was', async () => {
+    const rows = Array.from({ length: 50_000 }, (_, at) => [`record/session/${at}`, 'x'.repeat(300)]);
+    const odd = { "it's; --": '"🎹\t\n\\u0000"', '1': '2', empty: '', word: 'null' };
+    await openRowStorage('large').write([...rows, ...Object.entries(odd)]);
+    const found = await rowsOf(openRowStorage('large'));
+    expect(Object.keys(found)).toHaveLength(rows.length + 4);
+    for (const [key, text] of Object.entries(odd)) expect(found[key]).toBe(text);
   });
 
-  test('a write whose read fails changes nothing, and a damaged line leaves its neighbours whole', async () => {
-    const storage = openRowStorage('small');
+  test('writes that overlap land in order, and the last edit of a row counts', async () => {
+    const storage = openRowStorage('order');
+    await Promise.all([
+      storage.write(Object.entries({ a: '1', b: '1' })),
+      storage.write([...Object.entries({ a: null, b: '2' }), ...Object.entries({ a: '3', b: null })]),
+    ]);
+    expect(await rowsOf(storage)).toEqual({ a: '3' });
+  });
+
+  test('on a full disk a write changes nothing, and erasing still works, also twice', async () => {
+    const storage = openRowStorage('full');
     await storage.write([['a', '1']]);
-    const [key] = (await AsyncStorage.getAllKeys()).filter((each) => each.startsWith('library:small:'));
-    await AsyncStorage.setItem(key, `{"cut\n${await AsyncStorage.getItem(key)}`);
-    AsyncStorage.multiGet.mockRejectedValueOnce(new Error('The database is locked.'));
-    await expect(storage.write([['b', '2']])).rejects.toThrow('locked');
-    await storage.write([['c', '3']]);
-    expect(Object.fromEntries(await storage.read())).toEqual({ '{"cut': '', a: '1', c: '3' });
+    fillDisk('full');
+    await expect(storage.write(Object.entries({ a: null, b: 'x'.repeat(100_000) }))).rejects.toMatchObject({
+      code: 'SQLITE_FULL',
+    });
+    expect(await rowsOf(storage)).toEqual({ a: '1' });
+    await storage.erase();
+    await expect(storage.write([['c', '3']])).rejects.toThrow('erased');
+    await openRowStorage('full').erase();
+    expect(SQLite.databases.has('library-full.db')).toBe(false);
   });
 });

@@ -9,7 +9,7 @@ import BlobUtil from 'react-native-blob-util';
 import saved from '../fixtures/saved-state-0.2.0/storage.json';
 import { caller } from '../support/accounts';
 import { expectImages } from '../support/catalogue';
-import { phoneUnderTest, press } from '../support/phoneApp';
+import { clearStorage, phoneUnderTest, press } from '../support/phoneApp';
 
 const FIXTURES = join(__dirname, '../fixtures');
 const dataDir = mkdtempSync(join(tmpdir(), 'piano-'));
@@ -23,7 +23,7 @@ const get = async (path) =>
 const open = async (name) => fireEvent.press((await screen.findAllByText(name)).at(-1));
 
 async function launch() {
-  await AsyncStorage.clear();
+  await clearStorage();
   await AsyncStorage.multiSet(Object.entries(saved.asyncStorage));
   for (const [key, value] of Object.entries(saved.secureStore)) SecureStore.items.set(key, value);
   cpSync(join(FIXTURES, 'saved-state-0.2.0/documents'), DocumentDir, { recursive: true });

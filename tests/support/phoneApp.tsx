@@ -1,5 +1,7 @@
 /** The whole app on the phone's code paths, with a real server, for the tests of one file. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as SQLite from 'expo-sqlite';
 import { startServer } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -26,6 +28,12 @@ export function phoneUnderTest(options = {}) {
     timers.forEach(clearTimeout);
   });
   return phone;
+}
+
+/** Empties the phone's databases and AsyncStorage. */
+export function clearStorage() {
+  SQLite.databases.clear();
+  return AsyncStorage.clear();
 }
 
 /** A press on a control that is still disabled would be lost. */

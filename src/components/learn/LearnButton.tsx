@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { LESSON } from '../../constants/strings/learn';
-import { useDeviceValue } from '../../hooks/library/useDeviceValue';
-import { progressKey, progressSchema } from '../../lib/learn/lesson';
+import { useRecord } from '../../hooks/library/useRecord';
+import { pieceId } from '../../lib/library/ids';
 import type { Score } from '../../lib/score/parse';
 import { Button } from '../common/Button';
 import type { RootNavigation } from '../navigation/routes';
 
 export function LearnButton({ score }: { score: Score }) {
   const navigation = useNavigation<RootNavigation>();
-  const [progress] = useDeviceValue(progressKey(score), progressSchema);
+  const [progress] = useRecord('lesson', pieceId(score));
   if (!score.playable) return null;
   return (
     <Button

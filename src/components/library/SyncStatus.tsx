@@ -18,11 +18,12 @@ export function SyncStatus() {
   const { user } = useAccount();
   const sync = useSync();
   const online = useOnline();
-  const { failure, starting } = useSyncExternalStore(sync.subscribe, sync.getState);
+  const { failure, starting, refused } = useSyncExternalStore(sync.subscribe, sync.getState);
   const waiting = useLibraryView((library) => library.waiting());
 
   function status(): [IconName, string] {
     if (!user) return ['cellphone', SYNC.guest];
+    if (refused.length > 0) return ['cloud-alert-outline', SYNC.failed];
     if (online && !failure)
       return starting || waiting ? ['cloud-sync-outline', SYNC.syncing] : ['cloud-check-outline', SYNC.synced];
     return ['cloud-off-outline', waiting ? SYNC.waiting(waiting) : online ? SYNC.failed : SYNC.offline];
@@ -33,7 +34,7 @@ export function SyncStatus() {
     <Tappable
       testID="sync-status"
       aria-label={user ? `${words}. ${SYNC.again}` : SYNC.guestLabel}
-      onPress={() => (user ? void sync.now() : navigation.navigate('Tabs', { screen: 'Me' }))}
+      onPress={() => (user ? void sync.tryAgain() : navigation.navigate('Tabs', { screen: 'Me' }))}
       style={styles.status}
     >
       <Icon name={icon} size={18} tone="muted" />

@@ -55,14 +55,6 @@ export const COLLECTIONS = {
   clashSeen: 'OK',
 };
 
-export const HISTORY = {
-  today: 'Today',
-  yesterday: 'Yesterday',
-  modes: { listen: 'Listened', playAlong: 'Played along' },
-  hands: { both: 'Both hands', right: 'Right hand', left: 'Left hand' },
-  tally: (hits: number, misses: number) => `${count(hits, 'hit')}, ${count(misses, 'miss', 'misses')}`,
-};
-
 export const SYNC = {
   guest: 'On this device',
   guestLabel: 'Kept on this device only. Sign in to sync.',
@@ -76,6 +68,30 @@ export const SYNC = {
     read: { title: "Your library couldn't be read", hint: 'Nothing has been erased. It will be tried again.' },
     write: { title: "Changes can't be saved on this device", hint: 'Free some space, and keep the app open.' },
   },
+};
+
+const RECORD_NAMES = new Map<string, [one: string, several?: string]>([
+  ['favourite', ['favourite']],
+  ['collection', ['collection']],
+  ['item', ['piece in a collection', 'pieces in collections']],
+  ['session', ['history entry', 'history entries']],
+  ['quiz', ['drill result']],
+  ['drill', ['drill']],
+  ['lesson', ['lesson']],
+  ['piece', ['place in a piece', 'places in pieces']],
+  ['recent', ['recently played piece']],
+  ['setting', ['setting']],
+]);
+
+export const REFUSED = {
+  title: (amount: number) => `${count(amount, 'change')} couldn't be synced`,
+  noReason: 'The server gave no reason.',
+  review: 'Review',
+  line: (kind: string, amount: number, reason: string) =>
+    `${count(amount, ...(RECORD_NAMES.get(kind) ?? ['other change']))}: ${reason}`,
+  kept: 'Nothing is lost from this device, and everything else goes on syncing.',
+  makeRoom: (amount: number) => `Delete ${count(amount, 'oldest history entry', 'oldest history entries')}`,
+  discard: (amount: number) => `Discard ${count(amount, 'change')}`,
 };
 
 export const QUIZ_HISTORY = {

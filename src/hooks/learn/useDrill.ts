@@ -1,27 +1,30 @@
 import { useState } from 'react';
 import type { Drill } from '../../constants/learn';
 import { useLibrary } from '../../context/LibraryProvider';
-import { drillMemorySchema, type DrillMemory } from '../../lib/learn/mastery';
+import { withRun, type DrillMemory } from '../../lib/learn/mastery';
 import { countRight, Quiz } from '../../lib/learn/quiz';
-import { useDeviceValue } from '../library/useDeviceValue';
+import { useLibraryReady } from '../library/useLibraryView';
+import { useRecord } from '../library/useRecord';
 
 /** A drill's settings and its run, if one is under way. Each answer is remembered, and the last saves the result. */
 export function useDrill(drill: Drill) {
   const library = useLibrary();
-  const [saved, save, ready] = useDeviceValue(`drill:${drill}`, drillMemorySchema);
-  const memory = saved ?? drillMemorySchema.parse({});
+  const [memory, save] = useRecord('drill', drill);
+  const ready = useLibraryReady();
   const [quiz, setQuiz] = useState<Quiz>();
 
-  /** A run stays with the account that began it. */
+  /** A guest's run goes on into the account at sign-in, and an account's stays with it. */
   function start() {
     const run = new Quiz(drill, memory, () => performance.now(), Math.random() * 2 ** 31);
     const { questions, waitSec } = memory;
-    let answered = 0;
+    let [answered, before] = [0, run.getState().streaks];
     run.subscribe(() => {
       const { answers, streaks } = run.getState();
       if (answers.length === answered) return;
       answered = answers.length;
-      save({ questions, waitSec, streaks });
+      const last = before;
+      before = streaks;
+      save((current) => ({ ...current, streaks: withRun(current.streaks, last, streaks) }));
       if (answered === questions) library.saveQuizResult({ drill, questions, waitSec, correct: countRight(answers) });
     });
     setQuiz(run);
@@ -31,7 +34,7 @@ export function useDrill(drill: Drill) {
     ready,
     memory,
     quiz,
-    change: (changes: Partial<DrillMemory>) => save({ ...memory, ...changes }),
+    change: (changes: Partial<DrillMemory>) => save((current) => ({ ...current, ...changes })),
     start,
     leave: () => setQuiz(undefined),
   };

@@ -1,29 +1,25 @@
-import { usePathQuery, useSavedPathQuery } from '../../context/pathQuery';
 import { PATH_SET } from '../../constants/learn';
-import { progressKey, progressSchema } from '../../lib/learn/lesson';
+import { catalogueQueries } from '../../context/catalogueQueries';
+import { PATH_LIST } from '../../lib/cache/state';
 import type { ScoreSummary } from '../../lib/score/schema';
 import { useOnReturn } from '../catalogue/useOnReturn';
+import { useCachedList } from '../catalogue/useSummaries';
 import { useLibraryView } from '../library/useLibraryView';
 import { useListFailure } from '../useFailure';
 
 function usePathScores(skip = false) {
-  const query = usePathQuery(undefined, { skip });
-  const saved = useSavedPathQuery(undefined, { skip });
-  return { query, scores: query.data ?? saved.data ?? undefined };
+  return { query: catalogueQueries.usePathQuery(undefined, { skip }), scores: useCachedList(PATH_LIST) };
 }
 
 /** The path's pieces in order, each with the learner's progress. `next` is the first that is still to learn. */
 export function usePath() {
   const { query, scores } = usePathScores();
   useOnReturn(query.refetch);
-  // Other memos change all the time in the Player, and must not render this screen beneath it.
-  const saved: unknown[] = JSON.parse(
-    useLibraryView(({ memos }) => JSON.stringify(scores?.map((score) => memos.rows.get(progressKey(score))) ?? [])),
-  );
+  const lessons = useLibraryView((library) => library.lessons());
   const pieces = scores?.map((score, at) => ({
     score,
     number: at + 1,
-    progress: progressSchema.safeParse(saved[at]).data,
+    progress: lessons.get(score.id),
   }));
   return {
     pieces,

@@ -12,11 +12,15 @@ export function useLibraryScores(): void {
   const library = useLibrary();
   const list = userList('library', useAccount().user?.id);
   useEffect(() => {
-    const update = () => library.store.getState().loaded && cache.setList(list, library.scores.all());
+    let listed: string[] | undefined;
+    function update() {
+      if (library.store.getState().loaded && library.scoreIds() !== listed)
+        cache.setList(list, (listed = library.scoreIds()));
+    }
     update();
-    return library.store.subscribe(update);
+    return library.subscribe(update);
   }, [cache, library, list]);
 }
 
 /** Recently played, without the pieces that have been withdrawn. */
-export const useRecentScores = () => useSummaries(useLibraryView(({ recent }) => recent.list()).map(({ id }) => id));
+export const useRecentScores = () => useSummaries(useLibraryView(({ recentIds }) => recentIds()));

@@ -1,53 +1,54 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
 import type { Edit, RowStorage } from '../device/rowStorage';
 
+const CREATE = 'CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY, text TEXT NOT NULL) WITHOUT ROWID';
+// The edits go over as one JSON object, as each statement costs three calls to the native side.
+const PUT = 'INSERT OR REPLACE INTO entries SELECT key, value FROM json_each(?) WHERE value IS NOT NULL';
+const DELETE = 'DELETE FROM entries WHERE key IN (SELECT key FROM json_each(?) WHERE value IS NULL)';
+
 /**
- * Android cannot read an entry over 2 MB, and iOS rewrites one file of all the small entries on each write. So rows are
- * spread over this many entries, one row to a line.
+ * A SQLite file for each space, so that erasing one needs no free space and Android can back up the guest's alone.
+ * The default rollback journal keeps all that is committed in that one file.
  */
-const BUCKETS = 64;
-
-function bucketOf(key: string): number {
-  let hash = 0;
-  for (let at = 0; at < key.length; at++) hash = (Math.imul(hash, 31) + key.charCodeAt(at)) >>> 0;
-  return (hash >>> 3) % BUCKETS;
-}
-
-function rowsOf(entry: string | null): [string, string][] {
-  return (entry ? entry.split('\n') : []).map((line) => {
-    const [key = '', text = ''] = line.split('\t');
-    return [key, text];
-  });
-}
-
-/** One writer for each space is assumed, as an app has one process. */
 export function openRowStorage(space: string): RowStorage {
-  const entryKey = (bucket: number) => `library:${space}:${bucket}`;
+  const name = `library-${space}.db`;
+  // A transaction takes in every statement that runs on its connection meanwhile.
+  const inTurn = pLimit(1);
+  let connection: SQLiteDatabase | undefined;
+  let isErased = false;
 
-  async function edit(edits: readonly Edit[]) {
-    if (edits.length === 0) return;
-    const entries = await AsyncStorage.multiGet([...new Set(edits.map(([key]) => entryKey(bucketOf(key))))]);
-    const buckets = new Map(entries.map(([name, entry]) => [name, new Map(rowsOf(entry))]));
-    for (const [key, text] of edits) {
-      const rows = buckets.get(entryKey(bucketOf(key)));
-      if (text === null) rows?.delete(key);
-      else rows?.set(key, text);
-    }
-    await AsyncStorage.multiSet(
-      [...buckets].map(([name, rows]) => [name, [...rows].map((row) => row.join('\t')).join('\n')]),
-    );
-  }
+  const withDatabase = <T>(task: (database: SQLiteDatabase) => Promise<T>) =>
+    inTurn(async () => {
+      if (isErased) throw new Error(`${name} has been erased.`);
+      return task((connection ??= await openDatabaseAsync(name)));
+    });
 
   return {
-    async read() {
-      const entries = await AsyncStorage.multiGet(Array.from({ length: BUCKETS }, (_, bucket) => entryKey(bucket)));
-      return entries.flatMap(([, entry]) => rowsOf(entry));
-    },
-    // iOS writes several entries one by one, so the deletions go last.
-    async write(edits) {
-      await edit(edits.filter(([, text]) => text !== null));
-      await edit(edits.filter(([, text]) => text === null));
-    },
+    // The first write makes the table, so that reading works on a full disk.
+    read: () =>
+      withDatabase(async (database) => {
+        if (!(await database.getFirstAsync('SELECT name FROM sqlite_master'))) return [];
+        const rows = await database.getAllAsync<{ key: string; text: string }>('SELECT key, text FROM entries');
+        return rows.map(({ key, text }): Edit => [key, text]);
+      }),
+    write: (edits) =>
+      withDatabase((database) =>
+        database.withTransactionAsync(async () => {
+          const json = JSON.stringify(Object.fromEntries(edits));
+          await database.execAsync(CREATE);
+          await database.runAsync(PUT, json);
+          await database.runAsync(DELETE, json);
+        }),
+      ),
     watch: () => undefined,
+    // Deleting fails for a file that is open, and for one that is not there.
+    erase: () =>
+      inTurn(async () => {
+        isErased = true;
+        await (connection ?? (await openDatabaseAsync(name))).closeAsync();
+        connection = undefined;
+        await deleteDatabaseAsync(name);
+      }),
   };
 }

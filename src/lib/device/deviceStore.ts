@@ -1,9 +1,6 @@
-import type { z } from 'zod';
-import { RETRY_MS } from '../../constants/library';
 import { Observable } from '../observable';
 import { Retry } from '../retry';
 import type { Edit, RowStorage } from './rowStorage';
-import { Table } from './table';
 
 export interface DeviceState {
   loaded: boolean;
@@ -11,30 +8,36 @@ export interface DeviceState {
   failure?: 'read' | 'write';
 }
 
-/** Tables in memory, kept on the device row by row. Edits show at once and are saved in order. */
-export class DeviceStore extends Observable<DeviceState> {
+/** Rows in memory, kept on the device. Edits show at once and are saved in order. */
+export abstract class DeviceStore extends Observable<DeviceState> {
   protected state: DeviceState = { loaded: false };
-  private readonly tables = new Map<string, Pick<Table<unknown>, 'apply'>>();
-  private readonly unsaved: (readonly Edit[])[] = [];
+  /** Edits to write, and tasks to run once all before them are written. */
+  private readonly unsaved: (readonly Edit[] | (() => void))[] = [];
+  private readonly afterLoading: (() => void)[] = [];
   /** Rows edited before the read came back are newer than what it brings. */
   private readonly editedEarly = new Set<string>();
+  private readonly held = { holders: 0, edits: [] as Edit[] };
   private readonly retry = new Retry(() => void this.settle());
   private settling = Promise.resolve(true);
   private reading?: Promise<void>;
+  private isErased = false;
 
-  constructor(private readonly storage: RowStorage) {
+  /** `upgrade` gives the edits that bring the rows up to the present format. They show also if they cannot be saved yet. */
+  constructor(
+    private readonly storage: RowStorage,
+    private readonly upgrade: (rows: Edit[]) => Promise<Edit[]> = async () => [],
+  ) {
     super();
-    storage.watch((edits) => this.show(edits));
+    storage.watch((edits) => {
+      if (this.held.holders > 0) this.held.edits = this.held.edits.concat(edits);
+      else this.show(edits);
+    });
   }
 
-  table<T>(name: string, schema: z.ZodType<T>): Table<T> {
-    const table = new Table(name, schema);
-    this.tables.set(name, table);
-    return table;
-  }
+  protected abstract apply(key: string, text: string | null): void;
 
   write(edits: readonly Edit[]): void {
-    if (edits.length === 0) return;
+    if (edits.length === 0 || this.isErased) return;
     this.unsaved.push(edits);
     this.show(edits);
     void this.save();
@@ -42,58 +45,76 @@ export class DeviceStore extends Observable<DeviceState> {
 
   /** Reads the device if that is still to do, and saves what waits. Resolves to whether both succeeded. */
   async settle(): Promise<boolean> {
-    if (!this.state.loaded) await (this.reading ??= this.read());
+    if (!this.state.loaded && !this.isErased) await (this.reading ??= this.read());
     return (await this.save()) && this.state.loaded;
   }
 
-  /** Deletes every row, understood or not. */
-  async erase(): Promise<void> {
-    await this.settle();
-    const rows = await this.storage.read().catch(() => undefined);
-    if (!rows) return void setTimeout(() => void this.erase(), RETRY_MS.last);
-    this.write([...rows, ...this.unsaved.flat()].map(([key]) => [key, null]));
+  whenLoaded(task: () => void): void {
+    if (this.state.loaded) task();
+    else this.afterLoading.push(task);
+  }
+
+  /** Runs the task once all that has been written so far is on the device. */
+  whenSaved(task: () => void): void {
+    this.unsaved.push(task);
+    void this.save();
+  }
+
+  /** Keeps other tabs' edits from showing until what it returns is called. */
+  holdOtherTabs(): () => void {
+    this.held.holders++;
+    return () => {
+      if (--this.held.holders === 0 && this.held.edits.length > 0) this.show(this.held.edits.splice(0));
+    };
+  }
+
+  erase(): Promise<void> {
+    this.isErased = true;
+    this.retry.reset();
+    return this.storage.erase();
   }
 
   private async read(): Promise<void> {
     try {
       const rows = await this.storage.read();
-      this.apply(rows.filter(([key]) => !this.editedEarly.has(key)));
+      const upgrades = await this.upgrade(rows);
+      for (const [key, text] of [...rows, ...upgrades]) if (!this.editedEarly.has(key)) this.apply(key, text);
+      if (upgrades.length > 0) this.unsaved.push(upgrades.filter(([key]) => !this.editedEarly.has(key)));
       this.publish({ loaded: true });
     } catch {
       this.fail('read');
     }
     this.reading = undefined;
+    if (this.state.loaded) for (const task of this.afterLoading.splice(0)) task();
   }
 
   private save(): Promise<boolean> {
     return (this.settling = this.settling.then(async () => {
       try {
-        for (; this.unsaved[0]; this.unsaved.shift()) await this.storage.write(this.unsaved[0]);
+        for (let next; !this.isErased && (next = this.unsaved[0]); this.unsaved.shift()) {
+          await (typeof next === 'function' ? next() : this.storage.write(next));
+        }
       } catch {
         this.fail('write');
         return false;
       }
       if (this.state.loaded) this.retry.reset();
       if (this.state.failure === 'write') this.publish({ loaded: this.state.loaded });
-      return true;
+      return !this.isErased;
     }));
   }
 
   private fail(failure: DeviceState['failure']): void {
+    if (this.isErased) return;
     this.retry.later();
     this.publish({ ...this.state, failure });
   }
 
   private show(edits: readonly Edit[]): void {
-    if (!this.state.loaded) for (const [key] of edits) this.editedEarly.add(key);
-    this.apply(edits);
-    this.publish({ ...this.state });
-  }
-
-  private apply(edits: readonly Edit[]): void {
     for (const [key, text] of edits) {
-      const slash = key.indexOf('/');
-      this.tables.get(key.slice(0, slash))?.apply(key.slice(slash + 1), text);
+      if (!this.state.loaded) this.editedEarly.add(key);
+      this.apply(key, text);
     }
+    this.publish({ ...this.state });
   }
 }

@@ -31,6 +31,13 @@ export function mergeDrillMemory(earlier: DrillMemory, later: DrillMemory): Dril
   return { ...later, streaks: Array.from({ length }, (_, at) => best(at)) };
 }
 
+/** Saved streaks with only what a run has just changed in its own, as another device may have gone further meanwhile. */
+export function withRun(saved: Streaks, before: Streaks, after: Streaks): Streaks {
+  const length = Math.max(saved.length, after.length);
+  const isAnswered = (at: number) => before[at] !== undefined && before[at] !== after[at];
+  return Array.from({ length }, (_, at) => (isAnswered(at) ? after[at] : (saved[at] ?? after[at])) ?? 0);
+}
+
 export function afterAnswer(streaks: Streaks, index: number, right: boolean, noteCount: number): Streaks {
   const next = streaks.map((streak, at) => (at !== index ? streak : right ? Math.min(BEST_STREAK, streak + 1) : -1));
   const mastered = next.every((streak) => streak >= WIDENING.streak);

@@ -10,7 +10,7 @@ import { Sync } from './sync';
 
 const [A, B, C] = ['a', 'b', 'c'].map((id) => summaryOf(id));
 const ids = (entries) => entries.map(({ id }) => id).sort();
-const titles = (library) => library.recent.list().map(({ title }) => title);
+const lesson = (step, learnt = false) => ({ step, of: 20, learnt });
 const failing = () => Promise.reject(new Error('The disk failed.'));
 const working = async () => undefined;
 
@@ -78,15 +78,14 @@ describe('the device', () => {
   test('a slow read erases nothing, and what was done meanwhile stays', async () => {
     const device = await deviceWith((library) => {
       library.setFavourite(A, true);
-      library.remember('lesson', 5);
+      library.set('lesson', 'a', lesson(5));
     });
     let finishRead;
     device.beforeRead = () => new Promise((resolve) => (finishRead = resolve));
     const slow = device.launch().of('ann');
     const settled = slow.store.settle();
     slow.setFavourite(B, true);
-    slow.remember('lesson', 1);
-    slow.remember('other', 2);
+    for (const id of ['a', 'b']) slow.update('lesson', id, (saved) => saved ?? lesson(2));
     await jest.advanceTimersByTimeAsync(60_000);
     finishRead();
     await settled;
@@ -95,7 +94,7 @@ describe('the device', () => {
     device.beforeRead = working;
     for (const library of [slow, await device.open('ann')]) {
       expect(ids(library.favourites())).toEqual(['a', 'b']);
-      expect(Object.fromEntries(library.memos.rows)).toEqual({ lesson: 5, other: 2 });
+      expect(['a', 'b'].map((id) => library.get('lesson', id).step)).toEqual([5, 2]);
     }
   });
 
@@ -128,7 +127,12 @@ describe('the device', () => {
 
   test('rows that are damaged, or from a later release, are passed over and left as they are', async () => {
     const device = await deviceWith((library) => library.setFavourite(A, true));
-    const strange = { 'favourite-change/x.1': '{"kind":', 'recent/b': '"soon"', 'annotation/1': '{}', nonsense: '' };
+    const strange = {
+      'change/favourite/x.1': '{"kind":',
+      'local/input/default': '7',
+      'annotation/1': '{}',
+      nonsense: '',
+    };
     for (const row of Object.entries(strange)) device.rows('user-ann').set(...row);
     const library = await device.open('ann');
     library.setFavourite(B, true);
@@ -159,28 +163,102 @@ describe('accounts on one device', () => {
     guest.saveSession('s', B, SESSION, true);
     guest.setSetting('labelStyle', 'solfege');
     guest.addRecent(B);
-    guest.remember('lesson', 3);
+    guest.set('lesson', 'b', lesson(3));
 
-    await (await device.open('ann', libraries)).store.settle();
-    await guest.store.settle();
+    await device.open('ann', libraries);
+    await libraries.storeOf(undefined).settle();
     const ann = await device.open('ann');
     expect(ids(ann.favourites())).toEqual(['a', 'c']);
     expect(ann.collections()).toMatchObject([{ name: 'Recital', items: [{ scoreId: 'b' }] }]);
-    expect([ids(ann.sessions()), ann.settings().labelStyle, titles(ann)]).toEqual([['s'], 'solfege', ['Piece b']]);
-    expect(ann.memos.rows.get('lesson')).toBe(3);
-    expect([...device.rows('guest').keys()]).toEqual(['mark/version']);
+    expect([ids(ann.sessions()), ann.settings().labelStyle, ann.recentIds()]).toEqual([['s'], 'solfege', ['b']]);
+    expect(ann.get('lesson', 'b')).toEqual(lesson(3));
+    expect([...device.rows('guest').keys()]).toEqual(['state/version']);
   });
 
   test("the guest keeps everything until the account's copy is saved", async () => {
     const device = testDevice();
     const libraries = device.launch();
     const guest = await device.open(undefined, libraries);
-    await (await device.open('ann', libraries)).store.settle();
     guest.setFavourite(A, true);
     await guest.store.settle();
-    device.beforeWrite = failing;
-    await libraries.prepare('ann');
-    expect(ids(guest.favourites())).toEqual(['a']);
+    device.beforeWrite = async (space) => space === 'user-ann' && failing();
+    expect(ids((await device.open('ann', libraries)).favourites())).toEqual(['a']);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(ids((await device.open()).favourites())).toEqual(['a']);
+
+    device.beforeWrite = working;
+    await jest.advanceTimersByTimeAsync(RETRY_MS.last);
+    expect(ids((await device.open()).favourites())).toEqual([]);
+  });
+
+  test('at sign-in no tab ever shows a record as missing, however slowly it reads the account', async () => {
+    const device = await deviceWith((library) => library.setFavourite(C, true));
+    const tabs = [device.launch(), device.launch()];
+    const libraries = [await device.open(undefined, tabs[0]), await device.open(undefined, tabs[1])];
+    libraries[0].set('lesson', 'a', lesson(8));
+    libraries[0].update('display', 'default', (display) => ({ ...display, keyboard: false }));
+    await libraries[0].store.settle();
+    const seen = new Set();
+    for (const library of libraries) {
+      library.subscribe(() =>
+        seen.add(`${library.get('lesson', 'a')?.step} ${library.get('display', 'default').keyboard}`),
+      );
+    }
+
+    const waits = [10, 5000];
+    device.beforeRead = () => new Promise((resolve) => setTimeout(resolve, waits.shift()));
+    const signingIn = tabs.map((tab) => device.open('ann', tab));
+    await jest.advanceTimersByTimeAsync(5000);
+    for (const [at, library] of (await Promise.all(signingIn)).entries()) {
+      expect(library).toBe(libraries[at]);
+      expect(ids(library.favourites())).toEqual(['c']);
+    }
+    expect([...seen]).toEqual(['8 false']);
+  });
+
+  test('what began as a guest is saved to the account, and what began in the account never to the next guest', async () => {
+    const device = testDevice();
+    const libraries = device.launch();
+    const held = await device.open(undefined, libraries);
+    await device.open('ann', libraries);
+    const guest = await device.open(undefined, libraries);
+    held.saveSession('s', A, SESSION, true);
+    await held.store.settle();
+    expect([ids(guest.sessions()), ids((await device.open('ann')).sessions())]).toEqual([[], ['s']]);
+  });
+
+  test("the guest's data stays on show while the account cannot be read, and moves in once it can", async () => {
+    const device = testDevice();
+    const libraries = device.launch();
+    (await device.open(undefined, libraries)).setFavourite(A, true);
+    device.beforeRead = failing;
+    const library = await device.open('ann', libraries);
+    expect(ids(library.favourites())).toEqual(['a']);
+    device.beforeRead = working;
+    await jest.advanceTimersByTimeAsync(RETRY_MS.last);
+    expect([library.store === libraries.storeOf('ann'), ids(library.favourites())]).toEqual([true, ['a']]);
+  });
+
+  test("the account's settings stand over a guest's, and neither's progress is lost", async () => {
+    const device = await deviceWith((library) => {
+      library.setSetting('metronomeSound', 'wood');
+      library.update('display', 'default', (display) => ({ ...display, turnsAsPlayed: true }));
+      library.set('drill', 'bass', { questions: 30, waitSec: 1, streaks: [3, 3, 0, 0, 0] });
+      library.set('lesson', 'a', lesson(0, true));
+    });
+    const libraries = device.launch();
+    const library = await device.open(undefined, libraries);
+    library.setSetting('metronomeSound', 'beep');
+    library.setSetting('labelStyle', 'solfege');
+    library.update('display', 'default', (display) => ({ ...display, keyboard: false }));
+    library.set('drill', 'bass', { questions: 10, waitSec: 2, streaks: [2, 2, 2, 2, 2, 0, -1] });
+    library.set('lesson', 'a', lesson(8));
+
+    await device.open('ann', libraries);
+    expect(library.settings()).toEqual({ metronomeSound: 'wood', labelStyle: 'solfege' });
+    expect(library.get('display', 'default')).toMatchObject({ turnsAsPlayed: true, keyboard: true });
+    expect(library.get('drill', 'bass')).toEqual({ questions: 30, waitSec: 1, streaks: [3, 3, 2, 2, 2, 0, -1] });
+    expect(library.get('lesson', 'a')).toEqual(lesson(8, true));
   });
 
   test("the next account neither sees nor sends the last one's changes, which wait for their owner", async () => {
@@ -192,7 +270,7 @@ describe('accounts on one device', () => {
         if (path === '/sync') sent.push([token, ids(body.changes)]);
         return answer;
       };
-      const sync = new Sync(library, { request }, userId);
+      const sync = new Sync(library.store, { request }, userId);
       sync.start();
       await sync.now();
       sync.stop();
@@ -209,12 +287,25 @@ describe('accounts on one device', () => {
     ]);
   });
 
-  test('erasing an account leaves none of its rows', async () => {
+  test('erasing an account leaves none of its rows, on a full disk and with a late write too', async () => {
     const device = await deviceWith((library) => library.setFavourite(A, true));
-    const { store } = await device.open('ann');
-    await store.erase();
-    await store.settle();
+    const libraries = device.launch();
+    const library = await device.open('ann', libraries);
+    device.beforeWrite = failing;
+    library.setFavourite(B, true);
+    await libraries.erase('ann').catch(() => undefined);
+    device.beforeWrite = working;
+    library.saveSession('s', A, SESSION, true);
+    await jest.advanceTimersByTimeAsync(RETRY_MS.last);
     expect(device.rows('user-ann').size).toBe(0);
+  });
+
+  test('persistent storage is asked for once there is something to lose', async () => {
+    const device = testDevice();
+    const library = await device.open();
+    expect(device.persistAsked).toBe(0);
+    for (const score of [A, B]) library.setFavourite(score, true);
+    expect(device.persistAsked).toBe(1);
   });
 });
 
@@ -222,19 +313,19 @@ describe('Recently played', () => {
   const fixture = join(__dirname, '../../../tests/fixtures/saved-state-0.1.0.json');
   const saved = JSON.parse(readFileSync(fixture, 'utf8'))['persist:saved'];
   const recent = JSON.parse(JSON.parse(saved).recent);
-  const savedTitles = recent.map(({ title }) => title);
+  const savedIds = recent.map(({ id }) => id);
 
   test('is taken over from saved state version 1, once, also past a bad entry', async () => {
-    expect(savedTitles).toContain('Für Elise');
     const device = testDevice();
     device.version1 = async () =>
       JSON.stringify({ ...JSON.parse(saved), recent: JSON.stringify([{ id: 5 }, ...recent]) });
     const guest = await device.open();
-    expect(titles(guest)).toEqual(savedTitles);
-    await guest.store.settle();
-    expect(titles(await device.open('ann'))).toEqual(savedTitles);
+    expect(guest.recentIds()).toEqual(savedIds);
     await jest.advanceTimersByTimeAsync(0);
-    expect(titles(await device.open('bob'))).toEqual([]);
+    expect([...device.summaries.values()].map(({ summary }) => summary.title)).toContain('Für Elise');
+    expect((await device.open('ann')).recentIds()).toEqual(savedIds);
+    await jest.advanceTimersByTimeAsync(0);
+    expect((await device.open('bob')).recentIds()).toEqual([]);
   });
 
   test('is taken over at the next launch if version 1 could not be read', async () => {
@@ -243,19 +334,16 @@ describe('Recently played', () => {
     first.addRecent(A);
     await first.store.settle();
     device.version1 = async () => saved;
-    expect(titles(await device.open())).toEqual(['Piece a', ...savedTitles]);
+    expect((await device.open()).recentIds()).toEqual(['a', ...savedIds]);
   });
 
-  test('holds the latest pieces whatever the clock says, with corrected titles and none withdrawn', async () => {
+  test('holds the latest pieces whatever the clock says', async () => {
     const device = testDevice();
     const library = await device.open();
     for (let at = 0; at <= MAX_RECENT_SCORES; at++) library.addRecent(summaryOf(`s${at}`));
     device.clockErrorMs = -1e9;
     for (const score of [A, B, C, A]) library.addRecent(score);
-    expect(titles(library)).toHaveLength(MAX_RECENT_SCORES);
-    library.scores.refresh([{ ...B, title: 'Corrected' }]);
-    library.scores.withdraw('c');
-    library.addRecent(B);
-    expect(titles(library).slice(0, 3)).toEqual(['Corrected', 'Piece a', `Piece s${MAX_RECENT_SCORES}`]);
+    expect(library.recentIds()).toHaveLength(MAX_RECENT_SCORES);
+    expect(library.recentIds().slice(0, 4)).toEqual(['a', 'c', 'b', `s${MAX_RECENT_SCORES}`]);
   });
 });

@@ -1,170 +1,209 @@
-import * as z from 'zod';
-import { DEFAULT_SETTINGS } from '../../constants/library';
-import { DeviceStore } from '../device/deviceStore';
-import type { Edit, RowStorage } from '../device/rowStorage';
-import { derived } from '../device/table';
-import type { ScoreSummary } from '../score/summarySchema';
+import { MAX_RECENT_SCORES } from '../../constants/catalogue';
+import { DEFAULT_SETTINGS, RECENT_AGAIN_MS } from '../../constants/library';
+import type { Edit } from '../device/rowStorage';
+import { Observable } from '../observable';
 import { joinCollections, newestFirst } from './collections';
-import { KnownScores } from './knownScores';
+import { itemId } from './ids';
+import { rulesOf, type Entry, type Fields, type Found, type Kind, type Settings, type Value } from './kinds';
 import { nameFault, type NameFault } from './names';
 import { moveItem, positionAfter } from './order';
-import { Recent } from './recent';
-import { Replica } from './replica';
-import { itemId, KINDS, type Kind, type Settings, type Value } from './schema';
+import type { UserStore } from './userStore';
+import { isSameValue, withUnknownFields } from './values';
 
-export interface Surroundings {
+export interface Device {
+  /** The device's own clock, from which only the age of a change is taken. */
+  clock(): number;
+  /** The server's time, as far as it is known. */
   now(): number;
   newId(): string;
 }
 
-/** All that one account, or the guest, keeps on this device. Every change shows at once and waits for `Sync`. */
-export class Library {
-  readonly store;
-  readonly replicas;
-  readonly scores;
-  readonly recent;
-  /** Small values that stay on this device. */
-  readonly memos;
-  /** The format's version, and how far syncing has come. */
-  readonly marks;
+interface Score {
+  id: string;
+}
 
-  readonly favourites;
-  readonly collections;
-  readonly sessions;
-  readonly quizResults;
-  readonly settings;
+/** What the screens read and change. Every change shows at once, is saved in order, and waits for `Sync`. */
+export class Library extends Observable<object> {
+  protected state = {};
+  private unwatch;
 
-  /** Called for each change that should reach the server soon. */
-  onChange?: () => void;
+  readonly favourites = this.derive(['favourite'], () => newestFirst(this.list('favourite'), 'addedAt'));
+  readonly sessions = this.derive(['session'], () => newestFirst(this.list('session'), 'startedAt'));
+  readonly quizResults = this.derive(['quiz'], () => newestFirst(this.list('quiz'), 'finishedAt'));
+  readonly collections = this.derive(['collection', 'item'], () =>
+    joinCollections(this.list('collection'), this.list('item')),
+  );
+  readonly settings = this.derive(['setting'], (): Settings => {
+    return { ...DEFAULT_SETTINGS, ...this.get('setting', 'labelStyle'), ...this.get('setting', 'metronomeSound') };
+  });
+  readonly lessons = this.derive(['lesson'], () => new Map(this.list('lesson').map((each) => [each.id, each])));
+  /** The scores last played or read, newest first. */
+  readonly recentIds = this.derive(['recent'], () =>
+    newestFirst(this.list('recent'), 'playedAt')
+      .slice(0, MAX_RECENT_SCORES)
+      .map(({ id }) => id),
+  );
+  /** Every score that a list names. */
+  readonly scoreIds = this.derive(['favourite', 'item', 'session', 'recent'], () => {
+    const ids = new Set(this.recentIds());
+    for (const kind of ['favourite', 'item', 'session']) {
+      for (const { value } of this.store.replica(kind).current.values()) if (value) ids.add(String(value.scoreId));
+    }
+    return [...ids];
+  });
 
   constructor(
-    storage: RowStorage,
-    readonly world: Surroundings,
+    public store: UserStore,
+    private readonly device: Device,
   ) {
-    this.store = new DeviceStore(storage);
-    const replicas = Object.fromEntries(KINDS.map((kind) => [kind, new Replica(this.store, kind)]));
-    this.replicas = replicas as { [K in Kind]: Replica<K> };
-    this.scores = new KnownScores(this.store);
-    this.recent = new Recent(this.store, this.scores);
-    this.memos = this.store.table('memo', z.unknown());
-    this.marks = this.store.table('mark', z.union([z.number(), z.string()]));
+    super();
+    this.unwatch = store.subscribe(() => this.publish({}));
+  }
 
-    const { favourite, collection, item, session, quiz, setting } = this.replicas;
-    this.favourites = derived(favourite.tables, () => newestFirst(favourite.list(), 'addedAt'));
-    this.collections = derived([...collection.tables, ...item.tables], () =>
-      joinCollections(collection.list(), item.list()),
-    );
-    this.sessions = derived(session.tables, () => newestFirst(session.list(), 'startedAt'));
-    this.quizResults = derived(quiz.tables, () => newestFirst(quiz.list(), 'finishedAt'));
-    this.settings = derived(setting.tables, (): Settings => {
-      return { ...DEFAULT_SETTINGS, ...setting.get('labelStyle'), ...setting.get('metronomeSound') };
-    });
+  /** Goes over to another store in one step, for all who read this library or hold on to it. */
+  switchTo(store: UserStore): void {
+    this.unwatch();
+    this.store = store;
+    this.unwatch = store.subscribe(() => this.publish({}));
+    this.publish({});
   }
 
   newId(): string {
-    return this.world.newId();
+    return this.device.newId();
   }
 
+  /** For dates that are stored or shown. It may jump, so it measures no durations. */
   now(): number {
-    return this.world.now();
+    return this.device.now();
   }
 
-  get<K extends Kind>(kind: K, id: string): Value<K> | undefined {
-    return this.replicas[kind].get(id);
+  /** Keeps its identity until the record changes. */
+  get<K extends Kind>(kind: K, id: string): Found<K> {
+    return (this.store.replica(kind).current.get(id)?.value ?? rulesOf(kind)?.initial) as Found<K>;
+  }
+
+  list<K extends Kind>(kind: K): Entry<K>[] {
+    const entries: object[] = [];
+    for (const [id, { value }] of this.store.replica(kind).current) if (value) entries.push({ id, ...value });
+    return entries as Entry<K>[];
+  }
+
+  /** Null removes the record. Throws for a value that does not fit its kind. */
+  set<K extends Kind>(kind: K, id: string, value: Value<K> | null): void {
+    this.store.commit(this.change(kind, id, value));
+  }
+
+  /** Waits for the device to be read, so that `next` is given what was saved. Giving that back changes nothing. */
+  update<K extends Kind>(kind: K, id: string, next: (current: Found<K>) => Value<K> | null | undefined): void {
+    this.store.whenLoaded(() => {
+      const current = this.get(kind, id);
+      const value = next(current);
+      if (!isSameValue(value ?? null, current ?? null)) this.set(kind, id, value ?? null);
+    });
   }
 
   /** Returns a way to put the record back as it was. */
   remove(kind: Kind, id: string): () => void {
-    const value = this.get(kind, id);
+    const stored = this.store.replica(kind).current.get(id)?.stored;
     this.set(kind, id, null);
-    return () => value && this.set(kind, id, value);
+    return () => stored && this.store.commit(this.changeStored(kind, id, stored));
   }
 
   /** How many changes the server has yet to confirm. */
   waiting(): number {
-    return Object.values(this.replicas).reduce((sum, { tables: [, changes] }) => sum + changes.rows.size, 0);
+    return this.store.replicas().reduce((sum, { waiting }) => sum + waiting.rows.size, 0);
   }
 
-  setFavourite(score: ScoreSummary, on: boolean): void {
-    const value = on ? { scoreId: score.id, addedAt: this.time() } : null;
-    this.commit([...this.scores.keep(score), ...this.change('favourite', score.id, value)]);
-  }
-
-  /** Removes a record, or puts one back as it was. */
-  set<K extends Kind>(kind: K, id: string, value: Value<K> | null): void {
-    this.commit(this.change(kind, id, value));
+  setFavourite({ id }: Score, on: boolean): void {
+    this.set('favourite', id, on ? { scoreId: id, addedAt: this.time() } : null);
   }
 
   /** Why the name will not do for a new collection, or for the one with this id. */
   nameFault(name: string, id?: string): NameFault | undefined {
-    const others = this.collections().filter((collection) => collection.id !== id);
-    return nameFault(
-      name,
-      others.map((other) => other.name),
-    );
+    const others = this.collections().flatMap((other) => (other.id === id ? [] : [other.name]));
+    return nameFault(name, others);
   }
 
   createCollection(name: string): string {
-    const id = this.world.newId();
+    const id = this.newId();
     this.set('collection', id, { name, createdAt: this.time() });
     return id;
   }
 
   /** Also ends the notice of a name that the server had to change. */
   renameCollection(id: string, name: string): void {
-    const collection = this.replicas.collection.get(id);
+    const collection = this.get('collection', id);
     if (collection) this.set('collection', id, { name, createdAt: collection.createdAt });
   }
 
-  setInCollection(collectionId: string, score: ScoreSummary, on: boolean): void {
-    const value = on ? { collectionId, scoreId: score.id, position: positionAfter(this.itemsOf(collectionId)) } : null;
-    this.commit([...this.scores.keep(score), ...this.change('item', itemId(collectionId, score.id), value)]);
+  setInCollection(collectionId: string, { id: scoreId }: Score, on: boolean): void {
+    const value = on ? { collectionId, scoreId, position: positionAfter(this.itemsOf(collectionId)) } : null;
+    this.set('item', itemId(collectionId, scoreId), value);
   }
 
   moveInCollection(collectionId: string, scoreId: string, index: number): void {
     const moved = moveItem(this.itemsOf(collectionId), scoreId, index);
-    this.commit(moved.flatMap((item) => this.change('item', itemId(collectionId, item.scoreId), item)));
+    this.store.commit(moved.flatMap((item) => this.change('item', itemId(collectionId, item.scoreId), item, true)));
   }
 
-  /** Saving under the same id replaces the session. One that is not over asks for no sync. */
-  saveSession(id: string, score: ScoreSummary, session: Omit<Value<'session'>, 'scoreId'>, over: boolean): void {
-    this.store.write([...this.scores.keep(score), ...this.change('session', id, { ...session, scoreId: score.id })]);
-    if (over) this.onChange?.();
+  /** Saving under the same id replaces the history entry. One that is not over asks for no sync. */
+  saveSession(id: string, score: Score, entry: Omit<Value<'session'>, 'scoreId'>, over: boolean): void {
+    const edits = this.change('session', id, { ...entry, scoreId: score.id });
+    if (over) this.store.commit(edits);
+    else this.store.write(edits);
   }
 
   saveQuizResult(result: Omit<Value<'quiz'>, 'finishedAt'>): void {
-    this.set('quiz', this.world.newId(), { ...result, finishedAt: this.time() });
+    this.set('quiz', this.newId(), { ...result, finishedAt: this.time() });
   }
 
   readonly setSetting = <Name extends keyof Settings>(name: Name, value: Settings[Name]): void => {
     this.set('setting', name, { [name]: value });
   };
 
-  addRecent(score: ScoreSummary): void {
-    this.store.write(this.recent.add(score, this.world.now()));
+  /** The score comes first even if the clock has gone back. */
+  addRecent({ id }: Score): void {
+    const [firstId = id] = this.recentIds();
+    const firstAt = Date.parse(this.get('recent', firstId)?.playedAt ?? '') || 0;
+    if (firstId === id && this.now() - firstAt < RECENT_AGAIN_MS) return;
+    this.set('recent', id, { playedAt: new Date(Math.max(this.now(), firstAt + 1)).toISOString() });
   }
 
-  /** A memo made before the device has been read knows nothing of the saved one, so it must not replace it. */
-  remember(key: string, value: unknown): void {
-    const write = () => this.store.write([this.memos.put(key, value)]);
-    if (this.store.getState().loaded) return write();
-    void this.store.settle().then((read) => read && !this.memos.rows.has(key) && write());
+  /** For a full account: removes the oldest history entries, and the items that deleted collections left behind. */
+  makeRoom(historyEntries: number): void {
+    const oldest = this.sessions().slice(this.sessions().length - historyEntries);
+    const orphans = this.list('item').filter(({ collectionId }) => !this.get('collection', collectionId));
+    this.store.commit([
+      ...oldest.flatMap(({ id }) => this.change('session', id, null)),
+      ...orphans.flatMap(({ id }) => this.change('item', id, null)),
+    ]);
+  }
+
+  /** A value worked out from some kinds, which keeps its identity until one of them changes. */
+  private derive<T>(kinds: readonly Kind[], compute: () => T): () => T {
+    let cached: { versions: string; value: T } | undefined;
+    return () => {
+      const versions = kinds.map((kind) => this.store.replica(kind).version).join();
+      if (cached?.versions !== versions) cached = { versions, value: compute() };
+      return cached.value;
+    };
   }
 
   private itemsOf(collectionId: string) {
     return this.collections().find(({ id }) => id === collectionId)?.items ?? [];
   }
 
-  private change<K extends Kind>(kind: K, id: string, value: Value<K> | null): Edit[] {
-    return this.replicas[kind].change(id, value, this.world.now(), this.world.newId);
+  private change(kind: Kind, id: string, value: object | null, isMove = false): Edit[] {
+    const checked = value && rulesOf(kind)?.schema.parse(value);
+    const stored = this.store.replica(kind).current.get(id)?.stored;
+    return this.changeStored(kind, id, checked ? withUnknownFields(kind, stored, checked) : null, isMove);
   }
 
-  private commit(edits: Edit[]): void {
-    this.store.write(edits);
-    this.onChange?.();
+  private changeStored(kind: Kind, id: string, value: Fields | null, isMove = false): Edit[] {
+    return this.store.replica(kind).change(id, value, this.device.clock(), this.device.newId, isMove);
   }
 
   private time(): string {
-    return new Date(this.world.now()).toISOString();
+    return new Date(this.now()).toISOString();
   }
 }

@@ -1,92 +1,95 @@
-import type { DeviceStore } from '../device/deviceStore';
-import type { Edit } from '../device/rowStorage';
-import { derived, type Table } from '../device/table';
+import { parseRow, type Edit } from '../device/rowStorage';
+import { rulesOf, type Fields } from './kinds';
 import { byMaking } from './merge';
-import { changeSchema, recordSchema } from './schema';
-import type { Change, Entry, Kind, LibraryRecord, Value, Version } from './schema';
+import { changeSchema, recordSchema, type Change, type LibraryRecord } from './schema';
+import { isFields, isSameValue, readValue } from './values';
+import { VersionRows } from './versionRows';
 
-const changeKey = ({ chain, step }: Change) => `${chain}.${step}`;
+/** Counted over all stores, so that a value derived from one is never taken for another's. */
+let lastVersion = 0;
 
 /**
- * The device's copy of one kind of record: what the server has confirmed, and over it the changes that wait.
- * No row is ever rewritten. A newer version has a new key, so two tabs may write in any order.
+ * The device's copy of one kind of record, known to this release or not: what the server has confirmed, and over it
+ * the changes that wait. Its methods only describe edits, for `UserStore` to write.
  */
-export class Replica<K extends Kind> {
-  readonly tables: readonly [Table<LibraryRecord>, Table<Change>];
-  private readonly records: Table<LibraryRecord>;
-  private readonly changes: Table<Change>;
-  private readonly confirmed: () => Map<string, LibraryRecord>;
-  private readonly waiting: () => Map<string, Change>;
+export class Replica {
+  /** What stands for each id, and the part of it that this release can read. */
+  readonly current = new Map<string, { stored: Fields; value: Fields | undefined }>();
+  /** Changes whenever `current` does. */
+  version = 0;
+  readonly confirmed;
+  readonly waiting;
 
-  constructor(
-    store: DeviceStore,
-    readonly kind: K,
-  ) {
-    this.records = store.table(kind, recordSchema);
-    this.changes = store.table(`${kind}-change`, changeSchema);
-    this.tables = [this.records, this.changes];
-    this.confirmed = derived([this.records], () => latestById(this.records, (a, b) => a.revision - b.revision));
-    this.waiting = derived([this.changes], () => latestById(this.changes, byMaking));
+  constructor(readonly kind: string) {
+    this.confirmed = new VersionRows<LibraryRecord>(
+      recordSchema,
+      ({ revision }) => `record/${kind}/${revision}`,
+      (a, b) => a.revision - b.revision,
+    );
+    this.waiting = new VersionRows<Change>(
+      changeSchema,
+      ({ chain, step }) => `change/${kind}/${chain}.${step}`,
+      byMaking,
+    );
   }
 
-  get(id: string): Value<K> | undefined {
-    return ((this.waiting().get(id) ?? this.confirmed().get(id))?.value ?? undefined) as Value<K> | undefined;
+  /** Takes in a row whose key is `TYPE/KIND/NAME`. */
+  apply(type: string, name: string, text: string | null): void {
+    if (type === 'local') return this.show(name, parseFields(text));
+    const id = (type === 'record' ? this.confirmed : this.waiting).apply(`${type}/${this.kind}/${name}`, text);
+    if (id !== undefined) this.show(id, (this.waiting.of(id).at(-1) ?? this.confirmed.of(id).at(-1))?.value);
   }
 
-  list(): Entry<K>[] {
-    const waiting = this.waiting();
-    const entries: object[] = [];
-    for (const { id, value } of this.confirmed().values())
-      if (value && !waiting.has(id)) entries.push({ id, ...value });
-    for (const { id, value } of waiting.values()) if (value) entries.push({ id, ...value });
-    return entries as Entry<K>[];
-  }
-
-  /** Oldest first. */
-  queue(): Change[] {
-    return [...this.changes.rows.values()].sort(byMaking);
+  putLocal(id: string, value: Fields | null): Edit {
+    return [`local/${this.kind}/${id}`, value && JSON.stringify(value)];
   }
 
   /** Takes the place of the change that waited for this record, if one did. */
-  change(id: string, value: Value<K> | null, madeAt: number, newChain: () => string): Edit[] {
-    const last = this.waiting().get(id);
-    const change = {
-      ...({ kind: this.kind, id, value } as Version),
+  change(id: string, value: Fields | null, now: number, newChain: () => string, isMove = false): Edit[] {
+    if (rulesOf(this.kind)?.deviceOnly) return [this.putLocal(id, value)];
+    const shown = this.waiting.of(id).at(-1);
+    const last = shown?.restores ? undefined : shown;
+    // Moving what is still waiting to be added makes the adding no newer.
+    const isStillAdding = isMove && last !== undefined && last.onlyIf !== 'present';
+    const change = changeSchema.parse({
+      kind: this.kind,
+      id,
+      value,
       chain: last?.chain ?? newChain(),
       step: (last?.step ?? 0) + 1,
       // What the server confirms while a change waits stays hidden beneath it.
-      base: last?.base ?? this.confirmed().get(id)?.revision ?? 0,
-      madeAt,
-    };
-    return [this.enqueue(change), ...(last ? [this.dequeue(last)] : [])];
-  }
-
-  enqueue(change: Change): Edit {
-    return this.changes.put(changeKey(change), change);
-  }
-
-  dequeue(change: Change): Edit {
-    return this.changes.remove(changeKey(change));
+      base: last?.base ?? (shown?.restores ?? this.confirmed.of(id).at(-1))?.revision ?? 0,
+      madeAt: isStillAdding ? last.madeAt : now,
+      onlyIf: isMove && !isStillAdding ? 'present' : undefined,
+    });
+    return [this.waiting.put(change), ...(last ? [this.waiting.remove(last)] : [])];
   }
 
   confirm(record: LibraryRecord): Edit[] {
-    const known = this.confirmed().get(record.id);
-    if (known && known.revision >= record.revision) return [];
-    const replaced = known ? [this.records.remove(String(known.revision))] : [];
-    return [this.records.put(String(record.revision), record), ...replaced];
+    const known = this.confirmed.of(record.id);
+    const notLost = this.waiting.of(record.id).filter(({ restores }) => restores?.revision === record.revision);
+    const edits = notLost.map((copy) => this.waiting.remove(copy));
+    if (known.some(({ revision }) => revision >= record.revision)) return edits;
+    return [this.confirmed.put(record), ...known.map((older) => this.confirmed.remove(older)), ...edits];
   }
 
-  /** Deletes the confirmed rows that could not be read. The server still has them. */
-  dropDamaged(): Edit[] {
-    return [...this.records.damaged].map((key) => this.records.remove(key));
+  /** A change for each confirmed record, that would give it back to a server which has lost it. */
+  copies(): Change[] {
+    return [...this.confirmed.rows.values()].map(({ kind, id, value, ...restores }) => {
+      return { kind, id, value, chain: `restored-${restores.revision}`, step: 1, base: 0, madeAt: 0, restores };
+    });
+  }
+
+  private show(id: string, stored: Fields | null | undefined): void {
+    const before = this.current.get(id)?.stored;
+    if (before && stored ? isSameValue(before, stored) : !before && !stored) return;
+    if (stored) this.current.set(id, { stored, value: readValue(this.kind, stored) });
+    else this.current.delete(id);
+    this.version = ++lastVersion;
   }
 }
 
-function latestById<T extends Version>({ rows }: Table<T>, compare: (a: T, b: T) => number): Map<string, T> {
-  const latest = new Map<string, T>();
-  for (const row of rows.values()) {
-    const other = latest.get(row.id);
-    if (!other || compare(row, other) > 0) latest.set(row.id, row);
-  }
-  return latest;
+function parseFields(text: string | null): Fields | undefined {
+  const value = parseRow(text);
+  return isFields(value) ? value : undefined;
 }

@@ -1,46 +1,55 @@
-import { SYNC_BATCH, SYNC_DELAY_MS } from '../../constants/library';
-import { isTemporary, type ApiClient, type ApiFailure, type ApiResult } from '../api/client';
+import { SYNC_BATCH, SYNC_BYTES, SYNC_DELAY_MS } from '../../constants/library';
+import { isTemporary, type ApiClient, type ApiFailure } from '../api/client';
+import type { Edit } from '../device/rowStorage';
 import { Observable } from '../observable';
 import { Retry } from '../retry';
-import type { Library } from './library';
-import { lookUpReplySchema, syncReplySchema, type Change, type SyncReply } from './schema';
+import { syncReplySchema, type Change, type Refused, type SyncReply } from './schema';
+import { putPosition, type UserStore } from './userStore';
+
+export type Refusal = Pick<Refused, 'code' | 'reason'> & { change: Change };
 
 export interface SyncState {
   /** Why the last round did not finish. */
   failure?: ApiFailure;
   /** True until the first round has ended. */
   starting?: boolean;
+  /** Changes that the server would not take. They stay on the device, and are tried again at the next launch. */
+  refused: readonly Refusal[];
 }
 
-/** Sends a library's changes, fetches those of other devices, and keeps its scores' details fresh. */
+const keyOf = ({ kind, chain, step }: Change) => `${kind}/${chain}.${step}`;
+
+/** Sends a store's changes, and fetches those of other devices. */
 export class Sync extends Observable<SyncState> {
-  protected state: SyncState = { starting: true };
+  protected state: SyncState = { starting: true, refused: [] };
   private readonly retry = new Retry(() => void this.now());
+  private readonly refused = new Map<string, Refusal>();
   private timer?: ReturnType<typeof setTimeout>;
   private running: Promise<unknown> = Promise.resolve();
   private next?: Promise<void>;
-  private active = false;
+  private stopListening?: () => void;
 
-  /** The token is the library's own account's, whoever has signed in since. A guest has none. */
+  /** The token is the store's own account's, whoever has signed in since. A guest has none. */
   constructor(
-    private readonly library: Library,
+    readonly store: UserStore,
     private readonly api: Pick<ApiClient, 'request'>,
     private readonly token: string | undefined,
+    private readonly clock: () => number = Date.now,
   ) {
     super();
   }
 
   start(): void {
-    this.active = true;
-    this.library.onChange = () => {
+    if (!this.token) return;
+    this.stopListening = this.store.onCommit(() => {
       clearTimeout(this.timer);
-      if (this.token) this.timer = setTimeout(() => void this.now(), SYNC_DELAY_MS);
-    };
+      this.timer = setTimeout(() => void this.now(), SYNC_DELAY_MS);
+    });
   }
 
   stop(): void {
-    this.active = false;
-    this.library.onChange = undefined;
+    this.stopListening?.();
+    this.stopListening = undefined;
     clearTimeout(this.timer);
     this.retry.reset();
   }
@@ -50,80 +59,130 @@ export class Sync extends Observable<SyncState> {
     return (this.running = this.next ??=
       this.running.then(async () => {
         this.next = undefined;
-        await this.library.store.settle();
-        if (!this.active) return;
-        if (!this.library.store.getState().loaded) return this.retry.later();
+        await this.store.settle();
+        if (!this.isActive()) return;
+        if (!this.store.getState().loaded) return this.retry.later();
         const failure = await this.round();
-        if (failure && isTemporary(failure) && this.active) this.retry.later();
+        if (failure && isTemporary(failure) && this.isActive()) this.retry.later();
         else this.retry.reset();
-        this.publish({ failure });
+        this.publish({ failure, refused: this.stillRefused() });
       }));
   }
 
+  /** Like `now`, and also sends the refused changes again. */
+  tryAgain(): Promise<void> {
+    this.refused.clear();
+    return this.now();
+  }
+
+  /** Gives up the refused changes, so that this device shows what the account holds. */
+  discardRefused(): void {
+    this.store.write(this.stillRefused().map(({ change }) => this.dequeue(change)));
+    this.publish({ ...this.state, refused: this.stillRefused() });
+  }
+
+  private isActive(): boolean {
+    return this.stopListening !== undefined;
+  }
+
   private async round(): Promise<ApiFailure | undefined> {
-    if (!this.token && this.library.scores.all().length === 0) return undefined;
-    const result = await (this.token ? this.exchange() : this.lookUp([]));
-    return 'error' in result ? result.error : this.refreshScores(result.data.version);
-  }
-
-  /** Gives the catalogue's version, once nothing is left to send or fetch. */
-  private async exchange(): Promise<ApiResult<{ version: string }>> {
-    const { store, marks, world } = this.library;
-    const replicas = Object.values(this.library.replicas);
-    const damaged = replicas.flatMap((replica) => replica.dropDamaged());
-    if (damaged.length > 0) for (const edits of [[marks.remove('cursor')], damaged]) store.write(edits);
-
+    const { store } = this;
+    this.dropDamaged();
+    let [most, hasFetchedAll] = [SYNC_BATCH, false];
     for (;;) {
-      const waiting = replicas.flatMap((replica) => replica.queue());
-      const changes = waiting.slice(0, SYNC_BATCH);
-      const body = { since: Number(marks.rows.get('cursor') ?? 0), sentAt: world.now(), changes };
-      const result = await this.post('/sync', body, syncReplySchema.parse, this.token);
-      if ('error' in result) return result;
-      this.accept(result.data, changes);
-      if (!result.data.more && waiting.length === changes.length) return { data: { version: result.data.catalogue } };
+      const { position } = store;
+      const waiting = this.unsent();
+      // Most copies turn out not to be needed, once all that the server has is here.
+      const changes = waiting[0]?.restores && !hasFetchedAll ? [] : firstBatch(waiting, most);
+      const body = { ...position, sentAt: this.clock(), changes };
+      const { token } = this;
+      const result = await this.api.request({
+        method: 'POST',
+        path: '/sync',
+        body,
+        token,
+        parse: syncReplySchema.parse,
+      });
+      // Its account may have been erased meanwhile. If not, a later round gets the answer again.
+      if (!this.isActive()) return 'unauthorized';
+
+      if ('error' in result) {
+        const [first] = changes;
+        if (result.error !== 'rejected' || !first) return result.error;
+        // An older server, or a proxy, refuses a whole request. Halving it finds the change that is at fault.
+        most = Math.ceil(changes.length / 2);
+        const { code = result.error, message: reason = '' } = result.detail ?? {};
+        if (changes.length === 1) this.refused.set(keyOf(first), { change: first, code, reason });
+      } else if (store.position !== position) {
+        // Another tab has synced meanwhile, so this answer may be older than what is here.
+      } else if (result.data.restart) {
+        this.restart();
+        hasFetchedAll = false;
+      } else {
+        const hasFreedRoom = this.accept(result.data, changes);
+        most = Math.min(SYNC_BATCH, most * 2);
+        hasFetchedAll = !result.data.more;
+        if (hasFetchedAll && !hasFreedRoom && waiting.length === changes.length) return undefined;
+      }
     }
   }
 
-  private accept({ records, cursor }: SyncReply, sent: Change[]): void {
-    const { store, marks, replicas, scores } = this.library;
+  /** Returns whether changes that found the account full are worth sending again. */
+  private accept({ records, cursor, refused, checkpoint = '' }: SyncReply, sent: Change[]): boolean {
+    const { store } = this;
+    for (const { index, code, reason } of refused) {
+      const change = sent[index];
+      if (change) this.refused.set(keyOf(change), { change, code, reason });
+    }
+    const hasMoved = cursor !== store.position.since || checkpoint !== store.position.checkpoint;
     store.write([
-      ...scores.expect(records.flatMap(({ value }) => (value && 'scoreId' in value ? [value.scoreId] : []))),
-      ...records.flatMap((record) => replicas[record.kind].confirm(record)),
-      ...sent.map((change) => replicas[change.kind].dequeue(change)),
+      ...records.flatMap((record) => store.replica(record.kind).confirm(record)),
+      ...sent.flatMap((change) => (this.refused.has(keyOf(change)) ? [] : [this.dequeue(change)])),
+      ...(hasMoved ? [putPosition({ since: cursor, checkpoint })] : []),
     ]);
-    // Apart, so that the cursor is never on the device before the records that it covers.
-    if (cursor !== marks.rows.get('cursor')) store.write([marks.put('cursor', cursor)]);
+
+    if (!records.some(({ value }) => value === null)) return false;
+    const wasFull = [...this.refused].filter(([, { code }]) => code === 'library_full');
+    for (const [key] of wasFull) this.refused.delete(key);
+    return wasFull.length > 0;
   }
 
-  /** Asks for the scores that have no details yet, and for all of them if the catalogue has changed. */
-  private async refreshScores(version: string): Promise<ApiFailure | undefined> {
-    const { store, marks, scores } = this.library;
-    const stale = version !== marks.rows.get('catalogue');
-
-    for (const ids = stale ? scores.all() : scores.unknown(); ids.length > 0;) {
-      const batch = ids.splice(0, SYNC_BATCH);
-      const result = await this.lookUp(batch);
-      if ('error' in result) return result.error;
-      store.write(scores.lookedUp(batch, result.data.items));
-      // The catalogue is changing, or this server lags behind another, so the next round asks again.
-      if (result.data.version !== version) version = '';
-    }
-    if (version !== marks.rows.get('catalogue')) store.write([marks.put('catalogue', version)]);
-    return undefined;
+  /** What the server once confirmed may be lost to it. It all waits again, and stays on show, until it is fetched or sent. */
+  private restart(): void {
+    const edits = this.store
+      .replicas()
+      .flatMap((replica) => [
+        ...replica.copies().map((copy) => replica.waiting.put(copy)),
+        ...[...replica.confirmed.rows.keys()].map((key): Edit => [key, null]),
+      ]);
+    this.store.write([...edits, putPosition({ since: 0, checkpoint: '' })]);
   }
 
-  private lookUp(ids: string[]) {
-    return this.post('/score-lookup', { ids }, lookUpReplySchema.parse);
+  /** The server still has the confirmed rows that could not be read, so they are fetched again. */
+  private dropDamaged(): void {
+    const { store } = this;
+    const edits = store.replicas().flatMap(({ confirmed }) => [...confirmed.damaged].map((key): Edit => [key, null]));
+    if (edits.length > 0) store.write([...edits, putPosition({ ...store.position, since: 0 })]);
   }
 
-  /** An answer that comes after `stop` is dropped, as its account may have been erased. A later round gets it again. */
-  private async post<T>(
-    path: string,
-    body: object,
-    parse: (json: unknown) => T,
-    token?: string,
-  ): Promise<ApiResult<T>> {
-    const result = await this.api.request({ method: 'POST', path, body, parse, token: token ?? null });
-    return this.active ? result : { error: 'unauthorized' };
+  private unsent(): Change[] {
+    return this.store.queue().filter((change) => !this.refused.has(keyOf(change)));
   }
+
+  /** A refusal ends when its change is replaced or discarded. */
+  private stillRefused(): Refusal[] {
+    const waiting = new Set(this.refused.size > 0 ? this.store.queue().map(keyOf) : []);
+    for (const key of this.refused.keys()) if (!waiting.has(key)) this.refused.delete(key);
+    return [...this.refused.values()];
+  }
+
+  private dequeue(change: Change): Edit {
+    return this.store.replica(change.kind).waiting.remove(change);
+  }
+}
+
+function firstBatch(waiting: Change[], most: number): Change[] {
+  let size = 0;
+  const batch = waiting.slice(0, most);
+  return batch.filter((change, at) => (size += JSON.stringify(change).length) <= SYNC_BYTES || at === 0);
 }
