@@ -216,7 +216,7 @@ test('a code can be entered after the app was closed to fetch it', async () => {
   await tap(page, 'send-code');
   await page.getByLabel('6-digit code').waitFor();
   await reload(page);
-  await page.getByText(`the code that you asked for at ${email}`).waitFor();
+  await page.getByText(`the code for ${email}`).waitFor();
   await tap(page, 'sign-in');
   await page.getByLabel('6-digit code').fill(outboxCode(app.server, email));
   await tap(page, 'confirm-code');

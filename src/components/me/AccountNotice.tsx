@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { ACCOUNT } from '../../constants/strings/account';
+import { SPACE, TOUCH } from '../../constants/theme';
 import { useAccountModel } from '../../context/AccountProvider';
 import { useAccountState } from '../../hooks/me/useAccountState';
 import { usePendingSignOuts } from '../../hooks/me/usePendingSignOuts';
@@ -12,9 +14,15 @@ export function AccountNotice() {
   if (!useAccountState((state) => state.wasDeletedElsewhere)) return null;
   return (
     <Portal>
-      <NoticeBar stays onDismiss={dismissDeletion}>
-        {ACCOUNT.deleted}
-      </NoticeBar>
+      <View style={styles.aboveTabs}>
+        <NoticeBar stays onDismiss={dismissDeletion}>
+          {ACCOUNT.deleted}
+        </NoticeBar>
+      </View>
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({
+  aboveTabs: { flex: 1, marginBottom: TOUCH + SPACE.m, pointerEvents: 'box-none' },
+});

@@ -49,7 +49,7 @@ export function SignInForm() {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        style={styles.code}
+        style={[styles.code, sent.isLong && styles.longCode]}
         testID="sign-in-code"
       />
       <Button mode="contained" label={ACCOUNT.signIn} loading={busy} onPress={signIn} testID="confirm-code" />
@@ -64,5 +64,6 @@ export function SignInForm() {
 const styles = StyleSheet.create({
   form: { gap: SPACE.l },
   code: { fontFamily: FONTS.mono, fontSize: TYPE.heading.fontSize, letterSpacing: SPACE.s },
+  longCode: { letterSpacing: 0 },
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', marginTop: -SPACE.s },
 });

@@ -8,7 +8,7 @@ export const ME = {
     refusal: { title: 'You were signed out', hint: 'Sign in again to reach your library.' },
     deletion: { title: GUEST, hint: 'Your account was deleted, and its library erased from this device.' },
   },
-  codeWaiting: (address: string) => `Sign in with the code that you asked for at ${address}.`,
+  codeWaiting: (address: string) => `Sign in with the code for ${address}.`,
   signedInAs: 'Signed in as',
   metronomeSound: 'Metronome sound',
   metronomeSounds: { click: 'Click', wood: 'Wood', beep: 'Beep' },
