@@ -4,7 +4,7 @@ import { OPEN_AUDIO_AFTER_MS, RELEASE_MS } from '../constants/piano';
 import { openAudioDevice } from '../lib/adapters/audioDevice';
 import type { AudioDevice } from '../lib/adapters/audioDevice.types';
 import { openMicrophone } from '../lib/adapters/microphone';
-import { openMidi } from '../lib/adapters/midi';
+import { midiPorts } from '../lib/adapters/midi';
 import { Sampler } from '../lib/audio/sampler';
 import { Microphone } from '../lib/input/microphone';
 import { MidiKeyboard } from '../lib/input/midiKeyboard';
@@ -32,7 +32,7 @@ function openAudio(): Audio {
 
   return {
     piano,
-    inputs: { microphone: new Microphone(openMicrophone), midi: new MidiKeyboard(openMidi) },
+    inputs: { microphone: new Microphone(openMicrophone), midi: new MidiKeyboard(midiPorts()) },
     device: {
       ...device,
       wake() {

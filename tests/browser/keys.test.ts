@@ -5,12 +5,14 @@ import {
   isOnScreen,
   labelOf,
   LANDSCAPE,
+  reload,
   sounds,
   tap,
   textOf,
   touchscreen,
   untilIdle,
   untilLabel,
+  untilPlayer,
   untilSamples,
 } from '../support/app';
 import { note, notes } from '../support/musicxml';
@@ -27,6 +29,7 @@ const app = appUnderTest({
       at120([note('C4', 1, { notations: FINGER }) + note('E4', 1) + note('F#4', 2), note('G4')]),
       { difficulty: 1 },
     ],
+    held: [at120([bothHands(note('C4', 4), left('C2', 2) + left('C7', 2))]), ADVANCED],
     leaps: [at120([notes('C2 C4 C6 C8')]), ADVANCED],
   },
 });
@@ -78,6 +81,34 @@ test('a zoom keeps the awaited keys in view, and outlasts playing and a rotation
   await page.waitForFunction(() => document.querySelector('[data-testid="keyboard"]').firstChild.clientWidth > 800);
   await untilIdle(page);
   expect(await keyWidth()).toBeCloseTo(width, 1);
+});
+
+test.each(['close', 'apart'])('at 360×640 larger keys are never shorter in %s, and are remembered', async (title) => {
+  const page = await app.openPlayer(title, { viewport: { width: 360, height: 640 } });
+  const size = async () => {
+    const { width, height } = await boxOf(page, 'key-64');
+    return { width: Math.round(width), height };
+  };
+  let last = await size();
+  for (let zooms = 0; zooms < 2; zooms++) {
+    await tap(page, 'zoom-in');
+    await expectSoon(async () => (await size()).width).toBeGreaterThan(last.width);
+    expect((await size()).height).toBeGreaterThanOrEqual(last.height);
+    last = await size();
+  }
+  await reload(page);
+  await untilPlayer(page);
+  expect(await size()).toEqual(last);
+});
+
+test('a key that is written to be held does not keep the next one off screen', async () => {
+  const page = await app.openPlayer('held', { viewport: { width: 640, height: 360 } });
+  await tap(page, 'play-along', 'zoom-in', 'zoom-in', 'zoom-in', 'key-36');
+  await untilIdle(page);
+  expect(await touchWidth(page, 96)).toBe(0);
+  await (await touchscreen(page)).press([front(await boxOf(page, 'key-60'))]);
+  await untilLabel(page, 'key-96', 'C7, left hand');
+  await expectSoon(() => touchWidth(page, 96)).toBeGreaterThan(24);
 });
 
 test('only the map scrolls the keys, and it plays none', async () => {

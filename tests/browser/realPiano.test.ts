@@ -4,6 +4,8 @@ import { chordsOf } from '../../src/lib/timeline/chords';
 import { wholeTimeline } from '../../src/lib/timeline/timeline';
 import {
   appUnderTest,
+  boxOf,
+  countOf,
   isOnScreen,
   reload,
   sounds,
@@ -14,6 +16,7 @@ import {
   untilLabel,
   untilPlayer,
   untilSamples,
+  visit,
 } from '../support/app';
 import { asMicrophone } from '../support/hearing/microphoneFile';
 import { note } from '../support/musicxml';
@@ -26,7 +29,8 @@ const keysOf = (hands) => chordsOf(ode, hands).map(({ keys }) => [...keys.keys()
 
 const app = appUnderTest({
   scores: {
-    ode: readFileSync(join(__dirname, '../../catalogue/ode-to-joy.musicxml')),
+    ode: [readFileSync(join(__dirname, '../../catalogue/ode-to-joy.musicxml')), { difficulty: 1 }],
+    widest: at120([bothHands(note('C8', 4), left('A0', 4))]),
     wide: at120([bothHands(note('C4', 2) + note('E4', 2), left('C2', 2) + left('G2', 2))]),
   },
   browserArgs: () => asMicrophone(ode, 1.5),
@@ -35,6 +39,12 @@ const app = appUnderTest({
 function watchMicrophone() {
   const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   window.tracks = [];
+  window.worklets = 0;
+  const { addModule } = AudioWorklet.prototype;
+  AudioWorklet.prototype.addModule = function (...args) {
+    window.worklets++;
+    return addModule.apply(this, args);
+  };
   navigator.mediaDevices.getUserMedia = async (wanted) => {
     const stream = await open(wanted);
     window.tracks.push(...stream.getTracks());
@@ -61,11 +71,11 @@ const untilMicrophone = (page, on) =>
   page.waitForFunction((wanted) => window.tracks.some((track) => track.readyState === 'live') === wanted, on);
 const untilHits = (page, count) => page.getByTestId('hit-count').getByText(String(count), { exact: true }).waitFor();
 
-async function strike(page, keys) {
+async function strike(page, keys, channel = 0) {
   await page.waitForFunction(() => window.isHeard());
   await page.evaluate(
-    (all) => [80, 0].forEach((velocity) => all.forEach((key) => window.send(0x90, key, velocity))),
-    keys,
+    ([all, status]) => [80, 0].forEach((velocity) => all.forEach((key) => window.send(status, key, velocity))),
+    [keys, 0x90 + channel],
   );
 }
 
@@ -102,6 +112,91 @@ test('Ode to Joy is played through from a sound file given as the microphone', a
   await tap(page, 'play-along');
   await untilMicrophone(page, false);
 }, 150_000);
+
+test('one audio context serves every use of the microphone', async () => {
+  const page = await app.openPlayer('wide', { permissions: ['microphone'], ...running(watchMicrophone) });
+  for (let use = 0; use < 3; use++) {
+    await tap(page, 'player-options', 'input-microphone');
+    await page.waitForFunction(() => document.querySelector('[data-testid="input-level"]')?.ariaValueNow > 6);
+    await tap(page, 'player-options-done');
+    await untilMicrophone(page, false);
+  }
+  expect(await page.evaluate(() => [window.tracks.length, window.worklets])).toEqual([3, 1]);
+});
+
+test.each([
+  { width: 360, height: 640 },
+  { width: 844, height: 390 },
+])('at %j a refusal brings the full keys back, covers none of them, and is told once', async (viewport) => {
+  const page = await app.openPlayer('widest', { permissions: [], viewport });
+  const fullKey = await boxOf(page, 'key-21');
+  await tap(page, 'play-along', 'player-options', 'input-microphone');
+  await untilStatus(page, 'is not allowed');
+  await tap(page, 'player-options-done');
+  const notice = page.getByRole('button', { name: 'Dismiss' });
+  await expectSoon(() => boxOf(page, 'key-21')).toEqual(fullKey);
+  const [cross, score] = [await notice.boundingBox(), await boxOf(page, 'score-page')];
+  expect([cross.y >= score.y, cross.y + cross.height <= score.y + score.height]).toEqual([true, true]);
+
+  await visit(page, `/play/${app.scores.wide.id}`);
+  await untilPlayer(page);
+  await tap(page, 'play-along', 'key-36', 'key-60');
+  await untilHits(page, 2);
+  expect([await notice.count(), await countOf(page, 'zoom-in')]).toEqual([0, 1]);
+});
+
+test('beside a real piano an easy piece keeps its falling notes, and the score no more room than before', async () => {
+  const page = await app.openPlayer('ode', running(fakeMidi));
+  const before = await boxOf(page, 'score-page');
+  await tap(page, 'player-options', 'input-midi', 'player-options-done');
+  await expectSoon(() => countOf(page, 'zoom-in')).toBe(0);
+  expect(await countOf(page, 'falling-notes')).toBe(1);
+  expect((await boxOf(page, 'score-page')).height).toBeLessThanOrEqual(before.height);
+});
+
+test("the guide's octave labels are whole, even on 88 keys", async () => {
+  const page = await app.openPlayer('widest', { viewport: { width: 360, height: 640 }, ...running(fakeMidi) });
+  await tap(page, 'player-options', 'input-midi', 'player-options-done');
+  await page.getByTestId('player-options-done').waitFor({ state: 'detached' });
+  await page.addStyleTag({ content: '[data-testid^="key-"] * { pointer-events: auto !important }' });
+  for (let octave = 1; octave <= 8; octave++) {
+    const label = page.getByTestId('keyboard').getByText(`C${octave}`, { exact: true });
+    const isWhole = await label.evaluate((node) => {
+      const { left, right, top, bottom } = node.getBoundingClientRect();
+      return [left + 1, right - 1].every((x) => document.elementFromPoint(x, (top + bottom) / 2) === node);
+    });
+    expect({ octave, isWhole }).toEqual({ octave, isWhole: true });
+  }
+});
+
+test('play-along says when no keyboard is connected, and when the cable is out', async () => {
+  const page = await app.openPlayer('wide', running(fakeMidi));
+  await tap(page, 'player-options', 'input-midi', 'player-options-done', 'play-along');
+  await page.getByTestId('player-options-done').waitFor({ state: 'detached' });
+  await page.getByText('No keyboard found').waitFor();
+  await page.evaluate(() => window.plug('Digital Piano'));
+  await page.getByText('No keyboard found').waitFor({ state: 'detached' });
+  await page.evaluate(() => window.plug('Digital Piano', 'disconnected'));
+  await page.getByText('cable is out').waitFor();
+  await page.getByRole('button', { name: 'Use screen' }).click();
+  await page.getByTestId('zoom-in').waitFor();
+});
+
+test('a transposed keyboard on channel 10 is followed once the offer is taken, with a clean tally', async () => {
+  const page = await app.openPlayer('ode', running(fakeMidi));
+  await chooseMidi(page, 'Kawai CA49');
+  await tap(page, 'player-options-done', 'hand-right', 'play-along');
+  await untilIdle(page);
+  const tune = keysOf('right').flat();
+  for (const key of tune.slice(0, 14)) await strike(page, [key + 6], 9);
+  await page.getByText('Your keyboard plays 6 semitones high.').waitFor();
+  await page.getByRole('button', { name: 'Follow it' }).click();
+  await strike(page, [tune[0] + 6], 9);
+  await untilHits(page, 1);
+  expect(await textOf(page, 'miss-count')).toMatch(/\b0$/);
+  await tap(page, 'player-options', 'reset-transposition');
+  await expectSoon(() => countOf(page, 'reset-transposition')).toBe(0);
+});
 
 test('a refused microphone is explained, and the keys on the screen still work', async () => {
   const page = await app.openPlayer('wide', { permissions: [] });

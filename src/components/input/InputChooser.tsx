@@ -1,10 +1,10 @@
 import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { ANDROID_WITHOUT_LOCATION } from '../../constants/input';
 import { COMMON } from '../../constants/strings/common';
 import { INPUT } from '../../constants/strings/input';
 import { SPACE } from '../../constants/theme';
-import { useAudio } from '../../context/AudioProvider';
-import { useInputChoice } from '../../hooks/input/useInputChoice';
 import { OFFERED_SOURCES, useInputStatus } from '../../hooks/input/useInputStatus';
+import { useMidiStatus } from '../../hooks/input/useMidi';
 import type { NoteSource } from '../../lib/keyboard/noteInput';
 import { Button } from '../common/Button';
 import { Segments } from '../common/Segments';
@@ -13,29 +13,29 @@ import { LevelMeter } from './LevelMeter';
 import { MidiOptions } from './MidiOptions';
 
 const NAMES = Object.fromEntries(OFFERED_SOURCES.map((source) => [source, INPUT.sources[source]]));
-const REMEDY = Platform.OS === 'web' ? INPUT.allowInBrowser : INPUT.allowInSettings;
 
-/** The choice of screen, microphone or MIDI keyboard, and how the chosen one is doing. */
+function remedyFor(source: NoteSource): string {
+  if (Platform.OS === 'web') return INPUT.allowInBrowser;
+  if (Platform.OS !== 'android' || source !== 'midi') return INPUT.allowInSettings;
+  return INPUT.bluetooth.allowOnAndroid(Number(Platform.Version) < ANDROID_WITHOUT_LOCATION);
+}
+
+/** The choice of screen, microphone or MIDI keyboard, with the chosen one's status. */
 export function InputChooser() {
-  const { inputs } = useAudio()();
-  const [{ source }, change] = useInputChoice();
-  const { status, names, failure, retry } = useInputStatus();
-
-  function choose(chosen: NoteSource) {
-    change({ source: chosen });
-    if (chosen !== 'screen') inputs[chosen].ask();
-  }
+  const { source, status, failure, choose } = useInputStatus();
+  const { names, link, problem } = useMidiStatus();
 
   function hint() {
+    if (failure) {
+      const remedy = failure.reason === 'refused' ? [remedyFor(failure.source)] : [];
+      return [failure.message, ...remedy, INPUT.screenWorks].join(' ');
+    }
     if (source === 'screen') return INPUT.screenHint;
-    if (failure)
-      return [failure.message, ...(failure.reason === 'refused' ? [REMEDY] : []), INPUT.screenWorks].join(' ');
     if (source === 'microphone') return INPUT.microphoneHint;
     if (status !== 'on') return INPUT.asking;
-    return names.length > 0 ? INPUT.connected(names) : INPUT.noKeyboard;
+    return link === 'connecting' ? INPUT.bluetooth.connecting : (problem ?? INPUT.connected(names));
   }
 
-  const failed = source !== 'screen' && failure;
   return (
     <View style={styles.chooser}>
       <Segments
@@ -45,19 +45,19 @@ export function InputChooser() {
         onChoose={choose}
         testID="input"
       />
-      <Text variant="small" tone={failed ? 'danger' : 'muted'} aria-live="polite" testID="input-status">
+      <Text variant="small" tone={failure ? 'danger' : 'muted'} aria-live="polite" testID="input-status">
         {hint()}
       </Text>
-      {failed && failed.reason !== 'unsupported' && (
+      {failure && failure.reason !== 'unsupported' && (
         <View style={styles.actions}>
-          <Button label={COMMON.retry} onPress={retry} />
-          {failed.reason === 'refused' && Platform.OS !== 'web' && (
+          <Button label={COMMON.retry} onPress={failure.retry} />
+          {failure.reason === 'refused' && Platform.OS !== 'web' && (
             <Button label={INPUT.openSettings} onPress={() => void Linking.openSettings()} />
           )}
         </View>
       )}
       {source === 'microphone' && <LevelMeter />}
-      {source === 'midi' && <MidiOptions />}
+      {source === 'midi' && <MidiOptions isOpen={status === 'on'} />}
     </View>
   );
 }

@@ -2,19 +2,22 @@ import { KEYBOARD_SIZES } from '../../constants/input';
 import { INPUT } from '../../constants/strings/input';
 import { useAudio } from '../../context/AudioProvider';
 import { useInputChoice } from '../../hooks/input/useInputChoice';
-import { useInputStatus } from '../../hooks/input/useInputStatus';
-import { useListening } from '../../hooks/input/useListening';
-import { StepperRow, SwitchRow } from '../player/options/OptionRows';
+import { useMidiListening, useMidiStatus } from '../../hooks/input/useMidi';
+import { Button } from '../common/Button';
+import { OptionRow, StepperRow, SwitchRow } from '../player/options/OptionRows';
+import { BluetoothKeyboards } from './BluetoothKeyboards';
 
-/** Holds MIDI open while it shows, so that a keyboard is seen to be found. */
-export function MidiOptions() {
+/** Holds MIDI open while it shows, so that the user sees their keyboard connect. */
+export function MidiOptions({ isOpen }: { isOpen: boolean }) {
+  const { midi } = useAudio()().inputs;
   const [{ soundsMidi }, change] = useInputChoice();
-  const { size, failure } = useInputStatus();
-  useListening(useAudio()().inputs.midi, true, () => [() => undefined]);
+  const { size, semitones } = useMidiStatus();
+  useMidiListening(true, () => [() => undefined]);
   const place = KEYBOARD_SIZES.indexOf(size);
-  if (failure) return null;
+  if (!isOpen) return null;
   return (
     <>
+      {midi.bluetooth && <BluetoothKeyboards bluetooth={midi.bluetooth} />}
       <StepperRow
         label={INPUT.keyCount}
         hint={INPUT.keyCountHint}
@@ -26,6 +29,11 @@ export function MidiOptions() {
       >
         {String(size)}
       </StepperRow>
+      {semitones !== 0 && (
+        <OptionRow label={INPUT.transposed} hint={INPUT.interval(semitones)}>
+          <Button compact label={INPUT.reset} onPress={() => midi.transpose(0)} testID="reset-transposition" />
+        </OptionRow>
+      )}
       <SwitchRow
         label={INPUT.soundsMidi}
         hint={INPUT.soundsMidiHint}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { KEY_WIDTH } from '../../constants/keyboard';
+import { HIGHEST_KEY } from '../../constants/piano';
 import { KEYBOARD } from '../../constants/strings/keyboard';
 import { RADIUS, type Colours } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
@@ -43,6 +44,8 @@ export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, l
   const mark = tone === 'correct' || tone === 'wrong' ? MARKS[tone] : undefined;
   const roomy = keyWidth >= KEY_WIDTH.named;
   const showsName = named || (labels && (tone ? roomy : isC));
+  // On narrow keys a name is wider than its key, so it is drawn over the neighbours, on a ground of its own.
+  const overhangs = showsName && !black && !roomy;
   const name = (isC ? keyName : noteName)(midi, flat, names);
   const fill = { backgroundColor: colours[tone ?? `${black ? 'black' : 'white'}Key${down ? 'Down' : ''}`] };
   const spoken = keyName(midi, flat, names);
@@ -59,6 +62,7 @@ export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, l
       style={[
         styles.key,
         black ? styles.black : styles.white,
+        overhangs && styles.overNeighbours,
         down && styles.down,
         { left: left * keyWidth, width: width * keyWidth },
         fill,
@@ -74,8 +78,13 @@ export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, l
         </View>
       )}
       {showsName && (
-        <View style={styles.label}>
-          <Text variant="caption" tone={ink} allowFontScaling={false} style={black && [styles.blackName, fill]}>
+        <View style={[styles.label, overhangs && midi === HIGHEST_KEY && styles.lastLabel]}>
+          <Text
+            variant="caption"
+            tone={ink}
+            allowFontScaling={false}
+            style={(black || overhangs) && [styles.ownGround, fill]}
+          >
             {name}
           </Text>
         </View>
@@ -95,8 +104,9 @@ const useStyles = themedStyles((colours) => ({
     userSelect: 'none',
   },
   white: { bottom: 0, paddingBottom: 2, borderRightWidth: 1, borderBottomWidth: 3, borderColor: colours.keyEdge },
+  overNeighbours: { zIndex: 1 },
   black: {
-    zIndex: 1,
+    zIndex: 2,
     height: `${BLACK_LENGTH * 100}%`,
     borderWidth: 1,
     borderTopWidth: 0,
@@ -114,6 +124,6 @@ const useStyles = themedStyles((colours) => ({
     pointerEvents: 'none',
   },
   label: { width: 36, alignItems: 'center', pointerEvents: 'none' },
-  // A narrow black key is thinner than its name, which therefore brings its own ground.
-  blackName: { borderRadius: 3, paddingHorizontal: 1 },
+  lastLabel: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  ownGround: { borderRadius: 3, paddingHorizontal: 1 },
 }));

@@ -8,7 +8,7 @@ import { countRight, type Quiz } from '../../lib/learn/quiz';
 import { BackButton } from '../common/BackButton';
 import { Screen } from '../common/Screen';
 import { Text, TextScaleLimit } from '../common/Text';
-import { InputFailure } from '../input/InputFailure';
+import { InputNotice } from '../input/InputNotice';
 import { DrillKeys } from './DrillKeys';
 import { Feedback } from './Feedback';
 import { Paper } from './Paper';
@@ -54,23 +54,25 @@ export function QuizView({ quiz }: { quiz: Quiz }) {
   return (
     <Screen>
       <TextScaleLimit value={BAR_TEXT_SCALE}>
-        {short ? (
-          <View style={[styles.question, styles.sideways]}>
-            <View style={styles.side}>
+        <View style={styles.grows}>
+          {short ? (
+            <View style={[styles.question, styles.sideways]}>
+              <View style={styles.side}>
+                {progress}
+                {verdict}
+              </View>
+              {staff}
+            </View>
+          ) : (
+            <View style={[styles.question, styles.upright]}>
               {progress}
+              {staff}
               {verdict}
             </View>
-            {staff}
-          </View>
-        ) : (
-          <View style={[styles.question, styles.upright]}>
-            {progress}
-            {staff}
-            {verdict}
-          </View>
-        )}
+          )}
+          <InputNotice />
+        </View>
         <DrillKeys drill={drill} state={state} clock={clock} onNote={onNote} />
-        <InputFailure />
       </TextScaleLimit>
     </Screen>
   );

@@ -1,3 +1,10 @@
+/** "an octave low", "2 semitones high". */
+function interval(semitones: number): string {
+  const size = Math.abs(semitones);
+  const [count, one, many] = size % 12 === 0 ? [size / 12, 'an octave', 'octaves'] : [size, 'a semitone', 'semitones'];
+  return `${count === 1 ? one : `${count} ${many}`} ${semitones > 0 ? 'high' : 'low'}`;
+}
+
 export const INPUT = {
   title: 'Play on',
   sources: { screen: 'Screen', microphone: 'Microphone', midi: 'MIDI' },
@@ -6,6 +13,35 @@ export const INPUT = {
   asking: 'Waiting for your permission…',
   level: 'Microphone level',
   noKeyboard: 'No keyboard found. Plug one in and switch it on.',
+  unplugged: 'The keyboard’s cable is out, or it is switched off.',
+  useScreen: 'Use screen',
+  seemsTransposed: (semitones: number) =>
+    semitones === 0 ? 'Your keyboard is back at written pitch.' : `Your keyboard plays ${interval(semitones)}.`,
+  followIt: 'Follow it',
+  transposed: 'Following a transposed keyboard',
+  interval: (semitones: number) => `It plays ${interval(semitones)}`,
+  reset: 'Reset',
+  bluetooth: {
+    scanning: 'Looking for Bluetooth keyboards. Switch on your piano’s Bluetooth MIDI.',
+    needsLocation: 'This Android finds them only while Location is on.',
+    unnamed: 'MIDI keyboard',
+    connect: 'Connect',
+    connectTo: (name: string) => `Connect to ${name}`,
+    connecting: 'Connecting… If you are asked to pair, accept.',
+    forget: 'Forget',
+    pairingHint: 'If no request to pair shows, remove it in the phone’s Bluetooth settings first.',
+    allowOnAndroid: (isOld: boolean) =>
+      isOld
+        ? 'Allow Location in Settings: this Android needs it to find a keyboard.'
+        : 'To play on your piano, allow Nearby devices in Settings.',
+    problems: {
+      idle: () => 'No keyboard is connected.',
+      off: () => 'Bluetooth is off. Switch it on to connect your keyboard.',
+      searching: (name: string) => `${name} is out of reach or switched off.`,
+      unpaired: (name: string) => `${name} did not pair.`,
+      failed: (name: string) => `${name} sends no MIDI. Switch it off and on.`,
+    },
+  },
   connected: (names: readonly string[]) => `Connected: ${names.join(', ')}`,
   keyCount: 'Keys on your keyboard',
   keyCountHint: 'Notes beyond them play by themselves',
@@ -19,6 +55,11 @@ export const INPUT = {
       refused: 'The microphone is not allowed.',
       unavailable: 'The microphone is missing or busy.',
       unsupported: 'The microphone needs an https address.',
+    },
+    bluetooth: {
+      refused: 'Bluetooth is not allowed.',
+      unavailable: 'Bluetooth could not be started.',
+      unsupported: 'This device has no Bluetooth for keyboards.',
     },
     midi: {
       refused: 'MIDI is not allowed.',

@@ -1,14 +1,16 @@
 import { useLayoutEffect, useRef } from 'react';
 import { HEARD_KEY_MS } from '../../constants/input';
 import { useAudio } from '../../context/AudioProvider';
+import type { KeyAction } from '../../lib/input/midi';
 import type { NoteTarget } from '../../lib/input/noteTarget';
-import { MidiKeys } from '../../lib/input/midi';
+import { Sustain } from '../../lib/input/sustain';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
 import { useInputChoice } from './useInputChoice';
 import { useListening } from './useListening';
+import { useMidiListening } from './useMidi';
 
-/** Plays the chosen real piano into a practice while it is `active`. Returns the choice. */
-export function useInstrument({ active, ...practice }: NoteTarget & { active: boolean }) {
+/** Plays the chosen real piano into a practice while it is `active`. */
+export function useInstrument({ active, ...practice }: NoteTarget & { active: boolean }): void {
   const { device, inputs } = useAudio()();
   const [choice] = useInputChoice();
   const target = useRef(practice);
@@ -36,14 +38,11 @@ export function useInstrument({ active, ...practice }: NoteTarget & { active: bo
     return [receive];
   });
 
-  useListening(inputs.midi, active && choice.source === 'midi', () => {
-    const keys = new MidiKeys();
-    const send = (changes: ReturnType<MidiKeys['read']>, ageMs = 0) => {
-      for (const key of changes) play({ ...key, atMs: practice.output.now() - ageMs, source: 'midi' });
+  useMidiListening(active, () => {
+    const sustain = new Sustain();
+    const send = (keys: KeyAction[], ageMs = 0) => {
+      for (const key of keys) play({ ...key, atMs: practice.output.now() - ageMs, source: 'midi' });
     };
-    const releaseAll = () => send(keys.releaseAll());
-    return [(event) => ('message' in event ? send(keys.read(event.message), event.ageMs) : releaseAll()), releaseAll];
+    return [({ ageMs, ...action }) => send(sustain.apply(action), ageMs), () => send(sustain.releaseAll())];
   });
-
-  return choice;
 }

@@ -8,14 +8,13 @@ function watchAppState(onChange: () => void) {
   return () => subscription.remove();
 }
 
-/**
- * Holds an instrument open while it is `wanted`, its screen shows and the app is in front. `start` makes the receiver
- * for each such stretch, and may also return what to do at its end.
- */
+export type Receiver<Event> = [receive: (event: Event) => void, end?: () => void];
+
+/** Holds an instrument open while it is `wanted`, its screen shows and the app is in front. Each time calls `start`. */
 export function useListening<Event>(
   instrument: Instrument<Event>,
   wanted: boolean,
-  start: () => [receive: (event: Event) => void, end?: () => void],
+  start: () => Receiver<Event>,
 ): void {
   const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
   const listens = useIsFocused() && inFront && wanted;

@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useOpenScore } from '../../context/PlayerProvider';
-import { rangeOf, shiftToHold } from '../../lib/input/midi';
+import { rangeOf, shiftToHold } from '../../lib/input/keyboardSize';
 import { usePlayerState } from '../player/usePlayerState';
 import { useInputChoice } from './useInputChoice';
-import { useInputStatus } from './useInputStatus';
 import { useInstrument } from './useInstrument';
+import { useMidiStatus } from './useMidi';
 
-/** Plays the chosen real piano into the open player. The microphone is on for play-along alone. */
+/** Plays the chosen real piano into the open player. The microphone is on only in a mode that takes notes. */
 export function usePlayerInput(): void {
   const { player } = useOpenScore();
   const [{ source, soundsMidi }] = useInputChoice();
-  const { size } = useInputStatus();
+  const { size } = useMidiStatus();
   const [octaves, setOctaves] = useState(0);
   const takesNotes = usePlayerState((state) => state.takesNotes);
 

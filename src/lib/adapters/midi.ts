@@ -1,7 +1,11 @@
-import type { Open } from '../input/instrument';
-import type { MidiEvent } from '../input/midi';
+import { BluetoothMidi } from '../input/bluetooth/bluetoothMidi';
+import type { MidiPorts } from '../input/midiKeyboard';
+import { openRadio } from './bluetooth';
 
-/** MIDI on a phone would need a native module. */
-export const OFFERS_MIDI: boolean = false;
+export const OFFERS_MIDI: boolean = true;
 
-export const openMidi: Open<MidiEvent> = async () => 'unsupported';
+/** A phone has MIDI over Bluetooth only. USB would need a native module of our own. */
+export function midiPorts(): MidiPorts {
+  const bluetooth = new BluetoothMidi(openRadio());
+  return { open: bluetooth.open, bluetooth };
+}

@@ -1,11 +1,12 @@
 import type { Open } from '../input/instrument';
 import type { MidiEvent } from '../input/midi';
+import type { MidiPorts } from '../input/midiKeyboard';
 import { failureOf } from './browserFailure';
 
 /** A browser without Web MIDI, as on every iPhone, does not show the choice. */
 export const OFFERS_MIDI = 'requestMIDIAccess' in navigator;
 
-export const openMidi: Open<MidiEvent> = async ({ onEvent }) => {
+const open: Open<MidiEvent> = async ({ onEvent }) => {
   const access = await navigator.requestMIDIAccess().catch(failureOf);
   if (typeof access === 'string') return access;
 
@@ -31,3 +32,5 @@ export const openMidi: Open<MidiEvent> = async ({ onEvent }) => {
     });
   };
 };
+
+export const midiPorts = (): MidiPorts => ({ open });

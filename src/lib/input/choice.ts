@@ -7,6 +7,8 @@ export const choiceSchema = z.object({
   soundsMidi: z.boolean().catch(false),
   /** Unset, it goes by the keyboard's name. */
   size: z.literal(KEYBOARD_SIZES).optional().catch(undefined),
+  /** The Bluetooth keyboard to reconnect to. Its id means nothing on another device. */
+  bluetooth: z.object({ id: z.string(), name: z.string() }).optional().catch(undefined),
 });
 
 export type InputChoice = z.infer<typeof choiceSchema>;

@@ -1,31 +1,27 @@
 import { Observable } from '../observable';
 
 export type InputFailure = 'refused' | 'unavailable' | 'unsupported';
+export type InputStatus = 'off' | 'opening' | 'on' | InputFailure;
 
-export interface InstrumentState {
-  status: 'off' | 'opening' | 'on' | InputFailure;
-  /** Of the MIDI keyboards that are plugged in. */
-  names?: readonly string[];
-}
-
-/** An open device, as the way to close it, or why there is none. */
+/** The function that closes an open device, or why it did not open. */
 export type Opened = (() => unknown) | InputFailure;
 
-export interface Opener<Event> {
+export interface OpenOptions<Event> {
   /** Whether the system's permission prompt may show. */
   mayAsk: boolean;
   onEvent(event: Event): void;
   onLost(): void;
 }
 
-export type Open<Event> = (to: Opener<Event>) => Promise<Opened>;
+export type Open<Event> = (options: OpenOptions<Event>) => Promise<Opened>;
 
-export const isFailure = (status: InstrumentState['status']): status is InputFailure =>
-  status !== 'off' && status !== 'opening' && status !== 'on';
+/** Failures that trying again later does not mend. */
+export const isLasting = (status: InputStatus) => status === 'refused' || status === 'unsupported';
+export const isFailure = (status: InputStatus): status is InputFailure => isLasting(status) || status === 'unavailable';
 
 /** An input device that is open exactly while somebody listens to it. */
-export class Instrument<Event> extends Observable<InstrumentState> {
-  protected state: InstrumentState = { status: 'off' };
+export class Instrument<Event> extends Observable<{ status: InputStatus }> {
+  protected state: { status: InputStatus } = { status: 'off' };
   private readonly receivers = new Set<(event: Event) => void>();
   private close?: () => unknown;
   private mayAsk = false;
@@ -36,37 +32,39 @@ export class Instrument<Event> extends Observable<InstrumentState> {
     super();
   }
 
-  /** Returns the way to stop. */
+  /** Returns the function that stops listening. */
   listen(receiver: (event: Event) => void): () => void {
     this.receivers.add(receiver);
-    this.settle();
+    this.openOrClose();
     return () => {
       this.receivers.delete(receiver);
-      this.settle();
+      this.openOrClose();
     };
   }
 
   /** The user has chosen this input, or wants another try, so the next opening may ask for permission. */
   readonly ask = (): void => {
     this.mayAsk = true;
-    this.settle();
+    this.dismiss();
+    this.openOrClose();
   };
 
-  protected open(to: Opener<Event>): Promise<Opened> {
-    return this.openDevice(to);
+  /** A lasting failure stays in the state, to be explained, until this is called. */
+  readonly dismiss = (): void => {
+    if (isLasting(this.state.status)) this.publish({ status: 'off' });
+  };
+
+  protected open(options: OpenOptions<Event>): Promise<Opened> {
+    return this.openDevice(options);
   }
 
-  protected receive(event: Event): void {
-    for (const receiver of this.receivers) receiver(event);
-  }
-
-  private settle(lost = false): void {
+  private openOrClose(lost = false): void {
     this.queue = this.queue.then(async () => {
       const wanted = this.receivers.size > 0;
       if (wanted && !lost) return this.close ? undefined : this.start();
       const { close } = this;
       this.close = undefined;
-      this.publish({ status: wanted ? 'unavailable' : 'off' });
+      if (!isLasting(this.state.status)) this.publish({ status: wanted ? 'unavailable' : 'off' });
       await Promise.resolve().then(close).catch(console.warn);
     });
   }
@@ -78,10 +76,10 @@ export class Instrument<Event> extends Observable<InstrumentState> {
     this.publish({ status: 'opening' });
     const opened = await this.open({
       mayAsk,
-      onEvent: (event) => this.receive(event),
-      onLost: () => this.settle(true),
+      onEvent: (event) => this.receivers.forEach((receiver) => receiver(event)),
+      onLost: () => this.openOrClose(true),
     }).catch((): Opened => 'unavailable');
     if (typeof opened === 'function') this.close = opened;
-    this.publish({ ...this.state, status: typeof opened === 'function' ? 'on' : opened });
+    this.publish({ status: typeof opened === 'function' ? 'on' : opened });
   }
 }

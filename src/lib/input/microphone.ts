@@ -1,6 +1,6 @@
 import { METER } from '../../constants/input';
 import { clamp } from '../numbers';
-import { Instrument, type Opened, type Opener } from './instrument';
+import { Instrument, type Opened, type OpenOptions } from './instrument';
 import type { Chunk, NoteTarget } from './noteTarget';
 
 export type { Chunk, NoteTarget };
@@ -15,9 +15,9 @@ export class Microphone extends Instrument<Chunk> {
     return (chunk) => (receive ??= this.hearNotes?.(target))?.(chunk);
   }
 
-  protected override async open(to: Opener<Chunk>): Promise<Opened> {
+  protected override async open(options: OpenOptions<Chunk>): Promise<Opened> {
     ({ hearNotes: this.hearNotes } = await import('./hearNotes'));
-    return super.open(to);
+    return super.open(options);
   }
 }
 

@@ -1,15 +1,35 @@
-import { MidiKeys, rangeOf, shiftToHold, sizeByName } from './midi';
+import { DRUM_SILENCE_MS } from '../../constants/input';
+import { MidiDecoder } from './midi';
+import { MidiKeyboard } from './midiKeyboard';
+import { Sustain } from './sustain';
 
 const on = (key, velocity = 80, channel = 0) => [0x90 + channel, key, velocity];
-const off = (key) => [0x80, key, 64];
-const pedal = (value) => [0xb0, 64, value];
-const told = (...messages) => {
-  const keys = new MidiKeys();
-  return messages.map((message) => keys.read(message).map(({ midi, down }) => (down ? midi : -midi)));
-};
+const off = (key, channel = 0) => [0x80 + channel, key, 64];
+const control = (number, value = 0, channel = 0) => [0xb0 + channel, number, value];
+const pedal = (value) => control(64, value);
+const signed = (keys) => keys.map(({ midi, down }) => (down ? midi : -midi));
 
-test('a key goes down with its velocity, and velocity 0 is a release', () => {
-  expect(new MidiKeys().read(on(60, 33, 4))).toEqual([{ midi: 60, down: true, velocity: 33 }]);
+/** The keys that a practice is told of after each message. A number is a wait. */
+function told(...messages) {
+  const [decoder, sustain] = [new MidiDecoder(), new Sustain()];
+  let nowMs = 0;
+  return messages.map((message) => {
+    if (typeof message === 'number') nowMs += message;
+    return signed(decoder.read(message, nowMs).flatMap((action) => sustain.apply(action)));
+  });
+}
+
+async function connected(...keyboards) {
+  let send;
+  const midi = new MidiKeyboard({ open: async ({ onEvent }) => ((send = onEvent), () => undefined) });
+  const played = [];
+  midi.input.listen((each) => played.push(each));
+  await new Promise(setImmediate);
+  send({ keyboards });
+  return { midi, played, send, play: (...messages) => messages.forEach((message) => send({ message, ageMs: 7 })) };
+}
+
+test('velocity 0 is a release', () => {
   expect(told(on(60), on(60, 0), on(60), off(60))).toEqual([[60], [-60], [60], [-60]]);
 });
 
@@ -23,26 +43,53 @@ test('clock, aftertouch, drums, a layered voice, keys off the piano and broken m
   expect(told(on(60), ...others).flat()).toEqual([60]);
 });
 
-test('unplugging lets go of the keys and the pedal', () => {
-  const keys = new MidiKeys();
-  for (const message of [pedal(127), on(60), off(60), on(64)]) keys.read(message);
-  expect(keys.releaseAll().map(({ midi }) => midi)).toEqual([60, 64]);
-  keys.read(on(64));
-  expect(keys.read(off(64))).toEqual([{ midi: 64, down: false }]);
+test('a key repeated with no release between counts again', () => {
+  expect(told(on(60), on(60), off(60)).flat()).toEqual([60, -60, 60, -60]);
 });
 
-test.each([
-  [['Keystation 49 MK3'], 49],
-  [['LPK25'], 25],
-  [['Launchkey 25', 'Impact GX61 MIDI 1'], 61],
-  [['Digital Piano'], 88],
-  [['Yamaha P-125'], 88],
-  [['Korg SP-25 32:0'], 88],
-  [[], 88],
-])('keyboards named %j have %i keys', (names, size) => expect(sizeByName(names)).toBe(size));
+test.each([120, 123, 124, 125, 126, 127])('controller %i releases the keys of its channel', (number) => {
+  const messages = [on(60), on(64), on(48, 80, 1), control(number), on(60)];
+  expect(told(...messages).slice(3)).toEqual([[-60, -64], [60]]);
+});
 
-test('a key beyond the range shows that the octave buttons have moved it', () => {
-  expect(rangeOf(25, 0)).toEqual({ lowest: 48, highest: 72 });
-  expect([48, 72, 73, 47, 35].map((midi) => shiftToHold(midi, 25, 0))).toEqual([0, 0, 1, -1, -2]);
-  expect(rangeOf(25, shiftToHold(59, 25, 1))).toEqual(rangeOf(25, 0));
+test('All Notes Off leaves the pedal down, and Reset All Controllers and System Reset lift it', () => {
+  expect(told(pedal(127), on(60), control(123), control(121))).toEqual([[], [60], [], [-60]]);
+  expect(told(pedal(127), on(60), [0xff])).toEqual([[], [60], [-60]]);
+});
+
+test('a piano on channel 10 is heard, also after a change of channel, but not a rhythm beside the keys', () => {
+  expect(told(on(60, 80, 9), off(60, 9)).flat()).toEqual([60, -60]);
+  const rhythm = Array.from({ length: 60 }, () => [500, on(36, 80, 9), off(36, 9)]).flat();
+  expect(told(on(36), ...rhythm, off(36)).flat()).toEqual([36, -36]);
+  expect(told(on(60), DRUM_SILENCE_MS, on(62, 80, 9)).flat()).toEqual([60, 62]);
+});
+
+test('a listener gets velocities, releases and the pedal as played', async () => {
+  const { play, played } = await connected('Piano');
+  play(pedal(100), pedal(127), on(60, 33, 4), off(60, 4), pedal(0));
+  expect(played).toEqual(
+    [{ pedal: true }, { midi: 60, down: true, velocity: 33 }, { midi: 60, down: false }, { pedal: false }].map(
+      (action) => ({ ...action, ageMs: 7 }),
+    ),
+  );
+});
+
+test('unplugging lets go of the keys and the pedal, and differs from having no keyboard', async () => {
+  const { midi, play, played, send } = await connected();
+  expect(midi.getState().isUnplugged).toBe(false);
+  send({ keyboards: ['Piano'] });
+  play(pedal(127), on(64));
+  send({ keyboards: ['Piano'] });
+  expect(played).toHaveLength(2);
+  send({ keyboards: [] });
+  expect(played.slice(2)).toMatchObject([{ midi: 64, down: false }, { pedal: false }]);
+  expect(midi.getState().isUnplugged).toBe(true);
+});
+
+test('a transposed keyboard is heard at written pitch, and leaves no key stuck at the change', async () => {
+  const { midi, play, played } = await connected('Piano');
+  play(on(62));
+  midi.transpose(2);
+  play(off(62), on(62), off(62), on(110));
+  expect(signed(played)).toEqual([62, -62, 60, -60, 108]);
 });

@@ -1,67 +1,87 @@
-import { KEYBOARD_SIZES, LOWEST_KEY_OF, type KeyboardSize } from '../../constants/input';
+import { DRUM_SILENCE_MS } from '../../constants/input';
 import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
-import type { KeyRange, NoteInput } from '../keyboard/noteInput';
 
-/** A message and how long ago it arrived, or the names of the keyboards whenever they change. */
+/** A message and how long ago it was played, or the names of the keyboards whenever they may have changed. */
 export type MidiEvent = { message: ArrayLike<number>; ageMs: number } | { keyboards: string[] };
 
-type Key = Pick<NoteInput, 'midi' | 'down' | 'velocity'>;
+export interface KeyAction {
+  midi: number;
+  down: boolean;
+  /** Only of a key that goes down. */
+  velocity?: number;
+}
 
-const STATUS = { noteOff: 0x80, noteOn: 0x90, control: 0xb0 };
-const SUSTAIN = { control: 64, downFrom: 64 };
-/** Drum pads, and the rhythms that a home keyboard plays by itself. */
+/** A key or the sustain pedal, as played: the pedal does not delay a key's release. */
+export type MidiAction = KeyAction | { pedal: boolean };
+
+const STATUS = { noteOff: 0x80, noteOn: 0x90, control: 0xb0, reset: 0xff };
+/** The mode messages, which follow All Notes Off, imply it. */
+const CONTROL = { sustain: 64, allSoundOff: 120, resetControllers: 121, allNotesOff: 123 };
+const PEDAL_DOWN_FROM = 64;
+/** Channel 10, which carries drum pads and a home keyboard's rhythms, but is also some pianos' only channel. */
 const DRUM_CHANNEL = 9;
 
-/** Reads MIDI messages as keys. The sustain pedal is no key, and only puts their release off. */
-export class MidiKeys {
-  private readonly held = new Set<number>();
-  private readonly sounding = new Set<number>();
+/** Reads MIDI messages as what the pianist did. */
+export class MidiDecoder {
+  /** The channel that each held key came on. */
+  private readonly held = new Map<number, number>();
   private pedal = false;
+  private hasDrums = false;
+  private lastNoteMs = -Infinity;
 
-  read(message: ArrayLike<number>): Key[] {
-    const [status = 0, number = 0, value = 0] = Array.from(message);
-    const kind = status & 0xf0;
-    if ((status & 0x0f) === DRUM_CHANNEL) return [];
-    if (kind === STATUS.noteOn && value > 0 && number >= LOWEST_KEY && number <= HIGHEST_KEY) {
-      // A piano that layers two voices sends each key on two channels.
-      if (this.held.has(number)) return [];
-      this.held.add(number);
-      this.sounding.add(number);
-      return [{ midi: number, down: true, velocity: value }];
+  /** `semitones` is how far above the written pitch the keyboard sends. */
+  constructor(private readonly semitones = 0) {}
+
+  read(message: ArrayLike<number>, atMs: number): MidiAction[] {
+    const [status = 0, number = 0, value] = Array.from(message);
+    if (status === STATUS.reset) return this.releaseAll();
+    if (value === undefined) return [];
+    const [kind, channel] = [status & 0xf0, status & 0x0f];
+    const midi = number - this.semitones;
+    if (kind === STATUS.noteOn && value > 0) {
+      return this.isDrum(channel, atMs) ? [] : this.press(midi, value, channel);
     }
-    if (kind === STATUS.noteOn || kind === STATUS.noteOff) this.held.delete(number);
-    if (kind === STATUS.control && number === SUSTAIN.control) this.pedal = value >= SUSTAIN.downFrom;
-    return this.pedal ? [] : this.damp();
+    if (kind === STATUS.noteOn || kind === STATUS.noteOff) return this.release(channel, [midi]);
+    if (kind !== STATUS.control) return [];
+    if (number === CONTROL.allSoundOff || number >= CONTROL.allNotesOff) return this.release(channel);
+    if (number === CONTROL.resetControllers) return this.setPedal(false);
+    return number === CONTROL.sustain ? this.setPedal(value >= PEDAL_DOWN_FROM) : [];
   }
 
   /** For a keyboard that was unplugged, which sends no more releases. */
-  releaseAll(): Key[] {
+  releaseAll(): MidiAction[] {
+    const keys = [...this.held.keys()].map((midi) => ({ midi, down: false }));
     this.held.clear();
-    this.pedal = false;
-    return this.damp();
+    this.hasDrums = false;
+    return [...keys, ...this.setPedal(false)];
   }
 
-  private damp(): Key[] {
-    const released = [...this.sounding].filter((midi) => !this.held.has(midi));
-    for (const midi of released) this.sounding.delete(midi);
+  /** Channel 10 is drums once keys come on another, until a silence in which the channel may have been changed. */
+  private isDrum(channel: number, atMs: number): boolean {
+    this.hasDrums = channel !== DRUM_CHANNEL || (this.hasDrums && atMs - this.lastNoteMs < DRUM_SILENCE_MS);
+    this.lastNoteMs = atMs;
+    return this.hasDrums && channel === DRUM_CHANNEL;
+  }
+
+  private press(midi: number, velocity: number, channel: number): MidiAction[] {
+    // A piano that layers two voices sends each key on two channels.
+    const isLayer = (this.held.get(midi) ?? channel) !== channel;
+    if (isLayer || midi < LOWEST_KEY || midi > HIGHEST_KEY) return [];
+    // A piano with three sensors a key repeats a note without releasing it.
+    const released = this.release(channel, [midi]);
+    this.held.set(midi, channel);
+    return [...released, { midi, down: true, velocity }];
+  }
+
+  private release(channel: number, keys = [...this.held.keys()]): MidiAction[] {
+    const released = keys.filter((midi) => this.held.get(midi) === channel);
+    for (const midi of released) this.held.delete(midi);
     return released.map((midi) => ({ midi, down: false }));
   }
-}
 
-/** MIDI does not tell a keyboard's size, but most small ones have it in their name, as "Keystation 49" does. */
-export function sizeByName(names: readonly string[]): KeyboardSize {
-  const numbers = names.flatMap((name) => name.match(/(?<![\d:-])\d+(?![\d:])/g) ?? []).map(Number);
-  return KEYBOARD_SIZES.findLast((size) => numbers.includes(size)) ?? 88;
-}
-
-/** `octaves` is how far its octave buttons have shifted it. */
-export function rangeOf(size: KeyboardSize, octaves: number): KeyRange {
-  const lowest = LOWEST_KEY_OF[size] + 12 * octaves;
-  return { lowest, highest: lowest + size - 1 };
-}
-
-/** The shift of the octave buttons that a key gives away by lying beyond the range. */
-export function shiftToHold(midi: number, size: KeyboardSize, octaves: number): number {
-  const { lowest, highest } = rangeOf(size, octaves);
-  return octaves + Math.ceil(Math.max(0, midi - highest) / 12) - Math.ceil(Math.max(0, lowest - midi) / 12);
+  private setPedal(pedal: boolean): MidiAction[] {
+    if (pedal === this.pedal) return [];
+    this.pedal = pedal;
+    return [{ pedal }];
+  }
 }
