@@ -43,7 +43,7 @@ export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, l
   const ink = tone ? INK[tone] : 'keyLabel';
   const mark = tone === 'correct' || tone === 'wrong' ? MARKS[tone] : undefined;
   const roomy = keyWidth >= KEY_WIDTH.named;
-  const showsName = named || (labels && (tone ? roomy : isC));
+  const showsName = named || (labels && (isC || (tone && roomy)));
   // On narrow keys a name is wider than its key, so it is drawn over the neighbours, on a ground of its own.
   const overhangs = showsName && !black && !roomy;
   const name = (isC ? keyName : noteName)(midi, flat, names);

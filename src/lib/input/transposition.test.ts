@@ -20,7 +20,7 @@ describe.each(catalogue.map(({ file }) => file.replace('.musicxml', '')))('%s', 
   const notes = notesOf(chords);
 
   test.each([-12, -5, 1, 2, 12])('played %i semitones off is noticed, while the place waits at the start', (shift) => {
-    const played = notes.slice(0, 40).map(({ midi }, at) => ({ midi: midi + shift + (at === 5 ? 1 : 0), place: 0 }));
+    const played = notes.slice(0, 80).map(({ midi }, at) => ({ midi: midi + shift + (at === 5 ? 1 : 0), place: 0 }));
     // Hanon climbs, so its opening an octave higher is simply a later measure.
     expect(offers(chords, played)[0]).toBe(name.startsWith('hanon') && shift === 12 ? undefined : shift);
   });
