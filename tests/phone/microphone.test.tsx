@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { AudioContext, AudioManager, AudioRecorder, events } from 'react-native-audio-api';
 import { published } from '../support/catalogue';
 import { madeUpRecordings, sampledPiano } from '../support/hearing/pianos';
-import { openPlayer, phoneUnderTest, press, tap } from '../support/phoneApp';
+import { clearStorage, openPlayer, phoneUnderTest, press, tap } from '../support/phoneApp';
 import { A_SECTION_REPEAT } from '../support/pieces';
 
 const phone = phoneUnderTest();
@@ -12,7 +11,7 @@ beforeAll(() => published(phone.server, 'repeat.musicxml', A_SECTION_REPEAT, { t
 beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
-  return AsyncStorage.clear();
+  return clearStorage();
 });
 
 const category = () => AudioManager.setAudioSessionOptions.mock.lastCall[0].iosCategory;

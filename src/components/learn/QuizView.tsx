@@ -54,24 +54,23 @@ export function QuizView({ quiz }: { quiz: Quiz }) {
   return (
     <Screen>
       <TextScaleLimit value={BAR_TEXT_SCALE}>
-        <View style={styles.grows}>
-          {short ? (
-            <View style={[styles.question, styles.sideways]}>
-              <View style={styles.side}>
-                {progress}
-                {verdict}
-              </View>
-              {staff}
-            </View>
-          ) : (
-            <View style={[styles.question, styles.upright]}>
+        {short ? (
+          <View style={[styles.question, styles.sideways]}>
+            <View style={styles.side}>
               {progress}
-              {staff}
               {verdict}
+              <InputNotice />
             </View>
-          )}
-          <InputNotice />
-        </View>
+            {staff}
+          </View>
+        ) : (
+          <View style={[styles.question, styles.upright]}>
+            {progress}
+            {staff}
+            {verdict}
+            <InputNotice />
+          </View>
+        )}
         <DrillKeys drill={drill} state={state} clock={clock} onNote={onNote} />
       </TextScaleLimit>
     </Screen>
