@@ -42,12 +42,12 @@ test('a backup made while people write restores the scores, the accounts and all
 });
 
 test('a folder written by 0.1.0 can be backed up before its upgrade, and a lost file is reported', async () => {
-  const DATA_DIR = newFolder();
+  const DATA_DIR = join(newFolder(), 'data');
   cpSync(join(__dirname, '../../tests/fixtures/data-0.1.0'), DATA_DIR, { recursive: true });
   rmSync(join(DATA_DIR, 'media', '40'), { recursive: true });
   expect(await backUp({ DATA_DIR, ...ON_DISK })).toEqual([1, expect.stringMatching(/and 2 files[^]*It lacks 1 file/)]);
-  const [name] = readdirSync(join(DATA_DIR, 'backups'));
-  expect(readdirSync(join(DATA_DIR, 'backups', name))).toEqual(['catalogue.sqlite', 'media']);
+  const [name] = readdirSync(`${DATA_DIR}-backups`);
+  expect(readdirSync(join(`${DATA_DIR}-backups`, name))).toEqual(['catalogue.sqlite', 'media']);
 });
 
 test('nothing is overwritten, and a failure leaves no half backup', async () => {

@@ -1,4 +1,5 @@
 /** From an uploaded MusicXML file to everything that the catalogue stores about its music. */
+import { previewLength } from '../../src/lib/score/previewLength';
 import type { Layout, MeasurePlace } from '../../src/lib/score/schema';
 import type { Content, Music } from './content';
 import { drawCover } from './engraving/cover';
@@ -10,7 +11,7 @@ import { opening } from './engraving/verovio/source';
 import { tidyScore } from './engraving/tidy/tidy';
 import { groupBy } from './musicxml/lists';
 import { readScore, type Notation, type Reading, type ScoreInput } from './musicxml/readScore';
-import { previewLength, previewOf } from './preview';
+import { previewOf } from './preview';
 import { packSheets } from './print';
 
 export type { Finding };

@@ -1,18 +1,7 @@
 /** The opening of a score, which anyone may see and hear. */
-import type { Measure, NoteEvent } from '../../src/lib/score/schema';
+import { openingOrder, previewLength } from '../../src/lib/score/previewLength';
+import type { NoteEvent } from '../../src/lib/score/schema';
 import type { Content } from './content';
-
-const PREVIEW_MEASURES = 8;
-
-/** How many written measures a preview has. A pickup does not count. */
-export const previewLength = (measures: Pick<Measure, 'barOffset'>[]) =>
-  Math.min(measures.length, PREVIEW_MEASURES + (measures[0]?.barOffset ? 1 : 0));
-
-/** Repeats within the opening are taken, until its last measure is first played or the music leaves it. */
-function openingOrder(playOrder: number[], count: number): number[] {
-  const end = playOrder.findIndex((number) => number >= count);
-  return end < 0 ? playOrder : playOrder.slice(0, playOrder[end] === count ? end + 1 : end);
-}
 
 function cutAfter<Sound extends Pick<NoteEvent, 'durMs' | 'soundMs' | 'touchMs' | 'run'>>(
   sound: Sound,

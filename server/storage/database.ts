@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import { SetupError } from '../settings';
 
@@ -19,10 +19,18 @@ export interface Engine {
   migrate(migrations: Migrations): Promise<void>;
 }
 
+const newerRelease = () =>
+  new SetupError('The database was written by a newer release. Use that release, or another database.');
+
+/** Those of `all` that a database has been through. */
+export async function migrationsRunOn(db: Database, all: Migrations): Promise<Migrations> {
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  if (rows.some(({ name }) => !all[name])) throw newerRelease();
+  return Object.fromEntries(Object.entries(all).filter(([name]) => rows.some((row) => row.name === name)));
+}
+
 export async function migrateToLatest(db: Database, migrations: Migrations) {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
-  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
-    throw new SetupError('The database was written by a newer release. Use that release, or another database.');
-  }
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) throw newerRelease();
   if (error) throw error;
 }

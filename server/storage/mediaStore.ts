@@ -12,7 +12,8 @@ export interface MediaStore {
   remove(name: string): Promise<void>;
 }
 
-async function syncFolder(path: string) {
+/** Makes the folder's new names survive a power cut. */
+export async function syncFolder(path: string) {
   if (process.platform === 'win32') return; // Windows cannot sync a folder.
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());

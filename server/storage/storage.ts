@@ -18,13 +18,15 @@ export interface Storage extends Engine {
   reserve?: DiskReserve;
 }
 
+export const databaseIn = (dataDir: string) => join(dataDir, 'catalogue.sqlite');
+
 export const mediaStoreFor = ({ dataDir, bucket }: StorageSettings) =>
   bucket ? objectStore(bucket) : folderMediaStore(join(dataDir, 'media'));
 
 /** Claims nothing and upgrades nothing, so it is safe beside a running server. */
 export function connectStorage(settings: StorageSettings): Storage {
   const { dataDir, databaseUrl } = settings;
-  const engine = databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(join(dataDir, 'catalogue.sqlite'));
+  const engine = databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(databaseIn(dataDir));
   return { ...engine, media: mediaStoreFor(settings) };
 }
 
