@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { engrave, type Engraving } from '../server/scores/engraving/engrave';
-import { tidyScore } from '../server/scores/engraving/tidy/tidy';
+import { normaliseScore } from '../server/scores/engraving/normalise/normalise';
 import { groupBy } from '../server/scores/musicxml/lists';
 import { readScore } from '../server/scores/musicxml/readScore';
 import { unpack } from '../server/scores/musicxml/unpack';
@@ -26,7 +26,7 @@ async function checkFolder(folder: string): Promise<void> {
   const names = readdirSync(folder).filter((name) => /\.(mxl|xml|musicxml)$/.test(name));
   for (const name of names) {
     const bytes = readFileSync(join(folder, name));
-    const { phone, page } = await engrave(tidyScore(readScore({ bytes, trackIds: TRACK_IDS }).notation, []));
+    const { phone, page } = await engrave(normaliseScore(readScore({ bytes, trackIds: TRACK_IDS }).notation, []));
     for (const { message } of [...phone.findings, ...page.findings]) {
       console.error(`${name}: ${message}`);
       process.exitCode = 1;

@@ -6,8 +6,8 @@ import { Catalogue } from './catalogue/catalogue';
 import { Publisher } from './catalogue/publishing/publisher';
 import { MAX_WORKERS, WorkerPool } from './catalogue/publishing/workerPool';
 import { publishStarters, starterStage } from './catalogue/starters/starters';
-import { BACKGROUND_JOBS, followDatabase, keepEditionsFresh } from './catalogue/upkeep';
-import { keepNewToken, readKeptToken } from './http/adminToken';
+import { BACKGROUND_JOBS, followDatabase, startMaintenance } from './catalogue/maintenance';
+import { saveNewToken, readSavedToken } from './http/adminToken';
 import { originOf, readSettings, SetupError } from './settings';
 import { openStorage } from './storage/storage';
 
@@ -23,7 +23,7 @@ async function main() {
   const storage = await openStorage(settings, SUBJECTS);
   const { db, exclusively } = storage;
   const adminToken =
-    settings.adminToken ?? (await exclusively(async () => readKeptToken(dataDir) ?? keepNewToken(dataDir)));
+    settings.adminToken ?? (await exclusively(async () => readSavedToken(dataDir) ?? saveNewToken(dataDir)));
   const catalogue = await Catalogue.load(db);
   const publisher = new Publisher(storage, catalogue, new WorkerPool());
   const ready = Promise.withResolvers<undefined>();
@@ -52,7 +52,7 @@ async function main() {
 
   if (starterDir && stage === 'following')
     await publishStarters(db, publisher, starterDir, BACKGROUND_JOBS).catch(report);
-  keepEditionsFresh(db, publisher);
+  startMaintenance(db, publisher);
 }
 
 main().catch((error) => {

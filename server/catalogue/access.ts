@@ -14,7 +14,7 @@ export const pictureUrl = (score: ScoreSummary, part: Part, name: string) =>
   `${isForAnyone(score, part) ? '/media' : '/vip-media'}/${name}`;
 
 /** Refuses a caller who may not read the part, and keeps what is for members out of shared caches. */
-export async function admit(membership: Membership, reply: FastifyReply, score: ScoreSummary, part: Part) {
+export async function authorise(membership: Membership, reply: FastifyReply, score: ScoreSummary, part: Part) {
   if (isForAnyone(score, part)) return void reply.header('cache-control', 'no-cache');
   if (!(await membership.isMember(reply.request))) {
     const message =

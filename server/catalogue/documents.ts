@@ -6,7 +6,7 @@ import { prepareJson, type PreparedJson } from '../http/preparedJson';
 import type { Database } from '../storage/database';
 import { pictureUrl, type Part } from './access';
 import { readDocument } from './store/scoreQueries';
-import type { Edition } from './store/scoreRecord';
+import type { Rendition } from './store/scoreRecord';
 import { toSummary } from './store/scoreRows';
 import type { View } from './store/tables';
 
@@ -24,7 +24,7 @@ export async function loadDocument(db: Database, id: string, view: View): Promis
   const row = await readDocument(db, id, view);
   if (!row) return view === 'whole-page' ? loadDocument(db, id, 'whole-phone') : undefined;
   const score = toSummary(row);
-  const { pages }: Edition = JSON.parse(row.edition);
+  const { pages }: Rendition = JSON.parse(row.rendition);
   const pageImageUrls = (pages[view] ?? []).map((name) => pictureUrl(score, partOf(view), name));
   const head = JSON.stringify({ ...score, pageCount: pageImageUrls.length, pageImageUrls });
   // Two JSON objects become one without parsing the long one.

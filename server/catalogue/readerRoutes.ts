@@ -9,10 +9,10 @@ import { noSuchAddress } from '../http/errors';
 import { sendJson, sendTagged, sizeOfJson } from '../http/preparedJson';
 import { Refusal } from '../refusal';
 import { readStored } from '../storage/mediaStore';
-import { admit, isForAnyone, type Part } from './access';
+import { authorise, isForAnyone, type Part } from './access';
 import type { CatalogueContext } from './catalogueContext';
 import { loadDocument, partOf, type PreparedDocument } from './documents';
-import { ownersOf, readScore } from './store/scoreQueries';
+import { ownersOf, findScore } from './store/scoreQueries';
 
 type Request = FastifyRequest<{ Params: { id: string; name: string } }>;
 
@@ -39,7 +39,7 @@ export function addReaderRoutes(app: FastifyInstance, { db, media, catalogue, me
     const { id, revision } = await catalogue.published(request.params.id);
     const document = await documents(`${id} ${revision} ${view}`, () => loadDocument(db, id, view));
     if (!document) throw notEngravedYet();
-    await admit(membership, reply, document.score, partOf(view));
+    await authorise(membership, reply, document.score, partOf(view));
     return sendJson(reply, document.json);
   };
   get('/scores/:id', sendDocument('whole'));
@@ -47,8 +47,8 @@ export function addReaderRoutes(app: FastifyInstance, { db, media, catalogue, me
 
   get('/scores/:id/pdf', async (request, reply) => {
     const score = await catalogue.published(request.params.id);
-    await admit(membership, reply, score, 'pdf');
-    const name = (await readScore(db, score.id))?.edition.pdf;
+    await authorise(membership, reply, score, 'pdf');
+    const name = (await findScore(db, score.id))?.rendition.pdf;
     if (!name) throw notEngravedYet();
     reply
       .type('application/pdf')
@@ -87,7 +87,7 @@ export function addReaderRoutes(app: FastifyInstance, { db, media, catalogue, me
       uses: [use],
     } = await findPicture(request.params.name);
     if (!use) throw noSuchAddress();
-    await admit(membership, reply, use.score, use.part);
+    await authorise(membership, reply, use.score, use.part);
     return sendTagged(reply.type('image/webp'), request.params.name, bytes);
   });
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { scoreSummarySchema } from '../../src/lib/score/schema';
 import { receiptSchema } from '../catalogue/publishing/receipt';
 import { tooLarge } from '../catalogue/publishing/upload';
-import { readKeptToken } from '../http/adminToken';
+import { readSavedToken } from '../http/adminToken';
 import { MAX_UPLOAD_BYTES } from '../limits';
 import { Refusal } from '../refusal';
 import { originOf, readSettings, SetupError } from '../settings';
@@ -32,7 +32,7 @@ export function findTarget(server?: string): Target {
   if (!adminToken && server && !LOOPBACK.test(url.hostname)) {
     throw new SetupError(`Set ADMIN_TOKEN to the token of ${url.origin}. The one in DATA_DIR stays on this machine.`);
   }
-  const token = adminToken ?? readKeptToken(dataDir);
+  const token = adminToken ?? readSavedToken(dataDir);
   if (!token)
     throw new SetupError(`There is no admin token in ${dataDir}. Run npm start, or set ADMIN_TOKEN or DATA_DIR.`);
   return { address: url.origin + url.pathname.replace(/\/$/, ''), token };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { correct, getJson, scratchFolders, withdraw } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
-import { readKeptToken } from '../http/adminToken';
+import { readSavedToken } from '../http/adminToken';
 
 const folderWith = scratchFolders();
 let server;
@@ -93,7 +93,7 @@ test("a rerun keeps the editor's changes and withdrawals and says so, unless tol
   const command = ['.', '--difficulty', '2'];
   await run(folder, command);
   const [[{ id }], [withdrawn]] = [await found('misspellt'), await found('withdrawn')];
-  const editor = { ...server, token: readKeptToken(server.dataDir) };
+  const editor = { ...server, token: readSavedToken(server.dataDir) };
   await correct(editor, id, { title: 'Rerun right', difficulty: 5 });
   await withdraw(editor, withdrawn.id);
 

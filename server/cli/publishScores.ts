@@ -32,7 +32,7 @@ interface Options {
   overwrite?: boolean;
 }
 
-/** Tells the server that two files lay at one path, and not which. */
+/** A hash of the path, so that the server can match files by path without learning it. */
 const originOf = async (path: string) => hash('sha256', (await realpath(path)).normalize());
 
 const notesOn = ({ id, title, composer, withdrawn, kept, replaced, warnings }: Receipt) => [

@@ -4,12 +4,12 @@ import { join } from 'node:path';
 
 const tokenFile = (dataDir: string) => join(dataDir, 'admin-token');
 
-export function readKeptToken(dataDir: string): string | undefined {
+export function readSavedToken(dataDir: string): string | undefined {
   const file = tokenFile(dataDir);
   return (existsSync(file) && readFileSync(file, 'utf8').trim()) || undefined;
 }
 
-export function keepNewToken(dataDir: string): string {
+export function saveNewToken(dataDir: string): string {
   const token = randomBytes(32).toString('base64url');
   writeFileSync(tokenFile(dataDir), `${token}\n`, { mode: 0o600, flush: true });
   return token;

@@ -11,7 +11,7 @@ export interface PreparedJson {
 }
 
 const pack = promisify(gzip);
-/** A list takes less time to pack than to wait, on a busy server, for another thread's answer. */
+/** Smaller bodies are compressed on this thread, which on a busy server is quicker than waiting for the thread pool. */
 const PACKED_AT_ONCE_BYTES = 64 * 1024;
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 

@@ -1,4 +1,4 @@
-/** Reads the list of pieces in catalogue/editions/, and holds it to the rules of the curation. */
+/** Reads the list of pieces in catalogue/editions/, and checks it against the rules for inclusion. */
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';

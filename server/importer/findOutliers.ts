@@ -12,7 +12,7 @@ const FAR = 1.25;
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Each of these grows with difficulty. */
-function measuresOf(path: string): number[] {
+function featuresOf(path: string): number[] {
   const { events, measures, notation } = readScore({ bytes: readFileSync(path), trackIds: { right: 'r', left: 'l' } });
   const notes = events.filter(({ kind }) => kind === 'note');
   const rates = groupBy(notes, ({ measure }) => measure)
@@ -31,13 +31,13 @@ function measuresOf(path: string): number[] {
   ];
 }
 
-/** Length and speed say most. */
+/** Length and speed count most. */
 const WEIGHTS = [3, 3, 1, 1, 1];
 
 const cache = fromCallersFolder(process.argv[2] ?? DEFAULT_CACHE);
 const pieces = readEditions()
   .filter((edition) => existsSync(musicXmlPath(edition, cache)))
-  .map((edition) => ({ edition, measured: measuresOf(musicXmlPath(edition, cache)) }));
+  .map((edition) => ({ edition, measured: featuresOf(musicXmlPath(edition, cache)) }));
 const rankOf = (value: number, index: number) => pieces.filter(({ measured }) => (measured[index] ?? 0) < value).length;
 const ranked = pieces
   .map(({ edition, measured }) => ({

@@ -1,4 +1,4 @@
-/** Holds a conversion, as the server will read it, against LilyPond's own MIDI of the same music. */
+/** Compares a conversion, as the server will read it, with LilyPond's own MIDI of the same music. */
 import { parseMidi } from 'midi-file';
 import type { Note } from '../scores/musicxml/notes';
 import { SAME_MOMENT } from '../scores/musicxml/placement';

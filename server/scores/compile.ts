@@ -8,7 +8,7 @@ import { FORMATS, pixelSize } from './engraving/formats';
 import type { Finding } from './engraving/geometry';
 import { rasterise } from './engraving/raster';
 import { opening } from './engraving/verovio/source';
-import { tidyScore } from './engraving/tidy/tidy';
+import { normaliseScore } from './engraving/normalise/normalise';
 import { groupBy } from './musicxml/lists';
 import { readScore, type Notation, type Reading, type ScoreInput } from './musicxml/readScore';
 import { previewOf } from './preview';
@@ -67,11 +67,13 @@ function warningsOf({ notes }: Notation, { xs }: Engraving, findings: Finding[])
   ];
 }
 
-/** Keeps its thread busy for seconds, so call it in a worker. Throws a `Refusal` for a file that cannot be published. */
+/**
+ * Keeps its thread busy for seconds, so call it in a worker. Throws a `Refusal` for a file that cannot be published.
+ */
 export async function compileScore(input: ScoreInput): Promise<CompiledScore> {
   const { notation, tracks, measures, playOrder, events, ...reading } = readScore(input);
   const music = { tracks, measures, playOrder, events };
-  const source = tidyScore(notation, reading.warnings);
+  const source = normaliseScore(notation, reading.warnings);
 
   const engraved = await engrave(source);
   const count = previewLength(measures);

@@ -15,7 +15,7 @@ export function postgresEngine(connectionString: string): Engine {
   pool.on('connect', (client) => client.on('error', ({ message }) => console.error(`PostgreSQL: ${message}`)));
   pool.on('error', () => {});
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  /** Keeps those who wait for the lock from taking the readers' connections. */
+  /** Callers wait here and not on the lock, so that they do not use up the pool's connections. */
   const queue = pLimit(1);
 
   return {

@@ -35,7 +35,7 @@ test('its score is found, shown and playable', async () => {
 });
 
 test('it gains the page layout and a preview, though killed meanwhile, and keeps its details', async () => {
-  await until(() => server.output().includes('older editions'));
+  await until(() => server.output().includes('older renditions'));
   await server.kill();
   server = await startServer({ dataDir });
   const old = await getJson(server, `/scores/${id}?layout=page`);

@@ -30,7 +30,8 @@ export function connectStorage(settings: StorageSettings): Storage {
   return { ...engine, media: mediaStoreFor(settings) };
 }
 
-async function blaming<Result>(setting: string, step: () => Promise<Result>): Promise<Result> {
+/** Turns a failure into a message that names the setting at fault. */
+async function opening<Result>(setting: string, step: () => Promise<Result>): Promise<Result> {
   return step().catch((error: NodeJS.ErrnoException) => {
     if (error instanceof SetupError) throw error;
     const cause = error.cause instanceof Error ? error.cause : error;
@@ -50,10 +51,10 @@ export async function openStorage(settings: StorageSettings, subjects: SubjectDa
     return storage;
   }
 
-  if (bucket) await blaming(`S3_BUCKET at ${bucket.url}`, () => objectStore(bucket).get('probe'));
-  await blaming(`DATA_DIR ${dataDir}`, async () => mkdirSync(dataDir, { recursive: true, mode: 0o700 }));
-  if (databaseUrl) return blaming('DATABASE_URL', upgraded);
-  return blaming(`DATA_DIR ${dataDir}`, async () => {
+  if (bucket) await opening(`S3_BUCKET at ${bucket.url}`, () => objectStore(bucket).get('probe'));
+  await opening(`DATA_DIR ${dataDir}`, async () => mkdirSync(dataDir, { recursive: true, mode: 0o700 }));
+  if (databaseUrl) return opening('DATABASE_URL', upgraded);
+  return opening(`DATA_DIR ${dataDir}`, async () => {
     const reserve = new DiskReserve(dataDir);
     claimFolder(dataDir);
     const storage = await reserve.spendOn(upgraded);

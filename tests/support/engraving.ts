@@ -1,10 +1,10 @@
 /** Small scores of our own, each showing one thing that the engraver must draw, and ways to look at the result. */
 import { engrave } from '../../server/scores/engraving/engrave';
-import { tidyScore } from '../../server/scores/engraving/tidy/tidy';
+import { normaliseScore } from '../../server/scores/engraving/normalise/normalise';
 import { backup, barline, direction, ending, metronome, note, notes, read, score, time, words } from './musicxml';
 import { REPEAT_END, REPEAT_START } from './musicxml';
 
-export const engraved = (file) => engrave(tidyScore(read(file).notation, []));
+export const engraved = (file) => engrave(normaliseScore(read(file).notation, []));
 export const marksIn = ({ drawing }) => drawing.pages.flat().flatMap(({ marks }) => marks);
 /** By SMuFL's code, such as "E050" for a treble clef. */
 export const signsIn = (engraving, code) => marksIn(engraving).filter((mark) => mark.code === code);

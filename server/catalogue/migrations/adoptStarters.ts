@@ -6,7 +6,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from '../../storage/database';
 import type { Choices } from '../publishing/choices';
-import { readScore } from '../store/scoreQueries';
+import { findScore } from '../store/scoreQueries';
 import type { ScoreStore } from '../store/scoreStore';
 import { hasReached, noteStarter, starterRef } from '../starters/records';
 
@@ -43,7 +43,7 @@ export async function adoptStarters(db: Database, store: ScoreStore, folder: str
   const released: Released[] | undefined = existsSync(record) ? JSON.parse(readFileSync(record, 'utf8')) : undefined;
 
   async function adopt(starter: Released): Promise<void> {
-    const known = await readScore(db, starter.id);
+    const known = await findScore(db, starter.id);
     if (!known) return;
     const score = { ...known, choices: withAuthors(known.choices, starter) };
     const keys = [{ kind: 'ref' as const, value: starterRef(starter.file) }];

@@ -14,9 +14,9 @@ interface Choice {
 export type Choices = Partial<Record<Field, Choice>>;
 
 export interface Precedence {
-  /** Guesses, which give way to whatever a published score has. */
+  /** Fields with default values, which apply only to a new score. */
   onlyIfNew?: RequiredField[];
-  /** Values from a manifest or an import, which give way to the editor's. */
+  /** Fields from a manifest or an import, which apply unless the editor has set them. */
   unlessEdited?: readonly Field[];
   overwrite?: boolean;
 }

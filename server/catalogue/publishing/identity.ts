@@ -9,7 +9,7 @@ export function uuidOf(name: string): string {
 
 /**
  * Recognises a file by its XML, whatever its name, packing, encoding, line ends or indentation. A score's id is the
- * fingerprint of its first file. Changing this rule would make every published file a stranger.
+ * fingerprint of its first file. Changing this rule would stop every published file from being recognised.
  */
 export function fingerprintOf(xml: string): string {
   const withoutDeclaration = xml.replace(/^\s*<\?xml\s[^>]*>/, '');

@@ -4,20 +4,20 @@ import { Refusal } from '../../refusal';
 import type { Database } from '../../storage/database';
 import type { Storage } from '../../storage/storage';
 import type { Catalogue } from '../catalogue';
-import { idByKey, readScore, type ScoreKey, type StoredScore } from '../store/scoreQueries';
-import type { Edition } from '../store/scoreRecord';
+import { idByKey, findScore, type ScoreKey, type StoredScore } from '../store/scoreQueries';
+import type { Rendition } from '../store/scoreRecord';
 import { ScoreStore } from '../store/scoreStore';
 import { choose, chosenDetails, type Precedence } from './choices';
 import type { Details } from './details';
-import type { Upload } from './edition';
-import { EditionMaker, isOutdated } from './editionMaker';
+import type { Upload } from './rendition';
+import { RenditionMaker, isOutdated } from './renditionMaker';
 import { receiptFor, type Receipt } from './receipt';
 import type { WorkerPool } from './workerPool';
 
 export interface Correction {
   upload?: Upload;
   details: Partial<Details>;
-  /** Where the file lies. Another file from there is a correction if it holds much the same music. */
+  /** Identifies the file's path. Another file from that path is a correction if it holds much the same music. */
   origin?: string;
 }
 
@@ -31,10 +31,12 @@ export interface Submission extends Correction, Precedence {
 
 type Sent = Correction & Omit<Submission, 'details'>;
 
-/** What was sent, with what its score can be recognised by. */
-type Offer = Sent & { fingerprint?: string; keys: ScoreKey[] };
+/** What was sent, with the keys by which a known score is recognised. */
+type Identified = Sent & { fingerprint?: string; keys: ScoreKey[] };
 
-/** Workers engrave with no lock held, so a change may find at its commit that another came first. It then starts over. */
+/**
+ * Workers engrave with no lock held, so a change may find at its commit that another came first. It then starts over.
+ */
 async function untilSaved<Result>(attempt: () => Promise<Result | false>): Promise<Result> {
   for (;;) {
     const result = await attempt();
@@ -42,7 +44,7 @@ async function untilSaved<Result>(attempt: () => Promise<Result | false>): Promi
   }
 }
 
-function refuseFindings({ findings }: Edition) {
+function refuseFindings({ findings }: Rendition) {
   const messages = findings.slice(0, 3).map(({ message }) => message);
   if (messages.length > 0) throw new Refusal('bad_geometry', messages.join(' '));
 }
@@ -51,7 +53,7 @@ function refuseFindings({ findings }: Edition) {
 export class Publisher {
   readonly store: ScoreStore;
   private readonly db: Database;
-  private readonly editions: EditionMaker;
+  private readonly renditions: RenditionMaker;
 
   constructor(
     storage: Storage,
@@ -60,15 +62,15 @@ export class Publisher {
   ) {
     this.db = storage.db;
     this.store = new ScoreStore(storage);
-    this.editions = new EditionMaker(storage.media, workers);
+    this.renditions = new RenditionMaker(storage.media, workers);
   }
 
   /** Adds a score, or updates the one that it is recognised as. */
   async publish(submission: Submission): Promise<Receipt> {
-    const offer = await this.identify(submission);
+    const sent = await this.identify(submission);
     const receipt = await untilSaved(async () => {
-      const known = await this.recognise(offer);
-      return known ? this.update(known, offer) : this.create(offer);
+      const known = await this.recognise(sent);
+      return known ? this.update(known, sent) : this.create(sent);
     });
     await this.catalogue.catchUp();
     if (!receipt.withdrawn || !submission.overwrite) return receipt;
@@ -78,19 +80,19 @@ export class Publisher {
 
   async correct(id: string, correction: Correction): Promise<Receipt> {
     await this.listing(id);
-    const offer = await this.identify({ ...correction, overwrite: true });
-    const receipt = await untilSaved(async () => this.update(await this.stored(id), offer));
+    const sent = await this.identify({ ...correction, overwrite: true });
+    const receipt = await untilSaved(async () => this.update(await this.stored(id), sent));
     await this.catalogue.catchUp();
     return receipt;
   }
 
-  /** Engraves an outdated edition again from its original. */
+  /** Engraves an outdated rendition again from its original. */
   async refresh(id: string): Promise<void> {
     await untilSaved(async () => {
-      const known = await readScore(this.db, id);
-      if (!known || !isOutdated(known.edition)) return true;
-      const { edition, products } = await this.editions.remake(known, chosenDetails(known.choices));
-      return this.store.save({ score: { ...known, edition }, basedOn: known.revision, products, keys: [] });
+      const known = await findScore(this.db, id);
+      if (!known || !isOutdated(known.rendition)) return true;
+      const { rendition, artifacts } = await this.renditions.remake(known, chosenDetails(known.choices));
+      return this.store.save({ score: { ...known, rendition }, basedOn: known.revision, artifacts, keys: [] });
     });
     await this.catalogue.catchUp();
   }
@@ -114,7 +116,7 @@ export class Publisher {
 
   async original(id: string): Promise<Upload> {
     await this.listing(id);
-    return this.editions.original((await this.stored(id)).edition);
+    return this.renditions.original((await this.stored(id)).rendition);
   }
 
   private async listing(id: string) {
@@ -125,52 +127,52 @@ export class Publisher {
   }
 
   private async stored(id: string): Promise<StoredScore> {
-    const score = await readScore(this.db, id);
+    const score = await findScore(this.db, id);
     if (!score) throw noSuchScore();
     return score;
   }
 
-  private async identify(sent: Sent): Promise<Offer> {
+  private async identify(sent: Sent): Promise<Identified> {
     const fingerprint = sent.upload && (await this.workers.run('fingerprint', sent.upload.bytes));
     const surestFirst = Object.entries({ ref: sent.ref, content: fingerprint, origin: sent.origin });
     const keys = surestFirst.flatMap(([kind, value]) => (value ? ({ kind, value } as ScoreKey) : []));
     return { ...sent, fingerprint, keys };
   }
 
-  private async recognise({ keys, upload }: Offer): Promise<StoredScore | undefined> {
+  private async recognise({ keys, upload }: Identified): Promise<StoredScore | undefined> {
     for (const key of keys) {
       const id = await idByKey(this.db, key);
-      const known = id && (await readScore(this.db, id));
+      const known = id && (await findScore(this.db, id));
       if (!known) continue;
       if (key.kind !== 'origin') return known;
-      const { bytes } = await this.editions.original(known.edition);
+      const { bytes } = await this.renditions.original(known.rendition);
       if (upload && (await this.workers.run('isSameMusic', [bytes, upload.bytes]))) return known;
     }
     return undefined;
   }
 
-  private async create(offer: Offer): Promise<Receipt | false> {
-    const { upload, fingerprint: id, details, keys } = offer;
+  private async create(sent: Identified): Promise<Receipt | false> {
+    const { upload, fingerprint: id, details, keys } = sent;
     if (!upload || !id) throw new Refusal('bad_field', 'file is required and must be an uploaded file.', 400);
-    const { choices, ...outcome } = choose({}, { ...details, file: id }, offer);
-    const { edition, products } = await this.editions.make(id, upload, chosenDetails(choices));
-    if (offer.strict) refuseFindings(edition);
-    const score = { id, publishedAt: new Date().toISOString(), choices, edition };
+    const { choices, ...outcome } = choose({}, { ...details, file: id }, sent);
+    const { rendition, artifacts } = await this.renditions.make(id, upload, chosenDetails(choices));
+    if (sent.strict) refuseFindings(rendition);
+    const score = { id, publishedAt: new Date().toISOString(), choices, rendition };
     return (
-      (await this.store.save({ score, products, keys })) &&
+      (await this.store.save({ score, artifacts, keys })) &&
       receiptFor(score, { created: true, withdrawn: false, ...outcome })
     );
   }
 
-  private async update(known: StoredScore, offer: Offer): Promise<Receipt | false> {
-    const { keys } = offer;
-    const { choices, ...outcome } = choose(known.choices, { ...offer.details, file: offer.fingerprint }, offer);
-    const upload = outcome.kept.includes('file') ? undefined : offer.upload;
-    const { edition, products } = await this.editions.revise(known, chosenDetails(choices), upload);
-    if (offer.strict && upload) refuseFindings(edition);
-    const score = { ...known, choices, edition };
+  private async update(known: StoredScore, sent: Identified): Promise<Receipt | false> {
+    const { keys } = sent;
+    const { choices, ...outcome } = choose(known.choices, { ...sent.details, file: sent.fingerprint }, sent);
+    const upload = outcome.kept.includes('file') ? undefined : sent.upload;
+    const { rendition, artifacts } = await this.renditions.revise(known, chosenDetails(choices), upload);
+    if (sent.strict && upload) refuseFindings(rendition);
+    const score = { ...known, choices, rendition };
     if (isDeepStrictEqual(score, known)) await this.store.addKeys(known.id, keys);
-    else if (!(await this.store.save({ score, basedOn: known.revision, products, keys }))) return false;
+    else if (!(await this.store.save({ score, basedOn: known.revision, artifacts, keys }))) return false;
     return receiptFor(score, { created: false, withdrawn: known.isWithdrawn, ...outcome });
   }
 }

@@ -113,7 +113,7 @@ describe('a correction', () => {
     expect(await listedTitles(server, 'q=corrected')).toEqual(['Corrected']);
     expect(await (await asEditor(server, `/admin/scores/${before.id}/original`)).text()).toBe(right);
     await expectImages(server, rerun);
-    // Someone may have the old edition open.
+    // Someone may have the old rendition open.
     await expectImages(server, before);
 
     await expectRefusal(correct(server, before.id, { file: '%PDF', title: 'Lost' }), 415, /PDF/);

@@ -25,8 +25,8 @@ export function receiptFor(
   outcome: Pick<Receipt, 'created' | 'withdrawn' | 'kept' | 'replaced'>,
 ): Receipt {
   const { id, title, composer } = summaryOf(score);
-  const { found, findings } = score.edition;
-  const warnings = [...score.edition.warnings];
+  const { found, findings } = score.rendition;
+  const warnings = [...score.rendition.warnings];
   if (!score.choices.title?.value && !found.title)
     warnings.push(`The file gives no title, so it is listed as "${title}".`);
   if (composer === UNKNOWN_COMPOSER) warnings.push(`No composer is named, so it is listed as "${UNKNOWN_COMPOSER}".`);

@@ -2,13 +2,13 @@
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../../refusal';
 import { unpack } from '../../scores/musicxml/unpack';
-import { makeEdition, reprint } from './edition';
+import { makeRendition, reprint } from './rendition';
 import { fingerprintOf, isSameMusic } from './identity';
 
 const jobs = {
   fingerprint: (bytes: Uint8Array) => fingerprintOf(unpack(bytes)),
   isSameMusic: ([first, second]: [Uint8Array, Uint8Array]) => isSameMusic(unpack(first), unpack(second)),
-  makeEdition,
+  makeRendition,
   reprint,
 };
 

@@ -8,7 +8,7 @@ import { MAX_ENGRAVING_MS, MAX_WORKER_BYTES } from '../../limits';
 import { Refusal } from '../../refusal';
 import type { Input, Job, Outcome, Output } from './worker';
 
-/** One core is left to the readers. */
+/** One core is left for answering requests. */
 export const MAX_WORKERS = clamp(availableParallelism() - 1, 1, 4);
 
 export const IDLE_WORKER_MS = 5_000;
@@ -39,7 +39,7 @@ export class WorkerPool {
     this.pool.on('error', () => this.pool.cancelPendingTasks());
   }
 
-  /** A worker's death is no proof against the file, so the job is tried once more and then fails as the server's fault. */
+  /** A worker may die for reasons other than the file, so the job is tried once more and then fails with a 500. */
   run<Name extends Job>(job: Name, input: Input<Name>): Promise<Output<Name>> {
     return this.queue(async () => {
       const outcome = await this.attempt(job, input).catch(({ message }: Error) => {

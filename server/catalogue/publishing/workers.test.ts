@@ -11,7 +11,7 @@ async function outputWith(limits) {
   const script = `
     const { WorkerPool } = require(${JSON.stringify(join(__dirname, 'workerPool.ts'))});
     new WorkerPool(${JSON.stringify(limits)})
-      .run('makeEdition', { id: 'a', details: {}, upload: { bytes: Buffer.from(process.argv[1]), fileName: 'a.xml' } })
+      .run('makeRendition', { id: 'a', details: {}, upload: { bytes: Buffer.from(process.argv[1]), fileName: 'a.xml' } })
       .catch((error) => console.log('failed with', error.status ?? 'no refusal', error.message))
       .finally(() => process.exit());`;
   const { stdout, stderr } = await promisify(execFile)(process.execPath, [

@@ -22,7 +22,7 @@ function grouped(scores: ScoreSummary[], nameOf: (score: ScoreSummary) => string
 export const composersAmong = (scores: ScoreSummary[]): Composer[] =>
   grouped(scores, ({ composer }) => composer).map(({ group }) => group);
 
-/** Two composers' sets of one name are two sets. The beginner's path is no composer's, and has its own screen. */
+/** Sets are told apart by composer as well as name. The beginner's path is left out, as it has its own screen. */
 export function setsAmong(scores: ScoreSummary[]): ScoreSet[] {
   const inSets = scores.filter(({ set }) => set && set !== PATH_SET);
   return grouped(inSets, ({ set = '' }) => set).map(({ first, group }) => ({ ...group, composer: first.composer }));

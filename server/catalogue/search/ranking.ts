@@ -9,7 +9,7 @@ export interface Searchable {
 }
 
 /** The words of a score that its rank depends on. Each lies between spaces. */
-export interface Wording {
+export interface RankedText {
   /** Of the title and the composer. */
   names: string;
   /** Of the opus, the key and the set. */
@@ -33,7 +33,11 @@ export function describe({ score, keywords }: Searchable) {
     terms: new Set([levelTerm(difficulty), ...fields.flatMap(({ terms }) => terms)]),
     /** The best known first, then by difficulty, then by title with its numbers in order. */
     sortKey: [200 - popularity, difficulty, sortTitle, id].join('\t'),
-    wording: { names: phrases.slice(0, 2).join(''), labels: phrases.slice(2).join(''), titleWords: titleWords.length },
+    rankedText: {
+      names: phrases.slice(0, 2).join(''),
+      labels: phrases.slice(2).join(''),
+      titleWords: titleWords.length,
+    },
   };
 }
 
@@ -47,12 +51,12 @@ function countHeld(parts: string[], text: string, more = ''): number {
  * Best fit first. Ties go to words in the typed order, to words in the title or the composer, to a title typed whole,
  * to the better known, and to the shorter title.
  */
-export function meritFor(typed: string[]) {
+export function relevanceFor(typed: string[]) {
   const words = withoutSmallWords(typed);
   const pairs = words.slice(1).map((word, at) => spaced([words[at] ?? '', word]));
   const starts = words.map((word) => ` ${word}`);
   const wholeTitle = words.length > 1 && `${spaced(words)} `;
-  return ({ names, labels, titleWords }: Wording, { popularity = 0 }: ScoreSummary, fit: number) => {
+  return ({ names, labels, titleWords }: RankedText, { popularity = 0 }: ScoreSummary, fit: number) => {
     const match = (fit * 100 + countHeld(pairs, names, labels)) * 100 + countHeld(starts, names);
     const isWholeTitle = wholeTitle && names.startsWith(wholeTitle);
     return ((match * 2 + Number(isWholeTitle)) * 101 + popularity) * 200 - titleWords;

@@ -1,6 +1,6 @@
 import type { ScoreFilter } from '../../../src/lib/api/catalogue';
 import type { ScoreList, ScoreSummary } from '../../../src/lib/score/schema';
-import { describe, meritFor, type Searchable, type Wording } from './ranking';
+import { describe, relevanceFor, type Searchable, type RankedText } from './ranking';
 import { hasTypo, Vocabulary } from './vocabulary';
 import { requiredWords, wordsOf } from './words';
 
@@ -14,7 +14,7 @@ export interface ScoreQuery extends Filters {
   size: number;
 }
 
-interface Entry extends Searchable, Wording {
+interface Entry extends Searchable, RankedText {
   /** Its place in the arrays that a search tallies in. */
   slot: number;
   sortKey: string;
@@ -88,9 +88,9 @@ export class ScoreIndex {
 
   private enter({ score, keywords }: Searchable): Entry {
     const slot = this.bySlot.length;
-    const { terms, sortKey, wording } = describe({ score, keywords });
+    const { terms, sortKey, rankedText } = describe({ score, keywords });
     for (const term of terms) this.vocabulary.add(term, slot);
-    const { names, labels, titleWords } = wording;
+    const { names, labels, titleWords } = rankedText;
     const entry = { slot, score, keywords, sortKey, names, labels, titleWords };
     this.byId.set(score.id, entry);
     this.bySlot.push(entry);
@@ -105,13 +105,13 @@ export class ScoreIndex {
     return { found: [] };
   }
 
-  /** Matches are dealt into piles of equal merit in listing order, so only the piles need sorting. */
+  /** Matches go into buckets of equal relevance in listing order, so only the buckets need sorting. */
   private rank(words: string[], filters: Filters, lenient: boolean) {
     const required = requiredWords(words);
     const fits = this.vocabulary.tally(required, this.bySlot.length, lenient);
     const passes = filterBy(filters);
-    const meritOf = meritFor(words);
-    const piles = new Map<number, ScoreSummary[]>();
+    const relevanceOf = relevanceFor(words);
+    const buckets = new Map<number, ScoreSummary[]>();
     let bestFit = 0;
     this.order.forEach((slot) => {
       const fit = fits[slot];
@@ -119,12 +119,12 @@ export class ScoreIndex {
       const entry = this.at(slot);
       if (!passes(entry.score)) return;
       if (fit > bestFit) bestFit = fit;
-      const merit = meritOf(entry, entry.score, fit);
-      const pile = piles.get(merit);
-      if (pile) pile.push(entry.score);
-      else piles.set(merit, [entry.score]);
+      const relevance = relevanceOf(entry, entry.score, fit);
+      const bucket = buckets.get(relevance);
+      if (bucket) bucket.push(entry.score);
+      else buckets.set(relevance, [entry.score]);
     });
-    const found = ([] as ScoreSummary[]).concat(...[...piles].sort(([a], [b]) => b - a).map(([, pile]) => pile));
+    const found = ([] as ScoreSummary[]).concat(...[...buckets].sort(([a], [b]) => b - a).map(([, bucket]) => bucket));
     return { found, isSure: !hasTypo(bestFit, required.length) };
   }
 }

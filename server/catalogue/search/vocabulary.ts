@@ -19,7 +19,9 @@ const couldBeMeant = (word: string, term: string) => word.length >= 5 || (term.l
 const withSwaps = (word: string) =>
   Array.from({ length: word.length - 1 }, (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2));
 
-/** Matches terms that begin with the word, give or take one letter. Words hold only letters, so nothing needs escaping. */
+/**
+ * Matches terms that begin with the word, give or take one letter. Words hold only letters, so nothing needs escaping.
+ */
 function nearPrefix(word: string): RegExp {
   const slips = [...word].map((letter, at, letters) =>
     [...letters.slice(0, at), `.?${letter}?`, ...letters.slice(at + 1)].join(''),
@@ -30,25 +32,25 @@ function nearPrefix(word: string): RegExp {
 /** Every term in the catalogue, each with the slots of the scores that hold it. */
 export class Vocabulary {
   /** The map is quicker for whole terms; the tree finds prefixes and near misses. They share their arrays. */
-  private readonly holders = new Map<string, number[]>();
+  private readonly postings = new Map<string, number[]>();
   private readonly tree = new SearchableMap<number[]>();
 
   add(term: string, slot: number) {
-    const slots = this.holders.get(term);
+    const slots = this.postings.get(term);
     if (slots) {
       slots.push(slot);
     } else {
       const first = [slot];
-      this.holders.set(term, first);
+      this.postings.set(term, first);
       this.tree.set(term, first);
     }
   }
 
   remove(term: string, slot: number) {
-    const slots = this.holders.get(term) ?? [];
+    const slots = this.postings.get(term) ?? [];
     slots.splice(slots.indexOf(slot), 1);
     if (slots.length > 0) return;
-    this.holders.delete(term);
+    this.postings.delete(term);
     this.tree.delete(term);
   }
 
@@ -73,15 +75,18 @@ export class Vocabulary {
     return fits;
   }
 
-  /** The holders of each term that could be meant, best fit first. A number has no typos, and is a prefix only if lenient. */
+  /**
+   * The postings of each term that could be meant, best fit first. A number has no typos, and is a prefix only if
+   * lenient.
+   */
   private *lookUp(word: string, lenient: boolean): Generator<[number[], number]> {
-    for (const term of [word, ...(SYNONYMS.get(word) ?? [])]) yield [this.holders.get(term) ?? [], Fit.exact];
+    for (const term of [word, ...(SYNONYMS.get(word) ?? [])]) yield [this.postings.get(term) ?? [], Fit.exact];
     if (isNumber(word) && !lenient) return;
     for (const slots of this.tree.atPrefix(word).values()) yield [slots, Fit.prefix];
 
     const typos = isNumber(word) ? 0 : typosAllowed(word, lenient);
     if (typos === 0) return;
-    for (const swapped of withSwaps(word)) yield [this.holders.get(swapped) ?? [], Fit.typo];
+    for (const swapped of withSwaps(word)) yield [this.postings.get(swapped) ?? [], Fit.typo];
     const near = [...this.tree.fuzzyGet(word, typos)].filter(([term]) => couldBeMeant(word, term));
     for (const [, [slots, distance]] of near.sort(([, [, a]], [, [, b]]) => a - b))
       yield [slots, distance > 1 ? Fit.farTypo : Fit.typo];

@@ -53,7 +53,7 @@ export const isNumber = (word: string) => /^\p{N}/u.test(word);
 const SMALL_WORDS = new Set('an and by de for from in no nr number of on the to van von with'.split(' '));
 const KEY_WORDS = new Set(['major', 'minor', 'flat', 'sharp']);
 
-/** Leaves them in where there is nothing else. "A" is small only where it does not name a key. */
+/** Drops stop words, unless nothing else is left. "A" is kept where it names a key. */
 export function withoutSmallWords(words: string[]): string[] {
   const isArticle = (at: number) =>
     words[at] === 'a' && at < words.length - 1 && words[at - 1] !== 'in' && !KEY_WORDS.has(words[at + 1] ?? '');
@@ -64,7 +64,7 @@ export function withoutSmallWords(words: string[]): string[] {
 /** The words of a search that a score must match. */
 export const requiredWords = (words: string[]) => [...new Set(withoutSmallWords(words))];
 
-/** Stands for a difficulty in the index. No typed word is one, or begins one. */
+/** The index term for a difficulty. The "#" keeps typed words from matching it. */
 export const levelTerm = (difficulty: number) => `#${difficulty}`;
 
 const levels = (words: string, ...difficulties: number[]) =>

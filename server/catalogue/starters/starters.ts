@@ -13,7 +13,10 @@ import { idByKey, latestRevision } from '../store/scoreQueries';
 import { adoptStarters } from '../migrations/adoptStarters';
 import { givenStarters, hasReached, noteStarter, reach, starterRef } from './records';
 
-/** `filling` until a first start has gone through them all. A catalogue that an editor began gets none. */
+/**
+ * `filling` until every starter has been tried once, then `following` their changes. `none` if an editor published
+ * first.
+ */
 export async function starterStage(db: Database): Promise<'filling' | 'following' | 'none'> {
   const anyScore = await db.selectFrom('scores').select('id').limit(1).executeTakeFirst();
   const isUsed = anyScore !== undefined || (await latestRevision(db)) > 0;

@@ -1,6 +1,6 @@
 /**
  * Keeps the media store in step with the database. A file is listed as loose before it is written and when its score
- * lets go of it, so whenever a process dies, the next sweep finds what is left over. Writing and sweeping both run
+ * stops using it, so whenever a process dies, the next sweep finds what is left over. Writing and sweeping both run
  * under `exclusively`, so no sweep meets files that another process has yet to commit.
  */
 import pLimit from 'p-limit';
@@ -29,7 +29,7 @@ export async function writeLoose(db: Database, media: MediaStore, files: Map<str
   await forEachFile(files, ([name, bytes]) => media.put(name, bytes));
 }
 
-/** Gives a score these files, and retires its others. */
+/** Records these files as the score's, and dates its others as retired. */
 export async function claimMedia(db: Database, id: string, samplesByName: Map<string, boolean>) {
   await db
     .updateTable('score_media')

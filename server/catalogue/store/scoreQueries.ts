@@ -13,7 +13,7 @@ export interface StoredScore extends ScoreRecord {
 const withContents = (db: Database, id: string) =>
   db.selectFrom('scores').innerJoin('score_contents', 'score_contents.score_id', 'id').where('id', '=', id);
 
-export async function readScore(db: Database, id: string): Promise<StoredScore | undefined> {
+export async function findScore(db: Database, id: string): Promise<StoredScore | undefined> {
   const row = await withContents(db, id)
     .select(['published_at', 'withdrawn_at', 'revision', 'choices', 'edition'])
     .executeTakeFirst();
@@ -22,7 +22,7 @@ export async function readScore(db: Database, id: string): Promise<StoredScore |
       id,
       publishedAt: row.published_at,
       choices: JSON.parse(row.choices),
-      edition: JSON.parse(row.edition),
+      rendition: JSON.parse(row.edition),
       revision: row.revision,
       isWithdrawn: row.withdrawn_at !== null,
     }
@@ -40,7 +40,7 @@ export const readDocument = (db: Database, id: string, view: View) =>
     .innerJoin('score_documents', 'score_documents.score_id', 'id')
     .where('view', '=', view)
     .selectAll('scores')
-    .select(['edition', 'content'])
+    .select(['edition as rendition', 'content'])
     .executeTakeFirst();
 
 /** Only pictures from 0.1.0 can have more than one owner. */

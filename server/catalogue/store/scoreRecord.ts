@@ -11,7 +11,7 @@ import type { View } from './tables';
 export const UNKNOWN_COMPOSER = 'Unknown';
 
 /** What was made from one file. Pictures and files are given by their names in the media store. */
-export interface Edition {
+export interface Rendition {
   engraverVersion: number;
   original: string;
   fileName: string;
@@ -24,7 +24,7 @@ export interface Edition {
   findings: Finding[];
   cover: string;
   pages: Partial<Record<View, string[]>>;
-  /** The page layout with no heading. An edition of 0.1.0 has neither this nor a PDF, and only the phone's pages. */
+  /** The page layout with no heading. A rendition of 0.1.0 has neither this nor a PDF, and only the phone's pages. */
   sheets?: { whole: string; preview: string };
   pdf?: string;
 }
@@ -33,13 +33,13 @@ export interface ScoreRecord {
   id: string;
   publishedAt: string;
   choices: Choices;
-  edition: Edition;
+  rendition: Rendition;
 }
 
 export const asName = (found = '') => [...oneLine(found)].slice(0, MAX_NAME_LENGTH).join('') || undefined;
 
 /** The details that a reader sees: those chosen, and otherwise the file's own. */
-function shownDetails(chosen: Details, { found, fileName }: Pick<Edition, 'found' | 'fileName'>) {
+function shownDetails(chosen: Details, { found, fileName }: Pick<Rendition, 'found' | 'fileName'>) {
   return {
     title: chosen.title || found.title || asName(parse(fileName).name.replaceAll('_', ' ')) || 'Untitled',
     composer: chosen.composer || found.composer || UNKNOWN_COMPOSER,
@@ -67,18 +67,18 @@ export function headingOf(...given: Parameters<typeof shownDetails>): Heading {
   return { title, composer, arranger, opus, licence, source, sourceUrl, typesetter };
 }
 
-export const summaryOf = ({ id, publishedAt, choices, edition }: ScoreRecord): ScoreSummary => ({
+export const summaryOf = ({ id, publishedAt, choices, rendition }: ScoreRecord): ScoreSummary => ({
   id,
-  ...shownDetails(chosenDetails(choices), edition),
-  ...edition.music,
-  pageCount: edition.pages['whole-phone']?.length ?? 0,
-  printPageCount: edition.pages['whole-page']?.length,
-  coverUrl: `/media/${edition.cover}`,
+  ...shownDetails(chosenDetails(choices), rendition),
+  ...rendition.music,
+  pageCount: rendition.pages['whole-phone']?.length ?? 0,
+  printPageCount: rendition.pages['whole-page']?.length,
+  coverUrl: `/media/${rendition.cover}`,
   publishedAt,
 });
 
-/** Every file that an edition uses, and whether it is a sample, which anyone may see. */
-export function mediaOf({ cover, pages, original, sheets, pdf }: Edition): Map<string, boolean> {
+/** Every file that a rendition uses, and whether it is a sample, which anyone may see. */
+export function mediaOf({ cover, pages, original, sheets, pdf }: Rendition): Map<string, boolean> {
   const samples = [cover, pages['preview-phone'], pages['preview-page']];
   const others = [pages['whole-phone'], pages['whole-page'], original, sheets?.whole, sheets?.preview, pdf];
   const marked = (names: typeof others, isSample: boolean) =>

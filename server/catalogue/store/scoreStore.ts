@@ -6,8 +6,8 @@ import { mediaOf, summaryOf, type ScoreRecord } from './scoreRecord';
 import { toRow } from './scoreRows';
 import type { View } from './tables';
 
-/** What a new or changed edition brings to be stored. */
-export interface Products {
+/** The files and documents to store for a new or changed rendition. */
+export interface Artifacts {
   files: Map<string, Uint8Array>;
   /** Given, they replace all of the score's. */
   documents?: { view: View; content: Uint8Array }[];
@@ -17,7 +17,7 @@ export interface Change {
   score: ScoreRecord;
   /** The revision that it builds on. A new score has none. */
   basedOn?: number;
-  products?: Products;
+  artifacts?: Artifacts;
   keys: ScoreKey[];
 }
 
@@ -30,8 +30,8 @@ export class ScoreStore {
     const { exclusively, media, reserve } = this.storage;
     try {
       return await exclusively(async (db) => {
-        if (await isOvertaken(db, change)) return false;
-        if (change.products) await writeLoose(db, media, change.products.files);
+        if (await hasConflict(db, change)) return false;
+        if (change.artifacts) await writeLoose(db, media, change.artifacts.files);
         await db.transaction().execute((transaction) => writeScore(transaction, change));
         reserve?.fill();
         return true;
@@ -82,7 +82,7 @@ export class ScoreStore {
   }
 }
 
-async function isOvertaken(db: Database, { score, basedOn, keys }: Change) {
+async function hasConflict(db: Database, { score, basedOn, keys }: Change) {
   const current = await db.selectFrom('scores').select('revision').where('id', '=', score.id).executeTakeFirst();
   if (current?.revision !== basedOn) return true;
   const ref = keys.find(({ kind }) => kind === 'ref');
@@ -99,7 +99,7 @@ async function noteChange(db: Database, id: string): Promise<number> {
   return revision;
 }
 
-/** Only an origin passes to another score, when its path comes to hold other music. */
+/** An `origin` key moves to another score when its path holds other music. Other keys stay with their first score. */
 async function writeKeys(db: Database, id: string, keys: ScoreKey[]) {
   for (const key of keys) {
     await db
@@ -114,11 +114,11 @@ async function writeKeys(db: Database, id: string, keys: ScoreKey[]) {
   }
 }
 
-async function writeScore(db: Database, { score, products, keys }: Change) {
-  const { id, choices, edition } = score;
+async function writeScore(db: Database, { score, artifacts, keys }: Change) {
+  const { id, choices, rendition } = score;
   const row = {
     ...toRow(summaryOf(score)),
-    keywords: edition.found.keywords ?? null,
+    keywords: rendition.found.keywords ?? null,
     revision: await noteChange(db, id),
   };
   await db
@@ -129,9 +129,9 @@ async function writeScore(db: Database, { score, products, keys }: Change) {
 
   const contents = {
     score_id: id,
-    engraver_version: edition.engraverVersion,
+    engraver_version: rendition.engraverVersion,
     choices: JSON.stringify(choices),
-    edition: JSON.stringify(edition),
+    edition: JSON.stringify(rendition),
   };
   await db
     .insertInto('score_contents')
@@ -140,11 +140,11 @@ async function writeScore(db: Database, { score, products, keys }: Change) {
     .execute();
 
   await writeKeys(db, id, keys);
-  if (products) await claimMedia(db, id, mediaOf(edition));
-  if (!products?.documents) return;
+  if (artifacts) await claimMedia(db, id, mediaOf(rendition));
+  if (!artifacts?.documents) return;
   await db.deleteFrom('score_documents').where('score_id', '=', id).execute();
   await db
     .insertInto('score_documents')
-    .values(products.documents.map((document) => ({ score_id: id, ...document })))
+    .values(artifacts.documents.map((document) => ({ score_id: id, ...document })))
     .execute();
 }

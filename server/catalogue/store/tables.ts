@@ -10,7 +10,7 @@ export type View = `${'whole' | 'preview'}-${Layout}`;
 
 declare module '../../storage/database' {
   interface Tables {
-    /** What lists and search need, worked out from the choices and the edition in `score_contents`. */
+    /** What lists and search need, worked out from the choices and the rendition in `score_contents`. */
     scores: {
       id: string;
       title: string;
@@ -42,7 +42,7 @@ declare module '../../storage/database' {
       withdrawn_at: string | null;
       revision: number;
     };
-    /** `choices` and `edition` are JSON. */
+    /** `choices` is JSON, and so is `edition`, which holds a `Rendition`. */
     score_contents: { score_id: string; engraver_version: number; choices: string; edition: string };
     /** The music and its places on the pages as gzipped JSON, with none of the details. */
     score_documents: { score_id: string; view: View; content: Uint8Array };
@@ -52,7 +52,7 @@ declare module '../../storage/database' {
     score_changes: { score_id: string; revision: number };
     /** `is_sample` marks covers and previews. A file that the score no longer uses has `retired_at`. */
     score_media: { score_id: string; name: string; is_sample: number; retired_at: string | null };
-    /** Media that may be stored while no score has them: about to be written, or just let go. */
+    /** Media that may be stored while no score has them: about to be written, or no longer used. */
     loose_media: { name: string };
     /** The starter files that this catalogue has been given, each with a hash of it and its details. */
     starters: { ref: string; hash: string };

@@ -31,7 +31,7 @@ function clefOf(row: RowTypes['clef'], staff: number): XmlElement {
   return branch('clef', [leaf('sign', signOf(row)), leaf('line', position / 2 + 3), octaves], { number: `${staff}` });
 }
 
-/** A staff that is brought in for a passage has the opening staff's keys until then. */
+/** A staff that is brought in for a few measures has the opening staff's keys until then. */
 function keyRowsOf({ key, staff: staves }: Dump, id: number | undefined): RowTypes['key'][] {
   const made = staves.find((staff) => staff.id === id)?.at ?? 0;
   return key.filter(({ at, staff }) => staff === (at < made ? key[0]?.staff : id));

@@ -23,7 +23,7 @@ export interface Conversion {
   omitted: NoteRow[];
 }
 
-/** What the list of pieces says in place of the edition. */
+/** Corrections to the edition, from the list in catalogue/editions/. */
 export interface Choices extends TempoChoices {
   words?: Record<string, string>;
   fine?: number;

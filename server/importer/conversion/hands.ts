@@ -10,7 +10,7 @@ import type { Staves } from './staves';
 /** A ninth, in semitones. */
 const REACH = 14;
 
-/** The staff where a voice was made, unless it lives on another. */
+/** The staff on which a voice was created, unless most of it is written on another. */
 function homeOf(voice: Chord[], madeIn: number | undefined): number {
   const [usual = []] = groupBy(voice, ({ staff }) => staff).sort((a, b) => b.length - a.length);
   const hasMoved = usual.length >= 16 && usual.length > 0.75 * voice.length;

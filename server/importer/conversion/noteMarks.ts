@@ -12,7 +12,7 @@ type FindChord = (row: Drawn) => Chord | undefined;
 export const isFingering = (text: string) => /^[([]?[1-5](\s*[-–~‿⁀,/]?\s*[1-5]){0,3}[)\]]?$/.test(text);
 const shown = <Row extends Drawn>(rows: Row[]) => rows.filter(({ hidden }) => !hidden);
 
-/** A mark may hang on an unprinted rest in a voice of its own. It then goes to what is sounding on its staff. */
+/** A mark may be attached to an unprinted rest in a voice of its own. It then goes to what is sounding on its staff. */
 function chordFinder(chords: Chord[], { placeOf }: Staves): FindChord {
   const printed = chords.filter(({ hidden }) => !hidden);
   const byMoment = Map.groupBy(printed, ({ at }) => at);

@@ -1,4 +1,4 @@
-/** Dynamics, words, and the signs that send the player elsewhere. */
+/** Dynamics, words, and jumps such as D.C. and Fine. */
 import { groupBy } from '../../scores/musicxml/lists';
 import { element, serializeXml, type XmlElement } from '../../scores/musicxml/xml';
 import { runsOf, wordsOf, type Run } from '../lilypond/markup';
@@ -11,8 +11,8 @@ type TextRow = RowTypes['text'];
 
 const DYNAMIC = /^(p{1,5}|f{1,5}|m[pf]|sf|sfp|sfpp|fp|rf|rfz|sfz|sffz|fz)$/;
 const OTHER_DYNAMIC = /^[mrs]?[fp]+z?p*$/;
-/** Said where a measure ends, though LilyPond hangs it on the next one's start. */
-const PARTING = /\bfine\b|^fin\b|\bd\. ?[cs]\b|da capo|dal segno|\b(to|al|alla) coda/i;
+/** Words that belong at a measure's end, though LilyPond attaches them to the next one's start. */
+const AT_MEASURE_END = /\bfine\b|^fin\b|\bd\. ?[cs]\b|da capo|dal segno|\b(to|al|alla) coda/i;
 const GOES_BACK = /\bd\. ?[cs]\b|da capo|dal segno/i;
 const SCORE_MARK = /Mark|Label|Jump/;
 /** Longer texts are an editor's footnotes. */
@@ -24,7 +24,7 @@ function markOf({ kind, text, isBold }: Run, { type }: TextRow): XmlElement | []
   if (kind === 'dynamic' && OTHER_DYNAMIC.test(text)) return branch('dynamics', leaf('other-dynamics', text));
   if (type === 'RehearsalMark' && /^[A-Z]$/.test(text)) return leaf('rehearsal', text);
   if (!/\p{L}.*\p{L}|=/u.test(text) || text.length > MAX_WORDS_LENGTH) return [];
-  const isHeading = isBold || (SCORE_MARK.test(type) && !PARTING.test(text));
+  const isHeading = isBold || (SCORE_MARK.test(type) && !AT_MEASURE_END.test(text));
   return leaf('words', text, isHeading ? { 'font-weight': 'bold' } : { 'font-style': 'italic' });
 }
 
@@ -32,8 +32,8 @@ function marksOf(row: TextRow): XmlElement[] {
   if (row.type === 'SegnoMark' || row.type === 'CodaMark') return [element(row.type === 'CodaMark' ? 'coda' : 'segno')];
   const runs = runsOf(row.text, row.type === 'DynamicText' ? 'dynamic' : 'words');
   // "D.S. al Coda" may be drawn with the signs that it names, which are not themselves places to go to.
-  const isParting = PARTING.test(wordsOf(row.text));
-  return runs.filter(({ kind }) => !isParting || kind !== 'glyph').flatMap((run) => markOf(run, row));
+  const isAtMeasureEnd = AT_MEASURE_END.test(wordsOf(row.text));
+  return runs.filter(({ kind }) => !isAtMeasureEnd || kind !== 'glyph').flatMap((run) => markOf(run, row));
 }
 
 function textRows(dump: Dump): TextRow[] {
@@ -43,7 +43,7 @@ function textRows(dump: Dump): TextRow[] {
   return [...dump.text, ...signs].filter(({ hidden }) => !hidden).sort((a, b) => a.at - b.at);
 }
 
-/** `fine` is the measure with which a da capo ends, where the edition takes that as known. */
+/** `fine` is the measure with which a da capo ends, for an edition that prints no Fine. */
 export function readTexts(dump: Dump, chords: Chord[], measures: Measure[], staves: Staves, fine?: number): Sign[] {
   const texts = textRows(dump).map((row) => ({ row, marks: marksOf(row) }));
   const codas = texts.filter(({ marks }) => marks.some(({ name }) => name === 'coda'));
@@ -55,7 +55,7 @@ export function readTexts(dump: Dump, chords: Chord[], measures: Measure[], stav
     const isEarly = GOES_BACK.test(wordsOf(text)) && at < last.at && at >= (measures.at(-2)?.at ?? 0);
     if (isEarly || at >= last.end) return lastMomentOf(last);
     const ended = measures[measureAt(measures, at, true)];
-    const parts = SCORE_MARK.test(type) && (isWayOut || PARTING.test(wordsOf(text)));
+    const parts = SCORE_MARK.test(type) && (isWayOut || AT_MEASURE_END.test(wordsOf(text)));
     return parts && ended?.end === at ? lastMomentOf(ended) : at;
   }
 

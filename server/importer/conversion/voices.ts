@@ -1,4 +1,4 @@
-/** Deals a measure's chords into MusicXML voices: four to a staff, so that a voice's number names its hand. */
+/** Sorts a measure's chords into MusicXML voices: four to a staff, so that a voice's number names its hand. */
 import { groupBy } from '../../scores/musicxml/lists';
 import { restAt } from './chords';
 import { fill } from './durations';
@@ -57,7 +57,7 @@ function withoutGaps(chords: Chord[], staff: number, from: number, to = from): C
 }
 
 /** Every staff gets at least one voice, which lasts the whole measure. */
-export function dealVoices(chords: Chord[], measure: Measure, staves: number): Voice[] {
+export function assignVoices(chords: Chord[], measure: Measure, staves: number): Voice[] {
   const lines = groupBy(chords, ({ voice }) => voice).flatMap(linesOf);
   lines.sort((a, b) => rankOf(a) - rankOf(b) || heightOf(b) - heightOf(a));
   return Array.from({ length: staves }, (_, index) => index + 1).flatMap((staff) => {

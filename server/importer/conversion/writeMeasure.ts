@@ -2,7 +2,7 @@ import { element, type XmlElement } from '../../scores/musicxml/xml';
 import { addBeams } from './beams';
 import { branch, leaf, type Chord, type Measure, type Sign } from './model';
 import { addTuplets } from './tuplets';
-import { dealVoices, type Voice } from './voices';
+import { assignVoices, type Voice } from './voices';
 import { DIVISIONS, durationOf, writeChord } from './writeNote';
 
 export interface MeasureContent extends Measure {
@@ -33,7 +33,7 @@ export function writeMeasure(measure: MeasureContent, staves: number): XmlElemen
     now = time;
   }
 
-  for (const voice of dealVoices(chords, measure, staves)) {
+  for (const voice of assignVoices(chords, measure, staves)) {
     moveTo(at);
     if (resting.includes(voice.staff) && !chords.some(({ staff, owner }) => [staff, owner].includes(voice.staff))) {
       body.push(writeBarRest(measure, voice));

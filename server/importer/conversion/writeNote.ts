@@ -3,7 +3,9 @@ import { element, type XmlElement } from '../../scores/musicxml/xml';
 import { typeOf } from './durations';
 import { branch, leaf, type Chord, type Head } from './model';
 
-/** To a quarter note. Times are rounded to it, and lengths are their differences, so rounding never adds up. */
+/**
+ * Divisions per quarter note. Times are rounded to it, and lengths are their differences, so rounding never adds up.
+ */
 export const DIVISIONS = 20_160;
 
 export const durationOf = (at: number, end: number) =>

@@ -60,7 +60,7 @@ export async function interpret(files: SourceFiles, root: string, timeout = TIME
   }
 }
 
-function keptPath({ repository, commit, folder, file }: Source, cache: string): string {
+function cachePath({ repository, commit, folder, file }: Source, cache: string): string {
   const name = createHash('sha256').update([DUMP_VERSION, repository, commit, folder, file].join('\n')).digest('hex');
   return join(cache, 'lilypond', `${name}.json.gz`);
 }
@@ -80,7 +80,7 @@ export type Interpret = (source: Source) => Promise<Interpretation>;
 export function createInterpreter(read: ReadSource, cache: string): Interpret {
   const runs = new Map<string, Promise<Interpretation>>();
   return async (source) => {
-    const path = keptPath(source, cache);
+    const path = cachePath(source, cache);
     const running = runs.get(path) ?? interpretOnce(source, read, path);
     runs.set(path, running);
     const interpretation = await running;

@@ -58,8 +58,8 @@ function joined(runs: Run[], gap: string): Run[] {
   return merged;
 }
 
-/** A metronome count goes too when its note was drawn in a way that is not read here. */
-const tidied = (text: string) =>
+/** Also drops a metronome count whose note sign was drawn in a way that is not read here. */
+const cleanText = (text: string) =>
   text
     .replace(/\s+/g, ' ')
     .replace(/\( | \)/g, (bracket) => bracket.trim())
@@ -68,7 +68,7 @@ const tidied = (text: string) =>
 
 export function runsOf(markup: Markup, kind: Run['kind'] = 'words'): Run[] {
   return joined(runsIn(typeof markup === 'number' ? String(markup) : markup, { kind }), ' ')
-    .map((run) => ({ ...run, text: tidied(run.text) }))
+    .map((run) => ({ ...run, text: cleanText(run.text) }))
     .filter(({ text }) => text !== '');
 }
 

@@ -11,7 +11,7 @@ const KINDS = [
   ...['finger', 'arpeggio', 'trill', 'hairpin', 'text', 'pedal'],
 ] as const;
 
-/** What Guile escapes, but for quotes and backslashes, is some kind of space. */
+/** Apart from quotes and backslashes, Guile escapes only kinds of white space. */
 const unescape = (text: string) =>
   text.replace(/\\(x\w{2}|u\w{4}|U\w{6}|.)/g, (_, escaped: string) => (/["\\]/.test(escaped) ? escaped : ' '));
 

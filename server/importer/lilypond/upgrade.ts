@@ -43,7 +43,7 @@ export async function writeUpgraded(files: SourceFiles, root: string, folder: st
   const scores = [...texts.keys()].filter((path) => !path.endsWith('.scm'));
   for (const [version, paths] of Map.groupBy(scores, (path) => versionOf(texts.get(path)) ?? rootVersion)) {
     if (!version || Number(version.split('.')[1]) >= 24) continue;
-    // It fails when a rule needs a person, yet converts the rest. LilyPond's own errors then decide.
+    // convert-ly fails when a rule needs a manual edit, yet converts the rest. LilyPond's own errors then decide.
     const args = ['--edit', `--from=${version}`, ...paths.map((path) => `./${path}`)];
     await run('convert-ly', args, { cwd: folder, timeout: 60_000 }).catch(() => {});
     for (const path of paths) {

@@ -11,7 +11,7 @@ const SIZE = 480;
 const FIELD = { x: 36, y: 78, width: 408, height: 324 };
 const SPROCKETS = 12;
 
-/** The stock, and the tone of the left hand's slots. The right hand's are cream on all of them. */
+/** The paper's colour, and that of the left hand's slots. The right hand's are cream on all of them. */
 const STOCKS = [
   ['#7B1E22', '#E8A06A'], // oxblood
   ['#1F5140', '#D9B65C'], // bottle green
@@ -65,7 +65,7 @@ function coverSvg({ events, tracks }: Source): string {
   const hash = createHash('sha256')
     .update(String(events.map(({ midi }) => midi)))
     .digest();
-  // Any four bytes would do; these give the starter rows the fewest repeats.
+  // Any four bytes of the hash would do; with these, the fewest starter scores share a colour.
   const [stock, leftTone] = STOCKS[hash.readUInt32BE(23) % STOCKS.length] ?? STOCKS[0];
 
   const { notes, fromMs, toMs } = opening(events);

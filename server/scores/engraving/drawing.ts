@@ -1,4 +1,4 @@
-/** A page as a list of black marks, from which both its picture and its PDF are drawn. */
+/** A page as a list of black graphics, from which both its picture and its PDF are drawn. */
 import type { FontName } from './text/fonts';
 
 export type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number];
@@ -30,14 +30,15 @@ export interface TextRun {
   y: number;
 }
 
-export type Mark = Shape | Sign | TextRun;
+export type Graphic = Shape | Sign | TextRun;
 
-/** Marks that are scaled and placed together, such as a system. */
+/** Graphics that are scaled and placed together, such as a system. */
 export interface Block {
   x: number;
   y: number;
   scale: number;
-  marks: Mark[];
+  /** Stored sheets hold them under this name. */
+  marks: Graphic[];
 }
 
 export interface Drawing {

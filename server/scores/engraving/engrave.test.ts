@@ -14,15 +14,15 @@ import { groupBy } from '../musicxml/lists';
 import { checkMeasures } from './engrave';
 import { SMALLEST_SIZE } from './formats';
 import { checkGeometry } from './geometry';
-import { piecesOf } from './layout/pieces';
+import { segmentsOf } from './layout/segments';
 import { readSystem } from './ink/system';
 import { drawSystems } from './verovio/toolkit';
 
 const BLACK_HEAD = 'E0A4';
 const RUN = beamed('C#5 Eb5 F#5 Ab5 B5 Ab5 F5 D5', 0.125);
 
-const piecesIn = ({ places }) => places.flatMap((place) => [place, ...(place.continuations ?? [])]);
-const systemsIn = (engraving) => groupBy(piecesIn(engraving), ({ page, box }) => `${page} ${box.y}`);
+const segmentsIn = ({ places }) => places.flatMap((place) => [place, ...(place.continuations ?? [])]);
+const systemsIn = (engraving) => groupBy(segmentsIn(engraving), ({ page, box }) => `${page} ${box.y}`);
 const scalesIn = ({ drawing }) => drawing.pages.flat().map(({ scale }) => scale);
 
 describe('a long score', () => {
@@ -74,7 +74,7 @@ test.each(['phone', 'page'])('a measure too long for the %s layout is broken at 
   expect(engraving.findings).toEqual([]);
 
   const outside = read(file).notation.notes.filter(({ bar, beat }, index) => {
-    const { box } = long.continuations.findLast((piece) => piece.beat <= beat) ?? long;
+    const { box } = long.continuations.findLast((segment) => segment.beat <= beat) ?? long;
     const x = engraving.xs.get(`note-${index}`);
     return bar.index === 1 && !(x > box.x && x < box.x + box.w);
   });
@@ -162,14 +162,14 @@ describe('pedal lines', () => {
 });
 
 describe('the check of measures', () => {
-  const pieces = piecesOf(read(score([BAR, BAR, BAR])).notation.bars, [
+  const segments = segmentsOf(read(score([BAR, BAR, BAR])).notation.bars, [
     { measure: 0, beat: 0 },
     { measure: 2, beat: 0 },
   ]);
   const check = (...systems) =>
     checkMeasures(
-      systems.map((system) => ({ measures: system.map((index) => pieces[index]) })),
-      pieces,
+      systems.map((system) => ({ measures: system.map((index) => segments[index]) })),
+      segments,
     );
 
   test('passes the plan', () => expect(() => check([0, 1], [2])).not.toThrow());

@@ -11,7 +11,7 @@ import { placeMarks } from './ink/marks';
 import { mendMei } from './verovio/mei';
 import { pullBackWords } from './verovio/overhang';
 import { MIN_GAP, shortPages, sizeToFill, stackSystems, type PlacedSystem } from './layout/pageBreaks';
-import { piecesOf, type Piece } from './layout/pieces';
+import { segmentsOf, type Segment } from './layout/segments';
 import { gatherRests } from './ink/rests';
 import { flattenStubs } from './ink/slurEnds';
 import { toMusicXml, type Source } from './verovio/source';
@@ -29,7 +29,7 @@ export interface Engraving {
   findings: Finding[];
 }
 
-/** A box reaches this far past its system's marks, short of the next system's box. */
+/** A box reaches this far past its system's ink, short of the next system's box. */
 const PADDING = MIN_GAP * 0.45;
 /** What takes no room from left to right. The draft is quicker without it. */
 const WIDTHLESS = /<(direction|technical|articulations)[ >].*?<\/\1>|<slur [^>]*\/>/gs;
@@ -38,15 +38,16 @@ const DRAFT_MEASURES = 100;
 
 const fraction = (length: number, whole: number) => Math.round((length / whole) * 1e4) / 1e4;
 
-/** Refuses systems that do not hold each piece of each measure exactly once, in order and as planned. */
-export function checkMeasures(systems: Pick<System, 'measures'>[], pieces: Piece[]): void {
+/** Refuses systems that do not hold each segment of each measure exactly once, in order and as planned. */
+export function checkMeasures(systems: Pick<System, 'measures'>[], segments: Segment[]): void {
   const drawn = systems.flatMap(({ measures }, line) => measures.map(({ id }) => `${line} ${id}`));
   const wrong =
-    pieces.find(({ line, id }, at) => drawn[at] !== `${line} ${id}`) ?? (drawn.length > pieces.length && pieces.at(-1));
+    segments.find(({ line, id }, at) => drawn[at] !== `${line} ${id}`) ??
+    (drawn.length > segments.length && segments.at(-1));
   if (wrong) throw new Refusal('engraving_failed', `Measure ${wrong.bar.label} could not be engraved.`);
 }
 
-function locate(pages: PlacedSystem[][], pieces: Piece[], { width, height, margin }: Format) {
+function locate(pages: PlacedSystem[][], segments: Segment[], { width, height, margin }: Format) {
   const places: MeasurePlace[] = [];
   const xs: Engraving['xs'] = new Map();
   let next = 0;
@@ -55,7 +56,7 @@ function locate(pages: PlacedSystem[][], pieces: Piece[], { width, height, margi
       const across = (x: number) => fraction(margin.left + x * scale, width);
       const rows = { y: fraction(y - PADDING, height), h: fraction(tall + 2 * PADDING, height) };
       for (const { left, right } of system.measures) {
-        const { bar, from } = pieces[next++] as Piece;
+        const { bar, from } = segments[next++] as Segment;
         const place = {
           page: index + 1,
           box: { x: across(left), w: fraction((right - left) * scale, width), ...rows },
@@ -83,19 +84,19 @@ function drawingOf(pages: PlacedSystem[][], { margin }: Format): Drawing {
 /** Draws the score with its natural spacing, in stretches that bound the memory it takes. */
 async function draft(source: Source): Promise<MeasureSpacing[]> {
   const lines = source.bars.flatMap(({ index }) => (index % DRAFT_MEASURES === 0 ? { measure: index, beat: 0 } : []));
-  const pieces = piecesOf(source.bars, lines);
-  const musicXml = toMusicXml(source, pieces).replace(WIDTHLESS, '');
-  const job = { musicXml, mend: (mei: string) => mendMei(mei, source, pieces) };
+  const segments = segmentsOf(source.bars, lines);
+  const musicXml = toMusicXml(source, segments).replace(WIDTHLESS, '');
+  const job = { musicXml, mend: (mei: string) => mendMei(mei, source, segments) };
   const onlyHeads = (ink: Ink[]) => ink.filter(({ group }) => group.kind === 'notehead');
   const systems = await drawUncrowded(source, () => drawSystems(job, (svg) => readSystem(svg, onlyHeads)));
-  checkMeasures(systems, pieces);
+  checkMeasures(systems, segments);
   return readSpacing(source, systems);
 }
 
 async function layOut(source: Source, spacing: MeasureSpacing[], { size, lines }: Plan, format: Format) {
-  const pieces = piecesOf(source.bars, lines);
-  // Verovio leaves no air before a barline that it does not draw, so it draws one at each cut, which is taken out.
-  const cut = new Set<string | undefined>(pieces.filter(({ to }) => to < Infinity).map(({ id }) => id));
+  const segments = segmentsOf(source.bars, lines);
+  // Verovio leaves no space before a hidden barline, so each cut is drawn with one, which is then removed.
+  const cut = new Set<string | undefined>(segments.filter(({ to }) => to < Infinity).map(({ id }) => id));
   const finish = (drawn: Ink[], width: number) => {
     const ink = drawn.filter(({ group }) => group.kind !== 'barLine' || !cut.has(group.parent?.id));
     flattenStubs(ink, width);
@@ -104,14 +105,14 @@ async function layOut(source: Source, spacing: MeasureSpacing[], { size, lines }
     return ink;
   };
   const job = {
-    musicXml: toMusicXml(source, pieces),
-    mend: (mei: string) => mendMei(pullBackWords(mei, pieces, spacing, lines), source, pieces),
+    musicXml: toMusicXml(source, segments),
+    mend: (mei: string) => mendMei(pullBackWords(mei, segments, spacing, lines), source, segments),
     widths: lines.map(({ width }) => width),
-    gaps: staffGaps(source, pieces),
+    gaps: staffGaps(source, segments),
   };
   const systems = await drawUncrowded(source, () => drawSystems(job, (svg) => readSystem(svg, finish)));
-  checkMeasures(systems, pieces);
-  return { pieces, pages: stackSystems(systems, size, format) };
+  checkMeasures(systems, segments);
+  return { segments, pages: stackSystems(systems, size, format) };
 }
 
 /** Heights are known only after engraving. Where they leave pages short, a smaller size is tried once. */
@@ -127,11 +128,11 @@ async function fillPages(source: Source, spacing: MeasureSpacing[], format: Form
 
 async function engraveLayout(source: Source, spacing: MeasureSpacing[], layout: Layout): Promise<Engraving> {
   const format = FORMATS[layout];
-  const { pieces, pages } = await fillPages(source, spacing, format);
-  const labels = new Map<string | undefined, string>(pieces.map(({ id, bar }) => [id, bar.label]));
+  const { segments, pages } = await fillPages(source, spacing, format);
+  const labels = new Map<string | undefined, string>(segments.map(({ id, bar }) => [id, bar.label]));
   return {
     drawing: drawingOf(pages, format),
-    ...locate(pages, pieces, format),
+    ...locate(pages, segments, format),
     findings: checkGeometry(pages.flat(), layout, (id) => labels.get(id) ?? ''),
   };
 }

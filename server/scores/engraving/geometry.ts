@@ -39,7 +39,7 @@ export function overprintedHeads(heads: Ink[]): [Ink, Ink][] {
   return pairs;
 }
 
-/** `labelOf` takes the id of a measure, or of a piece of one. */
+/** `labelOf` takes the id of a measure, or of a segment of one. */
 export function checkGeometry(systems: PlacedSystem[], layout: Layout, labelOf: (id?: string) => string): Finding[] {
   return systems.flatMap(({ system, scale }) => {
     const found = (kind: Finding['kind'], measure: string, fault: string): Finding => ({

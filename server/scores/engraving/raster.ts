@@ -2,13 +2,13 @@
 import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
 import { nodeRequire } from '../nodeRequire';
-import type { Block, Drawing, Mark, TextRun } from './drawing';
+import type { Block, Drawing, Graphic, TextRun } from './drawing';
 import { pixelSize, type Format } from './formats';
 import { shapeRun } from './text/typeset';
 
 const { default: pLimit } = nodeRequire('p-limit') as typeof import('p-limit');
 
-/** Pages in hand at once: enough to fill Node's thread pool, and few enough to bound memory. */
+/** Pages drawn at once: enough to fill Node's thread pool, and few enough to bound memory. */
 const PAGES_AT_ONCE = 4;
 /** 16 levels of ink look as smooth as 256, in far fewer bytes. */
 const INK_STEP = 17;
@@ -25,10 +25,11 @@ function textSvg(run: TextRun): string {
   return `<g transform="matrix(${unit} 0 0 ${-unit} ${run.x} ${run.y})">${glyphs.join('')}</g>`;
 }
 
-function markSvg(mark: Mark, outlines: Drawing['outlines']): string {
-  if (mark.kind === 'text') return textSvg(mark);
-  if (mark.kind === 'sign') return `<path transform="matrix(${mark.matrix.join(' ')})" d="${outlines[mark.code]}"/>`;
-  const { path, strokeWidth, isFilled, isRound, dashes } = mark;
+function graphicSvg(graphic: Graphic, outlines: Drawing['outlines']): string {
+  if (graphic.kind === 'text') return textSvg(graphic);
+  if (graphic.kind === 'sign')
+    return `<path transform="matrix(${graphic.matrix.join(' ')})" d="${outlines[graphic.code]}"/>`;
+  const { path, strokeWidth, isFilled, isRound, dashes } = graphic;
   return (
     `<path d="${path}" stroke="#000" stroke-width="${strokeWidth}"${isFilled ? '' : ' fill="none"'}` +
     `${isRound ? ' stroke-linecap="round" stroke-linejoin="round"' : ''}` +
@@ -46,7 +47,7 @@ function roundInk(pixels: Uint8Array): void {
 async function drawPage(page: Block[], outlines: Drawing['outlines'], format: Format): Promise<Uint8Array> {
   const { width, height } = pixelSize(format);
   const blocks = page.map(({ x, y, scale, marks }) => {
-    const drawn = marks.map((mark) => markSvg(mark, outlines)).join('');
+    const drawn = marks.map((graphic) => graphicSvg(graphic, outlines)).join('');
     return `<g transform="translate(${x} ${y}) scale(${scale})">${drawn}</g>`;
   });
   const size = `width="${width}" height="${height}" viewBox="0 0 ${format.width} ${format.height}"`;

@@ -6,12 +6,14 @@ import type { NoteEvent } from '../../../src/lib/score/schema';
 import type { TimedBar } from '../musicxml/clock';
 import type { Span } from './curve';
 
-/** In decibels: how much louder the tune should sound, and the limits of the contrast in touch that may get it there. */
+/**
+ * In decibels: how much louder the tune should sound, and the limits of the contrast in touch that may get it there.
+ */
 const LEAD_DB = 5;
 const CONTRAST_DB = { least: 2, most: 16 };
 /** The contrast is averaged over this many measures on each side, so that it never jumps. */
 const SMOOTHING_BARS = 3;
-/** Fitted to the recordings: most of a note's power goes quickly, sooner in the treble, and a little lingers. */
+/** A note's decay, fitted to the piano's samples: a fast part, which is faster in the treble, and a weak slow part. */
 const DECAY = { middleCMs: 330, halvesEveryKeys: 36, lingering: 0.03, lingeringMs: 2500, longestMs: 8000 };
 
 function energyWithin({ midi, velocity, startMs, durMs, soundMs = durMs }: NoteEvent, { fromMs, toMs }: Span): number {

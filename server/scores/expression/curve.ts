@@ -1,4 +1,7 @@
-/** Builds the curve from strict to free time. Times are milliseconds in written order. */
+/**
+ * Builds the rubato curve, which maps strict (written) time to free (played) time. Times are milliseconds in written
+ * order.
+ */
 import { firstIndex } from '../../../src/lib/numbers';
 import { toFreeMs, toStrictMs } from '../../../src/lib/score/expression';
 import type { Rubato } from '../../../src/lib/score/schema';
@@ -76,7 +79,9 @@ export function joinCurves(measures: WrittenMeasure[]): Rubato {
   return curve;
 }
 
-/** The strict time after `startMs` at which `freeMs` have passed. A tenth is kept, as a fermata magnifies it. */
+/**
+ * The strict time after `startMs` at which `freeMs` have passed. Rounded to 0.1 ms, as a fermata magnifies any error.
+ */
 export function strictAfter(curve: Rubato, startMs: number, freeMs: number): number {
   return Math.round((toStrictMs(curve, toFreeMs(curve, startMs) + freeMs) - startMs) * 10) / 10;
 }

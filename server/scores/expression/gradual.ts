@@ -9,7 +9,9 @@ import { readTempoWords } from '../musicxml/tempoWords';
 import type { Pace, Span } from './curve';
 import type { Music } from './music';
 
-/** A change leads to a tempo mark or a section's end this many measures away, or twice as far if it is "poco a poco". */
+/**
+ * A rit. or accel. lasts to a tempo mark or section's end within this many measures; twice as many for "poco a poco".
+ */
 const REACH_BARS = 4;
 const SPEED = { least: 0.5, most: 1.5 };
 const STEP_MS = 250;
@@ -79,7 +81,7 @@ export function gradualChanges({ clock: { bars, msAt }, directions }: Music): Pa
     const isSpelledOut = step && step.position < Math.min(limit, reach) - SAME_MOMENT && step.ratio < 1 === factor < 1;
     if (isSpelledOut) return;
     const goal = Math.min(limit, dashed, after(steps.map((other) => other.position)));
-    // With nothing in reach to lead to, it lasts to a barline at least half a measure away.
+    // With no tempo mark or section's end that near, it lasts to a barline at least half a measure away.
     const barEnd = bar.start + bar.quarters;
     const own = isLong ? reach : barEnd + (barEnd - position < length / 2 ? length : 0);
     const span = { fromMs: msAt(position), toMs: msAt(goal <= reach + SAME_MOMENT ? goal : own) };
@@ -91,7 +93,7 @@ export function gradualChanges({ clock: { bars, msAt }, directions }: Music): Pa
   return paces;
 }
 
-/** Over the two measures that are played last, unless the piece slows down there by itself. */
+/** A closing ritardando over the two measures that are played last, unless the score already slows down there. */
 export function closingEase({ clock: { bars }, strikes, playOrder }: Music, gradual: Pace[]): Pace[] {
   const [last, before] = [-1, -2].map((step) => bars[(playOrder.at(step) ?? 0) - 1]);
   if (!last) return [];

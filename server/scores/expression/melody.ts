@@ -7,7 +7,7 @@ interface Line {
   /** The top note of each chord. */
   tops: [Note, ...Note[]];
   height: number;
-  /** Its hand and its commonest note value, by which a figure is known again. */
+  /** Its hand and its commonest note value, which identify the same accompaniment figure in other measures. */
   pattern: string;
   /** Broken, repeated or off-beat chords. */
   isFigure: boolean;

@@ -9,7 +9,7 @@ import { slowsWithin } from './gradual';
 
 /** A fermata doubles a short note. It adds less to a long one, and never more than this share of the shortest. */
 const FERMATA = { doublesUpToMs: 1500, least: 0.6, most: 1.4 };
-/** A tempo number this much lower is the fermata, spelled out. */
+/** A tempo that drops below this share is how the file plays the fermata, so no more time is added. */
 const SPELLED_OUT = 0.7;
 const SILENCE_MS = new Map([
   ['breath-mark', 250],
@@ -21,7 +21,7 @@ export const LIFT_MS = 30;
 
 const lengthOf = ({ fromMs, toMs }: Span) => toMs - fromMs;
 
-/** Where the music breathes, and for how long: after a marked note, or at a barline with a fermata. */
+/** The place and length of each breath: after a marked note, or at a barline with a fermata. */
 export function readBreaths({ clock: { bars, msAt }, measures }: Music): Map<number, number> {
   const breaths = new Map<number, number>();
   const breathe = (position: number, name: string) => {
@@ -32,7 +32,7 @@ export function readBreaths({ clock: { bars, msAt }, measures }: Music): Map<num
     for (const item of items) {
       const { element, beat, length } = item;
       for (const { name } of notationsOf(item, 'articulations')) breathe(start + beat + length, name);
-      // Over a Fine, it only shows where the piece ends.
+      // A fermata over a Fine only shows where the piece ends.
       if (element.name !== 'barline' || !child(element, 'fermata') || measures[index]?.jumps?.includes('fine'))
         continue;
       const { location } = element.attributes;

@@ -1,4 +1,4 @@
-/** Spreads the chords that have a wavy line. */
+/** Rolls the chords that have an arpeggio sign. */
 import type { Rubato } from '../../../src/lib/score/schema';
 import type { Strike } from '../musicxml/events';
 import { groupBy } from '../musicxml/lists';
@@ -20,7 +20,7 @@ export function rollChords(strikes: Strike[], curve: Rubato): void {
       const roomMs = Math.min(
         ...events.map(({ startMs, durMs }) => freeLength(curve, { fromMs: startMs, toMs: startMs + durMs })),
       );
-      // It takes half of a short chord, or all of a very short one.
+      // The roll takes half of a short chord, or all of a very short one.
       const evenMs = roomMs / events.length;
       const stepMs = Math.min(STEP_MS, Math.max(evenMs / 2, Math.min(QUICKEST_STEP_MS, evenMs)));
       events.slice(1).forEach((event, index) => {

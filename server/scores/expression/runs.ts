@@ -1,4 +1,4 @@
-/** Trills and glissandi. They are laid out in free time, so they keep their speed where the music holds back. */
+/** Trills and glissandi. They are laid out in free time, so they keep their speed during a ritardando or a fermata. */
 import { keyOf } from '../../../src/lib/keyboard/keys';
 import type { NoteEvent, Rubato } from '../../../src/lib/score/schema';
 import type { Strike } from '../musicxml/events';
@@ -42,7 +42,7 @@ function trill({ event, ornaments }: Strike, curve: Rubato): void {
   for (const ornament of ornaments) ornament.strictOnly = true;
 }
 
-/** Over the white keys, or the black ones if it both starts and ends on them. It arrives on time. */
+/** Runs over the white keys, or the black ones if it starts and ends on them. The target note keeps its time. */
 function glissando(event: NoteEvent, target: number, targetMs: number, curve: Rubato): void {
   const isBlack = (midi: number) => keyOf(midi).black;
   const way = Math.sign(target - event.midi);

@@ -21,11 +21,11 @@ const WEIGHT = { downbeat: 0.7, beat: 0, offBeat: -0.6, slurEnd: -1.5 };
 const LEGATO_MS = 30;
 const SLUR_END = { share: 0.15, mostMs: 120 };
 
-/** A note that ends one slur and lies under another is not an end. */
+/** Each slurred note's place in its slur. One that ends a slur but lies under another counts as inside. */
 function readSlurred(slurs: Slur[]): Map<Note, 'inside' | 'end'> {
   const slurred = new Map<Note, 'inside' | 'end'>();
   for (const slur of slurs) {
-    // A slur from a grace note only shows where that belongs.
+    // A slur from a grace note only joins it to its main note, and asks for no legato.
     const notes = slur.filter(({ isGrace }) => !isGrace);
     const [from, to] = [notes[0]?.position, notes.at(-1)?.position];
     for (const note of from === to ? [] : notes) {

@@ -62,7 +62,7 @@ export function readClock({ bars, directions, marks, bpm }: Source, warnings: st
     const bar = timed[lastAtOrBefore(timed, position + 1e-6, ({ start }) => start)];
     if (!bar) return 0;
     const beat = position - bar.start;
-    // The nudge keeps two sums of one moment from rounding apart at half a millisecond.
+    // The small addend keeps floating-point error from rounding one moment two ways at half a millisecond.
     return (
       bar.startMs +
       (beat > bar.quarters - 1e-6

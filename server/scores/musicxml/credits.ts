@@ -95,7 +95,7 @@ export function readCredits(score: XmlElement): Credits {
     .filter(({ type, lines }) => /^(sub)?title$/.test(type) && lines.length > 0)
     .sort((a, b) => b.size - a.size);
   const heading = headings.find(({ type }) => type === 'title')?.lines.join(' ');
-  // A field is often left from an earlier version. Where the two agree, it is the one without display capitals.
+  // The title field is often stale, so it is used only if it matches the printed title, which may be in capitals.
   const title = fields.find((field) => !heading || lettersOf(field) === lettersOf(heading)) ?? heading;
 
   const subtitles = headings.map(({ lines }) => lines.join(' '));

@@ -15,7 +15,7 @@ export interface Direction extends Placed {
   sound: XmlElement['attributes'];
 }
 
-/** Those on either side of a barline are one moment. */
+/** Groups directions by time. The end of one measure and the start of the next are the same moment. */
 export function byMoment(directions: Direction[]): [Direction, ...Direction[]][] {
   return groupBy(directions, ({ position }) => Math.round(position / SAME_MOMENT)) as [Direction, ...Direction[]][];
 }

@@ -30,7 +30,7 @@ const FORTE = 90;
 const ACCENT = 14;
 /** What a hairpin adds when no mark says where it leads. */
 const SWELL = 12;
-/** Quarter notes within which a mark is the goal of a hairpin, and of words. */
+/** Quarter notes within which a dynamic mark is the target of a hairpin, and of words such as "cresc.". */
 const HAIRPIN_REACH = 4;
 const WORDS_REACH = 32;
 
@@ -46,7 +46,7 @@ function signOf({ marks, words }: Direction): string {
 
 const isAccent = (sign: string) => /^[sr]|z|fp/.test(sign);
 
-/** The level that a sign leaves behind: "fp" leaves p, and "sfz" none. */
+/** The level that holds after a sign: p after "fp", and none after "sfz". */
 function levelOf(sign: string): number | undefined {
   return MARKS[(isAccent(sign) ? sign.replace(/[^p]/g, '') : sign).slice(0, 3)];
 }

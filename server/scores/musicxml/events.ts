@@ -9,7 +9,7 @@ import { readFingers } from './fingers';
 import { timeGraces } from './graces';
 import { groupBy } from './lists';
 import type { Note } from './notes';
-import { flourishesOf, hasTrill } from './ornaments';
+import { ornamentNotesOf, hasTrill } from './ornaments';
 import { readPedal } from './pedal';
 import type { Chain } from './ties';
 import type { XmlElement } from './xml';
@@ -133,9 +133,9 @@ export function readSounds({ notes, chains, directions, clock, trackIds }: Sourc
     if (grace) continue;
 
     const ownMs = msAt(note.position + note.length) - startMs;
-    const flourishes = flourishesOf(note, event.durMs, ownMs, notesByBar.get(note.bar) ?? []);
-    if (flourishes[0]) event.soundMs = Math.round(flourishes[0].afterMs);
-    for (const { midi, afterMs, durMs } of flourishes) {
+    const ornamentNotes = ornamentNotesOf(note, event.durMs, ownMs, notesByBar.get(note.bar) ?? []);
+    if (ornamentNotes[0]) event.soundMs = Math.round(ornamentNotes[0].afterMs);
+    for (const { midi, afterMs, durMs } of ornamentNotes) {
       const position = note.position + (afterMs / ownMs) * note.length;
       const bar = tied.findLast((link) => link.bar.start <= position)?.bar ?? note.bar;
       ornaments.push({

@@ -94,7 +94,7 @@ describe('an ossia', () => {
     expect(heard(scoreOfParts(parts))).toBe('l48 r72');
   });
 
-  test('leaves later passages on its staff to sound', () => {
+  test('leaves later notes on its staff to sound', () => {
     expect(heard(score([words('ossia') + three, plain, plain, three], { staves: 3 })).match(/r76/g)).toHaveLength(1);
   });
 });

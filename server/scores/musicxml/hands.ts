@@ -1,4 +1,4 @@
-/** Gives each note to a hand: that of the staff where its line is at home. */
+/** Assigns each note to the hand of its voice's home staff, also where the voice crosses to the other staff. */
 import type { Hand } from '../../../src/lib/score/schema';
 import { groupBy } from './lists';
 import type { Note } from './notes';
@@ -11,7 +11,9 @@ function handByRange(notes: Note[]): Hand {
   return notes.filter(({ midi }) => midi < MIDDLE_C).length > notes.length * 0.6 ? 'left' : 'right';
 }
 
-/** Of the staves in use, the top one is the right hand's and the bottom one the left's. Otherwise there is no telling. */
+/**
+ * Of the staves in use, the top one is the right hand's and the bottom one the left's. Any other staff names no hand.
+ */
 function outerHand(staff: number, inUse: number[]): Hand | undefined {
   if (inUse.length < 2) return undefined;
   return staff === Math.min(...inUse) ? 'right' : staff === Math.max(...inUse) ? 'left' : undefined;

@@ -36,7 +36,10 @@ function numberIn(text: string): number | undefined {
   return digit ? Number(digit) : (roman?.length ?? (isDoubled ? 2 : undefined));
 }
 
-/** Playback attributes are surest. Words come next, as "D.S. al Coda" may be drawn with the very signs that it names. */
+/**
+ * The attributes of `<sound>` are trusted first. Words come next, as "D.S. al Coda" may be drawn with the very signs
+ * that it names.
+ */
 function jumpOf({ sound, words, marks }: Direction): [Jump, Sign] | undefined {
   const played = JUMP_SOUNDS.find(([, attribute]) => (sound[attribute] ?? 'no') !== 'no');
   const written = JUMP_WORDS.find(([, pattern]) => pattern.test(words))?.[0];

@@ -2,7 +2,7 @@
 import { modulo } from '../../../src/lib/numbers';
 import { alterInKey, type Note } from './notes';
 
-/** Tonics by their major key's fifths, from 7 flats. A minor key's is three further on. */
+/** Tonics by their major key's fifths, from 7 flats. The relative minor's tonic is three places later. */
 const TONICS = 'C♭ G♭ D♭ A♭ E♭ B♭ F C G D A E B F♯ C♯ G♯ D♯ A♯'.split(' ');
 const IN_TITLE = /\b(?:[Ii]n ([a-g])|([A-G]))(?:[ -]?([Ss]harp|[Ff]lat|[#♯b♭]))?[ -]([Mm]ajor|[Mm]inor)\b/;
 /** Music with a larger share of notes outside its signature has no key to name. */
@@ -14,7 +14,9 @@ function keyInTitle(title: string): string | undefined {
   return letter && mode && `${letter.toUpperCase()}${accidental} ${mode.toLowerCase()}`;
 }
 
-/** The signature's major or its relative minor: whichever has its tonic in the bass at the end, or else at the start. */
+/**
+ * The signature's major or its relative minor: whichever has its tonic in the bass at the end, or else at the start.
+ */
 function keyOfNotes(notes: Note[], lastBar: number): string | undefined {
   const chromatic = notes.filter(({ degree, alter, fifths }) => alter !== alterInKey(degree, fifths));
   if (chromatic.length > notes.length * MOST_CHROMATIC) return undefined;

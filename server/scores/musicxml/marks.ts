@@ -1,4 +1,4 @@
-/** The places that a reader may go to: movements, sections and rehearsal marks. */
+/** The places that the player can jump to: movements, sections and rehearsal marks. */
 import type { Mark } from '../../../src/lib/score/schema';
 import { barlines, type Bar } from './bars';
 import type { Direction } from './directions';
@@ -34,7 +34,7 @@ function opensMovement(bar: Bar, previous: Bar, heading: string | undefined): bo
   return bar.movement > previous.movement || (isNew && heading !== undefined);
 }
 
-/** By measure index. A piece's only heading, at its start, is no mark. */
+/** By measure index. A piece's only heading, at its start, is left out. */
 export function readMarks(bars: Bar[], directions: Direction[], road: RoadMarks[]): Mark[][] {
   const byBar = Map.groupBy(directions, ({ bar }) => bar);
   const titles = bars.map((bar) => titlesIn(byBar.get(bar) ?? []));

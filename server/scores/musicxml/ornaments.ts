@@ -4,14 +4,14 @@ import { ACCIDENTALS, alterInKey, isOnKeyboard, naturalAt, notationsOf, type Not
 import { toNumber, type XmlElement } from './xml';
 
 /** An added note, in milliseconds from the written one. */
-export interface Flourish {
+export interface OrnamentNote {
   midi: number;
   afterMs: number;
   durMs: number;
 }
 
 export const QUICK_MS = 75;
-/** No hand repeats faster. */
+/** The shortest time between two notes of an ornament. */
 const QUICKEST_MS = 45;
 export const MAX_STROKES = 400;
 
@@ -41,7 +41,7 @@ function neighbour(note: Note, side: number, signs: XmlElement[], barNotes: Note
 }
 
 /** `count` even strokes over `durMs`, but for the first, which is the written note. */
-function strokes(count: number, durMs: number, pitchesAt: (stroke: number) => number[]): Flourish[] {
+function strokes(count: number, durMs: number, pitchesAt: (stroke: number) => number[]): OrnamentNote[] {
   const total = Math.min(MAX_STROKES, count);
   const stepMs = durMs / total;
   return Array.from({ length: total - 1 }, (_, index) =>
@@ -49,7 +49,7 @@ function strokes(count: number, durMs: number, pitchesAt: (stroke: number) => nu
   ).flat();
 }
 
-function figure(pitches: number[], durMs: number, isDelayed: boolean): Flourish[] {
+function figure(pitches: number[], durMs: number, isDelayed: boolean): OrnamentNote[] {
   const stepMs = Math.min(QUICK_MS, durMs / (pitches.length + 1));
   const firstMs = isDelayed ? durMs - pitches.length * stepMs : stepMs;
   return pitches.map((midi, index) => {
@@ -63,7 +63,7 @@ const chordAt = (beat: number, note: Note, barNotes: Note[]) =>
   barNotes.filter((other) => isLine(note, other) && Math.abs(other.beat - beat) < SAME_MOMENT);
 
 /** Each chord of a two-chord tremolo is written with half of the time, and alternates with the other during it. */
-function tremolo(note: Note, sign: XmlElement, durMs: number, barNotes: Note[]): Flourish[] {
+function tremolo(note: Note, sign: XmlElement, durMs: number, barNotes: Note[]): OrnamentNote[] {
   const { type } = sign.attributes;
   const beams = toNumber(sign.text) || 3;
   const isPair = type === 'start' || type === 'stop';
@@ -96,14 +96,14 @@ export const hasTrill = (note: Note) =>
   notationsOf(note, 'ornaments').some(({ name }) => name === 'trill-mark' || name === 'shake');
 
 /** `durMs` is the note's length through its ties, and `ownMs` without them. */
-export function flourishesOf(note: Note, durMs: number, ownMs: number, barNotes: Note[]): Flourish[] {
+export function ornamentNotesOf(note: Note, durMs: number, ownMs: number, barNotes: Note[]): OrnamentNote[] {
   const signs = notationsOf(note, 'ornaments');
   const tremoloSign = note.chordMarks.find(({ name }) => name === 'tremolo');
   if ((signs.length === 0 && !tremoloSign) || isSpelledOut(note, barNotes)) return [];
 
   const pitch = (side: number) => neighbour(note, side, signs, barNotes);
   const figureSign = signs.find(({ name }) => Object.hasOwn(FIGURES, name));
-  let added: Flourish[] = [];
+  let added: OrnamentNote[] = [];
   if (tremoloSign) {
     added = tremolo(note, tremoloSign, ownMs, barNotes);
   } else if (hasTrill(note)) {

@@ -1,4 +1,4 @@
-/** Finds the alternative passages, which are printed but not played. */
+/** Finds the ossias: alternative readings, which are printed but not played. */
 import type { Direction } from './directions';
 import { groupBy } from './lists';
 import type { Note } from './notes';
@@ -8,9 +8,9 @@ import { child, numberOf, select, textOf, toNumber, type XmlElement } from './xm
 const OSSIA = /\b(ossia|oppure|facilit[ée]|facilitato|erleichterung|alternati(ve|f)|variante?|ou bien)(?!\p{L})/iu;
 
 /** Runs of notes with no empty measure between them. */
-function passagesOf(notes: Note[]): Note[][] {
-  let passage = 0;
-  return groupBy(notes, ({ bar }, index) => (bar.index > (notes[index - 1]?.bar.index ?? 0) + 1 ? ++passage : passage));
+function runsOf(notes: Note[]): Note[][] {
+  let run = 0;
+  return groupBy(notes, ({ bar }, index) => (bar.index > (notes[index - 1]?.bar.index ?? 0) + 1 ? ++run : run));
 }
 
 function detailsOf(part: Part | undefined, staff: number): XmlElement[] {
@@ -21,8 +21,11 @@ function detailsOf(part: Part | undefined, staff: number): XmlElement[] {
 
 const isSmall = ({ element }: Note) => child(element, 'cue') || child(element, 'type')?.attributes.size === 'cue';
 
-/** A staff that says so is an ossia. So is a passage on a third staff that is labelled as one, or is printed small. */
-export function markOssias(parts: Part[], directions: Direction[], notes: Note[]): void {
+/**
+ * A staff that says so is an ossia. So is a run of notes on a third staff that is labelled as one, or is printed
+ * small.
+ */
+export function flagOssias(parts: Part[], directions: Direction[], notes: Note[]): void {
   const staves = groupBy(notes, ({ part, staff }) => `${part} ${staff}`) as [Note, ...Note[]][];
   const barsOn = (staff: Note[]) => new Set(staff.map(({ bar }) => bar)).size;
   const labels = directions.filter(({ words }) => OSSIA.test(words));
@@ -39,10 +42,10 @@ export function markOssias(parts: Part[], directions: Direction[], notes: Note[]
       OSSIA.test(part?.name ?? '') || details.some((set) => /^(ossia|alternate)$/.test(textOf(set, 'staff-type')));
     if (!isDeclared && !extras.includes(staff)) continue;
     const isReduced = details.some((set) => (numberOf(set, 'staff-size') ?? 100) < 90);
-    for (const passage of passagesOf(staff)) {
-      const from = passage[0]?.bar.index ?? 0;
-      const isOssia = isDeclared || isReduced || labelled.has(from) || labelled.has(from - 1) || passage.every(isSmall);
-      for (const note of passage) note.isOssia = isOssia;
+    for (const run of runsOf(staff)) {
+      const from = run[0]?.bar.index ?? 0;
+      const isOssia = isDeclared || isReduced || labelled.has(from) || labelled.has(from - 1) || run.every(isSmall);
+      for (const note of run) note.isOssia = isOssia;
     }
   }
 }

@@ -49,14 +49,14 @@ function checkSoloKeyboard(score: XmlElement, parts: Part[]): void {
   }
   const isSung = (part: Part) => part.staves === 1 && select(part.element, 'measure', 'note', 'lyric').length > 0;
   if (staves > 2 && parts.some(isSung)) throw notSolo('it is a song with accompaniment');
-  // A second part that is mostly empty holds alternative passages.
+  // A second part that is mostly empty holds ossias.
   const isBusy = ({ measures }: Part) => measures.filter(hasPitch).length > measures.length / 2;
   const isOwnPlayer = (part: Part) => part.staves > 1 || (part.name !== '' && !KEYBOARD.test(part.name));
   const players = parts.filter((part) => isBusy(part) && isOwnPlayer(part));
   if (staves > 2 && players.length > 1) throw notSolo('it is a duet');
 }
 
-/** Some files give the divisions, key and clefs only after the first notes, which need them too. */
+/** Some files give the divisions, key and clefs only after the first notes, so they are moved to the start. */
 function openWithAttributes({ measures: [first] }: Part): void {
   const opening = select(first, 'attributes').find((set) => child(set, 'divisions'));
   if (!first || !opening) return;

@@ -8,7 +8,7 @@ interface Press {
   up: number;
 }
 
-/** Quarter notes that a press with no release may last before the next one takes over. */
+/** A press with no release lasts until the next press, if that comes within this many quarter notes. */
 const UNRELEASED_REACH = 8;
 
 function movesOf({ marks, sound, words }: Direction): string[] {

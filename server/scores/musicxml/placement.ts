@@ -60,8 +60,8 @@ function soundOffset(direction: XmlElement): number {
   return own ?? (offset?.attributes.sound === 'yes' ? (numberOf(direction, 'offset') ?? 0) : 0);
 }
 
-/** A move may be a sum of rounded durations, so it lands on a note that is within their error. */
-function landing(target: number, stops: number[], rounding: number): number {
+/** A move may be a sum of rounded durations, so it snaps to a note within the rounding error. */
+function snapToNote(target: number, stops: number[], rounding: number): number {
   const miss = (stop: number) => Math.abs(stop - target);
   const nearest = rounding > EXACT ? stops.reduce((best, stop) => (miss(stop) < miss(best) ? stop : best)) : target;
   return miss(nearest) <= rounding + EXACT ? nearest : target;
@@ -96,7 +96,8 @@ export function placePart({ measures, staves }: Part, part: number): Placed[][] 
           stops.push(cursor);
         }
       } else if (name === 'backup' || name === 'forward') {
-        length = landing(Math.max(0, name === 'backup' ? cursor - stated : cursor + stated), stops, rounding) - cursor;
+        length =
+          snapToNote(Math.max(0, name === 'backup' ? cursor - stated : cursor + stated), stops, rounding) - cursor;
         cursor += length;
         if (length < -EXACT) run++;
       } else if (name === 'direction') {

@@ -15,7 +15,7 @@ import { readMarks } from './marks';
 import { writeOutMeasureRepeats } from './measureRepeats';
 import { describeMeasures, type WrittenMeasure } from './measures';
 import { readNotes, type Note } from './notes';
-import { markOssias } from './ossia';
+import { flagOssias } from './ossia';
 import { keyboardParts, type Part } from './parts';
 import { readPhraseEnds } from './phrases';
 import { readRoadMap } from './repeats';
@@ -71,7 +71,7 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   const clock = readClock({ bars, directions, marks, bpm }, warnings);
 
   const notes = readNotes(bars, warnings);
-  markOssias(parts, directions, notes);
+  flagOssias(parts, directions, notes);
   const sounding = notes.filter(({ isOssia }) => !isOssia);
   assignHands(parts, sounding);
 

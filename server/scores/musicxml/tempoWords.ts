@@ -49,7 +49,7 @@ const HURRYING =
 const TEMPO_PRIMO =
   /\b(tempo (i|1|primo|1mo|imo|1o|io)|(primo|1mo|1er|premier|erstes|first|original) (tempo|mouv\w*|mvt|zeitmass)|come prima|wie (zu|am|im) anfang|mouvement du debut)\b/;
 const A_TEMPO = /\b((a|in|im) (tempo|zeitmass)|au (mouv\w*|mvt)|in time)\b(?! (di|de|of)\b)/;
-/** These name a tempo that is somewhere else. */
+/** With these, a tempo word refers to another section, as in "attacca l'Allegro". */
 const POINTS_AWAY = /\b(attacca|segue|da capo|d\. ?[cs]\.)/;
 
 const STEP = { relative: 1.22, gradual: 1.4 };

@@ -82,10 +82,10 @@ export function unfold(marks: RoadMarks[], endings: Ending[]): number[] {
   /** The furthest D.C. or D.S. taken. Music up to it is being replayed, without repeats. */
   let replayUntil = -1;
 
-  /** The number of the coda that the replay is bound for, if it says. */
+  /** The number of the coda that the D.C. or D.S. names, if any. */
   let goal: number | undefined;
   const codasTaken = new Set<number>();
-  /** Of several ways out, a replay takes the one that it names, or else passes those that have been used. */
+  /** Of several "To Coda" signs, a replay leaves at the one for its coda, or else at the first not yet used. */
   const leavesAt = (at: number, way: Sign) => {
     if (goal !== undefined && findPaired(marks, indices, 'toCoda', { number: goal }) !== undefined)
       return (way.number ?? 1) === goal;

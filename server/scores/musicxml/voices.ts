@@ -36,7 +36,7 @@ function isOccupied(staff: number, [{ bar, part, voice, run }]: Line): boolean {
 }
 
 /** How many of a line's notes are out of reach for the hand that holds a staff's other notes. */
-function strain(line: Line, staff: number, barNotes: Note[]): number {
+function notesOutOfReach(line: Line, staff: number, barNotes: Note[]): number {
   const held = barNotes.filter((note) => note.staff === staff && !line.includes(note));
   const isApart = (note: Note, other: Note) =>
     other.beat <= note.beat && note.beat < other.beat + other.length && Math.abs(other.midi - note.midi) > HAND_SPAN;
@@ -51,7 +51,7 @@ function homeOfLine(line: Line, usual: number | undefined, isNumbered: boolean, 
   const written = commonestStaff(line);
   if (usual === undefined) return line.some(({ staff }) => staff !== written) ? line[0].staff : written;
   if (line.some(({ staff }) => staff === usual) || !isOccupied(usual, line)) return usual;
-  const easier = strain(line, written, barNotes) - strain(line, usual, barNotes);
+  const easier = notesOutOfReach(line, written, barNotes) - notesOutOfReach(line, usual, barNotes);
   return easier > 0 || (easier === 0 && isNumbered) ? usual : written;
 }
 
@@ -67,11 +67,11 @@ export function homeStaves(notes: Note[]): Map<Note, number> {
     const touches = (line: Line, staff: number) => line.some((note) => note.staff === staff);
 
     const numbered = Math.floor((Number(voice[0]?.voice) - 1) / 4);
-    // Its number misleads when the voice lives within the other hand's reach, while other voices fill the numbered staff.
+    // The voice's number is ignored if the other hand can reach it and other voices fill the numbered staff.
     const livesElsewhere = (line: Line) =>
       !touches(line, numbered) &&
       isOccupied(numbered, line) &&
-      strain(line, commonestStaff(line), barNotesOf(line)) === 0;
+      notesOutOfReach(line, commonestStaff(line), barNotesOf(line)) === 0;
     const isNumbered = isFourToAStaff && staves.has(numbered) && !mostly(livesElsewhere);
     const commonest = commonestStaff(voice);
     const usual = isNumbered ? numbered : mostly((line) => touches(line, commonest)) ? commonest : undefined;

@@ -1,7 +1,7 @@
 /** Writes the `page` layout as a PDF of vectors and embedded fonts. */
 import { buffer } from 'node:stream/consumers';
 import type Pdf from 'pdfkit';
-import type { Drawing, Mark, Shape } from '../engraving/drawing';
+import type { Drawing, Graphic, Shape } from '../engraving/drawing';
 import { fontPath } from '../engraving/text/fonts';
 import { FORMATS } from '../engraving/formats';
 import { CREDIT_EXTENT, creditOf, type Heading } from '../engraving/text/heading';
@@ -42,20 +42,20 @@ function signForms(pdf: PDFKit.PDFDocument, outlines: Drawing['outlines']): Map<
   return new Map(forms);
 }
 
-function drawMarks(pdf: PDFKit.PDFDocument, marks: Mark[], forms: Map<string, PDFKit.PDFKitReference>): void {
+function drawGraphics(pdf: PDFKit.PDFDocument, marks: Graphic[], forms: Map<string, PDFKit.PDFKitReference>): void {
   // pdfkit takes ten times as long when it is called for each line and sign.
   const operators: string[] = [];
-  for (const mark of marks) {
-    if (mark.kind === 'shape') operators.push(shapeOperators(mark));
-    else if (mark.kind === 'sign') {
-      pdf.page.xobjects[mark.code] = forms.get(mark.code);
-      operators.push(`q ${rounded(mark.matrix, 4)} cm /${mark.code} Do Q`);
+  for (const graphic of marks) {
+    if (graphic.kind === 'shape') operators.push(shapeOperators(graphic));
+    else if (graphic.kind === 'sign') {
+      pdf.page.xobjects[graphic.code] = forms.get(graphic.code);
+      operators.push(`q ${rounded(graphic.matrix, 4)} cm /${graphic.code} Do Q`);
     } else {
       // With `features`, a run is shaped whole and not word by word, which right-to-left text needs.
       const options = { baseline: 'alphabetic' as const, lineBreak: false, features: [] };
-      const isSigns = mark.font === 'music';
-      if (isSigns) pdf.markContent('Span', { actual: plainSpelling(mark.text) });
-      pdf.font(fontPath(mark.font)).fontSize(mark.size).text(mark.text, mark.x, mark.y, options);
+      const isSigns = graphic.font === 'music';
+      if (isSigns) pdf.markContent('Span', { actual: plainSpelling(graphic.text) });
+      pdf.font(fontPath(graphic.font)).fontSize(graphic.size).text(graphic.text, graphic.x, graphic.y, options);
       if (isSigns) pdf.endMarkedContent();
     }
   }
@@ -77,7 +77,7 @@ export function writePdf({ pages, outlines }: Drawing, heading: Heading): Promis
     pdf.addPage({ size: [A4.width, A4.height], margin: 0 });
     for (const { x, y, scale, marks } of page) {
       pdf.save().transform(scale * POINT, 0, 0, scale * POINT, x * POINT, TOP + y * POINT);
-      drawMarks(pdf, marks, forms);
+      drawGraphics(pdf, marks, forms);
       pdf.restore();
     }
     if (link && /^https?:$/.test(link.protocol)) {

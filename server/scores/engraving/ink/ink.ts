@@ -1,6 +1,6 @@
-/** Turns Verovio's SVG into marks, each with its extent and the notation that it belongs to. */
+/** Turns Verovio's SVG into graphics, each with its extent and the notation that it belongs to. */
 import { child, parseXml, select, type XmlElement } from '../../musicxml/xml';
-import type { Extent, Mark, Matrix } from '../drawing';
+import type { Extent, Graphic, Matrix } from '../drawing';
 import { extentOfPoints, IDENTITY, moveExtent, movePath, multiply, numbersIn, pointsOf, transformed } from './paths';
 import { extentOfRun, typeset, type Anchor, type Span } from '../text/typeset';
 
@@ -12,7 +12,7 @@ export interface Group {
 }
 
 export interface Ink extends Extent {
-  mark: Mark;
+  mark: Graphic;
   group: Group;
 }
 
@@ -58,7 +58,7 @@ function shapeInk(part: XmlElement, group: Group): Ink[] {
   const points = pointsOf(path);
   const strokeWidth = Number(attributes['stroke-width'] ?? 0);
   const isFilled = points.length > 2 && attributes.fill !== 'none' && Number(attributes['fill-opacity'] ?? 1) > 0;
-  const mark: Mark = { kind: 'shape', path, strokeWidth, isFilled };
+  const mark: Graphic = { kind: 'shape', path, strokeWidth, isFilled };
   if (attributes['stroke-linecap'] === 'round') mark.isRound = true;
   if (attributes['stroke-dasharray']) mark.dashes = numbersIn(attributes['stroke-dasharray']);
   return [{ ...extentOfPoints(points, strokeWidth / 2), mark, group }];

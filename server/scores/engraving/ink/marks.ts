@@ -19,7 +19,9 @@ const CLEARANCE = SPACE / 5;
 const NEAR = { x: 9 * SPACE, y: 3 * SPACE };
 
 const steps = (count: number) => Array.from({ length: 2 * count + 1 }, (_, step) => ((step - count) * SPACE) / 3);
-/** Where to look for a free place, nearest first. Moving sideways changes what a mark applies to, so it counts double. */
+/**
+ * Where to look for a free place, nearest first. Moving sideways changes what a mark applies to, so it counts double.
+ */
 const MOVES = steps(9)
   .flatMap((x) => steps(21).map((y) => ({ x, y })))
   .sort((a, b) => Math.hypot(2 * a.x, a.y) - Math.hypot(2 * b.x, b.y));
@@ -47,7 +49,10 @@ function keepOnPage(figure: Figure, width: number): void {
   move(figure, newLeft - left * scale, bottom * (1 - scale), scale);
 }
 
-/** What marks must keep off. They may cross upright lines. A slur is taken in short stretches, as there is room under its arch. */
+/**
+ * What marks must keep off. They may cross upright lines. A slur is taken in short stretches, as there is room under
+ * its arch.
+ */
 function obstaclesOf(ink: Ink): Extent[] {
   if (['barLine', 'arpeg'].includes(ink.group.kind)) return [];
   if (ink.group.kind !== 'slur' || ink.mark.kind !== 'shape') return [ink];
@@ -71,7 +76,7 @@ export function placeMarks(ink: Ink[], width: number): void {
   };
 
   for (const figure of figures) keepOnPage(figure, width);
-  // Words give way to dynamics, whose place says more.
+  // Dynamics are placed before words, as their position matters more.
   const byRank = figures.toSorted((a, b) => Number(DYNAMICS.includes(a.kind)) - Number(DYNAMICS.includes(b.kind)));
   for (const figure of byRank) {
     const isCovered = figures.some((other) => other !== figure && touch(figure, other, -CLEARANCE));
@@ -80,7 +85,8 @@ export function placeMarks(ink: Ink[], width: number): void {
     if (free) move(figure, free.x, free.y);
   }
 
-  // Each dynamic hugs the notes by it. Neighbours line up on the lowest of them, where there is room.
+  // Verovio sets each dynamic close to its own notes. Neighbouring ones are aligned on the lowest of them, where there
+  // is room.
   const dynamics = figures.filter(({ kind }) => DYNAMICS.includes(kind));
   const middle = ({ top, bottom }: Extent) => (top + bottom) / 2;
   for (const figure of dynamics.sort((a, b) => middle(b) - middle(a))) {

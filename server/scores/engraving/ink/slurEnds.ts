@@ -1,4 +1,4 @@
-/** Where a slur that crosses staves is broken over systems, Verovio can draw a stub that stands on end. */
+/** Where a slur that crosses staves is broken over systems, Verovio can draw a near-vertical stub. */
 import { SPACE } from '../formats';
 import type { Ink } from './ink';
 import { extentOfPoints, numbersIn, pointsOf } from './paths';

@@ -8,7 +8,7 @@ import type { Ink } from '../ink/ink';
 import type { Source } from '../verovio/source';
 import type { System } from '../ink/system';
 
-/** Each is another run of Verovio. Three part four voices. */
+/** Each round runs Verovio again. Three are enough to separate four voices. */
 const MOST_ROUNDS = 3;
 
 /** Delays one chord of each pair that overprints, and tells whether there was one. */
@@ -21,7 +21,7 @@ function delayCrowded({ notes, delays }: Source, systems: System[]): boolean {
   for (const pair of pairs) {
     const [a, b] = pair.map((head) => ({ head, note: byId.get(idOf(head)) }));
     if (!a?.note || !b?.note || (a.note.run === b.note.run && a.note.part === b.note.part)) continue;
-    // An earlier chord that was pushed aside onto the next. Else the one further right, or the lower, as in a second.
+    // Delay the earlier chord if it was pushed onto the next; else the one further right, or else the lower.
     const lead = b.note.position - a.note.position;
     const rank = delayOf(a.head) - delayOf(b.head) || a.head.left - b.head.left || a.head.top - b.head.top;
     const { head } = (Math.abs(lead) > SAME_MOMENT ? lead : rank) > 0 ? a : b;

@@ -27,7 +27,7 @@ interface Breakpoint {
 
 /** Each system costs 1, and these are added to it. */
 const COST = { loose: 2, tight: 25, squeezed: 4, overfull: 100, brokenMeasure: 0.3, loneEnding: 0.6 };
-/** A smaller size must save paper by this power of its share. Music with room to spare is seldom made smaller. */
+/** The exponent of the penalty for a smaller staff size. It is high for roomy music, which is seldom made smaller. */
 const KEEP_SIZE = { roomy: 4, dense: 0.6 };
 /** A last system that is emptier than this is left short. */
 const LEAST_LAST_FILL = 0.45;

@@ -10,7 +10,7 @@ export interface PlacedSystem {
   height: number;
 }
 
-/** Between the outermost marks of two systems. */
+/** Between the outermost ink of two systems. */
 export const MIN_GAP = 200;
 /** Shares of the page's height. The last page may be far from full, and is spread less. */
 const MAX_GAP = 0.078;
@@ -37,7 +37,7 @@ export function stackSystems(systems: System[], size: number, format: Format): P
     if (page && fits([...page, placed], pages.length - 1)) page.push(placed);
     else pages.push([placed]);
   }
-  // A full page gives a system to a last one that would hold only one.
+  // If the last page would hold one system alone, another is moved to it from the page before.
   const [before, last] = pages.slice(-2);
   if (before?.length === most && last?.length === 1 && fits([...before.slice(-1), ...last], 1)) {
     last.unshift(...before.splice(-1));
@@ -61,7 +61,7 @@ export function shortPages(pages: PlacedSystem[][], { systemsPerPage: { least } 
   return pages.flatMap((page, index) => (page.length < needed(index) ? index : []));
 }
 
-/** The size at which the short pages would take one more system. A long score is not set again for one in six. */
+/** The size at which the short pages would take one more system. Unchanged if at most one page in six is short. */
 export function sizeToFill(pages: PlacedSystem[][], size: number, format: Format): number {
   const short = shortPages(pages, format);
   if (short.length * 6 <= pages.length || size <= FILLING.smallest) return size;
@@ -69,6 +69,6 @@ export function sizeToFill(pages: PlacedSystem[][], size: number, format: Format
     const next = pages[index + 1]?.slice(0, 1) ?? [];
     return roomOn(index, format) / heightOf([...(pages[index] ?? []), ...next]);
   });
-  // Other line breaks give other heights, so it goes a little further than these ask.
+  // The new size changes the line breaks and so the heights, so shrink a little more than these need.
   return Math.max(FILLING.smallest, size * Math.min(FILLING.step, Math.min(...shares) * 0.98));
 }

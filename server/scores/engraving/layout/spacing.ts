@@ -26,9 +26,11 @@ export interface MeasureSpacing {
 
 const CLEF_WIDTH = 4.4 * SPACE;
 const ACCIDENTAL_WIDTH = 1.05 * SPACE;
-/** The least for each note in a row. Verovio lets short notes of different voices interlock more tightly than reads well. */
+/**
+ * The least width for each onset. Verovio lets short notes of different voices interlock more tightly than reads well.
+ */
 const MOMENT_WIDTH = 1.6 * SPACE;
-/** The least for a measure, so that a system of long notes does not hold more than the eye can count. */
+/** The least width of a measure, so that a system of long notes does not hold too many to read. */
 const MEASURE_WIDTH = 10.5 * SPACE;
 const PENALTY = { offStrongBeat: 0.05, offBeat: 0.6, offHalfBeat: 1, beam: 0.15, tuplet: 0.3, held: 0.05 };
 

@@ -3,7 +3,7 @@ import { groupBy } from '../../musicxml/lists';
 import type { Note } from '../../musicxml/notes';
 import { child } from '../../musicxml/xml';
 import type { Source } from '../verovio/source';
-import { holds, type Piece } from './pieces';
+import { holds, type Segment } from './segments';
 
 /** In steps of the scale, two to a space: a staff's height, and what a beam needs with a stem on either side. */
 const STAFF = 8;
@@ -24,7 +24,7 @@ function beamsIn(notes: Note[]): Note[][] {
 }
 
 /** The gap between the staves that each system's beams ask for, in steps. */
-export function staffGaps({ notes, steps }: Source, pieces: Piece[]): number[] {
+export function staffGaps({ notes, steps }: Source, segments: Segment[]): number[] {
   const byBar = Map.groupBy(notes, ({ bar }) => bar);
   const stepOf = ({ element }: Note) => steps.get(element.attributes.id) ?? 0;
   const gapFor = (beamed: Note[]) => {
@@ -36,8 +36,8 @@ export function staffGaps({ notes, steps }: Source, pieces: Piece[]): number[] {
       ? Math.max(...lower.map(stepOf)) - STAFF - Math.min(...upper.map(stepOf)) + BEAM_AND_STEMS
       : 0;
   };
-  return groupBy(pieces, ({ line }) => line).map((line) => {
-    const own = line.flatMap((piece) => byBar.get(piece.bar)?.filter(({ beat }) => holds(piece, beat)) ?? []);
+  return groupBy(segments, ({ line }) => line).map((line) => {
+    const own = line.flatMap((segment) => byBar.get(segment.bar)?.filter(({ beat }) => holds(segment, beat)) ?? []);
     return Math.max(0, ...beamsIn(own.filter(({ isGrace }) => !isGrace)).map(gapFor));
   });
 }

@@ -45,26 +45,26 @@ export const CREDIT_EXTENT: Extent = FIELDS.credit;
 
 const WORDS = new Intl.Segmenter('en', { granularity: 'word' });
 const LETTERS = new Intl.Segmenter('en', { granularity: 'grapheme' });
-const piecesOf = (text: string, segmenter: Intl.Segmenter) =>
+const splitText = (text: string, segmenter: Intl.Segmenter) =>
   Array.from(segmenter.segment(text), ({ segment }) => segment);
 
 /** Wraps text and makes it smaller until it fits its field, and centres it there from top to bottom. */
 function fill(field: Field, text: string): TextRun[] {
   const { style, anchor } = field;
   const room = field.right - field.left;
-  const measure = (piece: string) => ({ piece, ems: typeset([{ text: piece, size: 1, style }]).width });
-  const pieces = piecesOf(printable(text).replace(/\s+/g, ' ').trim(), WORDS)
+  const measure = (token: string) => ({ token, ems: typeset([{ text: token, size: 1, style }]).width });
+  const tokens = splitText(printable(text).replace(/\s+/g, ' ').trim(), WORDS)
     .map(measure)
-    .flatMap((word) => (word.ems * field.size > room ? piecesOf(word.piece, LETTERS).map(measure) : word));
+    .flatMap((word) => (word.ems * field.size > room ? splitText(word.token, LETTERS).map(measure) : word));
 
   for (let size = field.size; ; size *= 0.95) {
     const lines: { text: string; ems: number }[] = [];
-    for (const { piece, ems } of pieces) {
+    for (const { token, ems } of tokens) {
       const line = lines.at(-1);
-      if (line && (piece === ' ' || (line.ems + ems) * size <= room)) {
-        line.text += piece;
+      if (line && (token === ' ' || (line.ems + ems) * size <= room)) {
+        line.text += token;
         line.ems += ems;
-      } else lines.push({ text: piece, ems });
+      } else lines.push({ text: token, ems });
     }
     const spare = field.bottom - field.top - lines.length * size * LEADING;
     if (spare < 0) continue;

@@ -5,7 +5,7 @@ const CHORD = /<chord .*?<\/chord>/gs;
 const NOTE_ID = /(?<=<note xml:id=")[^"]*/g;
 const FINGER = /<fing [^>]*startid="#([^"]*)"[^>]*>.*?<\/fing>/gs;
 
-/** In a measure of MEI, stacks each chord's fingers on one of its notes, in the order of their own. */
+/** In a measure of MEI, stacks each chord's fingers on one of its notes, in the order of their notes' pitches. */
 export function stackFingers(measure: string, steps: Source['steps']): string {
   const fingers = [...measure.matchAll(FINGER)].map(([markup, note = '']) => {
     const outwards = markup.includes('place="below"') ? -1 : 1;

@@ -2,19 +2,19 @@
 import { SAME_MOMENT } from '../../musicxml/placement';
 import { element, parseXml, serializeXml, type XmlElement } from '../../musicxml/xml';
 import { stackFingers } from './fingers';
-import { holding } from '../tidy/markup';
+import { holding } from '../normalise/markup';
 import { addClefs, keepShown, mendLayers } from './meiLayers';
-import { spanOf, type Piece } from '../layout/pieces';
+import { spanOf, type Segment } from '../layout/segments';
 import { shownStaves } from './shownStaves';
 import type { Source } from './source';
-import { clefAt, clefMei, keyMei, staffIndex, type Staff } from '../tidy/staves';
+import { clefAt, clefMei, keyMei, staffIndex, type Staff } from '../normalise/staves';
 
 // Its texts mix words with elements, which our XML tree cannot hold, so only the staves are parsed.
 export const MEI_MEASURE = /(?:<ending [^>]*>)?<measure [^>]*xml:id="([^"]*)".*?<\/measure>/gs;
 const STAFF = /<staff [^>]*[^/]>.*?<\/staff>/gs;
 const STAFF_DEFINITION = /<staffDef ([^>]*?)\/?>/g;
 const MARK_ON_STAFF = /(<(?:dir|tempo|dynam|hairpin|pedal|reh|repeatMark|harm) [^>]*\bstaff=")(\d+)/g;
-/** It sets all dynamics on one line, even on top of each other. */
+/** Verovio sets all dynamics on one line, even on top of each other. */
 const SHARED_LINE = /(<(?:dynam|hairpin) [^>]*?) vgrp="\d+"/g;
 /** Between words of two styles. Verovio would drop a plain space there. */
 const EDGE_SPACE = / +(?=<\/?rend)|(<\/?rend[^>]*>) +/g;
@@ -38,18 +38,18 @@ function defineStaves(mei: string, source: Source): string {
     });
 }
 
-/** What changes before a piece: keys, and the clef of a staff that was hidden while it changed. */
-function changesBefore({ staves }: Source, piece: Piece, isBack: (staff: number) => boolean): string {
-  const { index } = piece.bar;
+/** What changes before a segment: keys, and the clef of a staff that was hidden while it changed. */
+function changesBefore({ staves }: Source, segment: Segment, isBack: (staff: number) => boolean): string {
+  const { index } = segment.bar;
   const keyOf = ({ keys }: Staff) => keys[index] ?? 0;
   const changed = staves.filter(
-    (staff) => piece.from === 0 && keyOf(staff) !== (staff.keys[index - 1] ?? keyOf(staff)),
+    (staff) => segment.from === 0 && keyOf(staff) !== (staff.keys[index - 1] ?? keyOf(staff)),
   );
   // Verovio cancels a key with naturals only when it is the whole score's, so other staves then override that.
   const shared = changed.length > 0 ? changed.map(keyOf).sort((a, b) => Math.abs(a) - Math.abs(b))[0] : undefined;
   const own = staves.flatMap((staff, at): XmlElement[] => {
     const signs = [
-      ...(isBack(at) ? [clefMei(clefAt(staff, spanOf(piece).start))] : []),
+      ...(isBack(at) ? [clefMei(clefAt(staff, spanOf(segment).start))] : []),
       ...(shared !== undefined && keyOf(staff) !== shared ? [keyMei(keyOf(staff))] : []),
     ];
     return signs.length > 0 ? [{ ...element('staffDef', { n: String(at + 1) }), children: signs }] : [];
@@ -62,16 +62,16 @@ function changesBefore({ staves }: Source, piece: Piece, isBack: (staff: number)
 }
 
 /** Also makes each system a page, even an only one: with no page marked, Verovio would choose its own breaks. */
-export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
-  const shownOn = shownStaves(source, pieces);
-  const byId = new Map(pieces.map((piece) => [piece.id, piece]));
+export function mendMei(mei: string, source: Source, segments: Segment[]): string {
+  const shownOn = shownStaves(source, segments);
+  const byId = new Map(segments.map((segment) => [segment.id, segment]));
   const plain = mei.replace(SHARED_LINE, '$1').replace(EDGE_SPACE, '$1\u00a0').replace(SPACE_BEFORE_DOT, '\u200a');
   return defineStaves(plain, source).replace(MEI_MEASURE, (measure, id) => {
-    const piece = byId.get(id);
-    if (!piece) return measure;
-    const shown = shownOn[piece.line] ?? [];
-    const { start, end } = spanOf(piece);
-    const last = piece === pieces.at(-1) ? end - SAME_MOMENT : end + SAME_MOMENT;
+    const segment = byId.get(id);
+    if (!segment) return measure;
+    const shown = shownOn[segment.line] ?? [];
+    const { start, end } = spanOf(segment);
+    const last = segment === segments.at(-1) ? end - SAME_MOMENT : end + SAME_MOMENT;
 
     const mendStaff = (markup: string) => {
       const staff = parseXml(markup);
@@ -82,16 +82,16 @@ export function mendMei(mei: string, source: Source, pieces: Piece[]): string {
         ({ position }) => position > start + SAME_MOMENT && position < last,
       );
       addClefs(staff, clefs ?? [], start);
-      if (piece.opensLine && source.staves.length > 2) keepShown(staff);
+      if (segment.opensLine && source.staves.length > 2) keepShown(staff);
       return serializeXml(staff);
     };
     const nearestShown = (_: string, tag: string, number: string) =>
       tag + ((shown.find((index) => index + 1 >= Number(number)) ?? shown.at(-1) ?? 0) + 1);
     const isBack = (staff: number) =>
-      piece.opensLine && shown.includes(staff) && shownOn[piece.line - 1]?.includes(staff) === false;
+      segment.opensLine && shown.includes(staff) && shownOn[segment.line - 1]?.includes(staff) === false;
 
-    const pageBreak = piece.opensLine ? '<pb/>' : '';
+    const pageBreak = segment.opensLine ? '<pb/>' : '';
     const mended = measure.replace(STAFF, mendStaff).replace(MARK_ON_STAFF, nearestShown);
-    return pageBreak + changesBefore(source, piece, isBack) + stackFingers(mended, source.steps);
+    return pageBreak + changesBefore(source, segment, isBack) + stackFingers(mended, source.steps);
   });
 }

@@ -1,12 +1,12 @@
 /** Mends the voices of one staff in one measure of MEI. */
 import { child, element, removeChildren, select, toNumber, walk, type XmlElement } from '../../musicxml/xml';
-import { holding } from '../tidy/markup';
-import { DIVISIONS } from '../tidy/retime';
+import { holding } from '../normalise/markup';
+import { DIVISIONS } from '../normalise/retime';
 import type { Source } from './source';
-import { clefMei, type Clef } from '../tidy/staves';
+import { clefMei, type Clef } from '../normalise/staves';
 
 const LONG_VALUES: Record<string, number> = { maxima: 1 / 8, long: 1 / 4, breve: 1 / 2 };
-/** Past the numbers of real voices. */
+/** A layer number that no real voice has. */
 const SPARE_LAYER = '999';
 
 /** In divisions. Too short to take room of its own. */
@@ -50,7 +50,9 @@ function delayChords(parent: XmlElement, delays: Source['delays']): void {
 
 const isBlank = ({ children }: XmlElement) => children.every(({ name }) => name === 'space' || name === 'mSpace');
 
-/** Each note is given its place on the staff, since no voice but the clefs' own knows of them. */
+/**
+ * Gives each note an explicit staff position, since Verovio applies a change of clef only to the layer that holds it.
+ */
 export function mendLayers(staff: XmlElement, { steps, delays }: Source): void {
   // An empty voice would push the rests of the others off their line.
   if (!staff.children.every(isBlank)) removeChildren(staff, isBlank);

@@ -6,7 +6,7 @@ import { groupBy } from '../../musicxml/lists';
 import { SPACE } from '../formats';
 import type { Line } from '../layout/lineBreaks';
 import { MEI_MEASURE } from './mei';
-import { spanOf, type Piece } from '../layout/pieces';
+import { spanOf, type Segment } from '../layout/segments';
 import type { MeasureSpacing } from '../layout/spacing';
 import { typeset } from '../text/typeset';
 
@@ -19,39 +19,40 @@ function widthOf(name: string, content: string): number {
   return Math.max(...lines.map((text) => typeset([{ text, size: TEXT_SIZE, style }]).width));
 }
 
-const lengthOf = (piece: Piece) => spanOf(piece).end - spanOf(piece).start;
+const lengthOf = (segment: Segment) => spanOf(segment).end - spanOf(segment).start;
 /** MEI counts the beats of the metre, from 1. */
-const beatsPerQuarter = ({ bar }: Piece) => bar.metres[0].beatType / 4;
+const beatsPerQuarter = ({ bar }: Segment) => bar.metres[0].beatType / 4;
 
-/** Each piece's likely width, and how much of its system lies from its start on. */
-function roomsOf(pieces: Piece[], spacing: MeasureSpacing[], lines: Line[]) {
-  const natural = (piece: Piece) => ((spacing[piece.bar.index]?.width ?? 0) * lengthOf(piece)) / piece.bar.quarters;
-  const rooms = groupBy(pieces, ({ line }) => line).flatMap((own, line) => {
+/** Each segment's likely width, and how much of its system lies from its start on. */
+function roomsOf(segments: Segment[], spacing: MeasureSpacing[], lines: Line[]) {
+  const natural = (segment: Segment) =>
+    ((spacing[segment.bar.index]?.width ?? 0) * lengthOf(segment)) / segment.bar.quarters;
+  const rooms = groupBy(segments, ({ line }) => line).flatMap((own, line) => {
     let room = (lines[line]?.width ?? 0) - (spacing[own[0]?.bar.index ?? 0]?.header ?? 0);
-    const stretch = room / own.reduce((sum, piece) => sum + natural(piece), 0);
-    return own.map((piece) => {
-      const width = natural(piece) * stretch;
+    const stretch = room / own.reduce((sum, segment) => sum + natural(segment), 0);
+    return own.map((segment) => {
+      const width = natural(segment) * stretch;
       room -= width;
-      return [piece.id, { piece, width, room: room + width, last: own.at(-1) ?? piece }] as const;
+      return [segment.id, { segment, width, room: room + width, last: own.at(-1) ?? segment }] as const;
     });
   });
   return new Map(rooms);
 }
 
-export function pullBackWords(mei: string, pieces: Piece[], spacing: MeasureSpacing[], lines: Line[]): string {
-  const rooms = roomsOf(pieces, spacing, lines);
+export function pullBackWords(mei: string, segments: Segment[], spacing: MeasureSpacing[], lines: Line[]): string {
+  const rooms = roomsOf(segments, spacing, lines);
   const pulled: string[] = [];
   return mei.replace(MEI_MEASURE, (measure, id) => {
     const place = rooms.get(id);
     if (!place) return measure;
-    const { piece, width, room, last } = place;
+    const { segment, width, room, last } = place;
     const kept = measure.replace(WORDS, (words, name, before, beat, after, content) => {
-      const x = (width * (beat - 1)) / beatsPerQuarter(piece) / lengthOf(piece);
+      const x = (width * (beat - 1)) / beatsPerQuarter(segment) / lengthOf(segment);
       if (content.includes('halign') || x + widthOf(name, content) < room + 2 * SPACE) return words;
       const end = lengthOf(last) * beatsPerQuarter(last) + 1;
       pulled.push(`<${name} ${before}tstamp="${end}"${after}><rend halign="right">${content}</rend></${name}>`);
       return '';
     });
-    return piece === last ? kept.replace('</measure>', (close) => pulled.splice(0).join('') + close) : kept;
+    return segment === last ? kept.replace('</measure>', (close) => pulled.splice(0).join('') + close) : kept;
   });
 }

@@ -1,11 +1,11 @@
-/** The tidied score, and the MusicXML that Verovio is given for it. */
+/** The normalised score, and the MusicXML that Verovio is given for it. */
 import type { Part } from '../../musicxml/parts';
 import type { Notation } from '../../musicxml/readScore';
 import { element, select, serializeXml, type XmlElement } from '../../musicxml/xml';
-import { directionOf, holding, marksOf } from '../tidy/markup';
-import type { Piece } from '../layout/pieces';
-import type { Staff } from '../tidy/staves';
-import { writePiece } from './writePiece';
+import { directionOf, holding, marksOf } from '../normalise/markup';
+import type { Segment } from '../layout/segments';
+import type { Staff } from '../normalise/staves';
+import { writeSegment } from './writeSegment';
 
 export interface Source extends Pick<Notation, 'parts' | 'bars' | 'notes'> {
   staves: Staff[];
@@ -19,12 +19,12 @@ const BRACE =
   '<part-group type="start"><group-symbol>brace</group-symbol><group-barline>yes</group-barline></part-group>';
 const LINES = ['octave-shift', 'wedge', 'pedal', 'dashes', 'bracket'];
 
-export function toMusicXml({ parts }: Source, pieces: Piece[]): string {
+export function toMusicXml({ parts }: Source, segments: Segment[]): string {
   const entries = parts.map((_, part) => `<score-part id="P${part}"><part-name/></score-part>`).join('');
   const isSplit = parts.length > 1 && parts.every(({ staves }) => staves === 1);
   const list = isSplit ? `${BRACE}${entries}<part-group type="stop"/>` : entries;
   const body = parts.map(({ measures }, part) => {
-    const written = pieces.map((piece) => writePiece(measures[piece.bar.index] ?? element('measure'), piece));
+    const written = segments.map((segment) => writeSegment(measures[segment.bar.index] ?? element('measure'), segment));
     return serializeXml({ ...element('part', { id: `P${part}` }), children: written });
   });
   return `<score-partwise version="4.0"><part-list>${list}</part-list>${body.join('')}</score-partwise>`;

@@ -1,8 +1,8 @@
 /** The elements of a retimed measure, each with its moment. */
 import { SAME_MOMENT } from '../../musicxml/placement';
 import { child, element, numberOf, type XmlElement } from '../../musicxml/xml';
-import { marksOf } from '../tidy/markup';
-import { DIVISIONS } from '../tidy/retime';
+import { marksOf } from '../normalise/markup';
+import { DIVISIONS } from '../normalise/retime';
 
 export interface Timed {
   item: XmlElement;

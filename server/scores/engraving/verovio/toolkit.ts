@@ -98,7 +98,7 @@ function draw<T extends Drawn>(toolkit: Toolkit, { musicXml, mend, widths, gaps 
   return systems;
 }
 
-/** Each system, as `read` makes it out from its SVG. */
+/** Draws each system, and parses its SVG with `read`. */
 export async function drawSystems<T extends Drawn>(job: Job, read: (svg: string) => T): Promise<T[]> {
   const toolkit = await (loaded ??= load());
   try {

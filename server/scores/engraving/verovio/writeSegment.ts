@@ -1,9 +1,9 @@
-/** Writes one part of a piece as a MusicXML measure, in which each note starts exactly when it should. */
+/** Writes one MusicXML part's share of a segment as a MusicXML measure, in which each note starts exactly when it should. */
 import { groupBy } from '../../musicxml/lists';
 import { child, element, numberOf, textOf, type XmlElement } from '../../musicxml/xml';
-import { cutPiece } from './cutPiece';
-import { holding, marksOf, replaceChildren } from '../tidy/markup';
-import type { Piece } from '../layout/pieces';
+import { cutSegment } from './cutSegment';
+import { holding, marksOf, replaceChildren } from '../normalise/markup';
+import type { Segment } from '../layout/segments';
 import { isLead, numbered, SLACK, stopIn, timed, type Timed } from './timed';
 
 /** Added to the number of a voice that is already sounding on its staff. */
@@ -17,7 +17,7 @@ function gapBefore(note: XmlElement, length: number): XmlElement {
 }
 
 /** Verovio puts a measure's first voice on the top staff, wherever it is written. This empty one takes that place. */
-const FALSE_START = [
+const EMPTY_FIRST_VOICE = [
   gapBefore(holding('note', numbered('voice', OTHER_VOICE), numbered('staff', 1)), 1),
   holding('backup', numbered('duration', 1)),
 ];
@@ -66,9 +66,9 @@ function writeDirections(directions: Timed[]): XmlElement[] {
 }
 
 /** The measure must have been retimed, and is left as it was. */
-export function writePiece(measure: XmlElement, piece: Piece): XmlElement {
-  const { id, bar, from, to } = piece;
-  const items = from === 0 && to === Infinity ? timed(measure) : cutPiece(measure, piece);
+export function writeSegment(measure: XmlElement, segment: Segment): XmlElement {
+  const { id, bar, from, to } = segment;
+  const items = from === 0 && to === Infinity ? timed(measure) : cutSegment(measure, segment);
   const busyUntil = new Map<string, number>();
   const runs = groupBy(
     items.filter((placed) => !floats(placed)),
@@ -76,6 +76,6 @@ export function writePiece(measure: XmlElement, piece: Piece): XmlElement {
   );
   const children = [...runs.flatMap((run) => writeRun(run, busyUntil)), ...writeDirections(items.filter(floats))];
   const first = children.findIndex(({ name }) => name === 'note');
-  if ((numberOf(children[first], 'staff') ?? 1) > 1) children.splice(first, 0, ...FALSE_START);
+  if ((numberOf(children[first], 'staff') ?? 1) > 1) children.splice(first, 0, ...EMPTY_FIRST_VOICE);
   return { ...element('measure', { id, number: from === 0 ? bar.label : `(${bar.label})` }), children };
 }

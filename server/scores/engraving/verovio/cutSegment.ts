@@ -1,9 +1,9 @@
 /** Cuts one system's share out of a measure that is broken over several. */
 import { child, element, select, textOf, type XmlElement } from '../../musicxml/xml';
-import { notationsFor, replaceChildren } from '../tidy/markup';
-import { holds, type Piece } from '../layout/pieces';
-import { DIVISIONS } from '../tidy/retime';
-import { closeBeam } from '../tidy/tidyBeams';
+import { notationsFor, replaceChildren } from '../normalise/markup';
+import { holds, type Segment } from '../layout/segments';
+import { DIVISIONS } from '../normalise/retime';
+import { closeBeam } from '../normalise/beams';
 import { isLead, numbered, SLACK, stopIn, timed, type Timed } from './timed';
 
 const itemsOf = (some: Timed[]) => some.map(({ item }) => item);
@@ -11,14 +11,15 @@ const isTiedTo = (note: XmlElement) =>
   select(note, 'notations', 'tied').some(({ attributes }) => attributes.type === 'stop');
 
 /** A hairpin or pedal that ends at a cut ends before it, and an octave line ends with the note written before its stop. */
-function itemsIn(all: Timed[], piece: Piece): Timed[] {
+function itemsIn(all: Timed[], segment: Segment): Timed[] {
   let noteAt = 0;
   return all.filter(({ item, at }) => {
-    if (item.name === 'barline') return item.attributes.location === 'left' ? piece.from === 0 : piece.to === Infinity;
+    if (item.name === 'barline')
+      return item.attributes.location === 'left' ? segment.from === 0 : segment.to === Infinity;
     if (item.name === 'note') noteAt = at;
     const stop = stopIn(item);
     const place = !stop ? at : stop.name === 'octave-shift' ? noteAt : Math.max(0, at - 2 * SLACK);
-    return holds(piece, place / DIVISIONS);
+    return holds(segment, place / DIVISIONS);
   });
 }
 
@@ -68,11 +69,11 @@ function restateAccidentals(all: Timed[], kept: Timed[], start: number): void {
   }
 }
 
-export function cutPiece(measure: XmlElement, piece: Piece): Timed[] {
+export function cutSegment(measure: XmlElement, segment: Segment): Timed[] {
   const all = timed(measure);
-  const kept = itemsIn(all, piece);
+  const kept = itemsIn(all, segment);
   for (const placed of kept) placed.item = structuredClone(placed.item);
-  const [start, end] = [Math.round(piece.from * DIVISIONS), Math.round(piece.to * DIVISIONS)];
+  const [start, end] = [Math.round(segment.from * DIVISIONS), Math.round(segment.to * DIVISIONS)];
   restateAccidentals(all, kept, start);
   for (const [run, notes] of Map.groupBy(kept.filter(isLead), (placed) => placed.run)) {
     const before = all.filter((placed) => placed.run === run && placed.at < start - SLACK);

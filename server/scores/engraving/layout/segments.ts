@@ -2,10 +2,10 @@
 import type { Bar } from '../../musicxml/bars';
 import { SAME_MOMENT } from '../../musicxml/placement';
 
-export interface Piece {
+export interface Segment {
   id: string;
   bar: Bar;
-  /** Quarter notes from the measure's start. The last piece runs to infinity, and takes what is on the barline. */
+  /** Quarter notes from the measure's start. The last segment runs to infinity, and takes what is on the barline. */
   from: number;
   to: number;
   /** The index of its system. */
@@ -13,7 +13,7 @@ export interface Piece {
   opensLine: boolean;
 }
 
-export function piecesOf(bars: Bar[], lines: { measure: number; beat: number }[]): Piece[] {
+export function segmentsOf(bars: Bar[], lines: { measure: number; beat: number }[]): Segment[] {
   const starts = Map.groupBy(lines, ({ measure }) => measure);
   let line = -1;
   return bars.flatMap((bar) => {
@@ -27,11 +27,11 @@ export function piecesOf(bars: Bar[], lines: { measure: number; beat: number }[]
   });
 }
 
-/** Whether something that starts at a beat of the piece's measure is in the piece. */
-export const holds = ({ from, to }: Piece, beat: number) => beat > from - SAME_MOMENT && beat <= to - SAME_MOMENT;
+/** Whether something that starts at a beat of the segment's measure is in the segment. */
+export const holds = ({ from, to }: Segment, beat: number) => beat > from - SAME_MOMENT && beat <= to - SAME_MOMENT;
 
 /** In quarter notes from the score's start. */
-export const spanOf = ({ bar, from, to }: Piece) => ({
+export const spanOf = ({ bar, from, to }: Segment) => ({
   start: bar.start + from,
   end: bar.start + Math.min(to, bar.quarters),
 });

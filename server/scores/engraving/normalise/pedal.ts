@@ -5,7 +5,7 @@ import { directionOf, insertBefore, placeOf, removeMarks } from './markup';
 
 const RELEASES = ['stop', 'discontinue'];
 
-export function tidyPedal({ directions, parts }: Notation): void {
+export function normalisePedal({ directions, parts }: Notation): void {
   const moves = directions.flatMap((direction) =>
     direction.marks
       .filter(({ name, attributes }) => name === 'pedal' && attributes.line === 'yes' && attributes.type !== 'continue')

@@ -8,9 +8,9 @@ import { MAX_WORKERS } from './publishing/workerPool';
 import { idsEngravedBefore } from './store/scoreQueries';
 
 const FOLLOW_MS = 500;
-const TIDY_MS = 60 * 60 * 1000;
+const MAINTENANCE_MS = 60 * 60 * 1000;
 
-/** Leaves a worker to the editor. */
+/** Keeps one worker free for the editor's uploads. */
 export const BACKGROUND_JOBS = Math.max(MAX_WORKERS - 1, 1);
 
 /** Runs a task now, and again a while after each time that it ends. A failure is logged once, until the task recovers. */
@@ -29,22 +29,22 @@ function repeat(what: string, pauseMs: number, task: () => Promise<void>, hasFai
 export const followDatabase = (catalogue: Catalogue) =>
   repeat('Reading the catalogue', FOLLOW_MS, () => catalogue.catchUp());
 
-async function refreshEditions(db: Database, publisher: Publisher) {
+async function refreshRenditions(db: Database, publisher: Publisher) {
   const ids = await idsEngravedBefore(db, ENGRAVER_VERSION);
   if (ids.length === 0) return;
-  console.log(`Engraving ${ids.length} older editions again.`);
+  console.log(`Engraving ${ids.length} older renditions again.`);
   let failed = 0;
   await pLimit(BACKGROUND_JOBS).map(ids, (id) =>
     publisher.refresh(id).catch((error: Error) => {
       failed++;
-      console.error(`Score ${id} keeps its older edition: ${error.message}`);
+      console.error(`Score ${id} keeps its older rendition: ${error.message}`);
     }),
   );
-  console.log(`${ids.length - failed} editions were brought up to date.`);
+  console.log(`${ids.length - failed} renditions were brought up to date.`);
 }
 
-export const keepEditionsFresh = (db: Database, publisher: Publisher) =>
-  repeat('Upkeep', TIDY_MS, async () => {
+export const startMaintenance = (db: Database, publisher: Publisher) =>
+  repeat('Maintenance', MAINTENANCE_MS, async () => {
     await publisher.store.sweep();
-    await refreshEditions(db, publisher);
+    await refreshRenditions(db, publisher);
   });

@@ -74,7 +74,7 @@ function spaceWords(direction: XmlElement): void {
   });
 }
 
-export function tidyText({ parts, bars, directions }: Notation, warnings: string[]): void {
+export function normaliseText({ parts, bars, directions }: Notation, warnings: string[]): void {
   for (const direction of directions) {
     removeMarks(direction.element, ({ attributes }) => attributes['print-object'] === 'no');
     giveStaff(direction, parts);

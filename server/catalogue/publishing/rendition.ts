@@ -1,12 +1,12 @@
-/** Prepares all that is stored for a score, so that serving it takes no further work. Runs in a worker. */
+/** Makes a rendition: the pages, documents, cover and PDF of a score. Runs in a worker. */
 import { gzipSync } from 'node:zlib';
 import { LAYOUTS } from '../../../src/lib/score/schema';
 import { oneLine } from '../../../src/lib/text';
 import { compileScore } from '../../scores/compile';
 import { ENGRAVER_VERSION } from '../../scores/engraverVersion';
 import { drawSheets, makePdf, type Heading } from '../../scores/print';
-import { asName, headingOf, type Edition } from '../store/scoreRecord';
-import type { Products } from '../store/scoreStore';
+import { asName, headingOf, type Rendition } from '../store/scoreRecord';
+import type { Artifacts } from '../store/scoreStore';
 import type { Details } from './details';
 import { mediaName, uuidOf } from './identity';
 
@@ -15,38 +15,34 @@ export interface Upload {
   fileName: string;
 }
 
-export interface MadeEdition {
-  edition: Edition;
-  products: Products;
+export interface MadeRendition {
+  rendition: Rendition;
+  artifacts: Artifacts;
 }
 
 type Sheets = Record<'whole' | 'preview', Uint8Array>;
 
 function collectFiles(id: string) {
   const files = new Map<string, Uint8Array>();
-  const keeper =
+  const adder =
     (extension: string, purpose = '') =>
     (bytes: Uint8Array) => {
       const name = mediaName(id + purpose, bytes, extension);
       files.set(name, bytes);
       return name;
     };
-  return { files, keeper, keepPage: keeper('webp'), keepSample: keeper('webp', '/sample') };
+  return { files, adder, addPage: adder('webp'), addSample: adder('webp', '/sample') };
 }
 
-async function print(
-  sheets: Sheets,
-  heading: Heading,
-  { keeper, keepPage, keepSample }: ReturnType<typeof collectFiles>,
-) {
+async function print(sheets: Sheets, heading: Heading, { adder, addPage, addSample }: ReturnType<typeof collectFiles>) {
   const whole = await drawSheets(sheets.whole, heading);
   const isShort = Buffer.compare(sheets.whole, sheets.preview) === 0;
   const preview = isShort ? whole : await drawSheets(sheets.preview, heading);
-  const pages = { 'whole-page': whole.map(keepPage), 'preview-page': preview.map(keepSample) };
-  return { pages, pdf: keeper('pdf')(await makePdf(sheets.whole, heading)) };
+  const pages = { 'whole-page': whole.map(addPage), 'preview-page': preview.map(addSample) };
+  return { pages, pdf: adder('pdf')(await makePdf(sheets.whole, heading)) };
 }
 
-export async function makeEdition(input: { id: string; upload: Upload; details: Details }): Promise<MadeEdition> {
+export async function makeRendition(input: { id: string; upload: Upload; details: Details }): Promise<MadeRendition> {
   const { id, upload, details } = input;
   const { bytes, fileName } = upload;
   const bpm = details.bpm ?? undefined;
@@ -63,25 +59,25 @@ export async function makeEdition(input: { id: string; upload: Upload; details: 
   };
 
   const collected = collectFiles(id);
-  const { files, keeper, keepPage, keepSample } = collected;
+  const { files, adder, addPage, addSample } = collected;
   const sheets = { whole: whole.page.sheets, preview: preview.page.sheets };
   const { pages, pdf } = await print(sheets, headingOf(details, { found, fileName }), collected);
-  const edition: Edition = {
+  const rendition: Rendition = {
     engraverVersion: ENGRAVER_VERSION,
-    original: keeper('original')(bytes),
+    original: adder('original')(bytes),
     fileName,
     bpm,
     found,
     music: { durationSec, baseBpm, timeSignature },
     warnings,
     findings,
-    cover: keepSample(score.cover),
+    cover: addSample(score.cover),
     pages: {
       ...pages,
-      'whole-phone': whole.phone.pages.map(keepPage),
-      'preview-phone': preview.phone.pages.map(keepSample),
+      'whole-phone': whole.phone.pages.map(addPage),
+      'preview-phone': preview.phone.pages.map(addSample),
     },
-    sheets: { whole: keeper('sheets')(sheets.whole), preview: keeper('sheets')(sheets.preview) },
+    sheets: { whole: adder('sheets')(sheets.whole), preview: adder('sheets')(sheets.preview) },
     pdf,
   };
   const documents = (['whole', 'preview'] as const).flatMap((extent) =>
@@ -90,18 +86,21 @@ export async function makeEdition(input: { id: string; upload: Upload; details: 
       content: gzipSync(JSON.stringify(score[extent][layout].content)),
     })),
   );
-  return { edition, products: { files, documents } };
+  return { rendition, artifacts: { files, documents } };
 }
 
 /** Puts a changed heading on the printed pages and the PDF, and engraves nothing. */
 export async function reprint(input: {
   id: string;
-  edition: Edition;
+  rendition: Rendition;
   sheets: Sheets;
   heading: Heading;
-}): Promise<MadeEdition> {
-  const { id, edition, sheets, heading } = input;
+}): Promise<MadeRendition> {
+  const { id, rendition, sheets, heading } = input;
   const collected = collectFiles(id);
   const { pages, pdf } = await print(sheets, heading, collected);
-  return { edition: { ...edition, pages: { ...edition.pages, ...pages }, pdf }, products: { files: collected.files } };
+  return {
+    rendition: { ...rendition, pages: { ...rendition.pages, ...pages }, pdf },
+    artifacts: { files: collected.files },
+  };
 }

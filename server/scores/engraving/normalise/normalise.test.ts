@@ -9,15 +9,15 @@ import {
   tempo,
   words,
 } from '../../../../tests/support/musicxml';
-import { piecesOf } from '../layout/pieces';
+import { segmentsOf } from '../layout/segments';
 import { toMusicXml } from '../verovio/source';
-import { tidyScore } from './tidy';
+import { normaliseScore } from './normalise';
 
 const BAR = note('C4');
 
-function tidied(measures, options = {}, warnings = []) {
-  const source = tidyScore(read(score(measures, options)).notation, warnings);
-  return toMusicXml(source, piecesOf(source.bars, []));
+function normalised(measures, options = {}, warnings = []) {
+  const source = normaliseScore(read(score(measures, options)).notation, warnings);
+  return toMusicXml(source, segmentsOf(source.bars, []));
 }
 const texts = (xml, name) => [...xml.matchAll(new RegExp(`<${name}(?: [^>]*)?>([^<]*)`, 'g'))].map(([, text]) => text);
 
@@ -26,17 +26,19 @@ test.each([
   ['a repeated mark', [100, 0, 0, 0, 100], ['100']],
   ['a new tempo', [100, 0, 0, 0, 60], ['100', '60']],
 ])('prints the metronome marks of %s', (_, marks, printed) => {
-  expect(texts(tidied(marks.map((bpm) => (bpm ? metronome('quarter', bpm) : '') + BAR)), 'per-minute')).toEqual(
+  expect(texts(normalised(marks.map((bpm) => (bpm ? metronome('quarter', bpm) : '') + BAR)), 'per-minute')).toEqual(
     printed,
   );
 });
 
 test('a bare number that sets the tempo is not printed', () => {
-  expect(texts(tidied([words('Lento', tempo(50)) + BAR, words('48', tempo(48)) + BAR]), 'words')).toEqual(['Lento']);
+  expect(texts(normalised([words('Lento', tempo(50)) + BAR, words('48', tempo(48)) + BAR]), 'words')).toEqual([
+    'Lento',
+  ]);
 });
 
 test('a mark typed in a music font becomes a metronome mark', () => {
-  const xml = tidied([words('Allegro q = 120') + BAR]);
+  const xml = normalised([words('Allegro q = 120') + BAR]);
   expect(['words', 'beat-unit', 'per-minute'].flatMap((name) => texts(xml, name))).toEqual([
     'Allegro ',
     'quarter',
@@ -46,22 +48,22 @@ test('a mark typed in a music font becomes a metronome mark', () => {
 
 test('words are kept apart from the dynamic before them and the phrase after, but not from their own ending', () => {
   const marks = '<dynamics><p/></dynamics><words>dolce</words><words>Sempre leg</words><words>ato</words>';
-  expect(texts(tidied([direction(marks) + BAR]), 'words')).toEqual([' dolce ', 'Sempre leg', 'ato']);
+  expect(texts(normalised([direction(marks) + BAR]), 'words')).toEqual([' dolce ', 'Sempre leg', 'ato']);
 });
 
 test('a typed range is printed whole', () => {
-  const xml = tidied([words('Lento (q = c. 60-66)') + BAR]);
+  const xml = normalised([words('Lento (q = c. 60-66)') + BAR]);
   expect(['words', 'per-minute'].flatMap((name) => texts(xml, name))).toEqual(['Lento ', 'c. 60-66']);
 });
 
 test("a music font's letter is printed as the sign that it plays", () => {
-  const xml = tidied([words('%', '<sound segno="1"/>') + words('π', '<sound dynamics="37"/>') + BAR]);
+  const xml = normalised([words('%', '<sound segno="1"/>') + words('π', '<sound dynamics="37"/>') + BAR]);
   expect(texts(xml, 'words')).toEqual(['\ue047']);
   expect(xml).toContain('<dynamics><pp/></dynamics>');
 });
 
 test('words on a closing barline end there, over the top staff', () => {
-  expect(tidied([BAR + words('Fine')])).toMatch(
+  expect(normalised([BAR + words('Fine')])).toMatch(
     /placement="above".*halign="right">Fine.*<staff>1<\/staff><\/direction>/,
   );
 });
@@ -70,7 +72,7 @@ test.each([
   ['only start', [note('C4', 4, { tie: 'start' }), BAR], ['start', 'stop']],
   ['are loose ends', [note('C4', 4, { tie: 'start' }), note('r'), note('C4', 4, { tie: 'stop' })], []],
 ])('ties that %s are drawn as they are played', (_, measures, ends) => {
-  expect([...tidied(measures).matchAll(/<tied type="(\w+)"/g)].map(([, type]) => type)).toEqual(ends);
+  expect([...normalised(measures).matchAll(/<tied type="(\w+)"/g)].map(([, type]) => type)).toEqual(ends);
 });
 
 describe('an octave line', () => {
@@ -88,7 +90,7 @@ describe('an octave line', () => {
     ['keeps a tie level', [down + note('C7', 4, { tie: 'start' }) + stop, note('C7', 4, { tie: 'stop' })], '6 6'],
     ['that never ends moves nothing', [down + note('C7')], '7'],
   ])('%s', (_, measures, octaves) => {
-    const { steps, notes: written } = tidyScore(read(score(measures)).notation, []);
+    const { steps, notes: written } = normaliseScore(read(score(measures)).notation, []);
     // Treble's bottom line is E4, two steps up its octave, and bass's is G2.
     const printed = [...steps.values()].map((step, at) => Math.floor((step + (written[at].staff ? 18 : 30)) / 7));
     expect(printed.join(' ')).toBe(octaves);
@@ -97,7 +99,7 @@ describe('an octave line', () => {
 
 test('characters that the fonts lack are left out, with a warning', () => {
   const warnings = [];
-  expect(texts(tidied([words('Медленно B♭') + BAR, words('dolce 𓂀') + BAR], {}, warnings), 'words')).toEqual([
+  expect(texts(normalised([words('Медленно B♭') + BAR, words('dolce 𓂀') + BAR], {}, warnings), 'words')).toEqual([
     'Медленно B\uea64',
     'dolce ',
   ]);
@@ -105,7 +107,7 @@ test('characters that the fonts lack are left out, with a warning', () => {
 });
 
 test('a file with no accidentals gets those that its key and measure call for', () => {
-  expect(texts(tidied([notes('F#4 F4 F4 Bb4'), notes('Bb4 F#4', 2)], { fifths: 1 }), 'accidental')).toEqual([
+  expect(texts(normalised([notes('F#4 F4 F4 Bb4'), notes('Bb4 F#4', 2)], { fifths: 1 }), 'accidental')).toEqual([
     'natural',
     'flat',
     'flat',
@@ -114,12 +116,12 @@ test('a file with no accidentals gets those that its key and measure call for', 
 
 test("a hidden note shows no ornament, but still ends a trill's line", () => {
   const notations = '<ornaments><mordent/><wavy-line type="stop"/></ornaments>';
-  const xml = tidied([note('C4', 2) + note('D4', 2, { attributes: 'print-object="no"', notations })]);
+  const xml = normalised([note('C4', 2) + note('D4', 2, { attributes: 'print-object="no"', notations })]);
   expect(xml).toContain('<ornaments><wavy-line type="stop"/></ornaments>');
 });
 
 test('measures are numbered as they are labelled, and parts have no name', () => {
-  const xml = tidied([note('G4', 1), BAR]);
+  const xml = normalised([note('G4', 1), BAR]);
   expect([...xml.matchAll(/<measure [^>]*number="(\d+)"/g)].map(([, number]) => number)).toEqual(['0', '1']);
   expect(xml).not.toContain('Piano');
 });

@@ -19,7 +19,7 @@ function inOrder(a: End, b: End): number {
 }
 
 /** Gives each slur a number of its own, and drops loose ends. */
-export function tidySlurs(notes: Note[]): void {
+export function normaliseSlurs(notes: Note[]): void {
   const ends = notes.flatMap((note) => select(note.element, 'notations', 'slur').map((slur) => ({ note, slur })));
   let open: End[] = [];
   ends.sort(inOrder).forEach((end, index) => {

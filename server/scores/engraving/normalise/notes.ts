@@ -60,7 +60,7 @@ function addAccidentals(notes: Note[]): void {
   }
 }
 
-export function tidyNotes({ bars, notes, chains }: Notation): void {
+export function normaliseNotes({ bars, notes, chains }: Notation): void {
   for (const { items } of bars)
     for (const item of items) if (item.element.name === 'note') removeStrayMarks(item.element);
   removeRepeatedArticulations(notes);

@@ -14,7 +14,7 @@ interface Wedge {
 const remove = ({ direction, mark }: Wedge) => removeMarks(direction.element, (other) => other === mark);
 const isAbove = ({ element }: Direction) => element.attributes.placement === 'above';
 
-/** Counts the spaces above, between and below the staves. */
+/** The index of the space that a direction lies in: above, between or below the staves. */
 const laneOf = (direction: Direction) => direction.staff + (isAbove(direction) ? 0 : 1);
 
 /** A dynamic between two staves holds for both, so their own copies of it are dropped. */
@@ -75,7 +75,7 @@ function uncrossHairpins({ directions, parts }: Notation): void {
   }
 }
 
-export function tidyDynamics(notation: Notation): void {
+export function normaliseDynamics(notation: Notation): void {
   dropRepeats(notation.directions);
   uncrossHairpins(notation);
 }

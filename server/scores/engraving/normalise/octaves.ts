@@ -64,7 +64,7 @@ function setLine({ sign }: Line, under: [Note, ...Note[]], parts: Part[]): void 
 }
 
 /** Returns how many octaves below its pitch each note is printed. */
-export function tidyOctaves({ parts, bars, directions, notes, chains }: Notation): Map<Note, number> {
+export function normaliseOctaves({ parts, bars, directions, notes, chains }: Notation): Map<Note, number> {
   const notesByBar = Map.groupBy(notes, ({ bar }) => bar.index);
   const shifts = new Map<Note, number>();
   for (const line of takeLines(directions)) {
@@ -80,7 +80,7 @@ export function tidyOctaves({ parts, bars, directions, notes, chains }: Notation
     const printed = under.filter(({ isHidden }) => !isHidden);
     if (printed.length > 0) setLine(line, printed as [Note], parts);
   }
-  // Tied notes stay level with the one that is struck.
+  // Tied notes stay in the same printed octave as the first of them.
   for (const { notes: tied } of chains) for (const note of tied) shifts.set(note, shifts.get(tied[0]) ?? 0);
   return shifts;
 }

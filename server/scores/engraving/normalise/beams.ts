@@ -48,7 +48,7 @@ function silence(note: XmlElement): void {
   note.children = [element('rest'), ...note.children.filter(({ name }) => !/^(pitch|accidental|stem)$/.test(name))];
 }
 
-export function tidyBeams(bars: Bar[]): void {
+export function normaliseBeams(bars: Bar[]): void {
   for (const { items } of bars) {
     const notes = items.filter((item) => item.element.name === 'note');
     if (!notes.some((note) => isHidden(note.element))) continue;

@@ -1,16 +1,16 @@
-/** Rewrites a score for our own pages. Fonts, colours, layout and whatever points outside the file are left behind. */
+/** Rewrites a score for our own pages. Fonts, colours, layout and references outside the file are removed. */
 import type { Notation } from '../../musicxml/readScore';
 import { removeChildren, walk, type XmlElement } from '../../musicxml/xml';
 import { retime } from './retime';
 import type { Source } from '../verovio/source';
 import { clefAt, staffIndex, stepOf, takeStaves, type Staff } from './staves';
-import { tidyBeams } from './tidyBeams';
-import { tidyDynamics } from './tidyDynamics';
-import { tidyNotes } from './tidyNotes';
-import { tidyOctaves } from './tidyOctaves';
-import { tidyPedal } from './tidyPedal';
-import { tidySlurs } from './tidySlurs';
-import { tidyText } from './tidyText';
+import { normaliseBeams } from './beams';
+import { normaliseDynamics } from './dynamics';
+import { normaliseNotes } from './notes';
+import { normaliseOctaves } from './octaves';
+import { normalisePedal } from './pedal';
+import { normaliseSlurs } from './slurs';
+import { normaliseText } from './text';
 
 const DROPPED_ELEMENTS = new Set([
   ...['image', 'link', 'bookmark', 'instrument'],
@@ -21,24 +21,24 @@ const DROPPED_ELEMENTS = new Set([
 const DROPPED_ATTRIBUTES =
   /^(id|color|width|use-symbols|font-(family|size)|(default|relative)-[xy]|bezier-.*|xlink:.*|xml:.*)$/;
 
-function tidyElement(part: XmlElement): void {
+function normaliseElement(part: XmlElement): void {
   for (const key in part.attributes) if (DROPPED_ATTRIBUTES.test(key)) part.attributes[key] = undefined;
   removeChildren(part, ({ name }) => DROPPED_ELEMENTS.has(name));
 }
 
 /** Changes the tree, and gives each note an id. */
-export function tidyScore(notation: Notation, warnings: string[]): Source {
+export function normaliseScore(notation: Notation, warnings: string[]): Source {
   const { parts, bars, notes } = notation;
-  tidyNotes(notation);
-  tidySlurs(notes);
-  tidyBeams(bars);
-  tidyText(notation, warnings);
+  normaliseNotes(notation);
+  normaliseSlurs(notes);
+  normaliseBeams(bars);
+  normaliseText(notation, warnings);
   retime(notation);
-  tidyDynamics(notation);
-  tidyPedal(notation);
-  const shifts = tidyOctaves(notation);
+  normaliseDynamics(notation);
+  normalisePedal(notation);
+  const shifts = normaliseOctaves(notation);
   const staves = takeStaves(notation);
-  for (const measure of parts.flatMap(({ measures }) => measures)) walk(measure, tidyElement);
+  for (const measure of parts.flatMap(({ measures }) => measures)) walk(measure, normaliseElement);
 
   const steps: Source['steps'] = new Map();
   notes.forEach((note, index) => {

@@ -1,12 +1,12 @@
 /**
- * Writes the reader's times back into the score, so that what sounds together is printed together.
+ * Writes the times that `readScore` worked out back into the score, so that what sounds together is printed together.
  * Verovio would take the small moves that make up for rounded durations as gaps in a voice.
  */
 import { SAME_MOMENT } from '../../musicxml/placement';
 import type { Notation } from '../../musicxml/readScore';
 import { child, element, numberOf, removeChildren, select, type XmlElement } from '../../musicxml/xml';
 
-/** To a quarter note. Divisible by 64, and by 3, 5, 7 and 9. */
+/** Divisions per quarter note. Divisible by 64, and by 3, 5, 7 and 9. */
 export const DIVISIONS = 20_160;
 
 function setNumber(parent: XmlElement, name: string, value: number): void {
