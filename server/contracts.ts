@@ -1,6 +1,6 @@
 /** What subjects need of one another. One subject implements each interface, and `app.ts` hands it to the others. */
 import type { FastifyReply, FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
-import type { Settings } from '../src/lib/library/schema';
+import type { Settings } from '../src/lib/library/kinds';
 import type { Entitlement } from '../src/lib/membership/entitlement';
 import type { ScoreSummary } from '../src/lib/score/schema';
 import type { Refusal } from './refusal';
