@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { useSettings } from '../../hooks/library/useSettings';
-import { useRememberSetup } from '../../hooks/player/useMemory';
+import { useRememberSetup, useRememberWeakMeasures } from '../../hooks/player/useMemory';
 import { usePedal } from '../../hooks/player/usePageTurns';
 import { useAudioFocus } from '../../hooks/player/useAudioFocus';
 import { usePlayerClock } from '../../hooks/player/usePlayerClock';
@@ -15,6 +15,7 @@ export function PlayerEffects({ reader, isLesson }: { reader: Reader; isLesson: 
   const { metronomeSound } = useSettings();
   useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
   useRememberSetup(reader, isLesson);
+  useRememberWeakMeasures();
   usePedal(reader);
   usePlayerClock();
   useAudioFocus();

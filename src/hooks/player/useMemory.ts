@@ -1,7 +1,8 @@
 /** The Player reads its records once, as it opens. A sync or a sign-in may change them later, and moves nothing. */
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useLibrary } from '../../context/LibraryProvider';
 import { useOpenScore } from '../../context/PlayerProvider';
-import { pieceId } from '../../lib/library/ids';
+import { ONLY_ID, pieceId } from '../../lib/library/ids';
 import type { Setup } from '../../lib/playback/settings';
 import { changedFields, pieceSchema, playerSettingsSchema } from '../../lib/reading/memory';
 import { turnedAwayTo, type Reader } from '../../lib/reading/reader';
@@ -12,16 +13,37 @@ import { useReading } from './useReader';
 
 const REMEMBERED = [playerSettingsSchema, pieceSchema].flatMap((schema) => Object.keys(schema.unwrap().shape));
 
+const measureId = ({ id }: Score, number: number) => `${id}.${number}`;
+
 /**
  * A piece that has only been previewed opens as its preview was left. A lesson sets its own hands and tempo, so it
  * neither takes nor changes what the piece remembers.
  */
 export function useRememberedSetup(score: Score, isLesson: boolean): Partial<Setup> {
-  const [settings] = useRecord('playerSettings');
-  const [piece] = useRecord('piece', pieceId(score));
-  const [preview] = useRecord('piece', pieceId({ id: score.id, isPreview: true }));
-  const [setup] = useState(() => ({ ...settings, ...(!isLesson && (piece ?? preview)) }));
+  const library = useLibrary();
+  const [setup] = useState(() => {
+    const piece = library.get('piece', pieceId(score)) ?? library.get('piece', pieceId({ ...score, isPreview: true }));
+    const weak = score.measures.flatMap(({ number }) => {
+      const record = library.get('weakMeasure', measureId(score, number));
+      return record ? [[number, record.hands] as const] : [];
+    });
+    return { ...library.get('playerSettings', ONLY_ID), ...(!isLesson && piece), weakHands: Object.fromEntries(weak) };
+  });
   return setup;
+}
+
+/** Saves each measure's result as it changes, in a lesson too. A preview's measures are the whole piece's. */
+export function useRememberWeakMeasures(): void {
+  const library = useLibrary();
+  const { score } = useOpenScore();
+  const weakHands = usePlayerState((state) => state.weakHands);
+  const last = useRef(weakHands);
+  useEffect(() => {
+    for (const [number, hands] of Object.entries(changedFields(last.current, weakHands) ?? {})) {
+      library.set('weakMeasure', measureId(score, Number(number)), hands ? { hands } : null);
+    }
+    last.current = weakHands;
+  }, [library, score, weakHands]);
 }
 
 /**

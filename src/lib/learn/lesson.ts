@@ -69,10 +69,6 @@ export function isOnStep(step: LessonStep, { passage, loop, hands, mode }: Playe
 export const progressSchema = z.object({ step: z.int().min(0), of: z.int().min(1), learnt: z.boolean() });
 export type Progress = z.infer<typeof progressSchema>;
 
-/** A preview has a lesson of its own. */
-export const progressKey = ({ id, isPreview }: { id: string; isPreview?: boolean }) =>
-  `lesson:${id}${isPreview ? ':preview' : ''}`;
-
 /** Where to take a lesson of this many steps up. If the score has been corrected, that is about as far along. */
 export function resume(saved: Progress | undefined, of: number): Progress {
   const step = saved ? Math.min(of - 1, Math.floor((saved.step * of) / saved.of)) : 0;

@@ -4,6 +4,8 @@ import { NOTE_SIZES, USUAL_NOTE_SIZE } from '../../constants/reading';
 import { DEFAULT_SETTINGS as DEFAULTS } from '../playback/settings';
 import { ordinal } from '../score/schema';
 
+const handsSchema = z.enum(['left', 'both', 'right']);
+
 const orEmpty = <T extends z.ZodObject>(schema: T) => schema.catch(() => schema.parse({}));
 
 /** How the user likes to read, in every piece. */
@@ -34,7 +36,7 @@ export const pieceSchema = orEmpty(
   z.object({
     progress: z.int().min(0).catch(0),
     tempoPct: z.number().catch(DEFAULTS.tempoPct),
-    hands: z.enum(['left', 'both', 'right']).catch(DEFAULTS.hands),
+    hands: handsSchema.catch(DEFAULTS.hands),
     metronome: z.boolean().catch(DEFAULTS.metronome),
     loop: z
       .object({ from: ordinal, to: ordinal, step: z.int().min(0).optional() })
@@ -44,6 +46,9 @@ export const pieceSchema = orEmpty(
     ramp: z.object({ fromPct: z.number(), toPct: z.number() }).optional().catch(undefined),
   }),
 );
+
+/** A measure whose latest playing went badly with these hands. */
+export const weakMeasureSchema = z.object({ hands: handsSchema });
 
 export type Display = z.infer<typeof displaySchema>;
 

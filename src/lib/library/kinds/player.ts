@@ -1,5 +1,5 @@
 import { progressSchema } from '../../learn/lesson';
-import { displaySchema, playerSettingsSchema, pieceSchema } from '../../reading/memory';
+import { displaySchema, pieceSchema, playerSettingsSchema, weakMeasureSchema } from '../../reading/memory';
 import { kind } from './kind';
 
 export const PLAYER_KINDS = {
@@ -12,6 +12,8 @@ export const PLAYER_KINDS = {
   }),
   /** Where and how a piece was left, under `pieceId`. */
   piece: kind(pieceSchema),
+  /** Under `SCORE.MEASURE`, so that each measure keeps its own latest result. Mending it removes the record. */
+  weakMeasure: kind(weakMeasureSchema),
   // These suit one screen and one loudspeaker, so they stay on their device.
   display: kind(displaySchema, { deviceOnly: true, isSetting: true, initial: displaySchema.parse({}) }),
   playerSettings: kind(playerSettingsSchema, {
