@@ -87,15 +87,18 @@ export const catalogueQueries = createApi({
     score: build.query<Score, ScoreQuery>({
       async queryFn({ id, layout, isMember, download }, query) {
         const saved = download && (await folders.open(download, layout, isMember).catch(() => undefined));
-        const result = saved ? { data: saved } : await getScoreAndPage(apiOf(query), id, layout, query.signal);
-        if ('error' in result) {
-          if (result.error === 'notFound') query.dispatch(cacheActions.notFound(id));
-          return { error: result.error };
-        }
-        const summary = scoreSummarySchema.parse(result.data);
-        query.dispatch(saved ? cacheActions.found([{ id, summary }]) : cacheActions.received([summary]));
         // Frozen at the top, the store need not walk its thousands of notes.
-        return { data: Object.freeze(result.data) };
+        const fromDevice = saved && { data: Object.freeze(saved) };
+        // A new member must not wait for a downloaded preview to be replaced.
+        if (fromDevice && !(isMember && saved.isPreview)) return fromDevice;
+
+        const result = await getScoreAndPage(apiOf(query), id, layout, query.signal);
+        if ('data' in result) {
+          query.dispatch(cacheActions.received([scoreSummarySchema.parse(result.data)]));
+          return { data: Object.freeze(result.data) };
+        }
+        if (result.error === 'notFound') query.dispatch(cacheActions.notFound(id));
+        return fromDevice ?? { error: result.error };
       },
       structuralSharing: false,
     }),
