@@ -17,10 +17,8 @@ export async function openSegment(page, name) {
 }
 
 /** The titles of the pieces on show, in order. */
-export async function titles(page) {
-  const pieces = await button(page, /Difficulty \d of 5/).all();
-  return Promise.all(pieces.map(async (piece) => (await piece.getAttribute('aria-label')).split(',')[0]));
-}
+export const titles = (page) =>
+  button(page, /Difficulty \d of 5/).evaluateAll((pieces) => pieces.map((piece) => piece.ariaLabel.split(',')[0]));
 
 /** Two touches 150 ms apart by their own times, the second once the screen has answered the first. */
 export async function doubleTap(page, control) {

@@ -37,9 +37,12 @@ export function History() {
 const HistoryRow = memo(function HistoryRow({ entry, beginsDay }: { entry: HistoryEntry; beginsDay: boolean }) {
   const { clock } = useApi();
   const { mode, track, slowestPct, fastestPct, startedAt, notesHit: hits, notesMissed: misses } = entry;
-  const lines = [[HISTORY.modes[mode], HISTORY.hands[track], HISTORY.tempo(slowestPct, fastestPct)]];
-  if (hits + misses > 0) lines.push([HISTORY.accuracy(accuracyOf({ hits, misses })), HISTORY.tally(hits, misses)]);
-  const note = lines.map((line) => line.join(' · ')).join(useIsShortScreen() ? ' · ' : '\n');
+  const tempo = HISTORY.tempo(slowestPct, fastestPct);
+  const figures =
+    hits + misses > 0
+      ? [`${tempo} · ${HISTORY.accuracy(accuracyOf({ hits, misses }))}`, HISTORY.tally(hits, misses)]
+      : [tempo];
+  const note = [`${HISTORY.modes[mode]} · ${HISTORY.hands[track]}`, ...figures].join(useIsShortScreen() ? ' · ' : '\n');
   return (
     <View testID="session">
       {beginsDay && <ListLabel>{formatDay(startedAt, new Date(clock.now()))}</ListLabel>}

@@ -15,6 +15,7 @@ import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
 import { DownloadButton } from '../downloads/DownloadButton';
 import { DownloadFailure } from '../downloads/DownloadFailure';
+import { DownloadUndo } from '../downloads/DownloadUndo';
 import { LearnButton } from '../learn/LearnButton';
 import { AddToCollectionButton } from '../library/AddToCollectionButton';
 import { FavouriteButton } from '../library/FavouriteButton';
@@ -50,48 +51,51 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
       <View style={[styles.bar, short && styles.barBeside]}>
         <BackButton />
       </View>
-      <ScrollView contentContainerStyle={[styles.column, styles.content, short && styles.contentBeside]}>
-        <Heading score={score}>{sideways && play}</Heading>
-        <View style={styles.actions}>
-          <FavouriteButton score={score} />
-          <AddToCollectionButton score={score} />
-          <DownloadButton score={score} />
-          <PrintButtons score={score} />
-        </View>
-        <DownloadFailure id={score.id} />
-        {score.isPreview && (
-          <View style={styles.preview}>
-            <Text variant="small" tone="muted" style={styles.previewWords}>
-              {DETAIL.preview(measures)}
-            </Text>
-            <Button label={DETAIL.upgrade} onPress={() => upgrade.open('score')} />
+      <View style={styles.screen}>
+        <ScrollView contentContainerStyle={[styles.column, styles.content, short && styles.contentBeside]}>
+          <Heading score={score}>{sideways && play}</Heading>
+          <View style={styles.actions}>
+            <FavouriteButton score={score} />
+            <AddToCollectionButton score={score} />
+            <DownloadButton score={score} />
+            <PrintButtons score={score} />
           </View>
-        )}
+          <DownloadFailure id={score.id} />
+          {score.isPreview && (
+            <View style={styles.preview}>
+              <Text variant="small" tone="muted" style={styles.previewWords}>
+                {DETAIL.preview(measures)}
+              </Text>
+              <Button label={DETAIL.upgrade} onPress={() => upgrade.open('score')} />
+            </View>
+          )}
 
-        <View style={[styles.ticket, short && styles.short]}>
-          <View style={[styles.figures, short && styles.figuresBeside]}>
-            <Fact large label={DETAIL.duration} value={formatDuration(score.durationSec)} />
-            <Fact large label={DETAIL.pages} value={score.printPageCount ?? score.pageCount} />
-            <Fact large label={DETAIL.metre} value={score.timeSignature} />
-            {!score.isPreview && <Fact large label={DETAIL.measures} value={measures} />}
+          <View style={[styles.ticket, short && styles.short]}>
+            <View style={[styles.figures, short && styles.figuresBeside]}>
+              <Fact large label={DETAIL.duration} value={formatDuration(score.durationSec)} />
+              <Fact large label={DETAIL.pages} value={score.printPageCount ?? score.pageCount} />
+              <Fact large label={DETAIL.metre} value={score.timeSignature} />
+              {!score.isPreview && <Fact large label={DETAIL.measures} value={measures} />}
+            </View>
+            {!short && <Perforation />}
+            <View style={short && styles.openingBeside}>
+              <Opening score={score} />
+            </View>
           </View>
-          {!short && <Perforation />}
-          <View style={short && styles.openingBeside}>
-            <Opening score={score} />
-          </View>
-        </View>
 
-        {score.playable && (
-          <View style={styles.lesson}>
-            <LearnButton score={score} />
-            <LessonSessionsLeft scoreId={score.id} />
-          </View>
-        )}
-        {!!score.note && <Text>{score.note}</Text>}
-        <Related score={score} />
-        <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
-        <Credit score={score} />
-      </ScrollView>
+          {score.playable && (
+            <View style={styles.lesson}>
+              <LearnButton score={score} />
+              <LessonSessionsLeft scoreId={score.id} />
+            </View>
+          )}
+          {!!score.note && <Text>{score.note}</Text>}
+          <Related score={score} />
+          <Fact label={DETAIL.tracks} value={score.tracks.map((track) => track.name).join(', ')} />
+          <Credit score={score} />
+        </ScrollView>
+        <DownloadUndo />
+      </View>
       {!sideways && (
         <View style={styles.footer}>
           <View style={styles.column}>{play}</View>
