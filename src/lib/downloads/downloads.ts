@@ -54,10 +54,8 @@ export class Downloads extends Observable<DownloadsState> {
   setUser(user: DownloadsUser): void {
     const before = this.user;
     this.user = user;
-    if (before.id !== undefined && before.id !== user.id) {
-      this.transfers.stopAll();
-      this.forgetDeleted();
-    }
+    if (before.id !== user.id) this.forgetDeleted();
+    if (before.id !== user.id && before.id !== undefined) this.transfers.stopAll();
     if (this.state.ready) this.adopt();
     else void this.listed.then(() => this.adopt());
     this.prepared = Promise.all([this.listed, this.cache.loaded, this.prepared]).then(() => this.prepareCache());
