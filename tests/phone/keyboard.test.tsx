@@ -3,7 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { createRef } from 'react';
 import { NativeModules, StyleSheet } from 'react-native';
 import { Keyboard } from '../../src/components/keyboard/Keyboard';
-import { Belt } from '../../src/components/player/keys/Belt';
+import { ScrollLayer } from '../../src/components/player/keys/ScrollLayer';
 import { ThemeProvider } from '../../src/context/ThemeProvider';
 import { layOutKeyboard } from '../../src/lib/keyboard/panes';
 
@@ -117,9 +117,9 @@ test('labels are in letters, in solfège or off, and a light can still name its 
 });
 
 test('the falling notes are moved by the native animation module', async () => {
-  const belt = createRef();
-  await render(<Belt ref={belt} />);
-  belt.current.moveDown(42);
+  const layer = createRef();
+  await render(<ScrollLayer ref={layer} />);
+  layer.current.moveDown(42);
   await waitFor(() =>
     expect(NativeModules.NativeAnimatedModule.setAnimatedNodeValue).toHaveBeenCalledWith(expect.any(Number), 42),
   );

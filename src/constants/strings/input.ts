@@ -39,7 +39,7 @@ export const INPUT = {
       off: () => 'Bluetooth is off. Switch it on to connect your keyboard.',
       searching: (name: string) => `${name} is out of reach or switched off.`,
       unpaired: (name: string) => `${name} did not pair.`,
-      failed: (name: string) => `${name} sends no MIDI. Switch it off and on.`,
+      failed: (name: string) => `${name} would not connect. Switch it off and on.`,
     },
   },
   connected: (names: readonly string[]) => `Connected: ${names.join(', ')}`,

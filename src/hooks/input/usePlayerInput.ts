@@ -10,8 +10,11 @@ import { useMidiStatus } from './useMidi';
 export function usePlayerInput(): void {
   const { player } = useOpenScore();
   const [{ source, soundsMidi }] = useInputChoice();
-  const { size } = useMidiStatus();
-  const [octaves, setOctaves] = useState(0);
+  const { size, semitones } = useMidiStatus();
+  // A transposition that is being followed accounts for the octave buttons too, so their count starts again.
+  const [shifted, setShifted] = useState({ octaves: 0, semitones });
+  if (shifted.semitones !== semitones) setShifted({ octaves: 0, semitones });
+  const { octaves } = shifted;
   const takesNotes = usePlayerState((state) => state.takesNotes);
 
   useInstrument({
@@ -23,7 +26,8 @@ export function usePlayerInput(): void {
       const { playing, awaitedKeys } = player.getState();
       // Any key starts a try, but a stray sound must not.
       if (note.source === 'microphone' && note.down && !playing && !awaitedKeys.includes(note.midi)) return;
-      if (note.source === 'midi' && note.down) setOctaves((shift) => shiftToHold(note.midi, size, shift));
+      const needed = note.source === 'midi' && note.down ? shiftToHold(note.midi, size, octaves) : octaves;
+      if (needed !== octaves) setShifted({ octaves: needed, semitones });
       player.input(note);
     },
   });

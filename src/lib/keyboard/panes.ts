@@ -67,7 +67,7 @@ export function withWideBlackKeys(layout: KeyboardLayout): KeyboardLayout {
   return { ...layout, panes };
 }
 
-/** A key as it is drawn and touched under this light. */
+/** A key's shape for drawing and touching: a black key that is to be played is widened. */
 export function shapeOf(key: Key, keyWidth: number, light: Partial<KeyLight> | undefined): Key {
   return key.black && light?.target ? widened(key, KEY_WIDTH.least / keyWidth) : key;
 }

@@ -19,7 +19,7 @@ export interface ChordKey {
 /** Keys that are struck together, by MIDI number. */
 export type KeyChord = ReadonlyMap<number, ChordKey>;
 
-/** One stretch or two, and the span of each. */
+/** The space for keys: one stretch or two, and the span of each. */
 export interface Room {
   count: 1 | 2;
   span: number;

@@ -7,7 +7,7 @@ import { keyOf, KEYS, noteName } from '../../../lib/keyboard/keys';
 import type { Pane } from '../../../lib/keyboard/panes';
 import { laneScale, notesOnSheet, sheetsInView } from '../../../lib/playback/lane';
 import type { Hands, Timeline } from '../../../lib/timeline/timeline';
-import { Belt, type BeltHandle } from './Belt';
+import { ScrollLayer, type ScrollLayerHandle } from './ScrollLayer';
 
 interface SheetProps {
   timeline: Timeline;
@@ -23,7 +23,7 @@ const LEAST_LENGTH = 5;
 /** The lane is ruled at C and F, where the black keys leave a gap. */
 const RULED = KEYS.filter(({ midi }) => ['C', 'F'].includes(noteName(midi)));
 
-/** Drawn once. Time runs upwards from the sheets' common foot. */
+/** The notes of one span of time, rendered once. A note's distance from the bottom is its time in the piece. */
 const Sheet = memo(function Sheet({ timeline, hands, index, pane, scale }: SheetProps) {
   const styles = useStyles();
   return notesOnSheet(timeline, hands, index).map(({ note, atMs, endMs }, at) => {
@@ -53,7 +53,7 @@ export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane })
   const hands = usePlayerState((state) => state.hands);
   const playing = usePlayerState((state) => state.playing);
   const scale = useMemo(() => laneScale(score, pane.headroom), [score, pane.headroom]);
-  const belt = useRef<BeltHandle>(null);
+  const layer = useRef<ScrollLayerHandle>(null);
   const [first, setFirst] = useState(0);
   const [last, setLast] = useState(-1);
 
@@ -64,7 +64,7 @@ export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane })
       if (player.positionMs === shownMs) return;
       shownMs = player.positionMs;
       const inView = sheetsInView(timeline, shownMs, pane.headroom / scale);
-      belt.current?.moveDown(shownMs * scale);
+      layer.current?.moveDown(shownMs * scale);
       setFirst(inView.first);
       setLast(inView.last);
     }
@@ -85,11 +85,11 @@ export const FallingNotes = memo(function FallingNotes({ pane }: { pane: Pane })
       {RULED.map(({ midi, left }) => (
         <View key={midi} style={[styles.rule, { left: (left - pane.left) * pane.keyWidth - 1 }]} />
       ))}
-      <Belt ref={belt}>
+      <ScrollLayer ref={layer}>
         {Array.from({ length: last - first + 1 }, (_, at) => (
           <Sheet key={first + at} timeline={timeline} hands={hands} index={first + at} pane={pane} scale={scale} />
         ))}
-      </Belt>
+      </ScrollLayer>
     </View>
   );
 });

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
-import type { BeltProps } from './Belt';
+import type { ScrollLayerProps } from './ScrollLayer';
 
 /** In a browser `Animated` renders on every frame. A layer of its own also saves painting the notes again. */
-export function Belt({ ref, children }: BeltProps) {
+export function ScrollLayer({ ref, children }: ScrollLayerProps) {
   const element = useRef<HTMLDivElement>(null);
   useImperativeHandle(
     ref,

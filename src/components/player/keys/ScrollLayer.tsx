@@ -1,14 +1,14 @@
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
-export interface BeltHandle {
+export interface ScrollLayerHandle {
   moveDown(points: number): void;
 }
 
-export type BeltProps = PropsWithChildren<{ ref: Ref<BeltHandle> }>;
+export type ScrollLayerProps = PropsWithChildren<{ ref: Ref<ScrollLayerHandle> }>;
 
 /** Fills its parent, and can be moved on every frame without rendering anything. */
-export function Belt({ ref, children }: BeltProps) {
+export function ScrollLayer({ ref, children }: ScrollLayerProps) {
   const [offset] = useState(() => new Animated.Value(0, { useNativeDriver: true }));
   useImperativeHandle(ref, () => ({ moveDown: (points) => offset.setValue(points) }), [offset]);
   return (
