@@ -2,7 +2,11 @@ const { readdirSync } = require('node:fs');
 
 const phoneMocks = readdirSync(`${__dirname}/tests/phone/mocks`).map((name) => `<rootDir>/tests/phone/mocks/${name}`);
 
+// Otherwise each project lists all of node_modules at every start.
+const roots = ['src', 'server', 'tests'].map((folder) => `<rootDir>/${folder}`);
+
 const onNode = {
+  roots,
   testEnvironment: 'node',
   testPathIgnorePatterns: ['\\.services\\.test\\.ts$'],
   transform: {
@@ -24,6 +28,7 @@ module.exports = {
     { ...onNode, displayName: 'server', testMatch: ['<rootDir>/server/**/*.test.ts'] },
     {
       displayName: 'phone',
+      roots,
       preset: '@react-native/jest-preset',
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
