@@ -5,6 +5,8 @@ import { program } from 'commander';
 import { followNotes } from './following/followNotes';
 import { midiNotes } from './following/midiNotes';
 import { timelineOf } from './following/timelineOf';
+import { followSound } from './hearing/followSound';
+import { isWav, readWav } from './hearing/wav';
 
 const HELP = `
 Prints one JSON object:
@@ -30,11 +32,12 @@ program
   .name('npm run -s follow --')
   .description("Plays a take to the app's score follower, from the beginning of the piece.")
   .argument('<score>', 'a MusicXML file, plain or compressed')
-  .argument('<take>', 'a standard MIDI file')
+  .argument('<take>', 'a standard MIDI file, or a WAV file of a piano')
   .addHelpText('after', HELP)
   .showHelpAfterError('Run it with --help for its arguments.')
   .action((score: string, take: string) => {
     const timeline = open(score, timelineOf);
-    console.log(JSON.stringify(open(take, (bytes) => followNotes(timeline, midiNotes(bytes)))));
+    const played = open(take, (bytes) => (isWav(bytes) ? readWav(bytes) : midiNotes(bytes)));
+    console.log(JSON.stringify('samples' in played ? followSound(timeline, played) : followNotes(timeline, played)));
   })
   .parse();

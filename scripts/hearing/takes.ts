@@ -1,11 +1,13 @@
-/** The detector's training material. The benchmark's other pianos and voices must stay out of it. */
+/** The transcriber's training material. The benchmark's other pianos and voices must stay out of it. */
 import { readFileSync } from 'node:fs';
 import { HIGHEST_KEY, LOWEST_KEY } from '../../src/constants/piano';
 import { louderBy } from '../../src/lib/audio/loudness';
 import { Resampler } from '../../src/lib/hearing/resampler';
 import { RATE } from '../../src/lib/hearing/spectrogram';
 import { clamp } from '../../src/lib/numbers';
+import type { OwnSound } from '../../src/lib/playback/soundLog';
 import { makeTrials, type Exercise, type Trial } from '../../tests/support/hearing/exercises';
+import { improvise } from '../../tests/support/hearing/improvisation';
 import { household } from '../../tests/support/hearing/noises';
 import {
   madeUpRecordings,
@@ -17,13 +19,24 @@ import {
 import { espeak, fluidPiano, recordedVoice } from '../../tests/support/hearing/programs';
 import { Random } from '../../tests/support/hearing/random';
 import { gainAt, mix, throughRoom } from '../../tests/support/hearing/room';
-import { ownPlayback, type Take } from '../../tests/support/hearing/take';
+import { ownPlayback } from '../../tests/support/hearing/ownPlayback';
 import { rms } from '../signal';
 
 const SECONDS = 12;
-const MADE_UP_PIANOS = 24;
+const MADE_UP_PIANOS = 40;
 const VOICES = ['de', 'fr+f2', 'es+m3', 'it+f4', 'en-gb+m7', 'pl+f1', 'nl+m1', 'sv+f5', 'en+klatt'];
 const TEXT = '/usr/share/common-licenses/GPL-3';
+
+const KINDS = Object.entries({ music: 12, exercise: 5, drill: 3, duet: 2, own: 1, speech: 3, noise: 1 }).flatMap(
+  ([kind, share]) => Array<string>(share).fill(kind),
+);
+
+export interface TrainingTake {
+  samples: Float32Array;
+  notes: Note[];
+  own: OwnSound[];
+  cents: number;
+}
 
 /** Each key of FluidR3, softly and loudly, brought to one level. */
 function fluidRecordings(): (note: Note) => Recording {
@@ -90,8 +103,23 @@ function voiced(trials: Trial[], random: Random): Note[] {
   });
 }
 
+/** A soundboard, a room's corners and a microphone each favour some pitches over others. */
+function colour(sound: Float32Array, random: Random): void {
+  for (let band = 0; band < 5; band++) {
+    const turn = (2 * Math.PI * 80 * 2 ** random.between(0, 5.8)) / RATE;
+    const [width, gain] = [Math.sin(turn) / random.between(1, 5), gainAt(random.between(-5, 5))];
+    const [scale, cosine] = [1 / (1 + width / gain), -2 * Math.cos(turn)];
+    for (let at = 0, first = 0, second = 0; at < sound.length; at++) {
+      const input = sound[at] as number;
+      const output = (sound[at] = scale * (1 + width * gain) * input + first);
+      first = scale * cosine * (input - output) + second;
+      second = scale * ((1 - width * gain) * input - (1 - width / gain) * output);
+    }
+  }
+}
+
 /** Returns the maker of the take with any seed: mostly playing, and else speech, noise or the app by itself. */
-export async function trainingTakes(): Promise<(seed: number) => Take> {
+export async function trainingTakes(): Promise<(seed: number) => TrainingTake> {
   const [own, fluid] = [await ownRecordings(), fluidRecordings()];
   const madeUp = Array.from({ length: MADE_UP_PIANOS }, (_, at) => madeUpRecordings(at + 1));
   const text = readFileSync(TEXT, 'utf8');
@@ -109,14 +137,15 @@ export async function trainingTakes(): Promise<(seed: number) => Take> {
   /** Playing a key from a neighbour's recording makes another piano. */
   function piano(random: Random) {
     const [find, shift] = [
-      random.pick([own, own, fluid, fluid, random.pick(madeUp), random.pick(madeUp), random.pick(madeUp)]),
-      random.integer(-5, 5),
+      random.pick([own, own, own, fluid, fluid, random.pick(madeUp), random.pick(madeUp), random.pick(madeUp)]),
+      random.integer(-6, 6),
     ];
-    const spread = random.between(0, 6);
+    const [spread, phase, stretch] = [random.between(0, 7), random.between(0, 7), random.between(-4, 8)];
     return sampledPiano(
       (note) => {
         const recording = find({ ...note, midi: clamp(note.midi + shift, LOWEST_KEY, HIGHEST_KEY) });
-        return { ...recording, midi: recording.midi + (spread * Math.sin(note.midi * 2.4)) / 100 };
+        const cents = spread * Math.sin(note.midi * 2.4 + phase) + (stretch * (note.midi - 64)) / 24;
+        return { ...recording, midi: recording.midi - cents / 100 };
       },
       random.between(25, 130),
     );
@@ -124,37 +153,31 @@ export async function trainingTakes(): Promise<(seed: number) => Take> {
 
   return (seed) => {
     const random = new Random(seed);
-    const kind = random.pick([
-      ...Array<string>(12).fill('playing'),
-      'duet',
-      'duet',
-      'duet',
-      'own',
-      'own',
-      'speech',
-      'speech',
-      'speech',
-      'noise',
-    ]);
-    const trials = makeTrials(exercise(random, kind !== 'playing' && kind !== 'duet'), random);
-    const session = {
-      seconds: SECONDS,
-      rate: RATE,
-      cents: random.pick([-40, 40, 0, random.between(-40, 40), random.between(-40, 40), 8 * random.normal()]),
-    };
-    const sound = piano(random)(voiced(trials, random), session);
+    const kind = random.pick(KINDS);
+    const plan = exercise(random, !['exercise', 'drill', 'duet'].includes(kind));
+    const trials = makeTrials(kind === 'drill' ? { ...plan, sizes: [1, 1, 2, 3], gapMs: [600, 2500] } : plan, random);
+    const cents = random.pick([random.between(-50, 50), 8 * random.normal()]);
+    const rendering = { seconds: SECONDS, rate: RATE, cents };
+    const notes = kind === 'music' ? improvise(SECONDS, random) : voiced(trials, random);
+    const sound = piano(random)(notes, rendering);
     const playback =
-      kind === 'duet' || kind === 'own' ? ownPlayback(trials, sampledPiano(own), session, random) : undefined;
+      kind === 'duet' || kind === 'own' ? ownPlayback(trials, sampledPiano(own), rendering, random) : undefined;
     if (playback) mix(sound, playback.sound, (rms(sound) || 1) * gainAt(random.between(-15, 6)));
-    if (kind === 'speech') mix(sound, speech(random));
-    if (kind === 'noise') mix(sound, household(SECONDS, RATE, random));
+    if (kind === 'speech' || kind === 'noise' || random.chance(kind === 'drill' ? 0.35 : 0.08)) {
+      const other =
+        kind !== 'noise' && (kind === 'speech' || random.chance(0.5))
+          ? speech(random)
+          : household(SECONDS, RATE, random);
+      mix(sound, other, ((rms(sound) || 1) * gainAt(random.between(-20, -3))) / (rms(other) || 1));
+    }
+    colour(sound, random);
     const room = {
-      reverbSec: random.between(0.2, 0.9),
-      reverbDb: random.between(-18, 3),
-      noiseDb: random.between(-45, -15),
-      bassHertz: 40 * 2 ** random.between(0, 3.2),
+      reverbSec: 0.25 * 2 ** random.between(0, kind === 'music' ? 3 : 2),
+      reverbDb: random.between(-16, 5),
+      noiseDb: random.between(kind === 'drill' ? -35 : -50, -12),
+      bassHertz: 30 * 2 ** random.between(0, 3.4),
       peakDb: random.between(-45, 3),
     };
-    return { samples: throughRoom(sound, RATE, room, random), rate: RATE, trials, own: playback?.own ?? [] };
+    return { samples: throughRoom(sound, RATE, room, random), notes, own: playback?.own ?? [], cents };
   };
 }

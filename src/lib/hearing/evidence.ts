@@ -1,166 +1,140 @@
-/** Describes, in numbers from about -1 to 1, what speaks for and against one key having just been struck. */
-import { HIGHEST_KEY } from '../../constants/piano';
+/** Gathers, frame by frame, what speaks for and against each key having just been struck. */
+import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
 import { TICK_PITCHES } from '../audio/ticks';
-import { hertzOf, MOST_CENTS, partialHertz } from './partials';
-import { BIN_HERTZ, BINS, summit, type Spectrogram } from './spectrogram';
+import type { OwnSound } from '../playback/soundLog';
+import { ONE, probabilityOf } from './network';
+import { midiAt, PARTIALS } from './partials';
+import { emptyTable, Feature, FEATURES, measureSemitones, rowOf } from './semitones';
+import { levelOf, type Frame, type Spectrogram } from './spectrogram';
 
-/** Multiples of the key's pitch. The fractions sound when the key an octave or a twelfth below was struck instead. */
-const PROBES = [1 / 3, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9];
-const PER_PROBE = 8;
-const BAND_GROUPS = [0, 1, 2, 4, 7, 13];
-const SCENE_SIZE = 12 + 3 * (BAND_GROUPS.length - 1);
-const KEY_SIZE = 18;
-export const EVIDENCE_SIZE = SCENE_SIZE + KEY_SIZE + PROBES.length * PER_PROBE;
-const SEARCH_STEP_CENTS = 12;
-const TINY = 1e-12;
+/** Where these features of the semitones at these distances from a key lie in the table, from the key's row. */
+const offsets = (semitones: number[], ...features: number[]) =>
+  semitones.flatMap((semitone) => features.map((feature) => semitone * FEATURES + feature));
 
-const PROBE_BINS = Array.from({ length: HIGHEST_KEY + 1 }, (_, midi) =>
-  PROBES.map((probe) => partialHertz(midi, probe) / BIN_HERTZ),
-);
-const PARTIAL_BINS = PROBE_BINS.map((bins) => bins.filter((_, at) => Number.isInteger(PROBES[at])));
+const { level, gain, newShare, fresh, growth1, growth2, growth3, growth4, surprise1, surprise2, surprise3 } = Feature;
+const { prominence, sharpness, inTune, drift, guess, guess1, guess2, ringing, own } = Feature;
+const OF_A_PARTIAL = [level, gain, newShare, growth3, surprise2, prominence, sharpness, inTune];
+/** These sound when a key an octave or a twelfth below was struck instead. */
+const BETWEEN_PARTIALS = [-19, -12, -7, 7, 16, 22];
+const LOWER_KEYS = PARTIALS.slice(1).map((semitones) => -semitones);
 
-/** What is known besides the sound. */
-export interface Context {
-  awaited: readonly number[];
-  /** Keys that have just sounded and are accounted for: the app's own, and those already heard. */
-  known: readonly number[];
-  /** Whether the app has just played a note, or a tick. */
-  ownNote: boolean;
-  ownTick: boolean;
+const FIRST_INPUTS = [
+  ...offsets([0], growth1, sharpness),
+  ...offsets([0, 12], gain, newShare, fresh, growth2, surprise2, prominence),
+  ...offsets([19, 24, 28], newShare, fresh),
+  ...offsets([31, 34], newShare),
+  ...offsets([-19, -12, -1, 1, 7], gain),
+];
+const SECOND_INPUTS = [
+  ...offsets(PARTIALS, ...OF_A_PARTIAL),
+  ...offsets([0, 12, 19, 24], fresh, growth1, growth2, growth4, surprise1, surprise3, drift),
+  ...offsets([38, 40, 43], gain, newShare),
+  ...offsets(BETWEEN_PARTIALS, level, gain, newShare),
+  ...offsets([-24, -2, -1, 1, 2, 11, 13], level, gain),
+  ...offsets([...LOWER_KEYS, -16, -7, -5, -2, -1, 0, 1, 2, 5, 7, 12, 19, 24], guess),
+  ...offsets([-24, -19, -12, -1, 0, 1, 12], guess1),
+  ...offsets([-19, -12, 0], guess2, ringing),
+  ...offsets([-28, -24, -19, -12, -7, 0, 12], own),
+];
+
+/** The second network hears at most so many keys of a frame, and none that the first finds less likely than this. */
+const CANDIDATES = { most: 10, leastLogOdds: -4 };
+const REGISTERS = [30, 54, 72, 90, 112];
+const TICK_KEYS = TICK_PITCHES.map((hertz) => midiAt(hertz));
+const TINY = 1e-18;
+/** What is left after a frame of a guess, and of the loudest level lately. */
+const FADE = { ringing: 0.95, loudest: 0.995, steadiness: 0.9 };
+
+export interface Conditions {
   /** How far the piano is out of tune, and from 0 to 1 how sure that is. */
-  tuning: { cents: number; trust: number };
+  cents: number;
+  trust: number;
+  /** The app's own sounds that may be arriving. */
+  own: readonly OwnSound[];
 }
 
-const contrast = (a: number, b: number) => (a - b) / (a + b + TINY);
+export class Evidence {
+  private readonly table = emptyTable();
+  /** The part that is the same for every key. */
+  private scene: number[] = [];
+  private ownTick = false;
+  private loudestLately = 0;
+  private usualSurprise = 0;
+  private usualDrift = 0;
 
-/** How much new sound lies on a key's partials, were it this far out of tune. */
-function newSound(sound: Spectrogram, midi: number, cents: number): number {
-  const now = sound.ago(0).levels;
-  const before = sound.ago(6).levels;
-  const partials = PARTIAL_BINS[midi] as number[];
-  const ratio = 2 ** (cents / 1200);
-  let sum = 0;
-  for (let at = 0; at < partials.length; at++) {
-    const place = (partials[at] as number) * ratio;
-    if (place >= BINS - 1) break;
-    const bin = place | 0;
-    const level = (now[bin] as number) * (bin + 1 - place) + (now[bin + 1] as number) * (place - bin);
-    sum += level * (level / (level + (before[(place + 0.5) | 0] as number) + TINY));
-  }
-  return sum;
-}
+  constructor(private readonly sound: Spectrogram) {}
 
-/** The tuning at which the key fits best, leaning towards the piano's. */
-function searchCents(sound: Spectrogram, midi: number, { cents: usual, trust }: Context['tuning']): number {
-  let [best, most] = [0, -Infinity];
-  for (let cents = -MOST_CENTS; cents <= MOST_CENTS; cents += SEARCH_STEP_CENTS) {
-    const fit = newSound(sound, midi, cents) * (1 - (0.004 * trust + 0.0002) * Math.abs(cents - usual));
-    if (fit > most) [best, most] = [cents, fit];
-  }
-  return best;
-}
-
-/** From 0 to 1: how far a partial of one of these keys would be heard at this pitch, both being in tune. */
-function overlap(keys: readonly number[], except: number, place: number): number {
-  let most = 0;
-  for (let at = 0; at < keys.length; at++) {
-    const key = keys[at] as number;
-    if (key === except) continue;
-    const fundamental = (PARTIAL_BINS[key] as number[])[0] as number;
-    const number = Math.round(place / fundamental);
-    const nearness = 1.3 - Math.abs(place - number * fundamental) / (1.6 + 0.025 * place);
-    if (number >= 1 && nearness > 0) most = Math.max(most, Math.min(1, nearness) / (0.9 + 0.1 * number));
-  }
-  return most;
-}
-
-/** The part that is the same for every key: how the sound set in, over time and over the spectrum. */
-export function describeScene(sound: Spectrogram, into: Float32Array): void {
-  const { envelope } = sound;
-  const top = Math.max(...envelope) + TINY;
-  let at = 0;
-  for (const slice of envelope) into[at++] = (2 * slice) / top - 1;
-  for (let group = 1; group < BAND_GROUPS.length; group++) {
-    const bands = (hops: number) => sound.ago(hops).bands.subarray(BAND_GROUPS[group - 1], BAND_GROUPS[group]);
-    const level = (hops: number) => Math.max(...bands(hops));
-    const now = level(0);
-    into[at++] = (2 * now) / (sound.ago(0).loudest + TINY);
-    into[at++] = 2 * contrast(now, level(6));
-    into[at++] = 4 * contrast(now, level(1));
-  }
-}
-
-/** Fills in the rest, and returns how many cents out of tune the key would be. */
-export function describeKey(sound: Spectrogram, midi: number, context: Context, into: Float32Array): number {
-  const { awaited, known, tuning } = context;
-  const { levels: now, loudest } = sound.ago(0);
-  const [last, lately, before] = [sound.ago(1).levels, sound.ago(3).levels, sound.ago(6).levels];
-  const searched = searchCents(sound, midi, tuning);
-  const ratio = 2 ** (searched / 1200);
-  const places = PROBE_BINS[midi] as number[];
-  let [weights, detuning, drift, glide] = [TINY, 0, 0, 0];
-
-  into.fill(0, SCENE_SIZE);
-  for (let probe = 0; probe < places.length; probe++) {
-    const place = (places[probe] as number) * ratio;
-    const reach = 0.3 + 0.006 * place;
-    if (place < 3.5 || place + reach > BINS - 5) continue;
-    let bin = Math.round(place - reach);
-    for (let next = bin + 1; next <= place + reach + 0.5; next++) {
-      if ((now[next] as number) > (now[bin] as number)) bin = next;
+  /** Takes in the newest frame. `firstGuess` gives a key's log odds. Returns the keys that deserve a closer look. */
+  update(conditions: Conditions, firstGuess: (inputs: number[], midi: number) => number): number[] {
+    const { table } = this;
+    measureSemitones(this.sound, conditions.cents, table);
+    const candidates: { midi: number; logOdds: number }[] = [];
+    let guesses = 0;
+    for (let midi = LOWEST_KEY; midi <= HIGHEST_KEY; midi++) {
+      const logOdds = firstGuess(this.inputs(midi, FIRST_INPUTS), midi);
+      if (logOdds > CANDIDATES.leastLogOdds) candidates.push({ midi, logOdds });
+      const row = rowOf(midi);
+      const likelihood = (2 * ONE * probabilityOf(0.7 * logOdds + 0.5) - 0.5) | 0;
+      table[row + ringing] = Math.max(
+        ((table[row + ringing] as number) * FADE.ringing) | 0,
+        table[row + guess2] as number,
+      );
+      table[row + guess2] = table[row + guess1] as number;
+      table[row + guess1] = table[row + guess] as number;
+      table[row + guess] = likelihood;
+      table[row + own] = 0;
+      guesses += likelihood;
     }
-    const level = now[bin] as number;
-    const peak = summit(now, bin);
-    const nearness = Math.max(0, 1 - Math.abs(peak - place) / (reach + 0.7));
-    const around =
-      Math.min(now[bin - 2] as number, now[bin - 3] as number) +
-      Math.min(now[bin + 2] as number, now[bin + 3] as number);
-    const growth = contrast(level, before[bin] as number);
-    let at = SCENE_SIZE + KEY_SIZE + probe * PER_PROBE;
-    into[at++] = (2 * level) / loudest;
-    into[at++] = 2 * growth;
-    into[at++] = 2 * contrast(level, lately[bin] as number);
-    into[at++] = 4 * contrast(level, last[bin] as number);
-    into[at++] = 2 * contrast(level, around / 2);
-    into[at++] = 2 * nearness - 1;
-    into[at++] = overlap(awaited, midi, places[probe] as number);
-    into[at] = overlap(known, midi, place);
-
-    if (!Number.isInteger(PROBES[probe]) || growth <= 0) continue;
-    const weight = level * level * growth * nearness;
-    const moved = peak - summit(last, bin);
-    weights += weight;
-    detuning += weight * (peak / place - 1);
-    drift += weight * Math.abs(moved);
-    glide += weight * moved;
+    for (const { midi } of conditions.own) if (midi !== undefined) table[rowOf(midi) + own] = ONE;
+    this.ownTick = conditions.own.some(({ midi }) => midi === undefined);
+    this.describeScene(conditions, guesses);
+    candidates.sort((a, b) => b.logOdds - a.logOdds);
+    return candidates.slice(0, CANDIDATES.most).map(({ midi }) => midi);
   }
 
-  const cents = searched + 1200 * Math.log2(1 + detuning / weights);
-  const hertz = hertzOf(midi) * ratio;
-  const fit = newSound(sound, midi, searched);
-  const height = (midi - 64) / 24;
-  into.set(
-    [
-      height,
-      Math.abs(height),
-      awaited.includes(midi) ? 1 : -1,
-      Math.min(awaited.length, 5) / 2 - 1,
-      cents / MOST_CENTS,
-      Math.max(0, Math.abs(cents) - 35) / 20,
-      (tuning.trust * Math.abs(cents - tuning.cents)) / 30,
-      tuning.trust,
-      Math.abs(cents - tuning.cents) / 50,
-      // The key in tune with its piano, and its near misses.
-      ...[0, -100, 100].map((off) => 3 * contrast(newSound(sound, midi, tuning.cents + off), fit)),
-      // A voice wavers, and a string does not.
-      Math.sqrt((4 * drift) / weights),
-      Math.sqrt((4 * Math.abs(glide)) / weights),
-      Number(context.ownNote),
-      Number(context.ownTick),
-      Number(context.ownTick && TICK_PITCHES.some((pitch) => Math.abs(pitch / hertz - 1) < 0.03)),
-      Number(known.length > 0),
-    ],
-    SCENE_SIZE,
-  );
-  return cents;
+  /** The second network's inputs. */
+  describe(midi: number): number[] {
+    const isTick = this.ownTick && TICK_KEYS.some((key) => Math.abs(key - midi) < 0.8);
+    return this.inputs(midi, SECOND_INPUTS).concat(this.scene, isTick ? ONE : 0);
+  }
+
+  private inputs(midi: number, places: readonly number[]): number[] {
+    const { table } = this;
+    const row = rowOf(midi);
+    const inputs = [2 * (midi - 64), midi < 52 ? 4 * (52 - midi) : 0, midi > 84 ? 4 * (midi - 84) : 0];
+    for (let at = 0; at < places.length; at++) inputs[at + 3] = table[row + (places[at] as number)] as number;
+    return inputs;
+  }
+
+  /** How the sound set in, over time and over the spectrum, and how steady its tones have been. */
+  private describeScene({ trust, own: ownSounds }: Conditions, guesses: number): void {
+    const { table, sound } = this;
+    const top = Math.max(...sound.envelope) + TINY;
+    const scene = Array.from(sound.envelope, (slice) => (2 * slice) / top - 1);
+    let [weights, surprise, wavering] = [TINY, 0, 0];
+    for (let register = 1; register < REGISTERS.length; register++) {
+      const [from, to] = [REGISTERS[register - 1] as number, REGISTERS[register] as number];
+      let [levels, growth] = [0, 0];
+      for (let row = rowOf(from), end = rowOf(to); row < end; row += FEATURES) {
+        const heard = table[row + level] as number;
+        const weight = heard * heard * heard;
+        levels += heard;
+        growth += table[row + growth2] as number;
+        weights += weight;
+        surprise += weight * (table[row + surprise1] as number);
+        wavering += weight * (table[row + drift] as number);
+      }
+      scene.push(levels / (ONE * (to - from)), (2 * growth) / (ONE * (to - from)));
+    }
+    const loudest = levelOf((sound.frames[0] as Frame).loudest);
+    this.loudestLately = Math.max(loudest, FADE.loudest * this.loudestLately);
+    const loudness = loudest / (this.loudestLately + TINY);
+    [surprise, wavering] = [surprise / (ONE * weights), wavering / (ONE * weights)];
+    const pull = (1 - FADE.steadiness) * loudness;
+    this.usualSurprise += pull * (surprise - this.usualSurprise);
+    this.usualDrift += pull * (wavering - this.usualDrift);
+    scene.push(loudness, surprise, wavering, 2 * this.usualSurprise, 2 * this.usualDrift, guesses / (16 * ONE), trust);
+    scene.push(Number(this.ownTick), Number(ownSounds.some(({ midi }) => midi !== undefined)));
+    this.scene = scene.map((value) => (ONE * Math.max(-1.99, Math.min(1.99, value))) | 0);
+  }
 }

@@ -1,6 +1,6 @@
 import { Detector } from '../hearing/detector';
 import { clamp } from '../numbers';
-import type { Chunk, NoteTarget } from './microphone';
+import type { Chunk, NoteTarget } from './noteTarget';
 
 /** A stream that falls this far behind the clock has lost sound, and is not merely late. */
 const MOST_BACKLOG_MS = 500;

@@ -1,6 +1,7 @@
 import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { writeWav } from '../../../scripts/hearing/wav';
 import { chordsOf } from '../../../src/lib/timeline/chords';
 import type { Timeline } from '../../../src/lib/timeline/timeline';
 import { madeUpRecordings, sampledPiano } from './pianos';
@@ -10,16 +11,6 @@ import { throughRoom } from './room';
 const RATE = 16_000;
 const LEAD_MS = 1500;
 const ROOM = { reverbSec: 0.4, reverbDb: -8, noiseDb: -20, bassHertz: 150, peakDb: -15 };
-
-function wavFile(samples: Float32Array, rate: number): Buffer {
-  const pcm = Buffer.from(Int16Array.from(samples, (sample) => sample * 32767).buffer);
-  const header = Buffer.from('RIFF....WAVEfmt \x10\0\0\0\x01\0\x01\0........\x02\0\x10\0data....', 'latin1');
-  header.writeUInt32LE(36 + pcm.length, 4);
-  header.writeUInt32LE(rate, 24);
-  header.writeUInt32LE(2 * rate, 28);
-  header.writeUInt32LE(pcm.length, 40);
-  return Buffer.concat([header, pcm]);
-}
 
 /**
  * The arguments that make Chromium's microphone hear a piece's right hand, round and round: `speed` times as fast as
@@ -39,6 +30,6 @@ export function asMicrophone(timeline: Timeline, speed: number): string[] {
   const seconds = (LEAD_MS + timeline.durationMs / speed) / 1000;
   const sound = sampledPiano(madeUpRecordings(101))(notes, { seconds, rate: RATE, cents: -20 });
   const path = join(mkdtempSync(join(tmpdir(), 'microphone-')), 'piece.wav');
-  writeFileSync(path, wavFile(throughRoom(sound, RATE, ROOM, random), RATE));
+  writeFileSync(path, writeWav({ samples: throughRoom(sound, RATE, ROOM, random), sampleRate: RATE }));
   return ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${path}`];
 }

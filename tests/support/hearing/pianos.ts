@@ -6,7 +6,7 @@ import { Decoder } from 'libflacjs/lib/decoder';
 import { rms } from '../../../scripts/signal';
 import { gainOf } from '../../../src/lib/audio/loudness';
 import { layerFor, recordingFor, RECORDINGS, SAMPLE_RATE } from '../../../src/lib/audio/samples';
-import { partialHertz, stiffnessOf } from '../../../src/lib/hearing/partials';
+import { hertzOf } from '../../../src/lib/hearing/partials';
 import { Random } from './random';
 
 export interface Note {
@@ -17,14 +17,14 @@ export interface Note {
   endMs: number;
 }
 
-export interface Session {
+export interface Rendering {
   seconds: number;
   rate: number;
   /** How far the piano is out of tune. */
   cents: number;
 }
 
-export type Piano = (notes: readonly Note[], session: Session) => Float32Array;
+export type Piano = (notes: readonly Note[], session: Rendering) => Float32Array;
 
 /** `midi` is the pitch that it has at `rate`, and may be a fraction. */
 export interface Recording {
@@ -74,6 +74,12 @@ export async function ownRecordings(): Promise<(note: Note) => Recording> {
     return { samples: decoded.get(name) as Float32Array, rate: SAMPLE_RATE * rate, midi: key };
   };
 }
+
+/** Stiffness makes a string's partials sharp, the more so the shorter it is. This is a usual piano's. */
+const stiffnessOf = (midi: number) => Math.max(1.3e-4, 3.3e-4 * 2 ** ((midi - 60) / 8.3));
+
+const partialHertz = (midi: number, number: number, stiffness: number) =>
+  hertzOf(midi) * number * Math.sqrt((1 + stiffness * number ** 2) / (1 + stiffness));
 
 const MADE_UP = { rate: 24_000, seconds: 2, highestHertz: 5600 };
 

@@ -51,9 +51,9 @@ function midiFile(notes: readonly Note[], seconds: number, cents: number): Uint8
 
 /** The soundfont's grand piano, dry and in mono. */
 export function fluidPiano(name: keyof typeof SOUNDFONTS): Piano {
-  return (notes, session) => {
-    const { seconds, rate, cents } = session;
-    const bytes = cached([name, notes, session], (path) => {
+  return (notes, rendering) => {
+    const { seconds, rate, cents } = rendering;
+    const bytes = cached([name, notes, rendering], (path) => {
       writeFileSync(`${path}.mid`, midiFile(notes, seconds, cents));
       const settings = ['-niq', '-R0', '-C0', '-g0.5', '-Traw', '-Os16', '-osynth.dynamic-sample-loading=1'];
       execFileSync('fluidsynth', [...settings, `-r${rate}`, `-F${path}`, SOUNDFONTS[name], `${path}.mid`], {

@@ -1,0 +1,44 @@
+import { Evidence } from '../../src/lib/hearing/evidence';
+import { runNetwork, type Layers } from '../../src/lib/hearing/network';
+import { HOP_MS, Spectrogram } from '../../src/lib/hearing/spectrogram';
+import { ECHO_MS } from '../../src/lib/hearing/transcriber';
+import { Tuning } from '../../src/lib/hearing/tuning';
+import type { Random } from '../../tests/support/hearing/random';
+import type { Examples } from './fit';
+import type { TrainingTake } from './takes';
+
+/** A key counts as just struck between these ages. Close outside them, it is no example either way. */
+const AGE_MS = { unsure: 12, from: 35, to: 125, stale: 150 };
+/** The share of a network's examples of a key not struck that are kept. */
+const KEPT = { first: 0.06, second: 0.5 };
+
+/** Adds a take's examples for the first network or, given that one, for the second. */
+export function collect(take: TrainingTake, random: Random, examples: Examples, first?: Layers): void {
+  const sound = new Spectrogram();
+  const [evidence, tuning] = [new Evidence(sound), new Tuning(sound)];
+  // Some takes are heard as a first note is, with the tuning read from each frame alone.
+  const trust = Math.abs(take.cents) < 42 ? random.pick([0, 1, 1]) : 1;
+  const knownCents = take.cents + 4 * random.normal();
+  // Where nobody plays, one mistake is too many.
+  const caution = take.notes.length === 0 ? 2 : 1;
+  let nowMs = 0;
+  sound.push(take.samples, () => {
+    nowMs += HOP_MS;
+    const recent = take.notes.filter(({ atMs }) => nowMs - atMs > AGE_MS.unsure && nowMs - atMs < AGE_MS.stale);
+    const own = take.own.filter(({ startMs }) => startMs <= nowMs && startMs >= nowMs - ECHO_MS);
+    const add = (midi: number, kept: number, inputs: () => number[]) => {
+      const note = recent.findLast((each) => each.midi === midi);
+      const age = nowMs - (note?.atMs ?? 0);
+      if (own.some((sound) => sound.midi === midi)) return;
+      if (!note && random.chance(kept)) examples.add(inputs(), false, (first ? caution : 0.5) / kept);
+      if (note && age >= AGE_MS.from && age <= AGE_MS.to) examples.add(inputs(), true, 1);
+    };
+    if (trust === 0) tuning.update(nowMs);
+    const candidates = evidence.update({ cents: trust ? knownCents : tuning.cents, trust, own }, (inputs, midi) => {
+      if (first) return runNetwork(first, inputs);
+      add(midi, KEPT.first, () => inputs);
+      return -Infinity;
+    });
+    for (const midi of candidates) add(midi, KEPT.second, () => evidence.describe(midi));
+  });
+}

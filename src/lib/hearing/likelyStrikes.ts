@@ -1,0 +1,51 @@
+import type { Strike } from '../following/follower';
+import { HOP_MS } from './spectrogram';
+import { FRESH_MS, HEARING_MS, probabilityIn, type KeyGuess } from './transcriber';
+
+export const PROBABILITY = {
+  /** A key this likely is told at once. A less likely one waits for the next frame, and one below `least` is dropped. */
+  atOnce: 0.6,
+  least: 0.15,
+  /** A key this likely, in one frame or as the mean of two, shows that the piano is being played. */
+  piano: 0.97,
+  pianoTwice: 0.8,
+};
+/** Speech and noise give doubtful keys too, so those count only for this long after a sure one. */
+const PLAYING_MS = 2500;
+
+/** Turns the guesses of each frame into strikes for a follower: each once, in order, with its probability. */
+export class LikelyStrikes {
+  private last: readonly KeyGuess[] = [];
+  private waiting: KeyGuess[] = [];
+  private pianoHeardMs = -Infinity;
+  private readonly toldAt = new Map<number, number>();
+
+  next(keys: readonly KeyGuess[], nowMs: number): Required<Strike>[] {
+    const { last, waiting, toldAt } = this;
+    this.last = keys;
+    const isPiano = ({ midi, probability }: KeyGuess) =>
+      probability > PROBABILITY.piano || (probability + probabilityIn(last, midi)) / 2 > PROBABILITY.pianoTwice;
+    if (keys.some(isPiano)) this.pianoHeardMs = nowMs;
+    const isPlaying = nowMs - this.pianoHeardMs < PLAYING_MS;
+
+    const strikes: Required<Strike>[] = [];
+    const tell = (midi: number, probability: number, seenMs: number) => {
+      // A doubtful key may have been a first sign of the real strike, which must not be kept out.
+      toldAt.set(midi, probability < PROBABILITY.atOnce ? seenMs - HOP_MS : seenMs);
+      strikes.push({ midi, atMs: seenMs - HEARING_MS, probability });
+    };
+    for (const { midi, probability } of isPlaying ? waiting : []) {
+      const again = probabilityIn(keys, midi);
+      const both = Math.max(again, (again + probability) / 2);
+      if (both > PROBABILITY.least) tell(midi, both, nowMs - HOP_MS);
+    }
+    this.waiting = [];
+    for (const key of [...keys].sort((a, b) => b.probability - a.probability)) {
+      const { midi, probability } = key;
+      if (probability < PROBABILITY.least || nowMs - (toldAt.get(midi) ?? -Infinity) < FRESH_MS) continue;
+      if (isPlaying && probability >= PROBABILITY.atOnce) tell(midi, probability, nowMs);
+      else this.waiting.push(key);
+    }
+    return strikes;
+  }
+}

@@ -1,0 +1,72 @@
+import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
+import type { OwnSound } from '../playback/soundLog';
+import { Evidence } from './evidence';
+import { probabilityOf, runNetwork } from './network';
+import { Resampler } from './resampler';
+import { RATE, Spectrogram } from './spectrogram';
+import { Tuning } from './tuning';
+import weights from './weights.json';
+
+/** The app's own sound may still be arriving, or look new, for this long after its start. */
+export const ECHO_MS = 400;
+/** A strike first shows about this long after it, and may show again for this long after that. */
+export const HEARING_MS = 55;
+export const FRESH_MS = 110;
+/** Keys that are this likely teach the tuning. */
+const SURE = 0.9;
+
+/** How likely it is that a key was struck from 35 to 125 ms ago. */
+export interface KeyGuess {
+  midi: number;
+  probability: number;
+}
+
+export const probabilityIn = (frame: readonly KeyGuess[], midi: number) =>
+  frame.find((key) => key.midi === midi)?.probability ?? 0;
+
+/** Times are on the clock given to `push`. */
+export interface TranscriberListener {
+  /** The keys that are likely to come next. They only settle whether a piano is 50 cents flat or sharp. */
+  expected(): readonly number[];
+  /** The app's own sounds that began in this span. */
+  ownSounds(fromMs: number, toMs: number): readonly OwnSound[];
+  /** Every 43 ms, with the keys that may have been struck. The app's own keys are left out. */
+  onFrame(keys: KeyGuess[], nowMs: number): void;
+}
+
+/** Samples in, likely keys out. A small network looks at every key, and a larger one at the likeliest. */
+export class Transcriber {
+  private readonly resampler: Resampler;
+  private readonly sound = new Spectrogram();
+  private readonly tuning = new Tuning(this.sound);
+  private readonly evidence = new Evidence(this.sound);
+
+  constructor(
+    sampleRate: number,
+    private readonly listener: TranscriberListener,
+  ) {
+    this.resampler = new Resampler(sampleRate, RATE);
+  }
+
+  /** `endMs` is the time of the last sample. */
+  push(samples: Float32Array, endMs: number): void {
+    this.sound.push(this.resampler.push(samples), (samplesLeft) => this.listen(endMs - (1000 * samplesLeft) / RATE));
+  }
+
+  private listen(nowMs: number): void {
+    const { tuning, evidence, listener } = this;
+    const own = listener.ownSounds(nowMs - ECHO_MS, nowMs);
+    tuning.update(nowMs);
+    const keys = evidence
+      .update({ cents: tuning.cents, trust: tuning.trust, own }, (inputs) => runNetwork(weights.first, inputs))
+      .filter((midi) => !own.some((sound) => sound.midi === midi))
+      .map((midi) => ({ midi, probability: probabilityOf(runNetwork(weights.second, evidence.describe(midi))) }));
+    const sure = keys.filter(({ probability }) => probability > SURE).map(({ midi }) => midi);
+    const shift = sure.length > 0 ? tuning.learn(sure, listener.expected(), nowMs) : 0;
+    for (const key of keys) key.midi += shift;
+    listener.onFrame(
+      keys.filter(({ midi }) => midi >= LOWEST_KEY && midi <= HIGHEST_KEY),
+      nowMs,
+    );
+  }
+}
