@@ -11,7 +11,7 @@ import { fromRow, Records, type StoredRecord } from './records';
 /** Removals are forgotten this many at a time, the oldest first. */
 const FORGOTTEN_AT_ONCE = 1000;
 
-const FULL = `Your account is full: it can hold ${MAX_RECORDS.toLocaleString('en')} records and ${MAX_LIBRARY_BYTES / 1e6} MB. Delete history, favourites or collections to make room.`;
+const FULL = `Your account is full (${MAX_RECORDS.toLocaleString('en')} records or ${MAX_LIBRARY_BYTES / 1e6} MB). Delete something to make room.`;
 
 export type RecordStorage = Pick<ServerContext, 'db' | 'users'>;
 type Totals = Omit<Tables['libraries'], 'user_id'>;

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SQLite from 'expo-sqlite';
 import { openRowStorage } from '../../src/lib/adapters/rowStorage';
@@ -35,6 +37,19 @@ test('a drill draws its staff and judges a key', async () => {
   const key = await screen.findByTestId('key-71');
   await act(() => key.props.onAccessibilityAction());
   await screen.findByText(/^It is [C-G]\. You played B$/);
+});
+
+test("Android backs up the guest's database and nothing else", async () => {
+  const read = (path) => readFileSync(join(__dirname, '../../android/app/src/main', path), 'utf8');
+  await openRowStorage('guest').read();
+  const file = [...SQLite.databases.keys()].find((name) => name.includes('guest'));
+  const names = [...read('AndroidManifest.xml').matchAll(/(?:fullBackupContent|dataExtractionRules)="@(\S+)"/g)];
+  const sections = names.flatMap(([, name]) => [
+    ...read(`res/${name}.xml`).matchAll(/<(full-backup-content|cloud-backup|device-transfer)>([^]*?)<\/\1>/g),
+  ]);
+  expect(sections.map(([, , rules]) => rules.match(/<.*>/g))).toEqual(
+    Array(3).fill(['', '-journal'].map((suffix) => `<include domain="file" path="SQLite/${file}${suffix}"/>`)),
+  );
 });
 
 describe('rows in SQLite', () => {

@@ -6,7 +6,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import BlobUtil from 'react-native-blob-util';
+import practised from '../fixtures/library-0.2.0/phone-member.json';
 import saved from '../fixtures/saved-state-0.2.0/storage.json';
+import { openRowStorage } from '../../src/lib/adapters/rowStorage';
 import { caller } from '../support/accounts';
 import { expectImages } from '../support/catalogue';
 import { clearStorage, phoneUnderTest, press } from '../support/phoneApp';
@@ -22,12 +24,12 @@ const get = async (path) =>
   (await caller(phone.server, JSON.parse(saved.secureStore['account.1']).token)('GET', path)).body;
 const open = async (name) => fireEvent.press((await screen.findAllByText(name)).at(-1));
 
-async function launch() {
+async function launch(state = saved) {
   await clearStorage();
-  await AsyncStorage.multiSet(Object.entries(saved.asyncStorage));
-  for (const [key, value] of Object.entries(saved.secureStore)) SecureStore.items.set(key, value);
+  await AsyncStorage.multiSet(Object.entries(state.asyncStorage));
+  for (const [key, value] of Object.entries(state.secureStore)) SecureStore.items.set(key, value);
   cpSync(join(FIXTURES, 'saved-state-0.2.0/documents'), DocumentDir, { recursive: true });
-  await phone.launch();
+  return phone.launch();
 }
 
 test("0.2.0's data folder opens whole, and takes the change that its phone had not sent", async () => {
@@ -60,4 +62,25 @@ test("0.2.0's saved state opens whole with no server", async () => {
   await open('Downloads');
   await press(/^Air in C.*kB/);
   expect((await screen.findByLabelText('The opening measures')).props.source).toMatch(/^file:.*\.webp$/);
+});
+
+test("0.2.0's progress moves from AsyncStorage into SQLite with no server, and is there after a restart", async () => {
+  const first = await launch(practised);
+  const oldKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('library:'));
+  await screen.findByText('Recently played');
+  await waitFor(async () => expect(await oldKeys()).toEqual([]));
+  await first.unmount();
+
+  await phone.launch();
+  await screen.findByText('Recently played');
+  await open('Library');
+  await screen.findByLabelText('Remove Minuet from favourites');
+  const rows = await openRowStorage(`user-${JSON.parse(practised.secureStore['account.1']).user.id}`).read();
+  const waiting = rows.filter(([key]) => key.startsWith('change/')).map(([, text]) => JSON.parse(text));
+  expect(Object.fromEntries(waiting.map(({ kind, value }) => [kind, value]))).toMatchObject({
+    lesson: { step: 3 },
+    piece: { progress: 2, hands: 'left' },
+    drill: { streaks: [1, -1, -1, -1, -1] },
+    quiz: { correct: 1 },
+  });
 });

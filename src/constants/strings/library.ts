@@ -79,6 +79,7 @@ const RECORD_NAMES = new Map<string, [one: string, several?: string]>([
   ['drill', ['drill']],
   ['lesson', ['lesson']],
   ['piece', ['place in a piece', 'places in pieces']],
+  ['weakMeasure', ['weak measure']],
   ['recent', ['recently played piece']],
   ['setting', ['setting']],
 ]);
@@ -90,7 +91,7 @@ export const REFUSED = {
   line: (kind: string, amount: number, reason: string) =>
     `${count(amount, ...(RECORD_NAMES.get(kind) ?? ['other change']))}: ${reason}`,
   kept: 'Nothing is lost from this device, and everything else goes on syncing.',
-  makeRoom: (amount: number) => `Delete ${count(amount, 'oldest history entry', 'oldest history entries')}`,
+  makeRoom: (amount: number) => amount === 1 ? 'Delete the oldest history entry' : `Delete the ${amount} oldest history entries`,
   discard: (amount: number) => `Discard ${count(amount, 'change')}`,
 };
 

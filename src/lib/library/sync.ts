@@ -88,7 +88,7 @@ export class Sync extends Observable<SyncState> {
   private async round(): Promise<ApiFailure | undefined> {
     const { store } = this;
     this.dropDamaged();
-    let [most, hasFetchedAll] = [SYNC_BATCH, false];
+    let [most, hasFetchedAll, hasRestarted] = [SYNC_BATCH, false, false];
     for (;;) {
       const { position } = store;
       const waiting = this.unsent();
@@ -116,8 +116,10 @@ export class Sync extends Observable<SyncState> {
       } else if (store.position !== position) {
         // Another tab has synced meanwhile, so this answer may be older than what is here.
       } else if (result.data.restart) {
+        // Twice in one round would be a server that keeps nothing, and this loop must not hammer it.
+        if (hasRestarted) return 'server';
         this.restart();
-        hasFetchedAll = false;
+        [hasFetchedAll, hasRestarted] = [false, true];
       } else {
         const hasFreedRoom = this.accept(result.data, changes);
         most = Math.min(SYNC_BATCH, most * 2);
