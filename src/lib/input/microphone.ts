@@ -3,8 +3,6 @@ import { clamp } from '../numbers';
 import { Instrument, type Opened, type OpenOptions } from './instrument';
 import type { Chunk, NoteTarget } from './noteTarget';
 
-export type { Chunk, NoteTarget };
-
 /** The microphone. Its detector loads as it opens, which keeps that out of the app's start. */
 export class Microphone extends Instrument<Chunk> {
   private hearNotes?: (target: NoteTarget) => (chunk: Chunk) => void;
