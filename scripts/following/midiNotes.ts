@@ -2,13 +2,34 @@ import { parseMidi, type MidiData } from 'midi-file';
 import type { Strike } from '../../src/lib/following/follower';
 
 const DEFAULT_MICROSECONDS_PER_BEAT = 500_000;
+const CHUNK_HEAD = 8;
+const RIFF_HEAD = 20;
+
+/** The header and the tracks alone. The parser refuses other chunks, which keyboards add, and reads past a file's end. */
+function knownChunks(file: Buffer): Buffer {
+  const idAt = (at: number) => file.toString('latin1', at, at + 4);
+  const cutShort = new Error('The MIDI file is cut short.');
+  let at = idAt(0) === 'RIFF' && idAt(8) === 'RMID' ? RIFF_HEAD : 0;
+  if (idAt(at) !== 'MThd') throw new Error('It is not a standard MIDI file.');
+  if (at + CHUNK_HEAD + 6 > file.length) throw cutShort;
+  const wanted = 1 + file.readUInt16BE(at + CHUNK_HEAD + 2);
+  const chunks: Buffer[] = [];
+  while (chunks.length < wanted) {
+    const end = at + CHUNK_HEAD > file.length ? Infinity : at + CHUNK_HEAD + file.readUInt32BE(at + 4);
+    if (end > file.length) throw cutShort;
+    if (chunks.length === 0 || idAt(at) === 'MTrk') chunks.push(file.subarray(at, end));
+    at = end;
+  }
+  return Buffer.concat(chunks);
+}
 
 function parse(bytes: Uint8Array): MidiData {
+  const chunks = knownChunks(Buffer.from(bytes));
   try {
-    return parseMidi(bytes);
+    return parseMidi(chunks);
   } catch (cause) {
     // The library throws strings.
-    throw new Error('It is damaged, or is not a standard MIDI file.', { cause });
+    throw new Error('The MIDI file is damaged.', { cause });
   }
 }
 
@@ -32,7 +53,7 @@ export function midiNotes(bytes: Uint8Array): Strike[] {
   const notes: Strike[] = [];
   for (const { event, tick } of events.sort((a, b) => a.tick - b.tick)) {
     const ms = clock.ms + (tick - clock.tick) * clock.tickMs;
-    if (!Number.isFinite(ms)) throw new Error('It is damaged: its times cannot be read.');
+    if (!Number.isFinite(ms)) throw new Error('The MIDI file is damaged: its times cannot be read.');
     if (event.type === 'setTempo') clock = { tick, ms, tickMs: tickMs(event.microsecondsPerBeat) };
     if (event.type === 'noteOn') notes.push({ midi: event.noteNumber, atMs: Math.round(ms) });
   }

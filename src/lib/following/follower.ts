@@ -6,7 +6,7 @@ import type { Loop } from '../timeline/passes';
 import { inLap, stepAt, stepOf, type Hands, type Timeline } from '../timeline/timeline';
 import { ChordGraph, type ScoreChord } from './chordGraph';
 import { KeyObservation, MIDI_RATES, type KeyRates } from './keyObservation';
-import type { Hypothesis, Observation } from './observation';
+import type { Hypothesis } from './observation';
 import { Search } from './search';
 
 export type Certainty = 'sure' | 'doubt' | 'lost';
@@ -48,8 +48,10 @@ export interface FollowerOptions {
 const SURE = 0.9;
 /** How much likelier another place must be than the one held, before the position goes there. */
 const ODDS_TO_MOVE = { usual: 10, unusual: 300 };
-/** The follower is lost once nothing has fitted for this many onsets and this long. */
-const LOST = { onsets: 8, ms: 1500 };
+/** By the probability of playing something else: an onset has no place, and the place is found again. */
+const ASTRAY = { unplaced: 0.1, found: 0.001 };
+/** After so many onsets with no place, the position stays put; after more, and some time, the follower is lost. */
+const UNPLACED = { untilHeld: 3, untilLost: 8, ms: 1500 };
 /** An ornament shorter than this leaves the position at its chord. */
 const ADORNED_MS = 300;
 /** The silence after the last chord that ends a try, and the longer one where a repeat may still follow. */
@@ -58,10 +60,10 @@ const END_MS = { last: 1000, beforeRepeat: 4000 };
 export class Follower {
   readonly graph: ChordGraph;
   readonly hands: Hands;
-  /** One for each onset so far, with its likeliest key. */
+  /** All that it was given, in order. */
   readonly strikes: Strike[] = [];
   private readonly search: Search | undefined;
-  private readonly rates: KeyRates;
+  readonly rates: KeyRates;
   private readonly lastStruckMs = new Map<number, number>();
   private held: Position;
   private heldChord: ScoreChord | undefined;
@@ -88,29 +90,18 @@ export class Follower {
 
   /** A key has gone down, or with some probability was heard to. */
   play(midi: number, atMs: number, probability = 1): Position {
+    const { search, graph, rates } = this;
+    this.strikes.push({ midi, atMs, probability });
+    if (!search) return this.held;
     const lastStruckMs = this.lastStruckMs.get(midi) ?? -Infinity;
     if (probability >= 0.5) this.lastStruckMs.set(midi, atMs);
-    return this.observe(new KeyObservation(this.graph.chords, this.rates, midi, atMs, probability, lastStruckMs));
-  }
+    search.observe(new KeyObservation(graph.chords, rates, midi, atMs, probability, lastStruckMs));
 
-  /** An onset of any kind of input. */
-  observe(observation: Observation): Position {
-    const { search } = this;
-    const { keys, atMs, probability } = observation;
-    this.strikes.push({ midi: keys[0] ?? 0, atMs, probability });
-    if (!search) return this.held;
-    search.observe(observation);
-
-    const { beam, astray } = search;
-    const [best] = beam;
-    const here = beam.find(({ chord }) => this.isNearHeld(chord));
-    const elsewhere = this.held.certainty === 'lost' ? astray * 100 : Math.max(astray, here?.weight ?? 0);
-    const chosen =
-      best && best.weight > ODDS_TO_MOVE[best.probation > 0 ? 'unusual' : 'usual'] * elsewhere ? best : here;
-    if (chosen && chosen.weight > (this.held.certainty === 'lost' ? elsewhere : astray / 100)) this.hold(chosen, atMs);
-
-    if (astray < 0.5) this.unplaced.onsets = 0;
-    else if (this.unplaced.onsets++ === 0) this.unplaced.sinceMs = atMs;
+    const { astray } = search;
+    if (astray < ASTRAY.found) this.unplaced.onsets = 0;
+    else if (astray > ASTRAY.unplaced && this.unplaced.onsets++ === 0) this.unplaced.sinceMs = atMs;
+    const chosen = this.choose(search);
+    if (chosen) this.hold(chosen, atMs);
     return (this.held = { ...this.held, certainty: this.certaintyAt(atMs, search) });
   }
 
@@ -179,6 +170,17 @@ export class Follower {
     return path.reverse();
   }
 
+  /** The hypothesis to show. It takes good odds to leave the place that is held. */
+  private choose({ beam, astray }: Search): Hypothesis | undefined {
+    const [best] = beam;
+    if (!best) return undefined;
+    if (this.unplaced.onsets > UNPLACED.untilHeld) return undefined;
+    const here = beam.find(({ chord }) => this.isNearHeld(chord));
+    const odds = best.probation > 0 ? ODDS_TO_MOVE.unusual : ODDS_TO_MOVE.usual;
+    if (best.weight > odds * Math.max(astray, here?.weight ?? 0)) return best;
+    return here && here.weight > astray / 100 ? here : undefined;
+  }
+
   /** Within a measure of the position, or just along the graph from it. */
   private isNearHeld(chord: ScoreChord): boolean {
     const { heldChord, held } = this;
@@ -218,8 +220,8 @@ export class Follower {
 
   private certaintyAt(nowMs: number, { beam }: Search): Certainty {
     const { held, unplaced } = this;
-    if (held.certainty === 'lost' || (unplaced.onsets >= LOST.onsets && nowMs - unplaced.sinceMs >= LOST.ms))
-      return 'lost';
+    if (unplaced.onsets >= UNPLACED.untilLost && nowMs - unplaced.sinceMs >= UNPLACED.ms) return 'lost';
+    if (unplaced.onsets > UNPLACED.untilHeld) return 'doubt';
     // Another pass through the same measures is the same place on the page.
     let agreed = 0;
     for (const { chord, weight } of beam) {

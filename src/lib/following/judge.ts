@@ -1,7 +1,7 @@
 /** Marks a try with hindsight: every played note, every written note that was due, and each measure's tempo. */
 import type { Hand } from '../score/schema';
 import type { PlayedNote } from '../timeline/playedNotes';
-import { plays, stepOf, type Hands, type Timeline } from '../timeline/timeline';
+import { plays, stepOf, type Timeline } from '../timeline/timeline';
 import type { Follower } from './follower';
 import { stretchesOf, type Stretch } from './stretches';
 import { judgeStretch, type JudgedStrike, type Slot } from './verdicts';
@@ -10,8 +10,8 @@ export type { JudgedStrike, Verdict } from './verdicts';
 
 export interface JudgedNote {
   note: PlayedNote;
-  /** `replaced` by a wrong note, which is the one fault. */
-  verdict: 'played' | 'missed' | 'replaced';
+  /** Only `missed` is a fault. It is `replaced` by a wrong note, and `unheard` by an input that loses notes. */
+  verdict: 'played' | 'missed' | 'replaced' | 'unheard';
   /** When it was played, or was due, on the pianist's clock. */
   atMs: number;
 }
@@ -59,22 +59,27 @@ function reached({ chords, turnsIn, turnsOut }: Stretch, slots: Slot[]): Slot[] 
 /** The notes of a hand that was not playing at the time. */
 function resting(slots: readonly Slot[], hand: Hand): Slot[] {
   const own = slots.filter(({ note }) => note.hand === hand);
+  const isPlayed = (slot: Slot | undefined) => slot?.strike?.verdict === 'right';
   const runs: Slot[][] = [[]];
-  for (const slot of own) {
-    if (slot.strike) runs.push([]);
+  own.forEach((slot, at) => {
+    // One note alone may be the other hand's: a shared key, or a slip.
+    if (isPlayed(slot) && own.slice(Math.max(0, at - 2), at + 3).filter(isPlayed).length >= Math.min(2, own.length))
+      runs.push([]);
     else runs.at(-1)?.push(slot);
-  }
+  });
   if (runs.length === 1) return own;
   const measuresOf = (run: Slot[]) => new Set(run.map(({ note }) => note.step)).size;
   return runs.filter((run) => run.length >= RESTING.notes && measuresOf(run) >= RESTING.measures).flat();
 }
 
-function judgeWritten(slots: readonly Slot[], hands: Hands): JudgedNote[] {
+function judgeWritten(slots: readonly Slot[], { hands, rates }: Follower): JudgedNote[] {
   const excused = new Set([...resting(slots, 'right'), ...resting(slots, 'left')]);
   return slots.flatMap((slot): JudgedNote | [] => {
     const { note, strike, atMs } = slot;
     if (strike) return { note, verdict: strike.verdict === 'right' ? 'played' : 'replaced', atMs: strike.atMs };
-    return plays(hands, note) && !excused.has(slot) ? { note, verdict: 'missed', atMs } : [];
+    return plays(hands, note) && !excused.has(slot)
+      ? { note, verdict: rates.losesNotes ? 'unheard' : 'missed', atMs }
+      : [];
   });
 }
 
@@ -112,11 +117,11 @@ function judgeMeasures(timeline: Timeline, { chords }: Stretch, played: JudgedSt
 
 /** Judges all that a follower has been given so far. The try may go on afterwards. */
 export function judge(follower: Follower): Judgement {
-  const { graph, strikes, timeline, hands } = follower;
+  const { graph, strikes, timeline } = follower;
   const played = strikes.map((strike): JudgedStrike => ({ ...strike, verdict: 'unplaced' }));
   const parts = stretchesOf(graph, follower.path(), strikes).map((stretch) => {
     const own = played.slice(stretch.from, stretch.to);
-    const written = judgeWritten(reached(stretch, judgeStretch(stretch, own)), hands);
+    const written = judgeWritten(reached(stretch, judgeStretch(stretch, own)), follower);
     return { written, measures: judgeMeasures(timeline, stretch, own, written) };
   });
   return {

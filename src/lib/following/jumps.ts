@@ -11,14 +11,16 @@ export interface ChordRange {
 
 export type Offer = (chord: ScoreChord, prior: number) => void;
 
-const MEASURES_BACK = 8;
+export const MEASURES_BACK = 8;
 const MEASURES_AHEAD = 2;
 /** How many of the places that have a key, or a pair of keys, are tried. */
 const NEAREST = 16;
-/** The shares of all jumps. */
+/** How the kinds of jump are weighted. */
 const SHARES = { measureStart: 0.45, nearby: 0.35, beginning: 0.01, anywhere: 0.25 };
 /** How much likelier a place is for also explaining the onset before. */
 const PAIR_GAIN = 10;
+/** How likely a start is to be for the hand that enters later. */
+const ONE_HAND = 0.3;
 
 const pairOf = (before: number, key: number) => (before + 1) * 128 + key;
 
@@ -42,13 +44,14 @@ export class Jumps {
   /** The beginning, the starts of the measures around `from`, and the nearest chords with one of the keys. */
   near(from: ScoreChord, keys: readonly number[], offer: Offer): void {
     const { chords, timeline } = this.graph;
-    offer(chords[0] as ScoreChord, SHARES.beginning);
+    this.startAt(chords[0] as ScoreChord, SHARES.beginning, offer);
     const last = Math.min(timeline.steps.length - 1, from.step + MEASURES_AHEAD);
     for (let step = Math.max(0, from.step - MEASURES_BACK); step <= last; step++) {
       const chord = chords[this.graph.indexAt(stepOf(timeline, step).startMs)];
       const back = from.step - step;
+      // Any of the last four measures is about as likely, and each before them half as likely again.
       const share = back < 0 ? 0.03 : 0.2 * 0.95 ** back * 0.5 ** Math.max(0, back - 3);
-      if (chord?.step === step) offer(chord, SHARES.measureStart * share);
+      if (chord?.step === step) this.startAt(chord, SHARES.measureStart * share, offer);
     }
     for (const key of keys) {
       this.nearest(key, from.index, (chord) => {
@@ -75,11 +78,19 @@ export class Jumps {
       const opensMeasure = chords[chord.index - 1]?.step !== chord.step;
       if (chord.index <= last) offer(chord, ((opensMeasure ? 1 : 0.25) * gain) / (last - first + 4));
     };
-    offer(chords[first] as ScoreChord, 0.5);
+    this.startAt(chords[first] as ScoreChord, 0.5, offer);
     for (const key of keys) {
       this.nearest(key, first, each(1), 0);
       for (const earlier of before) this.nearest(pairOf(earlier, key), first, each(PAIR_GAIN), 0);
     }
+  }
+
+  /** One hand alone starts with its own first chord from there. */
+  private startAt(chord: ScoreChord, prior: number, offer: Offer): void {
+    offer(chord, prior);
+    if (chord.masks.right !== 0 && chord.masks.left !== 0) return;
+    const entry = this.graph.nextFrom(chord, chord.masks.right === 0 ? 'right' : 'left');
+    if (entry) offer(entry.to, prior * ONE_HAND);
   }
 
   private add(entry: number, index: number): void {

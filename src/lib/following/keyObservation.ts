@@ -19,6 +19,8 @@ export interface KeyRates {
   omitted: readonly number[];
   /** A further factor for each whole chord among them. */
   chordOmitted: number;
+  /** The input fails to report some notes, so the judge calls none missed. */
+  losesNotes: boolean;
 }
 
 export const MIDI_RATES: KeyRates = {
@@ -29,6 +31,7 @@ export const MIDI_RATES: KeyRates = {
   otherHand: 0.1,
   omitted: [1, 0.06, 0.015, 0.006, 0.003, 0.0015, 0.0008, 0.0004, 0.0002, 0.0001],
   chordOmitted: 0.5,
+  losesNotes: false,
 };
 
 /** A key of unrelated music is one of about this many. */

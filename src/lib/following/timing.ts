@@ -20,12 +20,16 @@ const SPREAD_AT_FIRST = 0.6;
 const MEMORY_MS = 1500;
 /** One gap counts as at most this many times longer or shorter than expected. */
 const MOST_CHANGE = 2;
+/** How much a surprising gap, which may start a new tempo, makes it forget. */
 const SURPRISE = 2.5;
+/** A long note says little about the tempo that follows it. */
 const LONGEST_COUNTED_MS = 500;
 const RATIOS = { least: 0.1, most: 12 };
 const CHORD_SPREAD_MS = 30;
 const ORNAMENT_GAP_MS = 90;
+/** The share of an ornament's notes that may come at any time. */
 const SLOW_ORNAMENTS = 0.05;
+/** A silence becomes a stop between these lengths, and counts for little where the score asks for it. */
 const STOP = { fromMs: 500, fullMs: 1500, share: 0.005, whenWritten: 0.03 };
 
 /** For a gap of which nothing is known: even on a logarithmic scale. */
@@ -74,7 +78,6 @@ export function paceAfter({ ratio, basisMs }: Pace, ms: number, gapMs: number): 
   const change = basisMs < MEMORY_MS / 3 ? 2 * MOST_CHANGE : MOST_CHANGE;
   const takenMs = Math.min(Math.max(ms, expectedMs / change - JITTER_MS), expectedMs * change + JITTER_MS);
   const countedMs = Math.min(takenMs, LONGEST_COUNTED_MS);
-  // A surprising gap may be the start of a new tempo, so the past counts for less.
   const surprise = Math.log((takenMs + JITTER_MS) / (expectedMs + JITTER_MS)) ** 2;
   const keptMs = (basisMs * MEMORY_MS) / (MEMORY_MS + countedMs) / (1 + SURPRISE * surprise) + JITTER_MS;
   const share = takenMs > 0 ? countedMs / takenMs : 1;

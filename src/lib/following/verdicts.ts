@@ -4,8 +4,11 @@ import type { Strike } from './follower';
 import { pairUp, type Due } from './matching';
 import { chordNear, type Stretch, type TimedChord } from './stretches';
 
-/** Only `wrong` is a fault. `repeated` is a right key struck again, and `unplaced` fits nowhere in the score. */
-export type Verdict = 'right' | 'wrong' | 'ornament' | 'repeated' | 'unplaced';
+/**
+ * Only `wrong` is a fault. `repeated` is a right key struck again. `unsure` is not in the score, but may never have been
+ * played. `unplaced` was played while the pianist was at no place in the score.
+ */
+export type Verdict = 'right' | 'wrong' | 'ornament' | 'repeated' | 'unsure' | 'unplaced';
 
 export interface JudgedStrike extends Strike {
   verdict: Verdict;
@@ -29,6 +32,8 @@ const SLIP_MS = 120;
 const ORNAMENT_MS = 400;
 const TRILL_MS = 220;
 const NEIGHBOUR = 2;
+const OCTAVE = 12;
+const SURELY_PLAYED = 0.98;
 
 function slotsOf(chords: readonly TimedChord[]): Slot[] {
   return chords.flatMap(({ chord, atMs }, at) => {
@@ -98,7 +103,7 @@ export function judgeStretch({ chords }: Stretch, strikes: readonly JudgedStrike
   const unmatched = new Set(strikes.filter(({ verdict }) => verdict !== 'right'));
   strikes.forEach((strike, at) => {
     if (!unmatched.has(strike)) return;
-    const { midi, atMs } = strike;
+    const { midi, atMs, probability = 1 } = strike;
     const near = chordNear(chords, atMs);
     const here = chords[near] as TimedChord;
     const open = [near, near - 1, near + 1]
@@ -111,10 +116,11 @@ export function judgeStretch({ chords }: Stretch, strikes: readonly JudgedStrike
     const sounding = here.atMs <= atMs ? here : chords[near - 1];
 
     if (ornament === 0) settle(strike, 'ornament', here);
+    else if (probability < SURELY_PLAYED) settle(strike, 'unsure', here);
     else if (meant && apart <= NEIGHBOUR) settle(strike, 'wrong', chords[meant.chord] as TimedChord, meant);
     else if (ornament <= NEIGHBOUR || isInTrill(strikes, at, unmatched)) settle(strike, 'ornament', here);
     else if ([here, sounding].some((timed) => timed?.chord.keys.includes(midi))) settle(strike, 'repeated', here);
-    else if (meant && apart <= 12) settle(strike, 'wrong', chords[meant.chord] as TimedChord, meant);
+    else if (meant && apart <= OCTAVE) settle(strike, 'wrong', chords[meant.chord] as TimedChord, meant);
     else settle(strike, 'wrong', here);
   });
   return slots;

@@ -1,6 +1,7 @@
 import { LEAST_FEEDBACK_MS, type Drill } from '../../constants/learn';
 import type { NoteInput } from '../keyboard/noteInput';
 import { Observable } from '../observable';
+import { seeded } from '../random';
 import { afterAnswer, pickNote, type DrillMemory, type Streaks } from './mastery';
 import { DRILL_NOTES, isSameNote, midiOf, type Note } from './notes';
 
@@ -21,16 +22,6 @@ export interface QuizState {
   streaks: Streaks;
   /** How many notes were in play when this question was asked. */
   notesInPlay: number;
-}
-
-/** Park and Miller's generator, from 0 up to 1. */
-function seeded(seed: number): () => number {
-  const MODULUS = 2 ** 31 - 1;
-  let state = (Math.abs(Math.trunc(seed)) % (MODULUS - 1)) + 1;
-  const next = () => (state = (state * 48_271) % MODULUS) / MODULUS;
-  // A small seed's first number is small too.
-  next();
-  return next;
 }
 
 /** One run of a drill. It owns no timer: the caller runs `update` once `dueInMs` has passed. */
