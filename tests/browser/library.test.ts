@@ -191,7 +191,7 @@ test('History keeps a practice that was cut off by a kill, and only playing make
   await reload(watcher);
   await segment(watcher, 'History');
   await expectSoon(() => watcher.getByTestId('session').innerText()).toMatch(
-    /Today[^]*Air[^]*Played along · Right hand · Tempo\s95%\sAccuracy\s0% · 0 hits, 1 miss\s+\d+:\d\d/i,
+    /Today[^]*Air[^]*Played along · Right hand\sTempo\s95% · Accuracy\s0%\s0 hits, 1 miss\s+\d+:\d\d/i,
   );
   await visit(watcher, '/');
   await watcher.getByRole('heading', { name: 'Recently played' }).waitFor();
