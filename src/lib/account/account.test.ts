@@ -42,7 +42,7 @@ const tellOtherTabs = () => Promise.all(watchers.map((watcher) => watcher()));
 async function launch(api = newApi()) {
   const account = new Account(api, storage);
   stops.push(account.start());
-  await new Promise((resolve) => account.subscribe(resolve));
+  await new Promise((resolve) => account.subscribe(() => account.getState().isLoaded && resolve()));
   return account;
 }
 

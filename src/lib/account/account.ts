@@ -37,6 +37,7 @@ export class Account extends Observable<AccountState> {
     super();
     this.calls = accountCalls(api);
     this.saved = new SavedAccount(storage);
+    this.saved.subscribe(() => this.show());
   }
 
   /** Reads the stored sign-in, and follows other tabs and the server's refusals. Returns a way to stop. */
@@ -46,7 +47,6 @@ export class Account extends Observable<AccountState> {
       this.show({ isLoaded: true, sentCode: sentCode && isLive(sentCode) ? sentCode : undefined });
     });
     const stops = [
-      this.saved.subscribe(() => this.state.isLoaded && this.show()),
       this.storage.watch?.(this.saved.sync),
       this.api.onUnauthorized((token, code) => void this.refused(token, code)),
       () => this.retry.reset(),
