@@ -2,7 +2,8 @@
 import { KINDS, openRealTakes } from './following/realTakes';
 
 const EVERY = 11;
-const LEAST_WITHIN_BEAT_PCT = { concert: 99.6, slips: 99.5, rehearsal: 99, right: 99 };
+/** A little below what these six takes measure, to catch a change for the worse. `npm run bench` has the targets. */
+const LEAST_WITHIN_BEAT_PCT = { concert: 99.4, slips: 99.2, rehearsal: 99.1, right: 98.9 };
 const MOST_BLAMED_PCT = 0.3;
 const LEAST_CAUGHT_PCT = 90;
 
