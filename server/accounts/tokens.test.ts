@@ -1,10 +1,14 @@
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { DAY_MS } from '../../src/constants/membership';
+import savedBy020 from '../../tests/fixtures/saved-state-0.2.0/storage.json';
 import { caller, newClient, outboxCode, signIn } from '../../tests/support/accounts';
 import { scratchFolders } from '../../tests/support/catalogue';
 import { preload, serverClock } from '../../tests/support/preload';
 import { startServer } from '../../tests/support/server';
 
-const clock = serverClock(scratchFolders()());
+const folderWith = scratchFolders();
+const clock = serverClock(folderWith());
 let server;
 
 beforeAll(async () => {
@@ -24,6 +28,15 @@ test('a token expires after 90 days without use, and each use starts them again'
   expect(await answersTo(used, idle)).toEqual(['ok', 'unauthorized']);
   clock.advance(90 * DAY_MS);
   expect(await answerTo(used)).toBe('ok');
+});
+
+test("0.2.0's tokens work after the upgrade, however late that is", async () => {
+  const dataDir = folderWith();
+  cpSync(join(__dirname, '../../tests/fixtures/data-0.2.0'), dataDir, { recursive: true });
+  clock.advance(400 * DAY_MS);
+  const upgraded = await startServer({ dataDir, env: { ...clock.env, ...preload('clock') } });
+  const { token } = JSON.parse(savedBy020.secureStore['account.1']);
+  expect(await answerTo({ call: caller(upgraded, token) }).finally(upgraded.stop)).toBe('ok');
 });
 
 test("a token's use is not written on every request", async () => {

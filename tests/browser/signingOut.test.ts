@@ -160,6 +160,19 @@ test('deleting the account erases it from a tab that is playing and from another
   await expectSoon(() => tracesOf(tablet, onTablet)).toEqual([]);
 });
 
+test('an account that the server has never heard of keeps its library, which the next sign-in gives back', async () => {
+  const ann = await annWithCollection();
+  const page = await openSignedIn('/me', ann);
+  await untilSynced(page);
+  // What restoring a backup from before the account leaves.
+  await app.server.query(`delete from users where id = '${ann.user.id}'`);
+  await comeBack(page);
+  await page.getByText('You were signed out').waitFor();
+  await signInOnPage(page, app.server, ann.email);
+  const { call } = await signIn(app.server, ann.email);
+  await expectSoon(() => call('GET', '/collections')).toMatchObject({ body: { items: [{ name: 'Secret recital' }] } });
+});
+
 test('a double tap on Delete account deletes nothing', async () => {
   const ann = await signIn(app.server);
   const page = await openSignedIn('/me', ann);
