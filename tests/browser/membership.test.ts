@@ -1,3 +1,4 @@
+import { PATH_SET } from '../../src/constants/learn';
 import { DAY_MS } from '../../src/constants/membership';
 import { newEmail, signIn, signInMember } from '../support/accounts';
 import {
@@ -28,7 +29,7 @@ const app = appUnderTest({
     short: at120([notes('C4 D4', 2)]),
     second: at120([notes('C4 E4', 2)]),
     third: at120([notes('C4 F4', 2)]),
-    fourth: at120([notes('C4 G4', 2)]),
+    fourth: [at120([notes('C4 G4', 2)]), { set: PATH_SET, setPosition: 1 }],
   },
 });
 
@@ -163,6 +164,13 @@ test("a lesson shows what is left, and a guest's piece stays one session after s
   await expectSoon(() => textOf(tablet, 'lesson-sessions-left')).toMatch(/^2 free sessions left today/);
   for (const id of ['a', 'b']) await ann.call('POST', '/playalong/claim', { id, timeZone: 'UTC' });
   await useSession(tablet, 'short');
+});
+
+test("the path's card and the lesson's first step say what is left", async () => {
+  const page = await app.open('/learn');
+  await expectSoon(() => textOf(page, 'lesson-sessions-left')).toMatch(/^3 free sessions left today/);
+  await tap(page, 'path-start');
+  await page.getByText('3 sessions left today').waitFor();
 });
 
 test("the server's count holds on a second device, until the user buys", async () => {

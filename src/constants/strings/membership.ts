@@ -23,7 +23,7 @@ export const MEMBERSHIP = {
   beforeLesson: (left: number) =>
     left === 0
       ? 'No free sessions left today. You can still listen.'
-      : `${count(left, 'free session')} left today. One covers this piece all day.`,
+      : `${count(left, 'free session')} left today, one for each piece.`,
 };
 
 export const UPGRADE = {
