@@ -91,7 +91,8 @@ export const REFUSED = {
   line: (kind: string, amount: number, reason: string) =>
     `${count(amount, ...(RECORD_NAMES.get(kind) ?? ['other change']))}: ${reason}`,
   kept: 'Nothing is lost from this device, and everything else goes on syncing.',
-  makeRoom: (amount: number) => amount === 1 ? 'Delete the oldest history entry' : `Delete the ${amount} oldest history entries`,
+  makeRoom: (amount: number) =>
+    amount === 1 ? 'Delete the oldest history entry' : `Delete the ${amount} oldest history entries`,
   discard: (amount: number) => `Discard ${count(amount, 'change')}`,
 };
 

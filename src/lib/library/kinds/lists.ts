@@ -20,6 +20,8 @@ export const LIST_KINDS = {
     z.object({
       scoreId: idSchema,
       mode: oneOf(['listen', 'playAlong']),
+      /** Follow me is stored as play-along, as 0.2.0 knows no third mode. */
+      followed: z.literal(true).optional(),
       track: oneOf(['both', 'right', 'left']),
       tempoPct: within(TEMPO_PCT),
       startedAt: timeSchema,
