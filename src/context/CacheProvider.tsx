@@ -22,7 +22,7 @@ const openCache = (api: ApiClient) =>
     extraArgument: api,
   });
 
-/** Its children do not wait for the device to be read. */
+/** Its children wait only for Discover's saved rows, so that a launch draws that screen once. */
 export function CacheProvider({ children }: PropsWithChildren) {
   const api = useApi();
   const online = useOnline();
@@ -30,6 +30,9 @@ export function CacheProvider({ children }: PropsWithChildren) {
   const userId = user?.id;
   const [cache] = useState(() => openCache(api));
   const lookUp = useMemo(() => new ScoreLookUp(cache, api, userId), [cache, api, userId]);
+
+  const [hasRows, setHasRows] = useState(false);
+  useEffect(() => void cache.discoverLoaded.then(() => setHasRows(true)), [cache]);
 
   const wasOnline = useRef(true);
   useEffect(() => {
@@ -50,7 +53,7 @@ export function CacheProvider({ children }: PropsWithChildren) {
   return (
     <Provider store={cache.store}>
       <CacheContext value={cache}>
-        <LookUpContext value={lookUp}>{children}</LookUpContext>
+        <LookUpContext value={lookUp}>{hasRows && children}</LookUpContext>
       </CacheContext>
     </Provider>
   );

@@ -75,7 +75,7 @@ describe('Discover', () => {
 
   test('with the server out of reach it shows the rows of the last visit', async () => {
     const page = await app.open('/');
-    await card(page, /^Für Elise/).waitFor();
+    await page.waitForFunction(() => localStorage.getItem('persist:rows')?.includes('Für Elise'));
     await page.route(LISTS, (route) => route.abort());
     await reload(page);
     await page.getByText('Showing the pieces from your last visit.').waitFor();

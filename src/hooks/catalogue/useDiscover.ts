@@ -6,7 +6,7 @@ import { useSync } from '../../context/LibraryProvider';
 import { rowList } from '../../lib/cache/state';
 import { useRecentScores } from '../library/useLibraryScores';
 import { useListFailure } from '../useFailure';
-import { useCachedList, useCacheReady } from './useSummaries';
+import { useCachedList } from './useSummaries';
 
 const { useRowQuery, useComposersQuery, useSetsQuery } = catalogueQueries;
 
@@ -21,7 +21,6 @@ export function useDiscover() {
     popular: useCachedList(rowList('popular')),
     famous: useCachedList(rowList('famous')),
   };
-  const isRead = useCacheReady();
   const recent = useRecentScores();
   const lookUp = useScoreLookUp();
   const sync = useSync();
@@ -41,8 +40,8 @@ export function useDiscover() {
     rows: DISCOVER_ROWS.map((category) => ({ category, scores: rows[category] })),
     composers: composers.data,
     sets: sets.data,
-    loading: !isRead || queries.some((query) => query.isFetching),
-    failure: isRead ? failure : undefined,
+    loading: queries.some((query) => query.isFetching),
+    failure,
     refreshing,
     refresh,
   };

@@ -1,8 +1,9 @@
 import { configureStore, type Middleware, type ReducersMapObject } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
 import type { RowStorage } from '../device/rowStorage';
-import { readOlderReleases, removeOlderReleases, type OlderStorage } from './olderReleases';
+import { readOlderEntries, removeOlderEntries, type KeyValueStore } from './olderReleases';
 import { SavedCache } from './savedCache';
+import { SavedDiscover } from './savedDiscover';
 import {
   cacheActions,
   cacheReducer,
@@ -31,15 +32,20 @@ export class Cache {
   readonly store;
   /** Resolves once the device has been read, or has failed to be. */
   readonly loaded: Promise<void>;
+  /** The same for Discover's rows alone, which are read first. */
+  readonly discoverLoaded: Promise<unknown>;
   private readonly saved: SavedCache;
 
-  constructor(rows: RowStorage, older: OlderStorage, queries: Queries = { reducers: {}, middleware: [] }) {
+  constructor(rows: RowStorage, entries: KeyValueStore, queries: Queries = { reducers: {}, middleware: [] }) {
     this.saved = new SavedCache(rows);
+    const discover = new SavedDiscover(entries);
     const persistence = {
       key: 'cache',
-      storage: { setItem: (_: string, state: CacheState) => this.saved.write(state) },
+      storage: {
+        setItem: (_: string, state: CacheState) => Promise.all([discover.write(state), this.saved.write(state)]),
+      },
       serialize: false,
-      getStoredState: () => this.read(older),
+      getStoredState: () => this.read(entries),
       stateReconciler: (stored: CacheState, _: CacheState, current: CacheState) => merged(stored, current),
       // With a timeout, a slow read would be taken for an empty one.
       timeout: 0,
@@ -58,6 +64,7 @@ export class Cache {
       enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
     });
     this.saved.watch((part) => this.store.dispatch(cacheActions.otherTabSaved(part)));
+    this.discoverLoaded = discover.read().then((part) => this.store.dispatch(cacheActions.restored(part)));
     this.loaded = new Promise((resolve) => persistStore(this.store, null, resolve));
   }
 
@@ -101,10 +108,11 @@ export class Cache {
     return this.store.getState().cache;
   }
 
-  private async read(older: OlderStorage): Promise<CacheState> {
-    const stored = await this.saved.read((part) => this.store.dispatch(cacheActions.restored(part))).catch(emptyCache);
+  private async read(entries: KeyValueStore): Promise<CacheState> {
+    await this.discoverLoaded;
+    const stored = await this.saved.read().catch(emptyCache);
     if (stored.values[FORMAT]) return stored;
-    void this.loaded.then(async () => (await this.saved.write(this.state())) && removeOlderReleases(older));
-    return merged(await readOlderReleases(older), { ...stored, values: { ...stored.values, [FORMAT]: '1' } });
+    void this.loaded.then(async () => (await this.saved.write(this.state())) && removeOlderEntries(entries));
+    return merged(await readOlderEntries(entries), { ...stored, values: { ...stored.values, [FORMAT]: '1' } });
   }
 }

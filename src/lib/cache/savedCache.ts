@@ -14,15 +14,15 @@ function rowsOf(state: CacheState): Map<string, unknown> {
   const rows = new Map<string, unknown>();
   for (const [key, value] of Object.entries(state.values)) if (value) rows.set(`values/${key}`, value);
   for (const [name, ids] of Object.entries(state.lists)) {
-    // An empty row is saved, as it differs from one that has never loaded.
-    if (ids.length > 0 || DISCOVER_LISTS.includes(name)) rows.set(`lists/${name}`, ids);
+    if (ids.length === 0 || DISCOVER_LISTS.includes(name)) continue;
+    rows.set(`lists/${name}`, ids);
     for (const id of ids) if (scoreIn(state, id)) rows.set(`scores/${id}`, state.scores[id]);
   }
   return rows;
 }
 
 /**
- * The cache on the device, a row for each summary, list and value. As one entry it would outgrow Android's limit, be
+ * All of the cache but Discover's part, a row for each summary, list and value. As one entry it would outgrow Android's limit, be
  * written whole for each change, and lose what another tab had saved.
  */
 export class SavedCache {
@@ -34,16 +34,9 @@ export class SavedCache {
 
   constructor(private readonly storage: RowStorage) {}
 
-  /** Hands over Discover's part first, so that it is drawn before a large Library's summaries are parsed. */
-  async read(onDiscover: (part: CacheState) => void): Promise<CacheState> {
-    const rows = new Map(await this.storage.read());
-    const take = (keys: string[]) =>
-      this.parse(keys.flatMap((key) => (rows.has(key) ? [[key, rows.get(key) ?? null]] : [])));
-    const { lists } = take(DISCOVER_LISTS.map((name) => `lists/${name}`));
-    const { scores } = take(Object.values(lists).flatMap((ids) => ids.map((id) => `scores/${id}`)));
-    onDiscover({ lists, scores, values: {} });
-    await new Promise((resolve) => setTimeout(resolve));
-    return take([...rows.keys()].filter((key) => !this.saved.has(key)));
+  async read(): Promise<CacheState> {
+    // A row that another tab has reported meanwhile is newer.
+    return this.parse((await this.storage.read()).filter(([key]) => !this.saved.has(key)));
   }
 
   watch(onOtherTabSaved: (part: CacheState) => void): void {
