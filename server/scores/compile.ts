@@ -1,4 +1,5 @@
 /** From an uploaded MusicXML file to everything that the catalogue stores about its music. */
+import { keyOf } from '../../src/lib/keyboard/keys';
 import { previewLength } from '../../src/lib/score/previewLength';
 import type { Layout, MeasurePlace } from '../../src/lib/score/schema';
 import type { Content, Music } from './content';
@@ -32,15 +33,22 @@ export interface CompiledScore extends Omit<Reading, keyof Music> {
   findings: Finding[];
 }
 
-function contentOf(music: Music, layout: Layout, { places, xs }: Engraving, { printedAs }: Notation): Content {
+function contentOf(
+  music: Music,
+  layout: Layout,
+  { places, heads }: Engraving,
+  { printedAs, notes }: Notation,
+): Content {
+  const unusual = notes.filter(({ midi, alter }) => alter !== 0 && (Math.abs(alter) > 1 || !keyOf(midi)?.black));
+  const alters = new Map(unusual.map(({ element, alter }) => [element.attributes.id, Math.round(alter)]));
   return {
     ...music,
     layout,
     pageSize: pixelSize(FORMATS[layout]),
     measures: music.measures.map((measure, index) => ({ ...measure, ...(places[index] as MeasurePlace) })),
     events: music.events.map((event) => {
-      const x = xs.get(printedAs.get(event)?.attributes.id);
-      return x === undefined ? event : { ...event, x };
+      const id = printedAs.get(event)?.attributes.id;
+      return { ...event, ...heads.get(id), ...(alters.has(id) && { alter: alters.get(id) }) };
     }),
   };
 }
@@ -59,8 +67,8 @@ async function finish({ phone, page }: Record<Layout, Engraving>, music: Music, 
   };
 }
 
-function warningsOf({ notes }: Notation, { xs }: Engraving, findings: Finding[]): string[] {
-  const lost = notes.find(({ element, isHidden }) => !isHidden && !xs.has(element.attributes.id));
+function warningsOf({ notes }: Notation, { heads }: Engraving, findings: Finding[]): string[] {
+  const lost = notes.find(({ element, isHidden }) => !isHidden && !heads.has(element.attributes.id));
   return [
     ...(lost ? [`Some notes sound but could not be engraved, the first in measure ${lost.bar.label}.`] : []),
     ...groupBy(findings, ({ kind }) => kind).flatMap(([first]) => first?.message ?? []),

@@ -75,7 +75,7 @@ test.each(['phone', 'page'])('a measure too long for the %s layout is broken at 
 
   const outside = read(file).notation.notes.filter(({ bar, beat }, index) => {
     const { box } = long.continuations.findLast((segment) => segment.beat <= beat) ?? long;
-    const x = engraving.xs.get(`note-${index}`);
+    const { x } = engraving.heads.get(`note-${index}`);
     return bar.index === 1 && !(x > box.x && x < box.x + box.w);
   });
   expect(outside).toEqual([]);
@@ -115,8 +115,10 @@ test('a rest of several measures keeps a box for each', async () => {
 });
 
 test('a voice that starts off the beat, in a note of the wrong value, lines up with the others', async () => {
-  const { xs } = (await engraved(SAMPLES['three-against-two'])).page;
-  const [secondTriplet, secondBeat, offBeat, onBeat, bassOnBeat] = [1, 3, 7, 8, 11].map((at) => xs.get(`note-${at}`));
+  const { heads } = (await engraved(SAMPLES['three-against-two'])).page;
+  const [secondTriplet, secondBeat, offBeat, onBeat, bassOnBeat] = [1, 3, 7, 8, 11].map(
+    (at) => heads.get(`note-${at}`).x,
+  );
   expect(offBeat).toBeCloseTo(secondTriplet, 3);
   expect(onBeat).toBeCloseTo(secondBeat, 3);
   expect(bassOnBeat).toBeCloseTo(secondBeat, 3);
@@ -140,7 +142,8 @@ test('long words at the end of a system do not squeeze its notes', async () => {
       engraved(score([BAR, BAR, text + BAR])),
     ),
   );
-  expect(worded.phone.xs).toEqual(plain.phone.xs);
+  const xsOf = ({ phone }) => [...phone.heads].map(([id, { x }]) => [id, x]);
+  expect(xsOf(worded)).toEqual(xsOf(plain));
 });
 
 describe('pedal lines', () => {

@@ -3,7 +3,7 @@ import type { Layout, MeasurePlace } from '../../../src/lib/score/schema';
 import { Refusal } from '../../refusal';
 import { drawUncrowded } from './layout/crowding';
 import type { Drawing } from './drawing';
-import { FORMATS, lineWidth, type Format } from './formats';
+import { FORMATS, lineWidth, SPACE, type Format } from './formats';
 import { checkGeometry, type Finding } from './geometry';
 import { outlineOf, type Ink } from './ink/ink';
 import { planLines, type Plan } from './layout/lineBreaks';
@@ -24,8 +24,8 @@ export interface Engraving {
   drawing: Drawing;
   /** By measure index. */
   places: MeasurePlace[];
-  /** The centre of each note's head as a fraction of the page's width, by id. */
-  xs: Map<string | undefined, number>;
+  /** The centre of each note's head as fractions of the page, by id. */
+  heads: Map<string | undefined, { x: number; y: number }>;
   findings: Finding[];
 }
 
@@ -49,7 +49,7 @@ export function checkMeasures(systems: Pick<System, 'measures'>[], segments: Seg
 
 function locate(pages: PlacedSystem[][], segments: Segment[], { width, height, margin }: Format) {
   const places: MeasurePlace[] = [];
-  const xs: Engraving['xs'] = new Map();
+  const heads: Engraving['heads'] = new Map();
   let next = 0;
   pages.forEach((systems, index) => {
     for (const { system, scale, y, height: tall } of systems) {
@@ -60,15 +60,19 @@ function locate(pages: PlacedSystem[][], segments: Segment[], { width, height, m
         const place = {
           page: index + 1,
           box: { x: across(left), w: fraction((right - left) * scale, width), ...rows },
+          space: fraction(SPACE * scale, height),
         };
         const begun = places[bar.index];
         if (begun) (begun.continuations ??= []).push({ beat: from, ...place });
         else places.push(place);
       }
-      for (const [id, { left, right }] of system.heads) xs.set(id, across((left + right) / 2));
+      for (const [id, { left, right, top, bottom }] of system.heads) {
+        const down = y + ((top + bottom) / 2 - system.top) * scale;
+        heads.set(id, { x: across((left + right) / 2), y: fraction(down, height) });
+      }
     }
   });
-  return { places, xs };
+  return { places, heads };
 }
 
 function drawingOf(pages: PlacedSystem[][], { margin }: Format): Drawing {
