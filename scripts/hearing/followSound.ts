@@ -27,8 +27,6 @@ export function followSound(timeline: Timeline, { samples, sampleRate }: Chunk):
     detector.push(samples.subarray(end - length, end), endMs);
     record(positions, Math.ceil(endMs), follower.position);
   }
-  const wrong = judge(follower).played.filter(
-    ({ verdict, probability = 1 }) => verdict === 'wrong' && probability >= 0.98,
-  );
+  const wrong = judge(follower).played.filter(({ verdict }) => verdict === 'wrong');
   return { positions, wrong: wrong.map(({ atMs, midi }) => [Math.round(atMs), midi]) };
 }

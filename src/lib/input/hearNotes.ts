@@ -1,4 +1,4 @@
-import { Detector } from '../hearing/detector';
+import { Detector, type Practice } from '../hearing/detector';
 import { clamp } from '../numbers';
 import type { Chunk, NoteTarget } from './noteTarget';
 
@@ -10,20 +10,22 @@ const CLOCK_SLACK = 1.01;
 /** Turns the microphone's sound into key presses. Pieces that queued up behind a busy thread keep their own times. */
 export function hearNotes(target: NoteTarget): (chunk: Chunk) => void {
   const { output } = target;
-  let ear: { detector: Detector; sampleRate: number } | undefined;
+  let current: { detector: Detector; sampleRate: number } | undefined;
   let endMs = Infinity;
-  const practice = {
+  const practice: Practice = {
     awaited: target.awaited,
-    ownSounds(fromMs: number, toMs: number) {
+    expected: target.expected,
+    onLikelyStrike: target.onLikelyStrike,
+    ownSounds(fromMs, toMs) {
       const earliestMs = fromMs - (target.soundDelayMs?.() ?? 0);
       return output.between(earliestMs, toMs).filter(({ startMs }) => startMs >= earliestMs);
     },
-    onStrike: (midi: number, atMs: number) => target.onNote({ midi, atMs, down: true, source: 'microphone' }),
+    onStrike: (midi, atMs) => target.onNote({ midi, atMs, down: true, source: 'microphone' }),
   };
   return ({ samples, sampleRate }) => {
-    if (ear?.sampleRate !== sampleRate) ear = { detector: new Detector(sampleRate, practice), sampleRate };
+    if (current?.sampleRate !== sampleRate) current = { detector: new Detector(sampleRate, practice), sampleRate };
     const nowMs = output.now();
     endMs = clamp(endMs + (CLOCK_SLACK * 1000 * samples.length) / sampleRate, nowMs - MOST_BACKLOG_MS, nowMs);
-    ear.detector.push(samples, endMs);
+    current.detector.push(samples, endMs);
   };
 }
