@@ -43,6 +43,8 @@ test("0.2.0's data folder opens whole, and takes the change that its phone had n
   expect((await get('/collections')).items).toMatchObject([{ name: 'Recital', items: [{ scoreId: score.id }] }]);
   expect((await get('/sessions')).items).toMatchObject([{ notesHit: 12, notesMissed: 3 }]);
   expect((await get('/quiz-results')).items).toMatchObject([{ drill: 'bass', correct: 17 }]);
+  const [totals] = await phone.server.query('SELECT records, bytes FROM libraries');
+  expect([totals.records, totals.bytes > 0]).toEqual([5, true]);
 
   expect((await get('/favorites')).items).toEqual([]);
   await launch();

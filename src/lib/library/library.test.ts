@@ -309,6 +309,16 @@ describe('accounts on one device', () => {
   });
 });
 
+test('a server that only ever asks for a restart is given a rest, and nothing is lost', async () => {
+  const library = await (await deviceWith((each) => each.setFavourite(A, true))).open('ann');
+  const request = jest.fn(async ({ parse }) => ({ data: parse({ records: [], cursor: 0, more: true, restart: true }) }));
+  const sync = new Sync(library.store, { request }, 'token');
+  sync.start();
+  await sync.now();
+  sync.stop();
+  expect([request.mock.calls.length, sync.getState().failure, library.waiting()]).toEqual([2, 'server', 1]);
+});
+
 describe('Recently played', () => {
   const fixture = join(__dirname, '../../../tests/fixtures/saved-state-0.1.0.json');
   const saved = JSON.parse(readFileSync(fixture, 'utf8'))['persist:saved'];

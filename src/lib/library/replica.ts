@@ -1,7 +1,7 @@
 import { parseRow, type Edit } from '../device/rowStorage';
 import { rulesOf, type Fields } from './kinds';
 import { byMaking } from './merge';
-import { changeSchema, recordSchema, type Change, type LibraryRecord } from './schema';
+import { changeSchema, versionSchema, type Change, type LibraryRecord } from './schema';
 import { isFields, isSameValue, readValue } from './values';
 import { VersionRows } from './versionRows';
 
@@ -22,26 +22,26 @@ export class Replica {
 
   constructor(readonly kind: string) {
     this.confirmed = new VersionRows<LibraryRecord>(
-      recordSchema,
+      readRecord,
       ({ revision }) => `record/${kind}/${revision}`,
       (a, b) => a.revision - b.revision,
     );
     this.waiting = new VersionRows<Change>(
-      changeSchema,
+      (json) => changeSchema.safeParse(json).data,
       ({ chain, step }) => `change/${kind}/${chain}.${step}`,
       byMaking,
     );
   }
 
   /** Takes in a row whose key is `TYPE/KIND/NAME`. */
-  apply(type: string, name: string, text: string | null): void {
-    if (type === 'local') return this.show(name, parseFields(text));
-    const id = (type === 'record' ? this.confirmed : this.waiting).apply(`${type}/${this.kind}/${name}`, text);
+  apply(type: string, key: string, text: string | null): void {
+    if (type === 'local') return this.show(key.slice(key.lastIndexOf('/') + 1), parseFields(text));
+    const id = (type === 'record' ? this.confirmed : this.waiting).apply(key, text);
     if (id !== undefined) this.show(id, (this.waiting.of(id).at(-1) ?? this.confirmed.of(id).at(-1))?.value);
   }
 
   putLocal(id: string, value: Fields | null): Edit {
-    return [`local/${this.kind}/${id}`, value && JSON.stringify(value)];
+    return [`local/${this.kind}/${versionSchema.shape.id.parse(id)}`, value && JSON.stringify(value)];
   }
 
   /** Takes the place of the change that waited for this record, if one did. */
@@ -87,6 +87,13 @@ export class Replica {
     else this.current.delete(id);
     this.version = ++lastVersion;
   }
+}
+
+/** It was checked in full when it came from the server. Doing so again would add a third to reading a large store. */
+function readRecord(json: unknown): LibraryRecord | undefined {
+  const { id, revision, value } = isFields(json) ? json : ({} as Fields);
+  const isWhole = typeof id === 'string' && typeof revision === 'number' && (value === null || isFields(value));
+  return isWhole ? (json as LibraryRecord) : undefined;
 }
 
 function parseFields(text: string | null): Fields | undefined {

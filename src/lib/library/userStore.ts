@@ -49,10 +49,8 @@ export class UserStore extends DeviceStore {
   }
 
   protected apply(key: string, text: string | null): void {
-    const [type, kind, name] = key.split('/');
-    if (key === POSITION_KEY) this.position = positionSchema.parse(parseRow(text));
-    else if (kind && name && (type === 'record' || type === 'change' || type === 'local')) {
-      this.replica(kind).apply(type, name, text);
-    }
+    const [, type, kind] = /^(record|change|local)\/(\w+)\//.exec(key) ?? [];
+    if (type && kind) this.replica(kind).apply(type, key, text);
+    else if (key === POSITION_KEY) this.position = positionSchema.parse(parseRow(text));
   }
 }

@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-import type { Edit } from '../device/rowStorage';
+import { parseRow, type Edit } from '../device/rowStorage';
 import type { Version } from './schema';
 
 /** Rows that each hold a version of a record. A newer version has a new key, so two tabs may write in any order. */
@@ -10,7 +9,7 @@ export class VersionRows<T extends Version> {
   private readonly byId = new Map<string, T[]>();
 
   constructor(
-    private readonly schema: z.ZodType<T>,
+    private readonly read: (json: unknown) => T | undefined,
     private readonly keyOf: (version: T) => string,
     private readonly compare: (a: T, b: T) => number,
   ) {}
@@ -39,14 +38,14 @@ export class VersionRows<T extends Version> {
     }
     this.damaged.delete(key);
     if (text === null) return old?.id;
-    try {
-      const version = this.schema.parse(JSON.parse(text));
-      this.rows.set(key, version);
-      this.byId.set(version.id, [...this.of(version.id), version].sort(this.compare));
-      return version.id;
-    } catch {
+    const version = this.read(parseRow(text));
+    if (!version) {
       this.damaged.add(key);
       return old?.id;
     }
+    const others = this.byId.get(version.id);
+    this.rows.set(key, version);
+    this.byId.set(version.id, others ? [...others, version].sort(this.compare) : [version]);
+    return version.id;
   }
 }
