@@ -1,5 +1,5 @@
 import { byPosition, byText } from './order';
-import type { Entry } from './schema';
+import type { Entry } from './kinds';
 
 export interface Collection extends Entry<'collection'> {
   items: Entry<'item'>[];

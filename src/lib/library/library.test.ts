@@ -311,7 +311,9 @@ describe('accounts on one device', () => {
 
 test('a server that only ever asks for a restart is given a rest, and nothing is lost', async () => {
   const library = await (await deviceWith((each) => each.setFavourite(A, true))).open('ann');
-  const request = jest.fn(async ({ parse }) => ({ data: parse({ records: [], cursor: 0, more: true, restart: true }) }));
+  const request = jest.fn(async ({ parse }) => ({
+    data: parse({ records: [], cursor: 0, more: true, restart: true }),
+  }));
   const sync = new Sync(library.store, { request }, 'token');
   sync.start();
   await sync.now();

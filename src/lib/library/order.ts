@@ -1,5 +1,5 @@
 /** A collection's order. Positions are fractions, so that a move changes one item and leaves others' changes alone. */
-import type { Value } from './schema';
+import type { Value } from './kinds';
 
 type Item = Value<'item'>;
 

@@ -7,8 +7,6 @@ import { idSchema } from './fields';
 import type { Fields } from './kinds';
 import { isFields } from './values';
 
-export type { Entry, Settings, Value } from './kinds';
-
 const KIND_RULE = 'must be a name of 1 to 32 letters and digits';
 const ID_RULE = 'must be 1 to 129 letters, digits, dots or hyphens';
 const revision = z.int().min(0);
