@@ -41,6 +41,14 @@ export const WRONG_FLASH_MS = 500;
 /** The summary calls a chord early or late beyond this, and calls a hold of a beat a stop once it is this long. */
 export const ON_TIME_MS = 180;
 export const STOP_MS = 600;
+export const FOLLOW_ME = {
+  /** It pauses after this long without a note. */
+  idleMs: 30_000,
+  /** A step back that is this short, and comes this soon, is the follower wavering and not the pianist. */
+  waverMs: 600,
+} as const;
+/** How likely a key that the microphone heard must be to start the music, and to be shown and recorded. */
+export const HEARD_KEY = { starts: 0.97, counts: 0.5 } as const;
 /** Two taps within this time are a double tap. */
 export const DOUBLE_TAP_MS = 400;
 /** How long the app remembers its own sounds after they end. */

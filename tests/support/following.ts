@@ -4,6 +4,9 @@ import { join } from 'node:path';
 import { timelineOf } from '../../scripts/following/timelineOf';
 import { Follower } from '../../src/lib/following/follower';
 import { judge } from '../../src/lib/following/judge';
+import { NoteResults } from '../../src/lib/practice/noteResults';
+import { playingsOf } from '../../src/lib/practice/playings';
+import { chordsOf } from '../../src/lib/timeline/chords';
 import { perform } from './pianist';
 
 const CATALOGUE = join(__dirname, '..', '..', 'catalogue');
@@ -18,12 +21,25 @@ export function starterTimeline(name) {
   return timelines.get(name);
 }
 
+/** The judgement, with each playing of a measure as the summary counts it. */
+export function judgeByMeasure(follower) {
+  const judgement = judge(follower);
+  const results = new NoteResults();
+  let [lap, lastMs] = [0, -1];
+  for (const playing of playingsOf(judgement, chordsOf(follower.timeline, follower.hands))) {
+    const { chord } = playing;
+    [lap, lastMs] = [lap + Number(chord.atMs <= lastMs), chord.atMs];
+    results.add({ ...playing, lap, isFinished: true }, chord, chord.step);
+  }
+  return { ...judgement, measures: results.measures };
+}
+
 /** Each stroke comes back with its written `measure`, the `position` held after it, and its `verdict`. */
 export function playTo(follower, plan, timeline = follower.timeline) {
   const { strokes, omitted } = perform(timeline, plan);
   const before = follower.strikes.length;
   const positions = strokes.map(({ midi, atMs }) => follower.play(midi, atMs));
-  const judgement = judge(follower);
+  const judgement = judgeByMeasure(follower);
   return {
     follower,
     judgement,

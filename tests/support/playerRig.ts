@@ -62,6 +62,23 @@ export function rig(file, setup = {}) {
     for (const midi of keys) touch(midi, false);
   }
 
+  /** Plays `{midi, atMs, durMs}` on the Player's input, at those times from now. `afterEach` is given each one. */
+  function perform(strokes, afterEach = undefined) {
+    const [startMs, { source }] = [output.now(), state()];
+    const ups = strokes.map(({ midi, atMs, durMs = 50 }) => ({ midi, atMs: atMs + durMs, isUp: true }));
+    for (const stroke of [...ups, ...strokes].sort((a, b) => a.atMs - b.atMs)) {
+      run(startMs + stroke.atMs - output.now());
+      const { midi, velocity, isUp = false } = stroke;
+      const atMs = output.now();
+      if (source !== 'microphone') player.input({ midi, down: !isUp, velocity, atMs, source });
+      else if (!isUp) {
+        player.hear({ midi, atMs, probability: stroke.probability ?? 0.99 });
+        if (state().awaitedKeys.length > 0) player.input({ midi, down: true, atMs, source });
+      }
+      if (!isUp) afterEach?.(stroke);
+    }
+  }
+
   const litKeys = () =>
     Object.keys(state().due)
       .map(Number)
@@ -86,6 +103,7 @@ export function rig(file, setup = {}) {
     run,
     runUntil,
     tap,
+    perform,
     hold: (midi) => touch(midi, true),
     litKeys,
     playLitKeysToTheEnd,

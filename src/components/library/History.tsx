@@ -37,12 +37,15 @@ export function History() {
 const HistoryRow = memo(function HistoryRow({ entry, beginsDay }: { entry: HistoryEntry; beginsDay: boolean }) {
   const { clock } = useApi();
   const { mode, track, slowestPct, fastestPct, startedAt, notesHit: hits, notesMissed: misses } = entry;
-  const tempo = HISTORY.tempo(slowestPct, fastestPct);
+  // In Follow me the pace was the pianist's own, and not the one that was set.
+  const tempo = entry.followed ? [] : [HISTORY.tempo(slowestPct, fastestPct)];
   const figures =
     hits + misses > 0
-      ? [`${tempo} · ${HISTORY.accuracy(accuracyOf({ hits, misses }))}`, HISTORY.tally(hits, misses)]
-      : [tempo];
-  const note = [`${HISTORY.modes[mode]} · ${HISTORY.hands[track]}`, ...figures].join(useIsShortScreen() ? ' · ' : '\n');
+      ? [[...tempo, HISTORY.accuracy(accuracyOf({ hits, misses }))].join(' · '), HISTORY.tally(hits, misses)]
+      : tempo;
+  const note = [`${HISTORY.modes[entry.followed ? 'follow' : mode]} · ${HISTORY.hands[track]}`, ...figures].join(
+    useIsShortScreen() ? ' · ' : '\n',
+  );
   return (
     <View testID="session">
       {beginsDay && <ListLabel>{formatDay(startedAt, new Date(clock.now()))}</ListLabel>}

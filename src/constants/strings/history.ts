@@ -3,7 +3,7 @@ import { count } from './common';
 export const HISTORY = {
   today: 'Today',
   yesterday: 'Yesterday',
-  modes: { listen: 'Listened', playAlong: 'Played along' },
+  modes: { listen: 'Listened', playAlong: 'Played along', follow: 'Follow me' },
   hands: { both: 'Both hands', right: 'Right hand', left: 'Left hand' },
   tempo: (slowest: number, fastest: number) => `Tempo\u00a0${slowest === fastest ? '' : `${slowest}–`}${fastest}%`,
   accuracy: (percent: number) => `Accuracy\u00a0${percent}%`,

@@ -3,6 +3,9 @@ import { count } from './common';
 export const PLAY_ALONG = {
   countIn: 'Counting in',
   playLitKeys: 'Play the lit keys',
+  startAnywhere: 'Play from anywhere',
+  following: 'Following you',
+  lost: 'Lost your place. Play on, or turn to it.',
   playTogether: 'Play them together',
   handRests: (hands: 'left' | 'right' | 'both', looping: boolean) =>
     `${hands === 'both' ? 'Both hands rest' : `The ${hands} hand rests`} in this ${looping ? 'loop' : 'piece'}`,

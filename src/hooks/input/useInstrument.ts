@@ -1,16 +1,21 @@
 import { useLayoutEffect, useRef } from 'react';
 import { HEARD_KEY_MS } from '../../constants/input';
 import { useAudio } from '../../context/AudioProvider';
-import type { KeyAction } from '../../lib/input/midi';
+import type { Played } from '../../lib/input/midiKeyboard';
 import type { NoteTarget } from '../../lib/input/noteTarget';
-import { Sustain } from '../../lib/input/sustain';
 import type { NoteInput } from '../../lib/keyboard/noteInput';
+import type { PedalInput } from '../../lib/playback/intake';
 import { useInputChoice } from './useInputChoice';
 import { useListening } from './useListening';
 import { useMidiListening } from './useMidi';
 
+interface Practice extends NoteTarget {
+  active: boolean;
+  onPedal?(input: PedalInput): void;
+}
+
 /** Plays the chosen real piano into a practice while it is `active`. */
-export function useInstrument({ active, ...practice }: NoteTarget & { active: boolean }): void {
+export function useInstrument({ active, ...practice }: Practice): void {
   const { device, inputs } = useAudio()();
   const [choice] = useInputChoice();
   const target = useRef(practice);
@@ -29,6 +34,11 @@ export function useInstrument({ active, ...practice }: NoteTarget & { active: bo
     const receive = inputs.microphone.notesInto({
       output: practice.output,
       awaited: () => target.current.awaited(),
+      expected: () => target.current.expected?.() ?? [],
+      onLikelyStrike(strike) {
+        device.wake();
+        target.current.onLikelyStrike?.(strike);
+      },
       soundDelayMs: () => target.current.soundDelayMs?.() ?? 0,
       onNote(note) {
         play(note);
@@ -39,10 +49,18 @@ export function useInstrument({ active, ...practice }: NoteTarget & { active: bo
   });
 
   useMidiListening(active, () => {
-    const sustain = new Sustain();
-    const send = (keys: KeyAction[], ageMs = 0) => {
-      for (const key of keys) play({ ...key, atMs: practice.output.now() - ageMs, source: 'midi' });
-    };
-    return [({ ageMs, ...action }) => send(sustain.apply(action), ageMs), () => send(sustain.releaseAll())];
+    const held = new Set<number>();
+    function receive({ ageMs, ...action }: Played) {
+      const atMs = practice.output.now() - ageMs;
+      if ('pedal' in action) return target.current.onPedal?.({ ...action, atMs });
+      if (action.down) held.add(action.midi);
+      else held.delete(action.midi);
+      play({ ...action, atMs, source: 'midi' });
+    }
+    function releaseAll() {
+      for (const midi of held) receive({ midi, down: false, ageMs: 0 });
+      receive({ pedal: false, ageMs: 0 });
+    }
+    return [receive, releaseAll];
   });
 }

@@ -22,17 +22,17 @@ export function usePlayerInput(): void {
     output: player.output,
     awaited: () => player.getState().awaitedKeys,
     soundDelayMs: () => player.getState().soundDelayMs,
+    expected: () => player.expectedKeys(),
+    onLikelyStrike: (strike) => player.hear(strike),
+    onPedal: (input) => player.pedal(input),
     onNote(note) {
-      const { playing, awaitedKeys } = player.getState();
-      // Any key starts a try, but a stray sound must not.
-      if (note.source === 'microphone' && note.down && !playing && !awaitedKeys.includes(note.midi)) return;
       const needed = note.source === 'midi' && note.down ? shiftToHold(note.midi, size, octaves) : octaves;
       if (needed !== octaves) setShifted({ octaves: needed, semitones });
       player.input(note);
     },
   });
 
-  useEffect(() => player.set({ soundsMidi }), [player, soundsMidi]);
+  useEffect(() => player.set({ source, soundsMidi }), [player, source, soundsMidi]);
   useEffect(
     () => player.set({ keyRange: source === 'midi' && size < 88 ? rangeOf(size, octaves) : undefined }),
     [player, source, size, octaves],

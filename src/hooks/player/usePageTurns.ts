@@ -1,7 +1,7 @@
 import { useLibrary } from '../../context/LibraryProvider';
 import { useOpenScore } from '../../context/PlayerProvider';
 import type { Direction } from '../../lib/reading/handTurns';
-import type { Reader } from '../../lib/reading/reader';
+import { measuresShown, type Reader } from '../../lib/reading/reader';
 import { useIsSheetOpen } from '../useOpenSheets';
 import { useDisplay } from './useDisplay';
 import { useHardwareKeys } from './useHardwareKeys';
@@ -20,10 +20,12 @@ const TURNS: Record<string, Direction> = {
 export function useTurn(reader: Reader): (by: Direction) => void {
   const [{ turnsAsPlayed }] = useDisplay();
   const library = useLibrary();
-  const { score } = useOpenScore();
+  const { score, player } = useOpenScore();
   return (by) => {
     if (turnsAsPlayed) reader.turnAsPlayed(by);
     else reader.turn(by);
+    const measures = measuresShown(reader.getState());
+    if (measures) player.turnTo(measures);
     library.addRecent(score);
   };
 }

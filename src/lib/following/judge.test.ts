@@ -1,9 +1,16 @@
-import { play, playTo, shareOf, STARTER_NAMES, starterTimeline, timelineOfXml } from '../../../tests/support/following';
+import {
+  judgeByMeasure,
+  play,
+  playTo,
+  shareOf,
+  STARTER_NAMES,
+  starterTimeline,
+  timelineOfXml,
+} from '../../../tests/support/following';
 import { note, notes } from '../../../tests/support/musicxml';
 import { AMATEUR, BEGINNER, EXPRESSIVE, perform, stepsBetween } from '../../../tests/support/pianist';
 import { at120, bothHands, chord, left } from '../../../tests/support/pieces';
 import { Follower } from './follower';
-import { judge } from './judge';
 import { MIDI_RATES } from './keyObservation';
 
 const TUNE = ['C4 D4 E4 F4', 'G4 A4 B4 C5', 'E5 C5 G4 E4'].map((pitches) => notes(pitches));
@@ -19,7 +26,7 @@ function judgeEdited(measures, edit, options) {
   const follower = new Follower(timelineOfXml(at120(measures)), options);
   const strokes = edit(perform(follower.timeline).strokes).sort((a, b) => a.atMs - b.atMs);
   for (const { midi, atMs } of strokes) follower.play(midi, atMs);
-  return judge(follower);
+  return judgeByMeasure(follower);
 }
 
 describe('on every starter score', () => {
@@ -171,11 +178,11 @@ test('each measure has its own tempo, and a stop is counted apart', () => {
 test('an input that is unsure of notes and loses some charges neither', () => {
   const follower = new Follower(timelineOfXml(at120(TUNE)), { rates: { ...MIDI_RATES, losesNotes: true } });
   for (const { midi, atMs } of perform(follower.timeline).strokes) follower.play(midi === 69 ? 70 : midi, atMs, 0.8);
-  const { played, written, measures } = judge(follower);
+  const { played, written, measures } = judgeByMeasure(follower);
   expect([played[5].verdict, written[5].verdict]).toEqual(['unsure', 'unheard']);
   expect(measures[1]).toMatchObject({ right: 3, wrong: 0, missed: 0 });
 });
 
 test('nothing played gives an empty judgement', () => {
-  expect(judge(new Follower(invention()))).toEqual({ played: [], written: [], measures: [] });
+  expect(judgeByMeasure(new Follower(invention()))).toEqual({ played: [], written: [], measures: [] });
 });

@@ -1,7 +1,7 @@
-/** Marks a try with hindsight: every played note, every written note that was due, and each measure's tempo. */
+/** Marks a try with hindsight: every played note, and every written note that was due. */
 import type { Hand } from '../score/schema';
 import type { PlayedNote } from '../timeline/playedNotes';
-import { plays, stepOf, type Timeline } from '../timeline/timeline';
+import { plays } from '../timeline/timeline';
 import type { Follower } from './follower';
 import { stretchesOf, type Stretch } from './stretches';
 import { judgeStretch, type JudgedStrike, type Slot } from './verdicts';
@@ -16,31 +16,14 @@ export interface JudgedNote {
   atMs: number;
 }
 
-/** One playing of a measure. */
-export interface JudgedMeasure {
-  step: number;
-  measure: number;
-  /** When the pianist reached it. */
-  atMs: number;
-  right: number;
-  wrong: number;
-  missed: number;
-  /** 1 is the written tempo. Stops do not count. Undefined where too little was played to tell. */
-  tempo: number | undefined;
-  stops: number;
-}
-
 /** Each list is in the order of playing, so a place that was played twice stands twice. */
 export interface Judgement {
   played: JudgedStrike[];
   written: JudgedNote[];
-  measures: JudgedMeasure[];
 }
 
 /** A hand is resting, and not missing notes, once it has left out this many in a row over this many measures. */
 const RESTING = { notes: 4, measures: 2 };
-/** A gap is a stop when it is this many times as long as the pace before it suggests, and this much more. */
-const STOP = { times: 3, ms: 1500 };
 
 /** From the first chord that was played to the last. A turn at a repeat or a loop's end leaves no measure half done. */
 function reached({ chords, turnsIn, turnsOut }: Stretch, slots: Slot[]): Slot[] {
@@ -83,50 +66,13 @@ function judgeWritten(slots: readonly Slot[], { hands, rates }: Follower): Judge
   });
 }
 
-function judgeMeasures(timeline: Timeline, { chords }: Stretch, played: JudgedStrike[], written: JudgedNote[]) {
-  const tallies = new Map<number, JudgedMeasure & { writtenMs: number; takenMs: number }>();
-  const tallyOf = (step: number, atMs: number) => {
-    const { number: measure } = stepOf(timeline, step).measure;
-    const counts = { right: 0, wrong: 0, missed: 0, stops: 0, writtenMs: 0, takenMs: 0 };
-    const tally = tallies.get(step) ?? { step, measure, atMs, tempo: undefined, ...counts };
-    tallies.set(step, tally);
-    return tally;
-  };
-  for (const { note, verdict, atMs } of written) {
-    const tally = tallies.get(note.step) ?? tallyOf(note.step, atMs);
-    if (verdict === 'played') tally.right++;
-    if (verdict === 'missed') tally.missed++;
-  }
-  for (const { verdict, place, atMs } of played) if (verdict === 'wrong' && place) tallyOf(place.step, atMs).wrong++;
-
-  const anchors = chords.filter(({ wasPlayed }) => wasPlayed);
-  let ratio = Infinity;
-  anchors.forEach((from, at) => {
-    const [to, tally] = [anchors[at + 1], tallies.get(from.chord.step)];
-    if (!to || !tally) return;
-    const [takenMs, writtenMs] = [to.atMs - from.atMs, to.chord.atMs - from.chord.atMs];
-    const isStop = takenMs > STOP.times * Math.min(ratio, 4) * writtenMs + STOP.ms;
-    ratio = takenMs / writtenMs;
-    if (isStop) tally.stops++;
-    else [tally.takenMs, tally.writtenMs] = [tally.takenMs + takenMs, tally.writtenMs + writtenMs];
+/** Judges what a follower has been given, from its strike with this index on. The try may go on afterwards. */
+export function judge(follower: Follower, fromStrike = 0): Judgement {
+  const played = follower.strikes.slice(fromStrike).map((strike): JudgedStrike => ({ ...strike, verdict: 'unplaced' }));
+  const path = follower.path().filter(({ onset }) => onset >= fromStrike);
+  const written = stretchesOf(follower.graph, path, follower.strikes, fromStrike).flatMap((stretch) => {
+    const own = played.slice(stretch.from - fromStrike, stretch.to - fromStrike);
+    return judgeWritten(reached(stretch, judgeStretch(stretch, own)), follower);
   });
-  return [...tallies.values()]
-    .sort((a, b) => a.step - b.step)
-    .map(({ takenMs, writtenMs, ...tally }) => ({ ...tally, tempo: takenMs > 0 ? writtenMs / takenMs : undefined }));
-}
-
-/** Judges all that a follower has been given so far. The try may go on afterwards. */
-export function judge(follower: Follower): Judgement {
-  const { graph, strikes, timeline } = follower;
-  const played = strikes.map((strike): JudgedStrike => ({ ...strike, verdict: 'unplaced' }));
-  const parts = stretchesOf(graph, follower.path(), strikes).map((stretch) => {
-    const own = played.slice(stretch.from, stretch.to);
-    const written = judgeWritten(reached(stretch, judgeStretch(stretch, own)), follower);
-    return { written, measures: judgeMeasures(timeline, stretch, own, written) };
-  });
-  return {
-    played,
-    written: parts.flatMap(({ written }) => written),
-    measures: parts.flatMap(({ measures }) => measures),
-  };
+  return { played, written };
 }

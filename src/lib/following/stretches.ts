@@ -47,7 +47,7 @@ function join(graph: ChordGraph, from: Hypothesis, to: Hypothesis): 'straight' |
   return passed > 0 && passed <= MARGIN_CHORDS + 2 * fumbled && fumbled <= 4 * MOST_UNPLACED ? 'straight' : 'jump';
 }
 
-function runsOf(graph: ChordGraph, path: readonly Hypothesis[]): Run[] {
+function runsOf(graph: ChordGraph, path: readonly Hypothesis[], first: number): Run[] {
   const runs: Run[] = [];
   path.forEach((hypothesis, at) => {
     const before = path[at - 1];
@@ -56,7 +56,7 @@ function runsOf(graph: ChordGraph, path: readonly Hypothesis[]): Run[] {
     else runs.push({ path: [hypothesis], turnsIn: kind === 'turn' });
   });
   return runs.filter(({ path: own, turnsIn }, at) => {
-    const unplacedBefore = (own[0] as Hypothesis).onset - (runs[at - 1]?.path.at(-1)?.onset ?? -1) - 1;
+    const unplacedBefore = (own[0] as Hypothesis).onset - (runs[at - 1]?.path.at(-1)?.onset ?? first - 1) - 1;
     return turnsIn || own.length >= FEWEST_PLACED || unplacedBefore <= MOST_UNPLACED || runs[at + 1]?.turnsIn;
   });
 }
@@ -104,10 +104,16 @@ function afterLongestSilence(strikes: readonly Strike[], from: number, to: numbe
   return found;
 }
 
-export function stretchesOf(graph: ChordGraph, path: readonly Hypothesis[], strikes: readonly Strike[]): Stretch[] {
-  const runs = runsOf(graph, path);
+/** `path` accounts for the strikes from the index `first` on. */
+export function stretchesOf(
+  graph: ChordGraph,
+  path: readonly Hypothesis[],
+  strikes: readonly Strike[],
+  first: number,
+): Stretch[] {
+  const runs = runsOf(graph, path, first);
   const firstOf = (run?: Run) => run?.path[0]?.onset ?? strikes.length;
-  const endOf = (run?: Run) => (run?.path.at(-1)?.onset ?? -1) + 1;
+  const endOf = (run?: Run) => (run?.path.at(-1)?.onset ?? first - 1) + 1;
   return runs.map((run, at) => {
     const [before, after] = [runs[at - 1], runs[at + 1]];
     return {

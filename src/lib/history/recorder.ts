@@ -11,6 +11,7 @@ export function recordStretch(library: Library, score: ScoreSummary) {
   return ({ mode, hands, tempoPct, durationMs, hits, misses }: PlayStats, over: boolean) => {
     if (durationMs < MIN_SESSION_MS && hits + misses === 0) return;
     const figures = { tempoPct, durationSec: Math.round(durationMs / 1000), notesHit: hits, notesMissed: misses };
-    library.saveSession(id, score, { mode, track: hands, startedAt, ...figures }, over);
+    const how = mode === 'follow' ? ({ mode: 'playAlong', followed: true } as const) : { mode };
+    library.saveSession(id, score, { ...how, track: hands, startedAt, ...figures }, over);
   };
 }

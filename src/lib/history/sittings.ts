@@ -24,7 +24,9 @@ export function joinSittings(stretches: readonly Stretch[]): HistoryEntry[] {
     if (previous && !isSameSitting(previous, stretch)) sitting = [];
     previous = stretch;
     const { tempoPct, ...fields } = stretch;
-    const entry = sitting.find(({ mode, track }) => mode === stretch.mode && track === stretch.track);
+    const entry = sitting.find(
+      ({ mode, followed, track }) => mode === stretch.mode && followed === stretch.followed && track === stretch.track,
+    );
     if (entry) {
       entry.durationSec += stretch.durationSec;
       entry.notesHit += stretch.notesHit;

@@ -1,4 +1,4 @@
-import type { Cue, Mode, ModeContext } from '../practice/mode';
+import { NO_CUE, type Cue, type Mode, type ModeContext } from '../practice/mode';
 import { notesAt, plays } from '../timeline/timeline';
 
 /** The app plays, and the clock says where the music is. The user's keys only sound. */
@@ -20,12 +20,9 @@ export class Listening implements Mode {
   get cue(): Cue {
     const { transport, settings } = this.context;
     return {
+      ...NO_CUE,
       dueNotes: notesAt(transport.timeline, this.positionMs).filter((note) => plays(settings.hands, note)),
       isOpen: !transport.countingIn,
-      waiting: false,
-      awaitedKeys: [],
-      takenKeys: [],
-      isChordSpread: false,
     };
   }
 

@@ -1,4 +1,5 @@
 /** Every mode, and what each does. Code outside a mode asks its traits, and never compares its name. */
+import { FollowMe } from '../practice/followMe';
 import type { Mode, ModeContext } from '../practice/mode';
 import { PlayAlong } from '../practice/playAlong';
 import { Listening } from './listening';
@@ -8,6 +9,8 @@ export interface ModeTraits {
   takesNotes: boolean;
   /** The lit keys are to be played, and the music waits for them. */
   waitsForKeys: boolean;
+  /** The user sets the pace and the place, on a real piano. */
+  follows: boolean;
 }
 
 interface ModeEntry {
@@ -16,8 +19,18 @@ interface ModeEntry {
 }
 
 export const MODES = {
-  listen: { traits: { takesNotes: false, waitsForKeys: false }, create: (context) => new Listening(context) },
-  playAlong: { traits: { takesNotes: true, waitsForKeys: true }, create: (context) => new PlayAlong(context) },
+  listen: {
+    traits: { takesNotes: false, waitsForKeys: false, follows: false },
+    create: (context) => new Listening(context),
+  },
+  playAlong: {
+    traits: { takesNotes: true, waitsForKeys: true, follows: false },
+    create: (context) => new PlayAlong(context),
+  },
+  follow: {
+    traits: { takesNotes: true, waitsForKeys: false, follows: true },
+    create: (context) => new FollowMe(context),
+  },
 } satisfies Record<string, ModeEntry>;
 
 export type ModeName = keyof typeof MODES;

@@ -1,5 +1,5 @@
 import type { Clock } from '../audio/output';
-import type { Tally } from '../practice/scorecard';
+import { sumOf, tallyOf, type Tally } from '../practice/verdict';
 import type { Hands } from '../timeline/timeline';
 import type { ModeName } from './modes';
 import type { Settings } from './settings';
@@ -45,10 +45,10 @@ export class StatsCounter {
     if (stats) this.events.emit('stop', stats);
   }
 
-  read({ mode, hands, tempoPct }: Settings): PlayStats | undefined {
+  read({ mode, hands, tempoPct }: Settings, pending = tallyOf([])): PlayStats | undefined {
     if (!this.running) return undefined;
     const { startMs, ...tally } = this.running;
     const durationMs = Math.round(this.clock.now() - startMs);
-    return { mode, hands, tempoPct: Math.round(tempoPct), durationMs, ...tally };
+    return { mode, hands, tempoPct: Math.round(tempoPct), durationMs, ...sumOf(tally, pending) };
   }
 }

@@ -1,24 +1,29 @@
 import type { AudioOutput } from '../audio/output';
 import { Emitter } from '../emitter';
+import type { Strike } from '../following/follower';
 import type { NoteInput } from '../keyboard/noteInput';
 import { Observable } from '../observable';
-import { Attempt } from '../practice/attempt';
-import type { Result, Verdict } from '../practice/scorecard';
+import type { Result } from '../practice/scorecard';
+import { tallyOf, type Verdict } from '../practice/verdict';
 import { WeakMeasures } from '../practice/weakMeasures';
 import type { ScoreDocument } from '../score/schema';
 import type { Loop } from '../timeline/passes';
 import { atBeat, type Place } from '../timeline/route';
 import type { Hands } from '../timeline/timeline';
+import { Intake, type PedalInput, type Played } from './intake';
+import { Marking, type MarkingEvents } from './marking';
 import { traitsOf, type ModeName } from './modes';
 import { readMusic, reconcile, type PlayerState } from './playerState';
 import { StatsCounter, type PlayStats, type StatsEvents } from './playStats';
 import { Sequencer } from './sequencer';
-import { DEFAULT_SETTINGS, withChanges, type Settings, type Setup } from './settings';
+import { changesPart, changesRoute, DEFAULT_SETTINGS, withChanges, type Settings, type Setup } from './settings';
 import { SoundLog } from './soundLog';
 import { StartGate, type StartRule } from './startGate';
 import { TouchedKeys } from './touchedKeys';
 
-export interface PlayerEvents extends StatsEvents {
+export interface PlayerEvents extends StatsEvents, MarkingEvents {
+  /** A try's keys, and any release or pedal, as played. The pedal delays no key, and a microphone releases none. */
+  input: Played;
   /** The music has reached the end of the piece or the passage. A mode that takes notes has a result. */
   end: { mode: ModeName; result?: Result };
 }
@@ -34,15 +39,13 @@ export class Player extends Observable<PlayerState> {
   private readonly sequencer: Sequencer;
   private readonly keys: TouchedKeys;
   private readonly counter: StatsCounter;
-  private weak: WeakMeasures;
+  private readonly marking: Marking;
   private readonly gate = new StartGate();
-  private attempt: Attempt;
+  private readonly intake = new Intake((played) => this.events.emit('input', played));
   private playing = false;
-  /** Keys struck before the start rules have answered. */
-  private earlyKeys: number[] = [];
 
   constructor(
-    private readonly score: ScoreDocument,
+    score: ScoreDocument,
     output: AudioOutput,
     { progress = 0, loop, weakHands = {}, ...settings }: Partial<Setup> = {},
   ) {
@@ -50,11 +53,14 @@ export class Player extends Observable<PlayerState> {
     this.output = new SoundLog(output);
     this.keys = new TouchedKeys(this.output);
     this.counter = new StatsCounter(output, this.events);
-    this.attempt = new Attempt(output);
-    this.weak = new WeakMeasures(weakHands);
-    this.sequencer = new Sequencer(score, this.output, withChanges(DEFAULT_SETTINGS, settings), (verdict) =>
-      this.record(verdict),
+    this.sequencer = new Sequencer(
+      score,
+      this.output,
+      withChanges(DEFAULT_SETTINGS, settings),
+      (verdict) => this.record(verdict),
+      (midi) => this.keys.flash(midi),
     );
+    this.marking = new Marking(this.sequencer, this.events, weakHands);
     this.sequencer.moveTo(this.sequencer.route.restore(progress, loop));
     this.state = this.read();
   }
@@ -66,7 +72,7 @@ export class Player extends Observable<PlayerState> {
 
   /** The figures since the music last started, while it plays. */
   get stats(): PlayStats | undefined {
-    return this.counter.read(this.sequencer.settings);
+    return this.counter.read(this.sequencer.settings, this.sequencer.mode.pending);
   }
 
   getSetup(): Setup {
@@ -83,14 +89,16 @@ export class Player extends Observable<PlayerState> {
   play(): void {
     if (this.playing || this.gate.asking) return;
     const { settings } = this.sequencer;
-    this.attempt.begin();
+    this.marking.closeSummary();
     this.gate.ask({ mode: settings.mode, hands: settings.hands }, (allowed) => {
-      const keys = this.earlyKeys.splice(0);
+      const { firstKey } = this.intake;
+      const early = this.intake.release(this.output.now());
       if (allowed) {
         this.playing = true;
-        this.sequencer.start(this.attempt.paused, keys[0]);
+        this.sequencer.start(this.marking.paused, firstKey);
         this.counter.start(this.sequencer.settings);
-        for (const midi of keys) if (this.playing) this.sequencer.mode.press(midi, this.output.now());
+        this.marking.start();
+        for (const played of early) if (this.playing) this.intake.give(played, this.sequencer.mode);
       }
       this.update();
     });
@@ -98,42 +106,53 @@ export class Player extends Observable<PlayerState> {
   }
 
   pause(): void {
-    this.attempt.paused ||= this.playing;
+    const wasPlaying = this.playing;
     this.keys.liftAll();
     this.stop();
+    if (wasPlaying) this.marking.pause();
     this.update();
   }
 
   /** Back to the start of the loop, the passage or the piece, with a clean tally. */
   restart(): void {
-    this.attempt.reset();
-    this.moveTo({ timeline: this.sequencer.transport.timeline, positionMs: 0 });
+    this.marking.end(false);
+    if (this.playing) this.marking.start();
+    this.moveTo(({ timeline }) => ({ timeline, positionMs: 0 }));
   }
 
   seekMeasure(number: number, beat = 0): void {
-    this.moveTo(atBeat(this.sequencer.route.toMeasure(this.sequencer.transport, number), beat));
+    this.moveTo((from) => atBeat(this.sequencer.route.toMeasure(from, number), beat));
   }
 
   seekStep(index: number): void {
-    this.moveTo(this.sequencer.route.toStep(this.sequencer.transport, index));
+    this.moveTo((from) => this.sequencer.route.toStep(from, index));
+  }
+
+  /** The user has turned by hand to the page with these measures. */
+  turnTo(measures: Loop): void {
+    this.sequencer.mode.turnTo?.(measures);
+    this.update();
   }
 
   /** With no loop, the music goes on in the whole piece, also from a passage. */
   setLoop(loop: Loop | undefined): void {
     const { route, place } = this.sequencer;
     if (loop) {
-      const start = route.enter(place, loop, true);
-      this.attempt.paused = false;
-      this.sequencer.moveTo(start);
+      this.marking.seek();
+      this.sequencer.moveTo(route.enter(place, loop, true));
       this.restartRamp();
-    } else if (this.sequencer.isSection) this.sequencer.carryOn(route.leave(place));
+    } else if (this.sequencer.isSection) {
+      this.marking.settle();
+      this.sequencer.carryOn(route.leave(place));
+    }
     this.update();
   }
 
   /** Prepares a try that plays these measures once, started by `play` or a key. `end` brings its result. */
   setPassage(measures: Loop, settings: Partial<Settings>): void {
     this.stop();
-    this.attempt.summary = undefined;
+    this.marking.end(false);
+    this.marking.summary = undefined;
     this.set(settings);
     this.sequencer.moveTo(this.sequencer.route.enter(this.sequencer.place, measures, false));
     this.restart();
@@ -145,7 +164,10 @@ export class Player extends Observable<PlayerState> {
     const settings = withChanges(old, changes);
     const restarts = settings.mode !== old.mode && (this.playing || this.gate.asking);
     if (restarts) this.stop();
-    if (settings.mode !== old.mode) this.attempt = new Attempt(this.output);
+    if (settings.mode !== old.mode) {
+      this.marking.end(false);
+      this.marking.summary = undefined;
+    } else if (changesPart(old, settings) || changesRoute(old, settings)) this.marking.settle();
     const changesHands = this.playing && settings.hands !== old.hands;
     if (changesHands) this.counter.stop(old);
     this.sequencer.apply(settings);
@@ -162,50 +184,63 @@ export class Player extends Observable<PlayerState> {
   readonly setMetronomeVolume = (metronomeVolume: number) => this.set({ metronomeVolume });
 
   clearWeakMeasures(): void {
-    this.weak = new WeakMeasures({});
+    this.marking.weak = new WeakMeasures({});
     this.update();
   }
 
   dismissSummary(): void {
-    this.attempt.summary = undefined;
+    this.marking.summary = undefined;
     this.update();
   }
 
   /** The one way in for notes, from any source. `atMs` is on the clock of `output`. */
   input(note: NoteInput): void {
     const { midi, down, source } = note;
-    const { mode, settings } = this.sequencer;
-    if (down) this.keys.press(note, source === 'screen' || (source === 'midi' && settings.soundsMidi));
+    if (down) this.keys.press(note, source === 'screen' || (source === 'midi' && this.sequencer.settings.soundsMidi));
     else this.keys.lift(midi);
+    this.take({ ...note, atMs: Math.min(note.atMs, this.output.now()) });
+  }
 
-    if (down && this.attempt.takesKeys) {
-      if (this.playing) mode.press(midi, Math.min(note.atMs, this.output.now()));
-      else if (this.gate.asking || mode.startsOn(midi, this.attempt.paused)) {
-        this.earlyKeys.push(midi);
-        this.play();
-      }
-    }
-    this.update();
+  /** Every key that a microphone may have heard, awaited or not. */
+  hear(strike: Required<Strike>): void {
+    this.take({ ...strike, down: true, source: 'microphone' });
+  }
+
+  pedal(input: PedalInput): void {
+    this.keys.pedal((this.intake.isPedalDown = input.pedal));
+    this.take(input);
+  }
+
+  /** The keys that are likely to come next, for a microphone. */
+  expectedKeys(): readonly number[] {
+    return this.sequencer.mode.expectedKeys?.() ?? [];
   }
 
   /** Schedules the sound that has come due, then tells the views what changed. */
   update(): void {
-    if (this.sequencer.mode.ended) return this.finish();
-    if (this.playing) this.sequencer.mode.pump();
+    const { mode } = this.sequencer;
+    if (this.playing && mode.ended) return this.finish();
+    if (this.playing && mode.isIdle) return this.pause();
+    if (this.playing) mode.pump();
     this.publish(reconcile(this.state, this.read()));
   }
 
+  private take(played: Played): void {
+    const { mode, settings } = this.sequencer;
+    const isKey = 'midi' in played && played.down;
+    if (traitsOf(settings.mode).takesNotes && (!isKey || this.marking.takesKeys)) {
+      if (this.playing) this.intake.give(played, mode);
+      else if (this.gate.asking || (isKey && mode.startsOn(played, this.marking.paused))) {
+        this.intake.keep(played);
+        this.play();
+      } else if (!isKey) this.intake.give(played, mode);
+    }
+    this.update();
+  }
+
   private record(verdict: Verdict): void {
-    const { route, chords, settings } = this.sequencer;
-    const { scorecard } = this.attempt;
-    const { chord, wrongKey } = verdict;
-    scorecard.add(verdict);
-    this.counter.count(verdict);
-    if (wrongKey !== undefined) this.keys.flash(wrongKey);
-    if (!chord) return;
-    const faults = this.weak.add(verdict, chord, chords, settings.hands);
-    if (faults > 0) scorecard.setWeak({ step: route.wholeIndex(chord.step), measure: chord.measure, faults });
-    else if (!this.weak.hands[chord.measure]) scorecard.setMended(chord.measure);
+    this.counter.count(tallyOf([verdict]));
+    this.marking.record(verdict);
   }
 
   /** A speed ramp begins again with each new loop, and with each hand that has to play it. */
@@ -214,44 +249,43 @@ export class Player extends Observable<PlayerState> {
     if (route.loop && settings.ramp) this.sequencer.apply({ ...settings, tempoPct: settings.ramp.fromPct });
   }
 
-  private moveTo(place: Place): void {
-    this.attempt.paused = false;
-    this.sequencer.moveTo(place);
+  private moveTo(find: (from: Place) => Place): void {
+    this.marking.seek();
+    this.sequencer.moveTo(find(this.sequencer.transport));
     this.update();
   }
 
   private stop(): void {
     this.gate.cancel();
-    this.earlyKeys = [];
+    this.intake.release(0);
     if (!this.playing) return;
     this.playing = false;
+    this.marking.settle();
     this.sequencer.moveTo(this.sequencer.place);
     this.counter.stop(this.sequencer.settings);
   }
 
   private finish(): void {
-    const { chords, settings } = this.sequencer;
-    const { takesNotes } = traitsOf(settings.mode);
+    const { mode } = this.sequencer.settings;
     this.stop();
-    const result = takesNotes ? this.attempt.scorecard.result(chords, this.score.playOrder) : undefined;
-    this.attempt.summary = result;
+    const result = (this.marking.summary = this.marking.end(true));
     this.restart();
-    this.events.emit('end', { mode: settings.mode, result });
+    this.events.emit('end', { mode, result });
   }
 
   private read(): PlayerState {
-    const { attempt, playing, keys } = this;
+    const { marking, playing, keys } = this;
     return {
-      ...readMusic(this.sequencer, attempt.takesKeys || !playing),
+      ...readMusic(this.sequencer, marking.takesKeys || !playing),
+      ...marking.tally,
       playing,
       starting: this.gate.asking,
-      hits: attempt.scorecard.total.hits,
-      misses: attempt.scorecard.total.misses,
       keysDown: keys.down,
       wrongKeys: playing ? keys.flashing : [],
-      summary: attempt.summary,
-      weakMeasures: this.weak.numbers,
-      weakHands: this.weak.hands,
+      summary: marking.summary,
+      pausedResult: marking.pausedResult,
+      weakMeasures: marking.weak.numbers,
+      weakHands: marking.weak.hands,
     };
   }
 }

@@ -1,5 +1,6 @@
 import type { Cue } from '../practice/mode';
-import type { Result, Tally } from '../practice/scorecard';
+import type { Result } from '../practice/scorecard';
+import type { Tally } from '../practice/verdict';
 import type { WeakHands } from '../practice/weakMeasures';
 import { pulseAt } from '../timeline/beats';
 import type { Chord } from '../timeline/chords';
@@ -39,6 +40,8 @@ export interface PlayerState extends MusicState, Tally {
   wrongKeys: readonly number[];
   /** Set when a mode that takes notes reaches the end. */
   summary: Result | undefined;
+  /** How a paused try has gone so far. Playing or seeking clears it. */
+  pausedResult: Result | undefined;
   /** The measures whose latest playing went badly, and with which hands. */
   weakMeasures: readonly number[];
   weakHands: WeakHands;

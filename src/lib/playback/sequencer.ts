@@ -1,7 +1,7 @@
 import { RAMP_STEP_PCT, RESTART_INTERVAL_MS } from '../../constants/playback';
 import type { AudioOutput } from '../audio/output';
 import type { Mode, ModeContext } from '../practice/mode';
-import type { Verdict } from '../practice/scorecard';
+import type { Verdict } from '../practice/verdict';
 import type { ScoreDocument } from '../score/schema';
 import { entryCountIn, NO_COUNT_IN } from '../timeline/beats';
 import { chordsOf, type Chord } from '../timeline/chords';
@@ -10,7 +10,8 @@ import { plays, pulseOn, type Timeline } from '../timeline/timeline';
 import { Laps } from './laps';
 import { Metronome } from './metronome';
 import { MODES, traitsOf } from './modes';
-import { routeOptionsOf, type Settings } from './settings';
+import { changesPart, routeOptionsOf, type Settings } from './settings';
+import { SteadyClick } from './steadyClick';
 import { Transport } from './transport';
 
 /** Keeps the transport, the metronome and the mode at one position, and applies the settings to them. */
@@ -24,6 +25,7 @@ export class Sequencer implements ModeContext {
   moves = 0;
 
   private readonly laps = new Laps();
+  private readonly click: SteadyClick;
   private chordsFor?: Timeline;
   private startedAtMs = -Infinity;
 
@@ -32,10 +34,12 @@ export class Sequencer implements ModeContext {
     readonly clock: AudioOutput,
     public settings: Settings,
     readonly report: (verdict: Verdict) => void,
+    readonly flash: (midi: number) => void,
   ) {
     this.route = new Route(score, routeOptionsOf(settings));
     this.transport = new Transport(clock, this.route.whole);
     this.metronome = new Metronome(clock, this.transport);
+    this.click = new SteadyClick(clock);
     this.findChords();
     this.mode = MODES[settings.mode].create(this);
     this.apply(settings);
@@ -52,16 +56,17 @@ export class Sequencer implements ModeContext {
 
   apply(settings: Settings): void {
     const { transport, metronome, place, settings: old } = this;
-    const { tempoPct, hands, mode, keyRange, otherHandVolume } = (this.settings = settings);
+    const { tempoPct, hands, mode, otherHandVolume } = (this.settings = settings);
     if (mode !== old.mode) this.mode = MODES[mode].create(this);
     metronome.enabled = settings.metronome;
     metronome.volume = settings.metronomeVolume;
     metronome.alwaysCountsIn = settings.countIn;
     transport.delayMs = settings.soundDelayMs;
-    if (transport.rate !== tempoPct / 100) transport.setRate(tempoPct / 100);
+    if (!settings.metronome) this.click.stop();
+    if (!traitsOf(mode).follows && transport.rate !== tempoPct / 100) transport.setRate(tempoPct / 100);
     transport.setVolumes((note) => (plays(hands, note) ? Number(this.mode.sounds(note)) : otherHandVolume[mode]));
 
-    const changesChords = hands !== old.hands || keyRange !== old.keyRange || mode !== old.mode;
+    const changesChords = changesPart(old, settings);
     if (changesChords) this.chordsFor = undefined;
     const moved = this.route.setOptions(place, routeOptionsOf(settings));
     if (mode !== old.mode || (changesChords && traitsOf(mode).takesNotes)) this.moveTo(moved ?? place);
@@ -77,6 +82,7 @@ export class Sequencer implements ModeContext {
     this.moves++;
     this.transport.stopAt(place);
     this.metronome.stop();
+    this.click.stop();
     this.findChords();
     this.mode.reset();
   }
@@ -101,6 +107,10 @@ export class Sequencer implements ModeContext {
     return this.laps.at({ timeline: this.transport.timeline, positionMs });
   }
 
+  newLap(): void {
+    this.laps.startNew();
+  }
+
   run(countsIn: boolean): void {
     const { timeline, positionMs } = this.transport;
     const countIn = countsIn ? entryCountIn(pulseOn(timeline, positionMs), positionMs) : NO_COUNT_IN;
@@ -115,17 +125,27 @@ export class Sequencer implements ModeContext {
   }
 
   endLap(reachedMs: number, passes: (lap: number) => boolean): void {
-    const { settings, transport } = this;
-    const { ramp, tempoPct } = settings;
+    const { transport } = this;
     const ended = this.laps.end({ timeline: transport.timeline, positionMs: reachedMs });
-    if (!ended || !passes(ended.lap) || !ramp || tempoPct >= ramp.toPct) return;
-    this.settings = { ...settings, tempoPct: Math.min(ramp.toPct, tempoPct + RAMP_STEP_PCT) };
-    transport.setRate(this.settings.tempoPct / 100, ended.seamMs);
+    if (ended && passes(ended.lap) && this.speedUp()) transport.setRate(this.settings.tempoPct / 100, ended.seamMs);
+  }
+
+  speedUp(): boolean {
+    const { ramp, tempoPct } = this.settings;
+    if (!ramp || !this.route.loop || tempoPct >= ramp.toPct) return false;
+    this.settings = { ...this.settings, tempoPct: Math.min(ramp.toPct, tempoPct + RAMP_STEP_PCT) };
+    return true;
   }
 
   schedule(): void {
     this.transport.pump();
     this.metronome.pump();
+  }
+
+  clickSteadily(): void {
+    const { metronome, tempoPct, metronomeVolume } = this.settings;
+    const { timeline, positionMs } = this.transport;
+    if (metronome) this.click.pump(pulseOn(timeline, positionMs), tempoPct / 100, metronomeVolume);
   }
 
   private findChords(): void {

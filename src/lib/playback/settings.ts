@@ -1,5 +1,5 @@
 import { DEFAULT_METRONOME_VOLUME, SOUND_DELAY_MS, TEMPO_PCT } from '../../constants/playback';
-import type { KeyRange } from '../keyboard/noteInput';
+import type { KeyRange, NoteSource } from '../keyboard/noteInput';
 import { clamp } from '../numbers';
 import type { WeakHands } from '../practice/weakMeasures';
 import type { Loop } from '../timeline/passes';
@@ -30,6 +30,8 @@ export interface Settings {
   /** How long sound takes to reach the ear. The picture and the marking wait as long. */
   soundDelayMs: number;
   expression: boolean;
+  /** What the user plays on. */
+  source: NoteSource;
   /** The keys of the user's instrument. In play-along, notes beyond them play by themselves. */
   keyRange: KeyRange | undefined;
   /** Sounds the notes of a MIDI keyboard, for one that is silent by itself. */
@@ -53,16 +55,20 @@ export const DEFAULT_SETTINGS: Settings = {
   countIn: false,
   loopRest: false,
   ramp: undefined,
-  otherHandVolume: { listen: 0, playAlong: 1 },
+  otherHandVolume: { listen: 0, playAlong: 1, follow: 1 },
   soundDelayMs: 0,
   expression: true,
+  source: 'screen',
   keyRange: undefined,
   soundsMidi: false,
 };
 
 const validTempo = (pct: number) => clamp(pct, TEMPO_PCT.min, TEMPO_PCT.max);
 
-/** Numbers are held to their limits. A new ramp begins at its first tempo, unless the tempo is given too. */
+/**
+ * Numbers are held to their limits, and only a real piano is followed. A new ramp begins at its first tempo, unless
+ * the tempo is given too.
+ */
 export function withChanges(old: Settings, changes: Partial<Settings>): Settings {
   const next = { ...old, ...changes };
   const { ramp, otherHandVolume } = changes;
@@ -71,6 +77,7 @@ export function withChanges(old: Settings, changes: Partial<Settings>): Settings
     const volumes = Object.entries(otherHandVolume).map(([mode, volume]) => [mode, clamp(volume, 0, 1)]);
     next.otherHandVolume = { ...old.otherHandVolume, ...Object.fromEntries(volumes) };
   }
+  if (traitsOf(next.mode).follows && next.source === 'screen') next.mode = 'playAlong';
   const rampStart = ramp?.fromPct === old.ramp?.fromPct ? undefined : ramp?.fromPct;
   return {
     ...next,
@@ -80,7 +87,17 @@ export function withChanges(old: Settings, changes: Partial<Settings>): Settings
   };
 }
 
+/** Whether the user is to play other notes, or on something else. */
+export function changesPart(old: Settings, next: Settings): boolean {
+  return (['hands', 'keyRange', 'mode', 'source'] as const).some((name) => old[name] !== next[name]);
+}
+
 export function routeOptionsOf({ expression, metronome, mode, loopRest }: Settings): RouteOptions {
   const isStrict = metronome || traitsOf(mode).takesNotes;
   return { rendering: expression ? (isStrict ? 'strict' : 'free') : 'plain', loopRest };
+}
+
+export function changesRoute(old: Settings, next: Settings): boolean {
+  const [before, after] = [routeOptionsOf(old), routeOptionsOf(next)];
+  return before.rendering !== after.rendering || before.loopRest !== after.loopRest;
 }

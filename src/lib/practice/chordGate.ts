@@ -5,8 +5,8 @@ import type { Chord } from '../timeline/chords';
 import { Cursor, type Entry } from '../timeline/cursor';
 import { notesAt, plays, pulseOn } from '../timeline/timeline';
 import type { ModeContext, TransportControl } from './mode';
-import type { Timing, Verdict } from './scorecard';
 import { Tolerance } from './tolerance';
+import type { Timing, Verdict } from './verdict';
 
 /** A verdict, with its chord's position in place of a lap. */
 export type Judgement = Omit<Verdict, 'chord' | 'lap'> & { chord: Entry<Chord> | undefined };
@@ -84,7 +84,9 @@ export class ChordGate {
   /** Gives no judgement on a key that is neither wrong nor the last of its chord. */
   press(midi: number, atMs: number): Judgement | undefined {
     const { awaited, tolerance } = this;
-    if (this.isWrong(midi)) return { chord: this.nearestChord(atMs), hits: 0, misses: 1, wrongKey: midi };
+    if (this.isWrong(midi)) {
+      return { chord: this.nearestChord(atMs), notes: [{ verdict: 'wrong', midi, atMs }], isFinished: false };
+    }
     if (!awaited?.item.keys.has(midi)) {
       tolerance.struck(midi, true);
       return undefined;
@@ -96,9 +98,12 @@ export class ChordGate {
     if (this.takenAt(atMs).length < keys.size) return undefined;
 
     const timing = this.timing();
+    const notes = [...this.struckAt].map(([key, struckMs]) => {
+      return { verdict: 'right', midi: key, atMs: struckMs, written: keys.get(key) } as const;
+    });
     tolerance.finished(awaited);
     this.goOnFrom(awaited, atMs);
-    return { chord: awaited, hits: keys.size, misses: 0, timing };
+    return { chord: awaited, notes, isFinished: true, timing };
   }
 
   /** The last chord played or the awaited one, which is expected its written distance after the last. */

@@ -3,8 +3,9 @@ import { inRange, type Chord } from '../timeline/chords';
 import type { Entry } from '../timeline/cursor';
 import type { PlayedNote } from '../timeline/playedNotes';
 import { ChordGate, type Judgement } from './chordGate';
-import type { Cue, Mode, ModeContext } from './mode';
+import { NO_CUE, type Cue, type Key, type Mode, type ModeContext } from './mode';
 import { Opening } from './opening';
+import { hasFault, tallyOf } from './verdict';
 
 /** The user plays the chosen hands, and the music waits for each of their chords. */
 export class PlayAlong implements Mode {
@@ -35,7 +36,7 @@ export class PlayAlong implements Mode {
     const { awaited, open, holding, takenKeys, isSpread } = this.gate;
     const dueNotes = [...(awaited?.item.keys.values() ?? [])];
     const awaitedKeys = dueNotes.map((note) => note.midi);
-    return { dueNotes, isOpen: open, waiting: holding, awaitedKeys, takenKeys, isChordSpread: isSpread };
+    return { ...NO_CUE, dueNotes, isOpen: open, waiting: holding, awaitedKeys, takenKeys, isChordSpread: isSpread };
   }
 
   /** Notes that the user's instrument lacks play by themselves. */
@@ -48,10 +49,15 @@ export class PlayAlong implements Mode {
     this.opening = undefined;
   }
 
-  /** Any key starts a try. A paused one needs an awaited key, or the first key of its loop or passage. */
-  startsOn(midi: number, isPaused: boolean): boolean {
+  /**
+   * Any key starts a try, though no stray sound does. A paused one needs an awaited key, or the first key of its loop
+   * or passage.
+   */
+  startsOn({ midi, source, probability }: Key, isPaused: boolean): boolean {
     const { chords, isSection } = this.context;
-    return !isPaused || this.gate.awaits(midi) || (isSection && new Opening(chords).fits(midi));
+    if (probability !== undefined) return false;
+    if (this.gate.awaits(midi)) return true;
+    return isPaused ? isSection && new Opening(chords).fits(midi) : source !== 'microphone';
   }
 
   /** Starts at the awaited chord if `firstKey` is one of its keys and may be played. */
@@ -71,17 +77,19 @@ export class PlayAlong implements Mode {
     this.gate.pump();
   }
 
-  press(midi: number, atMs: number): void {
+  press(key: Key): void {
     const { context, gate } = this;
+    const { midi, atMs } = key;
     const opening = (this.opening = this.opening?.fits(midi) ? this.opening : undefined);
     // While the keys fit both the opening and the music at the pause, the music goes on from the pause.
     if (opening && (opening.isUntouched ? !gate.awaits(midi) : gate.isWrong(midi))) {
-      return this.restartLap(opening, midi, atMs);
+      return this.restartLap(opening, key);
     }
 
     if (!context.transport.running) context.run(false);
     const judgement = gate.press(midi, atMs);
-    opening?.press(midi, judgement?.hits ?? 0);
+    opening?.press(midi, judgement ? tallyOf([judgement]).hits : 0);
+    if (judgement && !judgement.isFinished) context.flash(midi);
     if (judgement) this.report(judgement);
   }
 
@@ -95,23 +103,26 @@ export class PlayAlong implements Mode {
   }
 
   /** The keys since the pause were the opening, so they count towards a new lap. None is a hit twice. */
-  private restartLap({ played, next, struck, hits: earned }: Opening, midi: number, atMs: number): void {
+  private restartLap({ played, next, struck, hits: earned }: Opening, key: Key): void {
     this.moveTo(0);
     let keys = 0;
     for (const item of played) {
       keys += item.keys.size;
       const hits = clamp(keys - earned, 0, item.keys.size);
-      this.report({ chord: { item, atMs: item.atMs }, hits, misses: 0, timing: 'onTime' });
+      const notes = [...item.keys].slice(0, hits).map(([midi, written]) => {
+        return { verdict: 'right', midi, atMs: key.atMs, written } as const;
+      });
+      this.report({ chord: { item, atMs: item.atMs }, notes, isFinished: true, timing: 'onTime' });
     }
     this.moveTo((next as Chord).atMs);
-    for (const key of [...struck, midi]) this.press(key, atMs);
+    for (const midi of [...struck, key.midi]) this.press({ ...key, midi });
   }
 
   private report({ chord, ...judgement }: Judgement): void {
     const lap = this.lapOf(chord);
     const count = this.laps.get(lap) ?? { chords: 0, hasFault: false };
-    if (judgement.timing) count.chords++;
-    count.hasFault ||= judgement.misses > 0 || judgement.timing === 'stop';
+    if (judgement.isFinished) count.chords++;
+    count.hasFault ||= hasFault(judgement);
     this.laps.set(lap, count);
     this.context.report({ ...judgement, chord: chord?.item, lap });
   }

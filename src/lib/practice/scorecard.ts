@@ -1,33 +1,30 @@
 import { WEAK_PASSAGES } from '../../constants/playback';
+import type { NoteSource } from '../keyboard/noteInput';
 import type { Chord } from '../timeline/chords';
 import { joinRuns, type Loop } from '../timeline/passes';
-
-export interface Tally {
-  hits: number;
-  misses: number;
-}
-
-/** A `stop` kept the music waiting for a beat or more. */
-export type Timing = 'onTime' | 'early' | 'late' | 'stop';
-
-/** A finished chord, with its timing, or a wrong key. */
-export interface Verdict extends Tally {
-  /** For a wrong key, the nearest in time. There is none where the chosen hands only rest. */
-  chord: Chord | undefined;
-  lap: number;
-  timing?: Timing;
-  /** A key to flash red. */
-  wrongKey?: number;
-}
+import type { Hands } from '../timeline/timeline';
+import { NoteResults, type MeasureResult, type NoteResult } from './noteResults';
+import { tallyOf, type Tally, type Timing, type Verdict } from './verdict';
 
 /** A stretch of the played order that went badly. As a loop it plays exactly its `measures`. */
 export interface WeakPassage extends Loop {
   measures: number[];
 }
 
-/** How a try went. */
-export interface Result extends Tally {
-  /** How many chords were played with each timing. */
+/** How a try was played. */
+export interface Conditions {
+  mode: 'playAlong' | 'follow';
+  source: NoteSource;
+  hands: Hands;
+  /** It reached the end, and was not paused or dropped. */
+  ended: boolean;
+}
+
+/** How a try went. Its hits are its right notes, and its misses the wrong and the missed ones. */
+export interface Result extends Tally, Conditions {
+  notes: NoteResult[];
+  measures: MeasureResult[];
+  /** How many chords were played with each timing. Follow me counts only stops. */
   timing: Record<Timing, number>;
   /** Whether no measure was left out. */
   whole: boolean;
@@ -40,18 +37,22 @@ export interface Result extends Tally {
 /** In whole percent, rounded down so that 100 means all. The result must have a hit. */
 export const accuracyOf = ({ hits, misses }: Tally) => Math.floor((100 * hits) / (hits + misses));
 
-export function inTimeOf({ timing: { onTime, early, late, stop } }: Result): number {
+/** Undefined where no chord was timed against the app's tempo. */
+export function inTimeOf({ timing: { onTime, early, late, stop } }: Result): number | undefined {
+  if (onTime + early + late === 0) return undefined;
   return Math.floor((100 * onTime) / (onTime + early + late + stop));
 }
 
-export type Counts = Tally & Record<Timing, number>;
+export type Counts = Tally & Record<Timing | 'chords', number>;
 
-export const noCounts = (): Counts => ({ hits: 0, misses: 0, onTime: 0, early: 0, late: 0, stop: 0 });
+export const noCounts = (): Counts => ({ hits: 0, misses: 0, chords: 0, onTime: 0, early: 0, late: 0, stop: 0 });
 
-export function count(counts: Counts, { hits, misses, timing }: Verdict): void {
+export function count(counts: Counts, verdict: Verdict): void {
+  const { hits, misses } = tallyOf([verdict]);
   counts.hits += hits;
   counts.misses += misses;
-  if (timing) counts[timing]++;
+  if (verdict.isFinished) counts.chords++;
+  if (verdict.timing) counts[verdict.timing]++;
 }
 
 /** A step of the whole piece's played order, and the faults of its latest weak playing. */
@@ -91,12 +92,17 @@ function weakPassagesOf(weakSteps: readonly WeakStep[], order: readonly number[]
 /** The figures of one try. */
 export class Scorecard {
   readonly total = noCounts();
+  readonly byNote = new NoteResults();
   private readonly played = new Set<number>();
   private readonly weakSteps = new Map<number, WeakStep>();
 
-  add(verdict: Verdict): void {
+  /** `step` is that of the verdict's chord in the whole piece. */
+  add(verdict: Verdict, step: number): void {
+    const { chord, isFinished } = verdict;
     count(this.total, verdict);
-    if (verdict.chord && verdict.timing) this.played.add(verdict.chord.measure);
+    if (!chord) return;
+    this.byNote.add(verdict, chord, step);
+    if (isFinished || tallyOf([verdict]).hits > 0) this.played.add(chord.measure);
   }
 
   setWeak(weakStep: WeakStep): void {
@@ -110,15 +116,18 @@ export class Scorecard {
   }
 
   /** `chords` are all that there were to play, and `order` is the whole piece's. */
-  result(chords: readonly Chord[], order: readonly number[]): Result {
-    const { hits, misses, ...timing } = this.total;
+  result(chords: readonly Chord[], order: readonly number[], conditions: Conditions): Result {
+    const { hits, misses, onTime, early, late, stop } = this.total;
     const ascending = (numbers: Iterable<number>) => [...new Set(numbers)].sort((a, b) => a - b);
     const skipped = ascending(chords.map((chord) => chord.measure)).filter((number) => !this.played.has(number));
     const weakSteps = [...this.weakSteps.values()].sort((a, b) => a.step - b.step);
     return {
+      ...conditions,
       hits,
       misses,
-      timing,
+      notes: [...this.byNote.notes],
+      measures: this.byNote.measures,
+      timing: { onTime, early, late, stop },
       whole: skipped.length === 0,
       played: joinRuns(ascending(this.played), (run, next) => !skipped.some((gap) => gap > run.to && gap < next)),
       weakMeasures: ascending(weakSteps.map(({ measure }) => measure)),

@@ -1,7 +1,8 @@
 import { firstIndex } from '../numbers';
 import type { Chord } from '../timeline/chords';
 import type { Hands } from '../timeline/timeline';
-import { count, noCounts, type Counts, type Verdict } from './scorecard';
+import { count, noCounts, type Counts } from './scorecard';
+import type { Verdict } from './verdict';
 
 /** By measure number, the hands whose latest playing of it went badly. */
 export type WeakHands = Readonly<Record<number, Hands>>;
@@ -46,7 +47,7 @@ export class WeakMeasures {
     const visit = this.visitOf(verdict.lap, chord, chords);
     count(visit.counts, verdict);
     const { misses, onTime, early, late, stop } = visit.counts;
-    const isWhole = onTime + early + late + stop >= visit.chords.length;
+    const isWhole = visit.counts.chords >= visit.chords.length;
     const faults = misses + stop + Number(isWhole && early + late > Math.max(1, onTime));
 
     const { measure } = chord;

@@ -16,6 +16,8 @@ export const displaySchema = orEmpty(
     /** Unset, it goes by the piece's difficulty. */
     fallingNotes: z.boolean().optional().catch(undefined),
     turnsAsPlayed: z.boolean().catch(false),
+    /** Whether Follow me highlights the place. */
+    showsPlace: z.boolean().catch(true),
     knowsFullScreen: z.boolean().catch(false),
   }),
 );
@@ -25,7 +27,9 @@ export const playerSettingsSchema = orEmpty(
   z.object({
     metronomeVolume: z.number().catch(DEFAULTS.metronomeVolume),
     countIn: z.boolean().catch(DEFAULTS.countIn),
-    otherHandVolume: z.object({ listen: z.number(), playAlong: z.number() }).catch(DEFAULTS.otherHandVolume),
+    otherHandVolume: z
+      .object({ listen: z.number(), playAlong: z.number(), follow: z.number().catch(DEFAULTS.otherHandVolume.follow) })
+      .catch(DEFAULTS.otherHandVolume),
     soundDelayMs: z.number().catch(DEFAULTS.soundDelayMs),
     expression: z.boolean().catch(DEFAULTS.expression),
   }),

@@ -1,6 +1,6 @@
 import { MEASURES_AHEAD } from '../../constants/reading';
 import { Observable } from '../observable';
-import { stepForMeasure } from '../timeline/passes';
+import { stepForMeasure, type Loop } from '../timeline/passes';
 import type { PlayerState } from '../playback/playerState';
 import { stepAfter } from '../timeline/timeline';
 import { playedTurn, writtenTurn, type Direction, type Visit } from './handTurns';
@@ -25,6 +25,12 @@ export interface Reading {
 /** The place of a manual page turn, if it took the playing position off screen. */
 export function turnedAwayTo({ view, current, turnedTo }: Reading): Visit | undefined {
   return slotOf(view.slots, current.tile) ? undefined : turnedTo;
+}
+
+/** The first and the last measure on screen. */
+export function measuresShown({ view }: Reading): Loop | undefined {
+  const numbers = view.slots.flatMap(({ tile }) => tile.fragments.map(({ measure }) => measure.number));
+  return numbers.length > 0 ? { from: Math.min(...numbers), to: Math.max(...numbers) } : undefined;
 }
 
 function aheadOf(viewport: Viewport, { timeline, step, beat }: Music): Ahead {

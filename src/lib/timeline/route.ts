@@ -29,7 +29,7 @@ export class Route {
   private section?: Section;
 
   constructor(
-    private readonly score: ScoreDocument,
+    readonly score: ScoreDocument,
     private options: RouteOptions,
   ) {}
 

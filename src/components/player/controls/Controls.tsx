@@ -6,7 +6,7 @@ import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
-import { SessionsLeftBadge } from '../../upgrade/SessionsLeftBadge';
+import { ModePicker } from './ModePicker';
 import { PlayButton } from './PlayButton';
 import { TempoStepper } from './TempoStepper';
 import { Toggle } from './Toggle';
@@ -14,7 +14,6 @@ import { Toggle } from './Toggle';
 export function Controls({ loopPicker }: { loopPicker: LoopPicker }) {
   const { player, score } = useOpenScore();
   const metronome = usePlayerState((state) => state.metronome);
-  const takesNotes = usePlayerState((state) => state.takesNotes);
   const looping = usePlayerState((state) => state.loop !== undefined);
 
   if (!score.playable) {
@@ -50,15 +49,7 @@ export function Controls({ loopPicker }: { loopPicker: LoopPicker }) {
         onPress={loopPicker.toggle}
         testID="loop"
       />
-      <Toggle
-        icon="gesture-tap"
-        label={PLAYER.playAlong}
-        on={takesNotes}
-        onPress={() => player.setMode(takesNotes ? 'listen' : 'playAlong')}
-        testID="play-along"
-      >
-        <SessionsLeftBadge />
-      </Toggle>
+      <ModePicker />
     </View>
   );
 }

@@ -3,14 +3,16 @@ import { PLAYER } from '../../../constants/strings/player';
 import { useOpenScore } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import { useKeyboardParts } from '../../../hooks/player/useKeyboardParts';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 import { OptionGroup, OptionRow, StepperRow, SwitchRow } from './OptionRows';
 
 export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
   const { score } = useOpenScore();
-  const [{ noteSize, keyboard, turnsAsPlayed }, change] = useDisplay();
+  const [{ noteSize, keyboard, turnsAsPlayed, showsPlace }, change] = useDisplay();
   const parts = useKeyboardParts();
+  const follows = usePlayerState((state) => state.follows);
   const sizeIndex = NOTE_SIZES.indexOf(noteSize);
   return (
     <OptionGroup title={PLAYER.reading}>
@@ -43,6 +45,15 @@ export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
           on={parts.fallingNotes}
           onChange={(on) => change({ fallingNotes: on })}
           testID="show-falling-notes"
+        />
+      )}
+      {follows && (
+        <SwitchRow
+          label={PLAYER.showsPlace}
+          hint={PLAYER.showsPlaceHint}
+          on={showsPlace}
+          onChange={(on) => change({ showsPlace: on })}
+          testID="show-place"
         />
       )}
       <SwitchRow

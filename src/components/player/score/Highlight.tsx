@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
+import { useDisplay } from '../../../hooks/player/useDisplay';
 import { useReading } from '../../../hooks/player/useReader';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
@@ -41,10 +42,14 @@ export function Highlight({ reader, shown }: Props) {
   const drawnAs = (wanted: unknown) => shown.find(({ fragment }) => fragment === wanted);
   const current = drawnAs(useReading(reader, (reading) => reading.current.fragment));
   const landing = drawnAs(useReading(reader, (reading) => reading.landing));
+  const [{ showsPlace }] = useDisplay();
+  const isLit = usePlayerState(
+    (state) => !state.follows || !state.playing || (showsPlace && state.certainty !== 'lost'),
+  );
   return (
     <>
       {landing && <View style={[styles.landing, boxStyle(landing.box)]} testID="landing" />}
-      {current && (
+      {current && isLit && (
         <View
           accessible
           role="img"
@@ -53,7 +58,7 @@ export function Highlight({ reader, shown }: Props) {
           testID="current-measure"
         />
       )}
-      {current && <Cursor reader={reader} drawn={current} />}
+      {current && isLit && <Cursor reader={reader} drawn={current} />}
     </>
   );
 }
