@@ -1,5 +1,5 @@
 import { Evidence } from '../../src/lib/hearing/evidence';
-import { runNetwork, type Layers } from '../../src/lib/hearing/network';
+import type { Network } from '../../src/lib/hearing/network';
 import { HOP_MS, Spectrogram } from '../../src/lib/hearing/spectrogram';
 import { ECHO_MS } from '../../src/lib/hearing/transcriber';
 import { Tuning } from '../../src/lib/hearing/tuning';
@@ -11,16 +11,18 @@ import type { TrainingTake } from './takes';
 const AGE_MS = { unsure: 12, from: 35, to: 125, stale: 150 };
 /** The share of a network's examples of a key not struck that are kept. */
 const KEPT = { first: 0.06, second: 0.5 };
+const FEW_NOTES = 25;
 
 /** Adds a take's examples for the first network or, given that one, for the second. */
-export function collect(take: TrainingTake, random: Random, examples: Examples, first?: Layers): void {
+export function collect(take: TrainingTake, random: Random, examples: Examples, first?: Network): void {
   const sound = new Spectrogram();
-  const [evidence, tuning] = [new Evidence(sound), new Tuning(sound)];
-  // Some takes are heard as a first note is, with the tuning read from each frame alone.
+  const tuning = new Tuning(sound);
+  let evidence = new Evidence(sound);
+  // Some takes are heard as a first note is: the tuning is read from each frame alone, and the past is often forgotten.
   const trust = Math.abs(take.cents) < 42 ? random.pick([0, 1, 1]) : 1;
   const knownCents = take.cents + 4 * random.normal();
-  // Where nobody plays, one mistake is too many.
-  const caution = take.notes.length === 0 ? 2 : 1;
+  // Where little or nothing is played, each mistake is noticed.
+  const weight = first && take.notes.length < FEW_NOTES ? 2.5 : 1;
   let nowMs = 0;
   sound.push(take.samples, () => {
     nowMs += HOP_MS;
@@ -30,12 +32,13 @@ export function collect(take: TrainingTake, random: Random, examples: Examples, 
       const note = recent.findLast((each) => each.midi === midi);
       const age = nowMs - (note?.atMs ?? 0);
       if (own.some((sound) => sound.midi === midi)) return;
-      if (!note && random.chance(kept)) examples.add(inputs(), false, (first ? caution : 0.5) / kept);
-      if (note && age >= AGE_MS.from && age <= AGE_MS.to) examples.add(inputs(), true, 1);
+      if (!note && random.chance(kept)) examples.add(inputs(), false, (first ? weight : 0.5) / kept);
+      if (note && age >= AGE_MS.from && age <= AGE_MS.to) examples.add(inputs(), true, weight);
     };
     if (trust === 0) tuning.update(nowMs);
+    if (trust === 0 && recent.length === 0 && random.chance(0.15)) evidence = new Evidence(sound);
     const candidates = evidence.update({ cents: trust ? knownCents : tuning.cents, trust, own }, (inputs, midi) => {
-      if (first) return runNetwork(first, inputs);
+      if (first) return first.run(inputs);
       add(midi, KEPT.first, () => inputs);
       return -Infinity;
     });

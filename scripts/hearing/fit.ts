@@ -94,7 +94,7 @@ function standardise({ size, inputs, struck }: Examples) {
   return { means, factors };
 }
 
-/** Fits a network with hidden layers of these sizes, in the form that `runNetwork` takes. */
+/** Fits a network with hidden layers of these sizes, in the form that `Network` takes. */
 export function fit(examples: Examples, hidden: number[], steps: number, random: Random): number[][][] {
   const { size, inputs, struck, weights } = examples;
   const { means, factors } = standardise(examples);

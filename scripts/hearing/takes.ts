@@ -171,10 +171,11 @@ export async function trainingTakes(): Promise<(seed: number) => TrainingTake> {
       mix(sound, other, ((rms(sound) || 1) * gainAt(random.between(-20, -3))) / (rms(other) || 1));
     }
     colour(sound, random);
+    // A digital piano's cable brings no room, and a recorder's noise gate no noise.
     const room = {
       reverbSec: 0.25 * 2 ** random.between(0, kind === 'music' ? 3 : 2),
-      reverbDb: random.between(-16, 5),
-      noiseDb: random.between(kind === 'drill' ? -35 : -50, -12),
+      reverbDb: random.chance(0.12) ? -80 : random.between(-16, 5),
+      noiseDb: random.chance(0.15) ? -120 : random.between(kind === 'drill' ? -35 : -50, -12),
       bassHertz: 30 * 2 ** random.between(0, 3.4),
       peakDb: random.between(-45, 3),
     };

@@ -163,10 +163,10 @@ export class Follower {
     return isLastWritten && silentMs >= END_MS.beforeRepeat + (held.nextMs - held.positionMs) / held.tempo;
   }
 
-  /** The best account of each onset so far, with hindsight. Onsets that fitted nowhere have none. */
-  path(): Hypothesis[] {
+  /** The best account of each onset from that one on, with hindsight. Onsets that fitted nowhere have none. */
+  path(fromOnset = 0): Hypothesis[] {
     const path: Hypothesis[] = [];
-    for (let at = this.search?.best; at; at = at.previous) path.push(at);
+    for (let at = this.search?.best; at && at.onset >= fromOnset; at = at.previous) path.push(at);
     return path.reverse();
   }
 

@@ -24,11 +24,13 @@ export class Detector {
 
   constructor(sampleRate: number, practice: Practice) {
     const [likelyStrikes, awaitedKeys] = [new LikelyStrikes(), new AwaitedKeys()];
+    const expected = () => [...practice.awaited(), ...(practice.expected?.() ?? [])];
     this.transcriber = new Transcriber(sampleRate, {
-      expected: () => [...practice.awaited(), ...(practice.expected?.() ?? [])],
+      expected,
       ownSounds: (fromMs, toMs) => practice.ownSounds(fromMs, toMs),
       onFrame(keys, nowMs) {
-        for (const strike of likelyStrikes.next(keys, nowMs)) practice.onLikelyStrike?.(strike);
+        for (const strike of likelyStrikes.next(keys, keys.length > 0 ? expected() : [], nowMs))
+          practice.onLikelyStrike?.(strike);
         const awaited = practice.awaited();
         const struck = awaitedKeys.next(keys, awaited, nowMs);
         if (awaited.length > 0) for (const { midi, atMs } of struck) practice.onStrike(midi, atMs);

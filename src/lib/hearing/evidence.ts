@@ -38,7 +38,7 @@ const SECOND_INPUTS = [
 ];
 
 /** The second network hears at most so many keys of a frame, and none that the first finds less likely than this. */
-const CANDIDATES = { most: 10, leastLogOdds: -4 };
+const CANDIDATES = { most: 9, leastLogOdds: -3.5 };
 const REGISTERS = [30, 54, 72, 90, 112];
 const TICK_KEYS = TICK_PITCHES.map((hertz) => midiAt(hertz));
 const TINY = 1e-18;
@@ -92,10 +92,14 @@ export class Evidence {
     return candidates.slice(0, CANDIDATES.most).map(({ midi }) => midi);
   }
 
-  /** The second network's inputs. */
+  get sceneSize(): number {
+    return this.scene.length;
+  }
+
+  /** The second network's inputs, of which the scene comes first. */
   describe(midi: number): number[] {
     const isTick = this.ownTick && TICK_KEYS.some((key) => Math.abs(key - midi) < 0.8);
-    return this.inputs(midi, SECOND_INPUTS).concat(this.scene, isTick ? ONE : 0);
+    return this.scene.concat(this.inputs(midi, SECOND_INPUTS), isTick ? ONE : 0);
   }
 
   private inputs(midi: number, places: readonly number[]): number[] {

@@ -6,6 +6,8 @@ export const PROBABILITY = {
   /** A key this likely is told at once. A less likely one waits for the next frame, and one below `least` is dropped. */
   atOnce: 0.6,
   least: 0.15,
+  /** The same for a key that is not expected. It may be called wrong, so it is worth the wait. */
+  unexpected: 0.99,
   /** A key this likely, in one frame or as the mean of two, shows that the piano is being played. */
   piano: 0.97,
   pianoTwice: 0.8,
@@ -20,7 +22,7 @@ export class LikelyStrikes {
   private pianoHeardMs = -Infinity;
   private readonly toldAt = new Map<number, number>();
 
-  next(keys: readonly KeyGuess[], nowMs: number): Required<Strike>[] {
+  next(keys: readonly KeyGuess[], expected: readonly number[], nowMs: number): Required<Strike>[] {
     const { last, waiting, toldAt } = this;
     this.last = keys;
     const isPiano = ({ midi, probability }: KeyGuess) =>
@@ -43,7 +45,8 @@ export class LikelyStrikes {
     for (const key of [...keys].sort((a, b) => b.probability - a.probability)) {
       const { midi, probability } = key;
       if (probability < PROBABILITY.least || nowMs - (toldAt.get(midi) ?? -Infinity) < FRESH_MS) continue;
-      if (isPlaying && probability >= PROBABILITY.atOnce) tell(midi, probability, nowMs);
+      if (isPlaying && probability >= (expected.includes(midi) ? PROBABILITY.atOnce : PROBABILITY.unexpected))
+        tell(midi, probability, nowMs);
       else this.waiting.push(key);
     }
     return strikes;

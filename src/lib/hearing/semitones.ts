@@ -45,6 +45,8 @@ const MARGIN = { below: 16, above: 48 };
 const TINY = 1e-18;
 /** A partial is looked for this far from its place, as a share of its frequency: 40 cents. */
 const REACH = 0.023;
+/** Levels far below the loudest, 60 dB, are alike whether they are noise or silence. */
+const FLOOR = 0.03;
 const MOST = 2 * ONE - 1;
 
 const PLACES = Array.from({ length: HIGHEST + 1 }, (_, midi) => hertzOf(midi) / BIN_HERTZ);
@@ -88,8 +90,6 @@ function exactPlace(frames: readonly Frame[], bin: number, near: number): number
   return turn + 2 * Math.round((near - turn) / 2);
 }
 
-const contrast = (a: number, b: number) => ((MOST * (a - b)) / (a + b)) | 0;
-
 /** Fills in each semitone's features from `level` to `drift`. */
 export function measureSemitones({ frames }: Spectrogram, cents: number, table: number[]): void {
   const [now, ago1, ago2, ago3, ago4] = frames.map(({ powers }) => powers) as [
@@ -99,7 +99,10 @@ export function measureSemitones({ frames }: Spectrogram, cents: number, table: 
     Float32Array,
     Float32Array,
   ];
-  const scale = MOST / (levelOf(Math.max(...frames.map(({ loudest }) => loudest))) + TINY);
+  const loudest = levelOf(Math.max(...frames.map((frame) => frame.loudest))) + TINY;
+  const scale = MOST / loudest;
+  const floor = FLOOR * loudest;
+  const contrast = (a: number, b: number) => ((MOST * (a - b)) / (a + b + floor)) | 0;
   const ratio = 2 ** (cents / 1200);
   for (let midi = LOWEST; midi <= HIGHEST; midi++) {
     const place = (PLACES[midi] as number) * ratio;
@@ -113,7 +116,7 @@ export function measureSemitones({ frames }: Spectrogram, cents: number, table: 
       most = power;
       bin = next;
     }
-    const level = levelOf(now[bin] as number) + TINY;
+    const level = levelOf(now[bin] as number);
     const level1 = levelOf(ago1[bin] as number);
     const level2 = levelOf(ago2[bin] as number);
     const level3 = levelOf(ago3[bin] as number);
@@ -136,7 +139,7 @@ export function measureSemitones({ frames }: Spectrogram, cents: number, table: 
     let at = rowOf(midi);
     table[at++] = (scale * level) | 0;
     table[at++] = (scale * nearness * gain) | 0;
-    table[at++] = level > around ? ((MOST * (1 - Math.abs(sharpness)) * gain) / level) | 0 : 0;
+    table[at++] = level > around ? ((MOST * (1 - Math.abs(sharpness)) * gain) / (level + floor)) | 0 : 0;
     table[at++] = (scale * nearness * Math.min(level, surprise2, surprise3)) | 0;
     table[at++] = contrast(level, level1);
     table[at++] = contrast(level, level2);

@@ -1,7 +1,7 @@
 import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
 import type { OwnSound } from '../playback/soundLog';
 import { Evidence } from './evidence';
-import { probabilityOf, runNetwork } from './network';
+import { Network, probabilityOf } from './network';
 import { Resampler } from './resampler';
 import { RATE, Spectrogram } from './spectrogram';
 import { Tuning } from './tuning';
@@ -14,6 +14,9 @@ export const HEARING_MS = 55;
 export const FRESH_MS = 110;
 /** Keys that are this likely teach the tuning. */
 const SURE = 0.9;
+
+const FIRST = new Network(weights.first);
+const SECOND = new Network(weights.second);
 
 /** How likely it is that a key was struck from 35 to 125 ms ago. */
 export interface KeyGuess {
@@ -57,10 +60,12 @@ export class Transcriber {
     const { tuning, evidence, listener } = this;
     const own = listener.ownSounds(nowMs - ECHO_MS, nowMs);
     tuning.update(nowMs);
-    const keys = evidence
-      .update({ cents: tuning.cents, trust: tuning.trust, own }, (inputs) => runNetwork(weights.first, inputs))
-      .filter((midi) => !own.some((sound) => sound.midi === midi))
-      .map((midi) => ({ midi, probability: probabilityOf(runNetwork(weights.second, evidence.describe(midi))) }));
+    const candidates = evidence
+      .update({ cents: tuning.cents, trust: tuning.trust, own }, (inputs) => FIRST.run(inputs))
+      .filter((midi) => !own.some((sound) => sound.midi === midi));
+    const inputs = candidates.map((midi) => evidence.describe(midi));
+    const logOdds = SECOND.runAll(inputs, evidence.sceneSize);
+    const keys = candidates.map((midi, at) => ({ midi, probability: probabilityOf(logOdds[at] as number) }));
     const sure = keys.filter(({ probability }) => probability > SURE).map(({ midi }) => midi);
     const shift = sure.length > 0 ? tuning.learn(sure, listener.expected(), nowMs) : 0;
     for (const key of keys) key.midi += shift;

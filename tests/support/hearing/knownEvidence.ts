@@ -1,5 +1,5 @@
 import { Evidence } from '../../../src/lib/hearing/evidence';
-import { runNetwork, type Layers } from '../../../src/lib/hearing/network';
+import { Network, type Layers } from '../../../src/lib/hearing/network';
 import { RATE, Spectrogram } from '../../../src/lib/hearing/spectrogram';
 import { madeUpRecordings, sampledPiano } from './pianos';
 import { Random } from './random';
@@ -20,13 +20,14 @@ export function knownEvidence(first: Layers, second: Layers) {
   const conditions = { cents: CENTS, trust: 1, own: [{ midi: 45, startMs: 400, endMs: 900 }] };
   const sound = new Spectrogram();
   const evidence = new Evidence(sound);
+  const firstNetwork = new Network(first);
   let firstInputs: number[] = [];
   sound.push(throughRoom(dry, RATE, ROOM, new Random(1)), () =>
     evidence.update(conditions, (inputs, midi) => {
       if (midi === KEY) firstInputs = [...inputs];
-      return runNetwork(first, inputs);
+      return firstNetwork.run(inputs);
     }),
   );
   const secondInputs = evidence.describe(KEY);
-  return { firstInputs, secondInputs, logOdds: runNetwork(second, secondInputs) };
+  return { firstInputs, secondInputs, logOdds: new Network(second).run(secondInputs) };
 }
