@@ -9,3 +9,4 @@ export const ACCOUNT_LIMITS = {
 /** For one score. Its photos count together. */
 export const MAX_SCORE_BYTES = 100 * MB;
 export const MAX_SCORE_PAGES = 600;
+export const MAX_TITLE_LENGTH = 200;

@@ -28,9 +28,11 @@ export const picturePageSchema = pageChoiceSchema.extend({
 export const sourcePageSchema = z.object({ sourcePage: ordinal, url: z.string(), ...pixels });
 
 /** `page` counts `pages`, and `box` is in fractions of that page. */
-export const pictureSystemSchema = measurePlaceSchema
-  .pick({ page: true, box: true, space: true })
-  .extend({ sourcePage: ordinal });
+export const pictureSystemSchema = measurePlaceSchema.pick({ page: true, box: true, space: true }).extend({
+  sourcePage: ordinal,
+  /** As fractions of the page's width. */
+  barlines: z.array(z.number()).optional(),
+});
 
 /** The same for every layout. */
 export const pictureDocumentSchema = scoreSummarySchema.extend({

@@ -40,6 +40,8 @@ export const scoreSummarySchema = z.object({
   revision: z.string().optional(),
   /** From 0 to 100. The higher, the better known. */
   popularity: z.int().optional(),
+  /** Set on a user's own score, made from MusicXML or from pictures. Its category and difficulty mean nothing. */
+  own: z.enum(['notes', 'pictures']).optional(),
 });
 
 export const scoreListSchema = z.object({
