@@ -18,14 +18,22 @@ export const pageChoiceSchema = z.object({
 /** A page as it is read: straightened, evened out and trimmed. */
 export const picturePageSchema = pageChoiceSchema.extend({
   ...pixels,
-  /** `[a, b, c, d, e, f]`: (x, y) here is (ax + cy + e, bx + dy + f) on the source page, both in fractions. */
-  toSource: z.array(z.number()).length(6),
+  /** A 3 × 3 projective matrix, row by row, from fractions of this page to fractions of its source page. */
+  toSource: z.array(z.number()).length(9),
+  /** Small, and on white. */
+  thumbnailUrl: z.string(),
   /** Set when no systems could be made out. Its one system is then the whole page. */
   isWhole: z.boolean().optional(),
 });
 
 /** A page of the file, untouched. */
-export const sourcePageSchema = z.object({ sourcePage: ordinal, url: z.string(), ...pixels });
+export const sourcePageSchema = z.object({
+  sourcePage: ordinal,
+  url: z.string(),
+  ...pixels,
+  /** Of the pages that were made from it: one, or one for each half. */
+  thumbnailUrls: z.array(z.string()),
+});
 
 /** `page` counts `pages`, and `box` is in fractions of that page. */
 export const pictureSystemSchema = measurePlaceSchema.pick({ page: true, box: true, space: true }).extend({
