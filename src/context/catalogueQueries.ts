@@ -2,13 +2,13 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { Image } from 'expo-image';
-import { MEMBERS_MEDIA } from '../constants/addresses';
 import { files } from '../lib/adapters/files';
 import { getScore, listComposers, listPath, listScores, listSets, type ScoreFilter } from '../lib/api/catalogue';
 import type { ApiClient, ApiFailure, ApiResult } from '../lib/api/client';
 import { cacheActions, PATH_LIST, rowList } from '../lib/cache/state';
 import { DownloadFolders } from '../lib/downloads/downloadFolders';
 import type { Download } from '../lib/downloads/manifest';
+import { needsToken } from '../lib/images/access';
 import type { Score } from '../lib/score/parse';
 import {
   scoreSummarySchema,
@@ -19,13 +19,22 @@ import {
   type ScoreSet,
   type ScoreSummary,
 } from '../lib/score/schema';
+import { isPictureScore, type PictureScore } from '../lib/userScores/document';
 
 interface ScoreQuery {
   id: string;
   layout: Layout;
   isMember: boolean;
   download: Download | undefined;
+  userId: string | undefined;
+  /** Set when the user's own score has changed since its download, or has none. A new value asks again. */
+  ownRevision?: string;
 }
+
+/** Frozen at the top, the store need not walk its thousands of notes. */
+const opened = (score: Score | PictureScore, userId: string | undefined) => ({
+  data: Object.freeze({ score, userId }),
+});
 
 const folders = new DownloadFolders(files);
 
@@ -41,11 +50,11 @@ function cacheList(dispatch: Dispatch, name: string, summaries: ScoreSummary[]) 
   return { data: null };
 }
 
-/** Its first page loads while the screen renders, unless only a member may fetch it. */
+/** Its first page loads while the screen renders, unless it needs a token. */
 async function getScoreAndPage(api: ApiClient, id: string, layout: Layout, signal: AbortSignal) {
   const result = await getScore(api, id, layout, signal);
   const page = 'data' in result && result.data.pageImageUrls[0];
-  if (page && !page.startsWith(MEMBERS_MEDIA)) void Image.prefetch(api.url(page));
+  if (page && !needsToken(page)) void Image.prefetch(api.url(page));
   return result;
 }
 
@@ -84,18 +93,18 @@ export const catalogueQueries = createApi({
     sets: build.query<ScoreSet[], { composer?: string }>({
       queryFn: ({ composer }, query) => listSets(apiOf(query), composer, query.signal).then(outcome),
     }),
-    score: build.query<Score, ScoreQuery>({
-      async queryFn({ id, layout, isMember, download }, query) {
+    score: build.query<ReturnType<typeof opened>['data'], ScoreQuery>({
+      async queryFn({ id, layout, isMember, download, userId, ownRevision }, query) {
         const saved = download && (await folders.open(download, layout, isMember).catch(() => undefined));
-        // Frozen at the top, the store need not walk its thousands of notes.
-        const fromDevice = saved && { data: Object.freeze(saved) };
+        const fromDevice = saved && opened(saved, userId);
         // A new member must not wait for a downloaded preview to be replaced.
-        if (fromDevice && !(isMember && saved.isPreview)) return fromDevice;
+        const isOutdated = ownRevision || (isMember && saved && !isPictureScore(saved) && saved.isPreview);
+        if (fromDevice && !isOutdated) return fromDevice;
 
         const result = await getScoreAndPage(apiOf(query), id, layout, query.signal);
         if ('data' in result) {
           query.dispatch(cacheActions.received([scoreSummarySchema.parse(result.data)]));
-          return { data: Object.freeze(result.data) };
+          return opened(result.data, userId);
         }
         if (result.error === 'notFound') query.dispatch(cacheActions.notFound(id));
         return fromDevice ?? { error: result.error };

@@ -15,13 +15,14 @@ export function Cover({ url, size }: { url: string; size: number }) {
   return (
     <View aria-hidden style={[styles.cover, square]}>
       <Icon name="music-note" size={size / 3} tone="rule" />
-      <Image
-        key={`${attempt} ${path}`}
-        {...imageProps}
-        accessibilityLabel=""
-        cachePolicy="memory-disk"
-        style={[styles.picture, square, status === 'failed' && styles.hidden]}
-      />
+      {!!path && (
+        <Image
+          key={`${attempt} ${path}`}
+          {...imageProps}
+          accessibilityLabel=""
+          style={[styles.picture, square, status === 'failed' && styles.hidden]}
+        />
+      )}
     </View>
   );
 }

@@ -13,7 +13,6 @@ export function PageImage({ path = '', ...props }: ImageProps & { path: string |
       tintColor={dark ? colours.ink : undefined}
       accessible
       contentFit="fill"
-      cachePolicy="memory-disk"
       // One page is drawn in several strips, and iOS would make a smaller copy for each.
       allowDownscaling={false}
       loading="eager"

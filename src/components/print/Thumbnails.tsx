@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useScore } from '../../hooks/catalogue/useScore';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { isPictureScore } from '../../lib/userScores/document';
 import { Icon } from '../common/Icon';
 import { PageImage } from '../common/PageImage';
 import { Tappable } from '../common/Tappable';
@@ -21,7 +22,7 @@ export function Thumbnails({ id, pageCount, chosen, onToggle }: Props) {
   const styles = useStyles();
   const { score } = useScore(id, 'page');
   const height = useIsShortScreen() ? 88 : 150;
-  const size = { height, width: height * (score ? score.pageSize.width / score.pageSize.height : Math.SQRT1_2) };
+  const shapeOf = (page: number) => score && (isPictureScore(score) ? score.pages[page - 1] : score.pageSize);
   return (
     <FlatList
       horizontal
@@ -34,6 +35,8 @@ export function Thumbnails({ id, pageCount, chosen, onToggle }: Props) {
       contentContainerStyle={styles.pages}
       renderItem={({ item: page }) => {
         const on = chosen.includes(page);
+        const shape = shapeOf(page);
+        const size = { height, width: height * (shape ? shape.width / shape.height : Math.SQRT1_2) };
         return (
           <Tappable role="checkbox" aria-checked={on} aria-label={PRINT.page(page)} onPress={() => onToggle(page)}>
             <View style={[styles.sheet, on ? styles.on : styles.off]}>

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { MEMBERS_MEDIA } from '../../constants/addresses';
 import { useApi } from '../../context/ApiProvider';
+import { mayBeCached, needsToken } from '../../lib/images/access';
 import { ImageLoads } from '../../lib/images/imageLoads';
 
 const loads = new ImageLoads();
@@ -26,7 +26,7 @@ export function useImage(path: string) {
   const source = useMemo(() => {
     const url = api.url(path);
     const uri = hangs > 0 && url !== path ? `${url}?attempt=${hangs}` : url;
-    return path.startsWith(MEMBERS_MEDIA) ? { uri, headers: api.authHeaders() } : uri;
+    return needsToken(path) ? { uri, headers: api.authHeaders() } : uri;
   }, [api, path, hangs]);
 
   return {
@@ -35,6 +35,7 @@ export function useImage(path: string) {
     retry: () => loads.retryFailed(),
     imageProps: {
       source,
+      cachePolicy: mayBeCached(path) ? ('memory-disk' as const) : ('memory' as const),
       onLoad: () => loads.loaded(path),
       onError: () => loads.failed(path),
     },

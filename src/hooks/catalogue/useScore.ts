@@ -2,40 +2,53 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { catalogueQueries } from '../../context/catalogueQueries';
 import { useMembership } from '../../context/MembershipProvider';
+import { userScoreOf } from '../../lib/cache/state';
 import type { Layout } from '../../lib/score/schema';
+import { isPictureScore } from '../../lib/userScores/document';
 import { useDownloads } from '../downloads/useDownloads';
 import { useFailure } from '../useFailure';
+import { useCachedScore } from './useSummaries';
 
 /** The score's download as it was when the screen opened, or as it is now. Undefined until the device is read. */
 function useCopy(id: string, follows: boolean) {
   const ready = useDownloads((state) => state.ready);
+  const userId = useDownloads((state) => state.userId);
   const download = useDownloads((state) => state.saved.get(id));
-  const [copy, setCopy] = useState(ready ? { id, download } : undefined);
-  if (ready && (copy?.id !== id || (follows && copy.download !== download))) setCopy({ id, download });
-  return copy?.id === id ? copy : undefined;
+  const [copy, setCopy] = useState(ready ? { id, userId, download } : undefined);
+  const isCurrent = copy?.id === id && copy.userId === userId;
+  // The files of a user's own score go with it.
+  const hasChanged = copy?.download !== download && (follows || (!download && !!copy?.download?.own));
+  if (ready && (!isCurrent || hasChanged)) setCopy({ id, userId, download });
+  return isCurrent ? copy : undefined;
 }
 
 /**
  * A score from the device if it is there, else from the server, and only its preview if it is not for this user.
  * While another layout loads, the last one stays. A newer download replaces it only if `followsDownload`, as that
- * would restart a piece that is playing.
+ * would restart a piece that is playing. A user's own score follows its edits, and grows as the server works on it.
  */
 export function useScore(id: string, layout: Layout = 'phone', followsDownload = false) {
   const { isVip: isMember, refresh } = useMembership();
   const copy = useCopy(id, followsDownload);
+  const known = useCachedScore(id);
+  const own = userScoreOf(known);
+  const isNewer = own && own.revision !== copy?.download?.revision;
+  const ownRevision = isNewer ? [own.revision, own.status, own.progress?.done].join() : undefined;
   const { data, currentData, error, isFetching, refetch } = catalogueQueries.useScoreQuery(
-    copy ? { ...copy, layout, isMember } : skipToken,
+    copy ? { ...copy, layout, isMember, ownRevision } : skipToken,
     { refetchOnReconnect: false },
   );
 
-  const isRefused = isMember && currentData?.isPreview;
+  const current = currentData?.score;
+  const isRefused = isMember && current && !isPictureScore(current) && current.isPreview;
   useEffect(() => {
     if (isRefused) void refresh();
   }, [isRefused, refresh]);
 
+  const isGone = data?.score.own && (data.userId !== copy?.userId || known?.withdrawn);
   return {
-    score: data?.id === id ? data : undefined,
-    failure: useFailure(isFetching ? undefined : error),
+    score: data?.score.id === id && !isGone ? data.score : undefined,
+    failure: useFailure(isFetching ? undefined : (error ?? (isGone ? 'notFound' : undefined))),
     retry: () => void refetch(),
   };
 }

@@ -4,7 +4,7 @@ import { PAGE_SIZE } from '../../constants/catalogue';
 import { FILE_TIMEOUT_MS } from '../../constants/downloads';
 import { MAX_PATH_LENGTH, PATH_SET } from '../../constants/learn';
 import { lookUpReplySchema } from '../library/schema';
-import { parseScore, type Score } from '../score/parse';
+import type { Score } from '../score/parse';
 import {
   composerSchema,
   scoreListSchema,
@@ -14,6 +14,7 @@ import {
   type Layout,
   type ScoreList,
 } from '../score/schema';
+import { parseDocument, type PictureScore } from '../userScores/document';
 import { validItems } from '../validItems';
 import type { ApiClient, ApiRequest, ApiResult } from './client';
 
@@ -77,9 +78,9 @@ export async function getScore(
   id: string,
   layout: Layout,
   signal?: AbortSignal,
-): Promise<ApiResult<Score>> {
+): Promise<ApiResult<Score | PictureScore>> {
   const get = (isPreview: boolean) =>
-    api.request({ ...documentRequest(id, layout, isPreview), parse: parseScore, signal });
+    api.request({ ...documentRequest(id, layout, isPreview), parse: parseDocument, signal });
   const whole = await get(false);
   return 'error' in whole && whole.error === 'forbidden' ? get(true) : whole;
 }

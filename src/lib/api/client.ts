@@ -42,6 +42,7 @@ export interface ApiRequest<T> {
   /** For a file: `parse` then gets an ArrayBuffer. */
   responseType?: 'arraybuffer';
   timeout?: number;
+  onUploadProgress?(event: { progress?: number }): void;
   /** Takes the server's time from the answer. Not for one that a cache may keep, with its old date. */
   setsClock?: boolean;
 }

@@ -4,7 +4,7 @@ import { isTemporary, type ApiClient, type ApiFailure } from '../api/client';
 import { Emitter } from '../emitter';
 import { Retry } from '../retry';
 import type { Cache } from './cache';
-import { cacheActions, USER_LISTS, userList } from './state';
+import { cacheActions, USER_LISTS, userList, userScoreOf } from './state';
 
 /** Keeps the summaries of one user's scores up to date, and learns which have been withdrawn. */
 export class ScoreLookUp {
@@ -51,7 +51,8 @@ export class ScoreLookUp {
       }));
 
   private ids(): string[] {
-    return [...new Set(USER_LISTS.flatMap((list) => this.cache.list(userList(list, this.userId))))];
+    const ids = new Set(USER_LISTS.flatMap((list) => this.cache.list(userList(list, this.userId))));
+    return [...ids].filter((id) => !userScoreOf(this.cache.score(id)));
   }
 
   /** The first answer gives the catalogue's version. Each score that was looked up at another is then asked for. */

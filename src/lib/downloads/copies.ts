@@ -21,6 +21,7 @@ export function currentCopies(copies: readonly Copy[], owner: string | undefined
 }
 
 export function isStale(download: Download, latest: ScoreSummary, isMember: boolean): boolean {
+  if (download.own === 'pictures') return latest.revision !== download.revision;
   // A lapsed member keeps the whole score, which the server would now replace with its preview.
   if (!isMember && latest.isVip && isWholeVip(download)) return false;
   const lacksMembersPart = isMember && (!isWhole(download) || (!download.hasPdf && !!latest.printPageCount));

@@ -1,7 +1,9 @@
 /** Writes and reads downloads' folders. */
-import { ABANDONED_AFTER_MS } from '../../constants/downloads';
-import { parseScore, type Score } from '../score/parse';
+import pLimit from 'p-limit';
+import { ABANDONED_AFTER_MS, FILES_AT_ONCE } from '../../constants/downloads';
+import type { Score } from '../score/parse';
 import { scoreSummarySchema, type Layout, type ScoreSummary } from '../score/schema';
+import { isPictureScore, parseDocument, pictureUrls, withAddresses, type PictureScore } from '../userScores/document';
 import { currentCopies, type Copy } from './copies';
 import type { FetchedScore } from './fetchScore';
 import type { FileStore } from './fileStore';
@@ -17,6 +19,7 @@ import {
   OWNER_FILE,
   pageFile,
   PDF_FILE,
+  pictureFile,
   sourceSchema,
   variantName,
   type Download,
@@ -44,8 +47,9 @@ export class DownloadFolders {
     return folders.filter((_, at) => owners[at] === owner);
   }
 
-  /** All or nothing. */
-  async save({ score, variants, files }: FetchedScore, owner: string | undefined, now: number): Promise<Download> {
+  /** All or nothing. Pictures that the `older` download has are copied from it. */
+  async save(fetched: FetchedScore, owner: string | undefined, now: number, older?: Download): Promise<Download> {
+    const { score, variants, files, pictures = [] } = fetched;
     const folder = folderPrefix(score.id) + Date.now();
     const bytes = [...files.values()].reduce((sum, content) => sum + content.length, 0);
     const contents = { savedAt: new Date(now).toISOString(), bytes, variants, hasPdf: files.has(PDF_FILE) };
@@ -53,6 +57,7 @@ export class DownloadFolders {
     try {
       if (owner) await this.setOwner(folder, owner);
       for (const [name, content] of files) await this.files.write(`${folder}/${name}`, content);
+      manifest.bytes += await this.savePictures(folder, pictures, older);
       await this.files.write(`${folder}/${MANIFEST_FILE}`, JSON.stringify(manifest));
       return await this.describe(folder, manifest);
     } catch (error) {
@@ -66,12 +71,17 @@ export class DownloadFolders {
   }
 
   /** The score with its pages on the device. A VIP score is a preview for anyone but a member. */
-  async open(download: Download, layout: Layout, isMember: boolean): Promise<Score> {
+  async open(download: Download, layout: Layout, isMember: boolean): Promise<Score | PictureScore> {
     const { folder, variants } = download;
     const isPreview = opensAsPreview(download, isMember);
     const asked = variantName(layout, isPreview);
     const variant = variants.includes(asked) ? asked : variantName('phone', isPreview);
-    const score = parseScore(await this.readDocument(folder, variant));
+    const score = parseDocument(await this.readDocument(folder, variant));
+    if (isPictureScore(score)) {
+      const find = async (url: string) => [url, await this.files.address(`${folder}/${pictureFile(url)}`)] as const;
+      const found = new Map(await Promise.all(pictureUrls(score).map(find)));
+      return withAddresses(score, (url) => found.get(url) ?? url);
+    }
     const addresses = score.pageImageUrls.map((_, index) =>
       this.files.address(`${folder}/${pageFile(variant, index)}`),
     );
@@ -105,6 +115,25 @@ export class DownloadFolders {
   /** What cannot be deleted now is found again by the next `list`. */
   discard(folder: string): Promise<void> {
     return this.remove(folder).catch(() => undefined);
+  }
+
+  /** Resolves to their size. After a failure it waits for the writes under way, so that the folder can be deleted. */
+  private async savePictures(folder: string, pictures: Required<FetchedScore>['pictures'], older?: Download) {
+    const failures: unknown[] = [];
+    let bytes = 0;
+    await pLimit(FILES_AT_ONCE).map(pictures, async ({ name, fetch }) => {
+      if (failures.length > 0) return;
+      try {
+        const kept = older && name !== COVER_FILE && this.files.readBytes(`${older.folder}/${name}`).catch(fetch);
+        const content = await (kept || fetch());
+        await this.files.write(`${folder}/${name}`, content);
+        bytes += content.length;
+      } catch (error) {
+        failures.push(error);
+      }
+    });
+    if (failures.length > 0) throw failures[0];
+    return bytes;
   }
 
   private async read(folder: string): Promise<Copy | undefined> {

@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/client';
 import type { Cache } from '../cache/cache';
-import { cacheActions, userList } from '../cache/state';
+import { cacheActions, userList, userScoreOf } from '../cache/state';
 import { Observable } from '../observable';
 import { currentCopies, isStale, type Copy } from './copies';
 import type { DownloadFolders } from './downloadFolders';
@@ -11,6 +11,8 @@ import { Transfers, type TransferTask } from './transfers';
 export interface DownloadsState {
   /** False until the device has been read. */
   ready: boolean;
+  /** Whose downloads these are. */
+  userId?: string;
   saved: ReadonlyMap<string, Download>;
   /** Where on the device each downloaded cover is, by its address on the server. */
   covers: ReadonlyMap<string, string>;
@@ -68,6 +70,7 @@ export class Downloads extends Observable<DownloadsState> {
     if (this.transfers.isRunning(id)) return;
     if (this.transfers.getState().get(id)?.failure === 'storage') this.forgetDeleted();
     this.editList('queue', id, true);
+    if (userScoreOf(this.cache.score(id))?.status === 'working') return;
     const outcome = await this.transfers.run(id, this.fetch(id));
     if (outcome !== 'interrupted') this.editList('queue', id, false);
   }
@@ -81,8 +84,10 @@ export class Downloads extends Observable<DownloadsState> {
   async refresh(): Promise<void> {
     await this.prepared;
     const stale = [...this.state.saved.values()].filter((download) => {
-      const { summary, version, withdrawn } = this.cache.score(download.id) ?? {};
-      if (!summary || !version || withdrawn || this.transfers.isRunning(download.id)) return false;
+      const known = this.cache.score(download.id);
+      const { summary, version, withdrawn } = known ?? {};
+      const isConfirmed = version || userScoreOf(known)?.status === 'ready';
+      if (!summary || !isConfirmed || withdrawn || this.transfers.isRunning(download.id)) return false;
       return isStale(download, summary, this.user.isMember);
     });
     await Promise.all(stale.map(({ id }) => this.transfers.run(id, this.fetch(id), true)));
@@ -123,6 +128,14 @@ export class Downloads extends Observable<DownloadsState> {
     void this.folders.discard(deleted.folder);
   }
 
+  /** Deletes every copy of one of the user's own scores, with no way back. */
+  async eraseScore(id: string): Promise<void> {
+    const owner = this.user.id;
+    await this.remove(id);
+    if (this.state.deleted?.id === id) this.show({ deleted: undefined });
+    for (const folder of await this.folders.ownedBy(owner, id)) await this.folders.remove(folder);
+  }
+
   /** Rejects if a folder is left. */
   async erase(userId: string): Promise<void> {
     await this.listed;
@@ -141,7 +154,7 @@ export class Downloads extends Observable<DownloadsState> {
       // Whoever became a member meanwhile must get the whole score.
       if (this.user.isMember && !isMember) return this.fetch(id)(signal, onProgress);
       const owner = this.user.id;
-      const download = await this.folders.save(fetched, owner, this.api.clock.now());
+      const download = await this.folders.save(fetched, owner, this.api.clock.now(), this.state.saved.get(id));
       if (signal.aborted) return this.folders.discard(download.folder);
       this.cache.store.dispatch(cacheActions.received([fetched.score]));
       this.keep({ download, owner });
@@ -192,6 +205,6 @@ export class Downloads extends Observable<DownloadsState> {
   private show(changes: Partial<DownloadsState> = {}): void {
     const saved = currentCopies(this.copies, this.user.id);
     const covers = new Map([...saved.values()].map(({ coverUrl, coverAddress }) => [coverUrl, coverAddress]));
-    this.publish({ ...this.state, ...changes, saved, covers });
+    this.publish({ ...this.state, ...changes, userId: this.user.id, saved, covers });
   }
 }

@@ -3,9 +3,9 @@ import pLimit from 'p-limit';
 import { FILES_AT_ONCE } from '../../constants/downloads';
 import { documentRequest, fileRequest, pdfPath } from '../api/catalogue';
 import type { ApiClient, ApiFailure, ApiResult } from '../api/client';
-import { parseScore } from '../score/parse';
 import { scoreSummarySchema, type Layout, type ScoreSummary } from '../score/schema';
-import { COVER_FILE, documentFile, variantName, pageFile, PDF_FILE } from './manifest';
+import { isPictureScore, parseDocument, pictureUrls, type PictureScore } from '../userScores/document';
+import { COVER_FILE, documentFile, variantName, pageFile, PDF_FILE, pictureFile } from './manifest';
 
 export class DownloadError extends Error {
   constructor(readonly failure: ApiFailure) {
@@ -17,6 +17,8 @@ export interface FetchedScore {
   score: ScoreSummary;
   variants: string[];
   files: Map<string, Uint8Array | string>;
+  /** Fetched one by one as they are saved, since a scanned book would not fit in memory. */
+  pictures?: { name: string; fetch(): Promise<Uint8Array> }[];
 }
 
 interface Options {
@@ -35,7 +37,7 @@ async function fetchDocuments(api: ApiClient, id: string, signal: AbortSignal) {
   const get = (layout: Layout, isPreview: boolean) =>
     api.request({
       ...documentRequest(id, layout, isPreview),
-      parse: (json) => ({ variant: variantName(layout, isPreview), json, score: parseScore(json) }),
+      parse: (json) => ({ variant: variantName(layout, isPreview), json, score: parseDocument(json) }),
       signal,
     });
   const whole = await get('phone', false);
@@ -43,9 +45,24 @@ async function fetchDocuments(api: ApiClient, id: string, signal: AbortSignal) {
   const first = dataOf(isRefused ? await get('phone', true) : whole);
 
   const previews = isRefused ? [true] : first.score.isVip ? [false, true] : [false];
-  const layouts: Layout[] = first.score.printPageCount ? ['phone', 'page'] : ['phone'];
+  const layouts: Layout[] = first.score.printPageCount && !isPictureScore(first.score) ? ['phone', 'page'] : ['phone'];
   const [, ...others] = previews.flatMap((isPreview) => layouts.map((layout) => () => get(layout, isPreview)));
   return { first, all: [first, ...(await Promise.all(others.map((getOther) => getOther().then(dataOf))))] };
+}
+
+function picturesOf(api: ApiClient, score: PictureScore, { signal, onProgress }: Options) {
+  if (score.status === 'working') throw new DownloadError('server');
+  const wanted = [
+    { name: COVER_FILE, path: score.coverUrl },
+    ...pictureUrls(score).map((path) => ({ name: pictureFile(path), path })),
+  ];
+  return wanted.map(({ name, path }, index) => ({
+    name,
+    async fetch() {
+      onProgress(index / wanted.length);
+      return dataOf(await api.request({ ...fileRequest(path), signal }));
+    },
+  }));
 }
 
 /** Throws a `DownloadError`. */
@@ -55,6 +72,8 @@ export async function fetchScore(api: ApiClient, id: string, options: Options): 
   const files: FetchedScore['files'] = new Map(
     all.map(({ variant, json }) => [documentFile(variant), JSON.stringify(json)]),
   );
+  const fetched = { score: scoreSummarySchema.parse(first.score), variants: all.map(({ variant }) => variant), files };
+  if (isPictureScore(first.score)) return { ...fetched, pictures: picturesOf(api, first.score, options) };
 
   const wanted = [
     { name: COVER_FILE, path: first.score.coverUrl },
@@ -76,5 +95,5 @@ export async function fetchScore(api: ApiClient, id: string, options: Options): 
   } finally {
     limit.clearQueue();
   }
-  return { score: scoreSummarySchema.parse(first.score), variants: all.map(({ variant }) => variant), files };
+  return fetched;
 }

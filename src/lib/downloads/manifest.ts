@@ -1,6 +1,6 @@
 /** A download is a folder. Its manifest is written last and deleted first, so a folder without one is no download. */
 import * as z from 'zod';
-import type { Layout } from '../score/schema';
+import { scoreSummarySchema, type Layout } from '../score/schema';
 
 export const MANIFEST_FILE = 'download.json';
 /** Holds the user's id; a guest's download has none. It is apart so that signing in never rewrites a manifest. */
@@ -12,6 +12,8 @@ export const PDF_FILE = 'score.pdf';
 export const variantName = (layout: Layout, isPreview: boolean) => (isPreview ? `${layout}-preview` : layout);
 export const documentFile = (variant: string) => `${variant}.json`;
 export const pageFile = (variant: string, index: number) => `${variant}-${index + 1}.webp`;
+/** A score of pictures keeps each under the last part of its address, which never gets other bytes. */
+export const pictureFile = (url: string) => `picture-${url.slice(url.lastIndexOf('/') + 1).replace(/[^\w.]/g, '-')}`;
 
 /** What the files were fetched as. The score's summary is in the cache. */
 export const sourceSchema = z.object({
@@ -19,6 +21,7 @@ export const sourceSchema = z.object({
   revision: z.string().optional(),
   isVip: z.boolean(),
   coverUrl: z.string(),
+  own: scoreSummarySchema.shape.own,
 });
 
 const contents = { savedAt: z.string(), bytes: z.number(), hasPdf: z.boolean() };
