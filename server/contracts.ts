@@ -4,6 +4,7 @@ import type { Settings } from '../src/lib/library/kinds';
 import type { Entitlement } from '../src/lib/membership/entitlement';
 import type { ScoreSummary } from '../src/lib/score/schema';
 import type { Refusal } from './refusal';
+import type { View } from './scores/rendition/rendition';
 import type { Database } from './storage/database';
 
 export interface SignedInUser {
@@ -59,6 +60,14 @@ export interface ScoreLookup {
   catchUp(): Promise<void>;
   /** Changes whenever any score does, and is the same on every server that has caught up. */
   version(): string;
+}
+
+/** From `userScores`. To anyone but its owner, such a score does not exist. */
+export interface OwnScores {
+  /** Those of these that are the caller's own. */
+  lookUp(request: FastifyRequest, ids: string[]): Promise<Listing[]>;
+  /** Answers with a document or the PDF. Resolves to false, having sent nothing, unless the score is the caller's own. */
+  send(reply: FastifyReply, id: string, part: View | 'pdf'): Promise<boolean>;
 }
 
 /** What every subject's plugin is given. */

@@ -1,5 +1,6 @@
 const MB = 1024 * 1024;
 
+export const MAX_NAME_LENGTH = 200;
 export const MAX_UPLOAD_BYTES = 20 * MB;
 export const MAX_UNPACKED_BYTES = 100 * MB;
 export const MAX_MEASURES = 5_000;

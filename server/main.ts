@@ -4,9 +4,9 @@ import { setFlagsFromString } from 'node:v8';
 import { buildApp, SUBJECTS } from './app';
 import { Catalogue } from './catalogue/catalogue';
 import { Publisher } from './catalogue/publishing/publisher';
-import { MAX_WORKERS, WorkerPool } from './catalogue/publishing/workerPool';
+import { BACKGROUND_JOBS, MAX_WORKERS, WorkerPool } from './scores/workers/workerPool';
 import { publishStarters, starterStage } from './catalogue/starters/starters';
-import { BACKGROUND_JOBS, followDatabase, startMaintenance } from './catalogue/maintenance';
+import { followDatabase, startMaintenance } from './catalogue/maintenance';
 import { saveNewToken, readSavedToken } from './http/adminToken';
 import { originOf, readSettings, SetupError } from './settings';
 import { openStorage } from './storage/storage';
@@ -25,9 +25,10 @@ async function main() {
   const adminToken =
     settings.adminToken ?? (await exclusively(async () => readSavedToken(dataDir) ?? saveNewToken(dataDir)));
   const catalogue = await Catalogue.load(db);
-  const publisher = new Publisher(storage, catalogue, new WorkerPool());
+  const workers = new WorkerPool();
+  const publisher = new Publisher(storage, catalogue, workers);
   const ready = Promise.withResolvers<undefined>();
-  const app = await buildApp({ ...settings, adminToken, storage, catalogue, publisher, ready: ready.promise });
+  const app = await buildApp({ ...settings, adminToken, storage, catalogue, publisher, workers, ready: ready.promise });
   followDatabase(catalogue);
 
   await app.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {

@@ -29,6 +29,8 @@ interface AccountContext extends ServerContext {
   membership: Membership;
   settings: UserSettings;
   reserve?: DiskReserve;
+  /** Erases the files that a deleted account's rows named. */
+  eraseFiles(): Promise<void>;
 }
 
 export async function accountRoutes(app: FastifyInstance, context: AccountContext) {
@@ -102,6 +104,7 @@ export async function accountRoutes(app: FastifyInstance, context: AccountContex
     const user = requireUser(request);
     await remove((trx) => closeAccount(trx, user));
     await erase(user.id);
+    await context.eraseFiles();
     return reply.status(204).send();
   });
 }

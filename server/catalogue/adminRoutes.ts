@@ -1,8 +1,8 @@
-import multipart from '@fastify/multipart';
-import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { flag, parseFields } from '../fields';
+import { asAttachment } from '../http/attachment';
+import { acceptOnlyForms } from '../http/form';
 import type { CatalogueContext } from './catalogueContext';
 import { readCorrection, readSubmission } from './publishing/upload';
 import { allRefs, allScores } from './store/scoreQueries';
@@ -15,10 +15,7 @@ interface ById {
 const withdrawalSchema = z.object({ purge: flag.optional() });
 
 export async function adminRoutes(app: FastifyInstance, { db, publisher, requireAdmin }: CatalogueContext) {
-  // Any other body is left unread, so that the routes give their own answers to it.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', (_request, _body, done) => done(null));
-  await app.register(multipart);
+  await acceptOnlyForms(app);
   app.addHook('onRequest', requireAdmin);
 
   app.get('/admin/scores', async (_request, reply) => {
@@ -55,10 +52,6 @@ export async function adminRoutes(app: FastifyInstance, { db, publisher, require
 
   app.get<ById>('/admin/scores/:id/original', async (request, reply) => {
     const { bytes, fileName } = await publisher.original(request.params.id);
-    return reply
-      .type('application/octet-stream')
-      .header('cache-control', 'no-store')
-      .header('content-disposition', contentDisposition(fileName))
-      .send(bytes);
+    return asAttachment(reply, 'application/octet-stream', fileName).header('cache-control', 'no-store').send(bytes);
   });
 }

@@ -5,8 +5,9 @@ import { MAX_QUERY_LENGTH, PAGE_SIZE } from '../../src/constants/catalogue';
 import { category, difficulty, flag, listOf, parseQuery, text, wholeNumber } from '../fields';
 import { answerCache } from '../http/answerCache';
 import { prepareJson, sendJson, sizeOfJson, type PreparedJson } from '../http/preparedJson';
+import { MAX_NAME_LENGTH } from '../limits';
 import type { Catalogue } from './catalogue';
-import { MAX_NAME_LENGTH, MAX_TAG_LENGTH } from './publishing/details';
+import { MAX_TAG_LENGTH } from './publishing/details';
 import { composersAmong, setsAmong } from './search/groups';
 
 const MAX_PAGE_SIZE = 100;

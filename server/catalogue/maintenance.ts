@@ -1,29 +1,15 @@
 /** The catalogue's work in the background. All that it has left to do is in the database, so a kill loses none. */
 import pLimit from 'p-limit';
+import { repeat } from '../repeat';
 import { ENGRAVER_VERSION } from '../scores/engraverVersion';
 import type { Database } from '../storage/database';
 import type { Catalogue } from './catalogue';
 import type { Publisher } from './publishing/publisher';
-import { MAX_WORKERS } from './publishing/workerPool';
+import { BACKGROUND_JOBS } from '../scores/workers/workerPool';
 import { idsEngravedBefore } from './store/scoreQueries';
 
 const FOLLOW_MS = 500;
 const MAINTENANCE_MS = 60 * 60 * 1000;
-
-/** Keeps one worker free for the editor's uploads. */
-export const BACKGROUND_JOBS = Math.max(MAX_WORKERS - 1, 1);
-
-/** Runs a task now, and again a while after each time that it ends. A failure is logged once, until the task recovers. */
-function repeat(what: string, pauseMs: number, task: () => Promise<void>, hasFailed = false) {
-  const again = (failed: boolean) => setTimeout(repeat, pauseMs, what, pauseMs, task, failed).unref();
-  task().then(
-    () => again(false),
-    (error) => {
-      if (!hasFailed) console.error(`${what} failed:`, error);
-      again(true);
-    },
-  );
-}
 
 /** Picks up what other servers change. */
 export const followDatabase = (catalogue: Catalogue) =>

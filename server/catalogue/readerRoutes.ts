@@ -1,13 +1,14 @@
 /** A score's documents, pictures and PDF. */
-import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { LAYOUTS } from '../../src/lib/score/schema';
 import { parseQuery } from '../fields';
 import { answerCache, CACHED_FOR_GOOD } from '../http/answerCache';
+import { asPdf } from '../http/attachment';
 import { noSuchAddress } from '../http/errors';
 import { sendJson, sendTagged, sizeOfJson } from '../http/preparedJson';
 import { Refusal } from '../refusal';
+import type { View } from '../scores/rendition/rendition';
 import { readStored } from '../storage/mediaStore';
 import { authorise, isForAnyone, type Part } from './access';
 import type { CatalogueContext } from './catalogueContext';
@@ -28,14 +29,18 @@ const querySchema = z.object({ layout: z.enum(LAYOUTS, `must be ${LAYOUTS.join('
 
 const notEngravedYet = () => new Refusal('edition_pending', 'This score is being engraved again. Try later.', 503);
 
-export function addReaderRoutes(app: FastifyInstance, { db, media, catalogue, membership }: CatalogueContext) {
+export function addReaderRoutes(app: FastifyInstance, context: CatalogueContext) {
+  const { db, media, catalogue, membership, ownScores } = context;
   const documents = answerCache<PreparedDocument>(48, ({ json }) => sizeOfJson(json));
   const pictures = answerCache<Picture>(32, ({ bytes }) => bytes.length);
   const get = (path: string, handler: (request: Request, reply: FastifyReply) => Promise<unknown>) =>
     app.get(path, { compress: false }, handler);
+  const sentOwn = async ({ params: { id } }: Request, reply: FastifyReply, part: View | 'pdf') =>
+    !catalogue.index.get(id) && ownScores.send(reply, id, part);
 
   const sendDocument = (extent: 'whole' | 'preview') => async (request: Request, reply: FastifyReply) => {
     const view = `${extent}-${parseQuery(querySchema, request.query).layout}` as const;
+    if (await sentOwn(request, reply, view)) return reply;
     const { id, revision } = await catalogue.published(request.params.id);
     const document = await documents(`${id} ${revision} ${view}`, () => loadDocument(db, id, view));
     if (!document) throw notEngravedYet();
@@ -46,14 +51,13 @@ export function addReaderRoutes(app: FastifyInstance, { db, media, catalogue, me
   get('/scores/:id/preview', sendDocument('preview'));
 
   get('/scores/:id/pdf', async (request, reply) => {
+    if (await sentOwn(request, reply, 'pdf')) return reply;
     const score = await catalogue.published(request.params.id);
     await authorise(membership, reply, score, 'pdf');
     const name = (await findScore(db, score.id))?.rendition.pdf;
     if (!name) throw notEngravedYet();
-    reply
-      .type('application/pdf')
-      .header('content-disposition', contentDisposition(`${score.title.replace(/[/\\]/g, '-')}.pdf`));
-    return sendTagged(reply, name, await readStored(media, name));
+    const pdf = await readStored(media, name);
+    return sendTagged(asPdf(reply, score.title), name, pdf);
   });
 
   async function loadPicture(name: string): Promise<Picture | undefined> {

@@ -20,7 +20,8 @@ export async function createServer({ webDir, trustProxy, ready }: ServerOptions)
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
-    requestTimeout: 300_000,
+    // Enough for 100 MB at 1 Mbit/s.
+    requestTimeout: 900_000,
     return503OnClosing: false,
     forceCloseConnections: true,
   });

@@ -81,7 +81,7 @@ export function addCollectionRoutes(app: FastifyInstance, context: LibraryContex
     const { scoreId } = request.params;
     const { position } = bodyOf(request, placedSchema);
     const claim = claimOf(request);
-    await requireScore(context, scoreId);
+    await requireScore(context, request, scoreId);
     await edit(request, async (locked, { id: collectionId, items }) => {
       const held = items.find((item) => item.scoreId === scoreId);
       const item = held ?? { collectionId, scoreId, position: positionAfter(items) };

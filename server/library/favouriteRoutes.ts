@@ -6,7 +6,7 @@ import { idSchema, timeSchema } from '../../src/lib/library/fields';
 import type { Value } from '../../src/lib/library/kinds';
 import type { Claim, Write } from '../../src/lib/library/merge';
 import { Refusal } from '../refusal';
-import { bodyOf, claimAt, claimOf, isId, recordsOf, requireScore, type LibraryContext } from './calls';
+import { bodyOf, claimAt, claimOf, isId, lookUpScores, recordsOf, requireScore, type LibraryContext } from './calls';
 import type { UserRecords } from './lockedRecords';
 import type { Records } from './records';
 
@@ -43,7 +43,14 @@ export function addFavouriteRoutes(app: FastifyInstance, context: LibraryContext
   app.post('/favorites', async (request) => {
     const records = recordsOf(context, request);
     await context.catalogue.catchUp();
-    const known = bodyOf(request, mergeSchema).items.filter(({ scoreId }) => context.catalogue.lookUp([scoreId])[0]);
+    const { items } = bodyOf(request, mergeSchema);
+    const listings = await lookUpScores(
+      context,
+      request,
+      items.map(({ scoreId }) => scoreId),
+    );
+    const ids = new Set(listings.map(({ summary }) => summary.id));
+    const known = items.filter(({ scoreId }) => ids.has(scoreId));
     const now = new Date().toISOString();
     await add(
       records,
@@ -60,7 +67,7 @@ export function addFavouriteRoutes(app: FastifyInstance, context: LibraryContext
   });
 
   app.put<OfScore>('/favorites/:scoreId', async (request, reply) => {
-    await requireScore(context, request.params.scoreId);
+    await requireScore(context, request, request.params.scoreId);
     await add(recordsOf(context, request), [[request.params.scoreId, claimOf(request)]]);
     return reply.status(204).send();
   });

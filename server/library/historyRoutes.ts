@@ -33,7 +33,7 @@ export function addHistoryRoutes(app: FastifyInstance, context: LibraryContext) 
       const { id } = bodyOf(request, identifiedSchema);
       const given = bodyOf(request, KINDS[kind].schema);
       const value = { ...given, ...pastDates(kind, given, Date.now()) };
-      if ('scoreId' in value) await requireScore(context, value.scoreId);
+      if ('scoreId' in value) await requireScore(context, request, value.scoreId);
       const earlier = await recordsOf(context, request).edit(async (locked) => {
         const [held] = await locked.list(kind, id);
         if (!held) await locked.write([{ kind, id, value, madeAt: Date.now() }]);

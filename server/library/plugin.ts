@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { lookUpRequestSchema, syncRequestSchema, type LookUpReply } from '../../src/lib/library/schema';
-import { bodyOf, recordsOf, type LibraryContext } from './calls';
+import { bodyOf, lookUpScores, recordsOf, type LibraryContext } from './calls';
 import { addCollectionRoutes } from './collectionRoutes';
 import { addFavouriteRoutes } from './favouriteRoutes';
 import { addHistoryRoutes } from './historyRoutes';
@@ -8,10 +8,10 @@ import { sync } from './sync';
 
 export async function libraryPlugin(app: FastifyInstance, context: LibraryContext) {
   // Open to guests, whose lists are on their devices only.
-  app.post('/score-lookup', async (request): Promise<LookUpReply> => {
+  app.post('/score-lookup', async (request, reply): Promise<LookUpReply> => {
     const { ids } = bodyOf(request, lookUpRequestSchema);
-    const items = context.catalogue.lookUp(ids).map(({ summary, withdrawn }) => ({ summary, withdrawn }));
-    return { version: context.catalogue.version(), items };
+    reply.header('cache-control', 'no-store');
+    return { version: context.catalogue.version(), items: await lookUpScores(context, request, ids) };
   });
 
   await app.register(async (own) => {

@@ -81,9 +81,9 @@ export const replaceRows = (from: Database, to: Database, tables: Table[]) =>
 export async function mediaNamesIn(db: Database, subjects: SubjectData[]): Promise<Set<string>> {
   const present = new Set((await db.introspection.getTables()).map(({ name }) => name));
   const names = new Set<string>();
-  for (const { table, column } of subjects.flatMap(({ mediaColumns = [] }) => mediaColumns)) {
+  for (const { table, column, ownedBy = column } of subjects.flatMap(({ mediaColumns = [] }) => mediaColumns)) {
     if (!present.has(table)) continue;
-    const query = untyped(db).selectFrom(table).select(column).distinct().where(column, 'is not', null);
+    const query = untyped(db).selectFrom(table).select(column).distinct().where(ownedBy, 'is not', null);
     for (const row of await query.execute()) names.add(String(row[column]));
   }
   return names;

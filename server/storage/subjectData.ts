@@ -4,8 +4,8 @@ import type { Migrations } from './database';
 export interface SubjectData {
   /** Those of all subjects run in order of name. Take the next free number, and never edit a released one. */
   migrations: Migrations;
-  /** The columns that name its files in the media store. */
-  mediaColumns?: { table: string; column: string }[];
+  /** The columns that name its files in the media store. With `ownedBy`, only rows where that column is set count. */
+  mediaColumns?: { table: string; column: string; ownedBy?: string }[];
 }
 
 export const migrationsOf = (subjects: SubjectData[]): Migrations =>

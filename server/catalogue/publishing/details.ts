@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { oneLine } from '../../../src/lib/text';
 import { category, decimal, difficulty, flag, listOf, text, wholeNumber } from '../../fields';
+import { MAX_NAME_LENGTH } from '../../limits';
 
-export const MAX_NAME_LENGTH = 200;
 const MAX_NOTICE_LENGTH = 500;
 export const MAX_TAG_LENGTH = 40;
 const MAX_TAGS = 20;
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
-const blank = (value: unknown) => (typeof value === 'string' && value.trim() === '' ? null : value);
+const blank = (value: unknown) => (typeof value === 'string' && oneLine(value) === '' ? null : value);
 
 /** Left out, a field keeps what is published. Empty, it goes back to what the file says, and is null here. */
 const optional = <Schema extends z.ZodType>(schema: Schema) => z.preprocess(blank, schema.nullable()).optional();

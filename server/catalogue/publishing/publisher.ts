@@ -5,14 +5,14 @@ import type { Database } from '../../storage/database';
 import type { Storage } from '../../storage/storage';
 import type { Catalogue } from '../catalogue';
 import { idByKey, findScore, type ScoreKey, type StoredScore } from '../store/scoreQueries';
-import type { Rendition } from '../store/scoreRecord';
+import { isOutdated, type Rendition } from '../../scores/rendition/rendition';
 import { ScoreStore } from '../store/scoreStore';
 import { choose, chosenDetails, type Precedence } from './choices';
 import type { Details } from './details';
-import type { Upload } from './rendition';
-import { RenditionMaker, isOutdated } from './renditionMaker';
+import type { Upload } from '../../scores/rendition/makeRendition';
+import { RenditionMaker } from './renditionMaker';
 import { receiptFor, type Receipt } from './receipt';
-import type { WorkerPool } from './workerPool';
+import type { WorkerPool } from '../../scores/workers/workerPool';
 
 export interface Correction {
   upload?: Upload;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { summaryOf, UNKNOWN_COMPOSER, type ScoreRecord } from '../store/scoreRecord';
+import { UNKNOWN_COMPOSER } from '../../scores/rendition/rendition';
+import { summaryOf, type ScoreRecord } from '../store/scoreRecord';
 
 /** The answer to a publish or a correction. */
 export const receiptSchema = z.object({

@@ -1,15 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ENGRAVER_VERSION } from '../../scores/engraverVersion';
+import { headingOf, isOutdated, type Rendition } from '../../scores/rendition/rendition';
 import { readStored, type MediaStore } from '../../storage/mediaStore';
-import { headingOf, type Rendition, type ScoreRecord } from '../store/scoreRecord';
+import type { ScoreRecord } from '../store/scoreRecord';
 import type { Artifacts } from '../store/scoreStore';
 import { chosenDetails } from './choices';
 import type { Details } from './details';
-import type { MadeRendition, Upload } from './rendition';
-import { mediaName } from './identity';
-import type { WorkerPool } from './workerPool';
-
-export const isOutdated = (rendition: Rendition) => rendition.engraverVersion < ENGRAVER_VERSION;
+import type { MadeRendition, Upload } from '../../scores/rendition/makeRendition';
+import { mediaName } from '../../scores/rendition/identity';
+import type { WorkerPool } from '../../scores/workers/workerPool';
 
 /** Finds the least work that gives a score the rendition it should have, and has a worker do it. */
 export class RenditionMaker {

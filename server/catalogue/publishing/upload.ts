@@ -4,13 +4,12 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { oneLine } from '../../../src/lib/text';
 import { flag, listOf, parseFields, text } from '../../fields';
-import { MAX_UPLOAD_BYTES } from '../../limits';
-import { Refusal } from '../../refusal';
-import { detailsSchema, FIELDS, MAX_NAME_LENGTH, REQUIRED_FIELDS } from './details';
+import { givenTwice, largerThan, readingForm } from '../../http/form';
+import { MAX_NAME_LENGTH, MAX_UPLOAD_BYTES } from '../../limits';
+import { detailsSchema, FIELDS, REQUIRED_FIELDS } from './details';
 import type { Correction, Submission } from './publisher';
 
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, fieldSize: 8 * 1024, parts: 32 };
-const MAX_FORM_BYTES = LIMITS.fileSize + LIMITS.fieldSize * LIMITS.parts;
 
 const namesAmong = <Name extends string>(names: readonly [Name, ...Name[]]) =>
   listOf(z.enum(names, `may list only ${names.join(', ')}`), names.length);
@@ -27,8 +26,7 @@ const submissionSchema = detailsSchema.extend({
 
 const correctionSchema = submissionSchema.pick({ file: true, origin: true }).extend(detailsSchema.shape).partial();
 
-export const tooLarge = () =>
-  new Refusal('file_too_large', `The file is larger than the limit of ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`, 413);
+export const tooLarge = () => largerThan(MAX_UPLOAD_BYTES);
 
 /** Gives up as soon as the limit is passed, where `toBuffer` alone would wait for the end. */
 async function readFilePart(part: MultipartFile) {
@@ -40,23 +38,13 @@ async function readFilePart(part: MultipartFile) {
 async function readParts(request: FastifyRequest) {
   const form = new Map<string, unknown>();
   for await (const part of request.parts({ limits: LIMITS })) {
-    if (form.has(part.fieldname)) throw new Refusal('bad_field', `${part.fieldname} is given more than once.`, 400);
+    if (form.has(part.fieldname)) throw givenTwice(part.fieldname);
     form.set(part.fieldname, part.type === 'file' ? await readFilePart(part) : part.value);
   }
   return Object.fromEntries(form);
 }
 
-async function readForm(request: FastifyRequest) {
-  if (!request.isMultipart()) throw new Refusal('not_multipart', 'Send the score as multipart/form-data.', 415);
-  if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw tooLarge();
-  return readParts(request).catch((error: NodeJS.ErrnoException) => {
-    // What is left of the upload must be read, or the sender may never get to the answer.
-    request.raw.unpipe().resume();
-    if (error instanceof Refusal) throw error;
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
-    throw new Refusal('bad_form', `The form could not be read: ${error.message}.`, 400);
-  });
-}
+const readForm = (request: FastifyRequest) => readingForm(request, LIMITS, () => readParts(request));
 
 /** A known `ref` needs no file. */
 export async function readSubmission(request: FastifyRequest): Promise<Submission> {

@@ -3,21 +3,11 @@
  * stops using it, so whenever a process dies, the next sweep finds what is left over. Writing and sweeping both run
  * under `exclusively`, so no sweep meets files that another process has yet to commit.
  */
-import pLimit from 'p-limit';
 import type { Database } from '../../storage/database';
-import { FILES_AT_ONCE, type MediaStore } from '../../storage/mediaStore';
+import { forEachFile, type MediaStore } from '../../storage/mediaStore';
 
 /** A replaced file stays this long, for readers who have its score open and for a backup under way. */
 const RETIRED_MEDIA_MS = 24 * 60 * 60 * 1000;
-
-/** Waits for every call even if one fails, so that none outlives the lock. Those not yet begun are skipped. */
-async function forEachFile<File>(files: Iterable<File>, call: (file: File) => Promise<void>) {
-  const failures: unknown[] = [];
-  await pLimit(FILES_AT_ONCE).map(files, async (file) => {
-    if (failures.length === 0) await call(file).catch((error) => failures.push(error));
-  });
-  if (failures.length > 0) throw failures[0];
-}
 
 export async function writeLoose(db: Database, media: MediaStore, files: Map<string, Uint8Array>) {
   if (files.size === 0) return;

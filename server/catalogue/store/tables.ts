@@ -1,12 +1,12 @@
-import type { Category, Layout } from '../../../src/lib/score/schema';
+import type { Category } from '../../../src/lib/score/schema';
+import type { View } from '../../scores/rendition/rendition';
 import type { SubjectData } from '../../storage/subjectData';
 import { firstMigration } from '../migrations/001-catalogue';
 import { editionsMigration } from '../migrations/002-editions';
 
 export type Milestone = 'starters-begun' | 'starters-done' | 'starters-unadopted';
 
-/** One layout of the whole score or of its preview. */
-export type View = `${'whole' | 'preview'}-${Layout}`;
+export type { View };
 
 declare module '../../storage/database' {
   interface Tables {

@@ -1,17 +1,23 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 import { clamp } from '../../../src/lib/numbers';
 import { MAX_ENGRAVING_MS, MAX_WORKER_BYTES } from '../../limits';
 import { Refusal } from '../../refusal';
+import { fairQueue } from './fairQueue';
 import type { Input, Job, Outcome, Output } from './worker';
 
-/** One core is left for answering requests. */
-export const MAX_WORKERS = clamp(availableParallelism() - 1, 1, 4);
+/** One core is left for answering requests. With fewer than two workers, one long job would hold up all others. */
+export const MAX_WORKERS = clamp(availableParallelism() - 1, 2, 4);
+
+/** Keeps one worker free for the uploads that someone is waiting for. */
+export const BACKGROUND_JOBS = MAX_WORKERS - 1;
 
 export const IDLE_WORKER_MS = 5_000;
+
+/** A job's worker died on both tries. */
+export class WorkerDeath extends Error {}
 
 /**
  * Starts workers as jobs need them, and ends those that are idle. They are processes because the rasteriser is native
@@ -19,7 +25,7 @@ export const IDLE_WORKER_MS = 5_000;
  */
 export class WorkerPool {
   /** Jobs wait here and not in the pool, so that the time limit leaves out the wait. */
-  private readonly queue = pLimit(MAX_WORKERS);
+  private readonly queue = fairQueue(MAX_WORKERS);
   private readonly pool: Tinypool;
 
   constructor(private readonly limits = { runningMs: MAX_ENGRAVING_MS, bytes: MAX_WORKER_BYTES }) {
@@ -39,12 +45,15 @@ export class WorkerPool {
     this.pool.on('error', () => this.pool.cancelPendingTasks());
   }
 
-  /** A worker may die for reasons other than the file, so the job is tried once more and then fails with a 500. */
-  run<Name extends Job>(job: Name, input: Input<Name>): Promise<Output<Name>> {
-    return this.queue(async () => {
+  /**
+   * A worker may die for reasons other than the file, so the job is tried once more. Jobs of different owners share the
+   * workers evenly.
+   */
+  run<Name extends Job>(job: Name, input: Input<Name>, owner?: string): Promise<Output<Name>> {
+    return this.queue(owner, async () => {
       const outcome = await this.attempt(job, input).catch(({ message }: Error) => {
         console.error(`An engraving process died (${message}). Its job is tried once more.`);
-        return this.attempt(job, input);
+        return this.attempt(job, input).catch((cause: Error) => Promise.reject(new WorkerDeath(cause.message)));
       });
       if ('value' in outcome) return outcome.value as Output<Name>;
       throw new Refusal(outcome.refusal.code, outcome.refusal.message, outcome.refusal.status);

@@ -2,13 +2,11 @@
 import { gzipSync } from 'node:zlib';
 import { LAYOUTS } from '../../../src/lib/score/schema';
 import { oneLine } from '../../../src/lib/text';
-import { compileScore } from '../../scores/compile';
-import { ENGRAVER_VERSION } from '../../scores/engraverVersion';
-import { drawSheets, makePdf, type Heading } from '../../scores/print';
-import { asName, headingOf, type Rendition } from '../store/scoreRecord';
-import type { Artifacts } from '../store/scoreStore';
-import type { Details } from './details';
+import { compileScore } from '../compile';
+import { ENGRAVER_VERSION } from '../engraverVersion';
+import { drawSheets, makePdf, type Heading } from '../print';
 import { mediaName, uuidOf } from './identity';
+import { asName, headingOf, type ChosenHeading, type Rendition, type View } from './rendition';
 
 export interface Upload {
   bytes: Uint8Array;
@@ -17,7 +15,8 @@ export interface Upload {
 
 export interface MadeRendition {
   rendition: Rendition;
-  artifacts: Artifacts;
+  /** What to store. A reprint has no documents, as they stay the same. */
+  artifacts: { files: Map<string, Uint8Array>; documents?: { view: View; content: Uint8Array }[] };
 }
 
 type Sheets = Record<'whole' | 'preview', Uint8Array>;
@@ -42,8 +41,14 @@ async function print(sheets: Sheets, heading: Heading, { adder, addPage, addSamp
   return { pages, pdf: adder('pdf')(await makePdf(sheets.whole, heading)) };
 }
 
-export async function makeRendition(input: { id: string; upload: Upload; details: Details }): Promise<MadeRendition> {
-  const { id, upload, details } = input;
+export async function makeRendition(input: {
+  id: string;
+  /** What the files' names are made unique by, if not the id. */
+  mediaOwner?: string;
+  upload: Upload;
+  details: ChosenHeading & { bpm?: number | null };
+}): Promise<MadeRendition> {
+  const { id, mediaOwner = id, upload, details } = input;
   const { bytes, fileName } = upload;
   const bpm = details.bpm ?? undefined;
   const trackIds = { right: uuidOf(`${id}/right`), left: uuidOf(`${id}/left`) };
@@ -58,7 +63,7 @@ export async function makeRendition(input: { id: string; upload: Upload; details
     keywords: score.keywords && oneLine(score.keywords),
   };
 
-  const collected = collectFiles(id);
+  const collected = collectFiles(mediaOwner);
   const { files, adder, addPage, addSample } = collected;
   const sheets = { whole: whole.page.sheets, preview: preview.page.sheets };
   const { pages, pdf } = await print(sheets, headingOf(details, { found, fileName }), collected);

@@ -1,15 +1,27 @@
 /** The entry point of an engraving process. */
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../../refusal';
-import { unpack } from '../../scores/musicxml/unpack';
-import { makeRendition, reprint } from './rendition';
-import { fingerprintOf, isSameMusic } from './identity';
+
+/** Loads a module when its first job comes, as the engraver's would delay the first page of a PDF. */
+const jobsOf =
+  <Module>(load: () => Promise<Module>) =>
+  <Name extends keyof Module>(name: Name) =>
+    (async (input: never) => ((await load())[name] as (input: never) => unknown)(input)) as Module[Name];
+
+const identity = jobsOf(() => import('../rendition/compareFiles'));
+const rendition = jobsOf(() => import('../rendition/makeRendition'));
+const pictures = jobsOf(() => import('./pictureJobs'));
+const uploads = jobsOf(() => import('./inspectUpload'));
 
 const jobs = {
-  fingerprint: (bytes: Uint8Array) => fingerprintOf(unpack(bytes)),
-  isSameMusic: ([first, second]: [Uint8Array, Uint8Array]) => isSameMusic(unpack(first), unpack(second)),
-  makeRendition,
-  reprint,
+  fingerprint: identity('fingerprint'),
+  isSameMusic: identity('holdSameMusic'),
+  makeRendition: rendition('makeRendition'),
+  reprint: rendition('reprint'),
+  inspectUpload: uploads('inspectUpload'),
+  preparePages: pictures('preparePages'),
+  pageForPrint: pictures('pageForPrint'),
+  cutPdf: jobsOf(() => import('./cutPdf'))('cutPdf'),
 };
 
 export type Job = keyof typeof jobs;
