@@ -7,7 +7,6 @@ import { SavedDiscover } from './savedDiscover';
 import {
   cacheActions,
   cacheReducer,
-  emptyCache,
   merged,
   scoreIn,
   USER_LISTS,
@@ -17,7 +16,7 @@ import {
   type FoundScore,
 } from './state';
 
-/** Marks that older releases' entries have been taken over. */
+/** Records that older releases' entries have been taken over. */
 const FORMAT = 'format';
 
 /** The part of the store that is not saved: requests in flight and their answers. */
@@ -108,9 +107,19 @@ export class Cache {
     return this.store.getState().cache;
   }
 
+  /** What is in memory is newer, but its download queues hold only what was asked for since the launch. */
+  private takeLateRead(stored: CacheState): void {
+    const added = this.state().lists;
+    this.store.dispatch(cacheActions.restored(stored));
+    for (const [name, ids] of Object.entries(stored.lists)) {
+      if (name.startsWith(userList('queue', ''))) this.setList(name, [...new Set([...ids, ...(added[name] ?? [])])]);
+    }
+    void this.saved.write(this.state());
+  }
+
   private async read(entries: KeyValueStore): Promise<CacheState> {
     await this.discoverLoaded;
-    const stored = await this.saved.read().catch(emptyCache);
+    const stored = await this.saved.read((late) => this.takeLateRead(late));
     if (stored.values[FORMAT]) return stored;
     void this.loaded.then(async () => (await this.saved.write(this.state())) && removeOlderEntries(entries));
     return merged(await readOlderEntries(entries), { ...stored, values: { ...stored.values, [FORMAT]: '1' } });

@@ -29,14 +29,30 @@ export class SavedCache {
   /** The value of each row on the device. State is immutable, so comparing references finds what changed. */
   private readonly saved = new Map<string, unknown>();
   private readonly retry = new Retry(() => void this.write(this.latest));
+  /** Until then a write could replace rows that were never seen. */
+  private isRead = false;
   private latest = emptyCache();
   private writing = Promise.resolve(true);
 
   constructor(private readonly storage: RowStorage) {}
 
-  async read(): Promise<CacheState> {
-    // A row that another tab has reported meanwhile is newer.
-    return this.parse((await this.storage.read()).filter(([key]) => !this.saved.has(key)));
+  /** Gives an empty state if the device cannot be read. It is then tried again, and `onLateRead` gets the rows. */
+  async read(onLateRead: (stored: CacheState) => void): Promise<CacheState> {
+    const take = (rows: Edit[]) => {
+      this.isRead = true;
+      // A row that another tab has reported meanwhile is newer.
+      return this.parse(rows.filter(([key]) => !this.saved.has(key)));
+    };
+    const again: Retry = new Retry(() =>
+      this.storage.read().then(
+        (rows) => onLateRead(take(rows)),
+        () => again.later(),
+      ),
+    );
+    return this.storage.read().then(take, () => {
+      again.later();
+      return emptyCache();
+    });
   }
 
   watch(onOtherTabSaved: (part: CacheState) => void): void {
@@ -50,6 +66,7 @@ export class SavedCache {
   }
 
   private async writeChanges(): Promise<boolean> {
+    if (!this.isRead) return false;
     const rows = rowsOf(this.latest);
     const keys = [...new Set([...rows.keys(), ...this.saved.keys()])].filter(
       (key) => rows.get(key) !== this.saved.get(key),
