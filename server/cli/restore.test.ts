@@ -1,11 +1,13 @@
 /** Under `npm run test:services`, the tests that do not say `local` restore into PostgreSQL and an object store. */
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { caller, signIn } from '../../tests/support/accounts';
 import { backendFor } from '../../tests/support/backend';
 import { expectImages, getJson, listedTitles, published, purge, scratchFolders } from '../../tests/support/catalogue';
 import { runCommand } from '../../tests/support/command';
 import { plainScore } from '../../tests/support/plainScore';
+import { preload } from '../../tests/support/preload';
 import { fixture } from '../../tests/support/releasedAnswers';
 import { RELEASED_ID } from '../../tests/support/releasedData';
 import { startServer } from '../../tests/support/server';
@@ -26,6 +28,7 @@ const collectionsOf = async (server, { token }) =>
 
 /** After the backup, the editor purges the score, Ann signs out on her tablet and adds to her library, and Bob leaves. */
 const backup = join(newFolder(), 'monday');
+const replaced = join(newFolder(), 'friday');
 const dataDir = newDataDir();
 let first, score, media, ann, annsTablet, bob, whileRunning;
 
@@ -43,6 +46,7 @@ beforeAll(async () => {
   await ann.call('POST', '/collections', { name: 'After' });
   await annsTablet.call('POST', '/auth/signout');
   await bob.call('DELETE', '/me');
+  await runCommand('backup', [replaced], settingsFor(dataDir));
   whileRunning = await restore(settingsFor(dataDir), backup);
   await first.kill();
 }, 180_000);
@@ -76,6 +80,36 @@ test('the backup comes back without the deleted account or the ended sign-in, an
   await expectImages(undone, await getJson(undone, `/scores/${later.id}`));
   await undone.stop();
 }, 180_000);
+
+test('after a plain copy is put back, no change to the catalogue takes a version that devices have seen', async () => {
+  const versions = [];
+  for (const title of ['Lost with the disk', 'Corrected']) {
+    const copy = newDataDir();
+    cpSync(backup, copy, { recursive: true });
+    const server = await start({ dataDir: copy, local: true });
+    const { revision } = await published(server, 'c.xml', plainScore({ title }));
+    versions.push([revision, (await caller(server)('POST', '/score-lookup', { ids: [] })).body.version]);
+    await server.stop();
+    await setTimeout(1000);
+  }
+  for (const at of [0, 1]) expect(versions[1][at]).not.toBe(versions[0][at]);
+}, 120_000);
+
+test.each(['before', 'after'])(
+  'a restore that is killed %s the database is replaced leaves nothing behind once it is run again',
+  async (moment) => {
+    const present = newDataDir();
+    cpSync(replaced, present, { recursive: true });
+    const env = settingsFor(present, true);
+    const [, output] = await restore({ ...env, ...preload('killAtSwap'), KILL_AT: moment }, backup);
+    expect(output).toBe('');
+    expect(await restore(env, backup)).toEqual(says(0, /^Restored/));
+    expect(readdirSync(present).join()).not.toMatch(/restore/);
+    const { storedMedia, query } = backendFor(present, true);
+    expect([await storedMedia(), await query('select email from users')]).toEqual([media, [{ email: ann.email }]]);
+  },
+  120_000,
+);
 
 test('onto a new machine, everyone must sign in again, and finds their library', async () => {
   const elsewhere = newDataDir();

@@ -1,5 +1,14 @@
 /** Puts a backup in place of a stopped server's data. Until the last step, that data is only read. */
-import { chmodSync, copyFileSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import {
+  appendFileSync,
+  chmodSync,
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import { basename, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
@@ -95,7 +104,10 @@ export async function restoreBackup<Carried>(
   await requireStopped(settings);
   const hadData = await holdsData(settings);
   // In DATA_DIR, so that the restored database can be renamed into place.
-  const scratch = mkdtempSync(join(dataDir, 'restore.unfinished-'));
+  const scratch = join(dataDir, 'restore.unfinished');
+  rmSync(scratch, { recursive: true, force: true });
+  mkdirSync(scratch, { mode: 0o700 });
+  const journal = join(dataDir, 'restore.files');
   const staged = join(scratch, 'restored');
 
   async function carryInto(restored: Database) {
@@ -122,14 +134,20 @@ export async function restoreBackup<Carried>(
       throw isDamage(error) ? new SetupError(`The backup in ${backup} is damaged.`) : error;
     });
 
+    // If this run is killed, the next one still finds the files that neither database names by then.
+    appendFileSync(journal, `\n${[...replaced, ...names].join('\n')}`, { flush: true, mode: 0o600 });
+
     // A file never changes under its name, so adding these does no harm to the present data.
     const media = mediaStoreFor(settings);
     const lacking = await copyMedia(names, mediaStoreFor({ dataDir: backup }), media);
     await (databaseUrl ? loadIntoPostgres(staged, settings, subjects) : swapDatabase(staged, dataDir));
 
     // No row names these now, so no sweep would ever find them.
-    const unused = [...replaced].filter((name) => !names.has(name));
-    await pLimit(FILES_AT_ONCE).map(unused, media.remove);
+    const unused = readFileSync(journal, 'utf8')
+      .split('\n')
+      .filter((name) => name && !names.has(name));
+    await pLimit(FILES_AT_ONCE).map(new Set(unused), media.remove);
+    rmSync(journal);
     const missing = [];
     for (const name of lacking) if (!(await media.get(name))) missing.push(name);
     return { ...outcome, hadData, files: names.size - missing.length, missing };

@@ -6,6 +6,9 @@ import { mediaOf, summaryOf, type ScoreRecord } from './scoreRecord';
 import { toRow } from './scoreRows';
 import type { View } from './tables';
 
+/** Seconds from here fit PostgreSQL's `integer` until 2094. */
+const REVISIONS_EPOCH = Date.UTC(2026, 0);
+
 /** The files and documents to store for a new or changed rendition. */
 export interface Artifacts {
   files: Map<string, Uint8Array>;
@@ -89,8 +92,10 @@ async function hasConflict(db: Database, { score, basedOn, keys }: Change) {
   return Boolean(!current && ref && (await idByKey(db, ref)));
 }
 
+/** Revisions keep up with the clock, so a restored backup never gives out again those that devices have cached. */
 async function noteChange(db: Database, id: string): Promise<number> {
-  const revision = (await latestRevision(db)) + 1;
+  const seconds = Math.floor((Date.now() - REVISIONS_EPOCH) / 1000);
+  const revision = Math.max((await latestRevision(db)) + 1, seconds);
   await db
     .insertInto('score_changes')
     .values({ score_id: id, revision })
