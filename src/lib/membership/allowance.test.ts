@@ -1,4 +1,4 @@
-import { CLAIM_WAIT_MS, DAY_MS } from '../../constants/membership';
+import { CLAIM_WAIT_MS, DAY_MS, KEPT_SESSIONS } from '../../constants/membership';
 import { ServerClock } from '../api/serverClock';
 import { Allowance } from './allowance';
 
@@ -137,8 +137,15 @@ describe('the clock', () => {
     expect(granted).toEqual([3, 3, 0, 0, 0, 0]);
   });
 
-  test('that was far ahead by mistake costs nothing once it is corrected', async () => {
+  test('set back by any amount renews nothing while there is no server, also after many days forward', async () => {
+    for (let day = 0; day <= KEPT_SESSIONS; day++) await claimOnDay(day, 'abc');
+    for (const day of [0, -3, -400]) expect(await claimOnDay(day, 'd')).toEqual([false]);
+  });
+
+  test('that was far ahead by mistake costs nothing once it is corrected and the server has answered', async () => {
     await claimOnDay(40, 'abc');
+    jest.setSystemTime(NOON);
+    api.clock.set(NOON);
     expect(await claimOnDay(0, 'def')).toEqual([true, true, true]);
   });
 });

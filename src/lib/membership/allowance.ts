@@ -31,17 +31,19 @@ export class Allowance extends Observable<AllowanceState> {
     this.calls = membershipCalls(api);
   }
 
-  /** Tells the views at each midnight. Returns a way to stop. */
+  /** Tells the views at each midnight, and when the server gives its time. Returns a way to stop. */
   start(): () => void {
     let timer: ReturnType<typeof setTimeout>;
+    const tell = () => this.publish({ ...this.state });
     const waitForMidnight = () => {
       clearTimeout(timer);
-      timer = setTimeout(() => this.publish({ ...this.state }), this.today().endsAt - this.now());
+      // A timer of over 24 days would fire at once.
+      timer = setTimeout(tell, Math.min(DAY_MS, this.today().endsAt - this.now()));
     };
-    const unsubscribe = this.subscribe(waitForMidnight);
+    const stops = [this.subscribe(waitForMidnight), this.api.clock.onSet(tell)];
     waitForMidnight();
     return () => {
-      unsubscribe();
+      for (const stop of stops) stop();
       clearTimeout(timer);
     };
   }
@@ -114,7 +116,7 @@ export class Allowance extends Observable<AllowanceState> {
   }
 
   private today() {
-    return dayAt(this.now(), this.state.sessions);
+    return dayAt(this.now(), this.state.sessions, this.api.clock.isConfirmed);
   }
 
   private todays() {

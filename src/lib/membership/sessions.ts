@@ -38,10 +38,13 @@ const visitSchema = z
 
 export const sessionsSchema: z.ZodType<Session[]> = z.array(z.union([sessionSchema, visitSchema]));
 
-/** A day that has begun runs to its end, so neither a clock set back nor another time zone starts a new one. */
-export function dayAt(now: number, sessions: Session[]): Day {
+/**
+ * A day that has begun runs to its end, so neither a clock set back nor another time zone starts a new one. Only the
+ * server can tell a clock that was put right from one that was set back.
+ */
+export function dayAt(now: number, sessions: Session[], isClockConfirmed: boolean): Day {
   const [begun] = sessions
-    .filter(({ endsAt }) => now < endsAt && endsAt <= now + MAX_LEAD_MS)
+    .filter(({ endsAt }) => now < endsAt && (!isClockConfirmed || endsAt <= now + MAX_LEAD_MS))
     .sort((a, b) => a.endsAt - b.endsAt);
   return begun ? { day: begun.day, endsAt: begun.endsAt } : { day: localDay(now), endsAt: endOfDay(now) };
 }
