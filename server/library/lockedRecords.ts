@@ -1,4 +1,5 @@
 import { MAX_LIBRARY_BYTES, MAX_RECORDS } from '../../src/constants/library';
+import { collectionIdOf } from '../../src/lib/library/ids';
 import type { Value } from '../../src/lib/library/kinds';
 import { judge, type Write } from '../../src/lib/library/merge';
 import { freeName, nameKey } from '../../src/lib/library/names';
@@ -66,13 +67,17 @@ export class LockedRecords extends Records {
     const held = await this.held(writes);
     const refused = new Map<Write, Refusal>();
     const [touched, won] = [new Set<string>(), new Set<string>()];
+    let orphans: number | undefined;
 
     for (const write of writes) {
       const key = keyOf(write);
       const current = held.get(key);
       const verdict = judge(current, write);
       if (!verdict) continue;
-      if (!this.count(current, verdict)) {
+      const fits =
+        this.count(current, verdict, MAX_RECORDS) ||
+        this.count(current, verdict, MAX_RECORDS + (orphans ??= await this.orphanedItems()));
+      if (!fits) {
         refused.set(write, new Refusal('library_full', FULL));
         continue;
       }
@@ -94,13 +99,20 @@ export class LockedRecords extends Records {
   }
 
   /** Adds a change to the totals, unless it would need room that is not there. */
-  private count(before: StoredRecord | undefined, after: Pick<Version, 'value'>): boolean {
+  private count(before: StoredRecord | undefined, after: Pick<Version, 'value'>, mostRecords: number): boolean {
     const [was, is, { totals }] = [usageOf(before), usageOf(after), this];
     const exceeds = (name: 'records' | 'bytes', most: number) =>
       is[name] > was[name] && totals[name] + is[name] - was[name] > most;
-    if (exceeds('records', MAX_RECORDS) || exceeds('bytes', MAX_LIBRARY_BYTES)) return false;
+    if (exceeds('records', mostRecords) || exceeds('bytes', MAX_LIBRARY_BYTES)) return false;
     for (const name of ['records', 'removed', 'bytes'] as const) totals[name] += is[name] - was[name];
     return true;
+  }
+
+  /** A deleted collection keeps its items for a later rename. No user can delete them, so they take no room. */
+  private async orphanedItems(): Promise<number> {
+    const deleted = new Set(await this.ids('collection', 'removed'));
+    const items = deleted.size > 0 ? await this.ids('item', 'present') : [];
+    return Math.min(MAX_RECORDS, items.filter((id) => deleted.has(collectionIdOf(id))).length);
   }
 
   private async held(writes: readonly Write[]): Promise<Map<string, StoredRecord>> {

@@ -35,6 +35,15 @@ export class Records {
     return rows.map(({ id, value }) => ({ ...JSON.parse(String(value)), id }));
   }
 
+  async ids(kind: Kind, state: 'present' | 'removed'): Promise<string[]> {
+    const rows = await this.rows()
+      .select('id')
+      .where('kind', '=', kind)
+      .where('value', state === 'removed' ? 'is' : 'is not', null)
+      .execute();
+    return rows.map(({ id }) => id);
+  }
+
   /** The next page of records whose revisions lie after `cursor`, up to `last`. */
   async since(cursor: number, last = Number.MAX_SAFE_INTEGER) {
     const records: StoredRecord[] = [];
