@@ -11,11 +11,18 @@ const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
 const LAYERS = ['components', 'hooks', 'context', 'lib', 'constants'];
 const ADAPTERS = ['src/lib/adapters/**'];
 
+/** The same holds for these folders of lib. */
+const MUSIC_LAYERS = ['playback', 'practice', 'timeline'];
+
 const folders = (names) => ({
   regex: `^\\..*/(${names.join('|')})(/|$)`,
   message: `Imports run one way: ${LAYERS.join(' → ')}. The server uses lib and constants only.`,
 });
 const above = (layer) => folders([...LAYERS.slice(0, LAYERS.indexOf(layer)), 'server']);
+const aboveInMusic = (layer) => ({
+  regex: `^\\.\\./(.*/)?(${MUSIC_LAYERS.slice(0, MUSIC_LAYERS.indexOf(layer)).join('|')})/`,
+  message: `Imports run one way: ${MUSIC_LAYERS.join(' → ')}.`,
+});
 const react = { regex: '^react(-dom|-redux)?$', message: 'lib and constants hold no React.' };
 const native = {
   regex: '^(react-native|expo|@react-native|@react-navigation|@expo)|/adapters/',
@@ -58,6 +65,9 @@ export default defineConfig(
   { files: TESTS, languageOptions: { globals: globals.jest } },
   ...['components', 'hooks', 'context'].map((layer) => forbid([`src/${layer}/**`], [above(layer)])),
   ...['lib', 'constants'].map((layer) => forbid([`src/${layer}/**`], [above(layer), react, native])),
+  ...MUSIC_LAYERS.slice(1).map((layer) =>
+    forbid([`src/lib/${layer}/**`], [above('lib'), react, native, aboveInMusic(layer)]),
+  ),
   forbid(ADAPTERS, [above('lib'), react]),
   inServer('*.ts', noSubject('\\./')),
   inServer('{main,app}.ts'),
