@@ -61,7 +61,7 @@ export const LESSON = {
     whole: 'The whole piece',
   },
   step: (number: number, all: number) => `Step ${number} of ${all}`,
-  measures: (from: string, to: string) => `Measures ${from}–${to}`,
+  measures: (from: string, to: string) => (from === to ? `Measure ${from}` : `Measures ${from}–${to}`),
   cues: {
     heard: 'Your turn: play the lit keys',
     passed: 'Well played. On to this',
