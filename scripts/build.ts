@@ -44,7 +44,7 @@ async function buildIfStale(
   writeFileSync(stamp, wanted);
 }
 
-/** The server sends these twins in place of the files. */
+/** The server sends these compressed copies in place of the files. */
 function compress(folder: string): void {
   for (const file of filesIn(folder).filter((name) => /\.(js|html)$/.test(name))) {
     const bytes = readFileSync(file);

@@ -22,7 +22,7 @@ const substitutes: Plugin = {
       const subset = join(ROOT, 'assets/web', basename(path).replace(/\.ttf$/, '.woff2'));
       return existsSync(subset) ? { path: subset } : undefined;
     });
-    // expo-font's web twin of this is for rendering on a server.
+    // expo-font's web version of this is for rendering on a server.
     bundler.onResolve({ filter: /^\.\/serverContext$/ }, ({ resolveDir }) => ({
       path: join(resolveDir, 'serverContext.js'),
     }));

@@ -17,7 +17,7 @@ export const SECTION = { shortest: 2, best: 4, longest: 8 };
 export const LESSON_TEMPO = { listen: 70, right: 60, left: 60, together: 60, whole: 80 };
 /** The accuracy, in percent, that leads on to the next step. */
 export const PASS_ACCURACY = 80;
-/** The breath before a section is played to the learner. */
+/** The delay before a lesson's listening step starts to play. */
 export const LISTEN_DELAY_MS = 900;
 
 /** The scores of this set are the beginner's path, in the set's order. */

@@ -23,7 +23,7 @@ export const OLDEST_HISTORY = 1000;
 /** The score at the head of Recently played is dated anew at most this often. */
 export const RECENT_AGAIN_MS = 60_000;
 
-/** How often a session in progress is saved, which is the most of it that a kill can lose. */
+/** How often a history entry in progress is saved, which is the most of it that a kill can lose. */
 export const CHECKPOINT_MS = 2000;
 /** Less than this, with no key pressed, is a false start and no practice. */
 export const MIN_SESSION_MS = 1000;

@@ -16,7 +16,7 @@ export interface Tap {
 export class DoubleTapGuard {
   private first?: Tap;
 
-  /** `once` marks a tap that must not be followed by another in the same place. */
+  /** `once` is for a tap that must not be followed by another in the same place. */
   accepts(tap: Tap, once: boolean): boolean {
     const { first } = this;
     const isSoon = first && Math.abs(tap.atMs - first.atMs) < WITHIN_MS;

@@ -1,4 +1,4 @@
-/** A practice session, less its score. */
+/** A history entry, without its score. */
 export const SESSION = {
   mode: 'playAlong',
   track: 'right',

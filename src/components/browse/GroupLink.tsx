@@ -4,7 +4,7 @@ import type { Composer, ScoreSet } from '../../lib/score/schema';
 import { Tappable, type TappableProps } from '../common/Tappable';
 import type { RootNavigation } from '../navigation/routes';
 
-/** Scores that belong together. */
+/** A composer or a set. */
 export type Group = Composer | ScoreSet;
 
 export const groupKey = (group: Group) => JSON.stringify([group.name, 'composer' in group && group.composer]);

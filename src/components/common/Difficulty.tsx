@@ -5,7 +5,7 @@ import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Text } from './Text';
 
-/** Five slots, punched up to the level, and the level's name. */
+/** Five slots, filled up to the level, and the level's name. */
 export function Difficulty({ level }: { level: number }) {
   const styles = useStyles();
   return (

@@ -16,7 +16,7 @@ interface Props {
   onDismiss(): void;
 }
 
-/** A line of news along the foot of its parent. Paper's own buttons there are too small for a thumb. */
+/** A snackbar at the bottom of its parent. Paper's own buttons there are too small for a thumb. */
 export function NoticeBar({ children, action, stays, inSafeArea, onDismiss }: Props) {
   return (
     <Snackbar

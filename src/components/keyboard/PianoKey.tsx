@@ -30,7 +30,7 @@ const INK: Record<KeyLight['tone'], keyof Colours> = {
   correct: 'onCorrect',
   wrong: 'onWrong',
 };
-const MARKS = { correct: 'check-bold', wrong: 'close-thick' } as const;
+const ICONS = { correct: 'check-bold', wrong: 'close-thick' } as const;
 
 /** Renders only when its own light or touch changes. */
 export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, labels, onTap, ...light }: Props) {
@@ -41,7 +41,7 @@ export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, l
 
   const isC = noteName(midi) === 'C';
   const ink = tone ? INK[tone] : 'keyLabel';
-  const mark = tone === 'correct' || tone === 'wrong' ? MARKS[tone] : undefined;
+  const icon = tone === 'correct' || tone === 'wrong' ? ICONS[tone] : undefined;
   const roomy = keyWidth >= KEY_WIDTH.named;
   const showsName = named || (labels && (isC || (tone && roomy)));
   // On narrow keys a name is wider than its key, so it is drawn over the neighbours, on a ground of its own.
@@ -69,8 +69,8 @@ export const PianoKey = memo(function PianoKey({ shape, keyWidth, down, names, l
       ]}
       testID={`key-${midi}`}
     >
-      {mark && <Icon name={mark} size={Math.min(16, width * keyWidth)} tone={ink} />}
-      {finger && !mark && roomy && (
+      {icon && <Icon name={icon} size={Math.min(16, width * keyWidth)} tone={ink} />}
+      {finger && !icon && roomy && (
         <View style={styles.finger} testID={`finger-${midi}`}>
           <Text variant="caption" tone="whiteKey" allowFontScaling={false}>
             {finger}

@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 
-/** A cut of score paper. */
+/** A panel in the colour of a score's page. */
 export function Paper({ style, ...props }: ViewProps) {
   const styles = useStyles();
   return <View {...props} style={[styles.paper, style]} />;

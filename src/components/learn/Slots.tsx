@@ -3,7 +3,7 @@ import type { Colours } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 
-/** Progress as a row of slots, each punched in its own colour or not at all. Words beside it must say the same. */
+/** Progress as a row of slots, each empty or filled in its own colour. Words beside it must say the same. */
 export function Slots({ tones }: { tones: readonly (keyof Colours | undefined)[] }) {
   const styles = useStyles();
   const { colours } = useTheme();

@@ -11,7 +11,7 @@ interface Props extends PropsWithChildren {
   hint: string;
 }
 
-/** Something to know before going on, set into a sheet or a card. */
+/** An inline notice in a sheet or a card. */
 export function Note({ icon, title, hint, children }: Props) {
   const styles = useStyles();
   return (

@@ -26,7 +26,7 @@ export class ImageLoads {
     return this.entries.get(path)?.load ?? FIRST_LOAD;
   }
 
-  /** A picture is forgotten with its last watcher. */
+  /** A picture's state is dropped when its last listener unsubscribes. */
   watch(path: string, listener: () => void): () => void {
     const entry = this.entries.get(path) ?? this.begin(path);
     entry.listeners.add(listener);
@@ -48,7 +48,7 @@ export class ImageLoads {
     if (entry) this.fail(entry, false);
   }
 
-  /** What mends one picture usually mends them all. */
+  /** Pictures usually fail for the same reason, such as a lost connection. */
   retryFailed(): void {
     for (const entry of this.entries.values()) if (entry.load.status === 'failed') this.ask(entry, 'loading');
   }

@@ -1,6 +1,6 @@
 export type Side = 'left' | 'right';
 
-/** How a key stands out. */
+/** How a key is highlighted. */
 export interface KeyLight {
   /** A hand's colour, paler for a key that comes `Next`. `correct` and `wrong` carry a tick and a cross. */
   tone: Side | `${Side}Next` | 'correct' | 'wrong';

@@ -102,7 +102,7 @@ export class Purchases extends Observable<PurchasesState> {
     const result = await this.calls.verify(login.token, this.store.name, receipt);
     const notice = 'error' in result ? noticeOf(result) : undefined;
     if ('data' in result) await this.account.setEntitlement(result.data);
-    // One that is in use has been delivered too, to its own account. If finishing fails, the store offers it again.
+    // A purchase that another account holds counts as delivered. If finishing fails, the store offers it again.
     if (!notice || notice === 'inUse') await receipt.finish().catch(() => undefined);
     return notice;
   }
