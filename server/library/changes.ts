@@ -1,6 +1,7 @@
 /** Checks a device's change by itself, and puts it on the server's clock. */
 import { MAX_RECORD_BYTES } from '../../src/constants/library';
-import { rulesOf, type Fields } from '../../src/lib/library/kinds';
+import { pastDates } from '../../src/lib/library/dates';
+import { rulesOf } from '../../src/lib/library/kinds';
 import { serverTime, type Write } from '../../src/lib/library/merge';
 import { changeSchema } from '../../src/lib/library/schema';
 import { parseFields } from '../fields';
@@ -8,8 +9,6 @@ import { Refusal } from '../refusal';
 
 /** Every device must be able to parse what is stored. */
 const MAX_DEPTH = 16;
-/** Clocks that are right may still differ by this much. */
-const CLOCK_TOLERANCE_MS = 60_000;
 
 const isDeeperThan = (depth: number, value: unknown): boolean =>
   typeof value === 'object' &&
@@ -36,15 +35,4 @@ export function checkChange(input: unknown, sentAt: number, now: number): Write 
   const checked = parseFields(schema, value, 'bad_field');
   const name = kind === 'collection' && { name: checked.name };
   return { ...change, madeAt, value: { ...value, ...name, ...pastDates(kind, checked, now, madeAt, sentAt) } };
-}
-
-/** A record's dates. One in the future is moved back by the device's error, and to no later than its change. */
-export function pastDates(kind: string, value: Fields, now: number, madeAt = now, sentAt = now): Fields {
-  const dates = (rulesOf(kind)?.dates ?? []).flatMap((field) => {
-    const time = Date.parse(String(value[field]));
-    if (Number.isNaN(time)) return [];
-    const corrected = Math.max(0, Math.min(time - (sentAt - now), madeAt));
-    return [[field, time > now + CLOCK_TOLERANCE_MS ? new Date(corrected).toISOString() : value[field]]];
-  });
-  return Object.fromEntries(dates);
 }

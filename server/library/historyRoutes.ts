@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { newestFirst } from '../../src/lib/library/collections';
+import { pastDates } from '../../src/lib/library/dates';
 import { idSchema } from '../../src/lib/library/fields';
 import { KINDS } from '../../src/lib/library/kinds';
 import { bodyOf, recordsOf, requireScore, type LibraryContext } from './calls';
-import { pastDates } from './changes';
 import type { Records } from './records';
 
 const identifiedSchema = z.object({ id: idSchema });

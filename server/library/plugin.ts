@@ -16,11 +16,14 @@ export async function libraryPlugin(app: FastifyInstance, context: LibraryContex
 
   await app.register(async (own) => {
     own.addHook('onRequest', context.auth.usersOnly);
-    own.post('/sync', async (request) => ({
-      ...(await sync(recordsOf(context, request), bodyOf(request, syncRequestSchema))),
-      // For 0.2.0, which looks its scores up again when this changes.
-      catalogue: context.catalogue.version(),
-    }));
+    own.post('/sync', async (request) => {
+      const body = bodyOf(request, syncRequestSchema);
+      const reply = await sync(recordsOf(context, request), body);
+      // 0.2.0 looks its scores up again when `catalogue` changes. It ignores `refused` and would drop a change that
+      // found no room, but it takes an answer with no `catalogue` for a failure, and keeps its changes.
+      const mustKeep = body.checkpoint === undefined && reply.refused.some(({ code }) => code === 'library_full');
+      return mustKeep ? reply : { ...reply, catalogue: context.catalogue.version() };
+    });
     addFavouriteRoutes(own, context);
     addCollectionRoutes(own, context);
     addHistoryRoutes(own, context);

@@ -51,6 +51,8 @@ export function LibraryProvider({ children }: PropsWithChildren) {
     void libraries.prepare(userId, formerUserId).then(() => sync.now());
   }, [libraries, userId, formerUserId, sync, online]);
 
+  useEffect(() => api.clock.onSet((serverNow) => library.correctDates(serverNow)), [api, library]);
+
   useEffect(() => onDeleted((deletedId) => libraries.erase(deletedId)), [onDeleted, libraries]);
 
   return (

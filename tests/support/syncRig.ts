@@ -60,6 +60,11 @@ export async function newAccount() {
     deliver: (body) => sync(new UserRecords({ db, users: usersIn(db) }, id), syncRequestSchema.parse(body)),
     rows: (table) => own(db.selectFrom(table)).selectAll().execute(),
     setTotals: (totals) => own(db.updateTable('libraries')).set(totals).execute(),
+    setValue: (kind, recordId, value) =>
+      own(db.updateTable('library_records'))
+        .where((row) => row.and({ kind, id: recordId }))
+        .set({ value: JSON.stringify(value) })
+        .execute(),
     /** Counts the account as having room for so many more records. */
     leaveRoom(records: number) {
       return this.setTotals({ records: MAX_RECORDS - records });

@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS, RECENT_AGAIN_MS } from '../../constants/library';
 import type { Edit } from '../device/rowStorage';
 import { Observable } from '../observable';
 import { joinCollections, newestFirst } from './collections';
+import { dateCorrections } from './dates';
 import { itemId } from './ids';
 import { rulesOf, type Entry, type Fields, type Found, type Kind, type Settings, type Value } from './kinds';
 import { nameFault, type NameFault } from './names';
@@ -169,14 +170,20 @@ export class Library extends Observable<object> {
     this.set('recent', id, { playedAt: new Date(Math.max(this.now(), firstAt + 1)).toISOString() });
   }
 
-  /** For a full account: removes the oldest history entries, and the items that deleted collections left behind. */
-  makeRoom(historyEntries: number): void {
-    const oldest = this.sessions().slice(this.sessions().length - historyEntries);
-    const orphans = this.list('item').filter(({ collectionId }) => !this.get('collection', collectionId));
-    this.store.commit([
-      ...oldest.flatMap(({ id }) => this.change('session', id, null)),
-      ...orphans.flatMap(({ id }) => this.change('item', id, null)),
-    ]);
+  /** For a full account: removes so many of the oldest history entries. */
+  makeRoom(amount: number): void {
+    const oldest = this.sessions().slice(this.sessions().length - amount);
+    this.store.commit(oldest.flatMap(({ id }) => this.change('session', id, null)));
+  }
+
+  /** Moves back the dates that lie after the time which the server has just given. */
+  correctDates(serverNow: number): void {
+    const { store, device } = this;
+    const lead = device.clock() - serverNow;
+    store.whenLoaded(() => {
+      const now = device.clock();
+      store.commit(store.replicas().flatMap((replica) => dateCorrections(replica, now - lead, now, device.newId)));
+    });
   }
 
   /** A value worked out from some kinds, which keeps its identity until one of them changes. */
