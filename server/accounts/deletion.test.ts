@@ -5,7 +5,7 @@ import { PRODUCT_IDS } from '../../src/constants/membership';
 import { grantVip, signIn } from '../../tests/support/accounts';
 import { published } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
-import { SESSION } from '../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../tests/support/historyEntry';
 import { startServer } from '../../tests/support/server';
 
 let server, scoreId;
@@ -20,7 +20,7 @@ const WRITES = {
   'POST /sync': () => ({ since: 0, sentAt: 0, changes: [CHANGE] }),
   'POST /collections': () => ({ name: 'Recital' }),
   'POST /favorites': () => ({ items: [{ scoreId }] }),
-  'POST /sessions': () => ({ ...SESSION, id: 's', scoreId }),
+  'POST /sessions': () => ({ ...HISTORY_ENTRY, id: 's', scoreId }),
   'PATCH /me': () => ({ labelStyle: 'solfege' }),
   'POST /playalong/claim': () => ({ id: 'a', timeZone: 'UTC' }),
   'POST /entitlements/verify': () => ({ store: 'test', productId: PRODUCT_IDS.lifetime, receipt: 'receipt' }),

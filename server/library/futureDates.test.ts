@@ -1,5 +1,5 @@
 import { summaryOf } from '../../tests/support/devices';
-import { SESSION } from '../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../tests/support/historyEntry';
 import { everything, newAccount, phone, settle, twoPhones, YEAR } from '../../tests/support/syncRig';
 
 const A = summaryOf('a');
@@ -7,14 +7,14 @@ const AHEAD_MS = 40 * 86_400_000;
 
 const play = (device, id, agoMs = 0) =>
   device.do((library) => {
-    library.saveSession(id, A, { ...SESSION, startedAt: new Date(library.now() - agoMs).toJSON() }, true);
+    library.saveHistoryEntry(id, A, { ...HISTORY_ENTRY, startedAt: new Date(library.now() - agoMs).toJSON() }, true);
     return Date.now() - agoMs;
   });
-const times = ({ library }) => library.sessions().map(({ startedAt }) => Date.parse(startedAt));
+const times = ({ library }) => library.history().map(({ startedAt }) => Date.parse(startedAt));
 
 /** 0.2.0's server stored whatever date it was sent. */
 async function misdate(account, id) {
-  const value = { ...SESSION, scoreId: 'a', startedAt: new Date(Date.now() + AHEAD_MS).toJSON() };
+  const value = { ...HISTORY_ENTRY, scoreId: 'a', startedAt: new Date(Date.now() + AHEAD_MS).toJSON() };
   await account.setValue('session', id, value);
 }
 

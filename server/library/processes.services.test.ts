@@ -1,5 +1,5 @@
 import { caller, signIn } from '../../tests/support/accounts';
-import { SESSION } from '../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../tests/support/historyEntry';
 import { startServer } from '../../tests/support/server';
 
 let servers;
@@ -28,7 +28,15 @@ test('a device that syncs while both processes write misses nothing, and gets no
   const callOn = await userOnBoth();
   const ids = Array.from({ length: 60 }, (_, at) => `s${at}`);
   const send = (id, at) => {
-    const change = { kind: 'session', id, value: { ...SESSION, scoreId: 'a' }, chain: id, step: 1, base: 0, madeAt: 0 };
+    const change = {
+      kind: 'session',
+      id,
+      value: { ...HISTORY_ENTRY, scoreId: 'a' },
+      chain: id,
+      step: 1,
+      base: 0,
+      madeAt: 0,
+    };
     return callOn(at)('POST', '/sync', { since: 0, sentAt: 0, changes: [change] });
   };
   let writing = true;

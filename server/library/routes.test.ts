@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_RECORD_BYTES, MAX_RECORDS } from '../../src/constants/library';
 import { caller, signIn } from '../../tests/support/accounts';
 import { published, restore, withdraw } from '../../tests/support/catalogue';
-import { SESSION } from '../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../tests/support/historyEntry';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
 
@@ -95,7 +95,7 @@ describe('collections', () => {
 });
 
 test.each([
-  ['/sessions', () => ({ ...SESSION, scoreId: a }), { tempoPct: 201 }, /^tempoPct must be/],
+  ['/sessions', () => ({ ...HISTORY_ENTRY, scoreId: a }), { tempoPct: 201 }, /^tempoPct must be/],
   ['/quiz-results', () => QUIZ, { correct: 21 }, /^correct must not exceed/],
 ])('%s stores a record once however often it is sent, and refuses a bad one', async (path, fields, fault, message) => {
   const ann = await signIn(server);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MAX_RECORDS } from '../../src/constants/library';
 import { nameKey } from '../../src/lib/library/names';
 import { summaryOf } from '../../tests/support/devices';
-import { SESSION } from '../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../tests/support/historyEntry';
 import { everything, phone, settle, tick, twoPhones, YEAR } from '../../tests/support/syncRig';
 
 const SCORES = ['a', 'b', 'c'].map((id) => summaryOf(id));
@@ -47,8 +47,8 @@ function act(phone, last, { kind, on, pick, yes, name, score, sound }) {
     last.favourites.set(picked.id, yes);
   } else if (kind === 'session') {
     const id = `${on}-${pick}`;
-    last.sessions.set(id, (last.sessions.get(id) ?? 0) + 1);
-    library.saveSession(id, picked, { ...SESSION, durationSec: last.sessions.get(id) }, false);
+    last.history.set(id, (last.history.get(id) ?? 0) + 1);
+    library.saveHistoryEntry(id, picked, { ...HISTORY_ENTRY, durationSec: last.history.get(id) }, false);
   } else if (kind === 'quiz') {
     library.saveQuizResult({ drill: 'bass', questions: 10, correct: pick, waitSec: 0 });
     last.quizzes++;
@@ -77,7 +77,7 @@ function act(phone, last, { kind, on, pick, yes, name, score, sound }) {
 /** Plays the steps, then lets everything sync with room to spare. All devices must agree, and no history may be lost. */
 async function play(steps, options = []) {
   const [one, other, account] = await twoPhones(...options);
-  const wishes = ['favourites', 'names', 'items', 'sessions'].map((subject) => [subject, new Map()]);
+  const wishes = ['favourites', 'names', 'items', 'history'].map((subject) => [subject, new Map()]);
   const last = { ...Object.fromEntries(wishes), quizzes: 0, sound: 'click' };
   const backups = [await account.backUp()];
   for (const each of steps) {
@@ -115,7 +115,7 @@ async function play(steps, options = []) {
   const { library } = fresh;
   const keys = library.collections().map(({ name }) => nameKey(name));
   expect(new Set(keys).size).toBe(keys.length);
-  expect(idsOf(library.sessions())).toEqual(new Set(last.sessions.keys()));
+  expect(idsOf(library.history())).toEqual(new Set(last.history.keys()));
   expect(library.quizResults()).toHaveLength(last.quizzes);
   expect(library.get('lesson', 'a')).toEqual(last.lesson);
   return { fresh, last };
@@ -130,7 +130,7 @@ function expectLatest({ fresh, last }, { items = true } = {}) {
 }
 
 function expectHistory({ fresh, last }) {
-  expect(new Map(fresh.library.sessions().map(({ id, durationSec }) => [id, durationSec]))).toEqual(last.sessions);
+  expect(new Map(fresh.library.history().map(({ id, durationSec }) => [id, durationSec]))).toEqual(last.history);
 }
 
 const check = (seed, numRuns, kinds, run) =>

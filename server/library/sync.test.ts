@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_RECORDS, SYNC_BATCH, SYNC_BYTES, SYNC_PAGE } from '../../src/constants/library';
 import { summaryOf } from '../../tests/support/devices';
-import { SESSION } from '../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../tests/support/historyEntry';
 import { everything, favourites, newAccount, phone, settle, twoPhones, YEAR } from '../../tests/support/syncRig';
 
 const [A, B, C] = ['a', 'b', 'c'].map((id) => summaryOf(id));
@@ -78,11 +78,11 @@ test('more than a batch goes up, more than a page comes down, and a damaged row 
   const [one, other, account] = await twoPhones();
   const amount = SYNC_PAGE + SYNC_BATCH / 10;
   const edits = Array.from({ length: amount }, (_, at) =>
-    one.library.store.replica('session').change(`s${at}`, { ...SESSION, scoreId: 'a' }, Date.now(), randomUUID),
+    one.library.store.replica('session').change(`s${at}`, { ...HISTORY_ENTRY, scoreId: 'a' }, Date.now(), randomUUID),
   );
   one.library.store.write(edits.flat());
   await settle(one, other);
-  expect([one.library.waiting(), other.library.sessions().length]).toEqual([0, amount]);
+  expect([one.library.waiting(), other.library.history().length]).toEqual([0, amount]);
 
   await other.library.store.settle();
   const rows = other.device.rows(`user-${account.id}`);
@@ -91,9 +91,9 @@ test('more than a batch goes up, more than a page comes down, and a damaged row 
     '{"kind":',
   );
   await other.restart();
-  expect(other.library.sessions()).toHaveLength(amount - 1);
+  expect(other.library.history()).toHaveLength(amount - 1);
   await other.sync();
-  expect(other.library.sessions()).toHaveLength(amount);
+  expect(other.library.history()).toHaveLength(amount);
 });
 
 test('large records go up and come down in requests of a bounded size', async () => {
@@ -161,10 +161,10 @@ describe('what follows the account', () => {
     const [ahead, other] = await twoPhones({ clockErrorMs: 40 * DAY });
     const startedAt = Date.now() - 95_000;
     ahead.do((library) =>
-      library.saveSession('s', A, { ...SESSION, startedAt: new Date(startedAt + 40 * DAY).toJSON() }, true),
+      library.saveHistoryEntry('s', A, { ...HISTORY_ENTRY, startedAt: new Date(startedAt + 40 * DAY).toJSON() }, true),
     );
     await settle(ahead, other);
-    for (const { library } of [ahead, other]) expect(Date.parse(library.sessions()[0].startedAt)).toBe(startedAt);
+    for (const { library } of [ahead, other]) expect(Date.parse(library.history()[0].startedAt)).toBe(startedAt);
   });
 });
 
@@ -217,7 +217,7 @@ describe('other releases', () => {
   test("a later release's fields outlast a change, an undo and a merge here, and a change on 0.2.0", async () => {
     const [later, present, account] = await twoPhones();
     const old = await phone(account, { isOld: true });
-    later.saveRaw('collection', 'x', { name: 'Recital', createdAt: SESSION.startedAt, colour: 'red' });
+    later.saveRaw('collection', 'x', { name: 'Recital', createdAt: HISTORY_ENTRY.startedAt, colour: 'red' });
     later.saveRaw('piece', 'a', { hands: 'feet', ramp: { fromPct: 50, toPct: 90, byPct: 2 } });
     await settle(later, present);
     expect(present.stored('piece', 'a')).toEqual(later.stored('piece', 'a'));
@@ -252,7 +252,7 @@ describe('other releases', () => {
   test('a device that comes from 0.2.0 fetches everything once more, and sends none of it', async () => {
     const [old, other] = await twoPhones({ isOld: true });
     other.saveRaw('annotation', 'm', STROKE);
-    other.saveRaw('favourite', 'a', { scoreId: 'a', addedAt: SESSION.startedAt, colour: 'red' });
+    other.saveRaw('favourite', 'a', { scoreId: 'a', addedAt: HISTORY_ENTRY.startedAt, colour: 'red' });
     await settle(other, old);
     expect(everything(old)).not.toEqual(everything(other));
 
@@ -285,7 +285,7 @@ describe('refusals', () => {
   test('a full account still fetches and edits, and a removal on any device lets a waiting change in', async () => {
     const [one, other, account] = await twoPhones();
     other.do((library) => library.setFavourite(A, true));
-    other.do((library) => library.saveSession('s', A, SESSION, true));
+    other.do((library) => library.saveHistoryEntry('s', A, HISTORY_ENTRY, true));
     await other.sync();
     await account.leaveRoom(0);
     for (const score of [B, C]) one.do((library) => library.setFavourite(score, true));

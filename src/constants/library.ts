@@ -26,6 +26,6 @@ export const RECENT_AGAIN_MS = 60_000;
 /** How often a history entry in progress is saved, which is the most of it that a kill can lose. */
 export const CHECKPOINT_MS = 2000;
 /** Less than this, with no key pressed, is a false start and no practice. */
-export const MIN_SESSION_MS = 1000;
+export const MIN_HISTORY_MS = 1000;
 /** A score that stays open this long has been read. */
 export const READ_AFTER_MS = 15_000;

@@ -8,7 +8,7 @@ import { caller, newEmail, signIn } from '../support/accounts';
 import { appUnderTest, labelOf, reload, tap, textOf, untilLabel, untilPlayer, visit } from '../support/app';
 import { published } from '../support/catalogue';
 import { plainScore } from '../support/plainScore';
-import { SESSION } from '../support/practiceSession';
+import { HISTORY_ENTRY } from '../support/historyEntry';
 import { scratchFolder, startServer } from '../support/server';
 import { signInOnPage, startSignedIn } from '../support/signInScreen';
 import { expectSoon } from '../support/wait';
@@ -97,7 +97,7 @@ test("a member's 0.2.0 profile sends all that the server lacks, and a second dev
 
 test('a full account says why a change was not synced, and deleting old history lets it through', async () => {
   const user = await signIn(server);
-  for (const id of ['one', 'two']) await user.call('POST', '/sessions', { ...SESSION, id, scoreId: minuet });
+  for (const id of ['one', 'two']) await user.call('POST', '/sessions', { ...HISTORY_ENTRY, id, scoreId: minuet });
   await server.query(`UPDATE libraries SET records = ${MAX_RECORDS} WHERE user_id = '${user.user.id}'`);
   const page = await open(`/score/${minuet}`, async (blank) => {
     await startSignedIn(user)(blank);

@@ -17,7 +17,7 @@ import { SavedScore } from './SavedScore';
 export function History() {
   // Beneath the Player, the list must not be sorted again each time that the stretch in progress is saved.
   const focused = useIsFocused();
-  const fresh = useLibraryView((library) => (focused ? library.sessions() : undefined));
+  const fresh = useLibraryView((library) => (focused ? library.history() : undefined));
   const [stretches, setStretches] = useState(fresh ?? []);
   if (fresh && fresh !== stretches) setStretches(fresh);
   const entries = useMemo(() => joinSittings(stretches), [stretches]);

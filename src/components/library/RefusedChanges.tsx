@@ -45,7 +45,7 @@ function describe(refused: readonly Refusal[]): string[] {
 function RefusedSheet({ refused, onClose }: { refused: readonly Refusal[]; onClose(): void }) {
   const sync = useSync();
   const library = useLibrary();
-  const oldest = useLibraryView((shown) => Math.min(OLDEST_HISTORY, Math.floor(shown.sessions().length / 2)));
+  const oldest = useLibraryView((shown) => Math.min(OLDEST_HISTORY, Math.floor(shown.history().length / 2)));
   const canMakeRoom = oldest > 0 && refused.some(({ code }) => code === 'library_full');
 
   const action = (label: string, task: () => unknown, testID: string) => ({

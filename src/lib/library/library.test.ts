@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { summaryOf, testDevice } from '../../../tests/support/devices';
-import { SESSION } from '../../../tests/support/practiceSession';
+import { HISTORY_ENTRY } from '../../../tests/support/historyEntry';
 import { MAX_RECENT_SCORES } from '../../constants/catalogue';
 import { RETRY_MS } from '../../constants/library';
 import { freeName, nameFault, nameKey } from './names';
@@ -160,7 +160,7 @@ describe('accounts on one device', () => {
     guest.setFavourite(C, true);
     guest.setFavourite(C, false);
     guest.setInCollection(guest.createCollection('Recital'), B, true);
-    guest.saveSession('s', B, SESSION, true);
+    guest.saveHistoryEntry('s', B, HISTORY_ENTRY, true);
     guest.setSetting('labelStyle', 'solfege');
     guest.addRecent(B);
     guest.set('lesson', 'b', lesson(3));
@@ -170,7 +170,7 @@ describe('accounts on one device', () => {
     const ann = await device.open('ann');
     expect(ids(ann.favourites())).toEqual(['a', 'c']);
     expect(ann.collections()).toMatchObject([{ name: 'Recital', items: [{ scoreId: 'b' }] }]);
-    expect([ids(ann.sessions()), ann.settings().labelStyle, ann.recentIds()]).toEqual([['s'], 'solfege', ['b']]);
+    expect([ids(ann.history()), ann.settings().labelStyle, ann.recentIds()]).toEqual([['s'], 'solfege', ['b']]);
     expect(ann.get('lesson', 'b')).toEqual(lesson(3));
     expect([...device.rows('guest').keys()]).toEqual(['state/version']);
   });
@@ -222,9 +222,9 @@ describe('accounts on one device', () => {
     const held = await device.open(undefined, libraries);
     await device.open('ann', libraries);
     const guest = await device.open(undefined, libraries);
-    held.saveSession('s', A, SESSION, true);
+    held.saveHistoryEntry('s', A, HISTORY_ENTRY, true);
     await held.store.settle();
-    expect([ids(guest.sessions()), ids((await device.open('ann')).sessions())]).toEqual([[], ['s']]);
+    expect([ids(guest.history()), ids((await device.open('ann')).history())]).toEqual([[], ['s']]);
   });
 
   test("the guest's data stays on show while the account cannot be read, and moves in once it can", async () => {
@@ -295,7 +295,7 @@ describe('accounts on one device', () => {
     library.setFavourite(B, true);
     await libraries.erase('ann').catch(() => undefined);
     device.beforeWrite = working;
-    library.saveSession('s', A, SESSION, true);
+    library.saveHistoryEntry('s', A, HISTORY_ENTRY, true);
     await jest.advanceTimersByTimeAsync(RETRY_MS.last);
     expect(device.rows('user-ann').size).toBe(0);
   });

@@ -29,7 +29,7 @@ export class Library extends Observable<object> {
   private unwatch;
 
   readonly favourites = this.derive(['favourite'], () => newestFirst(this.list('favourite'), 'addedAt'));
-  readonly sessions = this.derive(['session'], () => newestFirst(this.list('session'), 'startedAt'));
+  readonly history = this.derive(['session'], () => newestFirst(this.list('session'), 'startedAt'));
   readonly quizResults = this.derive(['quiz'], () => newestFirst(this.list('quiz'), 'finishedAt'));
   readonly collections = this.derive(['collection', 'item'], () =>
     joinCollections(this.list('collection'), this.list('item')),
@@ -148,7 +148,7 @@ export class Library extends Observable<object> {
   }
 
   /** Saving under the same id replaces the history entry. One that is not over asks for no sync. */
-  saveSession(id: string, score: Score, entry: Omit<Value<'session'>, 'scoreId'>, over: boolean): void {
+  saveHistoryEntry(id: string, score: Score, entry: Omit<Value<'session'>, 'scoreId'>, over: boolean): void {
     const edits = this.change('session', id, { ...entry, scoreId: score.id });
     if (over) this.store.commit(edits);
     else this.store.write(edits);
@@ -172,7 +172,7 @@ export class Library extends Observable<object> {
 
   /** For a full account: removes so many of the oldest history entries. */
   makeRoom(amount: number): void {
-    const oldest = this.sessions().slice(this.sessions().length - amount);
+    const oldest = this.history().slice(this.history().length - amount);
     this.store.commit(oldest.flatMap(({ id }) => this.change('session', id, null)));
   }
 

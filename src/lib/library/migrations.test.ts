@@ -36,7 +36,7 @@ function expectWhole(library, userId) {
     ...(userId ? [{ name: 'Recital' }] : []),
   ]);
   expect([library.favourites().map(({ id }) => id), library.recentIds()]).toEqual([[MINUET], [MINUET]]);
-  expect([library.sessions().length, library.quizResults().length]).toEqual(userId ? [2, 2] : [1, 1]);
+  expect([library.history().length, library.quizResults().length]).toEqual(userId ? [2, 2] : [1, 1]);
   expect(library.settings()).toEqual({ metronomeSound: 'wood', labelStyle: userId ? 'solfege' : 'letter' });
   expect(library.get('lesson', MINUET)).toMatchObject({ step: 3, of: 13, learnt: false });
   expect(library.get('piece', MINUET)).toMatchObject({ progress: 2, tempoPct: 90, hands: 'left' });

@@ -1,5 +1,5 @@
 /** A history entry, without its score. */
-export const SESSION = {
+export const HISTORY_ENTRY = {
   mode: 'playAlong',
   track: 'right',
   tempoPct: 60,
