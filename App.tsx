@@ -13,6 +13,7 @@ import { ConnectivityProvider } from './src/context/ConnectivityProvider';
 import { DownloadsProvider } from './src/context/DownloadsProvider';
 import { LibraryProvider } from './src/context/LibraryProvider';
 import { MembershipProvider } from './src/context/MembershipProvider';
+import { TakesProvider } from './src/context/TakesProvider';
 import { ThemeProvider } from './src/context/ThemeProvider';
 
 /** Outermost first: each may use those before it. */
@@ -24,6 +25,7 @@ const PROVIDERS = [
   MembershipProvider,
   DownloadsProvider,
   LibraryProvider,
+  TakesProvider,
   AudioProvider,
   ThemeProvider,
 ];

@@ -14,6 +14,7 @@ export const ADDRESSES = {
   Set: 'browse/sets/:composer/:set',
   Score: 'score/:id',
   Player: 'play/:id',
+  Take: 'play/:id/takes/:take',
 } as const;
 
 /** Pages under this address need a member's token. */

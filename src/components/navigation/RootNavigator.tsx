@@ -15,6 +15,7 @@ import { PathScreen } from '../learn/PathScreen';
 import { CollectionScreen } from '../library/CollectionScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
+import { TakeScreen } from '../takes/TakeScreen';
 import { linking, type RootRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -60,6 +61,7 @@ export function RootNavigator() {
         <Stack.Screen name="Score" component={ScoreDetailScreen} />
         {/* A swipe in the Player turns the page, so it must not also go back. */}
         <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'none', gestureEnabled: false }} />
+        <Stack.Screen name="Take" component={TakeScreen} options={{ animation: 'none', gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -7,7 +7,7 @@ export type TabRoutes = {
   Discover: undefined;
   Search: { category?: Category } | undefined;
   Learn: undefined;
-  Library: undefined;
+  Library: { segment?: 'own' } | undefined;
   Me: undefined;
 };
 
@@ -22,6 +22,7 @@ export type RootRoutes = {
   Collection: { id: string };
   Score: { id: string };
   Player: { id: string; lesson?: boolean };
+  Take: { id: string; take: string };
 };
 
 export type RootNavigation = StackNavigationProp<RootRoutes>;
@@ -49,6 +50,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Drill: ADDRESSES.Drill,
       Collection: ADDRESSES.Collection,
       Score: ADDRESSES.Score,
+      Take: ADDRESSES.Take,
       Player: { path: ADDRESSES.Player, parse: { lesson: (text) => text === 'true' } },
     },
   },

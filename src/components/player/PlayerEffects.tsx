@@ -5,6 +5,7 @@ import { useRememberSetup, useRememberWeakMeasures } from '../../hooks/player/us
 import { usePedal } from '../../hooks/player/usePageTurns';
 import { useAudioFocus } from '../../hooks/player/useAudioFocus';
 import { usePlayerClock } from '../../hooks/player/usePlayerClock';
+import { useKeepTakes } from '../../hooks/takes/useKeepTakes';
 import type { Reader } from '../../lib/reading/reader';
 import { PracticeRecorder } from '../library/PracticeRecorder';
 import { FreeLimits } from '../upgrade/FreeLimits';
@@ -16,6 +17,7 @@ export function PlayerEffects({ reader, isLesson }: { reader: Reader; isLesson: 
   useEffect(() => piano.setMetronomeSound(metronomeSound), [piano, metronomeSound]);
   useRememberSetup(reader, isLesson);
   useRememberWeakMeasures();
+  useKeepTakes();
   usePedal(reader);
   usePlayerClock();
   useAudioFocus();

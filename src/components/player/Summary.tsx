@@ -1,73 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PLAY_ALONG } from '../../constants/strings/playAlong';
+import { SUMMARY, TAKES } from '../../constants/strings/takes';
 import { SPACE } from '../../constants/theme';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { useMeasureNames } from '../../hooks/player/useMeasureNames';
 import { usePlayerState } from '../../hooks/player/usePlayerState';
-import { accuracyOf, inTimeOf } from '../../lib/practice/scorecard';
+import { useSafeSize } from '../../hooks/player/useSafeSize';
+import { useOpenReplay } from '../../hooks/takes/useOpenReplay';
+import { useRecorderState } from '../../hooks/takes/useTakeRecorder';
+import type { Result } from '../../lib/practice/scorecard';
+import { isSideways } from '../../lib/reading/format';
 import { joinRuns, type Loop } from '../../lib/timeline/passes';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { Fact } from '../common/Fact';
 import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
 import { NextPieceButton } from '../learn/NextPieceButton';
+import { TakeList } from '../takes/TakeList';
+import { TryFigures } from '../takes/TryFigures';
 
-/** How a play-along went, once it reaches the end. It waits for any other sheet to close. */
-export function Summary() {
+/** A microphone cannot vouch for every key. */
+function titleOf({ ended, whole, hits, misses, timing, source }: Result): string {
+  const flawless = whole && hits > 0 && misses === 0 && timing.stop === 0 && source !== 'microphone';
+  return !ended ? SUMMARY.paused : flawless ? PLAY_ALONG.flawless : PLAY_ALONG.finished;
+}
+
+interface Props {
+  result: Result;
+  /** For a summary that the user did not ask for. */
+  waits?: boolean;
+  onClose(): void;
+}
+
+/** How a try went, and the piece's takes within the same sheet. It gives way to a replay, and returns after it. */
+export function SummarySheet({ result, waits, onClose }: Props) {
   const { player, score } = useOpenScore();
-  const summary = usePlayerState((state) => state.summary);
   const named = useMeasureNames();
-  if (!summary) return null;
+  const openReplay = useOpenReplay();
+  const takeId = useRecorderState((state) => state.takeId);
+  const [listsTakes, setListsTakes] = useState(false);
+  const sideways = isSideways(useSafeSize());
+  if (!useIsFocused()) return null;
 
-  const { hits, misses, timing, whole, played, weakPassages } = summary;
-  const flawless = whole && hits > 0 && misses === 0 && timing.stop === 0;
+  if (listsTakes) {
+    return (
+      <BottomSheet waits={waits} title={TAKES.title} onClose={() => setListsTakes(false)}>
+        <TakeList />
+      </BottomSheet>
+    );
+  }
+
+  const { weakPassages, ended } = result;
   function loop(passage: Loop) {
     player.setLoop(passage);
     player.play();
   }
-
+  const column = [styles.column, sideways && styles.half];
   return (
-    <BottomSheet
-      waits
-      title={flawless ? PLAY_ALONG.flawless : PLAY_ALONG.finished}
-      onClose={() => player.dismissSummary()}
-    >
+    <BottomSheet waits={waits} wide={sideways} title={titleOf(result)} onClose={onClose}>
       <Perforation />
-      <View style={styles.group} testID="summary">
-        <View style={styles.figures}>
-          <Fact large label={PLAY_ALONG.hits} value={hits} />
-          <Fact large label={PLAY_ALONG.misses} value={misses} />
-          {hits > 0 && <Fact large label={PLAY_ALONG.accuracy} value={`${accuracyOf(summary)}%`} />}
-          {hits > 0 && <Fact large label={PLAY_ALONG.inTime} value={`${inTimeOf(summary)}%`} />}
+      <View style={[styles.column, sideways && styles.beside]}>
+        <View style={column}>
+          <TryFigures result={result} />
         </View>
-        <Text tone="muted">
-          {hits > 0 && !whole && `${PLAY_ALONG.played(named(played))} `}
-          {hits > 0 ? PLAY_ALONG.timing(timing) : PLAY_ALONG.playedNothing}
-        </Text>
-      </View>
-      {weakPassages.length > 0 && (
-        <View style={styles.group}>
-          <Text variant="label" tone="muted">
-            {PLAY_ALONG.weak}
-          </Text>
-          {weakPassages.map((passage) => (
+        <View style={column}>
+          {weakPassages.length > 0 && (
+            <View style={styles.group}>
+              <Text variant="label" tone="muted">
+                {PLAY_ALONG.weak}
+              </Text>
+              {weakPassages.map((passage) => (
+                <Button
+                  key={passage.step}
+                  icon="repeat"
+                  label={PLAY_ALONG.loop(named(joinRuns(passage.measures)))}
+                  onPress={() => loop(passage)}
+                />
+              ))}
+            </View>
+          )}
+          <View style={styles.group}>
             <Button
-              key={passage.step}
-              icon="repeat"
-              label={PLAY_ALONG.loop(named(joinRuns(passage.measures)))}
-              onPress={() => loop(passage)}
+              mode="contained"
+              icon={ended ? 'replay' : 'play'}
+              label={ended ? PLAY_ALONG.again : SUMMARY.goOn}
+              onPress={() => player.play()}
             />
-          ))}
+            <View style={styles.pair}>
+              {takeId && (
+                <Button
+                  once
+                  mode="text"
+                  icon="play-outline"
+                  label={TAKES.replay}
+                  onPress={() => openReplay(takeId)}
+                  testID="replay-take"
+                />
+              )}
+              <Button
+                once
+                mode="text"
+                icon="playlist-music-outline"
+                label={TAKES.all}
+                onPress={() => setListsTakes(true)}
+                testID="takes"
+              />
+            </View>
+            {ended && <NextPieceButton score={score} />}
+          </View>
         </View>
-      )}
-      <Button mode="contained" icon="replay" label={PLAY_ALONG.again} onPress={() => player.play()} />
-      <NextPieceButton score={score} />
+      </View>
     </BottomSheet>
   );
 }
 
+/** Opens by itself when a try reaches the end, once any other sheet has closed. */
+export function Summary() {
+  const { player } = useOpenScore();
+  const summary = usePlayerState((state) => state.summary);
+  return summary && <SummarySheet waits result={summary} onClose={() => player.dismissSummary()} />;
+}
+
 const styles = StyleSheet.create({
+  column: { gap: SPACE.l },
+  beside: { flexDirection: 'row', gap: SPACE.xl },
+  half: { flex: 1 },
   group: { gap: SPACE.s },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, rowGap: SPACE.s },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -9,7 +9,7 @@ export const INPUT = {
   title: 'Play on',
   sources: { screen: 'Screen', microphone: 'Microphone', midi: 'MIDI' },
   screenHint: 'Tap the keys on the screen, or let the app hear your own piano.',
-  microphoneHint: 'Stand the phone on your piano and play a note. The sound is never stored or sent.',
+  microphoneHint: 'Stand the phone on your piano and play a note. The sound is kept only when you record a take.',
   asking: 'Waiting for your permission…',
   level: 'Microphone level',
   noKeyboard: 'No keyboard found. Plug one in and switch it on.',

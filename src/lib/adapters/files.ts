@@ -18,8 +18,13 @@ export function writeFile(path: string, content: Uint8Array | string): Promise<v
 }
 
 /** On Android the library rejects a path that does not exist. */
-async function unlink(path: string): Promise<void> {
+export async function unlink(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);
+}
+
+/** For a file, or a folder and all in it. Android backs up only what its rules name. */
+export async function keepOutOfBackups(path: string): Promise<void> {
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(encodeURI(path));
 }
 
 export const files: FileStore = {
@@ -28,7 +33,7 @@ export const files: FileStore = {
   async write(path, content) {
     await writeFile(inRoot(path), content);
     // Apple's storage rules keep what can be downloaded again out of iCloud.
-    if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(encodeURI(inRoot(path)));
+    await keepOutOfBackups(inRoot(path));
   },
   readBytes: async (path) => toByteArray(await fs.readFile(inRoot(path), 'base64')),
   readText: (path) => fs.readFile(inRoot(path), 'utf8'),

@@ -13,9 +13,10 @@ jest.mock('react-native-blob-util', () => {
       await disk.promises.mkdir(dirname(path), { recursive: true });
       await disk.promises.writeFile(path, data, encoding);
     }),
+    appendFile: (path, data, encoding) => disk.promises.appendFile(path, data, encoding),
     unlink: (path) => disk.promises.rm(path, { recursive: true, force: true }),
   };
-  return { __esModule: true, default: { fs } };
+  return { __esModule: true, default: { fs, ios: { excludeFromBackupKey: jest.fn(async () => undefined) } } };
 });
 jest.mock('react-native-share', () => ({ __esModule: true, default: { open: jest.fn(async () => ({})) } }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));

@@ -7,20 +7,23 @@ import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 
-export function PlayButton() {
+interface Props {
+  playing: boolean;
+  loading: boolean;
+  onPress(): void;
+  testID: string;
+}
+
+export function RoundPlayButton({ playing, loading, ...props }: Props) {
   const styles = useStyles();
   const { colours } = useTheme();
-  const playing = usePlayerState((state) => state.playing);
-  const loading = usePlayerState((state) => state.starting);
-  const { player } = useOpenScore();
   return (
     <Tappable
       once
       aria-label={playing || loading ? PLAYER.pause : PLAYER.play}
       aria-busy={loading}
-      onPress={() => (playing || loading ? player.pause() : player.play())}
       style={styles.button}
-      testID="play-pause"
+      {...props}
     >
       {loading ? (
         <ActivityIndicator color={colours.onAccent} />
@@ -29,6 +32,14 @@ export function PlayButton() {
       )}
     </Tappable>
   );
+}
+
+export function PlayButton() {
+  const playing = usePlayerState((state) => state.playing);
+  const loading = usePlayerState((state) => state.starting);
+  const { player } = useOpenScore();
+  const toggle = () => (playing || loading ? player.pause() : player.play());
+  return <RoundPlayButton playing={playing} loading={loading} onPress={toggle} testID="play-pause" />;
 }
 
 const useStyles = themedStyles((colours) => ({

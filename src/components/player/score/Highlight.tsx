@@ -1,11 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS } from '../../../constants/theme';
-import { useDisplay } from '../../../hooks/player/useDisplay';
 import { useReading } from '../../../hooks/player/useReader';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { usePlayerState } from '../../../hooks/player/usePlayerState';
+import type { Observable } from '../../../lib/observable';
 import type { Reader } from '../../../lib/reading/reader';
 import type { DrawnFragment } from '../../../lib/reading/geometry';
 import type { Layout } from '../../../lib/score/schema';
@@ -17,18 +16,25 @@ const CURSOR_WIDTH: Record<Layout, number> = { phone: 0.03, page: 0.017 };
 interface Props {
   reader: Reader;
   shown: DrawnFragment[];
+  /** The Player, or a replay. */
+  music: Pick<Observable<{ cursorBeat: number | undefined }>, 'subscribe' | 'getState'>;
+  /** False leaves only the outline of a jump. */
+  isLit?: boolean;
 }
 
 /** Highlights the notes last struck. Only this renders for each note. */
-function Cursor({ reader, drawn: { fragment, box, xOf } }: Pick<Props, 'reader'> & { drawn: DrawnFragment }) {
+function Cursor({ reader, music, drawn }: Pick<Props, 'reader' | 'music'> & { drawn: DrawnFragment }) {
+  const { fragment, box, xOf } = drawn;
   const styles = useStyles();
   const { events, layout } = useReading(reader, (reading) => reading.viewport.sheet);
   const notes = useMemo(
     () => events.filter(({ measure, kind }) => measure === fragment.measure.number && kind === 'note'),
     [events, fragment],
   );
-  const x = usePlayerState(({ cursorBeat }) =>
-    notes.find((note) => note.beat === cursorBeat && note.beat >= fragment.beat && note.x !== undefined),
+  const x = useSyncExternalStore(music.subscribe, () =>
+    notes.find(
+      (note) => note.beat === music.getState().cursorBeat && note.beat >= fragment.beat && note.x !== undefined,
+    ),
   )?.x;
   if (x === undefined) return null;
 
@@ -37,15 +43,11 @@ function Cursor({ reader, drawn: { fragment, box, xOf } }: Pick<Props, 'reader'>
 }
 
 /** The current measure, and an outline where a repeat or a jump is about to land. */
-export function Highlight({ reader, shown }: Props) {
+export function Highlight({ reader, shown, music, isLit = true }: Props) {
   const styles = useStyles();
   const drawnAs = (wanted: unknown) => shown.find(({ fragment }) => fragment === wanted);
   const current = drawnAs(useReading(reader, (reading) => reading.current.fragment));
   const landing = drawnAs(useReading(reader, (reading) => reading.landing));
-  const [{ showsPlace }] = useDisplay();
-  const isLit = usePlayerState(
-    (state) => !state.follows || !state.playing || (showsPlace && state.certainty !== 'lost'),
-  );
   return (
     <>
       {landing && <View style={[styles.landing, boxStyle(landing.box)]} testID="landing" />}
@@ -58,7 +60,7 @@ export function Highlight({ reader, shown }: Props) {
           testID="current-measure"
         />
       )}
-      {current && isLit && <Cursor reader={reader} drawn={current} />}
+      {current && isLit && <Cursor reader={reader} music={music} drawn={current} />}
     </>
   );
 }

@@ -5,12 +5,15 @@ import { useOpenScore } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import type { LoopPicker } from '../../../hooks/player/useLoopPicker';
 import { useTurn } from '../../../hooks/player/usePageTurns';
+import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { useReading } from '../../../hooks/player/useReader';
 import { useReadyToPlay } from '../../../hooks/player/useReadyToPlay';
 import { pinchedNoteSize } from '../../../lib/reading/format';
 import { fragmentsIn } from '../../../lib/reading/geometry';
 import type { Reader } from '../../../lib/reading/reader';
 import { guardedPress } from '../../common/guardedPress';
+import { LastVerdicts } from '../../takes/NoteVerdicts';
+import { RecordingBar, TakeNotice } from '../../takes/RecordingStatus';
 import { boxStyle } from './boxStyle';
 import { Dividers } from './Dividers';
 import { Highlight } from './Highlight';
@@ -32,11 +35,15 @@ interface Props {
 
 /** What is in the viewport: highlights behind the ink, and touch targets over it. */
 export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowControls }: Props) {
-  const [{ noteSize }, changeDisplay] = useDisplay();
+  const [{ noteSize, showsPlace }, changeDisplay] = useDisplay();
   const turn = useTurn(reader);
   const viewport = useReading(reader, (reading) => reading.viewport);
   const view = useReading(reader, (reading) => reading.view);
-  const { score } = useOpenScore();
+  const { player, score } = useOpenScore();
+  const loop = usePlayerState((state) => state.loop);
+  const isLit = usePlayerState(
+    (state) => !state.follows || !state.playing || (showsPlace && state.certainty !== 'lost'),
+  );
   const topPage = view.slots[0]?.tile.page ?? 1;
   const isReady = useReadyToPlay(score, viewport.sheet.pageImageUrls[topPage - 1], settled);
   const shown = useMemo(() => view.slots.flatMap((slot) => fragmentsIn(viewport, slot)), [viewport, view]);
@@ -44,11 +51,12 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
   return (
     <ScoreGestures onTurn={turn} onPinch={(factor) => changeDisplay({ noteSize: pinchedNoteSize(noteSize, factor) })}>
       <View style={styles.paper} testID="score-page">
-        <Highlight reader={reader} shown={shown} />
+        <Highlight reader={reader} shown={shown} music={player} isLit={isLit} />
         <WeakMeasures shown={shown} />
         <LoopTint shown={shown} pickedFrom={loopPicker.picking?.from} />
-        <Tiles viewport={viewport} view={view} drawsAhead={isReady} />
+        <Tiles viewport={viewport} view={view} loop={loop} drawsAhead={isReady} />
         <Dividers viewport={viewport} slots={view.slots} />
+        {settled && <LastVerdicts viewport={viewport} shown={shown} />}
         {settled &&
           shown.map(({ fragment, box }) => {
             const { number, label } = fragment.measure;
@@ -66,6 +74,12 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
           })}
         {isFullScreen && <TapZones onTurn={turn} onShowControls={onShowControls} />}
         <PageStatuses viewport={viewport} slots={view.slots} />
+        {settled && (
+          <>
+            <TakeNotice />
+            <RecordingBar />
+          </>
+        )}
       </View>
     </ScoreGestures>
   );
