@@ -86,7 +86,7 @@ test('a pause shows the notes on the page and opens nothing; its summary is a ta
   );
   expect(await textOf(page, 'tempo-reading')).toMatch(/^(1[89]|2[012])\d–(1[89]|2[012])\d% of written$/);
   await page.getByTestId('tempo-chart').click({ position: { x: 50, y: 30 } });
-  expect(await textOf(page, 'tempo-reading')).toMatch(/^m\. 2 · \d+%$/);
+  await expectSoon(() => textOf(page, 'tempo-reading')).toMatch(/^m\. 2 · \d+%$/);
   await page.getByRole('button', { name: 'Go on' }).click();
   await untilLabel(page, 'play-pause', 'Pause');
   expect(await countOf(page, 'note-verdicts')).toBe(0);
@@ -140,7 +140,7 @@ test('a take outlasts a reload, is shared as MIDI, starred, and deleted once by 
 });
 
 test("an amateur's take is replayed with its sound, turning the pages, also when the tab was killed in the middle", async () => {
-  const page = await following('long', { viewport: { width: 360, height: 640 } });
+  const page = await following('long', { viewport: { width: 640, height: 360 } });
   const { strokes } = perform(long, {
     ...AMATEUR,
     tempo: 5,

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { SUMMARY } from '../../constants/strings/takes';
 import { SPACE } from '../../constants/theme';
@@ -52,7 +52,11 @@ export function TempoChart({ played, measures, chosen, onChoose }: Props) {
   const text = one
     ? SUMMARY.tempoAt(measures[one.measure - 1]?.label ?? '', one.tempo && percent(one.tempo), one.stops)
     : SUMMARY.tempoRange(percent(slowest), percent(fastest));
-  const choose = (index: number) => onChoose(clamp(index, 0, played.length - 1));
+  function choose(wanted: number) {
+    const index = clamp(wanted, 0, played.length - 1);
+    if (index !== chosen) onChoose(index);
+  }
+  const touch = ({ nativeEvent }: GestureResponderEvent) => choose(Math.floor(nativeEvent.locationX / pitch));
   const value = { min: 0, max: played.length - 1, now: chosen ?? 0, text };
   return (
     <View style={styles.chart}>
@@ -64,12 +68,12 @@ export function TempoChart({ played, measures, chosen, onChoose }: Props) {
           {text}
         </Text>
       </View>
-      <Pressable
+      <View
         {...adjustable(SUMMARY.tempoChart, value, (by) => choose((chosen ?? -1) + by))}
         onLayout={({ nativeEvent }) => setWidth(Math.max(0, nativeEvent.layout.width - AXIS))}
-        onPressIn={({ nativeEvent: { locationX } }) =>
-          choose(locationX ? Math.floor(locationX / pitch) : (chosen ?? -1) + 1)
-        }
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={touch}
+        onResponderMove={touch}
         testID="tempo-chart"
       >
         <View style={styles.plot}>
@@ -96,7 +100,7 @@ export function TempoChart({ played, measures, chosen, onChoose }: Props) {
             {SUMMARY.written}
           </Text>
         </View>
-      </Pressable>
+      </View>
     </View>
   );
 }
