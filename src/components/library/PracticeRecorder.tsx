@@ -1,8 +1,9 @@
+import { useOpenScore } from '../../context/PlayerProvider';
 import { usePracticeRecorder, useReadingRecorder } from '../../hooks/library/usePracticeRecorder';
 
 /** Draws nothing. Inside the Player, it keeps History and Recently played. */
 export function PracticeRecorder() {
   usePracticeRecorder();
-  useReadingRecorder();
+  useReadingRecorder(useOpenScore().score);
   return null;
 }

@@ -27,9 +27,8 @@ export function usePracticeRecorder(): void {
 }
 
 /** A piece that is kept open for a while has been read. */
-export function useReadingRecorder(): void {
+export function useReadingRecorder(score: { id: string }): void {
   const library = useLibrary();
-  const { score } = useOpenScore();
   const read = useEffectEvent(() => library.addRecent(score));
   useEffect(() => {
     const timer = setTimeout(() => read(), READ_AFTER_MS);

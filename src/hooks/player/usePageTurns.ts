@@ -31,11 +31,12 @@ export function useTurn(reader: Reader): (by: Direction) => void {
 }
 
 /** A pedal that is held down turns one page. */
-export function usePedal(reader: Reader): void {
-  const turn = useTurn(reader);
+export function usePedalTurns(turn: (by: Direction) => void): void {
   useHardwareKeys(!useIsSheetOpen(), (key, isRepeat) => {
     const by = TURNS[key];
     if (by && !isRepeat) turn(by);
     return by !== undefined;
   });
 }
+
+export const usePedal = (reader: Reader) => usePedalTurns(useTurn(reader));

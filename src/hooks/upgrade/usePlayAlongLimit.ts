@@ -13,8 +13,11 @@ export function useSessionsLeftFor(scoreId: string): number | undefined {
 
 export const useSessionsLeft = () => useSessionsLeftFor(useOpenScore().score.id);
 
-/** Makes every mode that takes notes use one of the day's free sessions, and opens the Upgrade sheet if there is none. */
-export function usePlayAlongLimit(): void {
+/**
+ * Makes every mode that takes notes use one of the day's free sessions. If there is none it calls `onRefused`, or
+ * else opens the Upgrade sheet.
+ */
+export function usePlayAlongLimit(onRefused?: () => void): void {
   const { allowance } = useBilling();
   const { isVip } = useMembership();
   const { open } = useUpgradeSheet();
@@ -27,7 +30,7 @@ export function usePlayAlongLimit(): void {
   useStartRule(({ mode }) => {
     if (!traitsOf(mode).takesNotes || isVip || allowance.has(id)) return true;
     return allowance.claim(id).then((granted) => {
-      if (!granted) open('playAlong');
+      if (!granted) (onRefused ?? (() => open('playAlong')))();
       return granted;
     });
   });

@@ -1,4 +1,3 @@
-import { NOTE_SIZES } from '../../../constants/reading';
 import { PLAYER } from '../../../constants/strings/player';
 import { useOpenScore } from '../../../context/PlayerProvider';
 import { useDisplay } from '../../../hooks/player/useDisplay';
@@ -6,14 +5,14 @@ import { useKeyboardParts } from '../../../hooks/player/useKeyboardParts';
 import { usePlayerState } from '../../../hooks/player/usePlayerState';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
-import { OptionGroup, OptionRow, StepperRow, SwitchRow } from './OptionRows';
+import { NoteSizeRow } from './NoteSizeRow';
+import { OptionGroup, OptionRow, SwitchRow } from './OptionRows';
 
 export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
   const { score } = useOpenScore();
-  const [{ noteSize, keyboard, turnsAsPlayed, showsPlace }, change] = useDisplay();
+  const [{ keyboard, turnsAsPlayed, showsPlace }, change] = useDisplay();
   const parts = useKeyboardParts();
   const follows = usePlayerState((state) => state.follows);
-  const sizeIndex = NOTE_SIZES.indexOf(noteSize);
   return (
     <OptionGroup title={PLAYER.reading}>
       <Tappable aria-label={PLAYER.goTo} onPress={onGoTo} testID="go-to">
@@ -21,16 +20,7 @@ export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
           <Icon name="chevron-right" />
         </OptionRow>
       </Tappable>
-      <StepperRow
-        label={PLAYER.noteSize}
-        value={sizeIndex}
-        min={0}
-        max={NOTE_SIZES.length - 1}
-        names={[PLAYER.smallerNotes, PLAYER.largerNotes]}
-        onStep={(by) => change({ noteSize: NOTE_SIZES[sizeIndex + by] ?? noteSize })}
-      >
-        {`${noteSize}%`}
-      </StepperRow>
+      <NoteSizeRow />
       <SwitchRow
         label={PLAYER.keyboard}
         hint={parts.isPlayedOn ? PLAYER.keyboardHint : undefined}

@@ -11,57 +11,67 @@ import { Text } from '../../common/Text';
 
 interface Props {
   onTurn(by: Direction): void;
-  onShowControls(): void;
+  /** Left out while the controls show, when only the edges answer. */
+  onShowControls?(): void;
 }
 
 /** In full screen the edges turn and the middle brings the controls back. The first time, they say so for a moment. */
 export function TapZones({ onTurn, onShowControls }: Props) {
   const styles = useStyles();
   const [{ knowsFullScreen }, changeDisplay] = useDisplay();
+  const hints = !knowsFullScreen && onShowControls !== undefined;
   const endHint = useEffectEvent(() => changeDisplay({ knowsFullScreen: true }));
   useEffect(() => {
-    if (knowsFullScreen) return;
+    if (!hints) return;
     const timer = setTimeout(() => endHint(), FULL_SCREEN_HINT_MS);
     return () => clearTimeout(timer);
-  }, [knowsFullScreen]);
+  }, [hints]);
 
   const zones = [
     {
       testID: 'turn-back',
       label: PLAYER.previousPage,
       icon: 'chevron-left',
-      flex: EDGE_SHARE,
+      share: EDGE_SHARE,
       onPress: () => onTurn(-1),
     },
     {
       testID: 'show-controls',
       label: PLAYER.showControls,
       icon: 'arrow-collapse',
-      flex: 1 - 2 * EDGE_SHARE,
+      share: 1 - 2 * EDGE_SHARE,
       onPress: onShowControls,
     },
-    { testID: 'turn-on', label: PLAYER.nextPage, icon: 'chevron-right', flex: EDGE_SHARE, onPress: () => onTurn(1) },
+    { testID: 'turn-on', label: PLAYER.nextPage, icon: 'chevron-right', share: EDGE_SHARE, onPress: () => onTurn(1) },
   ] as const;
   return (
     <View style={[StyleSheet.absoluteFill, styles.zones]}>
-      {zones.map(({ label, icon, flex, ...props }) => (
-        <Pressable key={label} role="button" aria-label={label} {...props} style={[styles.zone, { flex }]}>
-          {!knowsFullScreen && (
-            <View style={styles.hint}>
-              <Icon name={icon} tone="ground" />
-              <Text variant="caption" tone="ground" style={styles.words}>
-                {label}
-              </Text>
-            </View>
-          )}
-        </Pressable>
-      ))}
+      {zones
+        .filter(({ onPress }) => onPress)
+        .map(({ label, icon, share, ...props }) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            {...props}
+            style={[styles.zone, { width: `${share * 100}%` }]}
+          >
+            {hints && (
+              <View style={styles.hint}>
+                <Icon name={icon} tone="ground" />
+                <Text variant="caption" tone="ground" style={styles.words}>
+                  {label}
+                </Text>
+              </View>
+            )}
+          </Pressable>
+        ))}
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  zones: { flexDirection: 'row' },
+  zones: { flexDirection: 'row', justifyContent: 'space-between' },
   zone: { alignItems: 'center', justifyContent: 'flex-end', padding: SPACE.xs, userSelect: 'none' },
   hint: { alignItems: 'center', padding: SPACE.s, borderRadius: RADIUS, backgroundColor: colours.ink },
   words: { textAlign: 'center' },

@@ -7,6 +7,7 @@ import { INPUT_KINDS } from './input';
 import { kind, type Rules } from './kind';
 import { LEARNING_KINDS } from './learning';
 import { LIST_KINDS } from './lists';
+import { PICTURE_KINDS } from './pictures';
 import { PLAYER_KINDS } from './player';
 
 export const settingsSchema = z.object({ labelStyle: oneOf(LABEL_STYLES), metronomeSound: oneOf(METRONOME_SOUNDS) });
@@ -15,6 +16,7 @@ export const KINDS = {
   ...LIST_KINDS,
   ...LEARNING_KINDS,
   ...PLAYER_KINDS,
+  ...PICTURE_KINDS,
   ...INPUT_KINDS,
   /** One setting, under its own name. */
   setting: kind(settingsSchema.partial(), { isSetting: true }),

@@ -1,0 +1,71 @@
+/** The lines of a score made of pictures, and the anchors that find them again after its pages were edited. */
+import type { PictureDocument, PicturePage } from '../score/pictureSchema';
+import type { Box } from '../score/schema';
+import type { Anchor } from './records';
+
+/** A system, or a whole page whose systems could not be made out. */
+export interface Line {
+  index: number;
+  /** Counts the pages as they are read, from 1. */
+  page: number;
+  picture: PicturePage;
+  box: Box;
+  barlines: readonly number[];
+}
+
+type Point = Pick<Box, 'x' | 'y'>;
+
+/** A page that is trimmed afresh may no longer quite hold a point near its edge. In fractions of the page. */
+const EDGE_TOLERANCE = 0.1;
+
+export function linesOf({ pages, systems }: Pick<PictureDocument, 'pages' | 'systems'>): Line[] {
+  return systems
+    .flatMap(({ page, box, barlines = [] }) => {
+      const picture = pages[page - 1];
+      return picture ? { page, picture, box, barlines } : [];
+    })
+    .map((line, index) => ({ ...line, index }));
+}
+
+const centreOf = ({ x, y, w, h }: Box) => ({ x: x + w / 2, y: y + h / 2 });
+
+/** `matrix` is 3 by 3, row after row. */
+function project(matrix: readonly number[], { x, y }: Point): Point {
+  const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1] = matrix;
+  const w = g * x + h * y + i;
+  return { x: (a * x + b * y + c) / w, y: (d * x + e * y + f) / w };
+}
+
+/** The adjugate, as a projection's scale does not matter. */
+function inverse([a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1]: readonly number[]): number[] {
+  return [
+    [e * i - f * h, c * h - b * i, b * f - c * e],
+    [f * g - d * i, a * i - c * g, c * d - a * f],
+    [d * h - e * g, b * g - a * h, a * e - b * d],
+  ].flat();
+}
+
+export function anchorOf({ picture, box }: Line): Anchor {
+  return { sourcePage: picture.sourcePage, ...project(picture.toSource, centreOf(box)) };
+}
+
+/** The line nearest to an anchor. Undefined while its page, or its half of a sheet, is dropped or not yet there. */
+export function lineAt(lines: readonly Line[], anchor: Anchor): Line | undefined {
+  let nearest: { line: Line; distance: number } | undefined;
+  for (const line of lines) {
+    if (line.picture.sourcePage !== anchor.sourcePage) continue;
+    const { x, y } = project(inverse(line.picture.toSource), anchor);
+    const isOnPage = Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5)) <= 0.5 + EDGE_TOLERANCE;
+    const distance = Math.abs(y - centreOf(line.box).y);
+    if ((isOnPage || !line.picture.half) && (!nearest || distance < nearest.distance)) nearest = { line, distance };
+  }
+  return nearest?.line;
+}
+
+export const firstLineOn = (lines: readonly Line[], page: number) => lines.find((line) => line.page === page);
+
+/** Which of its page's lines this is, from 1. Undefined for a page that is one line. */
+export function numberOnPage(lines: readonly Line[], line: Line): number | undefined {
+  const onPage = lines.filter(({ page }) => page === line.page);
+  return onPage.length > 1 ? onPage.indexOf(line) + 1 : undefined;
+}
