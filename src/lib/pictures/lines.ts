@@ -69,3 +69,10 @@ export function numberOnPage(lines: readonly Line[], line: Line): number | undef
   const onPage = lines.filter(({ page }) => page === line.page);
   return onPage.length > 1 ? onPage.indexOf(line) + 1 : undefined;
 }
+
+/** The first line of the next or the previous page that comes from another page of the file. */
+export function lineOnOtherSource(lines: readonly Line[], from: Line, by: 1 | -1): Line | undefined {
+  let index = from.index;
+  while (lines[index]?.picture.sourcePage === from.picture.sourcePage) index += by;
+  return firstLineOn(lines, lines[index]?.page ?? 0);
+}

@@ -18,6 +18,10 @@ export const displaySchema = orEmpty(
     turnsAsPlayed: z.boolean().catch(false),
     /** Whether Follow me highlights the place. */
     showsPlace: z.boolean().catch(true),
+    /** In scores made of pictures. */
+    halfTurns: z.boolean().catch(false),
+    /** Whether Follow me turns the pages of a programme. */
+    followsProgramme: z.boolean().catch(false),
     knowsFullScreen: z.boolean().catch(false),
   }),
 );
