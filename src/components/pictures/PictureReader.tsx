@@ -61,7 +61,8 @@ export function PictureReader({ score }: { score: PictureScore }) {
   const original =
     showing.kind === 'original' && score.sourcePages.find(({ sourcePage }) => sourcePage === line?.picture.sourcePage);
 
-  const turn = (by: Direction) => (original && line ? reading.goTo(lineOnOtherSource(lines, line, by)) : reading.turn(by));
+  const turn = (by: Direction) =>
+    original && line ? reading.goTo(lineOnOtherSource(lines, line, by)) : reading.turn(by);
   usePedalTurns(turn);
   useReadingRecorder(score);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

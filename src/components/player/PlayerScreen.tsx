@@ -12,6 +12,7 @@ import type { Score } from '../../lib/score/parse';
 import { ScoreLoader } from '../common/ScoreLoader';
 import { TextScaleLimit } from '../common/Text';
 import type { RootRoutes } from '../navigation/routes';
+import { PictureReader } from '../pictures/PictureReader';
 import { PlayerLayout } from './PlayerLayout';
 
 /** Differs when the music does, as when a preview gives way to the whole piece, and not with the layout. */
@@ -45,7 +46,11 @@ export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) 
   const isLesson = route.params.lesson === true;
   const owner = useOwnerKey();
   return (
-    <ScoreLoader id={route.params.id} layout={layout}>
+    <ScoreLoader
+      id={route.params.id}
+      layout={layout}
+      pictures={(score) => isMemoryRead && <PictureReader key={`${owner}:${score.id}`} score={score} />}
+    >
       {(sheet) =>
         isMemoryRead && <OpenScore key={`${owner}:${isLesson}:${musicKey(sheet)}`} sheet={sheet} isLesson={isLesson} />
       }

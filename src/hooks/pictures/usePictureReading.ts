@@ -26,7 +26,13 @@ function findPlace(lines: readonly Line[], held: Held | 'end' | undefined): Plac
   if (held === 'end') return endOf(lines.length);
   if (!held) return START;
   const hinted = lines[held.line ?? -1];
-  const line = (hinted && lineAt(lines.filter(({ page }) => page === hinted.page), held.at)) ?? lineAt(lines, held.at);
+  const line =
+    (hinted &&
+      lineAt(
+        lines.filter(({ page }) => page === hinted.page),
+        held.at,
+      )) ??
+    lineAt(lines, held.at);
   if (line) return { ...held, line: line.index };
   return { ...START, line: lines.find(({ picture }) => picture.sourcePage >= held.at.sourcePage)?.index ?? 0 };
 }

@@ -4,7 +4,11 @@ import { opensAsPreview, type Manifest } from '../downloads/manifest';
 export type Readiness = 'ready' | 'notDownloaded' | 'preview' | 'previewNotDownloaded' | 'gone';
 
 /** What a piece of a programme will show, and whether it needs the network for that. */
-export function readinessOf(known: CachedScore | undefined, download: Manifest | undefined, isMember: boolean): Readiness {
+export function readinessOf(
+  known: CachedScore | undefined,
+  download: Manifest | undefined,
+  isMember: boolean,
+): Readiness {
   if (!download) {
     if (known?.withdrawn) return 'gone';
     return known?.summary?.isVip && !isMember ? 'previewNotDownloaded' : 'notDownloaded';
