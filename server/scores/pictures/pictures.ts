@@ -1,27 +1,19 @@
 /** From a PDF or a photo to pages that are ready to read. Keeps its thread busy, so call it in a worker. */
 import sharp from 'sharp';
+import { cleanSheet, type InkPage, type PageLayout, type Rotation } from './clean';
+import { INK_STEP, toGrey } from './evenOut';
 import { fileKind, type FileKind } from './fileKind';
-import type { Box, Size } from './image';
-import { openPdf, openPhoto, type Source } from './source';
+import type { Size } from './image';
+import { openPdf, openPhoto, type ColourImage, type Source } from './source';
 
-/** Degrees clockwise. */
-export type Rotation = 0 | 90 | 180 | 270;
+export type { Rotation };
 
 export interface Picture extends Size {
   bytes: Uint8Array;
 }
 
-/** A WebP, black ink on a transparent ground, as engraved pages are. */
-export interface CleanPage extends Picture {
-  /**
-   * In fractions of this picture, top to bottom. Each is as wide as the page, and together they hold all its ink.
-   * `barlines` are the x of those inside the system that are certain.
-   * Empty where no music was found for sure: the page is then shown whole.
-   */
-  systems: { box: Box; barlines: number[] }[];
-  /** A 3 × 3 projective matrix, row by row, from fractions of this picture to fractions of the original. */
-  toOriginal: number[];
-}
+/** A PNG, black ink on a transparent ground, as engraved pages are. */
+export type CleanPage = Picture & PageLayout;
 
 export interface PreparedPage {
   /** A JPEG of the page as any viewer shows it. A forced rotation does not change it. */
@@ -47,25 +39,30 @@ export async function inspectFile(file: Uint8Array): Promise<{ kind: FileKind; p
   return { kind, pageCount: kind === 'musicxml' ? 0 : await withSource(file, ({ pageCount }) => pageCount) };
 }
 
-/** `page` counts from 0. A `rotation` replaces the one that would be found. Throws a `Refusal` for a bad page. */
-export async function preparePage(file: Uint8Array, page: number, rotation: Rotation = 0): Promise<PreparedPage> {
-  const { data, ...raw } = await withSource(file, (source) => source.draw(page));
-  const image = sharp(data, { raw }).removeAlpha();
-  const ink = await image.clone().rotate(rotation).greyscale().negate().raw().toBuffer({ resolveWithObject: true });
-  const { width, height } = ink.info;
-  const bytes = await sharp({ create: { width, height, channels: 3, background: 'black' } })
-    .joinChannel(ink.data, { raw: { width, height, channels: 1 } })
-    .webp({ lossless: true, effort: 0 })
-    .toBuffer();
-  const toOriginal = {
-    0: [1, 0, 0, 0, 1, 0, 0, 0, 1],
-    90: [0, 1, 0, -1, 0, 1, 0, 0, 1],
-    180: [-1, 0, 1, 0, -1, 1, 0, 0, 1],
-    270: [0, -1, 1, 1, 0, 0, 0, 0, 1],
-  }[rotation];
+async function encodeOriginal({ data, ...raw }: ColourImage): Promise<Picture> {
+  const bytes = await sharp(data, { raw }).removeAlpha().jpeg({ quality: 70 }).toBuffer();
+  return { width: raw.width, height: raw.height, bytes };
+}
+
+/** PNG, as a lossless WebP of the same size takes eight times as long. */
+async function encodePage({ ink: { data, width, height }, systems, toOriginal }: InkPage): Promise<CleanPage> {
+  const levels = Uint8Array.from({ length: 256 }, (_, value) => Math.round(value / INK_STEP) * INK_STEP);
+  const pixels = new Uint8Array(2 * data.length);
+  for (let index = 0; index < data.length; index++) pixels[2 * index + 1] = levels[data[index] as number] as number;
+  const image = sharp(pixels, { raw: { width, height, channels: 2 } });
   return {
-    original: { width: raw.width, height: raw.height, bytes: await image.jpeg().toBuffer() },
-    rotation,
-    pages: [{ width, height, bytes, systems: [], toOriginal }],
+    systems,
+    toOriginal,
+    width,
+    height,
+    bytes: await image.toColourspace('b-w').png({ compressionLevel: 4 }).toBuffer(),
   };
+}
+
+/** `page` counts from 0. A `rotation` replaces the one that would be found. Throws a `Refusal` for a bad page. */
+export async function preparePage(file: Uint8Array, page: number, rotation?: Rotation): Promise<PreparedPage> {
+  const image = await withSource(file, (source) => source.draw(page));
+  const sheet = cleanSheet(toGrey(image), rotation);
+  const [original, ...pages] = await Promise.all([encodeOriginal(image), ...sheet.pages.map(encodePage)]);
+  return { original, rotation: sheet.rotation, pages };
 }
