@@ -259,6 +259,23 @@ test('an address that strangers have flooded signs in with the long code', async
   await expectSoon(() => textOf(page, 'account-email')).toBe(email);
 });
 
+test('history that a guest made offline with the clock 40 days ahead is dated today once the server answers', async () => {
+  const prepare = (blank) =>
+    blank
+      .route('**/health', (route) => route.abort())
+      .then(() => blank.clock.install({ time: Date.now() + 40 * DAY_MS }));
+  const page = await app.openPlayer('Air', { prepare });
+  await tap(page, 'play-pause');
+  await untilLabel(page, 'current-measure', 'Measure 4');
+  await tap(page, 'play-pause');
+  await page.unrouteAll();
+  const answer = page.waitForResponse('**/health');
+  await visit(page, '/library');
+  await answer;
+  await page.getByRole('tab', { name: 'History', exact: true }).click();
+  await page.getByText('Today').waitFor();
+});
+
 test.each([40, -40])(
   "with the clock %i days off, a member stays one and history has the server's date",
   async (days) => {
