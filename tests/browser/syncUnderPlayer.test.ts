@@ -1,4 +1,4 @@
-/** Two devices of one account, each with the plain Player open. */
+/** What one device of an account shows of what another has synced. */
 import { signIn } from '../support/accounts';
 import {
   appUnderTest,
@@ -67,4 +67,14 @@ test('a weak measure reaches a second device, and mending it there reaches the f
   await expectSoon(() => stored('weakMeasure')).toEqual([]);
   await reopen(first);
   expect(await countOf(first, 'weak-measure')).toBe(0);
+});
+
+test("steps done in a piece's preview are offered as a lesson to continue", async () => {
+  const user = await signIn(app.server);
+  const { id } = app.scores.three;
+  const [value, madeAt] = [{ step: 2, of: 5, learnt: false }, Date.now()];
+  const change = { kind: 'lesson', id: `${id}.preview`, value, chain: 'c', step: 1, base: 0, madeAt };
+  await user.call('POST', '/sync', { since: 0, sentAt: madeAt, changes: [change] });
+  const page = await app.open(`/score/${id}`, { prepare: startSignedIn(user) });
+  await expectSoon(() => textOf(page, 'learn-piece')).toMatch(/Continue the lesson/);
 });

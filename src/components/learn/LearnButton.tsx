@@ -9,11 +9,13 @@ import type { RootNavigation } from '../navigation/routes';
 export function LearnButton({ score }: { score: Score }) {
   const navigation = useNavigation<RootNavigation>();
   const [progress] = useRecord('lesson', pieceId(score));
+  const [ofPreview] = useRecord('lesson', pieceId({ id: score.id, isPreview: true }));
   if (!score.playable) return null;
+  const isBegun = progress?.step || (!progress?.learnt && (ofPreview?.step || ofPreview?.learnt));
   return (
     <Button
       icon="school-outline"
-      label={progress?.step ? LESSON.resume : progress?.learnt ? LESSON.again : LESSON.start}
+      label={isBegun ? LESSON.resume : progress?.learnt ? LESSON.again : LESSON.start}
       onPress={() => navigation.navigate('Player', { id: score.id, lesson: true })}
       testID="learn-piece"
     />
