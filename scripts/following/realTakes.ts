@@ -10,9 +10,23 @@ export type Kind = (typeof KINDS)[number];
 type Count = 'judged' | 'close' | 'right' | 'blamed' | 'slips' | 'caught';
 type Result = Record<Count, number> & { lostAtMs?: number };
 
+/** A note that is not in the score has no hand, and a grace note has no measure. */
+export interface TakeNote {
+  onMs: number;
+  durMs: number;
+  midi: number;
+  velocity: number;
+  hand?: string;
+  measure?: number;
+  beat?: number;
+}
+
+/** Each fourth piece was held out from tuning. */
+const isHeldOut = (index: number) => index % 4 === 3;
+
 interface Checker {
   checkFolder(folder: string, options: object, report: (name: string, result: Result) => void): Promise<unknown>;
-  readTake(file: string): { score: string; notes: { onMs: number; midi: number }[] };
+  readTake(file: string): { score: string; notes: TakeNote[] };
 }
 
 export interface Figures {
@@ -42,16 +56,22 @@ export async function openRealTakes(shared: string) {
     .filter((name) => name.endsWith('.json'))
     .sort();
   return {
-    /** Plays the takes to `npm run follow`, as MIDI or through a soundfont. Each fourth piece was held out from tuning. */
+    /** Plays the takes to `npm run follow`, as MIDI or through a soundfont. */
     async check(
       kind: Kind,
       options: { every?: number; piano?: string } = {},
     ): Promise<{ all: Figures; heldOut: Figures }> {
       const results = new Map<string, Result>();
       await checker.checkFolder(folder, { kind, ...options }, (name, result) => results.set(name, result));
-      const heldOut = names.flatMap((name, index) => (index % 4 === 3 && results.get(name)) || []);
+      const heldOut = names.flatMap((name, index) => (isHeldOut(index) && results.get(name)) || []);
       return { all: figuresOf([...results.values()]), heldOut: figuresOf(heldOut) };
     },
+    /** By name, with each note's place in its score. */
+    aligned: () =>
+      names.map((name, index) => {
+        const { score, notes } = checker.readTake(join(folder, name));
+        return { name, score: join(folder, score), notes, isHeldOut: isHeldOut(index) };
+      }),
     /** Shortest first. */
     read: (): { score: string; strikes: Strike[] }[] =>
       names

@@ -6,7 +6,7 @@ import { Cursor, type Entry } from '../timeline/cursor';
 import { notesAt, plays, pulseOn } from '../timeline/timeline';
 import type { ModeContext, TransportControl } from './mode';
 import { Tolerance } from './tolerance';
-import type { Timing, Verdict } from './verdict';
+import type { NoteVerdict, Timing, Verdict } from './verdict';
 
 /** A verdict, with its chord's position in place of a lap. */
 export type Judgement = Omit<Verdict, 'chord' | 'lap'> & { chord: Entry<Chord> | undefined };
@@ -16,7 +16,7 @@ export class ChordGate {
   private readonly clock: Clock;
   private readonly transport: TransportControl;
   private readonly cursor: Cursor<Chord>;
-  private readonly tolerance: Tolerance;
+  private tolerance: Tolerance;
   private lastPlayed?: Entry<Chord> & { clockMs: number; countsIn: boolean };
   /** When each key of the awaited chord was last struck while it was open. */
   private readonly struckAt = new Map<number, number>();
@@ -98,12 +98,31 @@ export class ChordGate {
     if (this.takenAt(atMs).length < keys.size) return undefined;
 
     const timing = this.timing();
-    const notes = [...this.struckAt].map(([key, struckMs]) => {
-      return { verdict: 'right', midi: key, atMs: struckMs, written: keys.get(key) } as const;
-    });
+    const notes = this.struckNotes(awaited.item);
     tolerance.finished(awaited);
     this.goOnFrom(awaited, atMs);
     return { chord: awaited, notes, isFinished: true, timing };
+  }
+
+  /** Goes on with a pianist who has played past this many chords. Their judgements hold only the keys that were taken. */
+  pass(count: number, clockMs: number): Judgement[] {
+    const passed: Judgement[] = [];
+    for (let chord = this.awaited; chord && passed.length < count; chord = this.awaited) {
+      passed.push({ chord, notes: this.struckNotes(chord.item), isFinished: true });
+      this.lastPlayed = { ...chord, clockMs, countsIn: false };
+      this.cursor.advance();
+      this.awaitNext();
+    }
+    const { context, transport } = this;
+    const atMs = this.lastPlayed?.atMs ?? transport.positionMs;
+    this.tolerance = new Tolerance(new Cursor(transport.timeline, context.chords, atMs + 1));
+    transport.resume(atMs, 0);
+    context.metronome.start(atMs, NO_COUNT_IN);
+    return passed;
+  }
+
+  private struckNotes({ keys }: Chord): NoteVerdict[] {
+    return [...this.struckAt].map(([midi, atMs]) => ({ verdict: 'right', midi, atMs, written: keys.get(midi) }));
   }
 
   /** The last chord played or the awaited one, which is expected its written distance after the last. */

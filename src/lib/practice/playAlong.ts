@@ -1,3 +1,4 @@
+import type { Strike } from '../following/follower';
 import { clamp } from '../numbers';
 import { inRange, type Chord } from '../timeline/chords';
 import type { Entry } from '../timeline/cursor';
@@ -5,18 +6,30 @@ import type { PlayedNote } from '../timeline/playedNotes';
 import { ChordGate, type Judgement } from './chordGate';
 import { NO_CUE, type Cue, type Key, type Mode, type ModeContext } from './mode';
 import { Opening } from './opening';
-import { hasFault, tallyOf } from './verdict';
+import { PlayingOn } from './playingOn';
+import { SecondOpinion } from './secondOpinion';
+import { Tracker } from './tracker';
+import { hasFault, tallyOf, type Tally, type Verdict } from './verdict';
 
-/** The user plays the chosen hands, and the music waits for each of their chords. */
+/**
+ * The user plays the chosen hands, and the music waits for each of their chords. On a real piano a follower listens
+ * too, so that the music goes with a pianist who plays on.
+ */
 export class PlayAlong implements Mode {
   private gate: ChordGate;
   /** Set after a pause in a loop or a passage, for as long as the keys could be its opening. */
   private opening?: Opening;
   /** For each lap under way, the chords played, and whether it has had a wrong key or a stop. */
   private readonly laps = new Map<number, { chords: number; hasFault: boolean }>();
+  private readonly tracker: Tracker;
+  private readonly secondOpinion: SecondOpinion;
+  /** Only on a real piano. */
+  private playingOn?: PlayingOn;
 
   constructor(private readonly context: ModeContext) {
     this.gate = new ChordGate(context);
+    this.tracker = new Tracker(context);
+    this.secondOpinion = new SecondOpinion(this.tracker, (verdict) => this.record(verdict));
   }
 
   get positionMs(): number {
@@ -32,6 +45,10 @@ export class PlayAlong implements Mode {
     return this.context.transport.ended;
   }
 
+  get pending(): Tally {
+    return this.secondOpinion.pending;
+  }
+
   get cue(): Cue {
     const { awaited, open, holding, takenKeys, isSpread } = this.gate;
     const dueNotes = [...(awaited?.item.keys.values() ?? [])];
@@ -44,9 +61,21 @@ export class PlayAlong implements Mode {
     return !inRange(this.context.settings.keyRange, note);
   }
 
+  expectedKeys(): readonly number[] {
+    return this.playingOn ? this.tracker.follower.expectedKeys() : [];
+  }
+
+  settle(): void {
+    this.secondOpinion.settle();
+  }
+
   reset(): void {
-    this.gate = new ChordGate(this.context);
-    this.opening = undefined;
+    const { context, tracker } = this;
+    this.gate = new ChordGate(context);
+    this.opening = this.playingOn = undefined;
+    if (context.settings.source === 'screen') return;
+    tracker.reset();
+    this.playingOn = new PlayingOn(tracker.follower, context.chords);
   }
 
   /**
@@ -75,11 +104,15 @@ export class PlayAlong implements Mode {
     context.endLap(this.positionMs, (lap) => this.closeLap(lap));
     context.schedule();
     this.gate.pump();
+    const now = context.clock.now();
+    const { awaited, isSpread } = this.gate;
+    if (awaited && !isSpread) this.pass(this.playingOn?.afterSilence(now, awaited.item), now);
+    this.secondOpinion.pump(now);
   }
 
   press(key: Key): void {
     const { context, gate } = this;
-    const { midi, atMs } = key;
+    const { midi, atMs, source } = key;
     const opening = (this.opening = this.opening?.fits(midi) ? this.opening : undefined);
     // While the keys fit both the opening and the music at the pause, the music goes on from the pause.
     if (opening && (opening.isUntouched ? !gate.awaits(midi) : gate.isWrong(midi))) {
@@ -89,8 +122,29 @@ export class PlayAlong implements Mode {
     if (!context.transport.running) context.run(false);
     const judgement = gate.press(midi, atMs);
     opening?.press(midi, judgement ? tallyOf([judgement]).hits : 0);
-    if (judgement && !judgement.isFinished) context.flash(midi);
-    if (judgement) this.report(judgement);
+    const playingOn = source === 'screen' ? undefined : this.playingOn;
+    if (playingOn && source === 'midi') this.tracker.follower.play(midi, atMs);
+    const isExplained = gate.awaited && playingOn?.explains(midi, gate.awaited.item);
+    if (judgement && !judgement.isFinished && !isExplained) context.flash(midi);
+    if (judgement) this.report(judgement, atMs, judgement.isFinished || !isExplained);
+    if (playingOn && source === 'midi') this.goWith(key);
+  }
+
+  hear(strike: Strike): void {
+    if (!this.playingOn) return;
+    this.tracker.follower.play(strike.midi, strike.atMs, strike.probability);
+    this.goWith(strike);
+  }
+
+  private goWith({ midi, atMs }: Strike): void {
+    const { awaited } = this.gate;
+    if (awaited) this.pass(this.playingOn?.afterKey(midi, atMs, awaited.item), atMs);
+  }
+
+  private pass(chords: number | undefined, atMs: number): void {
+    if (!chords) return;
+    this.opening = undefined;
+    for (const judgement of this.gate.pass(chords, atMs)) this.report(judgement, atMs);
   }
 
   private get countsIn(): boolean {
@@ -99,6 +153,7 @@ export class PlayAlong implements Mode {
   }
 
   private moveTo(positionMs: number): void {
+    this.settle();
     this.context.moveTo({ timeline: this.context.transport.timeline, positionMs });
   }
 
@@ -112,19 +167,25 @@ export class PlayAlong implements Mode {
       const notes = [...item.keys].slice(0, hits).map(([midi, written]) => {
         return { verdict: 'right', midi, atMs: key.atMs, written } as const;
       });
-      this.report({ chord: { item, atMs: item.atMs }, notes, isFinished: true, timing: 'onTime' });
+      this.report({ chord: { item, atMs: item.atMs }, notes, isFinished: true, timing: 'onTime' }, key.atMs);
     }
     this.moveTo((next as Chord).atMs);
     for (const midi of [...struck, key.midi]) this.press({ ...key, midi });
   }
 
-  private report({ chord, ...judgement }: Judgement): void {
-    const lap = this.lapOf(chord);
-    const count = this.laps.get(lap) ?? { chords: 0, hasFault: false };
-    if (judgement.isFinished) count.chords++;
-    count.hasFault ||= hasFault(judgement);
-    this.laps.set(lap, count);
-    this.context.report({ ...judgement, chord: chord?.item, lap });
+  private report({ chord, ...judgement }: Judgement, atMs: number, isShown = true): void {
+    const verdict = { ...judgement, chord: chord?.item, lap: this.lapOf(chord) };
+    if (!this.playingOn) return this.record(verdict);
+    if (verdict.isFinished) this.playingOn.awaitsFrom(atMs);
+    this.secondOpinion.add(verdict, atMs, isShown);
+  }
+
+  private record(verdict: Verdict): void {
+    const count = this.laps.get(verdict.lap) ?? { chords: 0, hasFault: false };
+    if (verdict.isFinished) count.chords++;
+    count.hasFault ||= hasFault(verdict);
+    this.laps.set(verdict.lap, count);
+    this.context.report(verdict);
   }
 
   private lapOf(chord: Entry<Chord> | undefined): number {
@@ -133,6 +194,7 @@ export class PlayAlong implements Mode {
 
   /** Says whether the lap was clean. One in which the chosen hand rests is not. */
   private closeLap(lap: number): boolean {
+    this.settle();
     const count = this.laps.get(lap);
     for (const number of this.laps.keys()) if (number <= lap) this.laps.delete(number);
     return count !== undefined && !count.hasFault && count.chords === this.context.chords.length;

@@ -2,7 +2,7 @@
 import type { JudgedNote, Judgement } from '../following/judge';
 import { firstIndex } from '../numbers';
 import type { Chord } from '../timeline/chords';
-import type { NoteVerdict, Timing } from './verdict';
+import { WRITTEN_VERDICTS, type NoteVerdict, type Timing } from './verdict';
 
 /** One playing of one chord. */
 export interface Playing {
@@ -15,7 +15,6 @@ export interface Playing {
   timing?: Timing;
 }
 
-const VERDICTS = { played: 'right', missed: 'missed', unheard: 'unheard' } as const;
 /** A gap is a stop when it is this many times as long as the pace before it suggests, and this much more. */
 const STOP = { times: 3, ms: 1500, slowest: 4 };
 
@@ -29,7 +28,7 @@ function addWritten(playings: Playing[], { note, verdict, atMs }: JudgedNote, ch
   }
   playing.atMs = Math.min(playing.atMs, atMs);
   playing.keys.add(midi);
-  if (verdict !== 'replaced') playing.notes.push({ verdict: VERDICTS[verdict], midi, atMs, written: note });
+  if (verdict !== 'replaced') playing.notes.push({ verdict: WRITTEN_VERDICTS[verdict], midi, atMs, written: note });
 }
 
 /** The playing of the chord at that position, if it is one of those around that time, or else the nearest in time. */

@@ -20,6 +20,9 @@ export interface NoteVerdict {
   written?: PlayedNote;
 }
 
+/** By the judge's word for a written note. */
+export const WRITTEN_VERDICTS = { played: 'right', missed: 'missed', unheard: 'unheard' } as const;
+
 /** Notes that were played at one chord, or left out of it. */
 export interface Verdict {
   /** For a wrong key, the nearest in time. There is none where the chosen hands only rest. */
