@@ -46,6 +46,8 @@ export const FOLLOW_ME = {
   idleMs: 30_000,
   /** A step back that is this short, and comes this soon, is the follower wavering and not the pianist. */
   waverMs: 600,
+  /** The keys of one chord come within this time. */
+  chordMs: 150,
 } as const;
 /** How likely a key that the microphone heard must be to start the music, and to be shown and recorded. */
 export const HEARD_KEY = { starts: 0.97, counts: 0.5 } as const;

@@ -23,6 +23,7 @@ import { note } from '../support/musicxml';
 import { at120, bothHands, left } from '../support/pieces';
 import { starter } from '../support/playerRig';
 import { expectSoon } from '../support/wait';
+import { fakeMidi } from '../support/webMidi';
 
 const ode = wholeTimeline(starter('ode-to-joy'));
 const keysOf = (hands) => chordsOf(ode, hands).map(({ keys }) => [...keys.keys()]);
@@ -50,19 +51,6 @@ function watchMicrophone() {
     window.tracks.push(...stream.getTracks());
     return stream;
   };
-}
-
-/** Chromium has no fake MIDI device, so this stands in for Web MIDI itself. */
-function fakeMidi() {
-  const access = { inputs: new Map() };
-  navigator.requestMIDIAccess = async () => access;
-  window.plug = (name, state = 'connected') => {
-    access.inputs.set(name, { name, state, close: async () => undefined });
-    access.onstatechange?.();
-  };
-  window.isHeard = () => [...access.inputs.values()].some((input) => input.onmidimessage);
-  window.send = (...data) =>
-    access.inputs.forEach((input) => input.onmidimessage?.({ data, timeStamp: performance.now() }));
 }
 
 const running = (script) => ({ prepare: (page) => page.addInitScript(script) });

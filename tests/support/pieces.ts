@@ -46,3 +46,15 @@ export const LONG_WITH_REPEAT = at120([
   direction('<rehearsal>B</rehearsal>') + BUSY_MEASURE,
   ...Array(20).fill(BUSY_MEASURE),
 ]);
+
+/** Sixteen crotchets over eight minims, with no two measures alike. */
+export const DUET = at120(
+  [
+    ['C4 D4 E4 F4', 'C3', 'G3'],
+    ['G4 A4 B4 C5', 'E3', 'D3'],
+    ['E5 C5 G4 E4', 'A2', 'B2'],
+    ['F4 A4 D5 B4', 'F2', 'G2'],
+  ].map(([tune, first, second]) => bothHands(notes(tune), left(first, 2) + left(second, 2))),
+);
+
+export const SCALE_UP = at120([notes('C4 D4 E4 F4'), notes('G4 A4 B4 C5')]);

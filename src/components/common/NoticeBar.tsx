@@ -13,18 +13,20 @@ interface Props {
   stays?: boolean;
   /** Its parent is already clear of the notch and the home bar. */
   inSafeArea?: boolean;
+  /** It takes up room in its parent, and lies over nothing. */
+  inLine?: boolean;
   onDismiss(): void;
 }
 
 /** A snackbar at the bottom of its parent. Paper's own buttons there are too small for a thumb. */
-export function NoticeBar({ children, action, stays, inSafeArea, onDismiss }: Props) {
+export function NoticeBar({ children, action, stays, inSafeArea, inLine, onDismiss }: Props) {
   return (
     <Snackbar
       visible
       duration={stays ? Infinity : undefined}
       onDismiss={onDismiss}
       elevation={0}
-      wrapperStyle={[styles.wrapper, inSafeArea && styles.flush]}
+      wrapperStyle={[styles.wrapper, inSafeArea && styles.flush, inLine && styles.inLine]}
       contentStyle={styles.content}
     >
       <View style={styles.row}>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
   // Left to itself it would start inside the parent's padding, and so end under the notch.
   wrapper: { left: 0 },
   flush: { paddingBottom: 0, paddingHorizontal: 0 },
+  inLine: { position: 'relative' },
   content: { marginVertical: 0, marginHorizontal: SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, padding: SPACE.m },

@@ -10,12 +10,13 @@ interface Props {
   /** Off while only listening, when a missing keyboard is no problem. */
   needsNotes?: boolean;
   offer?: TranspositionOffer;
+  inLine?: boolean;
 }
 
 type Notice = Pick<ComponentProps<typeof NoticeBar>, 'children' | 'action'>;
 
 /** Says why the real piano is not heard, along the foot of its parent, which should not hold the keys. */
-export function InputNotice({ needsNotes = true, offer }: Props) {
+export function InputNotice({ needsNotes = true, offer, inLine }: Props) {
   const { source, status, failure, choose, dismiss } = useInputStatus();
   const midi = useMidiStatus();
   const [dismissed, setDismissed] = useState<string>();
@@ -41,11 +42,17 @@ export function InputNotice({ needsNotes = true, offer }: Props) {
   const notice = findNotice();
   if (!notice && dismissed) setDismissed(undefined);
   if (notice && notice.children !== dismissed) {
-    return <NoticeBar stays inSafeArea onDismiss={() => setDismissed(notice.children)} {...notice} />;
+    return <NoticeBar stays inSafeArea inLine={inLine} onDismiss={() => setDismissed(notice.children)} {...notice} />;
   }
   if (!offer) return null;
   return (
-    <NoticeBar stays inSafeArea onDismiss={offer.decline} action={{ label: INPUT.followIt, onPress: offer.accept }}>
+    <NoticeBar
+      stays
+      inSafeArea
+      inLine={inLine}
+      onDismiss={offer.decline}
+      action={{ label: INPUT.followIt, onPress: offer.accept }}
+    >
       {INPUT.seemsTransposed(offer.semitones)}
     </NoticeBar>
   );

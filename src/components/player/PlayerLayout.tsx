@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useLesson } from '../../hooks/learn/useLesson';
@@ -18,6 +18,7 @@ import { PositionBar } from './controls/PositionBar';
 import { Header } from './Header';
 import { KeyboardPanel } from './keys/KeyboardPanel';
 import { LiveTally } from './LiveTally';
+import { LostHint } from './LostHint';
 import { PlayerEffects } from './PlayerEffects';
 import { ScoreView } from './score/ScoreView';
 import { SoundFailure } from './SoundFailure';
@@ -32,7 +33,13 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
   const layout = usePlayerLayout(sheet, lesson !== undefined);
   const { screen, format, score, sideways, hasPositionBar, keyboard, guide, keysHeight, laneHeight } = layout;
   const scoreSize = isFullScreen ? screen : score;
-  const reader = useReader(sheet, scoreSize, format);
+  // A notice takes its room from the score, so that it hides no music.
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const musicSize = useMemo(
+    () => ({ ...scoreSize, height: Math.max(1, scoreSize.height - noticeHeight) }),
+    [scoreSize, noticeHeight],
+  );
+  const reader = useReader(sheet, musicSize, format);
   const loopPicker = useLoopPicker(reader);
   const sound = usePianoLoading();
   // The notation is painted first, and everything else a moment later.
@@ -70,7 +77,8 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
       <View style={[styles.paper, scoreSize]}>
         <ScoreView {...{ reader, loopPicker, settled, isFullScreen }} onShowControls={() => setIsFullScreen(false)} />
         <ChordHint />
-        {settled && <PlayerInput />}
+        {isFullScreen && <LostHint />}
+        {settled && <PlayerInput onHeight={setNoticeHeight} />}
       </View>
       {settled && (
         <>

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { LISTEN_DELAY_MS } from '../../constants/learn';
 import { useOpenScore } from '../../context/PlayerProvider';
-import { afterPreview, afterTry, isOnStep, planLesson, resume, setUpStep, toSave } from '../../lib/learn/lesson';
+import { afterTry, isOnStep, planLesson, resume, setUpStep, toSave } from '../../lib/learn/lesson';
 import type { Progress, Verdict } from '../../lib/learn/lesson';
 import { pieceId } from '../../lib/library/ids';
 import type { Result } from '../../lib/practice/scorecard';
@@ -10,6 +10,7 @@ import { useRecord } from '../library/useRecord';
 import { usePlayerEvent } from '../player/usePlayerEvent';
 import { usePlayerState } from '../player/usePlayerState';
 import { useIsSheetOpen } from '../useOpenSheets';
+import { useLessonProgress } from './useLessonProgress';
 
 export type Lesson = NonNullable<ReturnType<typeof useLesson>>;
 
@@ -24,14 +25,12 @@ interface LessonState {
 export function useLesson(wanted: boolean) {
   const { player, score } = useOpenScore();
   const steps = useMemo(() => (wanted && score.playable ? planLesson(score) : []), [wanted, score]);
-  const [saved, save] = useRecord('lesson', pieceId(score));
-  const [ofPreview] = useRecord('lesson', pieceId({ id: score.id, isPreview: true }));
+  const [, save] = useRecord('lesson', pieceId(score));
+  const saved = useLessonProgress(score);
   // Read once: a sync or a sign-in may change the records, and must not move an open lesson.
-  const [state, setState] = useState<LessonState | undefined>(() => {
-    if (steps.length === 0) return undefined;
-    const carriesOver = !score.isPreview && ofPreview && !saved?.step && !saved?.learnt;
-    return { progress: carriesOver ? afterPreview(score, steps, ofPreview) : resume(saved, steps.length) };
-  });
+  const [state, setState] = useState<LessonState | undefined>(() =>
+    steps.length > 0 ? { progress: resume(saved, steps.length) } : undefined,
+  );
   const step = state?.verdict === 'learnt' ? steps.at(-1) : state && steps[state.progress.step];
   const strayed = usePlayerState((music) => step !== undefined && !isOnStep(step, music));
 

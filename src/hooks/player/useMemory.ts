@@ -35,15 +35,23 @@ export function useRememberedSetup(score: Score, isLesson: boolean): Partial<Set
 /** Saves each measure's result as it changes, in a lesson too. A preview's measures are the whole piece's. */
 export function useRememberWeakMeasures(): void {
   const library = useLibrary();
-  const { score } = useOpenScore();
-  const weakHands = usePlayerState((state) => state.weakHands);
-  const last = useRef(weakHands);
+  const { player, score } = useOpenScore();
   useEffect(() => {
-    for (const [number, hands] of Object.entries(changedFields(last.current, weakHands) ?? {})) {
-      library.set('weakMeasure', measureId(score, Number(number)), hands ? { hands } : null);
-    }
-    last.current = weakHands;
-  }, [library, score, weakHands]);
+    let last = player.getState().weakHands;
+    const unsubscribe = player.subscribe(() => {
+      const [before, { weakHands }] = [last, player.getState()];
+      if (weakHands === before) return;
+      last = weakHands;
+      for (const [number, hands] of Object.entries(changedFields(before, weakHands) ?? {})) {
+        library.set('weakMeasure', measureId(score, Number(number)), hands ? { hands } : null);
+      }
+    });
+    return () => {
+      // A mode may hold its last verdicts back until the music stops.
+      player.pause();
+      unsubscribe();
+    };
+  }, [library, player, score]);
 }
 
 /**

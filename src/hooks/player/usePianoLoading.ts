@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOpenScore } from '../../context/PlayerProvider';
+import { traitsOf } from '../../lib/playback/modes';
 import { useStartRule } from './useStartRule';
 
 export interface PianoLoading {
@@ -31,10 +32,14 @@ export function usePianoLoading(): PianoLoading {
     }
   }
 
-  useStartRule(() => piano.isLoaded(score.keys) || load('play'));
+  // Following both hands makes no sound, so it need not wait for any.
+  useStartRule(
+    ({ mode, hands }) => (traitsOf(mode).follows && hands === 'both') || piano.isLoaded(score.keys) || load('play'),
+  );
 
   const onChange = useEffectEvent(() => {
-    const isSilentKey = player.getState().keysDown.length > 0 && !piano.isLoaded(score.keys);
+    const { keysDown, source, soundsMidi } = player.getState();
+    const isSilentKey = keysDown.length > 0 && (source === 'screen' || soundsMidi) && !piano.isLoaded(score.keys);
     if (isSilentKey && progress === undefined && !failed) void load('keys');
   });
   useEffect(() => player.subscribe(() => onChange()), [player]);

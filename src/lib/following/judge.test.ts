@@ -139,6 +139,16 @@ test('notes beyond a small keyboard are not missed', () => {
   expect(faultsIn(judgeEdited(measures, edit, { range: { lowest: 48, highest: 84 } }))).toEqual([]);
 });
 
+test.each([1, 2])(
+  'playing that starts or breaks off beside an ornament has no fault, at %d times the tempo',
+  (tempo) => {
+    for (const from of stepsBetween(0, 12)) {
+      const { judgement } = play(invention(), { steps: [from, from + 1], tempo });
+      expect([from, faultsIn(judgement)]).toEqual([from, []]);
+    }
+  },
+);
+
 test('a try with a restart and a skip is judged only where it was played', () => {
   const steps = [0, 1, 2, 1, 2, 3, 12, 13];
   const { judgement } = play(invention(), { ...EXPRESSIVE, steps });

@@ -69,7 +69,7 @@ function judgeWritten(slots: readonly Slot[], { hands, rates }: Follower): Judge
 /** Judges what a follower has been given, from its strike with this index on. The try may go on afterwards. */
 export function judge(follower: Follower, fromStrike = 0): Judgement {
   const played = follower.strikes.slice(fromStrike).map((strike): JudgedStrike => ({ ...strike, verdict: 'unplaced' }));
-  const path = follower.path().filter(({ onset }) => onset >= fromStrike);
+  const path = follower.path(fromStrike);
   const written = stretchesOf(follower.graph, path, follower.strikes, fromStrike).flatMap((stretch) => {
     const own = played.slice(stretch.from - fromStrike, stretch.to - fromStrike);
     return judgeWritten(reached(stretch, judgeStretch(stretch, own)), follower);

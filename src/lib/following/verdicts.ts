@@ -36,10 +36,17 @@ const OCTAVE = 12;
 const SURELY_PLAYED = 0.98;
 
 function slotsOf(chords: readonly TimedChord[]): Slot[] {
+  const played = chords.filter(({ wasPlayed }) => wasPlayed);
+  const [first, last] = [played[0], played.at(-1)] as [TimedChord, TimedChord];
   return chords.flatMap(({ chord, atMs }, at) => {
     const fromMs = Math.min(atMs - DRIFT_MS, chords[at - 1]?.atMs ?? Infinity);
     const toMs = Math.max(atMs + DRIFT_MS, chords[at + 1]?.atMs ?? atMs + 5 * DRIFT_MS);
-    return chord.notes.map((note) => ({ note, chord: at, atMs, fromMs, toMs }));
+    // A chord beyond those that were surely played must not claim a spare note from among them, such as an ornament's.
+    const span = {
+      fromMs: chord.index > last.chord.index ? Math.max(fromMs, last.atMs) : fromMs,
+      toMs: chord.index < first.chord.index ? Math.min(toMs, first.atMs) : toMs,
+    };
+    return chord.notes.map((note) => ({ note, chord: at, atMs, ...span }));
   });
 }
 

@@ -54,6 +54,10 @@ export class Sequencer implements ModeContext {
     return (this.route.loop ?? this.route.passage) !== undefined;
   }
 
+  get isPreview(): boolean {
+    return this.route.score.isPreview === true;
+  }
+
   apply(settings: Settings): void {
     const { transport, metronome, place, settings: old } = this;
     const { tempoPct, hands, mode, otherHandVolume } = (this.settings = settings);

@@ -1,16 +1,12 @@
 import { notes } from '../../../tests/support/musicxml';
 import { AMATEUR, BEGINNER, EXPRESSIVE, perform, stepsBetween } from '../../../tests/support/pianist';
-import { at120, bothHands, left } from '../../../tests/support/pieces';
+import { at120, bothHands, DUET } from '../../../tests/support/pieces';
 import { rig, starter } from '../../../tests/support/playerRig';
 import { FOLLOW_ME } from '../../constants/playback';
 import { Follower } from '../following/follower';
 import { judge } from '../following/judge';
 
 const invention = starter('invention-no-1');
-const TUNE = ['C4 D4 E4 F4', 'G4 A4 B4 C5', 'E5 C5 G4 E4', 'F4 A4 D5 B4'];
-const BASS = ['C3 G3', 'E3 D3', 'A2 B2', 'F2 G2'].map((pair) => pair.split(' ').map((pitch) => left(pitch, 2)));
-/** Crotchets at 120 over minims. */
-const DUET = at120(TUNE.map((tune, at) => bothHands(notes(tune), BASS[at].join(''))));
 
 function following(file, setup = {}) {
   const made = rig(file, { mode: 'follow', source: 'midi', ...setup });
@@ -148,7 +144,9 @@ describe('the other hand', () => {
   });
 
   test('plays up to their entry', () => {
-    const { player, pitches, run } = following(at120([notes(TUNE[0]), bothHands(notes(TUNE[1]))]), { hands: 'left' });
+    const { player, pitches, run } = following(at120([notes('C4 D4 E4 F4'), bothHands(notes('G4 A4 B4 C5'))]), {
+      hands: 'left',
+    });
     player.play();
     run(5000);
     expect(pitches()).toEqual([60, 62, 64, 65]);
@@ -195,6 +193,15 @@ test('what was played counts before a loop or another hand changes the chords', 
   player.pause();
   expect(state().pausedResult).toMatchObject({ hits: 17, misses: 1, weakPassages: [{ from: 1, to: 1, step: 0 }] });
   expect(state().pausedResult.measures.map(({ step }) => step)).toEqual([0, 1, 2]);
+});
+
+test('a preview ends, with no fault, for a pianist who plays on past it', () => {
+  const { player, state, perform: play } = following({ ...invention, playOrder: [1, 2, 3, 4], isPreview: true });
+  const ended = jest.fn();
+  player.on('end', ended);
+  play(following(invention).strokesOf({ ...EXPRESSIVE, steps: stepsBetween(0, 5) }));
+  expect(ended).toHaveBeenCalledTimes(1);
+  expect(state().summary).toMatchObject({ misses: 0, whole: true });
 });
 
 test('it pauses once they have left the piano', () => {

@@ -39,7 +39,8 @@ export class FollowMe implements Mode {
   get ended(): boolean {
     const { chords, clock, transport } = this.context;
     if (chords.length === 0) return transport.ended;
-    return this.joined !== undefined && this.heldMs >= 0 && this.tracker.follower.hasFinished(clock.now());
+    const hasFinished = this.isPastPreview(clock.now()) || this.tracker.follower.hasFinished(clock.now());
+    return this.joined !== undefined && this.heldMs >= 0 && hasFinished;
   }
 
   get isIdle(): boolean {
@@ -99,6 +100,7 @@ export class FollowMe implements Mode {
   }
 
   hear({ midi, atMs, probability }: Strike): void {
+    if (this.isPastPreview(atMs)) return;
     const position = this.tracker.follower.play(midi, atMs, probability);
     this.activeAtMs = atMs;
     if (position.playedAtMs !== undefined && (position.certainty === 'sure' || this.leadsOn(position))) {
@@ -118,6 +120,13 @@ export class FollowMe implements Mode {
 
   private get certainty(): Certainty {
     return this.tracker.follower.position.certainty;
+  }
+
+  /** Whoever knows the piece plays on after its preview's last chord, which must neither count nor keep it from ending. */
+  private isPastPreview(clockMs: number): boolean {
+    const { nextMs, playedAtMs = Infinity, certainty } = this.tracker.follower.position;
+    const isAtEnd = this.context.isPreview && nextMs === undefined && certainty === 'sure';
+    return isAtEnd && clockMs - playedAtMs > FOLLOW_ME.chordMs;
   }
 
   /** For how long the transport has been at its hold; negative until then. */

@@ -106,6 +106,8 @@ export interface ModeContext {
   readonly chords: readonly Chord[];
   /** A loop or a passage is set. */
   readonly isSection: boolean;
+  /** The music stops short of the piece's end. */
+  readonly isPreview: boolean;
   /** Numbers each time through the music: every lap of a loop, and every move back, has a higher number. */
   lapAt(positionMs: number): number;
   /** The user has gone back, though the transport was not moved. */

@@ -105,8 +105,8 @@ export class PlayAlong implements Mode {
     context.schedule();
     this.gate.pump();
     const now = context.clock.now();
-    const { awaited, isSpread } = this.gate;
-    if (awaited && !isSpread) this.pass(this.playingOn?.afterSilence(now, awaited.item), now);
+    const { awaited } = this.gate;
+    if (awaited) this.pass(this.playingOn?.afterSilence(now, awaited.item), now);
     this.secondOpinion.pump(now);
   }
 

@@ -6,6 +6,8 @@ import type { Chord } from '../timeline/chords';
 const CHORDS_NEEDED = { near: 2, leap: 8, nearWithin: 12 };
 /** A key that comes this soon after one of the awaited chord was meant for that chord. */
 const TOGETHER_MS = 150;
+/** Whoever has played most of the last chord has this long to find the rest. */
+const LAST_CHORD_MS = 4000;
 
 /** Notices a pianist who has played on past the awaited chord. Its answers count the chords to pass, that one first. */
 export class PlayingOn {
@@ -48,7 +50,8 @@ export class PlayingOn {
     if (!chord || chord !== this.chords.at(-1) || ahead < 0 || !follower.hasFinished(nowMs)) return 0;
     const struck = this.struck(awaited).length;
     if (follower.rates.losesNotes) return ahead > 0 || struck > 0 ? ahead + 1 : 0;
-    return (ahead > 0 ? struck > 0 : struck === awaited.keys.size) ? ahead + 1 : 0;
+    const isPlayed = ahead > 0 ? struck > 0 : struck > awaited.keys.size / 2;
+    return isPlayed && nowMs - (follower.strikes.at(-1)?.atMs ?? nowMs) >= LAST_CHORD_MS ? ahead + 1 : 0;
   }
 
   /** Whether a key that is not awaited is more likely part of playing on than a slip. */

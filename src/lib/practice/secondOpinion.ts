@@ -36,7 +36,7 @@ function reviewWrongKey(verdict: Verdict, { played }: Judgement): Verdict | unde
 
 /** Fills in a chord that was passed. One in a measure that was skipped altogether, as in a repeat, is no fault. */
 function reviewChord({ verdict, atMs }: Held, ofStep: readonly JudgedNote[], losesNotes: boolean): Verdict | undefined {
-  if (ofStep.length === 0 && verdict.notes.length === 0) return undefined;
+  if (ofStep.length === 0) return undefined;
   const notes = [...(verdict.chord?.keys ?? [])].flatMap(([midi, written]): NoteVerdict | [] => {
     const taken = verdict.notes.find((note) => note.midi === midi);
     const same = ofStep.filter(({ note }) => note.midi === midi && note.atMs === written.atMs);

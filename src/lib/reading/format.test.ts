@@ -1,4 +1,4 @@
-import { SCREENS } from '../../../tests/support/readingRig';
+import { SCREENS } from '../../../tests/support/screens';
 import { NOTE_SIZES } from '../../constants/reading';
 import { chooseFormat, pinchedNoteSize } from './format';
 

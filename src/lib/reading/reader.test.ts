@@ -207,3 +207,13 @@ describe('in any viewport', () => {
     );
   });
 });
+
+test('in doubt the measure before stays on screen, and the turn is finished once the place is sure', () => {
+  const { reader, timeline, playAt, shown } = rigOf();
+  for (const index of span(0, 5)) playAt(index);
+  const music = { timeline, step: timeline.steps[6], progress: 6, beat: 0, playing: true };
+  reader.follow({ ...music, certainty: 'doubt' });
+  expect(shown()).toEqual(expect.arrayContaining([6, 7, 8]));
+  reader.follow({ ...music, certainty: 'sure' });
+  expect(shown()).toEqual(span(7, 12));
+});

@@ -2,14 +2,15 @@ import { MEASURES_AHEAD } from '../../constants/reading';
 import { Observable } from '../observable';
 import { stepForMeasure, type Loop } from '../timeline/passes';
 import type { PlayerState } from '../playback/playerState';
-import { stepAfter } from '../timeline/timeline';
+import { stepAfter, stepOf } from '../timeline/timeline';
 import { playedTurn, writtenTurn, type Direction, type Visit } from './handTurns';
 import { lookAhead, slotOf, type Ahead, type View } from './lookAhead';
 import { screenWith } from './screens';
 import { spotAt, spotsOf, type Spot, type Viewport } from './viewport';
 import type { Fragment } from './systems';
 
-export type Music = Pick<PlayerState, 'timeline' | 'step' | 'beat' | 'progress' | 'playing'>;
+export type Music = Pick<PlayerState, 'timeline' | 'step' | 'beat' | 'progress' | 'playing'> &
+  Partial<Pick<PlayerState, 'certainty'>>;
 
 export interface Reading {
   viewport: Viewport;
@@ -33,8 +34,14 @@ export function measuresShown({ view }: Reading): Loop | undefined {
   return numbers.length > 0 ? { from: Math.min(...numbers), to: Math.max(...numbers) } : undefined;
 }
 
-function aheadOf(viewport: Viewport, { timeline, step, beat }: Music): Ahead {
-  const tiles = new Set(spotsOf(viewport, step.measure.number, beat).map(({ tile }) => tile));
+const isSure = ({ certainty = 'sure' }: Music) => certainty === 'sure';
+
+/** In doubt the pianist may still be in the measure before, so that stays on screen too. */
+function aheadOf(viewport: Viewport, music: Music, { slots }: View): Ahead {
+  const { timeline, step, beat } = music;
+  const before = isSure(music) ? [] : spotsOf(viewport, stepOf(timeline, step.index - 1).measure.number);
+  const kept = before.slice(-1).filter(({ tile }) => slotOf(slots, tile));
+  const tiles = new Set([...kept, ...spotsOf(viewport, step.measure.number, beat)].map(({ tile }) => tile));
   let due = 0;
   for (let count = 0, next = step; count < MEASURES_AHEAD; count++) {
     next = stepAfter(timeline, next);
@@ -65,7 +72,8 @@ export class Reader extends Observable<Reading> {
     this.music = music;
     const current = spotAt(viewport, music.step.measure.number, music.beat);
     const hasStarted = music.playing && !last.playing;
-    if (!hasStarted && music.step.index === last.step.index && current.fragment === state.current.fragment) return;
+    const hasMoved = music.step.index !== last.step.index || current.fragment !== state.current.fragment;
+    if (!hasStarted && !hasMoved && (isSure(last) || !isSure(music) || state.turnedTo)) return;
 
     const nearby = [last.step.index, stepAfter(last.timeline, last.step).index];
     const playsOn = music.playing && last.playing && nearby.includes(music.step.index);
@@ -129,7 +137,7 @@ export class Reader extends Observable<Reading> {
     const { timeline, step, beat, playing } = this.music;
     const current = spotAt(viewport, step.measure.number, beat);
     const shown = slotOf(old.slots, current.tile) ? old : { slots: screenWith(viewport, current.tile) };
-    const view = playing ? lookAhead(viewport, shown, aheadOf(viewport, this.music)) : shown;
+    const view = playing ? lookAhead(viewport, shown, aheadOf(viewport, this.music, shown)) : shown;
     const { number } = stepAfter(timeline, step).measure;
     const jumps = playing && ![0, 1].includes(number - step.measure.number);
     return {

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { engravedScore } from '../../../tests/support/engravedScore';
-import { lookAheadFaults, ROOMS, SCREENS, viewportFor } from '../../../tests/support/readingRig';
+import { lookAheadFaults, ROOMS, viewportFor } from '../../../tests/support/readingRig';
+import { SCREENS } from '../../../tests/support/screens';
 
 /** Set SCORES_DIR to try every score of a folder, in place of a few starters. */
 const { SCORES_DIR } = process.env;
