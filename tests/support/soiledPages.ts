@@ -41,7 +41,11 @@ export async function inkOf(picture: Uint8Array): Promise<Plane> {
 export async function printPages(bytes: Uint8Array): Promise<PrintedPage[]> {
   const { whole } = await compileScore({ bytes, trackIds: { right: 'r', left: 'l' } });
   const places = whole.page.content.measures.flatMap((measure) => [measure, ...(measure.continuations ?? [])]);
-  const sheets = await drawSheets(whole.page.sheets, { title: 'A Printed Page', composer: 'Anonymous' });
+  const sheets = await drawSheets(whole.page.sheets, {
+    title: 'A Printed Page',
+    composer: 'Anonymous',
+    licence: 'CC0',
+  });
   return Promise.all(
     sheets.map(async (sheet, index) => {
       const boxes = places.filter(({ page }) => page === index + 1).map(({ box }) => box);
@@ -103,10 +107,13 @@ export async function soil(page: PrintedPage, seed: number): Promise<SoiledPage>
     paper.data.fill(60, at, at + 2).fill(60, at + ink.width, at + ink.width + 2);
   }
   const { data } = warp(paper, matrix, size);
+  const inside = warp({ ...paper, data: paper.data.fill(255) }, matrix, size).data;
   const [light, grain, yellow, around] = [lighting(between), between(2, 10), between(0.7, 1), isPhoto ? 50 : 250];
   const pixels = new Uint8ClampedArray(3 * data.length);
   for (let at = 0; at < data.length; at++) {
-    const lit = (data[at] || around) * light((at % size.width) / size.width, at / data.length);
+    const lit =
+      ((data[at] as number) + around * (1 - (inside[at] as number) / 255)) *
+      light((at % size.width) / size.width, at / data.length);
     const value = lit + grain * (random() + random() - 1);
     pixels[3 * at] = value;
     pixels[3 * at + 1] = value * 0.96;

@@ -9,12 +9,12 @@ import type { System } from './systems';
 const APART = { near: 5, far: 14 };
 
 /** The row of the gap that is furthest from ink, so that words and pedal signs stay with the nearer system. */
-function emptiestRow({ rows }: InkMap, gap: Band): number {
+function emptiestRow({ musicRows }: InkMap, gap: Band): number {
   const [first, last] = [Math.floor(gap.top / CELL), Math.floor(gap.bottom / CELL)];
   if (last <= first) return (gap.top + gap.bottom) / 2;
   const candidates = steps(first, last);
   const crowding = (row: number) =>
-    candidates.reduce((total, other) => total + Math.sqrt(rows[other] ?? 0) / (1 + Math.abs(other - row)) ** 2, 0);
+    candidates.reduce((total, other) => total + Math.sqrt(musicRows[other] ?? 0) / (1 + Math.abs(other - row)) ** 2, 0);
   return (bestOf(candidates, (row) => -crowding(row)) + 0.5) * CELL;
 }
 
@@ -22,9 +22,13 @@ function emptiestRow({ rows }: InkMap, gap: Band): number {
 function part(map: InkMap, gap: Band, space: number): { upperEnd: number; lowerStart: number } {
   const cut = emptiestRow(map, gap);
   let [upperEnd, lowerStart] = [cut, cut];
-  for (const { top, bottom } of map.shapes) {
+  const cutsMusic = Boolean(map.musicRows[Math.floor(cut / CELL)]);
+  for (const { top, bottom, left, right } of map.shapes) {
     if (top >= cut || bottom <= cut) continue;
-    if (top <= gap.top && bottom >= gap.bottom) {
+    const joinsBoth = top <= gap.top && bottom >= gap.bottom;
+    const isRuleInMargin = !cutsMusic && (joinsBoth || bottom - top > 4 * (right - left));
+    if (isRuleInMargin) continue;
+    if (joinsBoth) {
       upperEnd = Math.max(upperEnd, cut + 1.5 * space);
       lowerStart = Math.min(lowerStart, cut - 1.5 * space);
     } else if (top - gap.top < gap.bottom - bottom) upperEnd = Math.max(upperEnd, bottom);

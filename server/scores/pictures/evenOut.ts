@@ -1,7 +1,9 @@
 /** Separates ink from paper, whatever the paper's colour and light. Ink keeps its shade, so pencil stays grey. */
 import { clamp } from '../../../src/lib/numbers';
+import { groupBy } from '../musicxml/lists';
 import { blankPlane, CELL, quantile, regionsOf, shrink, type Plane } from './image';
 import type { ColourImage } from './source';
+import { steps } from './statistics';
 
 /** In cells. What is dark over less than twice this is ink, and what is wider is shadow. */
 const REACH = 7;
@@ -55,12 +57,37 @@ function invert(plane: Plane): Plane {
   return plane;
 }
 
+/** In cells. No note or beam lies along this much of a picture's border. */
+const LEAST_BORDER = 40;
+
+/** Takes a dark strip along the picture's border for paper. It is the desk or the scanner, too narrow to pass as shadow. */
+function absorbBorders({ data: cells, width, height }: Plane, { data: paper }: Plane, darkest: number): void {
+  const sides = [
+    { start: 0, length: width, along: 1, inwards: width },
+    { start: (height - 1) * width, length: width, along: 1, inwards: -width },
+    { start: 0, length: height, along: width, inwards: 1 },
+    { start: width - 1, length: height, along: width, inwards: -1 },
+  ];
+  const isDark = (cell: number) => (cells[cell] ?? 255) < darkest;
+  for (const { start, length, along, inwards } of sides) {
+    const darkPlaces = steps(0, length - 1).filter((place) => isDark(start + place * along));
+    for (const run of groupBy(darkPlaces, (place, index) => place - index)) {
+      if (run.length < LEAST_BORDER) continue;
+      for (const first of run.map((place) => start + place * along)) {
+        const depth = steps(1, 2 * REACH + 2).find((step) => !isDark(first + step * inwards)) ?? -1;
+        for (let step = 0; step <= depth; step++) paper[first + step * inwards] = 0;
+      }
+    }
+  }
+}
+
 /**
  * The paper's brightness in each cell: a morphological closing, which keeps a shadow's edge sharp. It erodes one cell
  * further than it dilates, so that no line is left along that edge.
  */
 function findPaper(grey: Plane, isMusic: boolean): { paper: Plane; darkest: number } {
-  const paper = invert(dilate(invert(dilate(shrink(grey), REACH)), REACH + 1));
+  const cells = shrink(grey);
+  const paper = invert(dilate(invert(dilate(cells, REACH)), REACH + 1));
   const histogram = new Uint32Array(256);
   for (const value of paper.data) (histogram[value] as number)++;
   const brightest = quantile(histogram, 0.9);
@@ -71,6 +98,7 @@ function findPaper(grey: Plane, isMusic: boolean): { paper: Plane; darkest: numb
     const isAroundPage = left === 0 || top === 0 || right === paper.width || bottom === paper.height;
     if (!isAroundPage) for (const cell of cells) paper.data[cell] = brightest;
   }
+  absorbBorders(cells, paper, darkest);
   return { paper, darkest };
 }
 

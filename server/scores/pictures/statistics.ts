@@ -11,9 +11,7 @@ export const steps = (from: number, to: number, step = 1) =>
 /** The first of the highest scoring. `items` must not be empty. */
 export function bestOf<T>(items: T[], score: (item: T) => number): T {
   const scores = items.map(score);
-  return items[
-    scores.reduce((best, value, index) => (value > (scores[best] as number) ? index : best), 0)
-  ] as NonNullable<T>;
+  return items[scores.reduce((best, value, index) => (value > (scores[best] as number) ? index : best), 0)] as T;
 }
 
 /** Least squares: the line `y + slope * x`. */
