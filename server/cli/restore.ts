@@ -8,12 +8,13 @@ import { fromCallersFolder, readSettings, SetupError } from '../settings';
 import { newBackupFolder } from '../storage/backup';
 import { restoreBackup } from '../storage/restore';
 import { databaseIn } from '../storage/storage';
+import { carryOverDeletedScores } from '../userScores/store/restore';
 import { runOnStorage } from './run';
 
 const HELP = `
-Stop the server, and run this with its settings. The data that is replaced is backed up first. Accounts that
-were deleted since the backup stay deleted, and those who signed out stay signed out. Where there is no newer
-data to tell who did, everyone is signed out.
+Stop the server, and run this with its settings. The data that is replaced is backed up first. Accounts and
+users' scores that were deleted since the backup stay deleted, and those who signed out stay signed out.
+Where there is no newer data to tell who did, everyone is signed out.
 
 Example:
   npm run restore -- /mnt/backups/piano-monday`;
@@ -38,7 +39,10 @@ async function restore(given: string, options: { newer?: string; keep?: string }
     backup,
     keepIn,
     newer,
-    carryOver: carryOverEndings,
+    async carryOver(from, restored) {
+      await carryOverDeletedScores(from, restored);
+      return carryOverEndings(from, restored);
+    },
   });
 
   console.log(`Restored the database and ${count(files, 'file')} from ${backup}`);

@@ -1,4 +1,5 @@
 /** What the routes that take an uploaded form share. */
+import { finished } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
@@ -19,11 +20,19 @@ export const givenTwice = (field: string) => new Refusal('bad_field', `${field} 
 export async function readingForm<Form>(
   request: FastifyRequest,
   { fileSize, fieldSize, parts }: Record<'fileSize' | 'fieldSize' | 'parts', number>,
-  read: () => Promise<Form>,
+  read: (cut: AbortSignal) => Promise<Form>,
 ): Promise<Form> {
   if (!request.isMultipart()) throw new Refusal('not_multipart', 'Send the score as multipart/form-data.', 415);
   if (Number(request.headers['content-length']) > fileSize + fieldSize * parts) throw largerThan(fileSize);
-  return read().catch((error: NodeJS.ErrnoException) => {
+  // The parser waits for ever for a request that was cut before it began.
+  const cutting = new AbortController();
+  const cut = new Promise<never>((_, reject) =>
+    finished(request.raw).catch(() => {
+      cutting.abort();
+      reject(new Error('it was cut short'));
+    }),
+  );
+  return Promise.race([read(cutting.signal), cut]).catch((error: NodeJS.ErrnoException) => {
     // What is left of the upload must be read, or the sender may never get to the answer.
     request.raw.unpipe().resume();
     // A failed system call, as on a full disk, is not the sender's fault.

@@ -16,19 +16,20 @@ import type { Arrival, SentFile } from './addScore';
 const LIMITS = { fileSize: MAX_SCORE_BYTES, fieldSize: 2 * 1024, parts: MAX_SCORE_PAGES + 5 };
 const MAX_FILE_NAME_LENGTH = 255;
 
-/** React Native sends a file's name percent-encoded, and browsers send it as it is. */
+/** React Native percent-encodes the whole of a file's name, and browsers only its quotation marks. */
 function decoded(name: string): string {
   try {
-    return encodeURIComponent(decodeURIComponent(name)) === name ? decodeURIComponent(name) : name;
+    if (encodeURIComponent(decodeURIComponent(name)) === name) return decodeURIComponent(name);
   } catch {
-    return name;
+    // It has a percent sign of its own.
   }
+  return name.replaceAll('%22', '"');
 }
 
 const fileNameOf = (sent = '') =>
   [...oneLine(decoded(sent).replace(/[/\\]/g, '-'))].slice(-MAX_FILE_NAME_LENGTH).join('') || 'Untitled';
 
-async function readParts(request: FastifyRequest, folder: string): Promise<Arrival> {
+async function readParts(request: FastifyRequest, folder: string, signal: AbortSignal): Promise<Arrival> {
   const files: SentFile[] = [];
   const fields = new Map<string, unknown>();
   let total = 0;
@@ -51,7 +52,7 @@ async function readParts(request: FastifyRequest, folder: string): Promise<Arriv
         yield chunk;
       }
     }
-    await pipeline(part.file, counted, createWriteStream(join(folder, sent.file)));
+    await pipeline(part.file, counted, createWriteStream(join(folder, sent.file)), { signal });
     total += sent.bytes;
     files.push(sent);
   }
@@ -60,4 +61,4 @@ async function readParts(request: FastifyRequest, folder: string): Promise<Arriv
 }
 
 export const readUpload = (request: FastifyRequest, folder: string) =>
-  readingForm(request, LIMITS, () => readParts(request, folder));
+  readingForm(request, LIMITS, (cut) => readParts(request, folder, cut));

@@ -1,18 +1,22 @@
 import type { PictureDocument, PictureSystem } from '../../../src/lib/score/pictureSchema';
 import { scoreSummarySchema } from '../../../src/lib/score/schema';
+import type { Box } from '../../scores/pictures/image';
 import { arrange, type ShownPage } from '../store/arrangement';
 import type { FoundScore } from '../store/queries';
 import { mediaUrl, sourcePagesOf, type StoredPage } from '../store/record';
 
-const WHOLE_PAGE = { box: { x: 0, y: 0, width: 1, height: 1 }, barlines: undefined };
+const toWire = ({ x, y, width, height }: Box) => ({ x, y, w: width, h: height });
 
-const systemsOf = ({ sourcePage, side }: ShownPage, at: number): PictureSystem[] =>
-  (side.systems.length > 0 ? side.systems : [WHOLE_PAGE]).map(({ box: { x, y, width, height }, ...system }) => ({
-    ...system,
-    page: at + 1,
-    sourcePage,
-    box: { x, y, w: width, h: height },
+function systemsOf({ sourcePage, side }: ShownPage, at: number): PictureSystem[] {
+  const place = { page: at + 1, sourcePage };
+  if (side.systems.length === 0) return [{ ...place, box: { x: 0, y: 0, w: 1, h: 1 } }];
+  return side.systems.map(({ box, parts, ...rest }) => ({
+    ...place,
+    box: toWire(box),
+    parts: parts.map(toWire),
+    ...rest,
   }));
+}
 
 export function pictureDocument({ record, listing }: FoundScore, stored: StoredPage[]): PictureDocument {
   const url = (name: string) => mediaUrl(record.id, name);

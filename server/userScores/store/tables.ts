@@ -29,6 +29,8 @@ declare module '../../storage/database' {
     user_score_pages: { score_id: string; source_page: number; rotate: number; content: string };
     /** The music and its places on the pages as gzipped JSON. */
     user_score_documents: { score_id: string; view: View; content: Uint8Array };
+    /** So that restoring a backup does not bring them back. */
+    deleted_user_scores: { id: string };
     /** A row outlives its score, until its file has been erased. */
     user_score_files: { name: string; score_id: string | null; writing_until: string; retired_at: string | null };
   }
@@ -69,6 +71,10 @@ const userScoresMigration: Migration = {
       .addPrimaryKeyConstraint('user_score_documents_key', ['score_id', 'view'])
       .execute();
 
+    await schema
+      .createTable('deleted_user_scores')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .execute();
     await schema
       .createTable('user_score_files')
       .addColumn('name', 'text', (column) => column.primaryKey())

@@ -105,7 +105,14 @@ export class UserScoreStore {
   async remove({ id, userId }: UserScoreRecord): Promise<void> {
     const { reserve } = this.storage;
     const attempt = () =>
-      this.users.writeAs(userId, (trx) => trx.deleteFrom('user_scores').where('id', '=', id).execute());
+      this.users.writeAs(userId, async (trx) => {
+        await trx.deleteFrom('user_scores').where('id', '=', id).execute();
+        await trx
+          .insertInto('deleted_user_scores')
+          .values({ id })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+      });
     await (reserve ? reserve.spendOn(attempt) : attempt());
   }
 }

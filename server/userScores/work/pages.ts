@@ -26,7 +26,7 @@ function toStore(prepared: PageWithThumbnails[], due: DuePage[]): Batch {
     const { sourcePage, rotate } = due[at] as DuePage;
     const sides = pages.map(({ bytes, thumbnail, ...side }) => ({
       ...side,
-      file: add(bytes, bytes[0] === 0x89 ? 'png' : 'webp'),
+      file: add(bytes, 'png'),
       thumbnail: add(thumbnail, 'webp'),
     }));
     return {

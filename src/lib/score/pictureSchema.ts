@@ -40,6 +40,8 @@ export const pictureSystemSchema = measurePlaceSchema.pick({ page: true, box: tr
   sourcePage: ordinal,
   /** As fractions of the page's width. */
   barlines: z.array(z.number()).optional(),
+  /** The same ink from top to bottom, with text cut apart from the music and large blanks left out. */
+  parts: z.array(measurePlaceSchema.shape.box).optional(),
 });
 
 /** The same for every layout. */
