@@ -15,6 +15,7 @@ import { LibraryProvider } from './src/context/LibraryProvider';
 import { MembershipProvider } from './src/context/MembershipProvider';
 import { TakesProvider } from './src/context/TakesProvider';
 import { ThemeProvider } from './src/context/ThemeProvider';
+import { UserScoresProvider } from './src/context/UserScoresProvider';
 
 /** Outermost first: each may use those before it. */
 const PROVIDERS = [
@@ -24,6 +25,7 @@ const PROVIDERS = [
   CacheProvider,
   MembershipProvider,
   DownloadsProvider,
+  UserScoresProvider,
   LibraryProvider,
   TakesProvider,
   AudioProvider,

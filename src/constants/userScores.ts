@@ -9,3 +9,5 @@ export const UPLOAD_STALL_MS = 120_000;
 export const LONG_CALL_MS = 600_000;
 /** Below 1, Android's picker converts HEIC to JPEG. */
 export const PHOTO_QUALITY = 0.9;
+/** A file that makes the server fail this often waits for the user, instead of being sent for ever. */
+export const MAX_SERVER_FAILURES = 3;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { Platform, StatusBar, useColorScheme } from 'react-native';
@@ -9,7 +10,10 @@ import zillaRegular from '@expo-google-fonts/zilla-slab/400Regular/ZillaSlab_400
 import zillaSemiBold from '@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf';
 import zillaBold from '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf';
 import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { APPEARANCE_KEY, APPEARANCES, type AppearanceChoice } from '../constants/appearance';
 import { COLOURS, FONTS, RADIUS, type Colours } from '../constants/theme';
+import { applyAppearance } from '../lib/adapters/colourScheme';
+import { useRequired } from './required';
 
 export interface Theme {
   dark: boolean;
@@ -29,6 +33,7 @@ const FONT_FILES = {
 const CACHED_FONTS_MS = 100;
 
 const ThemeContext = createContext<Theme>(THEMES.light);
+const AppearanceContext = createContext<ReturnType<typeof useSavedAppearance> | undefined>(undefined);
 
 function paperThemeOf({ dark, colours }: Theme) {
   const base = dark ? MD3DarkTheme : MD3LightTheme;
@@ -68,18 +73,43 @@ function useCanDraw(): boolean {
   return fontsLoaded || fontError !== null || hasWaited;
 }
 
-/** Follows the system's light or dark setting. */
+/** The choice is undefined until the device has been read. */
+function useSavedAppearance() {
+  const [choice, setChoice] = useState<AppearanceChoice>();
+  useEffect(() => {
+    void AsyncStorage.getItem(APPEARANCE_KEY)
+      .catch(() => null)
+      .then((saved) => setChoice(APPEARANCES.find((each) => each === saved) ?? 'system'));
+  }, []);
+  useEffect(() => choice && applyAppearance(choice), [choice]);
+  return useMemo(() => {
+    function choose(next: AppearanceChoice) {
+      setChoice(next);
+      AsyncStorage.setItem(APPEARANCE_KEY, next).catch(console.warn);
+    }
+    return { choice, choose };
+  }, [choice]);
+}
+
+/** Light or dark as the user has chosen, or else as the system is. */
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const appearance = useSavedAppearance();
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { choice = 'system' } = appearance;
+  const theme = THEMES[choice === 'system' ? system : choice];
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
-  const canDraw = useCanDraw();
+  const canDraw = useCanDraw() && appearance.choice !== undefined;
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paperTheme}>{canDraw && children}</PaperProvider>
+      <AppearanceContext value={appearance}>
+        <PaperProvider theme={paperTheme}>{canDraw && children}</PaperProvider>
+      </AppearanceContext>
     </ThemeContext>
   );
 }
+
+export const useAppearance = () => useRequired(AppearanceContext);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -11,10 +11,12 @@ const permissionsIn = (manifest) =>
     }),
   );
 
-test('iOS can explain why it asks for the microphone, Bluetooth and the local network', () => {
+test('iOS can explain why it asks for the microphone, the camera, photos, Bluetooth and the local network', () => {
   const plist = read('ios/PianoSheetMusic/Info.plist');
   for (const key of [
     'NSMicrophoneUsageDescription',
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
     'NSBluetoothAlwaysUsageDescription',
     'NSLocalNetworkUsageDescription',
   ]) {
@@ -25,9 +27,13 @@ test('iOS can explain why it asks for the microphone, Bluetooth and the local ne
 test("Android asks only for what the app uses, whatever its libraries' manifests add", () => {
   const manifests = [
     'android/app/src/main/AndroidManifest.xml',
-    ...['react-native-blob-util', 'expo-image', '@react-native-community/netinfo'].map(
-      (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
-    ),
+    ...[
+      'react-native-blob-util',
+      'expo-image',
+      'expo-image-picker',
+      'expo-document-picker',
+      '@react-native-community/netinfo',
+    ].map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`),
   ];
   const all = manifests.flatMap((path) => permissionsIn(read(path)));
   const blocked = all.filter(({ isBlocked }) => isBlocked).map(({ name }) => name);
@@ -41,10 +47,23 @@ test("Android asks only for what the app uses, whatever its libraries' manifests
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
+      'CAMERA',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
       'RECORD_AUDIO',
     ]),
   );
+});
+
+test('both projects offer to open the kinds of file that app.json names', () => {
+  const plist = read('ios/PianoSheetMusic/Info.plist');
+  for (const type of expo.ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes) {
+    expect(plist).toContain(`<string>${type}</string>`);
+  }
+  // The app moves the file that it is given, so that must be a copy.
+  expect(plist).toMatch(/<key>LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const types = [...manifest.matchAll(/android:mimeType="(.+?)"/g)].map(([, mimeType]) => ({ mimeType }));
+  expect([{ scheme: 'content' }, ...types]).toEqual(expo.android.intentFilters[0].data);
 });

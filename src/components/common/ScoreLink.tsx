@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
+import { OWN_SCORE } from '../../constants/strings/userScores';
 import type { ScoreSummary } from '../../lib/score/schema';
 import type { RootNavigation } from '../navigation/routes';
 import { Tappable, type TappableProps } from './Tappable';
@@ -20,7 +21,12 @@ export function ScoreLink({ score, note, to = 'Score', ...props }: Props) {
   }
   return (
     <Tappable
-      aria-label={[`${score.title}, ${score.composer}`, COMMON.level(score.difficulty), score.isVip && COMMON.vip, note]
+      aria-label={[
+        [score.title, score.composer].filter(Boolean).join(', '),
+        score.own ? OWN_SCORE.label : COMMON.level(score.difficulty),
+        score.isVip && COMMON.vip,
+        note,
+      ]
         .filter(Boolean)
         .join('. ')}
       onPress={open}

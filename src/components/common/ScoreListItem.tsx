@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
+import { OWN_SCORE } from '../../constants/strings/userScores';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/themedStyles';
 import { formatDuration, formatTitle } from '../../lib/format';
@@ -38,22 +39,24 @@ export const ScoreListItem = memo(function ScoreListItem({ score, note, unavaila
             {formatTitle(score.title)}
           </Text>
           <View style={styles.facts}>
-            <Text variant="small" tone="muted" numberOfLines={1} style={!compact && styles.wholeLine}>
-              {score.composer}
-            </Text>
+            {!!score.composer && (
+              <Text variant="small" tone="muted" numberOfLines={1} style={!compact && styles.wholeLine}>
+                {score.composer}
+              </Text>
+            )}
             {line ? (
               <Text variant="small" tone={unavailable ? 'danger' : 'muted'}>
                 {line}
               </Text>
             ) : (
-              <Difficulty level={score.difficulty} />
+              !score.own && <Difficulty level={score.difficulty} />
             )}
             {score.isVip && <VipBadge />}
           </View>
         </View>
         {!children && (
           <Text variant="number" tone="muted">
-            {formatDuration(score.durationSec)}
+            {score.own === 'pictures' ? OWN_SCORE.pages(score.pageCount) : formatDuration(score.durationSec)}
           </Text>
         )}
       </ScoreLink>

@@ -7,7 +7,7 @@ export function ScoreCard({ score, resumes }: { score: ScoreSummary; resumes?: b
   return (
     <ScoreLink score={score} to={resumes ? 'Player' : 'Score'}>
       <Card coverUrl={score.coverUrl} title={score.title} subtitle={score.composer} isVip={score.isVip}>
-        <Difficulty level={score.difficulty} />
+        {!score.own && <Difficulty level={score.difficulty} />}
       </Card>
     </ScoreLink>
   );

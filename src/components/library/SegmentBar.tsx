@@ -5,8 +5,8 @@ import { themedStyles } from '../../hooks/themedStyles';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 
-/** Below this width the four names fit only in smaller type. */
-const NARROW = 360;
+/** Below this width the five names fit only in smaller type. */
+const NARROW = 430;
 
 export type Segment = keyof typeof LIBRARY.segments;
 

@@ -14,13 +14,13 @@ const ARMED_AFTER_MS = 500;
 interface Props extends PropsWithChildren {
   words: { title: string; confirm: string; keep: string };
   icon: IconName;
-  /** Resolves to the failure, if there is one. On success the user is gone, and the sheet with them. */
+  /** Resolves to the failure, if there is one. On success the sheet goes with what it was about. */
   onConfirm(): Promise<ApiError | undefined> | Promise<void>;
   onClose(): void;
   confirmTestID: string;
 }
 
-/** Asks before a step that ends the sign-in. Staying is the main button. */
+/** Asks before a step that cannot be undone. Staying is the main button. */
 export function ConfirmSheet({ words, icon, onConfirm, onClose, confirmTestID, children }: Props) {
   const [busy, setBusy] = useState(false);
   const isArmed = useDebounced(true, ARMED_AFTER_MS, false);

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ME } from '../../constants/strings/me';
 import { SPACE } from '../../constants/theme';
+import { useAppearance } from '../../context/ThemeProvider';
 import { useSettings } from '../../hooks/library/useSettings';
 import { useMetronomeSample } from '../../hooks/me/useMetronomeSample';
 import { Segments } from '../common/Segments';
@@ -20,8 +21,10 @@ function Setting<T extends string>(props: Parameters<typeof Segments<T>>[0]) {
 export function SettingsSection() {
   const { metronomeSound, labelStyle, setSetting } = useSettings();
   const playSample = useMetronomeSample();
+  const { choice = 'system', choose } = useAppearance();
   return (
     <>
+      <Setting label={ME.appearance} names={ME.appearances} chosen={choice} onChoose={choose} testID="appearance" />
       <Setting
         label={ME.metronomeSound}
         names={ME.metronomeSounds}

@@ -18,6 +18,7 @@ import { LearnScreen } from '../learn/LearnScreen';
 import { LibraryScreen } from '../library/LibraryScreen';
 import { MeScreen } from '../me/MeScreen';
 import { SearchScreen } from '../search/SearchScreen';
+import { IncomingFiles } from '../userScores/IncomingFiles';
 import type { RootNavigation, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -30,7 +31,7 @@ function tab(title: string, icon: IconName) {
   return { title, tabBarIcon, tabBarAccessibilityLabel: title };
 }
 
-export function Tabs({ navigation }: { navigation: RootNavigation }) {
+function TabNavigator({ navigation }: { navigation: RootNavigation }) {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
   const isTablet = useIsTablet();
@@ -62,5 +63,15 @@ export function Tabs({ navigation }: { navigation: RootNavigation }) {
       </Tab.Group>
       <Tab.Screen name="Me" component={MeScreen} options={tab(ME.title, 'account-outline')} />
     </Tab.Navigator>
+  );
+}
+
+/** Always at the bottom of the stack, so it also receives files for the screens above it. */
+export function Tabs({ navigation }: { navigation: RootNavigation }) {
+  return (
+    <>
+      <TabNavigator navigation={navigation} />
+      <IncomingFiles navigation={navigation} />
+    </>
   );
 }

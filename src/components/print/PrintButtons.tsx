@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { PRINT } from '../../constants/strings/print';
 import { useMembership, useUpgradeSheet } from '../../context/MembershipProvider';
-import type { Score } from '../../lib/score/parse';
+import type { ScoreSummary } from '../../lib/score/schema';
 import { ActionButton } from '../common/ActionButton';
 import { BottomSheet } from '../common/BottomSheet';
 import { Text } from '../common/Text';
 import { PrintSheet } from './PrintSheet';
 
 /** Save PDF and Print. They open the Print/Save sheet for a member, and the Upgrade sheet for anyone else. */
-export function PrintButtons({ score }: { score: Score }) {
+export function PrintButtons({ score }: { score: ScoreSummary }) {
   const { isVip } = useMembership();
   const upgrade = useUpgradeSheet();
   const [isOpen, setOpen] = useState(false);

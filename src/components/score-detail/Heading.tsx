@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { DETAIL } from '../../constants/strings/detail';
+import { OWN_SCORE } from '../../constants/strings/userScores';
 import { SPACE } from '../../constants/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatTitle } from '../../lib/format';
@@ -21,15 +22,19 @@ export function Heading({ score, children }: PropsWithChildren<{ score: ScoreSum
       <View style={styles.names}>
         <View style={styles.kind}>
           <Text variant="label" tone="accent">
-            {COMMON.categories[score.category]}
+            {score.own ? OWN_SCORE.label : COMMON.categories[score.category]}
           </Text>
           {score.isVip && <VipBadge />}
         </View>
         <Text variant={isTablet ? 'display' : 'heading'} role="heading">
           {formatTitle(score.title)}
         </Text>
-        <Text>{score.composer}</Text>
-        {[score.arranger && DETAIL.arrangedBy(score.arranger), unnamed].map(
+        {!!score.composer && <Text>{score.composer}</Text>}
+        {[
+          score.arranger && DETAIL.arrangedBy(score.arranger),
+          unnamed,
+          score.own === 'pictures' && OWN_SCORE.pages(score.pageCount),
+        ].map(
           (line) =>
             !!line && (
               <Text key={line} variant="small" tone="muted">
@@ -37,7 +42,7 @@ export function Heading({ score, children }: PropsWithChildren<{ score: ScoreSum
               </Text>
             ),
         )}
-        <Difficulty level={score.difficulty} />
+        {!score.own && <Difficulty level={score.difficulty} />}
       </View>
       {children}
     </View>

@@ -1,11 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SEARCH } from '../../constants/strings/search';
 import { COLUMN, SPACE } from '../../constants/theme';
 import { useSearch } from '../../hooks/catalogue/useSearch';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useFreshUserScores, useUserScores } from '../../hooks/userScores/useUserScores';
 import type { ScoreFilter } from '../../lib/api/catalogue';
+import { searchUserScores } from '../../lib/userScores/search';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import type { TabRoutes } from '../navigation/routes';
@@ -20,6 +22,10 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
   const change = (changes: ScoreFilter) => setFilter((old) => ({ ...old, ...changes }));
   const search = useSearch(q, filters);
   const isFiltered = Object.values(filters).some((value) => value !== undefined);
+  // The filters are the catalogue's, and mean nothing for the user's own scores.
+  const userScores = useUserScores();
+  const own = useMemo(() => searchUserScores(userScores, isFiltered ? '' : q), [userScores, isFiltered, q]);
+  useFreshUserScores();
 
   // "See all" on Discover starts a new search of that category.
   const [arrivedWith, setArrivedWith] = useState(route.params);
@@ -44,7 +50,7 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
             <Filters filter={filter} onChange={change} oneLine={short} />
           </View>
         </View>
-        <ScoreResults search={search} onClearFilters={isFiltered ? () => setFilter({ q }) : undefined} />
+        <ScoreResults search={search} own={own} onClearFilters={isFiltered ? () => setFilter({ q }) : undefined} />
       </View>
     </Screen>
   );

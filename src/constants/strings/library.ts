@@ -3,12 +3,22 @@ import { count } from './common';
 
 export const LIBRARY = {
   title: 'Library',
-  segments: { favourites: 'Favourites', collections: 'Collections', history: 'History', downloads: 'Downloads' },
+  segments: {
+    favourites: 'Favourites',
+    collections: 'Collections',
+    history: 'History',
+    downloads: 'Downloads',
+    own: 'My scores',
+  },
   empty: {
     favourites: { title: 'No favourites yet', hint: 'Tap the heart on any piece to keep it here.' },
     collections: { title: 'No collections yet', hint: 'Gather pieces for a lesson, a recital or a mood.' },
     history: { title: 'Nothing played yet', hint: 'Each time you listen or play along, it is noted here.' },
     downloads: { title: 'No downloads yet', hint: 'Download a piece to read and play it with no connection.' },
+    own: {
+      title: 'Bring your own music',
+      hint: 'Tap Add for a PDF, photos of a page or a MusicXML file. Only you can see them.',
+    },
     collection: { title: 'Nothing in here yet', hint: 'Open a piece and tap Collection to add it.' },
   },
   discover: 'Discover pieces',

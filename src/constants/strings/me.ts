@@ -10,6 +10,8 @@ export const ME = {
   },
   codeWaiting: (address: string) => `Sign in with the code for ${address}.`,
   signedInAs: 'Signed in as',
+  appearance: 'Appearance',
+  appearances: { light: 'Light', dark: 'Dark', system: 'System' },
   metronomeSound: 'Metronome sound',
   metronomeSounds: { click: 'Click', wood: 'Wood', beep: 'Beep' },
   quizHistory: 'Quiz history',

@@ -66,11 +66,12 @@ export class Downloads extends Observable<DownloadsState> {
   /** The request is kept until it is done, stopped or refused, so `resume` can go on with it after a restart. */
   async add(id: string): Promise<void> {
     await this.prepared;
-    if (this.state.saved.has(id)) return this.editList('queue', id, false);
+    const { status, isReadable } = userScoreOf(this.cache.score(id)) ?? {};
+    if (this.state.saved.has(id) || (status === 'failed' && !isReadable)) return this.editList('queue', id, false);
     if (this.transfers.isRunning(id)) return;
     if (this.transfers.getState().get(id)?.failure === 'storage') this.forgetDeleted();
     this.editList('queue', id, true);
-    if (userScoreOf(this.cache.score(id))?.status === 'working') return;
+    if (status === 'working') return;
     const outcome = await this.transfers.run(id, this.fetch(id));
     if (outcome !== 'interrupted') this.editList('queue', id, false);
   }
@@ -80,17 +81,29 @@ export class Downloads extends Observable<DownloadsState> {
     await Promise.all(this.cache.list(userList('queue', this.user.id)).map((id) => this.add(id)));
   }
 
+  /** For one of the user's own scores, once the server has finished with it. */
+  async update(id: string): Promise<void> {
+    await this.prepared;
+    if (this.state.saved.has(id)) await this.refresh();
+    else if (this.cache.list(userList('queue', this.user.id)).includes(id)) await this.add(id);
+  }
+
   /** Fetches again the downloads that the catalogue has changed. Where that fails, the old copy stays. */
   async refresh(): Promise<void> {
     await this.prepared;
     const stale = [...this.state.saved.values()].filter((download) => {
       const known = this.cache.score(download.id);
       const { summary, version, withdrawn } = known ?? {};
-      const isConfirmed = version || userScoreOf(known)?.status === 'ready';
+      const own = userScoreOf(known);
+      const isConfirmed = own ? own.status !== 'working' : version;
       if (!summary || !isConfirmed || withdrawn || this.transfers.isRunning(download.id)) return false;
       return isStale(download, summary, this.user.isMember);
     });
+    const revisions = () => stale.map(({ id }) => userScoreOf(this.cache.score(id))?.revision).join();
+    const before = revisions();
     await Promise.all(stale.map(({ id }) => this.transfers.run(id, this.fetch(id), true)));
+    // The user has edited one of their own again meanwhile.
+    if (revisions() !== before) await this.refresh();
   }
 
   /** Stops a download that is on its way, or deletes one. Its files stay until `forgetDeleted` or the next launch. */

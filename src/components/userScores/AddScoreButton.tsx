@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { ADD_SCORE } from '../../constants/strings/userScores';
+import { Button } from '../common/Button';
+import { AddScoreSheet } from './AddScoreSheet';
+
+export function AddScoreButton({ onAdded }: { onAdded(): void }) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        once
+        compact
+        testID="add-score"
+        icon="plus"
+        label={ADD_SCORE.button}
+        accessibilityLabel={ADD_SCORE.title}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <AddScoreSheet
+          onClose={() => setOpen(false)}
+          onAdded={() => {
+            setOpen(false);
+            onAdded();
+          }}
+        />
+      )}
+    </>
+  );
+}
