@@ -11,7 +11,7 @@ import {
 } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
@@ -56,7 +56,7 @@ const untilNothingWaits = () => expectSoon(() => readdirSync(`${dirs.DocumentDir
 
 async function openAddSheet() {
   await phone.launch();
-  await press('Library');
+  await fireEvent.press(await screen.findByLabelText('Library'));
   await tap('add-score');
 }
 
