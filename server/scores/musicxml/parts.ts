@@ -1,5 +1,6 @@
 /** Picks the parts that hold music, and refuses what is plainly not for one player at one keyboard. */
 import { Refusal } from '../../refusal';
+import { declareStaves } from './undeclaredStaves';
 import { child, numberOf, select, textOf, type XmlElement } from './xml';
 
 export interface Part {
@@ -68,6 +69,7 @@ function openWithAttributes({ measures: [first] }: Part): void {
 
 export function keyboardParts(score: XmlElement): Part[] {
   const elements = select(score, 'part');
+  elements.forEach(declareStaves);
   if (
     elements.some((part) => select(part, 'measure', 'note', 'unpitched').length > 0 && !part.children.some(hasPitch))
   ) {
