@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { onForeground } from '../lib/adapters/foreground';
 import { newId } from '../lib/adapters/newId';
+import { removeSavedPdfs } from '../lib/adapters/pdfOutput';
 import { removeSharedFiles } from '../lib/adapters/shareFile';
 import { uploadStorage } from '../lib/adapters/uploadStorage';
 import { Uploads } from '../lib/userScores/uploads';
@@ -22,6 +23,9 @@ import { useRequired } from './required';
 
 const UserScoresContext = createContext<UserScores | undefined>(undefined);
 const UploadsContext = createContext<Uploads | undefined>(undefined);
+
+/** What was handed to the Share sheet or a printer may have been a private score. */
+const removeExports = () => Promise.all([removeSharedFiles(), removeSavedPdfs()]);
 
 /** The scores of whoever is signed in, and the files that wait to become scores. */
 export function UserScoresProvider({ children }: PropsWithChildren) {
@@ -44,11 +48,14 @@ export function UserScoresProvider({ children }: PropsWithChildren) {
     uploads.setAccount(scores);
     return () => uploads.setAccount(undefined);
   }, [uploads, scores]);
-  useEffect(() => onDeleted((deletedId) => uploads.erase(deletedId)), [onDeleted, uploads]);
+  useEffect(
+    () => onDeleted((deletedId) => Promise.all([uploads.erase(deletedId), removeExports()])),
+    [onDeleted, uploads],
+  );
 
   useEffect(() => {
     if (!scores) return;
-    const erase = (scoreId: string) => Promise.all([downloads.eraseScore(scoreId), removeSharedFiles()]);
+    const erase = (scoreId: string) => Promise.all([downloads.eraseScore(scoreId), removeExports()]);
     const stops = [
       scores.start(),
       scores.events.on('finished', (scoreId) => void downloads.update(scoreId)),

@@ -20,6 +20,7 @@ export function Cover({ url, size }: { url: string; size: number }) {
           key={`${attempt} ${path}`}
           {...imageProps}
           accessibilityLabel=""
+          contentPosition="top"
           style={[styles.picture, square, status === 'failed' && styles.hidden]}
         />
       )}

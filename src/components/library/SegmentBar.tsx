@@ -7,13 +7,16 @@ import { Text } from '../common/Text';
 
 /** Below this width the five names fit only in smaller type. */
 const NARROW = 430;
+/** And below this one, only with the last one shortened. */
+const NARROWEST = 375;
 
 export type Segment = keyof typeof LIBRARY.segments;
 
 /** Scrolls sideways when large text makes it wider than the screen. */
 export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(segment: Segment): void }) {
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < NARROW;
+  const { width } = useWindowDimensions();
+  const narrow = width < NARROW;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.row}>
       <View role="tablist" style={styles.row}>
@@ -21,12 +24,13 @@ export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(seg
           <Tappable
             key={segment}
             role="tab"
+            aria-label={LIBRARY.segments[segment]}
             aria-selected={segment === chosen}
             onPress={() => onChoose(segment)}
             style={styles.segment}
           >
             <Text variant="strong" tone={segment === chosen ? 'accent' : 'muted'} style={narrow && styles.narrow}>
-              {LIBRARY.segments[segment]}
+              {segment === 'own' && width < NARROWEST ? LIBRARY.ownShort : LIBRARY.segments[segment]}
             </Text>
             <View style={[styles.slot, segment === chosen && styles.punched]} />
           </Tappable>
@@ -38,9 +42,9 @@ export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(seg
 
 const useStyles = themedStyles((colours) => ({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: SPACE.l },
-  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.xs },
+  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
   segment: { justifyContent: 'center', gap: SPACE.xs, paddingTop: SPACE.s },
-  narrow: { fontSize: TYPE.small.fontSize },
+  narrow: { fontSize: TYPE.small.fontSize, textAlign: 'center' },
   slot: { height: 4, borderRadius: 2 },
   punched: { backgroundColor: colours.accent },
 }));

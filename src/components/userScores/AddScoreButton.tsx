@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ADD_SCORE } from '../../constants/strings/userScores';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Button } from '../common/Button';
 import { AddScoreSheet } from './AddScoreSheet';
 
@@ -10,6 +11,7 @@ export function AddScoreButton({ onAdded }: { onAdded(): void }) {
       <Button
         once
         compact
+        mode={useIsShortScreen() ? 'text' : 'outlined'}
         testID="add-score"
         icon="plus"
         label={ADD_SCORE.button}

@@ -22,6 +22,8 @@ export function PageThumbnail({ path, size, turn = 0, isChosen }: Props) {
           path={path}
           accessibilityLabel=""
           contentFit="contain"
+          // Unlike a page, a thumbnail has paper behind its ink.
+          tintColor={undefined}
           style={[styles.page, { transform: [{ rotate: `${turn}deg` }] }]}
         />
       )}

@@ -10,6 +10,7 @@ export const LIBRARY = {
     downloads: 'Downloads',
     own: 'My scores',
   },
+  ownShort: 'Mine',
   empty: {
     favourites: { title: 'No favourites yet', hint: 'Tap the heart on any piece to keep it here.' },
     collections: { title: 'No collections yet', hint: 'Gather pieces for a lesson, a recital or a mood.' },

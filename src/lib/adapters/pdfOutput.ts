@@ -1,11 +1,15 @@
 import { printAsync } from 'expo-print';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import { fileUrl, writeFile } from './files';
+import { fileUrl, unlink, writeFile } from './files';
 
 /** Android shares only from the cache folder. */
+const folder = () => `${BlobUtil.fs.dirs.CacheDir}/pdf`;
+
+export const removeSavedPdfs = () => unlink(folder());
+
 async function writeToCache(pdf: Uint8Array, name: string): Promise<string> {
-  const path = `${BlobUtil.fs.dirs.CacheDir}/pdf/${name}`;
+  const path = `${folder()}/${name}`;
   await writeFile(path, pdf);
   return fileUrl(path);
 }

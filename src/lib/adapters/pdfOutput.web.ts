@@ -7,6 +7,11 @@ function addressOf(pdf: Uint8Array): string {
   return (address = URL.createObjectURL(new Blob([pdf as BlobPart], { type: 'application/pdf' })));
 }
 
+export async function removeSavedPdfs(): Promise<void> {
+  if (address) URL.revokeObjectURL(address);
+  frame?.remove();
+}
+
 export async function savePdf(pdf: Uint8Array, name: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: addressOf(pdf), download: name }).click();
 }
