@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
@@ -12,6 +13,8 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
+import type { RootNavigation } from '../navigation/routes';
+import { PerformButton } from '../perform/PerformButton';
 import { Empty } from './Empty';
 import { LongList } from './LongList';
 import { SavedScore } from './SavedScore';
@@ -19,6 +22,7 @@ import { UndoBar } from './UndoBar';
 
 export function CollectionItems({ collection: { id, name, items } }: { collection: Collection }) {
   const library = useLibrary();
+  const navigation = useNavigation<RootNavigation>();
   const removal = useRemoval('item');
   const [reordering, setReordering] = useState(false);
   const ids = items.map(({ scoreId }) => scoreId);
@@ -35,6 +39,7 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
       {items.length > 0 && (
         <>
           <Text tone="muted">{`${LIBRARY.pieces(items.length)} · ${formatDuration(seconds)}`}</Text>
+          <PerformButton onPress={() => navigation.navigate('PerformCollection', { id })} style={styles.perform} />
           <View style={styles.buttons}>
             <DownloadAllButton ids={ids} />
             {items.length > 1 && (
@@ -100,6 +105,7 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
   head: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+  perform: { marginTop: SPACE.s },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

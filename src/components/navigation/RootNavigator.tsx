@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { APP_NAME } from '../../constants/strings/common';
 import { DISCOVER } from '../../constants/strings/discover';
 import { PATH } from '../../constants/strings/learn';
+import { PERFORM } from '../../constants/strings/perform';
 import { useEarlyAudio } from '../../context/AudioProvider';
 import { useTheme } from '../../context/ThemeProvider';
 import { useLibraryScores } from '../../hooks/library/useLibraryScores';
@@ -13,6 +14,7 @@ import { withErrorBoundary } from '../common/ErrorBoundary';
 import { DrillScreen } from '../learn/DrillScreen';
 import { PathScreen } from '../learn/PathScreen';
 import { CollectionScreen } from '../library/CollectionScreen';
+import { PerformCollectionScreen, PerformSetScreen } from '../perform/PerformScreens';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ScoreDetailScreen } from '../score-detail/ScoreDetailScreen';
 import { TakeScreen } from '../takes/TakeScreen';
@@ -62,6 +64,10 @@ export function RootNavigator() {
         {/* A swipe in the Player turns the page, so it must not also go back. */}
         <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'none', gestureEnabled: false }} />
         <Stack.Screen name="Take" component={TakeScreen} options={{ animation: 'none', gestureEnabled: false }} />
+        <Stack.Group screenOptions={{ title: PERFORM.perform, animation: 'none', gestureEnabled: false }}>
+          <Stack.Screen name="PerformCollection" component={PerformCollectionScreen} />
+          <Stack.Screen name="PerformSet" component={PerformSetScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -20,6 +20,8 @@ export type RootRoutes = {
   Path: undefined;
   Drill: { drill: string };
   Collection: { id: string };
+  PerformCollection: { id: string };
+  PerformSet: { composer: string; set: string };
   Score: { id: string };
   Player: { id: string; lesson?: boolean };
   Take: { id: string; take: string };
@@ -49,6 +51,8 @@ export const linking: LinkingOptions<RootRoutes> = {
       Path: ADDRESSES.Path,
       Drill: ADDRESSES.Drill,
       Collection: ADDRESSES.Collection,
+      PerformCollection: ADDRESSES.PerformCollection,
+      PerformSet: ADDRESSES.PerformSet,
       Score: ADDRESSES.Score,
       Take: ADDRESSES.Take,
       Player: { path: ADDRESSES.Player, parse: { lesson: (text) => text === 'true' } },

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { FREE_SESSIONS_PER_DAY } from '../../constants/membership';
+import { PERFORM } from '../../constants/strings/perform';
+import { PLAYER } from '../../constants/strings/player';
+import { SPACE } from '../../constants/theme';
+import { useMembership } from '../../context/MembershipProvider';
+import { useHasRealPiano } from '../../hooks/input/useInputStatus';
+import { useDisplay } from '../../hooks/player/useDisplay';
+import { InputChooser } from '../input/InputChooser';
+import { HalfTurnsRow } from '../pictures/HalfTurnsRow';
+import { NoteSizeRow } from '../player/options/NoteSizeRow';
+import { SwitchRow } from '../player/options/OptionRows';
+
+/** How a programme is shown and turned. */
+export function TurningOptions() {
+  const [{ followsProgramme, turnsAsPlayed }, change] = useDisplay();
+  const { isVip } = useMembership();
+  const needsPiano = !useHasRealPiano() && followsProgramme;
+  const hint = isVip ? PERFORM.followHint : `${PERFORM.followHint} ${PERFORM.followLimit(FREE_SESSIONS_PER_DAY)}`;
+  return (
+    <View style={styles.rows}>
+      <SwitchRow
+        label={PLAYER.follow}
+        hint={needsPiano ? PERFORM.followNeedsPiano : hint}
+        on={followsProgramme}
+        onChange={(on) => change({ followsProgramme: on })}
+        testID="perform-follow"
+      />
+      {followsProgramme && <InputChooser />}
+      <SwitchRow
+        label={PLAYER.turnsAsPlayed}
+        hint={PLAYER.turnsAsPlayedHint}
+        on={turnsAsPlayed}
+        onChange={(on) => change({ turnsAsPlayed: on })}
+        testID="turns-as-played"
+      />
+      <HalfTurnsRow />
+      <NoteSizeRow />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: SPACE.xs } });
