@@ -61,7 +61,7 @@ function lineTiles(line: Line, room: Size, usualWidth: number, zoom: number): Ti
   if (line.picture.isWhole) {
     // Nothing says where its staves are, so it grows only until it fills the width.
     const whole = pageFit(line, room);
-    const width = zoom > 1 ? whole + (room.width - whole) * (zoom - 1) : Math.min(whole, usualWidth);
+    const width = zoom > 1 ? whole + (room.width - whole) * (zoom - 1) : Math.min(whole, usualWidth * zoom);
     return cutDown(line, width, room.height);
   }
   const [wanted, uncut] = [usualWidth * zoom, room.width / line.box.w];
