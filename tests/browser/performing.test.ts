@@ -3,7 +3,7 @@ import { wholeTimeline } from '../../src/lib/timeline/timeline';
 import { appUnderTest, countOf, tap, textOf, untilIdle, untilPlayer, visit } from '../support/app';
 import { afterDoubleTapTime, button } from '../support/libraryPage';
 import { notes, read } from '../support/musicxml';
-import { AMATEUR, perform } from '../support/pianist';
+import { perform } from '../support/pianist';
 import { partsOnShow, pedal, untilPainted } from '../support/picturePage';
 import { at120, bothHands, left } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
@@ -16,7 +16,7 @@ const app = appUnderTest({
   scores: {
     Prelude: [plainScore({ measures: 40 }), inSet('Suite', 1)],
     Air: [plainScore({ measures: 3 }), inSet('Suite', 2)],
-    Gigue: [plainScore({ measures: 24 }), inSet('Suite', 3, { isVip: 'true' })],
+    Gigue: [plainScore({ measures: 24 }), inSet('Suite', 3, { vip: 'true' })],
     ...Object.fromEntries(
       [1, 2, 3, 4].map((at) => [`Study ${at}`, [TUNE + `<!-- ${randomUUID()} -->`, inSet('Studies', at)]]),
     ),
@@ -106,7 +106,7 @@ test('Follow me turns into the next piece with no summary, and says quietly when
   await tap(page, 'perform-follow', 'input-midi');
   await page.getByText('Connected: Piano').waitFor();
   await start(page);
-  const { strokes } = perform(wholeTimeline(read(TUNE)), AMATEUR, 1);
+  const { strokes } = perform(wholeTimeline(read(TUNE)), { tempo: 2, rubato: 0.1, spreadMs: 20, startMs: 0 });
 
   for (const words of ['Next: Study 3', 'Next: Study 4', 'End of the programme']) {
     expect(await countOf(page, 'current-measure')).toBe(0);
