@@ -24,8 +24,7 @@ function Marker({ icon, number, testID }: { icon: IconName; number?: number; tes
 export function LineMarkers({ reading: { view, bookmarks, jumps } }: { reading: PictureReading }) {
   const styles = useStyles();
   return view.slots.map((slot, index) => {
-    const { line, part, box } = slot.tile;
-    const endsLine = box.x + box.w > line.box.x + line.box.w - 1e-6 && box.y + box.h > line.box.y + line.box.h - 1e-6;
+    const { line, part, endsLine } = slot.tile;
     const isLanding = slot === view.landing;
     return (
       <View

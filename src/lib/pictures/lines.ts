@@ -10,6 +10,8 @@ export interface Line {
   page: number;
   picture: PicturePage;
   box: Box;
+  /** The same ink from top to bottom, with text apart from the music, and without large blanks. */
+  parts: Box[];
   barlines: readonly number[];
 }
 
@@ -20,9 +22,9 @@ const EDGE_TOLERANCE = 0.1;
 
 export function linesOf({ pages, systems }: Pick<PictureDocument, 'pages' | 'systems'>): Line[] {
   return systems
-    .flatMap(({ page, box, barlines = [] }) => {
+    .flatMap(({ page, box, parts = [box], barlines = [] }) => {
       const picture = pages[page - 1];
-      return picture ? { page, picture, box, barlines } : [];
+      return picture ? { page, picture, box, parts, barlines } : [];
     })
     .map((line, index) => ({ ...line, index }));
 }

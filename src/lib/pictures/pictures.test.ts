@@ -69,6 +69,15 @@ describe('screens', () => {
     }
   });
 
+  test('a blank under a system is left out, and its text gets a screen of its own only where room is short', () => {
+    const [line] = book([{ heights: [1] }]);
+    const parts = [0, 0.7].map((y) => ({ x: 0, y, w: 1, h: 0.2 }));
+    const boxesOn = (format) =>
+      layOutScreens([{ ...line, parts }], format).map((slots) => slots.map(({ tile }) => tile.box));
+    expect(boxesOn(PHONE)).toEqual([parts]);
+    expect(boxesOn(PHONE_SIDEWAYS)).toEqual(parts.map((box) => [box]));
+  });
+
   test('larger notes cut a system at a barline', () => {
     const [[left, right]] = layOutScreens(lines, { ...PHONE, noteSize: 150 });
     expect(left.tile.box.w).toBeCloseTo(0.55, 1);

@@ -2,8 +2,8 @@
 import { USUAL_NOTE_SIZE } from '../../constants/reading';
 import { isSideways, type Size } from '../reading/format';
 import type { Box } from '../score/schema';
+import { aspectOf, lineBlocks, pageBlocks, pageFit, type Block, type Tile } from './blocks';
 import type { Line } from './lines';
-import { aspectOf, cutAcross, cutDown, tileOf, type Tile } from './tiles';
 
 /** A tile, and where it is drawn: in points from the viewport's top left corner. */
 export interface Slot {
@@ -18,57 +18,18 @@ export interface PictureFormat {
   noteSize: number;
 }
 
-/** Tiles that stay together, each `top` points down the block. */
-interface Block extends Size {
-  tiles: { tile: Tile; top: number }[];
-}
-
 /** In points, around each column. */
 const MARGIN = 4;
-/** Notes this much smaller than asked for are better than a system cut in two. */
-const NEAR_ENOUGH = 0.9;
 /** On a phone on its side, lines may shrink this far so that two fit. */
 const LEAST_PAIR_SCALE = 0.82;
 /** Between lines, as a share of their height. */
 const WIDEST_GAP = 0.25;
 
 const heightOf = (blocks: readonly Block[]) => blocks.reduce((sum, { height }) => sum + height, 0);
-const pageFit = (line: Line, room: Size) => Math.min(room.width, room.height / aspectOf(line));
 const roomIn = ({ width, height }: Size, columns: number): Size => ({
   width: Math.max(1, width / columns - 2 * MARGIN),
   height: Math.max(1, height - 2 * MARGIN),
 });
-
-/** Each page as one block. Its lines are widened to meet each other, so that they show all of it. */
-function pageBlocks(lines: readonly Line[], room: Size): Block[] {
-  const blocks: Block[] = [];
-  for (const line of lines) {
-    const [before, after] = [lines[line.index - 1], lines[line.index + 1]];
-    const width = pageFit(line, room);
-    const height = width * aspectOf(line);
-    const top = before?.page === line.page ? line.box.y : 0;
-    const bottom = after?.page === line.page ? Math.max(line.box.y + line.box.h, after.box.y) : 1;
-    if (before?.page !== line.page) blocks.push({ width, height, tiles: [] });
-    blocks
-      .at(-1)
-      ?.tiles.push({ tile: tileOf(line, { x: 0, y: top, w: 1, h: bottom - top }, width), top: top * height });
-  }
-  return blocks;
-}
-
-/** `usualWidth` is the width of the line's page at 100%. */
-function lineTiles(line: Line, room: Size, usualWidth: number, zoom: number): Tile[] {
-  if (line.picture.isWhole) {
-    // Nothing says where its staves are, so it grows only until it fills the width.
-    const whole = pageFit(line, room);
-    const width = zoom > 1 ? whole + (room.width - whole) * (zoom - 1) : Math.min(whole, usualWidth * zoom);
-    return cutDown(line, width, room.height);
-  }
-  const [wanted, uncut] = [usualWidth * zoom, room.width / line.box.w];
-  const tallest = room.height / (line.box.h * aspectOf(line));
-  const width = Math.min(wanted, tallest);
-  return cutAcross(line, width * NEAR_ENOUGH <= uncut ? Math.min(width, uncut) : width, room.width);
-}
 
 function packColumns(blocks: readonly Block[], room: Size, squeezesPairs: boolean): Block[][] {
   const columns: Block[][] = [];
@@ -92,9 +53,9 @@ function slotsIn(blocks: readonly Block[], column: number, room: Size): Slot[] {
   return blocks.flatMap((block) => {
     const blockTop = y;
     y += block.height * scale + gap;
-    return block.tiles.map(({ tile, top }) => {
+    return block.tiles.map((tile) => {
       const [w, h] = [tile.width * scale, tile.height * scale];
-      return { tile, column, drawn: { x: left + (room.width - w) / 2, y: blockTop + top * scale, w, h } };
+      return { tile, column, drawn: { x: left + (room.width - w) / 2, y: blockTop + tile.top * scale, w, h } };
     });
   });
 }
@@ -103,20 +64,21 @@ function slotsIn(blocks: readonly Block[], column: number, room: Size): Slot[] {
 export function layOutScreens(lines: readonly Line[], { size, isTablet, noteSize }: PictureFormat): Slot[][] {
   const zoom = noteSize / USUAL_NOTE_SIZE;
   const areUpright = lines.filter((line) => aspectOf(line) > 1).length * 2 >= lines.length;
-  const usualRoom = roomIn(size, isTablet && isSideways(size) && areUpright ? 2 : 1);
+  const usualColumns = isTablet && isSideways(size) && areUpright ? 2 : 1;
+  const usualRoom = roomIn(size, usualColumns);
   const showsPages = isTablet && zoom <= 1;
-  const room = showsPages ? usualRoom : roomIn(size, 1);
+  const columns = showsPages ? usualColumns : 1;
+  const room = roomIn(size, columns);
 
   const blocks = showsPages
     ? pageBlocks(lines, room)
-    : lines
-        .flatMap((line) => lineTiles(line, room, isTablet ? pageFit(line, usualRoom) : room.width / line.box.w, zoom))
-        .map((tile) => ({ width: tile.width, height: tile.height, tiles: [{ tile, top: 0 }] }));
+    : lines.flatMap((line) =>
+        lineBlocks(line, room, isTablet ? pageFit(line, usualRoom) : room.width / line.box.w, zoom),
+      );
 
-  const perScreen = Math.round(size.width / (room.width + 2 * MARGIN)) || 1;
   const screens: Slot[][] = [];
   packColumns(blocks, room, !isTablet && isSideways(size) && zoom === 1).forEach((column, index) => {
-    (screens[Math.floor(index / perScreen)] ??= []).push(...slotsIn(column, index % perScreen, room));
+    (screens[Math.floor(index / columns)] ??= []).push(...slotsIn(column, index % columns, room));
   });
   return screens;
 }
