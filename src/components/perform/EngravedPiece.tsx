@@ -48,7 +48,8 @@ function OpenPiece({ sheet, side, size, endWords, handle, onEnd }: Props) {
   const isLost = usePlayerState((state) => state.playing && state.certainty === 'lost');
   const [isRefused, setIsRefused] = useState(false);
   const isOnShow = side === 0;
-  const follows = useFollowsProgramme() && isOnShow && score.playable && !isRefused;
+  const following = useFollowsProgramme();
+  const follows = following.isOn && isOnShow && score.playable && !isRefused;
 
   const turn = useTurn(reader);
   useImperativeHandle(handle, () => ({
@@ -74,6 +75,7 @@ function OpenPiece({ sheet, side, size, endWords, handle, onEnd }: Props) {
 
   function footerWords() {
     if (isRefused) return PERFORM.followRefused;
+    if (following.problem) return following.problem;
     if (isLost) return PLAY_ALONG.lost;
     const words = view.slots.some(({ tile }) => tile === viewport.tiles.at(-1)) ? endWords : score.title;
     return score.isPreview ? `${PLAYER.preview(score.measures.length)} · ${words}` : words;

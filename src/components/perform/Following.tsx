@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { useInputChoice } from '../../hooks/input/useInputChoice';
+import { usePlayerInput } from '../../hooks/input/usePlayerInput';
 import { useAudioFocus } from '../../hooks/player/useAudioFocus';
 import { usePlayerClock } from '../../hooks/player/usePlayerClock';
 import { usePlayerEvent } from '../../hooks/player/usePlayerEvent';
 import { useReadyToPlay } from '../../hooks/player/useReadyToPlay';
 import { usePlayAlongLimit } from '../../hooks/upgrade/usePlayAlongLimit';
-import { PlayerInput } from '../input/PlayerInput';
 
 interface Props {
   onEnd(): void;
@@ -14,7 +14,7 @@ interface Props {
   onRefused(): void;
 }
 
-/** While mounted, the open score follows the pianist. It opens no sheet and no summary. */
+/** While mounted, the open score follows the pianist. It draws nothing, and opens no sheet. */
 export function Following({ onEnd, onRefused }: Props) {
   const { player, score } = useOpenScore();
   const [{ source }] = useInputChoice();
@@ -27,9 +27,10 @@ export function Following({ onEnd, onRefused }: Props) {
   }, [player, source]);
   usePlayerEvent('end', onEnd);
   usePlayAlongLimit(onRefused);
+  usePlayerInput();
   usePlayerClock();
   useAudioFocus();
   // Only a MIDI keyboard can need the app's own piano.
   useReadyToPlay(score, undefined, source === 'midi');
-  return <PlayerInput />;
+  return null;
 }
