@@ -10,6 +10,9 @@ export const LONGEST_REST_MS = 10_000;
 /** For a key whose release was never told, as by a microphone. */
 export const UNRELEASED_MS = 600;
 
+/** Stands for the sustain pedal in a key event. */
+export const PEDAL = 0;
+
 export const RECORDING = {
   mostMinutes: 15,
   /** Sound is stored and read in parts of this length. Stored takes depend on it. */

@@ -20,8 +20,8 @@ import { asMicrophone } from '../support/hearing/microphoneFile';
 import { notes, read } from '../support/musicxml';
 import { AMATEUR, perform } from '../support/pianist';
 import { at120, bothHands, left } from '../support/pieces';
-import { chooseMidi, playMidi, withMidi } from '../support/takesPage';
 import { expectSoon } from '../support/wait';
+import { plugIn, sendNotes, withMidi } from '../support/webMidi';
 
 const TUNES = ['C5 D5 E5 F5', 'G5 E5 C5 G4', 'A4 B4 C5 E5', 'D5 B4 G4 F5', 'E5 G5 D5 A4', 'F4 A4 D5 C5'];
 const BASSES = ['C3', 'E3', 'F3', 'G3', 'A2', 'D3'];
@@ -40,8 +40,8 @@ const app = appUnderTest({
 });
 
 async function following(title = 'Song: <b>1</b>', options = {}) {
-  const page = await app.openPlayer(title, { prepare: withMidi, ...options });
-  await chooseMidi(page);
+  const page = await app.openPlayer(title, { ...withMidi, ...options });
+  await plugIn(page);
   await tap(page, 'follow');
   return page;
 }
@@ -55,7 +55,7 @@ const slipping = (steps = undefined) =>
 const faultsOn = (page, id) =>
   page
     .getByTestId(id)
-    .getByTestId(/^(wrong|missed)-note$/)
+    .getByTestId(/^(wrong|missed|replaced)-note$/)
     .evaluateAll((all) => all.map((each) => each.ariaLabel));
 const FAULTS = ['E5 not played in measure 2', 'Wrong note F♯5 in measure 2', 'F3 not played in measure 3'];
 const middleOf = ({ y, height }) => y + height / 2;
@@ -67,7 +67,7 @@ async function download(page, click) {
 
 test('a pause shows the notes on the page and opens nothing; its summary is a tap away, and the try goes on', async () => {
   const page = await following();
-  await playMidi(page, slipping([0, 1, 2]));
+  await sendNotes(page, slipping([0, 1, 2]));
   expect(await countOf(page, 'note-verdicts')).toBe(0);
   await tap(page, 'play-pause');
   await expectSoon(() => faultsOn(page, 'score-page')).toEqual(FAULTS);
@@ -82,7 +82,7 @@ test('a pause shows the notes on the page and opens nothing; its summary is a ta
 
   await tap(page, 'show-summary');
   expect(await textOf(page, 'summary')).toMatch(
-    /hits\s+13\s+misses\s+2\s[^]*measures 1–3\. 1 wrong note, 1 note missed/i,
+    /hits\s+13\s+misses\s+2\s[^]*1 wrong note, 1 note missed\. You played measures 1–3/i,
   );
   expect(await textOf(page, 'tempo-reading')).toMatch(/^(1[89]|2[012])\d–(1[89]|2[012])\d% of written$/);
   await page.getByTestId('tempo-chart').click({ position: { x: 50, y: 30 } });
@@ -90,7 +90,7 @@ test('a pause shows the notes on the page and opens nothing; its summary is a ta
   await page.getByRole('button', { name: 'Go on' }).click();
   await untilLabel(page, 'play-pause', 'Pause');
   expect(await countOf(page, 'note-verdicts')).toBe(0);
-  await playMidi(page, slipping([3]));
+  await sendNotes(page, slipping([3]));
   await page.getByText('You reached the end').waitFor();
   expect(await textOf(page, 'summary')).toMatch(/hits\s+18\s+misses\s+2\s/i);
   await page.getByRole('button', { name: /^Loop measures 2–3/ }).waitFor();
@@ -100,10 +100,10 @@ test('a take outlasts a reload, is shared as MIDI, starred, and deleted once by 
   const page = await following();
   const requests = [];
   page.on('request', (request) => requests.push(request.postData() ?? ''));
-  await playMidi(page, slipping([0]));
+  await sendNotes(page, slipping([0]));
   await tap(page, 'restart');
   const strokes = slipping();
-  await playMidi(page, strokes);
+  await sendNotes(page, strokes);
   await tap(page, 'replay-take');
   await expectSoon(() => faultsOn(page, 'replay-page')).toEqual(FAULTS);
   const takeId = page.url().split('/').at(-1);
@@ -140,7 +140,7 @@ test('a take outlasts a reload, is shared as MIDI, starred, and deleted once by 
 });
 
 test("an amateur's take is replayed with its sound, turning the pages, also when the tab was killed in the middle", async () => {
-  const page = await following('long', { viewport: { width: 640, height: 360 } });
+  const page = await following('long', { viewport: { width: 360, height: 420 } });
   const { strokes } = perform(long, {
     ...AMATEUR,
     tempo: 5,
@@ -150,7 +150,7 @@ test("an amateur's take is replayed with its sound, turning the pages, also when
     startMs: 0,
     seed: 2,
   });
-  await playMidi(
+  await sendNotes(
     page,
     strokes.filter(({ note }) => note.step < 29),
   );
@@ -170,7 +170,7 @@ test("an amateur's take is replayed with its sound, turning the pages, also when
   expect(await labelOf(again, 'verdict-counts')).toMatch(/^1\d\d right, [1-9] wrong, [1-9] missed$/);
   await tap(again, 'next-fault');
   await replayed
-    .getByTestId(/^(wrong|missed)-note$/)
+    .getByTestId(/^(wrong|missed|replaced)-note$/)
     .first()
     .waitFor();
   await tap(again, 'replay-pause');
@@ -191,12 +191,12 @@ test('a score with no heights of notes, as 0.2.0 engraved it, still names each f
       });
     });
   const page = await following(undefined, {
-    prepare: (opened) => Promise.all([withMidi(opened), withoutHeights(opened)]),
+    prepare: (opened) => Promise.all([withMidi.prepare(opened), withoutHeights(opened)]),
   });
-  await playMidi(page, slipping([0, 1, 2]));
+  await sendNotes(page, slipping([0, 1, 2]));
   await tap(page, 'play-pause');
   await expectSoon(() => faultsOn(page, 'score-page')).toEqual(FAULTS);
-  expect(await page.getByTestId('missed-note').allInnerTexts()).toEqual(['E5', 'F3']);
+  expect(await page.getByTestId(/^(missed|replaced)-note$/).allInnerTexts()).toEqual(['E5', 'F3']);
 });
 
 test('a recording shows that it runs, replays against the score, is shared as WAV, and leaves nothing once deleted', async () => {
@@ -235,7 +235,7 @@ test('a refused microphone records nothing, and says so', async () => {
   const refuse = () =>
     (navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError')));
   const page = await following(undefined, {
-    prepare: (opened) => Promise.all([withMidi(opened), opened.addInitScript(refuse)]),
+    prepare: (opened) => Promise.all([withMidi.prepare(opened), opened.addInitScript(refuse)]),
   });
   await tap(page, 'player-options', 'record-take');
   await page.getByText(/^Nothing was recorded/).waitFor();

@@ -4,15 +4,16 @@ import { PLAY_ALONG } from '../../constants/strings/playAlong';
 import { SUMMARY } from '../../constants/strings/takes';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { usePlayerState } from '../../hooks/player/usePlayerState';
-import { useLastResult } from '../../hooks/takes/useTakeRecorder';
+import { useIsRecording, useLastResult } from '../../hooks/takes/useTakeRecorder';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { Result } from '../../lib/practice/scorecard';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Text, TextScaleLimit } from '../common/Text';
+import { RecordingButton } from '../takes/RecordingStatus';
 import { SummarySheet } from './Summary';
 
-/** The hits and misses so far. In a pause it is framed, and opens the summary. */
+/** The hits and misses so far. In a pause it is framed, and opens the summary. A recording shows in its place. */
 export function LiveTally() {
   const styles = useStyles();
   const takesNotes = usePlayerState((state) => state.takesNotes);
@@ -22,6 +23,7 @@ export function LiveTally() {
   const hits = usePlayerState((state) => (state.summary ?? result ?? state).hits);
   const misses = usePlayerState((state) => (state.summary ?? result ?? state).misses);
   const [opened, setOpened] = useState<Result>();
+  if (useIsRecording()) return <RecordingButton />;
   if (!takesNotes) return null;
 
   const label = PLAY_ALONG.tally(hits, misses);

@@ -16,7 +16,7 @@ import { Text } from '../common/Text';
 import { tintOf, VerdictSign } from './VerdictSign';
 
 /** In staff spaces. */
-const SIZE = { right: 2.1, missed: 2.7, wrong: 2.2 };
+const SIZE = { right: 2.1, missed: 2.7, replaced: 2.5, wrong: 2.2 };
 /** In points, so that a fault can be seen on the smallest staff. */
 const LEAST_FAULT = 11;
 

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TAKES } from '../../constants/strings/takes';
 import { RECORDING } from '../../constants/takes';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useOpenReplay } from '../../hooks/takes/useOpenReplay';
-import { useRecorderState, useTakeRecorder } from '../../hooks/takes/useTakeRecorder';
+import { useIsRecording, useRecorderState, useTakeRecorder } from '../../hooks/takes/useTakeRecorder';
 import { themedStyles } from '../../hooks/themedStyles';
 import { Icon } from '../common/Icon';
 import { NoticeBar } from '../common/NoticeBar';
@@ -13,15 +13,13 @@ import { Text } from '../common/Text';
 /** In the last minute, the time counts down. */
 const WARNS_SEC = 60;
 
-/** Shows for as long as the microphone's sound is kept, in full screen too, and stops it. */
-export function RecordingBar() {
+/** The time recorded, which stops the recording. It takes the tally's place, so that it covers no music. */
+export function RecordingButton() {
   const styles = useStyles();
   const recorder = useTakeRecorder();
-  const recording = useRecorderState((state) => state.recording);
-  if (!recording) return null;
-
-  const { seconds } = recording;
+  const seconds = useRecorderState(({ recording }) => recording?.seconds);
   const leftSec = RECORDING.mostMinutes * 60 - (seconds ?? 0);
+  const time = leftSec <= WARNS_SEC ? TAKES.timeLeft(leftSec) : TAKES.minutes(seconds ?? 0);
   return (
     <Tappable
       once
@@ -30,25 +28,26 @@ export function RecordingBar() {
       style={styles.target}
       testID="recording"
     >
-      <View style={styles.bar}>
-        <Icon name="record" size={16} tone="onWrong" />
-        <Text variant="strong" tone="onWrong" role="alert">
-          {seconds === undefined ? TAKES.opening : TAKES.recording}
-        </Text>
-        {seconds !== undefined && (
-          <Text variant="number" tone="onWrong">
-            {leftSec <= WARNS_SEC ? TAKES.timeLeft(leftSec) : TAKES.minutes(seconds)}
+      <View style={styles.button}>
+        <View>
+          <Text variant="caption" tone="onWrong" role="alert">
+            {seconds === undefined ? TAKES.opening : TAKES.recording}
           </Text>
-        )}
-        <View style={styles.stop}>
-          <Icon name="stop" size={16} tone="onWrong" />
-          <Text variant="strong" tone="onWrong">
-            {TAKES.stop}
+          <Text variant="number" tone="onWrong">
+            {time}
           </Text>
         </View>
+        <Icon name="stop" tone="onWrong" />
       </View>
     </Tappable>
   );
+}
+
+/** A red edge round the score for as long as sound is kept. A full screen has no header, so the button comes here. */
+export function RecordingFrame({ isFullScreen }: { isFullScreen: boolean }) {
+  const styles = useStyles();
+  if (!useIsRecording()) return null;
+  return <View style={[StyleSheet.absoluteFill, styles.frame]}>{isFullScreen && <RecordingButton />}</View>;
 }
 
 /** Says that a recording was saved, or a take was not. */
@@ -69,21 +68,16 @@ export function TakeNotice() {
 }
 
 const useStyles = themedStyles((colours) => ({
-  target: { position: 'absolute', right: SPACE.xs, bottom: 0, justifyContent: 'flex-end', paddingBottom: SPACE.xs },
-  bar: {
+  target: { justifyContent: 'center' },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.s,
-    paddingVertical: SPACE.xs,
+    gap: SPACE.xs,
+    paddingLeft: SPACE.s,
+    paddingRight: SPACE.xs,
+    paddingVertical: 2,
     borderRadius: RADIUS,
     backgroundColor: colours.wrong,
   },
-  stop: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACE.xs,
-    borderLeftWidth: 1,
-    borderLeftColor: colours.onWrong,
-  },
+  frame: { alignItems: 'flex-end', borderWidth: 2, borderColor: colours.wrong, pointerEvents: 'box-none' },
 }));

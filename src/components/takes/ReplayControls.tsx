@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { TAKES } from '../../constants/strings/takes';
+import { SPACE } from '../../constants/theme';
 import { useAudio } from '../../context/AudioProvider';
 import { useReplayState, type OpenTake } from '../../hooks/takes/useReplay';
 import type { Replay } from '../../lib/takes/replay';
@@ -21,7 +23,9 @@ export function ReplayButtons({ replay, visits }: OpenTake) {
   const previous = useReplayState(replay, () =>
     faults.findLast((atMs) => atMs < replay.positionMs - (playing ? JUST_BEGUN_MS : 0)),
   );
-  const next = useReplayState(replay, () => faults.find((atMs) => atMs > replay.positionMs));
+  const next = useReplayState(replay, () =>
+    faults.find((atMs) => atMs > Math.max(replay.positionMs, visits[0]?.atMs ?? 0)),
+  );
 
   function toggle() {
     if (playing) return replay.pause();
@@ -63,10 +67,12 @@ export function ReplayPosition({ replay }: { replay: Replay }) {
         step={1}
         onChange={(to) => to !== replay.getState().seconds && replay.seek(to * 1000)}
       />
-      <Text variant="number" testID="replay-time">
+      <Text variant="number" style={styles.time}>
         {TAKES.minutes(seconds)}
         <Text variant="number" tone="muted">{`/${TAKES.minutes(length)}`}</Text>
       </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({ time: { marginLeft: SPACE.s } });

@@ -119,7 +119,7 @@ const useStyles = themedStyles((colours) => ({
   },
   grows: { flex: 1 },
   paper: { flex: 1, overflow: 'hidden', backgroundColor: colours.paper },
-  panel: { paddingTop: SPACE.s },
+  panel: { gap: SPACE.xs, paddingTop: SPACE.s },
   figures: { gap: SPACE.s, paddingHorizontal: SPACE.l },
   row: {
     height: BAR_HEIGHT.controls,

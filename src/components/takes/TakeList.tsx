@@ -36,7 +36,7 @@ function TakeRow({ take, onChange }: RowProps) {
         <View style={styles.words}>
           <Text variant="strong">{whenOf(take)}</Text>
           <Text variant="small" tone="muted">
-            {TAKES.details(Math.round(durationMs / 1000), hands, sound !== undefined)}
+            {TAKES.details(Math.floor(durationMs / 1000), hands, sound !== undefined)}
             {!counts && take.keys > 0 && ` · ${TAKES.cutShort}`}
           </Text>
           {counts && <VerdictCounts counts={counts} />}

@@ -2,7 +2,7 @@ import { TAKES } from '../../constants/strings/takes';
 import { useOpenScore } from '../../context/PlayerProvider';
 import { useInputChoice } from '../../hooks/input/useInputChoice';
 import { usePlayerState } from '../../hooks/player/usePlayerState';
-import { useRecorderState, useTakeRecorder } from '../../hooks/takes/useTakeRecorder';
+import { useIsRecording, useTakeRecorder } from '../../hooks/takes/useTakeRecorder';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { OptionGroup, OptionRow } from '../player/options/OptionRows';
@@ -12,7 +12,7 @@ export function TakeOptions({ onList, onRecord }: { onList(): void; onRecord(): 
   const { player, device, inputs } = useOpenScore();
   const recorder = useTakeRecorder();
   const [{ source }, changeInput] = useInputChoice();
-  const isRecording = useRecorderState(({ recording }) => recording !== undefined);
+  const isRecording = useIsRecording();
   const isLesson = usePlayerState(({ passage }) => passage !== undefined);
 
   // A recording is replayed against the score, so something must follow the pianist.

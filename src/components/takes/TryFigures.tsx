@@ -20,8 +20,8 @@ export function TryFigures({ result }: { result: Result }) {
   const [missed, unheard] = [count('missed'), count('unheard')];
   const inTime = inTimeOf(result);
   const sentences = [
-    hits > 0 && !whole && PLAY_ALONG.played(named(played)),
     misses > 0 && SUMMARY.faults({ wrong: misses - missed, missed }),
+    hits > 0 && !whole && PLAY_ALONG.played(named(played)),
     hits > 0 && (result.mode === 'follow' ? SUMMARY.stops(timing.stop) : PLAY_ALONG.timing(timing)),
     hits === 0 && ended && PLAY_ALONG.playedNothing,
   ];

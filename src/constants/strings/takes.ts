@@ -69,11 +69,10 @@ export const TAKES = {
   recordHint: (changesInput: boolean) =>
     `Keeps the microphone’s sound on this device, ${RECORDING.mostMinutes} minutes at most.` +
     (changesInput ? ' The microphone becomes your input.' : ''),
-  opening: 'Opening the microphone',
+  opening: 'Starting',
   recording: 'Recording',
   timeLeft: (seconds: number) => `${minutes(seconds)} left`,
-  stop: 'Stop',
-  stopRecording: 'Stop recording',
+  stopRecording: 'Recording. Stop',
   notices: {
     saved: 'Recording saved',
     full: `Recording saved at its limit of ${RECORDING.mostMinutes} minutes`,

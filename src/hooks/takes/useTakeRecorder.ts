@@ -27,6 +27,9 @@ export function useRecorderState<T>(select: (state: RecorderState) => T): T {
   return useSyncExternalStore(recorder.subscribe, () => select(recorder.getState()));
 }
 
+/** From the user's asking to record, until it stops. */
+export const useIsRecording = () => useRecorderState(({ recording }) => recording !== undefined);
+
 /** How the try went that was just paused or finished, until the music goes on. */
 export function useLastResult(): Result | undefined {
   const ended = useRecorderState((state) => state.ended);

@@ -1,11 +1,11 @@
 import { TOUCH_VELOCITY } from '../../constants/piano';
-import { LEAD_IN_MS, LEAST_KEYS, LONGEST_REST_MS } from '../../constants/takes';
+import { LEAD_IN_MS, LEAST_KEYS, LONGEST_REST_MS, PEDAL } from '../../constants/takes';
 import { clamp } from '../numbers';
 import type { Played } from '../playback/intake';
 import type { Result } from '../practice/scorecard';
 import { lengthMs, PcmWriter } from './pcm';
 import { countsOf, reviewOf } from './review';
-import { PEDAL, type Part, type Position, type Review, type Take } from './take';
+import type { Part, Position, Review, Take } from './take';
 import { TakeClock } from './takeClock';
 import type { Additions, TakeStore } from './takeStore';
 

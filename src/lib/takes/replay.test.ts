@@ -4,13 +4,12 @@ import { perform } from '../../../tests/support/pianist';
 import { at120 } from '../../../tests/support/pieces';
 import { recordingOutput } from '../../../tests/support/playerRig';
 import { takesRig } from '../../../tests/support/takesRig';
-import { REPLAY_START_MS } from '../../constants/takes';
+import { PEDAL, REPLAY_START_MS } from '../../constants/takes';
 import { Replay } from './replay';
 import { replayPath } from './replayPath';
 import { notesSound, recordedSound } from './replaySound';
 import { latestVerdicts, verdictsAround, visitsOf } from './review';
 import { strokesOf } from './strokes';
-import { PEDAL } from './take';
 
 const REPEATED = at120([notes('C4 D4 E4 F4'), notes('G4 A4 B4 C5') + REPEAT_END, notes('E5 C5 G4 E4')]);
 const pianoOn = (output) => ({ ...output, load: async () => undefined });

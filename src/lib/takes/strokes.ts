@@ -1,7 +1,7 @@
 /** A take's key events as notes. */
-import { UNRELEASED_MS } from '../../constants/takes';
+import { PEDAL, UNRELEASED_MS } from '../../constants/takes';
 import { firstIndex } from '../numbers';
-import { PEDAL, type KeyEvent } from './take';
+import type { KeyEvent } from './take';
 
 export interface Span {
   atMs: number;

@@ -21,12 +21,9 @@ export const takeSchema = z.object({
   deleted: z.boolean().optional(),
 });
 
-/** Stands for the sustain pedal in a key event. */
-export const PEDAL = 0;
-
 /** What was played in a second or two. */
 export const partSchema = z.object({
-  /** `[atMs, midi, velocity]`. A velocity of 0 is a release. */
+  /** `[atMs, midi, velocity]`. A velocity of 0 is a release, and the key `PEDAL` the sustain pedal. */
   events: z.array(z.tuple([z.number(), z.int(), z.int()])),
   /** `[atMs, measure, beat]`: where the Player stood from then on. */
   positions: z.array(z.tuple([z.number(), z.int(), z.number()])),

@@ -50,6 +50,11 @@ export class TakeRecorder extends Observable<RecorderState> {
     super();
   }
 
+  /** A recording is under way, and its first sound has arrived. */
+  get hasSound(): boolean {
+    return this.state.recording?.seconds !== undefined;
+  }
+
   /** Returns the way to stop, which saves the take. */
   watch(): () => void {
     const { player } = this;
@@ -68,10 +73,13 @@ export class TakeRecorder extends Observable<RecorderState> {
     };
   }
 
-  /** From now on, the sound that `hear` is given is kept. */
+  /** From now on, the sound that `hear` is given is kept. A fresh try begins at the present measure. */
   record(): void {
     if (this.state.recording) return;
     this.player.pause();
+    const { progress } = this.player.getState();
+    this.player.restart();
+    this.player.seekStep(progress);
     this.close();
     this.publish({ recording: {} });
   }
@@ -93,10 +101,9 @@ export class TakeRecorder extends Observable<RecorderState> {
 
   /** Also pauses the music, so that the take is judged. */
   stopRecording(notice?: TakeNotice): void {
-    const { recording } = this.state;
-    if (!recording) return;
+    if (!this.state.recording) return;
     clearTimeout(this.tailTimer);
-    const hasSound = recording.seconds !== undefined;
+    const { hasSound } = this;
     if (hasSound) {
       this.player.pause();
       this.draft?.endSound();
@@ -107,10 +114,6 @@ export class TakeRecorder extends Observable<RecorderState> {
 
   readonly dismissNotice = (): void => this.publish({ ...this.state, notice: undefined });
 
-  private get isRecording(): boolean {
-    return this.state.recording?.seconds !== undefined;
-  }
-
   private onStart(): void {
     this.isPlaying = true;
     clearTimeout(this.tailTimer);
@@ -118,7 +121,7 @@ export class TakeRecorder extends Observable<RecorderState> {
   }
 
   private onTryStart(): void {
-    if (this.isRecording) this.draft?.nextTry();
+    if (this.hasSound) this.draft?.nextTry();
     else {
       this.close();
       this.publish({ ...this.state, takeId: undefined });
@@ -147,7 +150,7 @@ export class TakeRecorder extends Observable<RecorderState> {
     this.save();
     if (!result.ended) return;
     this.publish({ ...this.state, ended: result });
-    if (this.isRecording) this.tailTimer = setTimeout(() => this.stopRecording(), RECORDING.tailMs);
+    if (this.hasSound) this.tailTimer = setTimeout(() => this.stopRecording(), RECORDING.tailMs);
   }
 
   private open(clockMs: number, starred?: true): Draft {

@@ -51,7 +51,7 @@ test('right and missed notes lie on their heads, and a fault on one pass shows o
 
 test('a wrong note lies at its own pitch, beside any head that it would cover, and the note it replaced is ringed', () => {
   expect(place([['wrong', 72, 2, G4]])).toEqual([
-    ['missed', G4, 600, 190, true],
+    ['replaced', G4, 600, 190, true],
     ['wrong', 72, 600, 175, true],
   ]);
   expect(place([['wrong', 68, 2, G4]])[1]).toEqual(['wrong', 68, 617, 190, true]);

@@ -5,7 +5,10 @@ import { heightBeside } from '../score/notePlaces';
 import type { NoteEvent, ScoreDocument } from '../score/schema';
 import type { ReviewedNote } from './take';
 
-export interface PlacedVerdict extends Pick<ReviewedNote, 'verdict' | 'midi'> {
+export interface PlacedVerdict {
+  /** A written note is `replaced` by a wrong one, which is the fault that counts. */
+  verdict: ReviewedNote['verdict'] | 'replaced';
+  midi: number;
   flat: boolean;
   /** Its centre, and the distance between staff lines, in points. */
   x: number;
@@ -89,7 +92,7 @@ export function placeVerdicts(
     const written = heads.find((head) => head.beat === beat && head.midi === meant);
     if (written) {
       const shown = {
-        verdict: verdict === 'right' ? 'right' : 'missed',
+        verdict: verdict === 'wrong' ? 'replaced' : verdict,
         midi: written.midi,
         flat: !!written.flat,
       } as const;

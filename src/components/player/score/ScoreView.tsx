@@ -13,7 +13,7 @@ import { fragmentsIn } from '../../../lib/reading/geometry';
 import type { Reader } from '../../../lib/reading/reader';
 import { guardedPress } from '../../common/guardedPress';
 import { LastVerdicts } from '../../takes/NoteVerdicts';
-import { RecordingBar, TakeNotice } from '../../takes/RecordingStatus';
+import { RecordingFrame, TakeNotice } from '../../takes/RecordingStatus';
 import { boxStyle } from './boxStyle';
 import { Dividers } from './Dividers';
 import { Highlight } from './Highlight';
@@ -77,7 +77,7 @@ export function ScoreView({ reader, loopPicker, settled, isFullScreen, onShowCon
         {settled && (
           <>
             <TakeNotice />
-            <RecordingBar />
+            <RecordingFrame isFullScreen={isFullScreen} />
           </>
         )}
       </View>
