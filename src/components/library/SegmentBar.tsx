@@ -5,10 +5,8 @@ import { themedStyles } from '../../hooks/themedStyles';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 
-/** Below this width the five names fit only in smaller type. */
-const NARROW = 430;
-/** And below this one, only with the last one shortened. */
-const NARROWEST = 375;
+/** Below these widths the five names need smaller type, then a shorter last name, then the smallest type. */
+const NEEDS = { small: 430, shortName: 375, smallest: 350 };
 
 export type Segment = keyof typeof LIBRARY.segments;
 
@@ -16,7 +14,7 @@ export type Segment = keyof typeof LIBRARY.segments;
 export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(segment: Segment): void }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const narrow = width < NARROW;
+  const { fontSize } = width < NEEDS.smallest ? TYPE.caption : width < NEEDS.small ? TYPE.small : TYPE.strong;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.row}>
       <View role="tablist" style={styles.row}>
@@ -29,8 +27,8 @@ export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(seg
             onPress={() => onChoose(segment)}
             style={styles.segment}
           >
-            <Text variant="strong" tone={segment === chosen ? 'accent' : 'muted'} style={narrow && styles.narrow}>
-              {segment === 'own' && width < NARROWEST ? LIBRARY.ownShort : LIBRARY.segments[segment]}
+            <Text variant="strong" tone={segment === chosen ? 'accent' : 'muted'} style={[styles.name, { fontSize }]}>
+              {segment === 'own' && width < NEEDS.shortName ? LIBRARY.ownShort : LIBRARY.segments[segment]}
             </Text>
             <View style={[styles.slot, segment === chosen && styles.punched]} />
           </Tappable>
@@ -42,9 +40,9 @@ export function SegmentBar({ chosen, onChoose }: { chosen: Segment; onChoose(seg
 
 const useStyles = themedStyles((colours) => ({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: SPACE.l },
-  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.xs },
   segment: { justifyContent: 'center', gap: SPACE.xs, paddingTop: SPACE.s },
-  narrow: { fontSize: TYPE.small.fontSize, textAlign: 'center' },
+  name: { textAlign: 'center' },
   slot: { height: 4, borderRadius: 2 },
   punched: { backgroundColor: colours.accent },
 }));
