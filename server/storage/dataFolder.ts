@@ -17,6 +17,7 @@ export function claimFolder(dataDir: string) {
     connection.pragma('journal_mode = MEMORY');
     connection.exec('BEGIN EXCLUSIVE');
   } catch (error) {
+    connection.close();
     if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;
     throw new SetupError(`Another server is already using DATA_DIR ${dataDir}.`);
   }

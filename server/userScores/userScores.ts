@@ -29,9 +29,10 @@ export function openUserScores({ dataDir, auth, users, membership, storage, work
   const scratch = new Scratch(dataDir, storage);
   const tools = { db, media, store, workers, scratch };
   const runner = new Runner(tools);
+  const sweep = async () => void (await Promise.all([store.files.sweep(), scratch.removeAbandoned()]));
 
   async function erase() {
-    const erasing = Promise.all([runner.wake(), store.files.sweep()]).then(
+    const erasing = Promise.all([runner.wake(), sweep()]).then(
       () => reserve?.fill(),
       (error) => console.error("A deleted score's files could not be erased yet, and will be tried again:", error),
     );
@@ -42,10 +43,9 @@ export function openUserScores({ dataDir, auth, users, membership, storage, work
     await app.register(userScoreRoutes, { ...tools, auth, membership, runner, erase });
     // Once every subject is set up, as `accounts` first finishes the deletions that a kill cut short.
     app.addHook('onReady', async () => {
-      await scratch.removeAbandoned();
       if (isAlone) await store.files.abandonWrites();
       await runner.start(isAlone);
-      repeat("Erasing users' unused files", SWEEP_MS, () => store.files.sweep());
+      repeat("Erasing users' unused files", SWEEP_MS, sweep);
     });
   }
 

@@ -35,9 +35,11 @@ test('a half that is turned upside down stays the same piece of paper', () => {
   expect(shownOf(record(1, [{ sourcePage: 1, half: 1, rotate: 180 }]), pages)).toEqual(['left turned1']);
 });
 
-test('work stops after three bad pages', () => {
-  const failure = { code: 'damaged_file' };
+test('work stops after three pages that ended a worker, and goes on after merely damaged ones', () => {
+  const failure = { code: 'too_complex' };
   const bad = [1, 2, 3].map((number) => page(number, [], { failure }));
   expect(arrange(record(9), bad.slice(0, 2)).due).toHaveLength(7);
   expect(arrange(record(9), bad)).toEqual({ shown: [], due: [], failure });
+  const damaged = bad.map((each) => ({ ...each, failure: { code: 'damaged_file' } }));
+  expect(arrange(record(9), damaged).due).toHaveLength(6);
 });

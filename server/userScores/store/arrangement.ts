@@ -3,8 +3,9 @@ import type { PageChoice } from '../../../src/lib/score/pictureSchema';
 import type { Rotation } from '../../scores/pictures/pictures';
 import { sourcePagesOf, type Failure, type StoredPage, type StoredSide, type UserScoreRecord } from './record';
 
-/** Work on a file stops after this many bad pages, as each may cost a worker. */
-const MAX_FAILED_PAGES = 3;
+/** Work on a file stops after this many pages that have each ended a worker. */
+const MAX_FATAL_PAGES = 3;
+const FATAL_CODES = ['too_complex', 'engraving_too_slow'];
 
 export type ShownPage = PageChoice & { side: StoredSide };
 
@@ -62,7 +63,7 @@ export function arrange(record: UserScoreRecord, pages: StoredPage[]): Arrangeme
   // Dropped pages are prepared too, so that the user can see them and take them back.
   for (const { sourcePage } of all) if (!stored.has(keyOf(sourcePage))) unprepared.add(sourcePage);
   const due = [...turns.values(), ...[...unprepared].map((sourcePage) => ({ sourcePage, rotate: 0 as const }))];
-  const failed = pages.filter((page) => page.failure);
-  const givesUp = failed.length >= MAX_FAILED_PAGES && due.length > 0;
-  return givesUp ? { shown, due: [], failure: failure ?? failed[0]?.failure } : { shown, due, failure };
+  const fatal = pages.filter((page) => FATAL_CODES.includes(page.failure?.code ?? ''));
+  const givesUp = fatal.length >= MAX_FATAL_PAGES && due.length > 0;
+  return givesUp ? { shown, due: [], failure: failure ?? fatal[0]?.failure } : { shown, due, failure };
 }

@@ -8,6 +8,8 @@ import { SetupError } from '../../settings';
 import { claimFolder } from '../../storage/dataFolder';
 import type { Storage } from '../../storage/storage';
 
+const OWN_PREFIX = 'server-';
+
 export const removeFolder = (folder: string) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
 function isAbandoned(folder: string): boolean {
@@ -36,12 +38,14 @@ export class Scratch {
 
   /** Erases what dead processes have left. */
   async removeAbandoned(): Promise<void> {
-    if (!existsSync(this.root)) return;
-    await this.storage.exclusively(async () => {
-      const entries = await readdir(this.root, { withFileTypes: true });
-      const folders = entries.filter((entry) => entry.isDirectory()).map(({ name }) => join(this.root, name));
-      await Promise.all(folders.filter(isAbandoned).map(removeFolder));
-    });
+    const others = async () =>
+      (await readdir(this.root))
+        .filter((name) => name.startsWith(OWN_PREFIX))
+        .map((name) => join(this.root, name))
+        .filter((folder) => folder !== this.own);
+    if (!existsSync(this.root) || (await others()).length === 0) return;
+    // Under the lock, no folder is between being made and being claimed.
+    await this.storage.exclusively(async () => Promise.all((await others()).filter(isAbandoned).map(removeFolder)));
   }
 
   /** The caller removes it, or has it kept. */
@@ -92,7 +96,7 @@ export class Scratch {
   private async claimOwn() {
     if (this.own) return;
     await mkdir(this.root, { recursive: true, mode: 0o700 });
-    const folder = await mkdtemp(join(this.root, 'server-'));
+    const folder = await mkdtemp(join(this.root, OWN_PREFIX));
     claimFolder(folder);
     this.own = folder;
   }
