@@ -2,6 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { pictureDocumentSchema } from '../../src/lib/score/pictureSchema';
 import { userScoreSchema } from '../../src/lib/userScores/schema';
+import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
 import { blockNumber, blockPdf, blockPhoto, newOwner } from '../../tests/support/userScores';
 
@@ -78,6 +79,35 @@ test('pages are reordered, turned and dropped, and all come back', async () => {
 
   await ann.call('PATCH', `/my-scores/${book.id}`, { pages: null });
   expect(await ann.document(book.id)).toEqual({ ...before, revision: expect.any(String) });
+});
+
+test('a sheet of two pages is split, and one half can be turned by itself', async () => {
+  const music = await ann.add({ 'a.xml': plainScore({ measures: 60 }) });
+  const input = await sharp(await ann.bytes((await ann.document(music.id, '?layout=page')).pageImageUrls[0]))
+    .resize(1400, 1900, { fit: 'fill' })
+    .toBuffer();
+  const sheet = sharp({ create: { width: 2800, height: 1900, channels: 3, background: 'white' } });
+  const { id } = await ann.add({
+    'a.png': await sheet
+      .composite([0, 1400].map((left) => ({ input, left, top: 0 })))
+      .png()
+      .toBuffer(),
+  });
+  const before = await ann.document(id);
+  expect(before.pages).toMatchObject([1, 2].map((half) => ({ sourcePage: 1, half })));
+  expect(before.systems.filter(({ page }) => page === 2).length).toBeGreaterThan(3);
+
+  await ann.call('PATCH', `/my-scores/${id}`, { pages: [{ sourcePage: 1, half: 2, rotate: 90 }] });
+  await ann.settled(id);
+  const { pages, pageImageUrls } = await ann.document(id);
+  const [upright, turned] = [before.pages[1], pages[0]];
+  const size = { width: upright.height, height: upright.width };
+  expect(pages).toMatchObject([{ half: 2, rotate: 90, ...size }]);
+  expect(await sharp(await ann.bytes(pageImageUrls[0])).metadata()).toMatchObject({ ...size, hasAlpha: true });
+  // A clockwise turn takes the top left corner to the top right.
+  const onSource = ({ toSource: m }, x, y) =>
+    [0, 3].map((at) => (m[at] * x + m[at + 1] * y + m[at + 2]) / (m[6] * x + m[7] * y + m[8]));
+  expect(onSource(turned, 1, 0)).toEqual(onSource(upright, 0, 0).map((value) => expect.closeTo(value)));
 });
 
 test.each([

@@ -19,7 +19,7 @@ export interface PageWithThumbnails extends PreparedPage {
 
 const onWhite = (bytes: Uint8Array) => sharp(bytes).flatten({ background: 'white' });
 
-async function withThumbnail(page: CleanPage) {
+async function withThumbnail<Page extends { bytes: Uint8Array }>(page: Page) {
   const small = onWhite(page.bytes).resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS * 2, { fit: 'inside' });
   return { ...page, thumbnail: await small.webp({ effort: 0 }).toBuffer() };
 }
@@ -45,6 +45,9 @@ export async function preparePages({ tasks, forMs }: { tasks: PageTask[]; forMs:
   }
   return done;
 }
+
+export const turnPicture = async ({ bytes, rotate }: { bytes: Uint8Array; rotate: Rotation }) =>
+  withThumbnail({ bytes: await sharp(bytes).rotate(rotate).png().toBuffer() });
 
 /** A grey PNG with no transparency, which a PDF can hold as it is. */
 export const pageForPrint = (bytes: Uint8Array): Promise<Uint8Array> =>

@@ -20,6 +20,7 @@ const jobs = {
   reprint: rendition('reprint'),
   inspectUpload: uploads('inspectUpload'),
   preparePages: pictures('preparePages'),
+  turnPicture: pictures('turnPicture'),
   pageForPrint: pictures('pageForPrint'),
   cutPdf: jobsOf(() => import('./cutPdf'))('cutPdf'),
 };

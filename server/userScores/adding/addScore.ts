@@ -59,10 +59,15 @@ async function store(tools: Tools, { userId, limit }: Sender, folder: string, ar
   await requireRoom(tools.db, userId, bytes, limit);
 
   const record = await inspect(tools, userId, folder, arrival);
-  const first = await firstPage(tools, record, folder);
-  const files: Files = new Map(first?.files);
-  for (const { file } of arrival.files) files.set(file, await openAsBlob(join(folder, file)));
-  const id = await tools.store.add(record, first?.pages ?? [], files, limit);
+  const originals: Files = new Map();
+  for (const { file } of arrival.files) originals.set(file, await openAsBlob(join(folder, file)));
+  // The page is drawn while the originals are stored. Its failure is thrown where it is awaited.
+  const preparing = firstPage(tools, record, folder);
+  preparing.catch(() => {});
+  const id = await tools.store.files.write(originals, async () => {
+    const { pages = [], files = new Map() } = (await preparing) ?? {};
+    return tools.store.add(record, pages, files, limit);
+  });
   return { id, isNew: id === record.id };
 }
 
@@ -71,7 +76,10 @@ export async function addScore(tools: Tools, sender: Sender, receive: (folder: s
   const folder = await tools.scratch.newFolder();
   let added: Added | undefined;
   try {
-    return (added = await store(tools, sender, folder, await receive(folder)));
+    // A job with no files has a worker start while they arrive.
+    const starting = tools.workers.run('inspectUpload', [], sender.userId).catch(() => {});
+    const [arrival] = await Promise.all([receive(folder), starting]);
+    return (added = await store(tools, sender, folder, arrival));
   } finally {
     await (added?.isNew ? tools.scratch.keep(added.id, folder) : removeFolder(folder));
   }

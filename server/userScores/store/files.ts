@@ -21,15 +21,15 @@ const SWEPT_AT_ONCE = 500;
 export const newFileName = (extension: string) => `${randomBytes(16).toString('hex')}.${extension}`;
 
 /** Gives written files to a score, in the transaction that starts to use them. */
-export async function claimFiles(trx: Database, scoreId: string, files: Files) {
-  if (files.size === 0) return;
+export async function claimFiles(trx: Database, scoreId: string, names: string[]) {
+  if (names.length === 0) return;
   const { numUpdatedRows } = await trx
     .updateTable('user_score_files')
     .set({ score_id: scoreId, writing_until: '' })
-    .where('name', 'in', [...files.keys()])
+    .where('name', 'in', names)
     .where('writing_until', '>', timeIn(WRITING_MS / 10))
     .executeTakeFirst();
-  if (Number(numUpdatedRows) < files.size) throw new Error('Files took too long to be written.');
+  if (Number(numUpdatedRows) < names.length) throw new Error('Files took too long to be written.');
 }
 
 /** Those retired before go at once, so that repeated edits cannot fill the store. */

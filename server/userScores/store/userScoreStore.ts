@@ -50,7 +50,7 @@ export class UserScoreStore {
     this.files = new UserFiles(storage);
   }
 
-  /** Resolves to the score's id, or to that of the one with its `uploadId`. */
+  /** Call it as the commit of its originals' write. Resolves to the score's id, or that of the one with its `uploadId`. */
   add(record: UserScoreRecord, pages: StoredPage[], files: Files, limit: UserScoreList['limit']): Promise<string> {
     const { id, userId, uploadId, createdAt, originals } = record;
     const bytes = originals.reduce((sum, original) => sum + original.bytes, 0);
@@ -73,7 +73,7 @@ export class UserScoreStore {
           .values({ ...row, ...derivedColumns(record, pages) })
           .execute();
         await insertPages(trx, id, pages);
-        await claimFiles(trx, id, files);
+        await claimFiles(trx, id, [...originals.map(({ file }) => file), ...files.keys()]);
         return id;
       }),
     );
@@ -94,7 +94,7 @@ export class UserScoreStore {
         await insertPages(trx, id, change.pages);
         if (change.documents) await replaceDocuments(trx, id, change.documents);
         if (change.retired) await retireFiles(trx, id, change.retired);
-        await claimFiles(trx, id, files);
+        await claimFiles(trx, id, [...files.keys()]);
         const columns = derivedColumns(record, await pagesOf(trx, record));
         await trx.updateTable('user_scores').set(columns).where('id', '=', id).execute();
       }),

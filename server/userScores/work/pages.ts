@@ -4,6 +4,7 @@ import { arrange, type DuePage } from '../store/arrangement';
 import { newFileName, type Files } from '../store/files';
 import { pagesOf } from '../store/queries';
 import { sourcePagesOf, type StoredPage, type UserScoreRecord } from '../store/record';
+import { splitSheetOf, turnHalves } from './halves';
 import { blameFile, failureOf, type Tools } from './tools';
 
 /** A worker is given back, and the pages so far are shown, after about this long. */
@@ -58,14 +59,17 @@ export async function prepareBatch(
 }
 
 export async function prepareNextPages(tools: Tools, record: UserScoreRecord): Promise<void> {
-  const { due } = arrange(record, await pagesOf(tools.db, record));
+  const stored = await pagesOf(tools.db, record);
+  const { due } = arrange(record, stored);
   const [first] = due;
   if (!first) return tools.store.change(record, () => ({}));
-  const folder = await tools.scratch.folderOf(record.id);
+  const sheet = splitSheetOf(first, stored);
 
   async function attempt(size: number): Promise<Batch> {
     try {
-      return await prepareBatch(tools, record, folder, due.slice(0, size));
+      if (sheet) return await turnHalves(tools, record.userId, sheet, first as DuePage);
+      const batch = due.slice(0, size).filter((page) => !splitSheetOf(page, stored));
+      return await prepareBatch(tools, record, await tools.scratch.folderOf(record.id), batch);
     } catch (error) {
       const { code, message } = failureOf(error);
       // Any page of a batch may be the one that was too slow, or ended the worker.
