@@ -168,6 +168,16 @@ test('signing in halfway gives the take to the account, where nobody else sees i
   expect([...rig.storage.rows.keys()]).toEqual([]);
 });
 
+test('a deleted score takes its takes with it, starred ones too, and leaves those of others', async () => {
+  const rig = takesRig(TUNE);
+  tryOnce(rig);
+  await rig.store.update((await rig.takes())[0], { starred: true });
+  await rig.store.eraseScore(SCORE_ID.slice(0, -1));
+  expect(await rig.takes()).toHaveLength(1);
+  await rig.store.eraseScore(SCORE_ID);
+  expect([...rig.storage.rows.keys()]).toEqual([]);
+});
+
 describe('a MIDI file', () => {
   test('has the velocities, releases and pedal, also of a last chord that outlasts the try', async () => {
     const rig = takesRig(TUNE);

@@ -127,6 +127,12 @@ export class TakeStore extends Observable<object> {
     });
   }
 
+  /** For a score that the user has deleted, whose takes nothing could open. */
+  eraseScore(scoreId: string): Promise<void> {
+    const { owner } = this;
+    return this.change(async () => this.remove(owner, await this.takesUnder(listKey(owner, scoreId))));
+  }
+
   erase(userId: string): Promise<void> {
     const owner = ownerOf(userId);
     return this.change(async () => {
