@@ -23,3 +23,6 @@ export const LISTEN_DELAY_MS = 900;
 /** The scores of this set are the beginner's path, in the set's order. */
 export const PATH_SET = "Beginner's path";
 export const MAX_PATH_LENGTH = 100;
+
+/** The share of one hand's notes that may go unheard in a try that passes. */
+export const MOST_UNHEARD = 0.75;

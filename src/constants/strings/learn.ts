@@ -67,6 +67,7 @@ export const LESSON = {
     passed: 'Well played. On to this',
     again: 'A few wrong keys. Once more',
     incomplete: 'Once more, from its start',
+    unheard: 'One hand went unheard. Once more',
     learnt: 'Learnt',
   },
   strayed: 'Back to the lesson',

@@ -56,12 +56,28 @@ test('a section has a step for each hand that plays in it, and rests have none',
 
 test('a try leads on when it is whole and accurate enough, and the last one ends the lesson', () => {
   const at = (step) => ({ step, of: 5, learnt: false });
-  const result = (hits, misses, whole = true) => ({ hits, misses, whole });
+  const result = (hits, misses, whole = true) => ({ hits, misses, whole, notes: [] });
   expect(afterTry(at(0), undefined)).toEqual({ verdict: 'heard', progress: at(1) });
   expect(afterTry(at(1), result(8, 2))).toEqual({ verdict: 'passed', progress: at(2) });
   expect(afterTry(at(1), result(8, 3))).toEqual({ verdict: 'again', progress: at(1) });
   expect(afterTry(at(1), result(8, 0, false))).toEqual({ verdict: 'incomplete', progress: at(1) });
   expect(afterTry(at(4), result(8, 0))).toEqual({ verdict: 'learnt', progress: { step: 0, of: 5, learnt: true } });
+});
+
+test('by microphone, unheard notes pass a step, but a whole hand left out does not', () => {
+  const hand = (name, right, unheard) =>
+    [...Array(right).fill('right'), ...Array(unheard).fill('unheard')].map((verdict) => ({
+      verdict,
+      written: { hand: name },
+    }));
+  const verdictOn = (left) =>
+    afterTry(
+      { step: 3, of: 5, learnt: false },
+      { hits: 8, misses: 0, whole: true, notes: [...hand('right', 8, 0), ...left] },
+    ).verdict;
+  expect(verdictOn(hand('left', 2, 2))).toBe('passed');
+  expect(verdictOn(hand('left', 0, 1))).toBe('passed');
+  expect(verdictOn(hand('left', 0, 4))).toBe('unheard');
 });
 
 test('a lesson is taken up where it was left, or about there if the score has changed', () => {

@@ -1,6 +1,6 @@
 /** "Learn this piece": its steps, and how a learner moves through them. */
 import * as z from 'zod';
-import { LESSON_TEMPO, PASS_ACCURACY } from '../../constants/learn';
+import { LESSON_TEMPO, MOST_UNHEARD, PASS_ACCURACY } from '../../constants/learn';
 import { lapOf, type Loop } from '../timeline/passes';
 import type { Player } from '../playback/player';
 import type { PlayerState } from '../playback/playerState';
@@ -103,11 +103,21 @@ export function toSave(saved: Progress | undefined, from: Progress, to: Progress
   return { ...(isFurther ? saved : to), learnt: to.learnt || saved?.learnt === true };
 }
 
-export type Verdict = 'heard' | 'passed' | 'again' | 'incomplete' | 'learnt';
+export type Verdict = 'heard' | 'passed' | 'again' | 'incomplete' | 'unheard' | 'learnt';
+
+/** A microphone loses a note here and there, and that costs nothing. A hand that it hardly hears was left out. */
+function lacksAHand({ notes }: Result): boolean {
+  return (['right', 'left'] satisfies Hand[]).some((hand) => {
+    const own = notes.filter(({ written }) => written?.hand === hand);
+    const unheard = own.filter(({ verdict }) => verdict === 'unheard').length;
+    return own.length > 2 && unheard > own.length * MOST_UNHEARD;
+  });
+}
 
 /** Listening has no result. A lesson that has been learnt starts from its beginning next time. */
 export function afterTry(progress: Progress, result: Result | undefined): { verdict: Verdict; progress: Progress } {
   if (result && !result.whole) return { verdict: 'incomplete', progress };
+  if (result && lacksAHand(result)) return { verdict: 'unheard', progress };
   if (result && result.misses > 0 && accuracyOf(result) < PASS_ACCURACY) return { verdict: 'again', progress };
   if (progress.step === progress.of - 1) return { verdict: 'learnt', progress: { ...progress, step: 0, learnt: true } };
   return { verdict: result ? 'passed' : 'heard', progress: { ...progress, step: progress.step + 1 } };
