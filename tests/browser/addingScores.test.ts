@@ -1,4 +1,5 @@
 import { ACCOUNT_LIMITS, MAX_SCORE_BYTES } from '../../src/constants/userScoreLimits';
+import { MAX_SERVER_FAILURES } from '../../src/constants/userScores';
 import { newEmail, signIn } from '../support/accounts';
 import { appUnderTest, reload, tap, untilPlayer } from '../support/app';
 import { afterDoubleTapTime, button, doubleTap, openSegment, untilDownloaded } from '../support/libraryPage';
@@ -180,4 +181,15 @@ test('a file on its way when its user signs out is neither shown to the next use
   await openSegment(page, 'My scores');
   await expectSoon(() => ownTitles(page)).toEqual(['Secret']);
   expect((await ownerOn(app.server, await signIn(app.server, next)).list()).items).toEqual([]);
+});
+
+test('a file on which the server keeps failing stops being sent, and goes in on Retry', async () => {
+  const { page, posts } = await openLibrary();
+  await onUpload(page, (route) => route.fulfill({ status: 500 }));
+  await addFiles(page, { 'Later.pdf': await blockPdf(1) });
+  await pending(page, "The server couldn't take this file.").waitFor();
+  expect(posts).toHaveLength(MAX_SERVER_FAILURES);
+  await page.unroute('**/my-scores');
+  await button(page, 'Retry').click();
+  await expectSoon(() => ownTitles(page)).toEqual(['Later']);
 });
