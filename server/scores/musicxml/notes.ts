@@ -21,8 +21,8 @@ export interface Note extends Placed {
   hand: Hand;
   isGrace: boolean;
   isHidden: boolean;
-  /** An alternative, which is printed but not played. */
-  isOssia: boolean;
+  /** Printed only: an ossia, or a soloist's note. */
+  isUnplayed: boolean;
   /** The articulations and ornaments of its whole chord, which files mark on one note. */
   chordMarks: XmlElement[];
 }
@@ -101,7 +101,7 @@ export function readNotes(bars: Bar[], warnings: string[]): Note[] {
         voice,
         hand: 'right',
         chordMarks,
-        isOssia: false,
+        isUnplayed: false,
         isGrace: item.length === 0,
         isHidden: element.attributes['print-object'] === 'no' || textOf(element, 'notehead') === 'none',
       });

@@ -45,7 +45,7 @@ export function flagOssias(parts: Part[], directions: Direction[], notes: Note[]
     for (const run of runsOf(staff)) {
       const from = run[0]?.bar.index ?? 0;
       const isOssia = isDeclared || isReduced || labelled.has(from) || labelled.has(from - 1) || run.every(isSmall);
-      for (const note of run) note.isOssia = isOssia;
+      for (const note of run) note.isUnplayed = isOssia;
     }
   }
 }

@@ -8,15 +8,21 @@ export interface Part {
   name: string;
   measures: XmlElement[];
   staves: number;
+  /** A singer or another player whom the keyboard accompanies. The part is printed but not played. */
+  isSoloist?: boolean;
 }
 
 export const MAX_STAVES = 4;
+/** A four-part choir. */
+const MAX_SOLOISTS = 4;
 const KEYBOARD =
   /pian|pno|klavier|clav|keyboard|ossia|cembalo|harpsichord|organ|orgel|celest|synth|hand|\b[rl]\.?h\b|фортепиано|ピアノ|钢琴|鋼琴|피아노/i;
 const OTHER_INSTRUMENT =
   /\b(viol[aio]|cello|contrabass|double bass|fl[uöû]te|flauto|piccolo|recorder|oboe|[ck]larinet|bassoon|fagott|sax|horn\b|trumpet|trombone|tuba\b|g[u]?itar|ukulele|banjo|mandolin|drum|percussion|timpani|voice$|vocal|choir|singstimme|gesang|strings\b|brass\b|wind\.)/i;
 /** General MIDI's pianos, tuned percussion and organs. */
 const LAST_KEYBOARD_PROGRAM = 21;
+
+const TABLATURE = 'tablature';
 
 const notSolo = (reason: string) => new Refusal('not_solo_keyboard', `The score is not for solo keyboard: ${reason}.`);
 
@@ -26,7 +32,7 @@ const hasPitch = (measure: XmlElement) => measure.children.some((note) => child(
 function otherInstrument({ element, name, staves }: Part, entry: XmlElement | undefined): string | undefined {
   const instrument = child(entry, 'score-instrument');
   const clefs = select(element, 'measure', 'attributes', 'clef', 'sign');
-  if (clefs.some(({ text }) => text === 'TAB')) return 'tablature';
+  if (clefs.some(({ text }) => text === 'TAB')) return TABLATURE;
   if (staves > 1 || KEYBOARD.test(name)) return undefined;
   const program = numberOf(child(entry, 'midi-instrument'), 'midi-program') ?? 1;
   const names = [name, textOf(instrument, 'instrument-name'), textOf(instrument, 'instrument-sound')];
@@ -38,8 +44,15 @@ function otherInstrument({ element, name, staves }: Part, entry: XmlElement | un
 const entryOf = (score: XmlElement, part: XmlElement) =>
   select(score, 'part-list', 'score-part').find(({ attributes }) => attributes.id === part.attributes.id);
 
+const stavesOf = (parts: Part[]) => parts.reduce((sum, part) => sum + part.staves, 0);
+const isSung = (part: Part) => part.staves === 1 && select(part.element, 'measure', 'note', 'lyric').length > 0;
+/** A second part that is mostly empty holds ossias. */
+const isBusy = ({ measures }: Part) => measures.filter(hasPitch).length > measures.length / 2;
+const isOwnPlayer = (part: Part) =>
+  isBusy(part) && (part.staves > 1 || (part.name !== '' && !KEYBOARD.test(part.name)));
+
 function checkSoloKeyboard(score: XmlElement, parts: Part[]): void {
-  const staves = parts.reduce((sum, part) => sum + part.staves, 0);
+  const staves = stavesOf(parts);
   if (staves > MAX_STAVES) throw notSolo(`it has ${staves} staves`);
   for (const part of parts) {
     const other = otherInstrument(part, entryOf(score, part.element));
@@ -48,13 +61,26 @@ function checkSoloKeyboard(score: XmlElement, parts: Part[]): void {
   if (parts.length > 2 && !parts.every((part) => KEYBOARD.test(part.name))) {
     throw notSolo(`it has ${parts.length} parts`);
   }
-  const isSung = (part: Part) => part.staves === 1 && select(part.element, 'measure', 'note', 'lyric').length > 0;
   if (staves > 2 && parts.some(isSung)) throw notSolo('it is a song with accompaniment');
-  // A second part that is mostly empty holds ossias.
-  const isBusy = ({ measures }: Part) => measures.filter(hasPitch).length > measures.length / 2;
-  const isOwnPlayer = (part: Part) => part.staves > 1 || (part.name !== '' && !KEYBOARD.test(part.name));
-  const players = parts.filter((part) => isBusy(part) && isOwnPlayer(part));
-  if (staves > 2 && players.length > 1) throw notSolo('it is a duet');
+  if (staves > 2 && parts.filter(isOwnPlayer).length > 1) throw notSolo('it is a duet');
+}
+
+/** Flags the single staves that stand beside a keyboard's two, and refuses what is left unless one player can play it. */
+function checkSong(score: XmlElement, parts: Part[]): void {
+  const isMelodyAlone = stavesOf(parts) === 1 && parts.every(isSung);
+  if (isMelodyAlone) return;
+  const soloists = parts.filter((part) => {
+    const other = otherInstrument(part, entryOf(score, part.element));
+    const isSingerOrPlayer =
+      other ||
+      isOwnPlayer(part) ||
+      (isSung(part) && (!KEYBOARD.test(part.name) || parts.some(({ staves }) => staves > 1)));
+    return part.staves === 1 && other !== TABLATURE && isSingerOrPlayer;
+  });
+  const keyboard = parts.filter((part) => !soloists.includes(part));
+  if (stavesOf(keyboard) < 2 || soloists.length > MAX_SOLOISTS) return checkSoloKeyboard(score, parts);
+  checkSoloKeyboard(score, keyboard);
+  for (const part of soloists) part.isSoloist = true;
 }
 
 /** Some files give the divisions, key and clefs only after the first notes, so they are moved to the start. */
@@ -67,7 +93,7 @@ function openWithAttributes({ measures: [first] }: Part): void {
   }
 }
 
-export function keyboardParts(score: XmlElement): Part[] {
+export function keyboardParts(score: XmlElement, allowsSong = false): Part[] {
   const elements = select(score, 'part');
   elements.forEach(declareStaves);
   if (
@@ -87,7 +113,7 @@ export function keyboardParts(score: XmlElement): Part[] {
       ),
     }));
   if (parts.length === 0) throw new Refusal('no_notes', 'The score has no notes.');
-  checkSoloKeyboard(score, parts);
+  (allowsSong ? checkSong : checkSoloKeyboard)(score, parts);
   parts.forEach(openWithAttributes);
   return parts;
 }

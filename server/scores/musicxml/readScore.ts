@@ -29,6 +29,8 @@ export interface ScoreInput {
   /** Replaces the opening tempo; later ones keep their proportion to it. */
   bpm?: number;
   trackIds: Record<Hand, string>;
+  /** Takes a piano with singers or other soloists, who are printed but not played, and a melody with its words. */
+  allowsSong?: boolean;
 }
 
 export interface Reading extends Credits {
@@ -57,11 +59,11 @@ export interface Notation {
 const TRACK_NAMES: Record<Hand, string> = { right: 'Right hand', left: 'Left hand' };
 
 /** Throws a `Refusal` that names the cause when the file cannot be published. */
-export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { notation: Notation } {
+export function readScore({ bytes, bpm, trackIds, allowsSong }: ScoreInput): Reading & { notation: Notation } {
   const warnings: string[] = [];
   const score = openDocument(bytes);
   respellGlyphs(score);
-  const parts = keyboardParts(score);
+  const parts = keyboardParts(score, allowsSong);
   parts.forEach(writeOutMeasureRepeats);
   const bars = readBars(parts);
   const directions = readDirections(bars);
@@ -71,16 +73,19 @@ export function readScore({ bytes, bpm, trackIds }: ScoreInput): Reading & { not
   const clock = readClock({ bars, directions, marks, bpm }, warnings);
 
   const notes = readNotes(bars, warnings);
-  flagOssias(parts, directions, notes);
-  const sounding = notes.filter(({ isOssia }) => !isOssia);
+  const isOnKeyboard = ({ part }: { part: number }) => !parts[part]?.isSoloist;
+  for (const note of notes) note.isUnplayed = !isOnKeyboard(note);
+  flagOssias(parts, directions, notes.filter(isOnKeyboard));
+  const sounding = notes.filter(({ isUnplayed }) => !isUnplayed);
   assignHands(parts, sounding);
 
   const writtenArrivals = new Set(playOrder.filter((number, step) => (playOrder[step - 1] ?? 0) === number - 1));
   const chains = joinTies(notes, (index) => !writtenArrivals.has(index + 1));
   const { events, strikes, tiedOver, printedAs } = readSounds({
     notes: sounding,
-    chains: chains.filter(({ notes: [note] }) => !note.isOssia),
-    directions,
+    chains: chains.filter(({ notes: [note] }) => !note.isUnplayed),
+    // The singer's dynamics are not the pianist's.
+    directions: directions.filter(isOnKeyboard),
     clock,
     trackIds,
   });

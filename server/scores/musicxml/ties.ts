@@ -34,7 +34,7 @@ export function joinTies(notes: Note[], isJumpTarget: (index: number) => boolean
   const chains: Chain[] = [];
   // Dolet 6 for Sibelius writes only where ties start.
   const omitsStops = !notes.some((note) => hasTie(note, 'stop'));
-  for (const samePitch of groupBy(notes, ({ midi, isOssia }) => (isOssia ? -midi : midi))) {
+  for (const samePitch of groupBy(notes, ({ midi, isUnplayed }) => (isUnplayed ? -midi : midi))) {
     let open: Chain[] = [];
     samePitch.sort((a, b) => a.position - b.position || Number(b.isGrace) - Number(a.isGrace));
     for (const moment of groupBy(samePitch, ({ position }) => position)) {

@@ -1,5 +1,5 @@
 /** Keeps the words and tempo marks that are meant for a reader, in characters that the fonts have. */
-import type { Direction } from '../../musicxml/directions';
+import { byMoment, type Direction } from '../../musicxml/directions';
 import type { Part } from '../../musicxml/parts';
 import type { Notation } from '../../musicxml/readScore';
 import { impliedBpm, statedBpm, typedMetronome } from '../../musicxml/tempoMarks';
@@ -47,6 +47,17 @@ function thinTempoMarks(directions: Direction[]): void {
   });
 }
 
+/** A song gives its tempo to singer and pianist alike. Where the singer's staff is hidden, the two would be stacked. */
+function dropRepeatedWords(directions: Direction[], parts: Part[]): void {
+  for (const moment of byMoment(directions)) {
+    const sung = moment.filter(({ part }) => parts[part]?.isSoloist).map(({ words }) => words);
+    for (const { element: direction, part, words } of moment) {
+      const isRepeated = !parts[part]?.isSoloist && /^\p{Lu}/u.test(words) && sung.includes(words);
+      if (isRepeated) removeMarks(direction, ({ name }) => name === 'words');
+    }
+  }
+}
+
 /** Verovio would use the staff of whichever note it read last. */
 function giveStaff({ element: direction, marks, part }: Direction, parts: Part[]): void {
   const staff = marks.some(({ name }) => name === 'pedal') ? parts[part]?.staves : 1;
@@ -83,6 +94,7 @@ export function normaliseText({ parts, bars, directions }: Notation, warnings: s
     spaceWords(direction.element);
   }
   thinTempoMarks(directions);
+  dropRepeatedWords(directions, parts);
 
   let firstLoss: string | undefined;
   for (const { elements, label } of bars) {

@@ -25,7 +25,7 @@ const OSSIA_SIZE = '80%';
 /** Each staff's opening clef and key, and its size. */
 function defineStaves(mei: string, source: Source): string {
   const { staves, notes } = source;
-  const played = new Set(notes.filter(({ isOssia }) => !isOssia).map((note) => staffIndex(source, note)));
+  const played = new Set(notes.filter(({ isUnplayed }) => !isUnplayed).map((note) => staffIndex(source, note)));
   let index = -1;
   return mei
     .replace('<scoreDef', `<scoreDef optimize="${staves.length > 2}"`)

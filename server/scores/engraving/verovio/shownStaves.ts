@@ -7,7 +7,7 @@ import { staffIndex } from '../normalise/staves';
 /** A piano's two staves are shown even where one rests. */
 const GRAND_STAFF = 2;
 
-/** Their indices, by system. A score with more than two hides those that are empty there, down to its two busiest. */
+/** Their indices, by system. A score with more than two hides those that are empty there, down to the keyboard's two busiest. */
 export function shownStaves(source: Source, segments: Segment[]): number[][] {
   const all = source.staves.map((_, index) => index);
   const lines = [...Map.groupBy(segments, ({ line }) => line).values()];
@@ -15,7 +15,9 @@ export function shownStaves(source: Source, segments: Segment[]): number[][] {
 
   const printed = source.notes.filter(({ isHidden }) => !isHidden);
   const staffOf = (note: Note) => staffIndex(source, note);
-  const busiest = [...Map.groupBy(printed, staffOf)]
+  const isOnKeyboard = ({ part }: Note) => !source.parts[part]?.isSoloist;
+  const soloists = new Set(printed.filter((note) => !isOnKeyboard(note)).map(staffOf));
+  const busiest = [...Map.groupBy(printed.filter(isOnKeyboard), staffOf)]
     .sort(([, a], [, b]) => b.length - a.length)
     .map(([staff]) => staff);
   const byBar = Map.groupBy(printed, ({ bar }) => bar);
@@ -23,7 +25,8 @@ export function shownStaves(source: Source, segments: Segment[]): number[][] {
     const shown = new Set(
       line.flatMap((segment) => byBar.get(segment.bar)?.filter(({ beat }) => holds(segment, beat)) ?? []).map(staffOf),
     );
-    for (const staff of busiest) if (shown.size < GRAND_STAFF) shown.add(staff);
+    const least = GRAND_STAFF + [...shown].filter((staff) => soloists.has(staff)).length;
+    for (const staff of busiest) if (shown.size < least) shown.add(staff);
     return shown.size > 0 ? all.filter((staff) => shown.has(staff)) : all;
   });
 }

@@ -20,9 +20,13 @@ const BRACE =
 const LINES = ['octave-shift', 'wedge', 'pedal', 'dashes', 'bracket'];
 
 export function toMusicXml({ parts }: Source, segments: Segment[]): string {
-  const entries = parts.map((_, part) => `<score-part id="P${part}"><part-name/></score-part>`).join('');
-  const isSplit = parts.length > 1 && parts.every(({ staves }) => staves === 1);
-  const list = isSplit ? `${BRACE}${entries}<part-group type="stop"/>` : entries;
+  const keyboard = parts.filter(({ isSoloist }) => !isSoloist);
+  const isSplit = keyboard.length > 1 && keyboard.every(({ staves }) => staves === 1);
+  const entries = parts.map((part, index) => {
+    const [opens, closes] = [isSplit && part === keyboard[0], isSplit && part === keyboard.at(-1)];
+    return `${opens ? BRACE : ''}<score-part id="P${index}"><part-name/></score-part>${closes ? '<part-group type="stop"/>' : ''}`;
+  });
+  const list = entries.join('');
   const body = parts.map(({ measures }, part) => {
     const written = segments.map((segment) => writeSegment(measures[segment.bar.index] ?? element('measure'), segment));
     return serializeXml({ ...element('part', { id: `P${part}` }), children: written });
