@@ -72,10 +72,12 @@ function drawPencil({ width, height }: Plane, between: Between): Promise<Plane> 
 function lighting(between: Between): (x: number, y: number) => number {
   const [across, down, stainX, stainY] = [between(-0.2, 0.2), between(-0.2, 0.2), between(0, 1), between(0, 1)];
   const [edge, slant, shadow] = [between(0.2, 1.4), between(-0.6, 0.6), between(0.1, 0.4)];
+  // Jest makes each look-up of a global slow.
+  const { min, max } = Math;
   return (x, y) =>
     (0.8 + across * (x - 0.5) + down * (y - 0.5)) *
-    (1 - 0.15 * Math.max(0, 1 - ((x - stainX) ** 2 + (y - stainY) ** 2) / 0.01)) *
-    (1 - shadow * Math.min(1, Math.max(0, (x + slant * y - edge) * 50)));
+    (1 - 0.15 * max(0, 1 - ((x - stainX) ** 2 + (y - stainY) ** 2) / 0.01)) *
+    (1 - shadow * min(1, max(0, (x + slant * y - edge) * 50)));
 }
 
 /** Every second seed is a photo, in perspective on a dark desk. Every third is turned on its side or head. */
@@ -133,9 +135,16 @@ export async function soil(page: PrintedPage, seed: number): Promise<SoiledPage>
 function samples({ data, width }: Plane, least: number): Point[] {
   const points: Point[] = [];
   for (let at = 0; at < data.length; at += 7) {
-    if ((data[at] as number) >= least) points.push({ x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5 });
+    if ((data[at] as number) >= least) points.push({ x: (at % width) + 0.5, y: ((at / width) | 0) + 0.5 });
   }
   return points;
+}
+
+/** 255 where nothing was printed or pencilled within a few pixels. */
+async function clearPaper({ ink, pencil }: SoiledPage): Promise<Plane> {
+  const marked = ink.data.map((value, at) => (value || pencil.data[at] ? 255 : 0));
+  const raw = { width: ink.width, height: ink.height, channels: 1 as const };
+  return { ...ink, data: await sharp(marked, { raw }).blur(4).negate().extractChannel(0).raw().toBuffer() };
 }
 
 const holds = ({ x, y, width, height }: Box, point: Point) =>
@@ -157,6 +166,7 @@ export async function compare(soiled: SoiledPage, { pages, rotation }: PreparedP
     points.map(place).filter(passes).length / points.length;
 
   const [print, pencil] = [samples(soiled.ink, 128), samples(soiled.pencil, 38)];
+  const paper = samples(await clearPaper(soiled), 255);
   // A system is right if its box holds all its ink, and nothing of another's notes and staves.
   const isRight = ({ y, h }: PrintedPage['systems'][number], index: number) => {
     const own = print.filter((point) => point.y > y * soiled.ink.height && point.y < (y + h) * soiled.ink.height);
@@ -172,6 +182,7 @@ export async function compare(soiled: SoiledPage, { pages, rotation }: PreparedP
     isRight: isWhole && soiled.systems.every(isRight),
     tiltDegrees:
       Math.abs(Math.atan2((right.y - left.y) * page.height, (right.x - left.x) * page.width) * 180) / Math.PI,
+    paperDrawn: share(paper, ({ x, y }) => valueAt(cleaned, x * page.width, y * page.height) > 0),
     boxed: share([...print, ...pencil], isBoxed),
     printDrawn: share(print, isDrawn),
     pencilDrawn: share(pencil, isDrawn),

@@ -1,7 +1,7 @@
 /** From the picture of a sheet to its pages: upright, straight, even and trimmed, with their systems. */
 import { partsOf, systemBands } from './boxes';
 import { findCrossings, moveCrossings, type Crossing } from './crossings';
-import { evenOut } from './evenOut';
+import { asArtwork, evenOut } from './evenOut';
 import { crop, type Box, type Plane, type Size } from './image';
 import { inkBounds, mapInk, type Band } from './inkMap';
 import { chain, framed, inverse, scaling, translation, turning, warp, type Matrix } from './projection';
@@ -97,7 +97,7 @@ function trimAll(pages: StraightPage[], original: Size): InkPage[] {
 }
 
 export function cleanSheet(grey: Plane, forced?: Rotation): { rotation: Rotation; pages: InkPage[] } {
-  const ink = evenOut(grey, true);
+  const ink = evenOut(grey);
   const [level, sideways] = [findCrossings(ink, false), findCrossings(ink, true)];
   const isSideways = sideways.length > level.length;
   const rotation = forced ?? (isSideways ? 90 : 0);
@@ -109,7 +109,10 @@ export function cleanSheet(grey: Plane, forced?: Rotation): { rotation: Rotation
 
   const votes = pages.flatMap((page) => page.staves.map((staff) => uprightness(page.ink, staff)));
   if (votes.length === 0) {
-    const whole = straighten({ ink: evenOut(grey, crossings.length > 300), crossings: [] }, turnOf(forced ?? 0));
+    const whole = straighten(
+      { ink: (isReadable ? asArtwork(grey) : undefined) ?? ink, crossings: [] },
+      turnOf(forced ?? 0),
+    );
     return { rotation: forced ?? 0, pages: trimAll([whole], grey) };
   }
   if (forced === undefined && sum(votes) / votes.length < (isSideways ? 0 : UPSIDE_DOWN)) {

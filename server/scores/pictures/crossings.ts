@@ -28,7 +28,7 @@ function strokesOf(line: Uint16Array): Stroke[] {
     if (inkAt(at) < FAINTEST || inkAt(at) <= inkAt(at - 1)) continue;
     let start = at;
     let peak = 0;
-    for (; at < line.length && inkAt(at) * 2 > peak; at++) peak = Math.max(peak, inkAt(at));
+    for (; at < line.length && inkAt(at) * 2 > peak; at++) if (inkAt(at) > peak) peak = inkAt(at);
     while (inkAt(start) * 2 <= peak) start++;
     let sum = 0;
     let moment = 0;

@@ -1,7 +1,7 @@
 /** Separates ink from paper, whatever the paper's colour and light. Ink keeps its shade, so pencil stays grey. */
 import { clamp } from '../../../src/lib/numbers';
 import { groupBy } from '../musicxml/lists';
-import { blankPlane, CELL, quantile, regionsOf, shrink, type Plane } from './image';
+import { blankPlane, CELL, histogramOf, quantile, regionsOf, shrink, type Plane } from './image';
 import type { ColourImage } from './source';
 import { steps } from './statistics';
 
@@ -13,6 +13,8 @@ const DARKEST_PAPER = 0.4;
 const LEAST_CONTRAST = 7;
 /** Contrast is stretched until the darkest ink is black, but no further than this would be. */
 const PALEST_BLACK = 90;
+/** A page is artwork if this share of it is darker than this share of its white. */
+const ARTWORK = { share: 0.35, brightness: 0.6 };
 /** 16 levels of ink look as smooth as 256, in far fewer bytes. */
 export const INK_STEP = 17;
 
@@ -31,9 +33,9 @@ function spreadRows({ data, width, height }: Plane, reach: number): Plane {
   const result = blankPlane(height, width);
   for (let y = 0; y < height; y++) {
     const row = data.subarray(y * width, (y + 1) * width);
-    let [brightest, place] = [0, -Infinity];
+    let [brightest, place] = [0, -1 - reach];
     for (let x = 0; x < width; x++) {
-      const last = Math.min(width - 1, x + reach);
+      const last = x + reach < width ? x + reach : width - 1;
       // The window is searched anew only when its brightest has left it.
       const isStale = place < x - reach;
       if (isStale) brightest = 0;
@@ -51,11 +53,14 @@ function spreadRows({ data, width, height }: Plane, reach: number): Plane {
 
 const dilate = (plane: Plane, reach: number) => spreadRows(spreadRows(plane, reach), reach);
 
-function invert(plane: Plane): Plane {
+function applyCurve(plane: Plane, curve: Uint8Array): Plane {
   const { data } = plane;
-  for (let index = 0; index < data.length; index++) data[index] = 255 - (data[index] as number);
+  for (let index = 0; index < data.length; index++) data[index] = curve[data[index] as number] as number;
   return plane;
 }
+
+const INVERTED = Uint8Array.from({ length: 256 }, (_, value) => 255 - value);
+const invert = (plane: Plane) => applyCurve(plane, INVERTED);
 
 /** In cells. No note or beam lies along this much of a picture's border. */
 const LEAST_BORDER = 40;
@@ -85,15 +90,11 @@ function absorbBorders({ data: cells, width, height }: Plane, { data: paper }: P
  * The paper's brightness in each cell: a morphological closing, which keeps a shadow's edge sharp. It erodes one cell
  * further than it dilates, so that no line is left along that edge.
  */
-function findPaper(grey: Plane, isMusic: boolean): { paper: Plane; darkest: number } {
+function findPaper(grey: Plane): { paper: Plane; darkest: number } {
   const cells = shrink(grey);
   const paper = invert(dilate(invert(dilate(cells, REACH)), REACH + 1));
-  const histogram = new Uint32Array(256);
-  for (const value of paper.data) (histogram[value] as number)++;
-  const brightest = quantile(histogram, 0.9);
+  const brightest = quantile(histogramOf(paper), 0.9);
   const darkest = Math.max(1, brightest * DARKEST_PAPER);
-  if (!isMusic) return { paper: { ...paper, data: paper.data.fill(Math.max(brightest, 160)) }, darkest };
-
   for (const { cells, left, top, right, bottom } of regionsOf(paper, (value) => value < darkest)) {
     const isAroundPage = left === 0 || top === 0 || right === paper.width || bottom === paper.height;
     if (!isAroundPage) for (const cell of cells) paper.data[cell] = brightest;
@@ -105,8 +106,8 @@ function findPaper(grey: Plane, isMusic: boolean): { paper: Plane; darkest: numb
 /** Contrast is stored around this value, so that grain brighter than the paper can be measured too. */
 const ZERO = 32;
 
-function contrastOf(grey: Plane, isMusic: boolean): Plane {
-  const { paper, darkest } = findPaper(grey, isMusic);
+function contrastOf(grey: Plane): Plane {
+  const { paper, darkest } = findPaper(grey);
   const { data, width, height } = grey;
   const contrast = new Uint8Array(width * height);
   const table = new Uint8ClampedArray(256 * 256);
@@ -118,7 +119,7 @@ function contrastOf(grey: Plane, isMusic: boolean): Plane {
   for (let y = 0, index = 0; y < height; y++) {
     for (let cell = Math.floor(y / CELL) * paper.width, rowEnd = index + width; index < rowEnd; cell++) {
       const level = (levels[cell] as number) << 8;
-      for (const end = Math.min(rowEnd, index + CELL); index < end; index++)
+      for (const end = index + CELL; index < end && index < rowEnd; index++)
         contrast[index] = table[level | (data[index] as number)] as number;
     }
   }
@@ -126,9 +127,8 @@ function contrastOf(grey: Plane, isMusic: boolean): Plane {
 }
 
 /** From contrast to ink: the paper's grain becomes nothing, and the darkest ink black. */
-function toneCurve({ data }: Plane): Uint8Array {
-  const histogram = new Uint32Array(256);
-  for (let index = 0; index < data.length; index += 7) (histogram[data[index] as number] as number)++;
+function toneCurve(contrast: Plane): Uint8Array {
+  const histogram = histogramOf(contrast);
   // Most of a page is paper, and ink cannot disturb the bright half of its grain.
   const paper = Math.min(quantile(histogram, 0.45), ZERO + 12);
   const grain = Math.max(0, paper - quantile(histogram, 0.14));
@@ -137,11 +137,16 @@ function toneCurve({ data }: Plane): Uint8Array {
   return Uint8Array.from(histogram, (_, value) => 255 * clamp((value - white) / (black - white), 0, 1) ** 0.9);
 }
 
-/** A page that is not music may be a cover or a picture, whose broad shades are kept. */
-export function evenOut(grey: Plane, isMusic: boolean): Plane {
-  const ink = contrastOf(grey, isMusic);
-  const curve = toneCurve(ink);
-  const { data } = ink;
-  for (let index = 0; index < data.length; index++) data[index] = curve[data[index] as number] as number;
-  return ink;
+export function evenOut(grey: Plane): Plane {
+  const contrast = contrastOf(grey);
+  return applyCurve(contrast, toneCurve(contrast));
+}
+
+/** A picture, or pale words on a dark ground, with its broad shades kept. Undefined for a page that is mostly paper. */
+export function asArtwork(grey: Plane): Plane | undefined {
+  const histogram = histogramOf(grey);
+  const white = Math.max(1, quantile(histogram, 0.998));
+  if (quantile(histogram, ARTWORK.share) > ARTWORK.brightness * white) return undefined;
+  const curve = Uint8Array.from(histogram, (_, value) => 255 * Math.max(0, 1 - value / white));
+  return applyCurve({ ...grey, data: grey.data.slice() }, curve);
 }

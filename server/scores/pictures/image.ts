@@ -56,6 +56,13 @@ export function crop(plane: Plane, { x, y, width, height }: Box): Plane {
   return part;
 }
 
+/** Of every seventh value, which is plenty. */
+export function histogramOf({ data }: Plane): Uint32Array {
+  const histogram = new Uint32Array(256);
+  for (let index = 0; index < data.length; index += 7) (histogram[data[index] as number] as number)++;
+  return histogram;
+}
+
 /** The value below which `share` of a histogram lies. */
 export function quantile(histogram: Uint32Array, share: number): number {
   let left = histogram.reduce((sum, count) => sum + count, 0) * share;
@@ -87,12 +94,12 @@ export function regionsOf({ data, width, height }: Plane, isInside: (value: numb
     for (const cell of region.cells) {
       const x = cell % width;
       const y = (cell - x) / width;
-      region.left = Math.min(region.left, x);
-      region.top = Math.min(region.top, y);
-      region.right = Math.max(region.right, x + 1);
-      region.bottom = Math.max(region.bottom, y + 1);
-      for (let row = Math.max(0, y - 1); row <= y + 1 && row < height; row++) {
-        for (let column = Math.max(0, x - 1); column <= x + 1 && column < width; column++) {
+      if (x < region.left) region.left = x;
+      if (y < region.top) region.top = y;
+      if (x >= region.right) region.right = x + 1;
+      if (y >= region.bottom) region.bottom = y + 1;
+      for (let row = y > 0 ? y - 1 : 0; row <= y + 1 && row < height; row++) {
+        for (let column = x > 0 ? x - 1 : 0; column <= x + 1 && column < width; column++) {
           if (!open[row * width + column]) continue;
           open[row * width + column] = 0;
           region.cells.push(row * width + column);

@@ -1,13 +1,13 @@
 /** Opens a PDF or a photo, and draws its pages as any viewer would show them. */
 import type { PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
 import sharp from 'sharp';
+import { MAX_SCORE_PAGES } from '../../../src/constants/userScoreLimits';
 import { Refusal } from '../../refusal';
 import { nodeRequire } from '../nodeRequire';
 import type { Size } from './image';
 
-export const MAX_PAGES = 600;
 /** Above the 108 megapixels of a phone's largest usual setting. */
-export const MAX_PIXELS = 120_000_000;
+const MAX_PIXELS = 120_000_000;
 /** The PDF standard's own limit, 200 inches. */
 const MAX_PAGE_POINTS = 14_400;
 /** About 200 dots an inch on A4, or two pixels to a point on a tablet. */
@@ -29,8 +29,8 @@ export interface Source {
 const damaged = (what: string) => new Refusal('damaged_file', `${what} is damaged or incomplete, and cannot be read.`);
 
 function checkPageCount(count: number): void {
-  if (count <= MAX_PAGES) return;
-  throw new Refusal('too_many_pages', `The file has ${count} pages, and the limit is ${MAX_PAGES}.`, 413);
+  if (count <= MAX_SCORE_PAGES) return;
+  throw new Refusal('too_many_pages', `The file has ${count} pages, and the limit is ${MAX_SCORE_PAGES}.`, 413);
 }
 
 function drawnSize({ width, height }: Size, maxScale = Infinity): Size {
@@ -49,13 +49,18 @@ async function loadPdf(bytes: Uint8Array): Promise<PDFiumDocument> {
   });
 }
 
-async function drawPdfPage(document: PDFiumDocument, index: number): Promise<ColourImage> {
+function openPdfPage(document: PDFiumDocument, index: number) {
   const page = document.getPage(index);
   const { originalWidth: width, originalHeight: height } = page.getOriginalSize();
   if (!(width > 0 && height > 0)) throw damaged(`Page ${index + 1} of the PDF`);
   if (Math.max(width, height) > MAX_PAGE_POINTS) {
     throw new Refusal('too_large', `Page ${index + 1} is over 5 metres (200 inches) long, which is the limit.`, 413);
   }
+  return { page, width, height };
+}
+
+async function drawPdfPage(document: PDFiumDocument, index: number): Promise<ColourImage> {
+  const { page, width, height } = openPdfPage(document, index);
   const size = drawnSize({ width, height });
   const { data } = await page.render({ ...size, scale: 1, render: 'bitmap', colorSpace: 'RGBA' });
   return { ...size, data, channels: 4 };
@@ -67,6 +72,7 @@ export async function openPdf(bytes: Uint8Array): Promise<Source> {
   try {
     if (pageCount === 0) throw damaged('The PDF');
     checkPageCount(pageCount);
+    openPdfPage(document, 0);
   } catch (error) {
     document.destroy();
     throw error;

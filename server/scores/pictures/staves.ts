@@ -31,13 +31,14 @@ export const spaceOf = (items: { space: number }[]) => median(items.map(({ space
 function countAlong(crossings: Crossing[], slope: number, bin: number) {
   let [start, end] = [Infinity, -Infinity];
   for (const { x, y } of crossings) {
-    start = Math.min(start, y - slope * x);
-    end = Math.max(end, y - slope * x);
+    const height = y - slope * x;
+    if (height < start) start = height;
+    if (height > end) end = height;
   }
   const counts = new Float32Array(Math.floor((end - start) / bin) + 2);
   for (const { x, y } of crossings) {
     const place = (y - slope * x - start) / bin;
-    const index = Math.floor(place);
+    const index = place | 0;
     (counts[index] as number) += 1 - (place - index);
     (counts[index + 1] as number) += place - index;
   }

@@ -50,7 +50,7 @@ function leanBetween(ink: Plane, toSource: Matrix, lines: StaffLine[], left: num
     const columns = new Float32Array(Math.ceil(right - left) + 2 * reach + 1);
     leans.forEach((lean, index) => {
       columns.fill(0);
-      for (const { x, y, strength } of edges) (columns[Math.round(x - lean * y)] as number) += strength;
+      for (const { x, y, strength } of edges) (columns[(x - lean * y + 0.5) | 0] as number) += strength;
       let total = 0;
       for (let x = 1; x < columns.length; x++) total += ((columns[x] as number) + (columns[x - 1] as number)) ** 2;
       (sharpness[index] as number) += total;
