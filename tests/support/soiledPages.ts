@@ -173,15 +173,15 @@ export async function compare(soiled: SoiledPage, { pages, rotation }: PreparedP
     const shares = page.systems.map(({ box }) => share(own, (at) => holds(box, at)));
     return shares.every((held, other) => (other === index ? held > 0.998 : held < 0.02));
   };
-  const [left, right] = [0.1, 0.9].map((x) => place({ x: x * soiled.ink.width, y: soiled.ink.height / 4 })) as [
-    Point,
-    Point,
-  ];
+  const tiltOf = ({ y, h }: PrintedPage['systems'][number]) => {
+    const at = (x: number) => place({ x: x * soiled.ink.width, y: (y + h / 2) * soiled.ink.height });
+    const [left, right] = [at(0.1), at(0.9)];
+    return Math.abs(Math.atan2((right.y - left.y) * page.height, (right.x - left.x) * page.width) * 180) / Math.PI;
+  };
   const isWhole = pages.length === 1 && rotation === soiled.rotation && page.systems.length === soiled.systems.length;
   return {
     isRight: isWhole && soiled.systems.every(isRight),
-    tiltDegrees:
-      Math.abs(Math.atan2((right.y - left.y) * page.height, (right.x - left.x) * page.width) * 180) / Math.PI,
+    tiltDegrees: Math.max(...soiled.systems.map(tiltOf)),
     paperDrawn: share(paper, ({ x, y }) => valueAt(cleaned, x * page.width, y * page.height) > 0),
     boxed: share([...print, ...pencil], isBoxed),
     printDrawn: share(print, isDrawn),

@@ -7,7 +7,8 @@ import { project } from './projection';
 
 let printed;
 beforeAll(async () => {
-  printed = await printPages(Buffer.from(plainScore({ measures: 44 })));
+  const print = (measures) => printPages(Buffer.from(plainScore({ measures })));
+  printed = [...(await print(44)), ...(await print(8))];
 });
 
 const onPaper = ({ ink: { data, width, height } }) =>
