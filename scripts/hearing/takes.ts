@@ -6,7 +6,7 @@ import { Resampler } from '../../src/lib/hearing/resampler';
 import { RATE } from '../../src/lib/hearing/spectrogram';
 import { clamp } from '../../src/lib/numbers';
 import type { OwnSound } from '../../src/lib/playback/soundLog';
-import { makeTrials, type Exercise, type Trial } from '../../tests/support/hearing/exercises';
+import { makeTrials, trialsOf, type Exercise, type Trial } from '../../tests/support/hearing/exercises';
 import { improvise } from '../../tests/support/hearing/improvisation';
 import { household } from '../../tests/support/hearing/noises';
 import {
@@ -34,6 +34,8 @@ const KINDS = Object.entries({ music: 12, exercise: 5, drill: 3, duet: 2, own: 1
 export interface TrainingTake {
   samples: Float32Array;
   notes: Note[];
+  /** What a practice would await. */
+  trials: Trial[];
   own: OwnSound[];
   cents: number;
 }
@@ -140,11 +142,13 @@ export async function trainingTakes(): Promise<(seed: number) => TrainingTake> {
       random.pick([own, own, own, fluid, fluid, random.pick(madeUp), random.pick(madeUp), random.pick(madeUp)]),
       random.integer(-6, 6),
     ];
-    const [spread, phase, stretch] = [random.between(0, 7), random.between(0, 7), random.between(-4, 8)];
+    const [spread, phase, stretch] = [random.between(0, 7), random.between(0, 7), random.between(-5, 12)];
     return sampledPiano(
       (note) => {
         const recording = find({ ...note, midi: clamp(note.midi + shift, LOWEST_KEY, HIGHEST_KEY) });
-        const cents = spread * Math.sin(note.midi * 2.4 + phase) + (stretch * (note.midi - 64)) / 24;
+        const cents =
+          spread * Math.sin(note.midi * 2.4 + phase) +
+          stretch * ((note.midi - 64) / 24) * Math.abs((note.midi - 64) / 24);
         return { ...recording, midi: recording.midi - cents / 100 };
       },
       random.between(25, 130),
@@ -179,6 +183,13 @@ export async function trainingTakes(): Promise<(seed: number) => TrainingTake> {
       bassHertz: 30 * 2 ** random.between(0, 3.4),
       peakDb: random.between(-45, 3),
     };
-    return { samples: throughRoom(sound, RATE, room, random), notes, own: playback?.own ?? [], cents };
+    const samples = throughRoom(sound, RATE, room, random);
+    return {
+      samples,
+      notes,
+      trials: kind === 'music' ? trialsOf(notes, random) : trials,
+      own: playback?.own ?? [],
+      cents,
+    };
   };
 }

@@ -18,7 +18,7 @@ import {
   untilSamples,
   visit,
 } from '../support/app';
-import { asMicrophone } from '../support/hearing/microphoneFile';
+import { asMicrophone, recordPiece } from '../support/hearing/microphoneFile';
 import { note } from '../support/musicxml';
 import { at120, bothHands, left } from '../support/pieces';
 import { starter } from '../support/playerRig';
@@ -34,7 +34,7 @@ const app = appUnderTest({
     widest: at120([bothHands(note('C8', 4), left('A0', 4))]),
     wide: at120([bothHands(note('C4', 2) + note('E4', 2), left('C2', 2) + left('G2', 2))]),
   },
-  browserArgs: () => asMicrophone(ode, 1.5),
+  browserArgs: () => asMicrophone(recordPiece(ode, 1.5, 'right')),
 });
 
 function watchMicrophone() {

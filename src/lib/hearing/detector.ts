@@ -1,8 +1,8 @@
 import type { Strike } from '../following/follower';
 import type { OwnSound } from '../playback/soundLog';
-import { AwaitedKeys } from './awaitedKeys';
+import { AwaitedKeys, type Judge } from './awaitedKeys';
 import { LikelyStrikes } from './likelyStrikes';
-import { Transcriber } from './transcriber';
+import { Transcriber, type Networks } from './transcriber';
 
 /** What the detector asks of the practice that it serves, and tells it. Times are on the clock given to `push`. */
 export interface Practice {
@@ -22,20 +22,24 @@ export interface Practice {
 export class Detector {
   private readonly transcriber: Transcriber;
 
-  constructor(sampleRate: number, practice: Practice) {
-    const [likelyStrikes, awaitedKeys] = [new LikelyStrikes(), new AwaitedKeys()];
+  /** Training brings its own networks and judge. */
+  constructor(sampleRate: number, practice: Practice, training?: { networks: Networks; judge: Judge }) {
+    const [likelyStrikes, awaitedKeys] = [new LikelyStrikes(), new AwaitedKeys(training?.judge)];
     const expected = () => [...practice.awaited(), ...(practice.expected?.() ?? [])];
-    this.transcriber = new Transcriber(sampleRate, {
-      expected,
-      ownSounds: (fromMs, toMs) => practice.ownSounds(fromMs, toMs),
-      onFrame(keys, nowMs) {
-        for (const strike of likelyStrikes.next(keys, keys.length > 0 ? expected() : [], nowMs))
-          practice.onLikelyStrike?.(strike);
-        const awaited = practice.awaited();
-        const struck = awaitedKeys.next(keys, awaited, nowMs);
-        if (awaited.length > 0) for (const { midi, atMs } of struck) practice.onStrike(midi, atMs);
+    this.transcriber = new Transcriber(
+      sampleRate,
+      {
+        awaited: () => practice.awaited(),
+        expected,
+        ownSounds: (fromMs, toMs) => practice.ownSounds(fromMs, toMs),
+        onFrame(keys, nowMs) {
+          for (const strike of likelyStrikes.next(keys, keys.length > 0 ? expected() : [], nowMs))
+            practice.onLikelyStrike?.(strike);
+          for (const { midi, atMs } of awaitedKeys.next(keys, practice.awaited(), nowMs)) practice.onStrike(midi, atMs);
+        },
       },
-    });
+      training?.networks,
+    );
   }
 
   /** `endMs` is the time of the last sample. */

@@ -39,6 +39,8 @@ const SECOND_INPUTS = [
 
 /** The second network hears at most so many keys of a frame, and none that the first finds less likely than this. */
 const CANDIDATES = { most: 9, leastLogOdds: -3.5 };
+/** An awaited key is heard with this much less, in log odds. */
+const AWAITED_FAVOUR = 2;
 const REGISTERS = [30, 54, 72, 90, 112];
 const TICK_KEYS = TICK_PITCHES.map((hertz) => midiAt(hertz));
 const TINY = 1e-18;
@@ -51,6 +53,7 @@ export interface Conditions {
   trust: number;
   /** The app's own sounds that may be arriving. */
   own: readonly OwnSound[];
+  awaited: readonly number[];
 }
 
 export class Evidence {
@@ -72,7 +75,8 @@ export class Evidence {
     let guesses = 0;
     for (let midi = LOWEST_KEY; midi <= HIGHEST_KEY; midi++) {
       const logOdds = firstGuess(this.inputs(midi, FIRST_INPUTS), midi);
-      if (logOdds > CANDIDATES.leastLogOdds) candidates.push({ midi, logOdds });
+      const favoured = logOdds + (conditions.awaited.includes(midi) ? AWAITED_FAVOUR : 0);
+      if (favoured > CANDIDATES.leastLogOdds) candidates.push({ midi, logOdds: favoured });
       const row = rowOf(midi);
       const likelihood = (2 * ONE * probabilityOf(0.7 * logOdds + 0.5) - 0.5) | 0;
       table[row + ringing] = Math.max(

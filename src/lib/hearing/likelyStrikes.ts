@@ -1,13 +1,16 @@
 import type { Strike } from '../following/follower';
+import { PARTIALS } from './partials';
 import { HOP_MS } from './spectrogram';
 import { FRESH_MS, HEARING_MS, probabilityIn, type KeyGuess } from './transcriber';
 
-export const PROBABILITY = {
+const PROBABILITY = {
   /** A key this likely is told at once. A less likely one waits for the next frame, and one below `least` is dropped. */
   atOnce: 0.6,
   least: 0.15,
   /** The same for a key that is not expected. It may be called wrong, so it is worth the wait. */
   unexpected: 0.99,
+  /** The most for a key that lies on a partial of another, which keeps it from being called wrong. */
+  overtone: 0.96,
   /** A key this likely, in one frame or as the mean of two, shows that the piano is being played. */
   piano: 0.97,
   pianoTwice: 0.8,
@@ -34,7 +37,11 @@ export class LikelyStrikes {
     const tell = (midi: number, probability: number, seenMs: number) => {
       // A doubtful key may have been a first sign of the real strike, which must not be kept out.
       toldAt.set(midi, probability < PROBABILITY.atOnce ? seenMs - HOP_MS : seenMs);
-      strikes.push({ midi, atMs: seenMs - HEARING_MS, probability });
+      const isOvertone = [...keys, ...last].some(
+        (key) => key.probability > PROBABILITY.atOnce && PARTIALS.includes(midi - key.midi, 1),
+      );
+      const most = isOvertone ? PROBABILITY.overtone : 1;
+      strikes.push({ midi, atMs: seenMs - HEARING_MS, probability: Math.min(most, probability) });
     };
     for (const { midi, probability } of isPlaying ? waiting : []) {
       const again = probabilityIn(keys, midi);

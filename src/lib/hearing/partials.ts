@@ -5,5 +5,3 @@ export const midiAt = (hertz: number) => 69 + 12 * Math.log2(hertz / 440);
 
 /** The first eight partials, in semitones above their key. */
 export const PARTIALS = [0, 12, 19, 24, 28, 31, 34, 36];
-
-export const isOvertone = (midi: number, of: number) => PARTIALS.includes(midi - of, 1);

@@ -49,7 +49,9 @@ const REACH = 0.023;
 const FLOOR = 0.03;
 const MOST = 2 * ONE - 1;
 
-const PLACES = Array.from({ length: HIGHEST + 1 }, (_, midi) => hertzOf(midi) / BIN_HERTZ);
+/** In semitones. Stiff strings make high partials sharp, and tuners match the high keys to them. */
+const stretchAt = (midi: number) => 1.5e-4 * Math.max(0, midi - 66) ** 2;
+const PLACES = Array.from({ length: HIGHEST + 1 }, (_, midi) => hertzOf(midi + stretchAt(midi)) / BIN_HERTZ);
 
 export const rowOf = (midi: number) => (midi + MARGIN.below) * FEATURES;
 export const emptyTable = () => Array<number>(rowOf(HIGHEST_KEY + MARGIN.above)).fill(0);

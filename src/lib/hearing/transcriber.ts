@@ -12,11 +12,11 @@ export const ECHO_MS = 400;
 /** A strike first shows about this long after it, and may show again for this long after that. */
 export const HEARING_MS = 55;
 export const FRESH_MS = 110;
-/** Keys that are this likely teach the tuning. */
+/** Likelier keys teach the tuning. No key is likelier while it may be misnamed, so none is then called wrong. */
 const SURE = 0.9;
 
-const FIRST = new Network(weights.first);
-const SECOND = new Network(weights.second);
+const TRAINED = { first: new Network(weights.first), second: new Network(weights.second) };
+export type Networks = typeof TRAINED;
 
 /** How likely it is that a key was struck from 35 to 125 ms ago. */
 export interface KeyGuess {
@@ -29,6 +29,8 @@ export const probabilityIn = (frame: readonly KeyGuess[], midi: number) =>
 
 /** Times are on the clock given to `push`. */
 export interface TranscriberListener {
+  /** These keys are looked at more readily, but get no higher probability. */
+  awaited(): readonly number[];
   /** The keys that are likely to come next. They only settle whether a piano is 50 cents flat or sharp. */
   expected(): readonly number[];
   /** The app's own sounds that began in this span. */
@@ -47,6 +49,7 @@ export class Transcriber {
   constructor(
     sampleRate: number,
     private readonly listener: TranscriberListener,
+    private readonly networks = TRAINED,
   ) {
     this.resampler = new Resampler(sampleRate, RATE);
   }
@@ -57,18 +60,23 @@ export class Transcriber {
   }
 
   private listen(nowMs: number): void {
-    const { tuning, evidence, listener } = this;
+    const { tuning, evidence, listener, networks } = this;
     const own = listener.ownSounds(nowMs - ECHO_MS, nowMs);
     tuning.update(nowMs);
     const candidates = evidence
-      .update({ cents: tuning.cents, trust: tuning.trust, own }, (inputs) => FIRST.run(inputs))
+      .update({ cents: tuning.cents, trust: tuning.trust, own, awaited: listener.awaited() }, (inputs) =>
+        networks.first.run(inputs),
+      )
       .filter((midi) => !own.some((sound) => sound.midi === midi));
     const inputs = candidates.map((midi) => evidence.describe(midi));
-    const logOdds = SECOND.runAll(inputs, evidence.sceneSize);
+    const logOdds = networks.second.runAll(inputs, evidence.sceneSize);
     const keys = candidates.map((midi, at) => ({ midi, probability: probabilityOf(logOdds[at] as number) }));
     const sure = keys.filter(({ probability }) => probability > SURE).map(({ midi }) => midi);
     const shift = sure.length > 0 ? tuning.learn(sure, listener.expected(), nowMs) : 0;
-    for (const key of keys) key.midi += shift;
+    for (const key of keys) {
+      key.midi += shift;
+      if (tuning.isInDoubt) key.probability = Math.min(key.probability, SURE);
+    }
     listener.onFrame(
       keys.filter(({ midi }) => midi >= LOWEST_KEY && midi <= HIGHEST_KEY),
       nowMs,

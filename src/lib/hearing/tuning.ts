@@ -13,6 +13,8 @@ const MEMORY = 0.95;
 const LAPSE_MS = 8000;
 /** The most that the expected keys may have spoken for one reading of a tuning over the other. */
 const MOST_VOTES = 6;
+/** A reading past 50 cents needs more, or a learner's wrong neighbour would pass on a piano that is 45 cents out. */
+const CENTS_PER_VOTE = 1.5;
 
 /** A tone that has just grown. */
 interface Peak {
@@ -61,6 +63,11 @@ export class Tuning {
     return Math.min(1, Math.hypot(this.x, this.y) / STRIKES_TO_TRUST);
   }
 
+  /** The expected keys speak for the other reading, though not yet enough. */
+  get isInDoubt(): boolean {
+    return this.votes > 0;
+  }
+
   /** Takes in the newest frame. */
   update(nowMs: number): void {
     if (nowMs - this.lastMs > LAPSE_MS) this.x = this.y = this.votes = 0;
@@ -79,12 +86,16 @@ export class Tuning {
     [this.x, this.y, this.lastMs] = [MEMORY * this.x + x, MEMORY * this.y + y, nowMs];
 
     const shift = Math.sign(this.cents);
-    if (Math.abs(this.cents - 100 * shift) > MOST_CENTS) return 0;
+    const other = this.cents - 100 * shift;
+    if (Math.abs(other) > MOST_CENTS) {
+      this.votes = Math.min(0, this.votes);
+      return 0;
+    }
     const matches = (by: number) => keys.filter((midi) => expected.includes(midi + by)).length;
     this.votes = clamp(this.votes + matches(shift) - matches(0), -MOST_VOTES, MOST_VOTES);
-    if (this.votes <= 0) return 0;
+    if (this.votes <= Math.max(0, Math.abs(other) - 50) / CENTS_PER_VOTE) return 0;
     this.votes = -this.votes;
-    this.cents -= 100 * shift;
+    this.cents = other;
     return shift;
   }
 }

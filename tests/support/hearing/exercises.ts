@@ -107,3 +107,21 @@ export function makeTrials(
   }
   return trials;
 }
+
+/** Music as a row of chords to await. With `random`, some are awaited otherwise than they were played. */
+export function trialsOf(notes: readonly Note[], random?: Random): Trial[] {
+  const chords: Note[][] = [];
+  for (const note of notes) {
+    const last = chords.at(-1);
+    if (last?.[0] && note.atMs - last[0].atMs <= SPREAD_MS) last.push(note);
+    else chords.push([note]);
+  }
+  return chords.map((chord) => {
+    const keys = [...new Set(chord.map(({ midi }) => midi))];
+    const fault = random?.chance(0.3) ? random.pick<Fault>(['semitone', 'octave', 'other', 'lacking']) : undefined;
+    const spoilt = random ? spoil(keys, fault === 'lacking' ? 'other' : fault, random) : keys;
+    const times = chord.map(({ atMs }) => atMs);
+    const awaited = fault === 'lacking' ? [...new Set([...keys, ...spoilt])] : spoilt;
+    return { awaited, notes: chord, fault, atMs: Math.min(...times), lastMs: Math.max(...times) };
+  });
+}

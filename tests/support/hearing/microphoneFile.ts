@@ -2,34 +2,20 @@ import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { writeWav } from '../../../scripts/hearing/wav';
-import { chordsOf } from '../../../src/lib/timeline/chords';
-import type { Timeline } from '../../../src/lib/timeline/timeline';
-import { madeUpRecordings, sampledPiano } from './pianos';
-import { Random } from './random';
-import { throughRoom } from './room';
+import type { Chunk } from '../../../src/lib/input/noteTarget';
+import type { Hands, Timeline } from '../../../src/lib/timeline/timeline';
+import { perform } from '../pianist';
+import { recordStrokes } from './performance';
 
-const RATE = 16_000;
-const LEAD_MS = 1500;
-const ROOM = { reverbSec: 0.4, reverbDb: -8, noiseDb: -20, bassHertz: 150, peakDb: -15 };
+/** The arguments that make Chromium's microphone hear this sound, from its start each time that it is opened. */
+export function asMicrophone(sound: Chunk): string[] {
+  const path = join(mkdtempSync(join(tmpdir(), 'microphone-')), 'sound.wav');
+  writeFileSync(path, writeWav(sound));
+  return ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${path}%noloop`];
+}
 
-/**
- * The arguments that make Chromium's microphone hear a piece's right hand, round and round: `speed` times as fast as
- * written, a little unevenly, on a flat piano in a noisy room.
- */
-export function asMicrophone(timeline: Timeline, speed: number): string[] {
-  const random = new Random(1);
-  const notes = chordsOf(timeline, 'right').flatMap(({ keys, atMs }) => {
-    const struckMs = LEAD_MS + atMs / speed + random.between(0, 30);
-    return [...keys.keys()].map((midi) => ({
-      midi,
-      velocity: random.integer(65, 90),
-      atMs: struckMs,
-      endMs: struckMs + 220,
-    }));
-  });
-  const seconds = (LEAD_MS + timeline.durationMs / speed) / 1000;
-  const sound = sampledPiano(madeUpRecordings(101))(notes, { seconds, rate: RATE, cents: -20 });
-  const path = join(mkdtempSync(join(tmpdir(), 'microphone-')), 'piece.wav');
-  writeFileSync(path, writeWav({ samples: throughRoom(sound, RATE, ROOM, random), sampleRate: RATE }));
-  return ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${path}`];
+/** A piece played `tempo` times as fast as written, a little unevenly, on a flat piano in a noisy room. */
+export function recordPiece(timeline: Timeline, tempo: number, hands: Hands = 'both'): Chunk {
+  const { strokes } = perform(timeline, { tempo, hands, spreadMs: 30, startMs: 2000 });
+  return recordStrokes(strokes, { cents: -20 });
 }

@@ -13,6 +13,7 @@ export const SOUNDFONTS = {
   TimGM6mb: '/usr/share/sounds/sf2/TimGM6mb.sf2',
   'MuseScore General': '/usr/share/sounds/sf3/MuseScore_General_Full.sf3',
 };
+export const UNTRAINED_SOUNDFONTS = ['MuseScore General', 'TimGM6mb'] as const;
 const CACHE = join(tmpdir(), 'piano-sheet-music-sounds');
 const WAV_HEADER_BYTES = 44;
 
