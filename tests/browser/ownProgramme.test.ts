@@ -1,7 +1,7 @@
 import { appUnderTest, countOf, reload, tap, textOf, untilIdle, untilPlayer, visit } from '../support/app';
 import { afterDoubleTapTime, openSegment } from '../support/libraryPage';
 import { addFiles, openOwn, ownTitles } from '../support/ownScoresPage';
-import { partsOnShow, pedal, TABLET, untilPainted } from '../support/picturePage';
+import { footerOf, partsOnShow, pedal, TABLET, untilPainted } from '../support/picturePage';
 import { plainScore } from '../support/plainScore';
 import { musicPhoto, musicScan, SYSTEMS_A_PAGE } from '../support/sheetMusic';
 import { startSignedIn } from '../support/signInScreen';
@@ -66,16 +66,16 @@ test('a scan, three photos and MusicXML are added on a phone, and performed offl
   const seen = [];
   for (let turn = 0; turn < 6; turn++) {
     await expectPainted(tablet);
-    seen.push(`${await textOf(tablet, 'page-number')} ${await textOf(tablet, 'footer')}`);
+    seen.push(`${await textOf(tablet, 'page-number')} ${await footerOf(tablet)}`);
     await pedal(tablet);
   }
   expect(seen).toEqual([
     `p. 1/2 ${scan.title}`,
-    `p. 2/2 Next: ${photos.title}`,
+    `p. 2/2 ${scan.title} | Next: ${photos.title}`,
     `p. 1/3 ${photos.title}`,
     `p. 2/3 ${photos.title}`,
-    'p. 3/3 Next: Encore',
-    'p. 1/1 End of the programme',
+    `p. 3/3 ${photos.title} | Next: Encore`,
+    'p. 1/1 Encore | End of the programme',
   ]);
   expect(await pedal(tablet, 'PageUp')).toBe('p. 3/3');
 });

@@ -4,7 +4,7 @@ import { appUnderTest, countOf, tap, textOf, untilIdle, untilPlayer, visit } fro
 import { afterDoubleTapTime, button } from '../support/libraryPage';
 import { notes, read } from '../support/musicxml';
 import { perform } from '../support/pianist';
-import { partsOnShow, pedal, untilPainted } from '../support/picturePage';
+import { footerOf, partsOnShow, pedal, untilPainted } from '../support/picturePage';
 import { at120, bothHands, left } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
 import { playMidi, withMidi } from '../support/takesPage';
@@ -38,8 +38,8 @@ async function start(page) {
 }
 
 async function turnUntil(page, words, key = 'PageDown') {
-  for (let turns = 0; turns < 12 && !words.test(await textOf(page, 'footer')); turns++) await pedal(page, key);
-  expect(await textOf(page, 'footer')).toMatch(words);
+  for (let turns = 0; turns < 12 && !words.test(await footerOf(page)); turns++) await pedal(page, key);
+  expect(await footerOf(page)).toMatch(words);
 }
 
 test('says beforehand what is not downloaded or only a preview, and fetches it', async () => {
@@ -58,22 +58,22 @@ test('says beforehand what is not downloaded or only a preview, and fetches it',
 test('each piece turns into the next and back with its page already drawn, and nothing is in the way', async () => {
   const page = await openSet('Suite');
   await start(page);
-  expect(await textOf(page, 'footer')).toBe('Prelude');
+  expect(await footerOf(page)).toBe('Prelude');
   for (const id of ['current-measure', 'play-pause', 'key-60']) expect(await countOf(page, id)).toBe(0);
-  await turnUntil(page, /^Next: Air$/);
+  await turnUntil(page, /Next: Air$/);
   const lastPage = await textOf(page, 'page-number');
 
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await page.context().setOffline(true);
   await tap(page, 'turn-on');
-  expect(await textOf(page, 'footer')).toBe('Next: Gigue');
+  expect(await footerOf(page)).toBe('Air | Next: Gigue');
   expect((await partsOnShow(page)).map(({ isPainted }) => isPainted)).toContain(true);
   expect(await pedal(page, 'PageUp')).toBe(lastPage);
   await page.context().setOffline(false);
 
   await turnUntil(page, /^Preview: .* End of the programme$/);
   await pedal(page);
-  expect([await textOf(page, 'footer'), await page.getByRole('dialog').count()]).toEqual([
+  expect([await footerOf(page), await page.getByRole('dialog').count()]).toEqual([
     expect.stringMatching(/End of the programme$/),
     0,
   ]);
@@ -94,11 +94,11 @@ test('a piece that does not open says so, and can be turned past', async () => {
   const page = await openSet('Suite');
   await page.route(`**/scores/${app.scores.Air.id}*`, (route) => route.abort());
   await start(page);
-  await turnUntil(page, /^Next: Air$/);
+  await turnUntil(page, /Next: Air$/);
   await page.keyboard.press('PageDown');
   await page.getByText("Air didn't open").waitFor();
   await tap(page, 'turn-on');
-  await expectSoon(() => textOf(page, 'footer')).toMatch(/^Preview/);
+  await expectSoon(() => footerOf(page)).toMatch(/^Preview/);
 });
 
 test('Follow me turns into the next piece with no summary, and says quietly when the free sessions are over', async () => {
@@ -108,13 +108,13 @@ test('Follow me turns into the next piece with no summary, and says quietly when
   await start(page);
   const { strokes } = perform(wholeTimeline(read(TUNE)), { tempo: 2, rubato: 0.1, spreadMs: 20, startMs: 0 });
 
-  for (const words of ['Next: Study 3', 'Next: Study 4', 'End of the programme']) {
+  for (const words of ['Study 2 | Next: Study 3', 'Study 3 | Next: Study 4', 'Study 4 | End of the programme']) {
     expect(await countOf(page, 'current-measure')).toBe(0);
     await Promise.all([playMidi(page, strokes), page.getByTestId('current-measure').waitFor()]);
-    await expectSoon(() => textOf(page, 'footer')).toBe(words);
+    await expectSoon(() => footerOf(page)).toBe(words);
     await untilIdle(page);
   }
   await page.evaluate(() => window.keyboard.onmidimessage({ data: [0x90, 72, 80], timeStamp: performance.now() }));
-  await expectSoon(() => textOf(page, 'footer')).toMatch(/^No free sessions left today/);
+  await expectSoon(() => footerOf(page)).toMatch(/^No free sessions left today/);
   expect(await page.getByRole('dialog').count()).toBe(0);
 });

@@ -44,6 +44,14 @@ async function resize(page, size) {
   await untilIdle(page);
 }
 
+async function dragMouse(page, fromX, toX) {
+  await page.mouse.move(fromX, 500);
+  await page.mouse.down();
+  await page.mouse.move(toX, 500, { steps: 8 });
+  await page.mouse.up();
+  await untilIdle(page);
+}
+
 async function addJump(page, from, to, turnsBetween) {
   await tap(page, 'player-options', 'add-jump');
   await afterDoubleTapTime(page);
@@ -68,6 +76,8 @@ test('a phone shows lines at full width and a tablet whole pages, with nothing t
   expect(await textOf(page, 'page-number')).toBe('p. 2/3');
   await (await touchscreen(page)).drag({ x: 200, y: 500 }, { x: 500, y: 500 });
   await expectSoon(() => textOf(page, 'page-number')).toBe('p. 1/3');
+  await dragMouse(page, 780, 620);
+  expect(await textOf(page, 'page-number')).toBe('p. 2/3');
 });
 
 test('the place holds through rotating, full screen and a restart, and the piece is in Recently played', async () => {
@@ -81,6 +91,26 @@ test('the place holds through rotating, full screen and a restart, and the piece
   await expectSoon(() => textOf(page, 'page-number')).toBe('p. 2/3');
   await visit(page, '/');
   await button(page, /^Exam piece/).waitFor();
+});
+
+test('a book opens on its first page while the server works on the rest, and grows', async () => {
+  const { owner, id, open } = await addScan();
+  const [whole, list] = [await owner.document(id), await owner.list()];
+  const working = { status: 'working', revision: 'working', progress: { done: 1, total: 3 } };
+  const systems = whole.systems.filter(({ page }) => page === 1);
+  const firstPage = { pages: whole.pages.slice(0, 1), pageImageUrls: whole.pageImageUrls.slice(0, 1), systems };
+  async function prepare(page) {
+    await startSignedIn(owner)(page);
+    await page.route(`**/scores/${id}*`, (route) => route.fulfill({ json: { ...whole, ...working, ...firstPage } }));
+    const items = [{ ...list.items[0], ...working }];
+    await page.route('**/my-scores', (route) => route.fulfill({ json: { ...list, items } }));
+  }
+  const page = await open({ viewport: TABLET, prepare });
+  await page.getByText('More pages are on their way').waitFor();
+  expect(await pedal(page)).toBe('p. 1/1');
+  await page.unrouteAll();
+  await expectSoon(() => textOf(page, 'page-number')).toBe('p. 1/3');
+  expect(await page.getByText('More pages are on their way').count()).toBe(0);
 });
 
 test('larger notes are larger, and half-page turns keep the bottom lines in place', async () => {
@@ -116,6 +146,10 @@ test('the untouched page is one tap away, in its own colours also in dark mode',
   const { width } = await original.boundingBox();
   await button(page, 'Zoom in or out').click();
   await expectSoon(async () => Math.round((2 * (await original.boundingBox()).width) / width)).toBe(5);
+  const { x } = await original.boundingBox();
+  await dragMouse(page, 400, 500);
+  expect((await original.boundingBox()).x - x).toBeGreaterThan(50);
+  expect((await original.boundingBox()).width).toBeGreaterThan(2 * width);
   await tap(page, 'original');
   await page.getByAltText('Page 2 of 3').waitFor();
 });

@@ -27,3 +27,6 @@ export async function pedal(page, key = 'PageDown') {
   await untilIdle(page);
   return page.getByTestId('page-number').innerText();
 }
+
+/** All that the line under the music says, but the page number. */
+export const footerOf = async (page) => (await page.getByTestId(/^(footer|up-next)$/).allInnerTexts()).join(' | ');

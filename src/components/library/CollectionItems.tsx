@@ -9,6 +9,7 @@ import { useSummaries } from '../../hooks/catalogue/useSummaries';
 import { useRemoval } from '../../hooks/library/useRemoval';
 import { formatDuration } from '../../lib/format';
 import type { Collection } from '../../lib/library/collections';
+import { isPictureScore } from '../../lib/userScores/document';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -26,7 +27,10 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
   const removal = useRemoval('item');
   const [reordering, setReordering] = useState(false);
   const ids = items.map(({ scoreId }) => scoreId);
-  const seconds = useSummaries(ids).reduce((sum, score) => sum + score.durationSec, 0);
+  const scores = useSummaries(ids);
+  const seconds = scores.reduce((sum, score) => sum + score.durationSec, 0);
+  // Nothing says how long a PDF takes to play.
+  const duration = scores.some(isPictureScore) ? '' : ` · ${formatDuration(seconds)}`;
 
   const heading = (
     <View style={styles.head}>
@@ -38,7 +42,7 @@ export function CollectionItems({ collection: { id, name, items } }: { collectio
       </Text>
       {items.length > 0 && (
         <>
-          <Text tone="muted">{`${LIBRARY.pieces(items.length)} · ${formatDuration(seconds)}`}</Text>
+          <Text tone="muted">{LIBRARY.pieces(items.length) + duration}</Text>
           <PerformButton onPress={() => navigation.navigate('PerformCollection', { id })} style={styles.perform} />
           <View style={styles.buttons}>
             <DownloadAllButton ids={ids} />

@@ -77,9 +77,9 @@ function OpenPiece({ sheet, side, size, endWords, handle, onEnd }: Props) {
     if (isRefused) return PERFORM.followRefused;
     if (following.problem) return following.problem;
     if (isLost) return PLAY_ALONG.lost;
-    const words = view.slots.some(({ tile }) => tile === viewport.tiles.at(-1)) ? endWords : score.title;
-    return score.isPreview ? `${PLAYER.preview(score.measures.length)} · ${words}` : words;
+    return score.isPreview ? `${PLAYER.preview(score.measures.length)} · ${score.title}` : score.title;
   }
+  const isAtEnd = view.slots.some(({ tile }) => tile === viewport.tiles.at(-1)) && !isRefused;
   const pageNumbers = view.slots.map(({ tile }) => tile.page);
   const count = viewport.sheet.pageImageUrls.length;
 
@@ -104,6 +104,7 @@ function OpenPiece({ sheet, side, size, endWords, handle, onEnd }: Props) {
       {isOnShow && (
         <Footer
           words={footerWords()}
+          upNext={isAtEnd ? endWords : undefined}
           pages={{ first: Math.min(...pageNumbers), last: Math.max(...pageNumbers), count }}
         />
       )}

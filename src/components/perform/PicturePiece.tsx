@@ -31,7 +31,7 @@ export function PicturePiece({ score, side, size, endWords, handle }: PieceProps
         {isOnShow && <LineMarkers reading={reading} />}
         {isOnShow && <PictureStatuses reading={reading} />}
       </MusicArea>
-      {isOnShow && <Footer words={reading.isAtEnd ? endWords : score.title} pages={reading.pages} />}
+      {isOnShow && <Footer words={score.title} upNext={reading.isAtEnd ? endWords : undefined} pages={reading.pages} />}
       {isOnShow && <ReadingRecorder score={score} />}
     </>
   );

@@ -46,7 +46,9 @@ export function Stage({ pieces, startsAt }: { pieces: Piece[]; startsAt: number 
       </View>
       <View style={styles.stage} testID="stage">
         <ScoreGestures onTurn={turn} onPinch={(by) => changeDisplay({ noteSize: pinchedNoteSize(noteSize, by) })}>
-          <TapZones onTurn={turn} onShowControls={() => setShowsBar(!showsBar)} />
+          <View style={size}>
+            <TapZones onTurn={turn} onShowControls={() => setShowsBar(!showsBar)} />
+          </View>
           <TextScaleLimit value={BAR_TEXT_SCALE}>
             {[-1, 0, 1].map((side) => {
               const [piece, next] = [pieces[index + side], pieces[index + side + 1]];

@@ -44,7 +44,7 @@ export function StagePiece({ piece, ...props }: PieceProps & { piece: Piece }) {
           </View>
         )}
       </MusicArea>
-      <Footer words={failure ? props.endWords : piece.title} />
+      <Footer words={piece.title} upNext={props.endWords} />
     </>
   );
 }

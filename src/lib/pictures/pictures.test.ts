@@ -78,6 +78,12 @@ describe('screens', () => {
     expect(boxesOn(PHONE_SIDEWAYS)).toEqual(parts.map((box) => [box]));
   });
 
+  test('ink that lies in two lines is drawn in one place', () => {
+    const box = { ...lines[0].box, h: 0.23 };
+    const [[upper, lower]] = layOutScreens([{ ...lines[0], box, parts: [box] }, lines[1]], PHONE);
+    expect(lower.drawn.y - upper.drawn.y).toBeCloseTo((upper.drawn.h * 0.2) / 0.23);
+  });
+
   test('larger notes cut a system at a barline', () => {
     const [[left, right]] = layOutScreens(lines, { ...PHONE, noteSize: 150 });
     expect(left.tile.box.w).toBeCloseTo(0.55, 1);

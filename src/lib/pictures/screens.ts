@@ -44,15 +44,26 @@ function packColumns(blocks: readonly Block[], room: Size, squeezesPairs: boolea
   return columns;
 }
 
+/** For a block that goes on from the one above it on the page, the points that they share. */
+function overlapOf(above: Block | undefined, below: Block | undefined): number | undefined {
+  const [upper, lower] = [above?.tiles.at(-1), below?.tiles[0]];
+  if (!upper || !lower || upper.line.page !== lower.line.page) return undefined;
+  const shared = upper.box.y + upper.box.h - lower.box.y;
+  const isAligned = upper.box.x === lower.box.x && upper.box.w === lower.box.w && upper.width === lower.width;
+  return isAligned && shared >= 0 && upper.line !== lower.line ? (shared * lower.height) / lower.box.h : undefined;
+}
+
+/** Lines that touch on the page stay as printed, so that a slur which lies in both shows once. */
 function slotsIn(blocks: readonly Block[], column: number, room: Size): Slot[] {
   const scale = Math.min(1, room.height / heightOf(blocks));
   const used = heightOf(blocks) * scale;
   const gap = Math.min(room.height - used, used * WIDEST_GAP) / blocks.length;
   const left = column * (room.width + 2 * MARGIN) + MARGIN;
   let y = MARGIN + gap / 2;
-  return blocks.flatMap((block) => {
+  return blocks.flatMap((block, index) => {
     const blockTop = y;
-    y += block.height * scale + gap;
+    const overlap = overlapOf(block, blocks[index + 1]);
+    y += block.height * scale + (overlap === undefined ? gap : -overlap * scale);
     return block.tiles.map((tile) => {
       const [w, h] = [tile.width * scale, tile.height * scale];
       return { tile, column, drawn: { x: left + (room.width - w) / 2, y: blockTop + tile.top * scale, w, h } };
