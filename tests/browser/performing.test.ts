@@ -7,8 +7,8 @@ import { perform } from '../support/pianist';
 import { footerOf, partsOnShow, pedal, untilPainted } from '../support/picturePage';
 import { at120, bothHands, left } from '../support/pieces';
 import { plainScore } from '../support/plainScore';
-import { playMidi, withMidi } from '../support/takesPage';
 import { expectSoon } from '../support/wait';
+import { sendNotes, withMidi } from '../support/webMidi';
 
 const TUNE = at120([bothHands(notes('C5 D5 E5 F5')), bothHands(notes('G5 E5 B4 G4'), left('G3'))]);
 const inSet = (set, setPosition, fields = {}) => ({ set, setPosition, ...fields });
@@ -102,7 +102,8 @@ test('a piece that does not open says so, and can be turned past', async () => {
 });
 
 test('Follow me turns into the next piece with no summary, and says quietly when the free sessions are over', async () => {
-  const page = await openSet('Studies', { prepare: withMidi });
+  const page = await openSet('Studies', withMidi);
+  await page.evaluate(() => window.plug('Piano'));
   await tap(page, 'perform-follow', 'input-midi');
   await page.getByText('Connected: Piano').waitFor();
   await start(page);
@@ -110,11 +111,12 @@ test('Follow me turns into the next piece with no summary, and says quietly when
 
   for (const words of ['Study 2 | Next: Study 3', 'Study 3 | Next: Study 4', 'Study 4 | End of the programme']) {
     expect(await countOf(page, 'current-measure')).toBe(0);
-    await Promise.all([playMidi(page, strokes), page.getByTestId('current-measure').waitFor()]);
+    await page.waitForFunction(() => window.isHeard());
+    await Promise.all([sendNotes(page, strokes), page.getByTestId('current-measure').waitFor()]);
     await expectSoon(() => footerOf(page)).toBe(words);
     await untilIdle(page);
   }
-  await page.evaluate(() => window.keyboard.onmidimessage({ data: [0x90, 72, 80], timeStamp: performance.now() }));
+  await sendNotes(page, strokes.slice(0, 3));
   await expectSoon(() => footerOf(page)).toMatch(/^No free sessions left today/);
   expect(await page.getByRole('dialog').count()).toBe(0);
 });

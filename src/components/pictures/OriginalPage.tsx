@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGesture
 import { ORIGINAL_ZOOM } from '../../constants/pictures';
 import { EDGE_SHARE } from '../../constants/reading';
 import { PICTURES } from '../../constants/strings/pictures';
+import { useTapOnly } from '../../hooks/useTapOnly';
 import { clamp } from '../../lib/numbers';
 import type { Size } from '../../lib/reading/format';
 import type { Direction } from '../../lib/reading/handTurns';
@@ -24,6 +25,7 @@ interface Props {
 /** A page as it is in the user's file, in its own colours. A pinch or a tap enlarges it, and a drag then moves it. */
 export function OriginalPage({ page, size, onTurn }: Props) {
   const [{ scale, x, y }, setView] = useState({ scale: 1, x: 0, y: 0 });
+  const tapOnly = useTapOnly();
   const fit = Math.min(size.width / page.width, size.height / page.height);
   const drawn = { width: page.width * fit, height: page.height * fit };
 
@@ -60,7 +62,7 @@ export function OriginalPage({ page, size, onTurn }: Props) {
         <Pressable
           role="button"
           aria-label={PICTURES.zoom}
-          onPress={() => change(scale > 1 ? 0 : ORIGINAL_ZOOM.tap)}
+          {...tapOnly(() => change(scale > 1 ? 0 : ORIGINAL_ZOOM.tap))}
           style={[StyleSheet.absoluteFill, scale === 1 && styles.middle]}
         />
         <PageStatus path={page.url} />

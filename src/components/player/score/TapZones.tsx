@@ -5,6 +5,7 @@ import { PLAYER } from '../../../constants/strings/player';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useDisplay } from '../../../hooks/player/useDisplay';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useTapOnly } from '../../../hooks/useTapOnly';
 import type { Direction } from '../../../lib/reading/handTurns';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
@@ -19,6 +20,7 @@ interface Props {
 export function TapZones({ onTurn, onShowControls }: Props) {
   const styles = useStyles();
   const [{ knowsFullScreen }, changeDisplay] = useDisplay();
+  const tapOnly = useTapOnly();
   const hints = !knowsFullScreen && onShowControls !== undefined;
   const endHint = useEffectEvent(() => changeDisplay({ knowsFullScreen: true }));
   useEffect(() => {
@@ -48,12 +50,13 @@ export function TapZones({ onTurn, onShowControls }: Props) {
     <View style={[StyleSheet.absoluteFill, styles.zones]}>
       {zones
         .filter(({ onPress }) => onPress)
-        .map(({ label, icon, share, ...props }) => (
+        .map(({ label, icon, share, onPress, testID }) => (
           <Pressable
             key={label}
             role="button"
             aria-label={label}
-            {...props}
+            {...tapOnly(onPress)}
+            testID={testID}
             style={[styles.zone, { width: `${share * 100}%` }]}
           >
             {hints && (
