@@ -7,6 +7,9 @@ import { ImageLoads } from '../../lib/images/imageLoads';
 const loads = new ImageLoads();
 NetInfo.addEventListener(({ isConnected }) => isConnected && loads.retryFailed());
 
+/** Tells the path of each picture that is refused or cannot be reached. Returns a way to stop. */
+export const onImageFailure = (listener: (path: string) => void) => loads.on('failed', listener);
+
 function useLoad(path: string) {
   const watch = useCallback((listener: () => void) => loads.watch(path, listener), [path]);
   return useSyncExternalStore(watch, () => loads.get(path));

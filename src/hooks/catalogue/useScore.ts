@@ -1,12 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useApi } from '../../context/ApiProvider';
 import { catalogueQueries } from '../../context/catalogueQueries';
 import { useMembership } from '../../context/MembershipProvider';
+import { lookUpScores } from '../../lib/api/catalogue';
 import { userScoreOf } from '../../lib/cache/state';
+import type { Score } from '../../lib/score/parse';
 import type { Layout } from '../../lib/score/schema';
-import { isPictureScore } from '../../lib/userScores/document';
+import { isPictureScore, type PictureScore } from '../../lib/userScores/document';
 import { useDownloads } from '../downloads/useDownloads';
 import { useFailure } from '../useFailure';
+import { onImageFailure } from './useImage';
 import { useCachedScore } from './useSummaries';
 
 /** The score's download as it was when the screen opened, or as it is now. Undefined until the device is read. */
@@ -20,6 +24,31 @@ function useCopy(id: string, follows: boolean) {
   const hasChanged = copy?.download !== download && (follows || (!download && !!copy?.download?.own));
   if (ready && (!isCurrent || hasChanged)) setCopy({ id, userId, download });
   return isCurrent ? copy : undefined;
+}
+
+/**
+ * A score that is made VIP or corrected while it is open loses its pages' addresses. So a page that fails asks
+ * whether the score has changed, which is far less to fetch than the score.
+ */
+function useOnOutdated(score: Score | PictureScore | undefined, onOutdated: () => void): void {
+  const api = useApi();
+  const tell = useEffectEvent(onOutdated);
+  useEffect(() => {
+    if (!score || score.own) return;
+    let [isOpen, isAsking] = [true, false];
+    const stop = onImageFailure(async (path) => {
+      if (isAsking || !score.pageImageUrls.includes(path)) return;
+      isAsking = true;
+      const result = await lookUpScores(api, [score.id]);
+      isAsking = false;
+      const now = 'data' in result ? result.data.items[0]?.summary : undefined;
+      if (isOpen && now && now.revision !== score.revision) tell();
+    });
+    return () => {
+      isOpen = false;
+      stop();
+    };
+  }, [api, score]);
 }
 
 /**
@@ -44,6 +73,8 @@ export function useScore(id: string, layout: Layout = 'phone', followsDownload =
   useEffect(() => {
     if (isRefused) void refresh();
   }, [isRefused, refresh]);
+
+  useOnOutdated(current, () => void refetch());
 
   const isGone = data?.score.own && (data.userId !== copy?.userId || known?.withdrawn);
   return {

@@ -1,4 +1,5 @@
 import { IMAGE_RETRY_MS, REQUEST_TIMEOUT_MS } from '../../constants/catalogue';
+import { Emitter } from '../emitter';
 
 export interface ImageLoad {
   /** `failed` lasts through silent retries, until one works or the user asks for one. */
@@ -21,6 +22,8 @@ const FIRST_LOAD: ImageLoad = { status: 'loading', attempt: 0, hangs: 0 };
 /** Follows each picture on show, for all the views that show it: times it out, and asks again until it loads. */
 export class ImageLoads {
   private readonly entries = new Map<string, Entry>();
+  private readonly events = new Emitter<{ failed: string }>();
+  readonly on = this.events.on;
 
   get(path: string): ImageLoad {
     return this.entries.get(path)?.load ?? FIRST_LOAD;
@@ -45,7 +48,9 @@ export class ImageLoads {
 
   failed(path: string): void {
     const entry = this.entries.get(path);
-    if (entry) this.fail(entry, false);
+    if (!entry) return;
+    this.fail(entry, false);
+    this.events.emit('failed', path);
   }
 
   /** Pictures usually fail for the same reason, such as a lost connection. */
