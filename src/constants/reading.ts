@@ -2,6 +2,9 @@
 export const NOTE_SIZES = [80, 100, 125, 150, 175, 200] as const;
 export const USUAL_NOTE_SIZE = 100;
 
+/** A staff space as a share of the page's height, for an engraving that does not give it. */
+export const USUAL_SPACE = { phone: 0.0105, page: 0.0058 };
+
 /** The next measure is always on screen, and the one after it where there is room. */
 export const MEASURES_AHEAD = 2;
 

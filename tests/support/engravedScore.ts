@@ -13,8 +13,13 @@ export async function engravedScore(file: Uint8Array | string): Promise<Document
   const documentIn = (layout: Layout) => ({
     ...reading,
     layout,
+    pageCount: engravings.phone.drawing.pages.length,
     pageSize: pixelSize(FORMATS[layout]),
     measures: reading.measures.map((measure, index) => ({ ...measure, ...engravings[layout].places[index] })),
+    events: reading.events.map((event) => ({
+      ...event,
+      ...engravings[layout].heads.get(reading.notation.printedAs.get(event)?.attributes.id),
+    })),
   });
   return Object.fromEntries(LAYOUTS.map((layout) => [layout, documentIn(layout)])) as unknown as Documents;
 }

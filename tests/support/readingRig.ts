@@ -1,10 +1,10 @@
 /** The real Reader in a viewport of a given size, with the music moved by the test. */
 import { buildTimeline } from '../../src/lib/timeline/timeline';
 import { playerLayout } from '../../src/lib/playerLayout';
-import { chooseFormat } from '../../src/lib/reading/format';
+import { chooseFormat, isShortPiece } from '../../src/lib/reading/format';
 import { boxOf, dividersOf, fragmentsIn } from '../../src/lib/reading/geometry';
 import { Reader } from '../../src/lib/reading/reader';
-import { layOutViewport } from '../../src/lib/reading/viewport';
+import { layOutViewport, spotsOf } from '../../src/lib/reading/viewport';
 
 /** The room for the score, by what else is on show. */
 export const ROOMS = {
@@ -17,7 +17,8 @@ export const ROOMS = {
 
 /** `documents` has one for each layout. */
 export function viewportFor(documents, screen, room = screen, noteSize = 100) {
-  const format = chooseFormat(screen, noteSize);
+  const { layout } = chooseFormat(screen, isShortPiece(documents.phone) ? 100 : noteSize);
+  const format = chooseFormat(screen, noteSize, layout);
   return layOutViewport(documents[format.layout], room, format);
 }
 
@@ -56,7 +57,7 @@ const overlap = (a, b) =>
 export function lookAheadFaults(viewport, order = viewport.sheet.playOrder, cyclic = false) {
   const { reader, timeline, drawn, playAt } = readingRig(viewport, order, cyclic);
   const lap = timeline.steps.flatMap(({ measure, index }) =>
-    [0, ...(measure.continuations ?? []).map(({ beat }) => beat)].map((beat) => ({ measure, index, beat })),
+    spotsOf(viewport, measure.number).map(({ fragment: { beat } }) => ({ measure, index, beat })),
   );
   const path = cyclic ? [...lap, ...lap, ...lap] : lap;
   const boxAt = ({ measure, beat }) =>

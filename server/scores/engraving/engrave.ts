@@ -7,6 +7,7 @@ import { FORMATS, lineWidth, SPACE, type Format } from './formats';
 import { checkGeometry, type Finding } from './geometry';
 import { outlineOf, type Ink } from './ink/ink';
 import { planLines, type Plan } from './layout/lineBreaks';
+import { lineStarts } from './layout/lineStarts';
 import { placeMarks } from './ink/marks';
 import { mendMei } from './verovio/mei';
 import { pullBackWords } from './verovio/overhang';
@@ -47,7 +48,8 @@ export function checkMeasures(systems: Pick<System, 'measures'>[], segments: Seg
   if (wrong) throw new Refusal('engraving_failed', `Measure ${wrong.bar.label} could not be engraved.`);
 }
 
-function locate(pages: PlacedSystem[][], segments: Segment[], { width, height, margin }: Format) {
+function locate(source: Source, pages: PlacedSystem[][], segments: Segment[], { width, height, margin }: Format) {
+  const startsOf = lineStarts(source, segments);
   const places: MeasurePlace[] = [];
   const heads: Engraving['heads'] = new Map();
   let next = 0;
@@ -55,20 +57,22 @@ function locate(pages: PlacedSystem[][], segments: Segment[], { width, height, m
     for (const { system, scale, y, height: tall } of systems) {
       const across = (x: number) => fraction(margin.left + x * scale, width);
       const rows = { y: fraction(y - PADDING, height), h: fraction(tall + 2 * PADDING, height) };
-      for (const { left, right } of system.measures) {
+      const down = (within: number) => fraction(y + (within - system.top) * scale, height);
+      const starts = startsOf(system, { across, down });
+      for (const { id, left, right } of system.measures) {
         const { bar, from } = segments[next++] as Segment;
         const place = {
           page: index + 1,
           box: { x: across(left), w: fraction((right - left) * scale, width), ...rows },
           space: fraction(SPACE * scale, height),
+          ...starts.get(id),
         };
         const begun = places[bar.index];
         if (begun) (begun.continuations ??= []).push({ beat: from, ...place });
         else places.push(place);
       }
       for (const [id, { left, right, top, bottom }] of system.heads) {
-        const down = y + ((top + bottom) / 2 - system.top) * scale;
-        heads.set(id, { x: across((left + right) / 2), y: fraction(down, height) });
+        heads.set(id, { x: across((left + right) / 2), y: down((top + bottom) / 2) });
       }
     }
   });
@@ -136,7 +140,7 @@ async function engraveLayout(source: Source, spacing: MeasureSpacing[], layout: 
   const labels = new Map<string | undefined, string>(segments.map(({ id, bar }) => [id, bar.label]));
   return {
     drawing: drawingOf(pages, format),
-    ...locate(pages, segments, format),
+    ...locate(source, pages, segments, format),
     findings: checkGeometry(pages.flat(), layout, (id) => labels.get(id) ?? ''),
   };
 }

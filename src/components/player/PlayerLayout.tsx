@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useLesson } from '../../hooks/learn/useLesson';
 import { useLoopPicker } from '../../hooks/player/useLoopPicker';
+import { useRememberedPage } from '../../hooks/player/useMemory';
 import { usePianoLoading } from '../../hooks/player/usePianoLoading';
 import { usePlayerLayout } from '../../hooks/player/usePlayerLayout';
 import { useReader } from '../../hooks/player/useReader';
@@ -32,7 +33,7 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
   const lesson = useLesson(isLesson);
   const layout = usePlayerLayout(sheet, lesson !== undefined);
   const { screen, format, score, sideways, hasPositionBar, keyboard, guide, keysHeight, laneHeight } = layout;
-  const scoreSize = isFullScreen ? screen : score;
+  const scoreSize = isFullScreen ? layout.fullScreen : score;
   // A notice takes its room from the score, so that it hides no music.
   const [noticeHeight, setNoticeHeight] = useState(0);
   const musicSize = useMemo(
@@ -40,6 +41,7 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
     [scoreSize, noticeHeight],
   );
   const reader = useReader(sheet, musicSize, format);
+  useRememberedPage(reader, isLesson);
   const loopPicker = useLoopPicker(reader);
   const sound = usePianoLoading();
   // The notation is painted first, and everything else a moment later.
@@ -91,12 +93,14 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
               </View>
             )}
             {!sideways && <View style={styles.controls}>{controls}</View>}
-            {keyboard && (
-              <KeyboardPanel width={screen.width} {...{ keysHeight, laneHeight, guide }}>
+          </View>
+          {keyboard && (
+            <View style={isFullScreen && !layout.isPlayedOn && styles.hidden}>
+              <KeyboardPanel width={screen.width} hasTools={!isFullScreen} {...{ keysHeight, laneHeight, guide }}>
                 {sideways && position}
               </KeyboardPanel>
-            )}
-          </View>
+            </View>
+          )}
           <Summary />
           <SoundFailure {...sound} />
           <PlayerEffects reader={reader} isLesson={isLesson} />

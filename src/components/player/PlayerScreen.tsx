@@ -4,16 +4,15 @@ import { BAR_TEXT_SCALE } from '../../constants/theme';
 import { useLibrary } from '../../context/LibraryProvider';
 import { PlayerProvider } from '../../context/PlayerProvider';
 import { useLibraryReady } from '../../hooks/library/useLibraryView';
-import { useDisplay } from '../../hooks/player/useDisplay';
+import { useLayoutFor } from '../../hooks/player/useLayoutFor';
 import { useRememberedSetup } from '../../hooks/player/useMemory';
-import { useSafeSize } from '../../hooks/player/useSafeSize';
-import { chooseFormat } from '../../lib/reading/format';
 import type { Score } from '../../lib/score/parse';
 import { ScoreLoader } from '../common/ScoreLoader';
 import { TextScaleLimit } from '../common/Text';
 import type { RootRoutes } from '../navigation/routes';
 import { PictureReader } from '../pictures/PictureReader';
 import { PlayerLayout } from './PlayerLayout';
+import { PreviewNotice } from './PreviewNotice';
 
 /** Differs when the music does, as when a preview gives way to the whole piece, and not with the layout. */
 const musicKey = ({ id, isPreview, measures, events, playOrder }: Score) =>
@@ -40,8 +39,7 @@ function OpenScore({ sheet, isLesson }: { sheet: Score; isLesson: boolean }) {
 }
 
 export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) {
-  const [{ noteSize }] = useDisplay();
-  const { layout } = chooseFormat(useSafeSize(), noteSize);
+  const layout = useLayoutFor(route.params.id);
   const isMemoryRead = useLibraryReady();
   const isLesson = route.params.lesson === true;
   const owner = useOwnerKey();
@@ -52,7 +50,12 @@ export function PlayerScreen({ route }: StackScreenProps<RootRoutes, 'Player'>) 
       pictures={(score) => isMemoryRead && <PictureReader key={`${owner}:${score.id}`} score={score} />}
     >
       {(sheet) =>
-        isMemoryRead && <OpenScore key={`${owner}:${isLesson}:${musicKey(sheet)}`} sheet={sheet} isLesson={isLesson} />
+        isMemoryRead && (
+          <>
+            <OpenScore key={`${owner}:${isLesson}:${musicKey(sheet)}`} sheet={sheet} isLesson={isLesson} />
+            <PreviewNotice key={sheet.id} isPreview={sheet.isPreview === true} />
+          </>
+        )
       }
     </ScoreLoader>
   );

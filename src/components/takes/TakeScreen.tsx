@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { COMMON } from '../../constants/strings/common';
 import { TAKES } from '../../constants/strings/takes';
 import { BAR_TEXT_SCALE, SPACE } from '../../constants/theme';
-import { useDisplay } from '../../hooks/player/useDisplay';
-import { useSafeSize } from '../../hooks/player/useSafeSize';
+import { useLayoutFor } from '../../hooks/player/useLayoutFor';
 import { useOpenTake } from '../../hooks/takes/useReplay';
 import { useTakes } from '../../hooks/takes/useTakes';
-import { chooseFormat } from '../../lib/reading/format';
 import type { Score } from '../../lib/score/parse';
 import type { Take } from '../../lib/takes/take';
 import { BackButton } from '../common/BackButton';
@@ -50,8 +48,7 @@ function OpenTake({ sheet, take }: { sheet: Score; take: Take }) {
 
 /** One take, replayed against its score. */
 export function TakeScreen({ route: { params } }: StackScreenProps<RootRoutes, 'Take'>) {
-  const [{ noteSize }] = useDisplay();
-  const { layout } = chooseFormat(useSafeSize(), noteSize);
+  const layout = useLayoutFor(params.id);
   const { takes, retry } = useTakes(params.id);
   const take = takes?.find(({ id, deleted }) => id === params.take && !deleted);
   return (

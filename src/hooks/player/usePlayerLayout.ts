@@ -15,7 +15,7 @@ import { useSafeSize } from './useSafeSize';
 export function usePlayerLayout(sheet: Score, hasLesson: boolean) {
   const { width, height } = useSafeSize();
   const [{ noteSize }] = useDisplay();
-  const { keyboard, guide, fallingNotes } = useKeyboardParts(hasLesson);
+  const { keyboard, isPlayedOn, guide, fallingNotes } = useKeyboardParts(hasLesson);
   const [zoom] = useKeyZoom(width);
   const hands = usePlayerState((state) => (zoom ? state.hands : undefined));
   const addedRow = useMemo(
@@ -34,6 +34,9 @@ export function usePlayerLayout(sheet: Score, hasLesson: boolean) {
       addedRow,
       systemHeight: systemHeight(sheet, width, format),
     };
-    return { screen, format, keyboard, guide, ...playerLayout(screen, parts) };
-  }, [sheet, width, height, noteSize, keyboard, guide, fallingNotes, addedRow]);
+    const layout = playerLayout(screen, parts);
+    // Keys that are being played on stay in full screen.
+    const fullScreen = { width, height: height - (isPlayedOn ? layout.keysHeight + layout.laneHeight : 0) };
+    return { screen, format, keyboard, isPlayedOn, guide, fullScreen, ...layout };
+  }, [sheet, width, height, noteSize, keyboard, isPlayedOn, guide, fallingNotes, addedRow]);
 }

@@ -94,6 +94,11 @@ export class Library extends Observable<object> {
     this.store.commit(this.change(kind, id, value));
   }
 
+  /** For a value that changes every few seconds. It is on the device at once, and goes with the next sync. */
+  setWithoutSync<K extends Kind>(kind: K, id: string, value: Value<K>): void {
+    this.store.write(this.change(kind, id, value));
+  }
+
   /** Waits for the device to be read, so that `next` is given what was saved. Giving that back changes nothing. */
   update<K extends Kind>(kind: K, id: string, next: (current: Found<K>) => Value<K> | null | undefined): void {
     this.store.whenLoaded(() => {
@@ -149,9 +154,9 @@ export class Library extends Observable<object> {
 
   /** Saving under the same id replaces the history entry. One that is not over asks for no sync. */
   saveHistoryEntry(id: string, score: Score, entry: Omit<Value<'session'>, 'scoreId'>, over: boolean): void {
-    const edits = this.change('session', id, { ...entry, scoreId: score.id });
-    if (over) this.store.commit(edits);
-    else this.store.write(edits);
+    const value = { ...entry, scoreId: score.id };
+    if (over) this.set('session', id, value);
+    else this.setWithoutSync('session', id, value);
   }
 
   saveQuizResult(result: Omit<Value<'quiz'>, 'finishedAt'>): void {

@@ -8,7 +8,7 @@ test.each([
   ['820×1180', 'page', 1],
   ['1180×820', 'page', 2],
 ])('%s shows the %s layout at full width, %i across', (size, layout, columns) => {
-  expect(chooseFormat(SCREENS[size], 100)).toEqual({ layout, columns, scale: 1 });
+  expect(chooseFormat(SCREENS[size], 100)).toMatchObject({ layout, columns, scale: 1 });
 });
 
 test.each(Object.keys(SCREENS))('on %s each note size is larger than the one before', (size) => {
@@ -20,7 +20,11 @@ test.each(Object.keys(SCREENS))('on %s each note size is larger than the one bef
 });
 
 test('a tablet with only the phone layout at hand does not blow it up', () => {
-  expect(chooseFormat(SCREENS['820×1180'], 100, 'phone')).toEqual({ layout: 'phone', columns: 1, scale: 1 / 1.75 });
+  expect(chooseFormat(SCREENS['820×1180'], 100, 'phone')).toMatchObject({
+    layout: 'phone',
+    columns: 1,
+    scale: 1 / 1.75,
+  });
 });
 
 test.each([

@@ -1,10 +1,7 @@
 /** Where slots are drawn on screen. */
 import type { Box } from '../score/schema';
 import { columnAt, endOf, type Slot } from './screens';
-import type { Viewport } from './viewport';
-
-/** Measures in a line may be drawn this much narrower than they are tall before it shows. */
-const LEAST_STRETCH = 0.8;
+import { LEAST_STRETCH, type Viewport } from './viewport';
 
 /** In points from the viewport's top left corner. */
 export function boxOf(viewport: Viewport, { tile, start, length }: Slot): Box {

@@ -1,17 +1,24 @@
 /** Where a swipe, an edge tap or a pedal leads. */
 import { slotOf, type View } from './lookAhead';
 import { fillScreen, screenWith, type Slot } from './screens';
+import type { Tile } from './tiles';
 import { spotsOf, type Spot, type Viewport } from './viewport';
 
 export type Direction = 1 | -1;
 
-/** The next or the previous screen as written, with none of the music that shows now. */
-export function writtenTurn(viewport: Viewport, { slots, incoming }: View, by: Direction): Slot[] | undefined {
-  if (by > 0 && incoming) return incoming;
-  const old = slots.filter((slot) => !incoming?.includes(slot));
-  const edge = (by > 0 ? old.at(-1) : old[0])?.tile;
-  const tile = edge && viewport.tiles[edge.index + by];
-  if (!tile) return undefined;
+/**
+ * The next or the previous screen as written, from the music that reads on from the tile `from`. What an automatic
+ * turn has brought in counts as not yet seen, and may be the far side of a repeat.
+ */
+export function writtenTurn(viewport: Viewport, view: View, by: Direction, from?: Tile): Slot[] | undefined {
+  const incoming = from && slotOf(view.incoming, from) ? undefined : view.incoming;
+  const old = view.slots.filter((slot) => !incoming?.includes(slot));
+  const beyond = ({ index }: Tile) => viewport.tiles[index + by];
+  let edge = ((from && slotOf(old, from)) ?? old[0])?.tile;
+  let tile = edge && beyond(edge);
+  while (tile && slotOf(old, tile)) [edge, tile] = [tile, beyond(tile)];
+  if (!edge || !tile) return undefined;
+  if (by > 0 && incoming?.[0]?.tile === tile) return incoming;
   const screen = screenWith(viewport, tile);
   const [first] = screen;
   if (!first || !slotOf(screen, edge)) return screen;

@@ -1,6 +1,7 @@
 /** Plans the turns while music plays: what comes next replaces what has been played, and nothing being read moves. */
 import { columnAt, endOf, fillScreen, HAIR, screenWith, type Slot } from './screens';
-import type { Tile, Viewport } from './viewport';
+import type { Tile } from './tiles';
+import type { Viewport } from './viewport';
 
 export interface View {
   /** In the track's order. */

@@ -39,10 +39,14 @@ export const playerSettingsSchema = orEmpty(
   }),
 );
 
+const pageTurnedToSchema = z.object({ step: z.int().min(0), beat: z.number() });
+
 /** Where and how one piece was left. */
 export const pieceSchema = orEmpty(
   z.object({
     progress: z.int().min(0).catch(0),
+    /** A page turned to by hand that `progress` cannot tell: outside a loop, or well into a long measure. */
+    turnedTo: pageTurnedToSchema.optional().catch(undefined),
     tempoPct: z.number().catch(DEFAULTS.tempoPct),
     hands: handsSchema.catch(DEFAULTS.hands),
     metronome: z.boolean().catch(DEFAULTS.metronome),
@@ -58,6 +62,7 @@ export const pieceSchema = orEmpty(
 /** A measure whose latest playing went badly with these hands. */
 export const weakMeasureSchema = z.object({ hands: handsSchema });
 
+export type PageTurnedTo = z.infer<typeof pageTurnedToSchema>;
 export type Display = z.infer<typeof displaySchema>;
 
 /** The fields of `after` that differ from those of `before`, if any do. A field that has gone is undefined. */

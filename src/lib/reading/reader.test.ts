@@ -31,7 +31,7 @@ function sheetOf(systems, playOrder = undefined) {
 /** 24 measures, two to a system. In a viewport 400 wide a system is 100 high. */
 const even = (playOrder = undefined) => sheetOf(Array(12).fill({ h: 0.25, widths: [1, 1] }), playOrder);
 const standOf = (sheet, height, columns = 1, scale = 1) =>
-  layOutViewport(sheet, { width: 400 * columns, height }, { layout: 'page', columns, scale });
+  layOutViewport(sheet, { width: 400 * columns, height }, { layout: 'page', columns, scale, zoom: scale });
 const THREE_SYSTEMS = 310;
 const rigOf = (playOrder = undefined, height = THREE_SYSTEMS) => readingRig(standOf(even(playOrder), height));
 
@@ -151,6 +151,55 @@ describe('by hand', () => {
       expect(shown()).toContain(13);
       expect(turnedAwayTo(reader.getState()).fragment.measure.number).toBe(13);
     }
+  });
+
+  test('a page stays through a size at which the playing position shows too', () => {
+    const { shown, reader } = rigOf();
+    reader.turn(1);
+    for (const height of [1300, 120, 1300, THREE_SYSTEMS]) reader.layOutViewport(standOf(even(), height));
+    expect(shown()).toEqual(span(7, 12));
+  });
+
+  test('after a turn back to the playing position, a new size keeps that and not the top of its page', () => {
+    const { shown, stopAt, reader } = rigOf();
+    stopAt(5);
+    reader.turn(1);
+    reader.turn(-1);
+    reader.layOutViewport(standOf(even(), 120));
+    expect(shown()).toContain(6);
+  });
+
+  test('the second pass of the opening page survives a new size', () => {
+    const { shown, reader } = rigOf([...span(1, 8), ...span(1, 24)]);
+    for (let turn = 0; turn < 2; turn++) reader.turnAsPlayed(1);
+    for (const height of [120, THREE_SYSTEMS])
+      reader.layOutViewport(standOf(even([...span(1, 8), ...span(1, 24)]), height));
+    expect([reader.getState().turnedTo.step, reader.getState().landing.measure.number]).toEqual([8, 1]);
+    for (let turn = 0; turn < 2; turn++) reader.turnAsPlayed(1);
+    expect(shown()).toEqual(span(13, 18));
+  });
+
+  test('ending a loop leaves the page', () => {
+    const { shown, reader, timeline } = rigOf();
+    const loop = readingRig(reader.getState().viewport, [3, 4], true).timeline;
+    reader.follow({ timeline: loop, step: loop.steps[0], progress: 2, beat: 0, playing: false });
+    reader.turn(1);
+    reader.follow({ timeline, step: timeline.steps[2], progress: 2, beat: 0, playing: false });
+    expect(shown()).toEqual(span(7, 12));
+  });
+
+  test.each([
+    ['a repeat', [...span(1, 12), ...span(1, 24)], 1, span(13, 18)],
+    ['a repeat', [...span(1, 12), ...span(1, 24)], -1, span(7, 10)],
+    ['a jump to the coda', [...span(1, 12), ...span(19, 24)], 1, span(13, 18)],
+    ['the next page', span(1, 24), 1, span(13, 18)],
+  ])('paused in the automatic turn to %s, a turn goes as written', (_, order, by, expected) => {
+    const { playAt, stopAt, shown, reader, dividers } = rigOf(order);
+    for (const step of span(0, 11)) playAt(step);
+    stopAt(11);
+    expect(dividers()).toHaveLength(1);
+    reader.turn(by);
+    expect(shown()).toEqual(expected);
   });
 
   test('larger notes cut systems at barlines', () => {

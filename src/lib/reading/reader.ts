@@ -5,7 +5,8 @@ import type { PlayerState } from '../playback/playerState';
 import { stepAfter, stepOf } from '../timeline/timeline';
 import { playedTurn, writtenTurn, type Direction, type Visit } from './handTurns';
 import { lookAhead, slotOf, type Ahead, type View } from './lookAhead';
-import { screenWith } from './screens';
+import type { PageTurnedTo } from './memory';
+import { screenWith, type Slot } from './screens';
 import { spotAt, spotsOf, type Spot, type Viewport } from './viewport';
 import type { Fragment } from './systems';
 
@@ -17,7 +18,7 @@ export interface Reading {
   view: View;
   /** Where the music is. */
   current: Spot;
-  /** Set by a manual page turn; cleared when playback moves the page. */
+  /** Set by a manual page turn; cleared when playback moves the page, or a turn comes back to the music. */
   turnedTo: Visit | undefined;
   /** Where a repeat or a jump is about to land. */
   landing: Fragment | undefined;
@@ -29,7 +30,7 @@ export function turnedAwayTo({ view, current, turnedTo }: Reading): Visit | unde
 }
 
 /** The first and the last measure on screen. */
-export function measuresShown({ view }: Reading): Loop | undefined {
+export function measuresShown({ view }: Pick<Reading, 'view'>): Loop | undefined {
   const numbers = view.slots.flatMap(({ tile }) => tile.fragments.map(({ measure }) => measure.number));
   return numbers.length > 0 ? { from: Math.min(...numbers), to: Math.max(...numbers) } : undefined;
 }
@@ -72,7 +73,10 @@ export class Reader extends Observable<Reading> {
     this.music = music;
     const current = spotAt(viewport, music.step.measure.number, music.beat);
     const hasStarted = music.playing && !last.playing;
-    const hasMoved = music.step.index !== last.step.index || current.fragment !== state.current.fragment;
+    // Setting or ending a loop numbers the steps afresh, and need not move the music.
+    const isSameStep =
+      music.timeline === last.timeline ? music.step.index === last.step.index : music.progress === last.progress;
+    const hasMoved = !isSameStep || current.fragment !== state.current.fragment;
     if (!hasStarted && !hasMoved && (isSure(last) || !isSure(music) || state.turnedTo)) return;
 
     const nearby = [last.step.index, stepAfter(last.timeline, last.step).index];
@@ -94,38 +98,62 @@ export class Reader extends Observable<Reading> {
     if (isReleased && this.music.playing) this.showMusic();
   }
 
-  /** Keeps the measure being read through a change of size or layout. */
+  /** Keeps the measure being read, and its pass, through a change of size or layout. */
   layOutViewport(viewport: Viewport): void {
-    if (viewport === this.state.viewport) return;
+    const { state } = this;
+    if (viewport === state.viewport) return;
     const reading = this.following(viewport, { slots: [] });
-    const turnedTo = turnedAwayTo(this.state);
+    const turnedTo = this.music.playing ? turnedAwayTo(state) : state.turnedTo;
     if (!turnedTo) return this.publish(reading);
-    const spot = spotAt(viewport, turnedTo.fragment.measure.number, turnedTo.fragment.beat);
-    const view = { slots: screenWith(viewport, spot.tile) };
-    this.publish({ ...reading, view, turnedTo: { ...turnedTo, ...spot }, landing: undefined });
+    const { measure, beat } = turnedTo.fragment;
+    const visit = { ...spotAt(viewport, measure.number, beat), step: turnedTo.step };
+    const view = { slots: screenWith(viewport, visit.tile) };
+    this.publish({ ...reading, view, turnedTo: visit, landing: state.landing && visit.fragment });
+  }
+
+  /** Goes back to a page that was turned to by hand. */
+  reopen({ step, beat }: PageTurnedTo): void {
+    const { viewport } = this.state;
+    const number = viewport.sheet.playOrder[step];
+    if (number === undefined) return;
+    const visit = { ...spotAt(viewport, number, beat), step };
+    this.show(screenWith(viewport, visit.tile), visit, true);
   }
 
   /** Turns to the next or the previous screen as written. */
   turn(by: Direction): void {
-    const slots = writtenTurn(this.state.viewport, this.state.view, by);
+    const { viewport, view } = this.state;
+    const from = this.place();
+    const slots = writtenTurn(viewport, view, by, from.tile);
     const tile = slots?.[0]?.tile;
     const fragment = tile?.fragments[0];
     if (!slots || !tile || !fragment) return;
-    const { measures, playOrder } = this.state.viewport.sheet;
-    const step = stepForMeasure(measures, playOrder, this.place().step, fragment.measure.number);
-    this.publish({ ...this.state, view: { slots }, turnedTo: { tile, fragment, step }, landing: undefined });
+    const { measures, playOrder } = viewport.sheet;
+    const step = stepForMeasure(measures, playOrder, from.step, fragment.measure.number);
+    this.show(slots, { tile, fragment, step }, false);
   }
 
   /** Turns as the piece is played, through its repeats and jumps. */
   turnAsPlayed(by: Direction): void {
     const { viewport, view } = this.state;
     const { playOrder } = viewport.sheet;
-    const turnedTo = playedTurn(viewport, view.slots, playOrder, this.place(), by);
-    if (!turnedTo) return;
-    const { step, fragment, tile } = turnedTo;
+    const visit = playedTurn(viewport, view.slots, playOrder, this.place(), by);
+    if (!visit) return;
+    const { step, fragment, tile } = visit;
     const isJump = fragment.beat === 0 && (playOrder[step - 1] ?? 0) + 1 !== fragment.measure.number;
-    const landing = isJump ? fragment : undefined;
-    this.publish({ ...this.state, view: { slots: screenWith(viewport, tile) }, turnedTo, landing });
+    this.show(screenWith(viewport, tile), visit, true, isJump ? fragment : undefined);
+  }
+
+  /** A screen that has the playing position is the music's own again, unless it is being read on another pass. */
+  private show(slots: Slot[], visit: Visit, countsPass: boolean, landing?: Fragment): void {
+    const { viewport, current } = this.state;
+    const view = { slots };
+    const { from = 0, to = 0 } = measuresShown({ view }) ?? {};
+    const steps = [visit.step, this.music.progress];
+    const between = viewport.sheet.playOrder.slice(Math.min(...steps), Math.max(...steps) + 1);
+    const isSamePass = !countsPass || between.every((number) => number >= from && number <= to);
+    const turnedTo = slotOf(slots, current.tile) && isSamePass ? undefined : visit;
+    this.publish({ ...this.state, view, turnedTo, landing });
   }
 
   private place(): Visit {

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { engravedScore } from '../../../tests/support/engravedScore';
+import { linesWithoutClef, shrinkingMeasures } from '../../../tests/support/noteSizes';
 import { lookAheadFaults, ROOMS, viewportFor } from '../../../tests/support/readingRig';
 import { SCREENS } from '../../../tests/support/screens';
 
@@ -12,7 +13,7 @@ const files = SCORES_DIR
   : ['minuet-in-g.musicxml', 'prelude-in-e-minor.musicxml', 'fur-elise.musicxml'];
 
 test.each(files)(
-  'in %s each played measure is on screen a measure ahead, and stays where it is, on phones and tablets',
+  'in %s each played measure is on screen a measure ahead, and stays where it is, and larger notes are larger and have clefs',
   async (name) => {
     const documents = await engravedScore(readFileSync(join(folder, name)));
     const faults = Object.entries(SCREENS).flatMap(([size, screen]) =>
@@ -21,6 +22,8 @@ test.each(files)(
       ),
     );
     expect(faults).toEqual([]);
+    expect(shrinkingMeasures(documents)).toEqual([]);
+    expect(linesWithoutClef(documents)).toEqual([]);
   },
   240_000,
 );

@@ -1,6 +1,7 @@
 /** Fills screens with tiles. */
 import { firstIndex } from '../numbers';
-import { sum, type Tile, type Viewport } from './viewport';
+import { sum, type Tile } from './tiles';
+import type { Viewport } from './viewport';
 
 /** A tile's place in the viewport's track, which runs through one column after another. In points. */
 export interface Slot {

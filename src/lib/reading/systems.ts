@@ -1,13 +1,23 @@
-/** Finds the systems of an engraving, and cuts them at barlines. */
-import type { Box, Measure } from '../score/schema';
+/** Finds the systems of an engraving. */
+import type { Box, Measure, Place, StaffPlace } from '../score/schema';
 
-/** A measure, or one part of a measure that is broken over systems. */
-export interface Fragment {
+/** A measure, or one part of a measure that is broken over lines. */
+export interface Fragment extends Place {
   measure: Measure;
   /** Quarter notes into the measure. */
   beat: number;
-  page: number;
-  box: Box;
+  /** Where the measure's next part begins, if it has one. */
+  endBeat?: number;
+}
+
+/** What the app draws before a line that starts in the middle of a system. */
+export interface Header {
+  /** As a share of the page's width. It takes up the left of the slice's box. */
+  w: number;
+  /** A staff space, in the same unit. */
+  space: number;
+  /** Empty for an older engraving, where a clef taken from the system's start could be the wrong one. */
+  staves: StaffPlace[];
 }
 
 /** Fragments that stand side by side, and the part of their page that shows them. */
@@ -15,16 +25,21 @@ export interface SystemSlice {
   page: number;
   box: Box;
   fragments: Fragment[];
+  header?: Header;
 }
 
 /** Of the page's width: room for the brace before a system, and air after it. */
-const MARGIN = { left: 0.035, right: 0.02 };
+export const MARGIN = { left: 0.035, right: 0.02 };
 
-const rightOf = ({ x, w }: Box) => x + w;
+export const rightOf = ({ x, w }: Box) => x + w;
 
 function fragmentsOf(measure: Measure): Fragment[] {
-  const { page, box, continuations = [] } = measure;
-  return [{ beat: 0, page, box }, ...continuations].map((place) => ({ ...place, measure }));
+  const { page, box, space, staves, breaks, continuations = [] } = measure;
+  return [{ beat: 0, page, box, space, staves, breaks }, ...continuations].map((place, index) => ({
+    ...place,
+    measure,
+    endBeat: continuations[index]?.beat,
+  }));
 }
 
 /** In written order, all as wide as the widest, without the page's margins. */
@@ -43,20 +58,11 @@ export function systemsOf(measures: readonly Measure[]): SystemSlice[] {
   return systems;
 }
 
-/** Cuts a system into runs no wider than `widest`, a share of the page, and of one fragment at least. */
-export function cutSystem(system: SystemSlice, widest: number): SystemSlice[] {
-  const runs: SystemSlice[] = [];
-  for (const fragment of system.fragments) {
-    const isLast = fragment === system.fragments.at(-1);
-    const right = Math.min(rightOf(system.box), rightOf(fragment.box) + (isLast ? MARGIN.right : 0));
-    const run = runs.at(-1);
-    if (run && right - run.box.x <= widest) {
-      run.fragments.push(fragment);
-      run.box.w = right - run.box.x;
-    } else {
-      const x = run ? rightOf(run.box) : system.box.x;
-      runs.push({ page: system.page, box: { ...system.box, x, w: right - x }, fragments: [fragment] });
-    }
-  }
-  return runs;
+/** A slice for each fragment. The first and the last have the system's margins. */
+export function measuresOf({ page, box, fragments }: SystemSlice): SystemSlice[] {
+  return fragments.map((fragment, index) => {
+    const x = index === 0 ? box.x : fragment.box.x;
+    const right = Math.min(rightOf(box), rightOf(fragment.box) + (index === fragments.length - 1 ? MARGIN.right : 0));
+    return { page, box: { ...box, x, w: right - x }, fragments: [fragment] };
+  });
 }

@@ -3,18 +3,13 @@
  * where two systems do not fit, measures along one line. Either way they take places on a single track, and none is
  * longer than half of it, so the next one can always be shown beside the one being read.
  */
+import { LEAST_SIDEWAYS_WIDTH, USUAL_SPACE } from '../../constants/reading';
 import { firstIndex } from '../numbers';
 import type { Layout, ScoreDocument } from '../score/schema';
-import type { Format, Size } from './format';
-import { cutSystem, systemsOf, type SystemSlice, type Fragment } from './systems';
-
-export interface Tile extends SystemSlice, Size {
-  index: number;
-  /** Its extent along the track, in points. */
-  length: number;
-  /** On the first tile of a page or system that should stay together, the length of the whole group. */
-  groupLength?: number;
-}
+import { atUsualSize, isShortPiece, zoomed, type Format, type Size } from './format';
+import { linesOf } from './lines';
+import { measuresOf, systemsOf, type SystemSlice, type Fragment } from './systems';
+import { aspectOf, sized, sum, tilesOf, type Sized, type Tile } from './tiles';
 
 export interface Viewport {
   sheet: ScoreDocument;
@@ -41,73 +36,126 @@ const LEAST_PAGE_SCALE = 0.86;
 const LEAST_PAGE_FILL: Record<Layout, number> = { page: 0, phone: 0.75 };
 /** Most systems may shrink this far so that two fit. A phone's systems have too few measures to be read in one line. */
 const LEAST_STACKED_SCALE: Record<Layout, number> = { page: 0.9, phone: 0.7 };
+/** Measures in a line may be drawn this much narrower than they are tall before it shows. */
+export const LEAST_STRETCH = 0.8;
+/** In staff spaces. Notes grow no further than leaves a line this long, for its clef, its key and some music. */
+const SHORTEST_LINE = 26;
+/** A room this many times as wide as it is high takes two large lines side by side. */
+const WIDE_ROOM = 1.6;
+/** A short piece takes the first of these at which it shows whole. */
+const SHORT_PIECE_ZOOMS = [1.75, 1.65, 1.55, 1.45, 1.35, 1.25];
 
-export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
+/** A score's systems, in the room that there is for them. */
+interface Setting {
+  sheet: ScoreDocument;
+  systems: SystemSlice[];
+  size: Size;
+}
 
-function byPage(systems: readonly SystemSlice[]): SystemSlice[][] {
+const pageWidthOf = (systems: SystemSlice[], width: number, { columns, scale }: Format) =>
+  ((width / columns) * scale) / (systems[0]?.box.w ?? 1);
+
+/** The height in points that most of a score's systems keep within. */
+function usualHeight(sheet: ScoreDocument, systems: SystemSlice[], width: number, format: Format): number {
+  const heights = systems.map(({ box }) => box.h).sort((a, b) => a - b);
+  return (heights[Math.floor(heights.length * 0.75)] ?? 0) * pageWidthOf(systems, width, format) * aspectOf(sheet);
+}
+
+/** The room that one system needs. Upright, more of it for larger notes could stack two at a smaller size. */
+export function systemHeight(sheet: ScoreDocument, width: number, format: Format): number {
+  const isUsual = width < LEAST_SIDEWAYS_WIDTH && format.zoom > 1;
+  return usualHeight(sheet, systemsOf(sheet.measures), width, isUsual ? atUsualSize(format) : format);
+}
+
+const fitsOnlyOne = ({ sheet, systems, size }: Setting, format: Format) =>
+  format.columns === 1 &&
+  usualHeight(sheet, systems, size.width, format) * LEAST_STACKED_SCALE[format.layout] > size.height / 2;
+
+function inOneLine({ sheet, systems, size }: Setting, format: Format): Viewport {
+  const pageWidth = pageWidthOf(systems, size.width, format);
+  const most = { width: Infinity, height: size.height };
+  const groups = systems.map((system) => measuresOf(system).map((slice) => sized(sheet, slice, pageWidth, most)));
+  const tiles = tilesOf(sheet, groups, ({ width }) => Math.min(width, size.width / 2));
+  return { sheet, size, isOneLine: true, columns: 1, room: size.width, systemWidth: size.width, tiles };
+}
+
+function inColumns({ sheet, size }: Setting, columns: number, groups: Sized[][]): Viewport {
+  const tiles = tilesOf(sheet, groups);
+  const systemWidth = tiles.reduce((widest, { width }) => Math.max(widest, width), 0);
+  return { sheet, size, isOneLine: false, columns, room: size.height, systemWidth, tiles };
+}
+
+const mostIn = ({ width, height }: Size, columns: number) => ({
+  width: width / columns,
+  height: (height * columns) / 2,
+});
+
+function inSystems(setting: Setting, format: Format): Viewport {
+  const { sheet, systems, size } = setting;
+  const { layout, columns } = format;
+  const pageWidth = pageWidthOf(systems, size.width, format);
   const pages: SystemSlice[][] = [];
   for (const system of systems) (pages[system.page] ??= []).push(system);
-  return pages.filter(Boolean);
+  const tallestPage = Math.max(...pages.flatMap((page) => sum(page.map(({ box }) => box.h))));
+  const pageFill = (tallestPage * pageWidth * aspectOf(sheet)) / size.height;
+  const showsPages = pageFill >= LEAST_PAGE_FILL[layout] && pageFill * LEAST_PAGE_SCALE <= 1;
+  const shrink = showsPages ? Math.min(1, 1 / pageFill) : 1;
+
+  // At the usual size a measure may have only half of one line, and a smaller size must not show it larger.
+  const widestMeasure = fitsOnlyOne(setting, atUsualSize(format)) ? size.width / 2 / LEAST_STRETCH : Infinity;
+  const fit = (system: SystemSlice) => {
+    const limit = widestMeasure / Math.max(...measuresOf(system).map(({ box }) => box.w));
+    return sized(sheet, system, Math.min(pageWidth * shrink, limit), mostIn(size, columns));
+  };
+  const groups = (showsPages ? pages.filter(Boolean) : [systems]).map((group) => group.map(fit));
+  return inColumns(setting, columns, groups);
 }
 
-/** `groups` stay together on screen. `page` is the size at which a page is drawn, unless a slice is too large. */
-function tilesOf(groups: SystemSlice[][], page: Size, most: Size, lengthOf: (size: Size) => number): Tile[] {
-  let index = 0;
-  return groups.flatMap((group) => {
-    const tiles = group.map((slice): Tile => {
-      const [width, height] = [slice.box.w * page.width, slice.box.h * page.height];
-      const shrink = Math.min(1, most.width / width, most.height / height);
-      const size = { width: width * shrink, height: height * shrink };
-      return { ...slice, ...size, index: index++, length: lengthOf(size) };
-    });
-    if (tiles[0]) tiles[0].groupLength = sum(tiles.map(({ length }) => length));
-    return tiles;
+/** Every limit here is the same at each note size, so a larger size never shows a measure smaller. */
+function inLines(setting: Setting, format: Format, columns: number): Viewport {
+  const { sheet, systems, size } = setting;
+  const most = mostIn(size, columns);
+  const wanted = pageWidthOf(systems, size.width, format);
+  const lines = systems.flatMap((system) => {
+    const space = (system.fragments[0]?.space ?? USUAL_SPACE[format.layout]) * aspectOf(sheet);
+    const largest = Math.min(wanted, most.width / SHORTEST_LINE / space);
+    const { pageWidth } = sized(sheet, system, largest, { ...most, width: Infinity });
+    return linesOf(system, most.width / pageWidth, space).map((line) => sized(sheet, line, pageWidth, most));
   });
+  return inColumns(setting, columns, [lines]);
 }
 
-/** A page's size in points when its systems have the format's width. */
-function pageSizeIn(
-  { pageSize }: ScoreDocument,
-  systems: SystemSlice[],
-  width: number,
-  { columns, scale }: Format,
-): Size {
-  const drawn = ((width / columns) * scale) / (systems[0]?.box.w ?? 1);
-  return { width: drawn, height: (drawn * pageSize.height) / pageSize.width };
+function layOut(setting: Setting, format: Format): Viewport {
+  if (format.zoom <= 1) return (fitsOnlyOne(setting, format) ? inOneLine : inSystems)(setting, format);
+  const { systems, size } = setting;
+  const wasOneLine = fitsOnlyOne(setting, atUsualSize(format));
+  // An older engraving does not say where a measure may be broken, so half of the width could be too little.
+  if (!systems[0]?.fragments[0]?.staves) {
+    return wasOneLine ? inOneLine(setting, format) : inLines(setting, format, format.columns);
+  }
+  const isSideBySide = wasOneLine || (size.width > WIDE_ROOM * size.height && fitsOnlyOne(setting, format));
+  return inLines(setting, format, isSideBySide ? 2 : format.columns);
 }
 
-/** The height in points that most of a score's systems keep within, in a viewport of this width. */
-export function systemHeight(sheet: ScoreDocument, width: number, format: Format): number {
-  const systems = systemsOf(sheet.measures);
-  const heights = systems.map(({ box }) => box.h).sort((a, b) => a - b);
-  return (heights[Math.floor(heights.length * 0.75)] ?? 0) * pageSizeIn(sheet, systems, width, format).height;
+function showsWhole({ isOneLine, columns, room, tiles }: Viewport): boolean {
+  return !isOneLine && tiles.length <= columns * Math.floor(room / Math.max(...tiles.map(({ length }) => length)));
 }
 
 export function layOutViewport(sheet: ScoreDocument, size: Size, format: Format): Viewport {
-  const { layout, columns, scale } = format;
-  const systems = systemsOf(sheet.measures);
-  const columnWidth = size.width / columns;
-  const page = pageSizeIn(sheet, systems, size.width, format);
-  const tallest = (size.height * columns) / 2;
+  const setting = { sheet, systems: systemsOf(sheet.measures), size };
+  if (!format.isTablet || !isShortPiece(sheet)) return layOut(setting, format);
 
-  if (columns === 1 && systemHeight(sheet, size.width, format) * LEAST_STACKED_SCALE[layout] > tallest) {
-    const measures = systems.map((system) => cutSystem(system, 0));
-    const most = { width: Infinity, height: size.height };
-    const tiles = tilesOf(measures, page, most, ({ width }) => Math.min(width, size.width / 2));
-    return { sheet, size, isOneLine: true, columns, room: size.width, systemWidth: size.width, tiles };
-  }
-
-  const pages = byPage(systems);
-  const pageFill =
-    (Math.max(...pages.map((onPage) => sum(onPage.map(({ box }) => box.h)))) * page.height) / size.height;
-  const showsPages = scale <= 1 && pageFill >= LEAST_PAGE_FILL[layout] && pageFill * LEAST_PAGE_SCALE <= 1;
-  const shrink = showsPages ? Math.min(1, 1 / pageFill) : 1;
-  const lines = scale > 1 ? systems.flatMap((system) => cutSystem(system, columnWidth / page.width)) : systems;
-  const most = { width: columnWidth, height: tallest };
-  const shrunk = { width: page.width * shrink, height: page.height * shrink };
-  const tiles = tilesOf(showsPages ? pages : [lines], shrunk, most, ({ height }) => height);
-  const systemWidth = columnWidth * Math.min(1, scale * shrink);
-  return { sheet, size, isOneLine: false, columns, room: size.height, systemWidth, tiles };
+  const inOneColumn = (base: Format) => ({ ...base, columns: 1 });
+  const enlargements = [
+    ...(format.columns > 1 ? [inOneColumn] : []),
+    ...SHORT_PIECE_ZOOMS.map((by) => (base: Format) => zoomed(base, by)),
+  ];
+  const enlarge = enlargements.find((each) => {
+    const viewport = layOut(setting, each(atUsualSize(format)));
+    const isCutBlind = viewport.tiles.some(({ header }) => header?.staves.length === 0);
+    return showsWhole(viewport) && !isCutBlind;
+  });
+  return layOut(setting, enlarge?.(format) ?? format);
 }
 
 /** Where the music is `beat` quarter notes into a measure. */
@@ -123,7 +171,7 @@ export function spotAt({ tiles }: Viewport, number: number, beat = 0): Spot {
 
 /** A measure's spots in order, from the one at `beat` on. */
 export function spotsOf(viewport: Viewport, number: number, beat = 0): Spot[] {
-  const first = spotAt(viewport, number, beat);
-  const later = first.fragment.measure.continuations?.filter((part) => part.beat > first.fragment.beat) ?? [];
-  return [first, ...later.map((part) => spotAt(viewport, number, part.beat))];
+  const spot = spotAt(viewport, number, beat);
+  const { endBeat } = spot.fragment;
+  return endBeat === undefined ? [spot] : [spot, ...spotsOf(viewport, number, endBeat)];
 }

@@ -23,7 +23,7 @@ function place(verdicts, isOld = false) {
       { id: 'l', hand: 'left' },
     ],
   };
-  const tile = { box, fragments: [{ measure, beat: 0, box }], width: 1000, height: 300 };
+  const tile = { box, fragments: [{ measure, beat: 0, box, space: measure.space }], width: 1000, height: 300 };
   const viewport = { size: { width: 1000, height: 1000 }, columns: 1, room: 1000, systemWidth: 1000 };
   const [drawn] = fragmentsIn(viewport, { tile, start: 100, length: 300 });
   const notes = verdicts.map(([verdict, midi, beat, insteadOf]) => ({ verdict, midi, beat, insteadOf }));

@@ -1,4 +1,5 @@
 /** Where a try's verdicts are drawn on screen. */
+import { USUAL_SPACE } from '../../constants/reading';
 import { clamp } from '../numbers';
 import type { DrawnFragment } from '../reading/geometry';
 import { heightBeside } from '../score/notePlaces';
@@ -18,8 +19,6 @@ export interface PlacedVerdict {
   isAtPitch: boolean;
 }
 
-/** A staff space as a share of the page's height, for an engraving that does not give it. */
-const USUAL_SPACE = { phone: 0.0105, page: 0.0058 };
 /** In staff spaces: how far a verdict keeps from the system's edge, and a wrong note from a head that it would cover. */
 const CLEAR = { edge: 1, head: 1.7 };
 /** In choosing a wrong note's staff, a beat's distance weighs as much as this many semitones: clefs change. */
@@ -43,9 +42,7 @@ export function placeVerdicts(
   printed: readonly NoteEvent[],
   verdicts: readonly ReviewedNote[],
 ): PlacedVerdict[] {
-  const parts = fragment.measure.continuations ?? [];
-  const pageSpace = (parts.find(({ beat }) => beat === fragment.beat) ?? fragment.measure).space;
-  const endBeat = parts.find(({ beat }) => beat > fragment.beat)?.beat ?? Infinity;
+  const { space: pageSpace, endBeat = Infinity } = fragment;
   const isHere = ({ beat }: { beat: number }) => beat >= fragment.beat && beat < endBeat;
   const heads = printed.filter(isHere);
   const space = ((pageSpace ?? USUAL_SPACE[layout]) * box.h) / fragment.box.h;

@@ -11,12 +11,16 @@ import { HandPicker } from '../controls/HandPicker';
 import { PlayerKeys, type KeysOptions } from './PlayerKeys';
 
 /** The keys, under a bar with the choice of hands, `children`, the map of the keyboard and its zoom. */
-export function KeyboardPanel({ children, ...options }: PropsWithChildren<KeysOptions>) {
+export function KeyboardPanel({
+  hasTools,
+  children,
+  ...options
+}: PropsWithChildren<KeysOptions & { hasTools: boolean }>) {
   const { score } = useOpenScore();
   const { strip, zoom } = useStrip(options.width);
   return (
     <>
-      <View style={styles.tools}>
+      <View style={[styles.tools, !hasTools && styles.hidden]}>
         {score.playable && <HandPicker />}
         {children}
         {!options.guide && (
@@ -44,4 +48,5 @@ export function KeyboardPanel({ children, ...options }: PropsWithChildren<KeysOp
 
 const styles = StyleSheet.create({
   tools: { height: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.s },
+  hidden: { display: 'none' },
 });

@@ -24,9 +24,9 @@ export function LoopTint({ shown, pickedFrom }: { shown: DrawnFragment[]; picked
   return shown
     .filter(({ fragment }) => tinted.includes(fragment.measure.number))
     .map(({ fragment, box }) => {
-      const { number, continuations } = fragment.measure;
+      const { number } = fragment.measure;
       const isFirst = number === from && fragment.beat === 0;
-      const isLast = number === loop?.to && fragment.beat === (continuations?.at(-1)?.beat ?? 0);
+      const isLast = number === loop?.to && fragment.endBeat === undefined;
       return (
         <View
           key={`${number}:${fragment.beat}`}
