@@ -45,14 +45,15 @@ export async function makeRendition(input: {
   id: string;
   /** What the files' names are made unique by, if not the id. */
   mediaOwner?: string;
+  allowsSong?: boolean;
   upload: Upload;
   details: ChosenHeading & { bpm?: number | null };
 }): Promise<MadeRendition> {
-  const { id, mediaOwner = id, upload, details } = input;
+  const { id, mediaOwner = id, allowsSong, upload, details } = input;
   const { bytes, fileName } = upload;
   const bpm = details.bpm ?? undefined;
   const trackIds = { right: uuidOf(`${id}/right`), left: uuidOf(`${id}/left`) };
-  const score = await compileScore({ bytes, bpm, trackIds });
+  const score = await compileScore({ bytes, bpm, trackIds, allowsSong });
   const { whole, preview, durationSec, baseBpm, timeSignature, warnings, findings } = score;
   const found = {
     title: asName(score.title),

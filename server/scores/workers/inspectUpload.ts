@@ -25,7 +25,7 @@ function mediaType(kind: FileKind, bytes: Buffer): string {
 
 async function creditsOf(bytes: Uint8Array) {
   const { readScore } = await import('../musicxml/readScore');
-  const { title, composer } = readScore({ bytes, trackIds: { right: 'right', left: 'left' } });
+  const { title, composer } = readScore({ bytes, allowsSong: true, trackIds: { right: 'right', left: 'left' } });
   return { title: asName(title), composer: asName(composer) };
 }
 

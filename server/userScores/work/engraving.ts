@@ -25,7 +25,11 @@ async function make({ workers, scratch }: Tools, record: UserScoreRecord): Promi
   }
   const [{ file, name }] = originals;
   const upload = { bytes: await read(file), fileName: name };
-  const made = await workers.run('makeRendition', { id, mediaOwner, upload, details: heading }, userId);
+  const made = await workers.run(
+    'makeRendition',
+    { id, mediaOwner, allowsSong: true, upload, details: heading },
+    userId,
+  );
   // The original is stored already.
   made.artifacts.files.delete(made.rendition.original);
   return { ...made, rendition: { ...made.rendition, original: file } };
