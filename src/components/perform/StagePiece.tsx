@@ -4,9 +4,7 @@ import { PERFORM } from '../../constants/strings/perform';
 import { SPACE } from '../../constants/theme';
 import { useScore } from '../../hooks/catalogue/useScore';
 import type { Piece } from '../../hooks/perform/useProgramme';
-import { useDisplay } from '../../hooks/player/useDisplay';
-import { useSafeSize } from '../../hooks/player/useSafeSize';
-import { chooseFormat } from '../../lib/reading/format';
+import { useLayoutFor } from '../../hooks/player/useLayoutFor';
 import { isPictureScore } from '../../lib/userScores/document';
 import { Button } from '../common/Button';
 import { Spinner } from '../common/Spinner';
@@ -18,8 +16,7 @@ import { PicturePiece } from './PicturePiece';
 
 /** Loads one piece of a programme. One that does not open is a page that says so, and can be turned past. */
 export function StagePiece({ piece, ...props }: PieceProps & { piece: Piece }) {
-  const [{ noteSize }] = useDisplay();
-  const { score, failure, retry } = useScore(piece.id, chooseFormat(useSafeSize(), noteSize).layout);
+  const { score, failure, retry } = useScore(piece.id, useLayoutFor(piece.id));
   if (score && isPictureScore(score)) return <PicturePiece score={score} {...props} />;
   if (score) return <EngravedPiece key={score.measures.length} sheet={score} {...props} />;
   if (props.side !== 0) return null;
