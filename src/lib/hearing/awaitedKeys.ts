@@ -2,7 +2,7 @@ import type { Strike } from '../following/follower';
 import { clamp } from '../numbers';
 import { Network, ONE } from './network';
 import { HOP_MS } from './spectrogram';
-import { FRESH_MS, HEARING_MS, probabilityIn, type KeyGuess } from './transcriber';
+import { FRESH_MS, HEARING_MS, isOvertoneIn, probabilityIn, type KeyGuess } from './transcriber';
 import weights from './weights.json';
 
 /** The log odds that a key needs from the judge: in one frame, or as the mean of two in a row. */
@@ -54,7 +54,7 @@ export class AwaitedKeys {
       if (this.told.some((key) => key.midi === midi) || !(strengths.has(midi) || showedLast(midi))) return false;
       const logOdds = this.judge(this.describe(midi, awaited, nowMs), midi, nowMs);
       this.judged.set(midi, logOdds);
-      if (!awaited.includes(midi)) return logOdds > NEEDED.unawaited;
+      if (!awaited.includes(midi)) return logOdds > NEEDED.unawaited && !isOvertoneIn([...keys, ...last], midi);
       if (awaited.length === 1) return logOdds > NEEDED.alone;
       return logOdds > NEEDED.inChord || (logOdds + (judged.get(midi) ?? -Infinity)) / 2 > NEEDED.inChordTwice;
     });

@@ -33,8 +33,7 @@ export class Detector {
         expected,
         ownSounds: (fromMs, toMs) => practice.ownSounds(fromMs, toMs),
         onFrame(keys, nowMs) {
-          for (const strike of likelyStrikes.next(keys, keys.length > 0 ? expected() : [], nowMs))
-            practice.onLikelyStrike?.(strike);
+          for (const strike of likelyStrikes.next(keys, expected(), nowMs)) practice.onLikelyStrike?.(strike);
           for (const { midi, atMs } of awaitedKeys.next(keys, practice.awaited(), nowMs)) practice.onStrike(midi, atMs);
         },
       },

@@ -109,8 +109,10 @@ export class Evidence {
   private inputs(midi: number, places: readonly number[]): number[] {
     const { table } = this;
     const row = rowOf(midi);
-    const inputs = [2 * (midi - 64), midi < 52 ? 4 * (52 - midi) : 0, midi > 84 ? 4 * (midi - 84) : 0];
-    for (let at = 0; at < places.length; at++) inputs[at + 3] = table[row + (places[at] as number)] as number;
+    const height = [2 * (midi - 64), midi < 52 ? 4 * (52 - midi) : 0, midi > 84 ? 4 * (midi - 84) : 0];
+    // An array of the right length is filled faster than one that grows.
+    const inputs = height.concat(places);
+    for (let at = height.length; at < inputs.length; at++) inputs[at] = table[row + (inputs[at] as number)] as number;
     return inputs;
   }
 

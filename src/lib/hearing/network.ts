@@ -9,68 +9,101 @@ export const WEIGHT_BITS = 9;
 export type Layers = readonly (readonly (readonly number[])[])[];
 type Unit = readonly number[];
 
-/** Adds to each unit's sum its inputs from `from` up to `to`. Four go at a time, so each input is read less often. */
-function weigh(units: readonly Unit[], input: readonly number[], from: number, to: number, sums: number[]): number[] {
-  for (let unit = 0; unit < units.length; unit += 4) {
-    const first = units[unit] as Unit;
-    const second = units[unit + 1] as Unit;
-    const third = units[unit + 2] as Unit;
-    const fourth = units[unit + 3] as Unit;
-    let a = sums[unit] as number;
-    let b = sums[unit + 1] as number;
-    let c = sums[unit + 2] as number;
-    let d = sums[unit + 3] as number;
+/** Units are worked out in blocks of this many, so that an input is read once for all of them. */
+const BLOCK = 12;
+/** For each input, its weights in the block's units. */
+type Block = readonly (readonly number[])[];
+
+interface Layer {
+  blocks: Block[];
+  biases: number[];
+}
+
+function blocksOf(units: readonly Unit[]): Block[] {
+  return Array.from({ length: units.length / BLOCK }, (_, block) => {
+    const own = units.slice(block * BLOCK, (block + 1) * BLOCK);
+    return (own[0] as Unit).map((_, input) => own.map((unit) => unit[input] as number));
+  });
+}
+
+/** Each unit's `start` plus its inputs from `from` up to `to`. Half of all hearing's time is spent here. */
+function weigh(blocks: readonly Block[], input: readonly number[], from: number, to: number, start: number[]) {
+  const sums: number[] = [];
+  for (let index = 0, unit = 0; index < blocks.length; index++) {
+    const block = blocks[index] as Block;
+    let a = start[unit++] as number;
+    let b = start[unit++] as number;
+    let c = start[unit++] as number;
+    let d = start[unit++] as number;
+    let e = start[unit++] as number;
+    let f = start[unit++] as number;
+    let g = start[unit++] as number;
+    let h = start[unit++] as number;
+    let i = start[unit++] as number;
+    let j = start[unit++] as number;
+    let k = start[unit++] as number;
+    let l = start[unit++] as number;
     for (let at = from; at < to; at++) {
       const value = input[at] as number;
       if (value === 0) continue;
-      a = a + value * (first[at] as number);
-      b = b + value * (second[at] as number);
-      c = c + value * (third[at] as number);
-      d = d + value * (fourth[at] as number);
+      const weights = block[at] as number[];
+      a = value * (weights[0] as number) + a;
+      b = value * (weights[1] as number) + b;
+      c = value * (weights[2] as number) + c;
+      d = value * (weights[3] as number) + d;
+      e = value * (weights[4] as number) + e;
+      f = value * (weights[5] as number) + f;
+      g = value * (weights[6] as number) + g;
+      h = value * (weights[7] as number) + h;
+      i = value * (weights[8] as number) + i;
+      j = value * (weights[9] as number) + j;
+      k = value * (weights[10] as number) + k;
+      l = value * (weights[11] as number) + l;
     }
-    sums[unit] = a;
-    sums[unit + 1] = b;
-    sums[unit + 2] = c;
-    sums[unit + 3] = d;
+    sums.push(a, b, c, d, e, f, g, h, i, j, k, l);
   }
   return sums;
 }
 
-/** Hidden layers are rectified, and their sizes are multiples of four. The last layer has one unit. */
+/** Hidden layers are rectified, and their sizes are multiples of `BLOCK`. The last layer has one unit. */
 export class Network {
-  private readonly biases: number[][];
+  private readonly hidden: Layer[];
+  private readonly output: Unit;
 
-  constructor(private readonly layers: Layers) {
-    this.biases = layers.map((units) => units.map((unit) => ONE * (unit.at(-1) as number)));
+  constructor(layers: Layers) {
+    this.hidden = layers.slice(0, -1).map((units) => ({
+      blocks: blocksOf(units),
+      biases: units.map((unit) => ONE * (unit.at(-1) as number)),
+    }));
+    this.output = layers.at(-1)?.[0] as Unit;
   }
 
   run(input: readonly number[]): number {
-    return this.finish(weigh(this.layers[0] as Unit[], input, 0, input.length, (this.biases[0] as number[]).slice()));
+    const { blocks, biases } = this.hidden[0] as Layer;
+    return this.finish(weigh(blocks, input, 0, input.length, biases));
   }
 
   /** The same for several inputs whose first `shared` numbers are alike, and so are weighed once. */
   runAll(inputs: readonly (readonly number[])[], shared: number): number[] {
-    const units = this.layers[0] as Unit[];
-    const start = inputs[0] ? weigh(units, inputs[0], 0, shared, (this.biases[0] as number[]).slice()) : [];
-    return inputs.map((input) => this.finish(weigh(units, input, shared, input.length, start.slice())));
+    const { blocks, biases } = this.hidden[0] as Layer;
+    const start = inputs[0] ? weigh(blocks, inputs[0], 0, shared, biases) : [];
+    return inputs.map((input) => this.finish(weigh(blocks, input, shared, input.length, start)));
   }
 
   private finish(firstSums: number[]): number {
-    const { layers, biases } = this;
-    const top = layers.length - 1;
+    const { hidden, output } = this;
     let sums = firstSums;
-    for (let layer = 1; layer < top; layer++) {
-      for (let at = 0; at < sums.length; at++)
-        sums[at] = (sums[at] as number) > 0 ? (sums[at] as number) >> WEIGHT_BITS : 0;
-      sums = weigh(layers[layer] as Unit[], sums, 0, sums.length, (biases[layer] as number[]).slice());
+    for (let layer = 1; layer < hidden.length; layer++) {
+      const { blocks, biases } = hidden[layer] as Layer;
+      const values = sums.map((sum) => (sum > 0 ? sum >> WEIGHT_BITS : 0));
+      sums = weigh(blocks, values, 0, values.length, biases);
     }
-    const weights = (layers[top] as Unit[])[0] as Unit;
-    let output = (biases[top] as number[])[0] as number;
+    let total = ONE * (output[sums.length] as number);
     for (let at = 0; at < sums.length; at++) {
       const sum = sums[at] as number;
-      if (sum > 0) output += (sum >> WEIGHT_BITS) * (weights[at] as number);
+      if (sum > 0) total += (sum >> WEIGHT_BITS) * (output[at] as number);
     }
-    return output / (ONE << WEIGHT_BITS);
+    return total / (ONE << WEIGHT_BITS);
   }
 }
 

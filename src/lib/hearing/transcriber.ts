@@ -2,6 +2,7 @@ import { HIGHEST_KEY, LOWEST_KEY } from '../../constants/piano';
 import type { OwnSound } from '../playback/soundLog';
 import { Evidence } from './evidence';
 import { Network, probabilityOf } from './network';
+import { PARTIALS } from './partials';
 import { Resampler } from './resampler';
 import { RATE, Spectrogram } from './spectrogram';
 import { Tuning } from './tuning';
@@ -26,6 +27,10 @@ export interface KeyGuess {
 
 export const probabilityIn = (frame: readonly KeyGuess[], midi: number) =>
   frame.find((key) => key.midi === midi)?.probability ?? 0;
+
+/** Whether a key lies on a partial of a likely one, and so may never have been struck. */
+export const isOvertoneIn = (keys: readonly KeyGuess[], midi: number) =>
+  keys.some((key) => key.probability > 0.6 && PARTIALS.includes(midi - key.midi, 1));
 
 /** Times are on the clock given to `push`. */
 export interface TranscriberListener {
