@@ -45,7 +45,7 @@ interface StraightPage extends Leaf {
 /** Systems are given only if their staves explain this share of what looked like a staff. */
 const SURE = 0.8;
 /** A page is taken to be the right way up unless its staves say otherwise by this much, on average. */
-const UPSIDE_DOWN = -0.08;
+const UPSIDE_DOWN = -0.15;
 
 const turnOf = (rotation: number) => turning((rotation * Math.PI) / 180).map(Math.round) as Matrix;
 
@@ -109,10 +109,7 @@ export function cleanSheet(grey: Plane, forced?: Rotation): { rotation: Rotation
 
   const votes = pages.flatMap((page) => page.staves.map((staff) => uprightness(page.ink, staff)));
   if (votes.length === 0) {
-    const whole = straighten(
-      { ink: (isReadable ? asArtwork(grey) : undefined) ?? ink, crossings: [] },
-      turnOf(forced ?? 0),
-    );
+    const whole = straighten({ ink: asArtwork(grey) ?? ink, crossings: [] }, turnOf(forced ?? 0));
     return { rotation: forced ?? 0, pages: trimAll([whole], grey) };
   }
   if (forced === undefined && sum(votes) / votes.length < (isSideways ? 0 : UPSIDE_DOWN)) {

@@ -56,6 +56,13 @@ export function crop(plane: Plane, { x, y, width, height }: Box): Plane {
   return part;
 }
 
+/** Changes the plane itself. */
+export function applyCurve(plane: Plane, curve: Uint8Array): Plane {
+  const { data } = plane;
+  for (let index = 0; index < data.length; index++) data[index] = curve[data[index] as number] as number;
+  return plane;
+}
+
 /** Of every seventh value, which is plenty. */
 export function histogramOf({ data }: Plane): Uint32Array {
   const histogram = new Uint32Array(256);

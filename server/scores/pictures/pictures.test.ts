@@ -114,6 +114,12 @@ test('counts a voice with its piano as one system, and finds the barlines', asyn
   expect(page.systems.map(({ barlines }) => barlines.map((x) => Number(x.toFixed(2))))).toEqual([[0.5], [0.5]]);
 });
 
+test('does not take a frame for the line that joins staves', async () => {
+  const system = (y) => `${staff(y)}${staff(y + 150)}<path d="M850 ${y}v206M1500 ${y}v206" stroke-width="2"/>`;
+  const frame = '<path d="M185 150V2200" stroke-width="4"/>';
+  expect(counts(await preparePage(await drawn(frame + system(300) + system(700) + system(1100)), 0))).toEqual([3]);
+});
+
 test('does not split a wide page whose staves run across it', async () => {
   expect(
     counts(await preparePage(await drawn(staff(300, 2100) + staff(700, 2100), { width: 2350, height: 1700 }), 0)),

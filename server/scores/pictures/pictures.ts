@@ -36,7 +36,11 @@ async function withSource<T>(file: Uint8Array, use: (source: Source) => T | Prom
 /** Draws nothing, so it is quick. Throws a `Refusal` that names the cause. MusicXML has no pages yet. */
 export async function inspectFile(file: Uint8Array): Promise<{ kind: FileKind; pageCount: number }> {
   const kind = fileKind(file);
-  return { kind, pageCount: kind === 'musicxml' ? 0 : await withSource(file, ({ pageCount }) => pageCount) };
+  if (kind === 'musicxml') return { kind, pageCount: 0 };
+  return withSource(file, ({ check, pageCount }) => {
+    check();
+    return { kind, pageCount };
+  });
 }
 
 async function encodeOriginal({ data, ...raw }: ColourImage): Promise<Picture> {

@@ -27,6 +27,12 @@ async function hugeJpeg() {
   return jpeg.fill(Buffer.from([0x75, 0x30]), frame + 5, frame + 9);
 }
 
+async function pdfOfHugeJpeg() {
+  const document = await PDFDocument.create();
+  document.addPage().drawImage(await document.embedJpg(Uint8Array.from(await hugeJpeg())), { width: 500, height: 500 });
+  return document.save();
+}
+
 const cut = (bytes) => bytes.subarray(0, bytes.length / 2);
 const answer = (promise) =>
   promise.then(
@@ -45,6 +51,7 @@ test.each([
   ['a page of ten metres', () => pdf({ size: [595, 28_000] }), /^413 too_large Page 1/],
   ...['jpeg', 'png', 'webp', 'tiff'].map((format) => [format, () => photo().toFormat(format).toBuffer(), /^photo 1$/]),
   ['a huge photo', hugeJpeg, /^413 too_large .*30000 × 30000/],
+  ['a huge picture in a PDF', pdfOfHugeJpeg, /^413 too_large .*30000 × 30000/],
   ['the first bytes of a JPEG', async () => (await photo().jpeg().toBuffer()).subarray(0, 30), /^422 damaged_file/],
   ['HEIC', () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), /^415 .*HEIC.*JPEG/],
   ['MIDI', () => Buffer.from('MThd\0\0\0\x06'), /^415 .*MIDI.*MuseScore.*Export > MusicXML/],

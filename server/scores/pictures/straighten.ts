@@ -10,6 +10,8 @@ import { findStaffLines, findTilt, middleAt, type StaffLine } from './staves';
 const LEAST_SHIFT = 1.5;
 /** Stems that lean less than this are the engraver's or the measurement's, and not the camera's. */
 const LEAST_LEAN = 0.012;
+/** Where the best lean lines strokes up no better than this many times the usual, there are none to go by. */
+const CLEAR_PEAK = 1.3;
 /** One edge of the picture is shrunk and the other enlarged by at most this share. */
 const MOST_PERSPECTIVE = 0.3;
 
@@ -30,7 +32,7 @@ function levelling(lines: StaffLine[], size: Size): Matrix {
   return chain(turning(-Math.atan(fan.y)), [1, 0, 0, 0, 1, 0, limitPerspective(fan.slope, size), 0, 1]);
 }
 
-/** How far stems and barlines lean between `left` and `right`, in pixels to the right for each pixel down. */
+/** How far stems and barlines lean between `left` and `right`, in pixels to the right for each pixel down. NaN if unclear. */
 function leanBetween(ink: Plane, toSource: Matrix, lines: StaffLine[], left: number, right: number): number {
   const leans = steps(-0.2, 0.2, 0.005);
   const sharpness = new Float64Array(leans.length);
@@ -58,6 +60,7 @@ function leanBetween(ink: Plane, toSource: Matrix, lines: StaffLine[], left: num
   }
   // Neighbouring leans round to the same pixels, so the middle of the peak is taken.
   const peak = bestOf([...sharpness], (value) => value);
+  if (peak <= CLEAR_PEAK * median([...sharpness])) return NaN;
   return median(leans.filter((_, index) => (sharpness[index] as number) >= 0.99 * peak));
 }
 
@@ -69,7 +72,8 @@ function uprighting(ink: Plane, level: Matrix, lines: StaffLine[]): Matrix {
     x: start + half / 2,
     y: leanBetween(ink, inverse(level), lines.slice(0, 5), start, start + half),
   }));
-  if (leans.every(({ y }) => Math.abs(y) < LEAST_LEAN)) return translation(0, 0);
+  const isUnclear = leans.some(({ y }) => Number.isNaN(y));
+  if (isUnclear || leans.every(({ y }) => Math.abs(y) < LEAST_LEAN)) return translation(0, 0);
   const fan = fitLine(leans);
   return [1, -fan.y, 0, 0, 1, 0, 0, limitPerspective(fan.slope, ink), 1];
 }

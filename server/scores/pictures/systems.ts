@@ -52,13 +52,23 @@ function bridge(ink: Plane, upper: Staff, lower: Staff): number {
   return Math.max(bridgeAt(upper.left), bridgeAt(lower.left));
 }
 
+/** Whether a frame, or a book's fold, runs down past all the staves where their own line would be. */
+function isFramed(ink: Plane, staves: Staff[]): boolean {
+  const [first, last] = [staves[0], staves.at(-1)];
+  if (!first || !last) return false;
+  const { space, left } = last;
+  const isCovered = (top: number) => coverage(ink, left - 2 * space, left + space, top, top + 3 * space) > 0.96;
+  return isCovered(first.top - 4 * space) && isCovered(last.bottom + space);
+}
+
 const lengthOf = ({ left, right }: Staff) => right - left;
 
 export function findSystems(ink: Plane, staves: Staff[]): System[] {
+  const hasFrame = isFramed(ink, staves);
   const gaps = staves.slice(1).map((lower, index) => {
     const upper = staves[index] as Staff;
     const lines = linesThrough(ink, upper, lower);
-    const bridged = bridge(ink, upper, lower);
+    const bridged = hasFrame ? 0 : bridge(ink, upper, lower);
     return { lines, bridged, size: lower.top - upper.bottom, isJoined: bridged > 0.96 || lines.length >= 2 };
   });
 
