@@ -42,6 +42,16 @@ test('larger is never smaller, in a short piece and in a download from 0.2.0 too
   }
 });
 
+test('nor is a run of grace notes, which cannot be cut', async () => {
+  const graces = (count) =>
+    Array.from({ length: count }, (_, index) => note(['C5', 'E5', 'G5'][index % 3], 0)).join('');
+  const bars = [16, 30].flatMap((count) => [...Array(12).fill(BAR), graces(count) + note('C5') + bass()]);
+  const documents = await engravedScore(score([...bars, BAR]));
+  expect(documents.page.measures[25].box.w).toBeGreaterThan(0.4);
+  expect(documents.page.measures[25].breaks).toBeUndefined();
+  expect([shrinkingMeasures(documents), linesWithoutClef(documents)]).toEqual([[], []]);
+}, 120_000);
+
 test('at 200% every measure is twice as large, even one that fills its system', () => {
   const [usual, large] = [100, 200].map((size) => staffSpaces(inFullScreen(changing, size)));
   for (const [number, space] of usual) expect(large.get(number) / space).toBeGreaterThan(1.95);

@@ -25,7 +25,12 @@ function sheetOf(systems, playOrder = undefined) {
       x += box.w;
     }
   });
-  return { measures, playOrder: playOrder ?? span(1, measures.length), pageSize: { width: 100, height: 100 } };
+  return {
+    layout: 'page',
+    measures,
+    playOrder: playOrder ?? span(1, measures.length),
+    pageSize: { width: 100, height: 100 },
+  };
 }
 
 /** 24 measures, two to a system. In a viewport 400 wide a system is 100 high. */

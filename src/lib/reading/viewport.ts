@@ -67,9 +67,11 @@ export function systemHeight(sheet: ScoreDocument, width: number, format: Format
   return usualHeight(sheet, systemsOf(sheet.measures), width, isUsual ? atUsualSize(format) : format);
 }
 
-const fitsOnlyOne = ({ sheet, systems, size }: Setting, format: Format) =>
-  format.columns === 1 &&
-  usualHeight(sheet, systems, size.width, format) * LEAST_STACKED_SCALE[format.layout] > size.height / 2;
+/** Above 1, two systems do not fit above each other. */
+const excessHeight = ({ sheet, systems, size }: Setting, format: Format) =>
+  (usualHeight(sheet, systems, size.width, format) * LEAST_STACKED_SCALE[format.layout]) / (size.height / 2);
+
+const fitsOnlyOne = (setting: Setting, format: Format) => format.columns === 1 && excessHeight(setting, format) > 1;
 
 function inOneLine({ sheet, systems, size }: Setting, format: Format): Viewport {
   const pageWidth = pageWidthOf(systems, size.width, format);
@@ -112,29 +114,51 @@ function inSystems(setting: Setting, format: Format): Viewport {
 }
 
 /** Every limit here is the same at each note size, so a larger size never shows a measure smaller. */
-function inLines(setting: Setting, format: Format, columns: number): Viewport {
-  const { sheet, systems, size } = setting;
+function sizedLines({ sheet, size }: Setting, system: SystemSlice, wanted: number, columns: number): Sized[] {
   const most = mostIn(size, columns);
+  const space = (system.fragments[0]?.space ?? USUAL_SPACE[sheet.layout]) * aspectOf(sheet);
+  const largest = Math.min(wanted, most.width / SHORTEST_LINE / space);
+  const { pageWidth } = sized(sheet, system, largest, { ...most, width: Infinity });
+  return linesOf(system, most.width / pageWidth, space).map((line) => sized(sheet, line, pageWidth, most));
+}
+
+function inLines(setting: Setting, format: Format, columns: number): Viewport {
+  const { systems, size } = setting;
   const wanted = pageWidthOf(systems, size.width, format);
-  const lines = systems.flatMap((system) => {
-    const space = (system.fragments[0]?.space ?? USUAL_SPACE[format.layout]) * aspectOf(sheet);
-    const largest = Math.min(wanted, most.width / SHORTEST_LINE / space);
-    const { pageWidth } = sized(sheet, system, largest, { ...most, width: Infinity });
-    return linesOf(system, most.width / pageWidth, space).map((line) => sized(sheet, line, pageWidth, most));
-  });
-  return inColumns(setting, columns, [lines]);
+  return inColumns(setting, columns, [systems.flatMap((system) => sizedLines(setting, system, wanted, columns))]);
+}
+
+/** Whether no line is smaller in two columns than it last was in one. A run of grace notes cannot be cut, and may be. */
+function suitsTwoColumns(setting: Setting, format: Format): boolean {
+  const { systems, size } = setting;
+  const lastInOne = pageWidthOf(systems, size.width, format) / excessHeight(setting, format);
+  const sizesOf = (system: SystemSlice, columns: number) =>
+    sizedLines(setting, system, lastInOne, columns).map(({ pageWidth }) => pageWidth);
+  return systems.every((system) => Math.min(...sizesOf(system, 2)) >= Math.max(...sizesOf(system, 1)) - 1);
+}
+
+/** Takes over from one line of measures. What cannot be cut keeps the height that it had there, and is drawn narrower. */
+function sideBySide(setting: Setting, format: Format): Viewport {
+  const { sheet, systems, size } = setting;
+  const usual = pageWidthOf(systems, size.width, atUsualSize(format));
+  const viewport = inLines(setting, format, 2);
+  for (const tile of viewport.tiles) {
+    const pageWidth = Math.min(usual, size.width / 2 / LEAST_STRETCH / (tile.box.w - (tile.header?.w ?? 0)));
+    const height = Math.min(size.height, tile.box.h * pageWidth * aspectOf(sheet));
+    tile.height = tile.length = Math.max(tile.height, height);
+  }
+  return viewport;
 }
 
 function layOut(setting: Setting, format: Format): Viewport {
   if (format.zoom <= 1) return (fitsOnlyOne(setting, format) ? inOneLine : inSystems)(setting, format);
   const { systems, size } = setting;
-  const wasOneLine = fitsOnlyOne(setting, atUsualSize(format));
-  // An older engraving does not say where a measure may be broken, so half of the width could be too little.
-  if (!systems[0]?.fragments[0]?.staves) {
-    return wasOneLine ? inOneLine(setting, format) : inLines(setting, format, format.columns);
-  }
-  const isSideBySide = wasOneLine || (size.width > WIDE_ROOM * size.height && fitsOnlyOne(setting, format));
-  return inLines(setting, format, isSideBySide ? 2 : format.columns);
+  // An older engraving does not say where a measure may be cut, so half of the width could be too little.
+  const hasBreaks = systems[0]?.fragments[0]?.staves !== undefined;
+  if (fitsOnlyOne(setting, atUsualSize(format))) return (hasBreaks ? sideBySide : inOneLine)(setting, format);
+  const isWide = hasBreaks && size.width > WIDE_ROOM * size.height;
+  const takesTwo = isWide && fitsOnlyOne(setting, format) && suitsTwoColumns(setting, format);
+  return inLines(setting, format, takesTwo ? 2 : format.columns);
 }
 
 function showsWhole({ isOneLine, columns, room, tiles }: Viewport): boolean {

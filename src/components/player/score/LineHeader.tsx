@@ -3,6 +3,7 @@ import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeProvider';
 import { GLYPHS } from '../../../lib/adapters/notationGlyphs';
+import type { Size } from '../../../lib/reading/format';
 import { keySteps, SIGNATURE } from '../../../lib/reading/signature';
 import type { Header } from '../../../lib/reading/systems';
 import type { Tile } from '../../../lib/reading/tiles';
@@ -52,11 +53,18 @@ function StaffStart({ staff, width, scale }: { staff: StaffPlace; width: number;
   );
 }
 
+interface Props {
+  tile: Tile;
+  header: Header;
+  drawn: Box;
+  pageSize: Size;
+}
+
 /** The measure number, clefs and key of a line that was cut from the middle of a system. */
-export function LineHeader({ tile, header, drawn }: { tile: Tile; header: Header; drawn: Box }) {
+export function LineHeader({ tile, header, drawn, pageSize }: Props) {
   const { colours, dark } = useTheme();
   const width = (header.w / header.space) * SPACE;
-  const height = (width * drawn.h) / drawn.w;
+  const height = ((tile.box.h * pageSize.height) / pageSize.width / header.space) * SPACE;
   const down = (share: number) => ((share - tile.box.y) / tile.box.h) * height;
   const [first, last] = [header.staves[0], header.staves.at(-1)];
   const [top, bottom] = [first ? down(first.top) : 0, last ? down(last.bottom) : 0];
@@ -64,7 +72,7 @@ export function LineHeader({ tile, header, drawn }: { tile: Tile; header: Header
   const label = fragment?.measure.label;
   return (
     <View aria-hidden style={[styles.header, { left: drawn.x, top: drawn.y }]} testID="line-header">
-      <Svg width={drawn.w} height={drawn.h} viewBox={`0 0 ${width} ${height}`}>
+      <Svg width={drawn.w} height={drawn.h} viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
         <G fill={dark ? colours.ink : 'black'} fontFamily={FONTS.mono}>
           <Text x={NUMBER.x} y={Math.max(NUMBER.size, top - NUMBER.aboveStaff)} fontSize={NUMBER.size}>
             {fragment?.beat ? `(${label})` : label}

@@ -24,7 +24,7 @@ export const TileImage = memo(function TileImage({ viewport, slot, side, namesPa
   const share = (header?.w ?? 0) / box.w;
   return (
     <>
-      {header && <LineHeader tile={slot.tile} header={header} drawn={{ ...drawn, w: drawn.w * share }} />}
+      {header && <LineHeader tile={slot.tile} {...{ header, pageSize }} drawn={{ ...drawn, w: drawn.w * share }} />}
       <PageCrop
         path={pageImageUrls[page - 1]}
         pageSize={pageSize}
