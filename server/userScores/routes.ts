@@ -15,7 +15,7 @@ import { requireScore, type ById, type UserScoreContext } from './calls';
 import { changeSchema, pieceSchema } from './fields';
 import { addFileRoutes } from './reading/fileRoutes';
 import { WORK } from './store/listing';
-import { listScores, usageOf } from './store/queries';
+import { deletedIds, listScores, usageOf } from './store/queries';
 import { sourcePagesOf, type UserScoreRecord } from './store/record';
 
 /** A change is answered once its pages are drawn, or after this long, which is well within the app's patience. */
@@ -73,6 +73,8 @@ export async function userScoreRoutes(app: FastifyInstance, context: UserScoreCo
     const { id } = auth.requireUser(request);
     const list: UserScoreList = {
       items: await listScores(db, id),
+      // Read second, so that a score deleted meanwhile is not missing from both.
+      deleted: await deletedIds(db, id),
       used: await usageOf(db, id),
       limit: await limitOf(request),
     };

@@ -101,12 +101,16 @@ test('a backup carries scores and files, and its restore leaves out the scores a
   await bob.call('DELETE', '/me');
   await ann.call('DELETE', `/my-scores/${deleted.id}`);
   await ann.add({ 'later.jpg': await blockPhoto(2) });
+  const newcomer = await newOwner(server);
+  await newcomer.call('DELETE', `/my-scores/${(await newcomer.add({ 'a.jpg': await blockPhoto(1) })).id}`);
 
   await restart(async () => {
     rmSync(join(dataDir, 'media'), { recursive: true, force: true });
     expect((await runCommand('restore', [backup, '--keep', kept], settings))[0]).toBe(0);
   });
-  expect([await ann.list(), await server.storedMedia()]).toEqual([list, files]);
+  // The score added since is not among the deleted, so devices keep their downloads of it.
+  const allDeleted = [...list.deleted, deleted.id].sort();
+  expect([await ann.list(), await server.storedMedia()]).toEqual([{ ...list, deleted: allDeleted }, files]);
   for (const { coverUrl, originals } of list.items) {
     expect((await ann.get(coverUrl)).status).toBe(200);
     expect(await ann.bytes(originals[0].url)).toHaveLength(originals[0].bytes);

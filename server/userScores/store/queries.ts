@@ -29,6 +29,11 @@ export async function listScores(db: Database, userId: string, ids?: string[]): 
   return rows.map(({ listing }) => JSON.parse(listing));
 }
 
+export async function deletedIds(db: Database, userId: string): Promise<string[]> {
+  const query = db.selectFrom('deleted_user_scores').select('id').where('user_id', '=', userId).orderBy('id');
+  return (await query.execute()).map(({ id }) => id);
+}
+
 export async function idOfUpload(db: Database, userId: string, uploadId?: string) {
   if (!uploadId) return undefined;
   return (await ownedBy(db, userId).select('id').where('upload_id', '=', uploadId).executeTakeFirst())?.id;

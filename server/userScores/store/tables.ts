@@ -29,8 +29,8 @@ declare module '../../storage/database' {
     user_score_pages: { score_id: string; source_page: number; rotate: number; content: string };
     /** The music and its places on the pages as gzipped JSON. */
     user_score_documents: { score_id: string; view: View; content: Uint8Array };
-    /** So that restoring a backup does not bring them back. */
-    deleted_user_scores: { id: string };
+    /** So that a restore does not bring them back, and devices can tell them from scores that a restore lost. */
+    deleted_user_scores: { id: string; user_id: string };
     /** A row outlives its score, until its file has been erased. */
     user_score_files: { name: string; score_id: string | null; writing_until: string; retired_at: string | null };
   }
@@ -74,7 +74,9 @@ const userScoresMigration: Migration = {
     await schema
       .createTable('deleted_user_scores')
       .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('user_id', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
       .execute();
+    await schema.createIndex('deleted_user_scores_by_user').on('deleted_user_scores').column('user_id').execute();
     await schema
       .createTable('user_score_files')
       .addColumn('name', 'text', (column) => column.primaryKey())

@@ -109,7 +109,7 @@ export class UserScoreStore {
         await trx.deleteFrom('user_scores').where('id', '=', id).execute();
         await trx
           .insertInto('deleted_user_scores')
-          .values({ id })
+          .values({ id, user_id: userId })
           .onConflict((conflict) => conflict.doNothing())
           .execute();
       });

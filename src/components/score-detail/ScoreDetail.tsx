@@ -13,6 +13,7 @@ import { Perforation } from '../common/Perforation';
 import { Text } from '../common/Text';
 import { LearnButton } from '../learn/LearnButton';
 import { LessonSessionsLeft } from '../upgrade/LessonSessionsLeft';
+import { ErrorText } from '../userScores/ErrorText';
 import { OwnScoreActions } from '../userScores/OwnScoreActions';
 import { Credit } from './Credit';
 import { DetailLayout, useIsShortAndSideways, useTicketStyle } from './DetailLayout';
@@ -30,6 +31,7 @@ export function ScoreDetail({ score, onPlay }: { score: Score; onPlay(): void })
 
   return (
     <DetailLayout score={score} action={{ icon: 'play', label: DETAIL.play, onPress: onPlay }}>
+      <ErrorText>{own?.failure?.message}</ErrorText>
       {score.isPreview && (
         <View style={styles.preview}>
           <Text variant="small" tone="muted" style={styles.previewWords}>

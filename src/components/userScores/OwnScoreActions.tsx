@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { OWN_SCORE, PAGES } from '../../constants/strings/userScores';
 import type { PictureScore } from '../../lib/userScores/document';
+import { isLost } from '../../lib/userScores/lost';
 import type { UserScore } from '../../lib/userScores/schema';
 import type { RootNavigation } from '../navigation/routes';
 import { ActionRow } from './ActionRow';
@@ -25,14 +26,18 @@ export function OwnScoreActions({ score, pictures }: { score: UserScore; picture
 
   return (
     <View>
-      <ActionRow icon="pencil-outline" title={OWN_SCORE.edit} {...opens('details')} />
-      {pictures && (
-        <ActionRow icon="file-multiple-outline" title={PAGES.edit} disabled={!isCurrent} {...opens('pages')} />
+      {!isLost(score) && (
+        <>
+          <ActionRow icon="pencil-outline" title={OWN_SCORE.edit} {...opens('details')} />
+          {pictures && (
+            <ActionRow icon="file-multiple-outline" title={PAGES.edit} disabled={!isCurrent} {...opens('pages')} />
+          )}
+          {pictures && pictures.pages.length > 1 && (
+            <ActionRow icon="content-cut" title={PAGES.piece} disabled={!isCurrent} {...opens('piece')} />
+          )}
+          <ActionRow icon="export-variant" title={OWN_SCORE.original(score.originals.length)} {...opens('originals')} />
+        </>
       )}
-      {pictures && pictures.pages.length > 1 && (
-        <ActionRow icon="content-cut" title={PAGES.piece} disabled={!isCurrent} {...opens('piece')} />
-      )}
-      <ActionRow icon="export-variant" title={OWN_SCORE.original(score.originals.length)} {...opens('originals')} />
       <ActionRow icon="delete-outline" tone="danger" title={OWN_SCORE.delete} {...opens('delete')} />
 
       {sheet === 'details' && <DetailsSheet score={score} onClose={onClose} />}

@@ -59,7 +59,7 @@ export const REFUSALS = {
   too_many_scores: 'Your account holds as many scores as it can. Delete one, then tap Retry.',
   storage_full: 'Your account has no room for this file. Delete a score, then tap Retry.',
   no_room: "The file couldn't be copied. Check that this device has room, then add it again.",
-  unreadable: 'The file is no longer on this device. Add it again.',
+  unreadable: "This device couldn't read the file. Try again, or add it once more.",
   server_failed: "The server couldn't take this file. Try again later.",
 };
 
@@ -70,6 +70,10 @@ export const OWN_SCORE = {
   open: 'Open',
   firstPage: 'The first page',
   working: 'You can read it meanwhile.',
+  onlyHere: 'Only on this device',
+  lost: 'The server no longer has this score, and it was not downloaded here. Add its file again.',
+  lostButDownloaded:
+    'The server no longer has this score, so this download may be its only copy. Add its file again to have it on your other devices.',
   details: 'Title and composer',
   edit: 'Edit title and composer',
   title: 'Title',

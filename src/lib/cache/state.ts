@@ -59,12 +59,13 @@ const slice = createSlice({
         if (!known || (summary && !known.summary)) state.scores[id] = { withdrawn, ...known, summary };
       }
     },
-    /** A score that the server has erased keeps its last summary, unless it was the user's own. */
+    /** A score that the server has erased keeps its last summary. Only `GET /my-scores` withdraws a user's own. */
     lookedUp(state, { payload }: PayloadAction<FoundScore[]>) {
       for (const { id, summary, ...rest } of payload) {
         const known = scoreIn(state, id);
         if (userScoreOf(known)) continue;
-        state.scores[id] = { summary: summary ?? (known?.summary?.own ? undefined : known?.summary), ...rest };
+        const withdrawn = known?.summary?.own ? known.withdrawn : rest.withdrawn;
+        state.scores[id] = { summary: summary ?? known?.summary, ...rest, withdrawn };
       }
     },
     userScoresListed(state, { payload }: PayloadAction<{ changed: UserScore[]; deleted: string[] }>) {

@@ -25,6 +25,8 @@ export const userScoreSchema = scoreSummarySchema.extend({
 /** `GET /my-scores`: all of them, newest first. */
 export const userScoreListSchema = z.object({
   items: validItems(userScoreSchema),
+  /** The ids of those that the user has deleted. A score that is in neither was lost, as by a restore. */
+  deleted: z.array(z.string()),
   used: amountSchema,
   limit: amountSchema,
 });

@@ -49,8 +49,7 @@ export class Uploads extends Observable<UploadsState> {
 
   constructor(private readonly device: Device) {
     super();
-    this.stored = device.storage.list().then((texts) => {
-      const saved = texts.flatMap((text) => uploadSchema.safeParse(parseRow(text)).data ?? []);
+    this.stored = this.read().then((saved) => {
       this.all = [...saved.sort((a, b) => a.addedAt - b.addedAt), ...this.all];
       this.adopt();
     }, console.warn);
@@ -102,11 +101,15 @@ export class Uploads extends Observable<UploadsState> {
     if (upload) void this.store(() => this.device.storage.remove(upload));
   }
 
-  /** Rejects if a file is left. */
+  /** Those that another tab left too. Rejects if a file is left. */
   async erase(userId: string): Promise<void> {
-    await this.stored;
-    for (const upload of this.all.filter(({ owner }) => owner === userId)) await this.device.storage.remove(upload);
-    this.all = this.all.filter(({ owner }) => owner !== userId);
+    const erasing = this.stored.then(async () => {
+      const uploads = [...this.all, ...(await this.read())];
+      for (const upload of uploads.filter(({ owner }) => owner === userId)) await this.device.storage.remove(upload);
+      this.all = this.all.filter(({ owner }) => owner !== userId);
+    });
+    void this.store(() => erasing);
+    return erasing;
   }
 
   resume(): void {
@@ -141,7 +144,7 @@ export class Uploads extends Observable<UploadsState> {
       const result = await this.post(upload, account).catch(() => undefined);
       if (result && 'data' in result) await account.refresh();
       this.show({ sending: undefined });
-      if (!result) return this.refuse(upload, refusal('unreadable'));
+      if (!result) return this.refuse(upload, refusal('unreadable', true));
       if ('error' in result) return this.failed(upload, result);
       if (account !== this.account) return;
       scoreId = result.data.id;
@@ -203,6 +206,11 @@ export class Uploads extends Observable<UploadsState> {
     const changed = this.find(id);
     if (changed) void this.store(() => this.device.storage.save(changed));
     this.show();
+  }
+
+  private async read(): Promise<Upload[]> {
+    const texts = await this.device.storage.list();
+    return texts.flatMap((text) => uploadSchema.safeParse(parseRow(text)).data ?? []);
   }
 
   private find(id: string): Upload | undefined {

@@ -1,4 +1,4 @@
-import { LONG_CALL_MS, USER_SCORES_PATH, WORKING_POLL_MS } from '../../constants/userScores';
+import { FIRST_PAGE_POLL_MS, LONG_CALL_MS, USER_SCORES_PATH, WORKING_POLL_MS } from '../../constants/userScores';
 import { fileRequest } from '../api/catalogue';
 import { isTemporary, type ApiClient, type ApiError, type ApiFailure, type ApiRequest } from '../api/client';
 import type { Cache } from '../cache/cache';
@@ -6,6 +6,7 @@ import { cacheActions, userList, userScoreOf } from '../cache/state';
 import { Emitter } from '../emitter';
 import { Observable } from '../observable';
 import { Retry } from '../retry';
+import { asLost } from './lost';
 import {
   addedScoreSchema,
   userScoreListSchema,
@@ -105,6 +106,12 @@ export class UserScores extends Observable<UserScoresState> {
     return userList('own', this.user.id);
   }
 
+  /** With that of the account that a restore lost. */
+  private get listNames(): string[] {
+    const { formerId } = this.user;
+    return formerId ? [this.listName, userList('own', formerId)] : [this.listName];
+  }
+
   private request<T>(request: ApiRequest<T>) {
     return this.api.request({ ...request, token: this.user.token });
   }
@@ -118,9 +125,9 @@ export class UserScores extends Observable<UserScoresState> {
   private async fetchList(): Promise<UserScoreList | undefined> {
     if (this.isStopped) return undefined;
     // Taken first, as a score that another tab adds meanwhile may be missing from the answer.
-    const downloaded = this.cache.list(userList('downloads', this.user.id));
-    const ownDownloads = this.user.formerId ? [] : downloaded.filter((id) => this.cache.score(id)?.summary?.own);
-    const known = new Set([...this.cache.list(this.listName), ...ownDownloads]);
+    const known = new Set(
+      [...this.listNames, userList('downloads', this.user.id)].flatMap((name) => this.cache.list(name)),
+    );
 
     const result = await this.request({ path: USER_SCORES_PATH, parse: userScoreListSchema.parse });
     if (this.isStopped) return undefined;
@@ -132,21 +139,28 @@ export class UserScores extends Observable<UserScoresState> {
     }
 
     const { items, used, limit } = result.data;
-    const ids = items.map(({ id }) => id);
-    for (const id of ids) known.delete(id);
-    const changed = items.filter(
-      (item) => JSON.stringify(item) !== JSON.stringify(userScoreOf(this.cache.score(item.id))),
-    );
-    this.cache.store.dispatch(cacheActions.userScoresListed({ changed, deleted: [...known] }));
-    this.cache.setList(this.listName, ids);
+    this.copyToCache(result.data, known);
     this.publish({ room: { used, limit } });
-    for (const id of known) this.events.emit('deleted', id);
-    for (const { id, status } of changed) if (status !== 'working') this.events.emit('finished', id);
 
     this.retry.reset();
-    if (items.some(({ status }) => status === 'working')) {
-      this.poll = setTimeout(() => void this.refresh(), WORKING_POLL_MS);
+    const working = items.filter(({ status }) => status === 'working');
+    if (working.length > 0) {
+      const waitMs = working.every(({ isReadable }) => isReadable) ? WORKING_POLL_MS : FIRST_PAGE_POLL_MS;
+      this.poll = setTimeout(() => void this.refresh(), waitMs);
     }
     return result.data;
+  }
+
+  /** Only the server's word that a score was deleted erases it. A download may be the last copy of one that is missing. */
+  private copyToCache(list: UserScoreList, known: Set<string>): void {
+    const { cache } = this;
+    const deleted = list.deleted.filter((id) => known.has(id) || cache.score(id)?.summary);
+    for (const id of [...deleted, ...list.items.map((item) => item.id)]) known.delete(id);
+    const all = [...[...known].flatMap((id) => asLost(cache.score(id)) ?? []), ...list.items];
+    const changed = all.filter((item) => JSON.stringify(item) !== JSON.stringify(userScoreOf(cache.score(item.id))));
+    cache.store.dispatch(cacheActions.userScoresListed({ changed, deleted }));
+    for (const name of this.listNames) cache.setList(name, name === this.listName ? all.map(({ id }) => id) : []);
+    for (const id of deleted) this.events.emit('deleted', id);
+    for (const { id, status } of changed) if (status !== 'working') this.events.emit('finished', id);
   }
 }
