@@ -142,7 +142,7 @@ test('a free account holds 20 scores however they race, a member more, and a lap
   await server.query("update purchases set plan = 'monthly', expires_at = '2020-01-01T00:00:00.000Z'");
   expect((await send()).error.message).toMatch(/at most 20 scores/);
   expect((await cay.list()).items).toHaveLength(21);
-  for (const path of [`/scores/${id}`, `/scores/${id}/pdf`, `/my-scores/${id}/original`]) {
+  for (const path of [`/scores/${id}`, `/my-scores/${id}/original`]) {
     expect((await cay.call('GET', path)).status).toBe(200);
   }
   expect((await cay.call('PATCH', `/my-scores/${id}`, { title: 'Still mine' })).body.title).toBe('Still mine');

@@ -1,4 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { grantVip } from '../../tests/support/accounts';
 import { parseScore } from '../../src/lib/score/parse';
 import { getJson, published } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
@@ -36,9 +37,11 @@ test.each(['phone', 'page'])(
   },
 );
 
-test('its owner needs no membership for its PDF, and gets the file back as it was sent', async () => {
-  expect((await printed()).getTitle()).toBe('Minuet');
+test('its owner gets the file back as it was sent, and needs a membership only for its PDF', async () => {
   expect(String(await ann.bytes(`/my-scores/${score.id}/original`))).toBe(XML);
+  expect((await ann.call('GET', `/scores/${score.id}/pdf`)).body.error.code).toBe('vip_required');
+  await grantVip(server, ann.email);
+  expect((await printed()).getTitle()).toBe('Minuet');
 });
 
 test('a new title is printed, and an empty one goes back to the file’s own', async () => {

@@ -1,4 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { grantVip } from '../../tests/support/accounts';
 import sharp from 'sharp';
 import { pictureDocumentSchema } from '../../src/lib/score/pictureSchema';
 import { userScoreSchema } from '../../src/lib/userScores/schema';
@@ -11,6 +12,7 @@ beforeAll(async () => {
   server = await startServer();
   ann = await newOwner(server);
   pdf = await blockPdf(4);
+  await grantVip(server, ann.email);
   book = await ann.add({ 'Grade_5 pieces.pdf': pdf });
 });
 afterAll(() => server.stop());

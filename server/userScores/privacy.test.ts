@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { caller } from '../../tests/support/accounts';
+import { caller, grantVip } from '../../tests/support/accounts';
 import { asEditor, getJson, purge } from '../../tests/support/catalogue';
 import { plainScore } from '../../tests/support/plainScore';
 import { startServer } from '../../tests/support/server';
@@ -14,6 +14,7 @@ const picturesIn = (document) => [...new Set(JSON.stringify(document).match(/\/m
 beforeAll(async () => {
   server = await startServer();
   [ann, bob, pdf] = [await newOwner(server), await newOwner(server), await blockPdf(2)];
+  await grantVip(server, ann.email);
   versionBefore = (await lookUp(bob.call, [])).version;
   scores = [await ann.add({ 'Secret book.pdf': pdf }, { uploadId: 'same' }), await ann.add({ 'a.xml': XML })];
 });

@@ -49,5 +49,5 @@ export function openUserScores({ dataDir, auth, users, membership, storage, work
     });
   }
 
-  return { plugin, erase, ownScores: ownScores(tools, auth) };
+  return { plugin, erase, ownScores: ownScores(tools, auth, membership) };
 }

@@ -1,7 +1,7 @@
 /** Answers the catalogue's addresses, and the library's look-ups, for the owner of a score. */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { scoreSummarySchema } from '../../../src/lib/score/schema';
-import type { Auth, OwnScores } from '../../contracts';
+import type { Auth, Membership, OwnScores } from '../../contracts';
 import { noSuchScore } from '../../http/errors';
 import { asPdf } from '../../http/attachment';
 import { prepareJson, sendJson } from '../../http/preparedJson';
@@ -37,7 +37,7 @@ async function pdfOf(tools: Tools, { record }: FoundScore) {
   return picturePdf(tools, record, shown);
 }
 
-export const ownScores = (tools: Tools, auth: Auth): OwnScores => ({
+export const ownScores = (tools: Tools, auth: Auth, membership: Membership): OwnScores => ({
   async lookUp(request: FastifyRequest, ids: string[]) {
     const user = ids.length > 0 && (await auth.userOf(request));
     const listings = user ? await listScores(tools.db, user.id, ids) : [];
@@ -49,6 +49,9 @@ export const ownScores = (tools: Tools, auth: Auth): OwnScores => ({
     const score = user && (await findScore(tools.db, user.id, id));
     if (!score) return false;
     requireReadable(score);
+    if (part === 'pdf' && !(await membership.isMember(reply.request))) {
+      throw new Refusal('vip_required', 'PDFs are for VIP members. The original file is free to take out.', 403);
+    }
     reply.header('cache-control', 'private, no-store');
     if (part !== 'pdf') await sendJson(reply, await prepareJson(await documentOf(tools, score, part)));
     else {
