@@ -161,6 +161,25 @@ test('pages from the camera gather into one score, and are not thrown away witho
   ]);
 });
 
+test('pages from the camera that pass the limit together are kept until one is removed', async () => {
+  const { page } = await openLibrary();
+  await tap(page, 'add-score');
+  await chooseFiles(page, { 'image.jpg': await blockPhoto(1) }, 'add-camera');
+  await afterDoubleTapTime(page);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'add-camera')]);
+  await chooser.element().evaluate((input, bytes) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([new Uint8Array(bytes)], 'image.jpg'));
+    Object.assign(input, { files: transfer.files }).dispatchEvent(new Event('change'));
+  }, MAX_SCORE_BYTES);
+  await page.getByText('Remove the last page').waitFor();
+  expect(await page.getByTestId('add-photographed').isDisabled()).toBe(true);
+  await button(page, 'Remove page 2').click();
+  await afterDoubleTapTime(page);
+  await tap(page, 'add-photographed');
+  await expectSoon(() => ownTitles(page)).toEqual(['Photographed pages']);
+});
+
 test('a file on its way when its user signs out is neither shown to the next user nor sent as theirs', async () => {
   const { owner, page } = await openLibrary();
   const next = newEmail();

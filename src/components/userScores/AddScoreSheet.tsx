@@ -30,7 +30,7 @@ function Limits() {
 /** The ways to add a score. Once a page has been photographed, it gathers the next ones. */
 export function AddScoreSheet({ onClose, onAdded }: { onClose(): void; onAdded(): void }) {
   const adding = useAddScore(onAdded);
-  const { photos, problem } = adding;
+  const { photos, problem, arePhotosTooLarge } = adding;
   const [title, setTitle] = useState('');
 
   function discard() {
@@ -63,9 +63,11 @@ export function AddScoreSheet({ onClose, onAdded }: { onClose(): void; onAdded()
             value={title}
             onChangeText={setTitle}
           />
+          <ErrorText>{arePhotosTooLarge ? ADD_SCORE.tooManyPhotos : undefined}</ErrorText>
           <Button
             once
             mode="contained"
+            disabled={arePhotosTooLarge}
             label={ADD_SCORE.addPages(photos.length)}
             onPress={() => adding.addPhotos(title)}
             testID="add-photographed"

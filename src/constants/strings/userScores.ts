@@ -31,6 +31,7 @@ export const ADD_SCORE = {
   nextPage: 'Photograph the next page',
   removePage: (page: number) => `Remove page ${page}`,
   addPages: (pages: number) => `Add ${count(pages, 'page')}`,
+  tooManyPhotos: `A score may have up to ${size(MAX_SCORE_BYTES)}. Remove the last page, and add the rest as a second score.`,
   photosTitle: 'Photographed pages',
 };
 

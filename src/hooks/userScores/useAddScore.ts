@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { ADD_SCORE } from '../../constants/strings/userScores';
+import { MAX_SCORE_BYTES } from '../../constants/userScoreLimits';
 import { useUploadsModel } from '../../context/UserScoresProvider';
 import { hasCamera, pickFiles, pickPhotos, takePhoto } from '../../lib/adapters/pickers';
 import { uploadStorage } from '../../lib/adapters/uploadStorage';
 import { oneLine } from '../../lib/text';
-import { groupFiles, type PickedFile } from '../../lib/userScores/upload';
+import { bytesOf, groupFiles, type PickedFile } from '../../lib/userScores/upload';
 
 /** The ways to choose files. Pages from the camera gather in `photos` until `addPhotos`. */
 export function useAddScore(onAdded: () => void) {
@@ -26,6 +27,8 @@ export function useAddScore(onAdded: () => void) {
   return {
     photos,
     problem,
+    /** Told while they can still be put right, as the camera's pages exist nowhere else. */
+    arePhotosTooLarge: bytesOf(photos) > MAX_SCORE_BYTES,
     hasCamera: hasCamera(),
     chooseFiles: attempt(async () => add(groupFiles(await pickFiles()))),
     choosePhotos: attempt(async () => add([await pickPhotos()])),
