@@ -30,6 +30,7 @@ import { OriginalPage } from './OriginalPage';
 import { PageCounter, PageSlider, PictureControls } from './PictureControls';
 import { PictureOptions } from './PictureOptions';
 import { PictureView } from './PictureView';
+import { barStyles } from '../player/barStyles';
 
 type Showing = { kind: 'lines' | 'fullScreen' | 'original' } | { kind: 'picking'; from?: Line };
 
@@ -95,12 +96,12 @@ export function PictureReader({ score }: { score: PictureScore }) {
           </View>
         )}
         {picking && (
-          <View style={styles.header}>
+          <View style={barStyles.header}>
             <JumpInstruction reading={reading} from={picking.from} onCancel={showLines} />
           </View>
         )}
         {!isFullScreen && !picking && (
-          <View style={styles.header}>
+          <View style={barStyles.header}>
             <BackButton />
             <TitleButton score={score} status={status} onFullScreen={() => setShowing({ kind: 'fullScreen' })} />
             {sideways && controls}
@@ -133,7 +134,7 @@ export function PictureReader({ score }: { score: PictureScore }) {
               <PageSlider reading={reading} />
               {counter}
             </View>
-            <View style={styles.controls}>{controls}</View>
+            <View style={barStyles.controls}>{controls}</View>
           </>
         )}
       </TextScaleLimit>
@@ -154,20 +155,6 @@ export function PictureReader({ score }: { score: PictureScore }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  header: {
-    height: BAR_HEIGHT.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
-  },
   paper: { overflow: 'hidden', backgroundColor: colours.paper },
   position: { height: BAR_HEIGHT.position, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.xs },
-  controls: {
-    height: BAR_HEIGHT.controls,
-    justifyContent: 'center',
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-  },
 }));

@@ -25,6 +25,7 @@ import { ScoreView } from './score/ScoreView';
 import { SoundFailure } from './SoundFailure';
 import { Summary } from './Summary';
 import { Title } from './Title';
+import { barStyles } from './barStyles';
 
 /** Arranges the Player's parts. It does not render again as the music plays; each part watches what it shows. */
 export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: boolean }) {
@@ -92,7 +93,7 @@ export function PlayerLayout({ sheet, isLesson }: { sheet: Score; isLesson: bool
                 {position}
               </View>
             )}
-            {!sideways && <View style={styles.controls}>{controls}</View>}
+            {!sideways && <View style={barStyles.controls}>{controls}</View>}
           </View>
           {keyboard && (
             <View style={isFullScreen && !layout.isPlayedOn && styles.hidden}>
@@ -116,11 +117,4 @@ const useStyles = themedStyles((colours) => ({
   hidden: { display: 'none' },
   position: { height: BAR_HEIGHT.position, flexDirection: 'row' },
   hands: { height: BAR_HEIGHT.keyboardTools, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.s },
-  controls: {
-    height: BAR_HEIGHT.controls,
-    justifyContent: 'center',
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-  },
 }));

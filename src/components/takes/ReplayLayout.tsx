@@ -22,6 +22,7 @@ import { ShareTakeButton } from './ShareTakeButton';
 import { StarButton, whenOf } from './takeParts';
 import { TempoChart } from './TempoChart';
 import { VerdictCounts } from './VerdictSign';
+import { barStyles } from '../player/barStyles';
 
 /** On a shorter screen the tempo would take a system's room. The summary has it too. */
 const HEIGHT_FOR_TEMPO = 700;
@@ -53,7 +54,7 @@ export function ReplayLayout({ sheet, take, ...open }: OpenTake & { sheet: Score
   const isHeardOnly = take.source === 'microphone' && !take.sound;
   return (
     <>
-      <View style={styles.header}>
+      <View style={barStyles.header}>
         <BackButton />
         <View style={styles.grows}>
           <Text variant="strong" role="heading" numberOfLines={1}>
@@ -110,13 +111,6 @@ export function ReplayLayout({ sheet, take, ...open }: OpenTake & { sheet: Score
 }
 
 const useStyles = themedStyles((colours) => ({
-  header: {
-    height: BAR_HEIGHT.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
-  },
   grows: { flex: 1 },
   paper: { flex: 1, overflow: 'hidden', backgroundColor: colours.paper },
   panel: { gap: SPACE.xs, paddingTop: SPACE.s },
