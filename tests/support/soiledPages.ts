@@ -1,20 +1,11 @@
 /** Our own printed pages as a scanner or a phone would give them back, and how much of them is found again. */
 import sharp from 'sharp';
+import { inverse, project, type Matrix } from '../../src/lib/pictures/matrix';
 import { seeded } from '../../src/lib/random';
 import { compileScore } from '../../server/scores/compile';
 import { blankPlane, valueAt, type Box, type Plane, type Point } from '../../server/scores/pictures/image';
 import type { PreparedPage, Rotation } from '../../server/scores/pictures/pictures';
-import {
-  chain,
-  framed,
-  inverse,
-  project,
-  scaling,
-  translation,
-  turning,
-  warp,
-  type Matrix,
-} from '../../server/scores/pictures/projection';
+import { chain, framed, scaling, translation, turning, warp } from '../../server/scores/pictures/projection';
 import { drawSheets } from '../../server/scores/print';
 
 export interface PrintedPage {

@@ -1,10 +1,11 @@
 /** From the picture of a sheet to its pages: upright, straight, even and trimmed, with their systems. */
+import { inverse, type Matrix } from '../../../src/lib/pictures/matrix';
 import { partsOf, systemBands } from './boxes';
 import { findCrossings, moveCrossings, type Crossing } from './crossings';
 import { asArtwork, evenOut } from './evenOut';
 import { crop, type Box, type Plane, type Size } from './image';
 import { inkBounds, mapInk, type Band } from './inkMap';
-import { chain, framed, inverse, scaling, translation, turning, warp, type Matrix } from './projection';
+import { chain, framed, scaling, translation, turning, warp } from './projection';
 import { splitSheet, type Leaf } from './split';
 import { sum } from './statistics';
 import { findStaves, spaceOf, type Staff } from './staves';
@@ -31,7 +32,7 @@ export interface PageLayout {
   /** From top to bottom. Empty where no music was found for sure: the page is then shown whole. */
   systems: PictureSystem[];
   /** A 3 × 3 projective matrix, row by row, from fractions of the page to fractions of the original. */
-  toOriginal: number[];
+  toOriginal: Matrix;
 }
 
 export type InkPage = PageLayout & { ink: Plane };

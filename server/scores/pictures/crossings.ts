@@ -1,6 +1,6 @@
 /** Finds staves at any tilt: a line drawn down the page crosses a staff as five thin strokes, evenly spaced. */
+import { project, type Matrix } from '../../../src/lib/pictures/matrix';
 import type { Plane, Point } from './image';
-import { project, type Matrix } from './projection';
 
 /** A place on a staff's middle line. */
 export interface Crossing extends Point {

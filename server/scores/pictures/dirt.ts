@@ -1,6 +1,6 @@
 /** Tells dust and the edges of the paper from ink, so that they do not keep a page from being trimmed. */
+import { project, type Matrix } from '../../../src/lib/pictures/matrix';
 import { CELL, valueAt, type Plane, type Point, type Region } from './image';
-import { project, type Matrix } from './projection';
 import type { Staff } from './staves';
 import { sum } from './statistics';
 

@@ -1,7 +1,7 @@
 /** Where a page's ink lies, leaving out dust and the edges of the paper. */
+import type { Matrix } from '../../../src/lib/pictures/matrix';
 import { withoutDirt } from './dirt';
 import { CELL, regionsOf, shrink, type Box, type Plane } from './image';
-import type { Matrix } from './projection';
 import type { Staff } from './staves';
 import { bestOf } from './statistics';
 

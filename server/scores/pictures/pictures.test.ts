@@ -1,9 +1,9 @@
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
+import { project } from '../../../src/lib/pictures/matrix';
 import { plainScore } from '../../../tests/support/plainScore';
 import { compare, inkOf, printPages, soil } from '../../../tests/support/soiledPages';
 import { preparePage } from './pictures';
-import { project } from './projection';
 
 let printed;
 beforeAll(async () => {

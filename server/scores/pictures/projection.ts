@@ -1,7 +1,6 @@
-/** Projective maps of the plane, as 3 × 3 matrices row by row. */
-import type { Plane, Point, Size } from './image';
-
-export type Matrix = [number, number, number, number, number, number, number, number, number];
+/** Builds projective maps, and applies them to pictures. */
+import { inverse, project, type Matrix } from '../../../src/lib/pictures/matrix';
+import type { Plane, Size } from './image';
 
 export const translation = (x: number, y: number): Matrix => [1, 0, x, 0, 1, y, 0, 0, 1];
 export const scaling = (x: number, y: number): Matrix => [x, 0, 0, 0, y, 0, 0, 0, 1];
@@ -22,21 +21,6 @@ export const chain = (...steps: Matrix[]): Matrix =>
     ];
     return [...row(j, k, l), ...row(m, n, o), ...row(p, q, r)] as Matrix;
   });
-
-export function inverse([a, b, c, d, e, f, g, h, i]: Matrix): Matrix {
-  const adjugate = [
-    ...[e * i - f * h, c * h - b * i, b * f - c * e],
-    ...[f * g - d * i, a * i - c * g, c * d - a * f],
-    ...[d * h - e * g, b * g - a * h, a * e - b * d],
-  ] as Matrix;
-  const determinant = a * adjugate[0] + b * adjugate[3] + c * adjugate[6];
-  return adjugate.map((value) => value / determinant) as Matrix;
-}
-
-export function project(m: Matrix, { x, y }: Point): Point {
-  const depth = m[6] * x + m[7] * y + m[8];
-  return { x: (m[0] * x + m[1] * y + m[2]) / depth, y: (m[3] * x + m[4] * y + m[5]) / depth };
-}
 
 /** `matrix` moved so that the whole of a picture lands at positive coordinates, and the size that it then takes. */
 export function framed(matrix: Matrix, { width, height }: Size): { matrix: Matrix; size: Size } {

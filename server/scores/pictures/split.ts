@@ -1,7 +1,8 @@
 /** Splits a sheet that holds two pages side by side. */
+import { inverse, project, type Matrix } from '../../../src/lib/pictures/matrix';
 import { moveCrossings, type Crossing } from './crossings';
 import { blankPlane, valueAt, type Plane } from './image';
-import { chain, framed, inverse, project, turning, type Matrix } from './projection';
+import { chain, framed, turning } from './projection';
 import { bestOf, steps, sum } from './statistics';
 import { findTilt, spaceOf } from './staves';
 

@@ -1,8 +1,9 @@
 /** Finds the map that makes a page's staves level and its stems upright, as if it were seen square on. */
+import { inverse, project, type Matrix } from '../../../src/lib/pictures/matrix';
 import { clamp } from '../../../src/lib/numbers';
 import { moveCrossings, type Crossing } from './crossings';
 import { valueAt, type Plane, type Size } from './image';
-import { chain, inverse, project, translation, turning, type Matrix } from './projection';
+import { chain, translation, turning } from './projection';
 import { bestOf, fitLine, mean, median, steps } from './statistics';
 import { findStaffLines, findTilt, middleAt, type StaffLine } from './staves';
 

@@ -1,4 +1,6 @@
 /** Gives a quarter turn to each page of a sheet of two. Turning the whole sheet would join them again. */
+import type { Matrix } from '../../../src/lib/pictures/matrix';
+import { chain } from '../../scores/pictures/projection';
 import { readStored } from '../../storage/mediaStore';
 import type { DuePage } from '../store/arrangement';
 import { newFileName, type Files } from '../store/files';
@@ -6,13 +8,7 @@ import type { StoredPage, StoredSide } from '../store/record';
 import { blameFile, type Tools } from './tools';
 
 /** From fractions of the turned picture to those of the upright one, row by row. */
-const TURNED_BACK = { 90: [0, 1, 0, -1, 0, 1, 0, 0, 1], 270: [0, -1, 1, 1, 0, 0, 0, 0, 1] };
-
-const product = (a: number[], b: number[]) =>
-  a.map((_, at) => {
-    const [row, column] = [at - (at % 3), at % 3];
-    return [0, 1, 2].reduce((sum, k) => sum + (a[row + k] as number) * (b[k * 3 + column] as number), 0);
-  });
+const TURNED_BACK: Record<90 | 270, Matrix> = { 90: [0, 1, 0, -1, 0, 1, 0, 0, 1], 270: [0, -1, 1, 1, 0, 0, 0, 0, 1] };
 
 /** The upright sheet, if this page is due a quarter turn and has two halves. */
 export const splitSheetOf = ({ sourcePage, rotate }: DuePage, stored: StoredPage[]) =>
@@ -30,7 +26,7 @@ export async function turnHalves({ media, workers }: Tools, userId: string, shee
     const turned = await workers.run('turnPicture', input, userId).catch(blameFile);
     const [file, thumbnail] = [newFileName('png'), newFileName('webp')];
     files.set(file, turned.bytes).set(thumbnail, turned.thumbnail);
-    const toOriginal = product(side.toOriginal, TURNED_BACK[rotate]);
+    const toOriginal = chain(TURNED_BACK[rotate], side.toOriginal);
     sides.push({ file, thumbnail, width: side.height, height: side.width, systems: [], toOriginal });
   }
   return { pages: [{ rotation: sheet.rotation, ...due, sides }], files };

@@ -1,6 +1,7 @@
 /** The lines of a score made of pictures, and the anchors that find them again after its pages were edited. */
 import type { PictureDocument, PicturePage } from '../score/pictureSchema';
 import type { Box } from '../score/schema';
+import { inverse, project } from './matrix';
 import type { Anchor } from './records';
 
 /** A system, or a whole page whose systems could not be made out. */
@@ -15,8 +16,6 @@ export interface Line {
   barlines: readonly number[];
 }
 
-type Point = Pick<Box, 'x' | 'y'>;
-
 /** A page that is trimmed afresh may no longer quite hold a point near its edge. In fractions of the page. */
 const EDGE_TOLERANCE = 0.1;
 
@@ -30,22 +29,6 @@ export function linesOf({ pages, systems }: Pick<PictureDocument, 'pages' | 'sys
 }
 
 const centreOf = ({ x, y, w, h }: Box) => ({ x: x + w / 2, y: y + h / 2 });
-
-/** `matrix` is 3 by 3, row after row. */
-function project(matrix: readonly number[], { x, y }: Point): Point {
-  const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1] = matrix;
-  const w = g * x + h * y + i;
-  return { x: (a * x + b * y + c) / w, y: (d * x + e * y + f) / w };
-}
-
-/** The adjugate, as a projection's scale does not matter. */
-function inverse([a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0, i = 1]: readonly number[]): number[] {
-  return [
-    [e * i - f * h, c * h - b * i, b * f - c * e],
-    [f * g - d * i, a * i - c * g, c * d - a * f],
-    [d * h - e * g, b * g - a * h, a * e - b * d],
-  ].flat();
-}
 
 export function anchorOf({ picture, box }: Line): Anchor {
   return { sourcePage: picture.sourcePage, ...project(picture.toSource, centreOf(box)) };

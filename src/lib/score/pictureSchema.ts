@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { measurePlaceSchema } from './layoutSchema';
 import { ordinal, scoreSummarySchema } from './summarySchema';
 
+const cell = z.number();
+
 const pixels = { width: ordinal, height: ordinal };
 
 /** One place in the user's order of pages. */
@@ -19,7 +21,7 @@ export const pageChoiceSchema = z.object({
 export const picturePageSchema = pageChoiceSchema.extend({
   ...pixels,
   /** A 3 × 3 projective matrix, row by row, from fractions of this page to fractions of its source page. */
-  toSource: z.array(z.number()).length(9),
+  toSource: z.tuple([cell, cell, cell, cell, cell, cell, cell, cell, cell]),
   /** Small, and on white. */
   thumbnailUrl: z.string(),
   /** Set when no systems could be made out. Its one system is then the whole page. */
