@@ -16,7 +16,7 @@ import {
   untilPlayer,
 } from '../support/app';
 import { installAudioSpy } from '../support/audioSpy';
-import { asMicrophone } from '../support/hearing/microphoneFile';
+import { asMicrophone, recordPiece } from '../support/hearing/microphoneFile';
 import { notes, read } from '../support/musicxml';
 import { AMATEUR, perform } from '../support/pianist';
 import { at120, bothHands, left } from '../support/pieces';
@@ -36,7 +36,7 @@ const [short, long] = [SHORT, LONG].map((file) => wholeTimeline(read(file)));
 
 const app = appUnderTest({
   scores: { 'Song: <b>1</b>': SHORT, long: LONG },
-  browserArgs: () => asMicrophone(short, 1),
+  browserArgs: () => asMicrophone(recordPiece(short, 1, 'right')),
 });
 
 async function following(title = 'Song: <b>1</b>', options = {}) {
