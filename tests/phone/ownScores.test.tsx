@@ -37,12 +37,15 @@ Object.assign(BlobUtil.fs, {
 });
 
 /** Like React Native's, it reads a part that names a file, demands its type, and percent-encodes its name. */
-const { append } = FormData.prototype;
-FormData.prototype.append = function (field, part) {
-  if (!part.uri) return append.call(this, field, part);
-  if (!part.type) throw new Error('Binary FormData part needs a content-type header.');
-  append.call(this, field, new Blob([readFileSync(fileURLToPath(part.uri))]), encodeURIComponent(part.name));
-};
+class PhoneFormData extends FormData {
+  append(field, part, ...rest) {
+    if (!part.uri) return super.append(field, part, ...rest);
+    if (!part.type) throw new Error('Binary FormData part needs a content-type header.');
+    super.append(field, new Blob([readFileSync(fileURLToPath(part.uri))]), encodeURIComponent(part.name));
+  }
+}
+// Node's own class is shared with the test files that run later in this process, so it must stay as it is.
+globalThis.FormData = PhoneFormData;
 
 function pickerCopy(name, content) {
   mkdirSync(PICKED, { recursive: true });
