@@ -26,5 +26,6 @@ test("deleting a collection frees its items' room too, and loses none of them", 
   other.do((library) => library.renameCollection(large, 'Back'));
   one.do((library) => scores(5).forEach((score) => library.setFavourite(score, false)));
   await settle(one, other);
-  expect([favourites(other), one.library.collections().map(({ items }) => items.length)]).toEqual([[], [2, 3]]);
+  const sizes = Object.fromEntries(one.library.collections().map(({ name, items }) => [name, items.length]));
+  expect([favourites(other), sizes]).toEqual([[], { Kept: 2, Back: 3 }]);
 });
