@@ -10,10 +10,11 @@ import { InputChooser } from '../input/InputChooser';
 import { HalfTurnsRow } from '../pictures/HalfTurnsRow';
 import { NoteSizeRow } from '../player/options/NoteSizeRow';
 import { SwitchRow } from '../player/options/OptionRows';
+import { TurnsAsPlayedRow } from '../player/options/TurnsAsPlayedRow';
 
 /** How a programme is shown and turned. */
 export function TurningOptions() {
-  const [{ followsProgramme, turnsAsPlayed }, change] = useDisplay();
+  const [{ followsProgramme }, change] = useDisplay();
   const { isVip } = useMembership();
   const needsPiano = !useHasRealPiano() && followsProgramme;
   const hint = isVip ? PERFORM.followHint : `${PERFORM.followHint} ${PERFORM.followLimit(FREE_SESSIONS_PER_DAY)}`;
@@ -27,13 +28,7 @@ export function TurningOptions() {
         testID="perform-follow"
       />
       {followsProgramme && <InputChooser />}
-      <SwitchRow
-        label={PLAYER.turnsAsPlayed}
-        hint={PLAYER.turnsAsPlayedHint}
-        on={turnsAsPlayed}
-        onChange={(on) => change({ turnsAsPlayed: on })}
-        testID="turns-as-played"
-      />
+      <TurnsAsPlayedRow />
       <HalfTurnsRow />
       <NoteSizeRow />
     </View>

@@ -7,10 +7,11 @@ import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 import { NoteSizeRow } from './NoteSizeRow';
 import { OptionGroup, OptionRow, SwitchRow } from './OptionRows';
+import { TurnsAsPlayedRow } from './TurnsAsPlayedRow';
 
 export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
   const { score } = useOpenScore();
-  const [{ keyboard, turnsAsPlayed, showsPlace }, change] = useDisplay();
+  const [{ keyboard, showsPlace }, change] = useDisplay();
   const parts = useKeyboardParts();
   const follows = usePlayerState((state) => state.follows);
   return (
@@ -46,13 +47,7 @@ export function ReadingOptions({ onGoTo }: { onGoTo(): void }) {
           testID="show-place"
         />
       )}
-      <SwitchRow
-        label={PLAYER.turnsAsPlayed}
-        hint={PLAYER.turnsAsPlayedHint}
-        on={turnsAsPlayed}
-        onChange={(on) => change({ turnsAsPlayed: on })}
-        testID="turns-as-played"
-      />
+      <TurnsAsPlayedRow />
     </OptionGroup>
   );
 }
